@@ -1,0 +1,13 @@
+/** `Map.groupBy`, which Node 20 and Hermes lack. */
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export const pick = (object, keys) => Object.fromEntries(keys.map((key) => [key, object[key]]));

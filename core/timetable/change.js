@@ -1,0 +1,55 @@
+import { EVENT_FIELDS, TIMETABLE_FIELDS } from './schema.js';
+
+/*
+ * A change is the one way to edit a timetable:
+ *   { fields?: { name … }, add?: Event[], update?: [{ id, …changed fields }], remove?: id[] }
+ * Editing, importing, undoing, merging another tab's work and syncing all speak it.
+ */
+
+const SERIES_AND_FIELDS = ['seriesId', ...EVENT_FIELDS];
+
+function differingFields(before, after, keys) {
+  const changed = keys.filter((key) => key in after && before[key] !== after[key]);
+  return changed.length ? Object.fromEntries(changed.map((key) => [key, after[key]])) : undefined;
+}
+
+/** Events that the change leaves as they were keep their identity, so their blocks do not redraw. */
+export function applyChange(timetable, { fields, add = [], update = [], remove = [] }, stamp) {
+  const removed = new Set(remove);
+  const updates = new Map(update.map((changes) => [changes.id, changes]));
+  const kept = timetable.events
+    .filter((event) => !removed.has(event.id))
+    .map((event) => {
+      const changes =
+        updates.has(event.id) && differingFields(event, updates.get(event.id), SERIES_AND_FIELDS);
+      return changes ? { ...event, ...changes, ...stamp } : event;
+    });
+  const present = new Set(kept.map((event) => event.id));
+  const added = add
+    .filter((event) => !present.has(event.id))
+    .map((event) => ({ ...event, timetableId: timetable.id, ...stamp }));
+  return { ...timetable, ...fields, updatedAt: stamp.updatedAt, events: [...kept, ...added] };
+}
+
+/** The smallest change that turns `before` into `after`. */
+export function diffTimetables(before, after) {
+  const unmatched = new Map(before.events.map((event) => [event.id, event]));
+  const add = [];
+  const update = [];
+  for (const event of after.events) {
+    const earlier = unmatched.get(event.id);
+    unmatched.delete(event.id);
+    if (earlier === event) continue;
+    const changes = earlier && differingFields(earlier, event, SERIES_AND_FIELDS);
+    if (changes) update.push({ id: event.id, ...changes });
+    else if (!earlier) add.push(event);
+  }
+  const fields = differingFields(before, after, TIMETABLE_FIELDS);
+  return { fields, add, update, remove: [...unmatched.keys()] };
+}
+
+/** A deleted event returns under a new id, because in a shared timetable a delete is final. */
+export function reverseChange(before, after, newId) {
+  const change = diffTimetables(after, before);
+  return { ...change, add: change.add.map((event) => ({ ...event, id: newId() })) };
+}

@@ -1,0 +1,66 @@
+import { pick } from '../collections.js';
+import { CodedError } from '../errors.js';
+import { cutText } from '../text.js';
+import { EXPORT_FORMAT, LIMITS, eventSchema, exportSchema, timetableSchema } from './schema.js';
+import { DAYS } from './week.js';
+
+const labelOf = (text) =>
+  typeof text === 'string' && text.trim() ? cutText(text.trim(), LIMITS.title) : undefined;
+
+/** What a person needs to find a bad field: its timetable, and its event's title and day. */
+function describeIssue({ path, message }, data) {
+  const timetable = data.timetables?.[path[1]];
+  const event = path[2] === 'events' ? timetable.events?.[path[3]] : undefined;
+  return {
+    path,
+    problem: message,
+    field: path.findLast((step) => typeof step === 'string'),
+    timetableName: labelOf(timetable?.name),
+    eventNumber: path.length > 3 ? path[3] + 1 : undefined,
+    title: labelOf(event?.title),
+    day: DAYS.includes(event?.day) ? event.day : undefined,
+  };
+}
+
+/** Checks parsed `timetable-v1` data, from a file or a QR code. */
+export function checkExport(data) {
+  if (data?.format !== EXPORT_FORMAT) {
+    const isNewer = /^timetable-v([2-9]|[1-9]\d+)$/.test(labelOf(data?.format));
+    throw new CodedError(isNewer ? 'newerFormat' : 'unknownFormat', { path: ['format'] });
+  }
+  const result = exportSchema.safeParse(data);
+  if (result.error) throw new CodedError('badField', describeIssue(result.error.issues[0], data));
+  return { timetables: result.data.timetables };
+}
+
+const isTooLarge = (text) =>
+  text.length > LIMITS.fileBytes ||
+  (text.length * 3 > LIMITS.fileBytes && new TextEncoder().encode(text).length > LIMITS.fileBytes);
+
+export function readExport(text) {
+  if (isTooLarge(text)) throw new CodedError('fileTooLarge');
+  let data;
+  try {
+    // `trim` also takes off a byte-order mark.
+    data = JSON.parse(text.trim());
+  } catch {
+    throw new CodedError('notJson');
+  }
+  return checkExport(data);
+}
+
+/** Only the format's own fields are written, whatever else the device keeps on a timetable. */
+export function writeExport(timetables, now) {
+  const exported = timetables.map((timetable) => ({
+    ...pick(timetable, Object.keys(timetableSchema.shape)),
+    events: timetable.events.map((event) => pick(event, Object.keys(eventSchema.shape))),
+  }));
+  const text = JSON.stringify({
+    format: EXPORT_FORMAT,
+    exportedAt: now.toISOString(),
+    timetables: exported,
+  });
+  // A backup that cannot be imported again is worse than a refusal.
+  if (isTooLarge(text)) throw new CodedError('exportTooLarge');
+  return text;
+}

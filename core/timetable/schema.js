@@ -1,0 +1,136 @@
+import * as z from 'zod';
+import { cleanText, countCharacters } from '../text.js';
+import { PRESET_COLORS } from './colors.js';
+import { MINUTES_PER_DAY } from './week.js';
+
+export const EXPORT_FORMAT = 'timetable-v1';
+
+export const LIMITS = {
+  name: 40,
+  title: 60,
+  location: 60,
+  note: 300,
+  reminderMin: MINUTES_PER_DAY,
+  events: 2000,
+  fileBytes: 5 * 1024 * 1024,
+};
+
+export const EVENT_DEFAULTS = {
+  location: '',
+  note: '',
+  color: PRESET_COLORS[0],
+  reminderMode: 'default',
+  reminderMin: null,
+};
+
+export const TIMETABLE_DEFAULTS = { startHour: 8, endHour: 18, hideWeekend: false };
+
+// Every message is a problem code, which the app turns into words.
+const INVALID = 'invalid';
+const missingOrInvalid = { error: ({ input }) => (input == null ? 'required' : INVALID) };
+
+const text = (limit, { required = false } = {}) =>
+  z
+    .string(missingOrInvalid)
+    .overwrite(cleanText)
+    .refine((value) => !required || value !== '', 'required')
+    .refine((value) => value.length <= limit || countCharacters(value) <= limit, 'tooLong');
+
+const whole = (least, most) =>
+  z.int(missingOrInvalid).min(least, 'outOfRange').max(most, 'outOfRange');
+
+/** The rule for each field that a person can edit, with no default. */
+export const eventFieldSchemas = {
+  title: text(LIMITS.title, { required: true }),
+  location: text(LIMITS.location),
+  note: text(LIMITS.note),
+  color: z.string(INVALID).regex(/^#([0-9a-f]{3}){1,2}$/i, INVALID),
+  day: whole(1, 7),
+  startMin: whole(0, MINUTES_PER_DAY - 1),
+  endMin: whole(1, MINUTES_PER_DAY),
+  reminderMode: z.enum(['default', 'off', 'custom'], INVALID),
+  reminderMin: whole(0, LIMITS.reminderMin).nullable(),
+};
+
+export const timetableFieldSchemas = {
+  name: text(LIMITS.name, { required: true }),
+  startHour: whole(0, 23),
+  endHour: whole(1, 24),
+  hideWeekend: z.boolean(INVALID),
+};
+
+export const EVENT_FIELDS = Object.keys(eventFieldSchemas);
+export const TIMETABLE_FIELDS = Object.keys(timetableFieldSchemas);
+
+const withDefaults = (schemas, defaults) =>
+  Object.fromEntries(
+    Object.entries(schemas).map(([key, schema]) => [
+      key,
+      key in defaults ? schema.default(defaults[key]) : schema,
+    ]),
+  );
+
+const id = z.string(INVALID).max(64, INVALID);
+const instant = z.iso.datetime({ offset: true, local: true, error: INVALID });
+
+// `when` makes a form show these beside its other problems, and not only once those are fixed.
+const endsAfterStart = (start, end) =>
+  z.refine((value) => value[end] > value[start], {
+    error: 'endBeforeStart',
+    path: [end],
+    when: ({ value }) => Number.isInteger(value?.[start]) && Number.isInteger(value[end]),
+  });
+
+const customHasMinutes = z.refine((event) => event.reminderMin !== null, {
+  error: 'required',
+  path: ['reminderMin'],
+  when: ({ value }) => value?.reminderMode === 'custom',
+});
+
+export const eventSchema = z
+  .object(
+    {
+      id: id.optional(),
+      timetableId: id.optional(),
+      seriesId: z.union([id, z.int()], INVALID).optional(),
+      ...withDefaults(eventFieldSchemas, EVENT_DEFAULTS),
+      updatedAt: instant.optional(),
+      updatedBy: id.nullable().default(null),
+    },
+    INVALID,
+  )
+  .check(endsAfterStart('startMin', 'endMin'), customHasMinutes);
+
+/** A list that is counted before its items are read, so that a huge one is refused quickly. */
+const eventList = z
+  .custom((value) => !(value?.length > LIMITS.events), 'tooManyEvents')
+  .pipe(z.array(eventSchema, missingOrInvalid));
+
+export const timetableSchema = z
+  .object(
+    {
+      id: id.optional(),
+      ...withDefaults(timetableFieldSchemas, TIMETABLE_DEFAULTS),
+      familyGroupId: id.nullable().default(null),
+      createdAt: instant.optional(),
+      updatedAt: instant.optional(),
+      deleted: z.boolean(INVALID).default(false),
+      events: eventList.default(() => []),
+    },
+    INVALID,
+  )
+  .check(endsAfterStart('startHour', 'endHour'));
+
+export const exportSchema = z.object({
+  exportedAt: instant.optional(),
+  timetables: z.array(timetableSchema, missingOrInvalid),
+});
+
+/** `{ field: problem code }` for a form; empty when `value` is valid. */
+export function fieldProblems(schema, value) {
+  const problems = {};
+  for (const { path, message } of schema.safeParse(value).error?.issues ?? []) {
+    problems[path[0]] ??= message;
+  }
+  return problems;
+}
