@@ -49,7 +49,9 @@ export default defineConfig([
   {
     files: ['core/**'],
     ignores: TESTS,
-    rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo*'] }] },
+    rules: {
+      'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo', 'expo-*'] }],
+    },
   },
   { files: ['app/**'], languageOptions: { globals: globals.jest } },
 ]);
