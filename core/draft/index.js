@@ -1,1 +1,1 @@
-export {};
+export { isBreakTitle } from './breaks.js';
