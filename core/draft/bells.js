@@ -1,0 +1,81 @@
+import { MINUTES_PER_DAY } from '../timetable/week.js';
+
+const pattern = (firstStart, lessonMin, breakMin, lunchAfter, lunchMin) => ({
+  firstStart,
+  lessonMin,
+  breakMin,
+  lunchAfter,
+  lunchMin,
+  adjusted: {},
+});
+
+/** Typical days, as a starting point. Lunch stands in place of the break after its period. */
+export const BELL_PATTERNS = {
+  koPrimary: pattern(540, 40, 10, 4, 50),
+  koMiddle: pattern(540, 45, 10, 4, 60),
+  koHigh: pattern(520, 50, 10, 4, 60),
+  jaPrimary: { ...pattern(525, 45, 5, 4, 80), adjusted: { 3: { startMin: 640, endMin: 685 } } },
+  jaSecondary: pattern(530, 50, 10, 4, 50),
+  jaUniversity: pattern(540, 90, 10, 2, 50),
+  enSecondary: { ...pattern(540, 60, 0, 4, 50), adjusted: { 3: { startMin: 680, endMin: 740 } } },
+};
+
+/**
+ * `[{ startMin, endMin }]`, indexed by period from 0 (the Korean "0교시") to `lastPeriod`.
+ * The periods after an adjusted one follow it, so one change makes room for a long break.
+ */
+export function bellTimes(bells, lastPeriod) {
+  const { firstStart, lessonMin, breakMin, lunchAfter, lunchMin, adjusted } = bells;
+  const times = [];
+  for (let period = 0; period <= lastPeriod; period++) {
+    const usualStart =
+      period <= 1
+        ? firstStart - (1 - period) * (lessonMin + breakMin)
+        : times[period - 1].endMin + (period - 1 === lunchAfter ? lunchMin : breakMin);
+    const startMin = adjusted[period]?.startMin ?? usualStart;
+    times.push({ startMin, endMin: adjusted[period]?.endMin ?? startMin + lessonMin });
+  }
+  return times;
+}
+
+export const fitsInDay = ({ startMin, endMin }) =>
+  startMin >= 0 && endMin > startMin && endMin <= MINUTES_PER_DAY;
+
+const wasUnreadable = (row) => row.reading?.error === 'unreadableTime';
+
+export const needsBells = (row) =>
+  row.period !== null && row.startMin === null && row.endMin === null && !wasUnreadable(row);
+
+export const needsLength = (row) =>
+  row.startMin !== null && row.endMin === null && row.reading !== null && !wasUnreadable(row);
+
+const followsBells = (row) => row.timedByBells || needsBells(row);
+
+/** The first and last period that bell times apply to, or null where no row uses them. */
+export function bellPeriods(rows) {
+  const periods = rows.filter(followsBells).flatMap(({ period }) => period);
+  return periods.length ? [Math.min(1, ...periods), Math.max(...periods)] : null;
+}
+
+export function withBells(rows, bells) {
+  const times = bellTimes(bells, bellPeriods(rows)?.[1] ?? 0);
+  return rows.map((row) => {
+    if (!followsBells(row)) return row;
+    const [first, last] = row.period;
+    const { startMin } = times[first];
+    return { ...row, startMin, endMin: times[last].endMin, timedByBells: true };
+  });
+}
+
+/** A cell over several periods ends one lesson after its last period starts. */
+export function withLessonLength(rows, minutes) {
+  const timed = rows.filter(({ period, startMin }) => period && startMin !== null);
+  const periodStarts = new Map(timed.map(({ period, startMin }) => [period[0], startMin]));
+  return rows.map((row) => {
+    if (!needsLength(row)) return row;
+    const [first, last] = row.period ?? [0, 0];
+    const lastStart =
+      (last > first && periodStarts.get(last)) || row.startMin + (last - first) * minutes;
+    return { ...row, endMin: Math.min(MINUTES_PER_DAY, lastStart + minutes) };
+  });
+}

@@ -1,0 +1,104 @@
+import { pick } from '../collections.js';
+import { parseTime } from '../parse/index.js';
+import { cleanText, subjectKey } from '../text.js';
+import { leastUsedColor } from '../timetable/colors.js';
+import {
+  EVENT_DEFAULTS,
+  EVENT_FIELDS,
+  TIMETABLE_DEFAULTS,
+  TIMETABLE_FIELDS,
+} from '../timetable/schema.js';
+import { asEndMinute } from '../timetable/week.js';
+import { isBreakTitle } from './breaks.js';
+
+/*
+ * A draft is what a file, a QR code or a photo offers, before anything is saved:
+ *   { source, link, target, timetables: [{ name, hours …, included }], rows, rowsMade }
+ * A row is an event whose day and times may still be null. `target`, `included`, `checked` and
+ * `replace` are null until the person chooses, so that their defaults follow what is on the device.
+ */
+
+const BLANK_ROW = {
+  ...EVENT_DEFAULTS,
+  title: '',
+  day: null,
+  startMin: null,
+  endMin: null,
+  timetable: 0,
+  checked: null,
+  replace: null,
+  period: null,
+  timedByBells: false,
+  reading: null,
+  settled: [],
+};
+
+const READER_FIELDS = { start: 'startMin', end: 'endMin' };
+
+export function appendRows(draft, rows) {
+  const made = rows.map((row, index) => ({
+    ...BLANK_ROW,
+    ...row,
+    id: `row-${draft.rowsMade + index}`,
+  }));
+  return { ...draft, rows: [...draft.rows, ...made], rowsMade: draft.rowsMade + made.length };
+}
+
+/** Gives a title the colour that its subject has among `events`, or else the least used one. */
+export function subjectColors(events) {
+  const colors = new Map(events.map(({ title, color }) => [subjectKey(title), color]));
+  return (title) => {
+    const key = subjectKey(title);
+    if (!colors.has(key)) colors.set(key, leastUsedColor([...colors.values()]));
+    return colors.get(key);
+  };
+}
+
+export function createDraft({ source, timetables, link = null }) {
+  const live = timetables.filter(({ deleted }) => !deleted);
+  const settings = live.map((timetable) => ({
+    ...pick({ ...TIMETABLE_DEFAULTS, ...timetable }, TIMETABLE_FIELDS),
+    included: null,
+  }));
+  const rows = live.flatMap(({ events = [] }, timetable) =>
+    events.map((event) => ({
+      ...pick({ ...EVENT_DEFAULTS, ...event }, EVENT_FIELDS),
+      series: event.seriesId ?? null,
+      timetable,
+    })),
+  );
+  const empty = { source, link, target: null, timetables: settings, rows: [], rowsMade: 0 };
+  return appendRows(empty, rows);
+}
+
+function readTimes({ start, end, error }) {
+  const [startMin, endMin] = [start, end].map((text) => (text ? parseTime(text) : null));
+  // The reader's error must block Save, even where it also made a guess.
+  if (error === 'unreadableTime' && startMin !== null && endMin !== null) return {};
+  return { startMin, endMin: asEndMinute(endMin) };
+}
+
+/** Adds a reader's rows. Subjects among `knownEvents` keep the colour that the person knows. */
+export function appendPhotoRows(draft, { rows, photoId, knownEvents = [] }) {
+  const colorOf = subjectColors([...knownEvents, ...draft.rows]);
+  const read = rows.map((row) => {
+    const title = cleanText(row.title ?? '');
+    return {
+      title,
+      location: cleanText(row.location ?? ''),
+      color: colorOf(title),
+      day: row.error === 'unreadableDay' ? null : (row.day ?? null),
+      ...readTimes(row),
+      period: row.period ?? null,
+      checked: isBreakTitle(title) ? false : null,
+      reading: {
+        photoId,
+        raw: row.raw ?? '',
+        box: row.box ?? null,
+        error: row.error ?? null,
+        doubts: (row.doubts ?? []).map((field) => READER_FIELDS[field] ?? field),
+      },
+    };
+  });
+  return appendRows(draft, read);
+}

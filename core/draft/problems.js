@@ -1,0 +1,42 @@
+import { groupBy } from '../collections.js';
+import { eventsOverlap } from '../timetable/overlap.js';
+import { eventSchema, fieldProblems } from '../timetable/schema.js';
+import { needsBells, needsLength } from './bells.js';
+import { afternoonTimes } from './moves.js';
+
+function findErrors(row) {
+  const { startMin, endMin, ...others } = fieldProblems(eventSchema, row);
+  const errors = Object.entries(others).map(([field, problem]) => `${field}.${problem}`);
+  if (needsBells(row)) errors.push('needsBells');
+  else if (needsLength(row)) errors.push('needsLength');
+  else if (startMin || endMin) errors.push(`time.${startMin ?? endMin}`);
+  return errors;
+}
+
+// Rows never change, and an edit keeps the rest, so only the edited ones are checked again.
+const errorsByRow = new WeakMap();
+
+/** Why a row cannot be saved, as codes such as `title.required`. */
+export function rowErrors(row) {
+  if (!errorsByRow.has(row)) errorsByRow.set(row, findErrors(row));
+  return errorsByRow.get(row);
+}
+
+export const isPlaced = (row) => rowErrors(row).every((code) => /^(title|location)\./.test(code));
+
+/** Finds, for any row, those of `events` that share its time. */
+export function overlapFinder(events) {
+  const byDay = groupBy(events, ({ day }) => day);
+  return (row) => byDay.get(row.day)?.filter((e) => e !== row && eventsOverlap(e, row)) ?? [];
+}
+
+/** What to ask about a row, leaving out whatever the person has already answered. */
+export function rowDoubts(row, { isMisspelt, overlaps, clashes }) {
+  return [
+    ...(row.reading?.doubts ?? []),
+    row.reading && afternoonTimes(row) && 'night',
+    isMisspelt && 'spelling',
+    overlaps && 'overlap',
+    clashes && 'clash',
+  ].filter((doubt) => doubt && !row.settled.includes(doubt));
+}

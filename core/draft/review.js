@@ -1,0 +1,131 @@
+import { groupBy } from '../collections.js';
+import { subjectKey } from '../text.js';
+import { LIMITS } from '../timetable/schema.js';
+import { byWeekOrder } from '../timetable/week.js';
+import { slotKey } from './compare.js';
+import { chooseDestination } from './destination.js';
+import { isPlaced, overlapFinder, rowDoubts, rowErrors } from './problems.js';
+import { likelySpellings } from './spellings.js';
+
+const byPlace = (a, b) => byWeekOrder(a, b) || (a.period?.[0] ?? 0) - (b.period?.[0] ?? 0);
+
+/** Rows that a second photo shows again. */
+function findRepeats(rows) {
+  const read = rows.filter(({ reading }) => reading);
+  const keyOf = (row) => `${row.startMin ?? row.period} ${slotKey(row)}`;
+  const repeats = [...groupBy(read, keyOf).values()].flatMap((same) =>
+    same.filter(({ reading }) => reading.photoId !== same[0].reading.photoId),
+  );
+  return new Set(repeats);
+}
+
+function groupSubjects(rows, findsMisreadings) {
+  const groups = groupBy(rows, (row) => `${row.timetable} ${subjectKey(row.title)}`);
+  const subjects = [...groups].map(([key, same]) => ({
+    key,
+    title: same[0].title,
+    timetable: same[0].timetable,
+    rows: same.sort(byPlace),
+  }));
+  const spellings = findsMisreadings ? likelySpellings(subjects) : new Map();
+  return subjects.map((subject) => ({ ...subject, spelling: spellings.get(subject.title) }));
+}
+
+function stateOf({ checked, errors, doubts }) {
+  if (!checked) return 'skipped';
+  if (errors.length) return 'fix';
+  return doubts.length ? 'check' : 'ready';
+}
+
+/** Each row's tick, and what it is to the target: `same`, `changed`, `repeat` or nothing. */
+function decideRows(rows, { pairs, isUpdate }) {
+  const repeats = findRepeats(rows);
+  return rows.map((row) => {
+    const { kind = repeats.has(row) ? 'repeat' : null, event } = pairs.get(row.id) ?? {};
+    const checked = row.checked ?? (kind !== 'same' && kind !== 'repeat');
+    const replaces =
+      kind === 'changed' && (row.replace ?? (isUpdate || slotKey(row) === slotKey(event)));
+    return { row, kind, event, checked, replaces, errors: rowErrors(row) };
+  });
+}
+
+function findBlocker(entries, { included, target }, existing) {
+  if (entries.some(({ state }) => state === 'fix')) return 'errors';
+  const checked = entries.filter((entry) => entry.checked);
+  // An empty timetable in a backup is still worth restoring.
+  if (!included.length || (included.length === 1 && entries.length && !checked.length)) {
+    return 'nothingChecked';
+  }
+  const added = groupBy(
+    checked.filter(({ replaces }) => !replaces),
+    ({ row }) => row.timetable,
+  );
+  const sizeOf = (index) =>
+    (added.get(index)?.length ?? 0) +
+    (target === 'active' && index === included[0] ? existing.length : 0);
+  return included.some((index) => sizeOf(index) > LIMITS.events) ? 'tooManyEvents' : null;
+}
+
+/** Everything that the preview shows and that Save acts on, for a draft on this `device`. */
+export function reviewDraft(draft, device) {
+  const destination = chooseDestination(draft, device);
+  const { included, target, room, canChoose } = destination;
+  const isPhoto = draft.source === 'photo';
+  const includes = new Set(included);
+  const rows = draft.rows.filter(({ timetable }) => includes.has(timetable));
+  const decided = decideRows(rows, destination);
+  const checked = decided.filter((entry) => entry.checked);
+
+  const existing = target === 'active' ? device.active.events : [];
+  const replaced = new Set(checked.filter(({ replaces }) => replaces).map(({ event }) => event));
+  const staying = existing.filter((event) => !replaced.has(event));
+  const clashesOf = overlapFinder(staying);
+  const overlapsOf = overlapFinder(isPhoto ? checked.map(({ row }) => row).filter(isPlaced) : []);
+
+  const decisions = new Map(decided.map((entry) => [entry.row, entry]));
+  const subjects = groupSubjects(rows, isPhoto).map(({ rows: same, spelling, ...subject }) => {
+    const entries = same.map((row) => {
+      const entry = decisions.get(row);
+      const placed = isPlaced(row);
+      const clashes = placed && entry.kind !== 'same' ? clashesOf(row) : [];
+      const overlaps = placed ? overlapsOf(row) : [];
+      const doubts = rowDoubts(row, {
+        isMisspelt: spelling,
+        overlaps: overlaps.length,
+        clashes: clashes.length,
+      });
+      const state = stateOf({ ...entry, doubts });
+      return { ...entry, placed, clashes, overlaps, spelling, doubts, state };
+    });
+    const asks = entries.some(({ checked, doubts }) => checked && doubts.includes('spelling'));
+    return { ...subject, entries, spelling: asks ? spelling : undefined };
+  });
+  // In an updated code the news is a few rows among many that are already there.
+  const isOld = (subject) => subject.entries.every(({ kind }) => kind === 'same');
+  subjects.sort((a, b) => isOld(a) - isOld(b));
+
+  const entries = subjects.flatMap((subject) => subject.entries);
+  const counts = { ready: 0, check: 0, fix: 0, skipped: 0 };
+  for (const { state } of entries) counts[state]++;
+  const newTimetables = included.length - (target === 'active' ? 1 : 0);
+  return {
+    target,
+    canChoose,
+    included,
+    room,
+    subjects,
+    entries,
+    staying,
+    counts,
+    blocker: findBlocker(entries, destination, existing),
+    needsPurchase: newTimetables > device.timetablesLeft,
+  };
+}
+
+/** The next row to look at after `afterId`, errors before doubts, going round at the end. */
+export function nextProblem({ entries }, afterId) {
+  const at = entries.findIndex(({ row }) => row.id === afterId);
+  const others = [...entries.slice(at + 1), ...entries.slice(0, Math.max(at, 0))];
+  const find = (wanted) => others.find(({ state }) => state === wanted);
+  return find('fix') ?? find('check');
+}

@@ -1,0 +1,70 @@
+import { distance } from 'fastest-levenshtein';
+import { countCharacters, subjectKey } from '../text.js';
+
+// Shapes that readers confuse, each folded to one of its kind.
+const LOOK_ALIKES = {
+  0: 'o',
+  1: 'l',
+  i: 'l',
+  '|': 'l',
+  5: 's',
+  rn: 'm',
+  力: 'カ',
+  工: 'エ',
+  一: 'ー',
+};
+const LOOK_ALIKE = /rn|[01i|5力工一]/g;
+
+// "English 1" and "English 2", or "Junior A" and "Junior B", are different classes.
+const LEVEL = /(\d+|(?<![A-Za-z])([A-Z]|[IVX]+))\)?$/;
+
+function describe({ title, rows }) {
+  // Decomposed, so that one wrong stroke in a Hangul syllable counts for less than a wrong word.
+  const shape = subjectKey(title)
+    .replace(LOOK_ALIKE, (text) => LOOK_ALIKES[text])
+    .replace(/[^\p{L}\p{N}]/gu, '')
+    .normalize('NFD');
+  const plain = title.normalize('NFKC');
+  return {
+    title,
+    shape,
+    level: plain.match(LEVEL)?.[1],
+    stem: subjectKey(plain.replace(LEVEL, '')),
+    count: rows.length,
+    doubted: rows.every(({ reading }) => reading?.doubts.includes('title')),
+  };
+}
+
+function slipsAllowed(odd, usual) {
+  if (odd.shape.length >= 10) return 2;
+  if (countCharacters(odd.title) >= 4 && odd.shape.length >= 5) return 1;
+  // Short names are one step from each other by nature (과학 and 화학, PSA and PSS).
+  const isStray = odd.count === 1 && usual.count >= 2;
+  return isStray && odd.doubted && odd.shape.length >= 2 ? 1 : 0;
+}
+
+function isMisreadingOf(odd, usual) {
+  const otherLevel = odd.level !== usual.level;
+  if (otherLevel && ((odd.level && usual.level) || odd.stem === usual.stem)) return false;
+  const allowed = slipsAllowed(odd, usual);
+  return (
+    Math.abs(odd.shape.length - usual.shape.length) <= allowed &&
+    distance(odd.shape, usual.shape) <= allowed
+  );
+}
+
+/** Maps the title of each subject that looks like a misreading to the likelier spelling. */
+export function likelySpellings(subjects) {
+  const likeliestFirst = subjects
+    .map(describe)
+    .filter(({ shape }) => shape)
+    .sort((a, b) => b.count - a.count || a.doubted - b.doubted);
+  const spellings = new Map();
+  const accepted = [];
+  for (const subject of likeliestFirst) {
+    const usual = accepted.find((other) => isMisreadingOf(subject, other));
+    if (usual) spellings.set(subject.title, usual.title);
+    else accepted.push(subject);
+  }
+  return spellings;
+}
