@@ -1,1 +1,5 @@
-export {};
+export * from './localNotifier.js';
+export * from './plan.js';
+export * from './reconcile.js';
+export { nextRemindedDate, reminderLead, reminderTime, timetableReminds } from './rules.js';
+export * from './silence.js';

@@ -1,0 +1,73 @@
+const ATTEMPTS = 3;
+
+/**
+ * What the Notifier is asked to keep for a planned reminder. The zone is part of it because
+ * Android does not move an armed alarm when the zone changes: a new zone must replace them all.
+ */
+export const toNotifierRequest = ({ id, weekday, min, at, repeats, eventIds }, words, zone) => ({
+  id,
+  weekday,
+  min,
+  details: { ...words, eventIds, zone, at: repeats ? undefined : at },
+});
+
+const fingerprint = ({ weekday, min, details }) => JSON.stringify([weekday, min, details]);
+
+/** Makes every call that it safely can, so that one bad entry does not cost the others. */
+async function applyDifference(notifier, wanted) {
+  const pending = new Map((await notifier.list()).map((request) => [request.id, request]));
+  const wantedIds = new Set(wanted.map((request) => request.id));
+  const errors = [];
+  const stuck = [];
+
+  // Cancelling comes first: past the cap iOS drops entries without a word, and Android throws.
+  for (const request of [...pending.values()].filter(({ id }) => !wantedIds.has(id))) {
+    try {
+      await notifier.cancel(request.id);
+      pending.delete(request.id);
+    } catch (error) {
+      errors.push(error);
+      stuck.push(request);
+    }
+  }
+
+  for (const request of wanted) {
+    const { id, weekday, min, details } = request;
+    const current = pending.get(id);
+    if (current && fingerprint(current) === fingerprint(request)) continue;
+    const wouldDouble = stuck.some((other) => other.weekday === weekday && other.min === min);
+    if (!current && (wouldDouble || pending.size >= notifier.capacity)) continue;
+    // Counted even if the call fails, since the system may have taken it all the same.
+    pending.set(id, request);
+    await notifier.schedule(id, weekday, min, details).catch((error) => errors.push(error));
+  }
+  if (errors.length) throw errors[0];
+}
+
+/**
+ * Returns `reconcile()`, which makes the Notifier's pending list equal `await readWanted()`.
+ * It keeps no record of its own, so a run that was killed half-way is repaired by the next.
+ * Runs never interleave: calls made during one share the next, which reads the newest state.
+ * The promise rejects if the list still differs after a few attempts.
+ */
+export function createReconciler(notifier, readWanted) {
+  let latest = Promise.resolve();
+  let isWaiting = false;
+
+  async function run() {
+    isWaiting = false;
+    for (let attempt = 1; ; attempt++) {
+      try {
+        return await applyDifference(notifier, await readWanted());
+      } catch (error) {
+        if (attempt === ATTEMPTS) throw error;
+      }
+    }
+  }
+
+  return function reconcile() {
+    if (!isWaiting) latest = latest.then(run, run);
+    isWaiting = true;
+    return latest;
+  };
+}

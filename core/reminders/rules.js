@@ -1,0 +1,38 @@
+import {
+  dayNumberOf,
+  minuteOfWeek,
+  nextOccurrence,
+  wallMinuteOf,
+  weekdayAndMinute,
+  writeDayNumber,
+} from './wallClock.js';
+
+/** Minutes of warning that the event gets on this device, or null when its reminder is off. */
+export function reminderLead(event, { defaultReminderMin, overrides }) {
+  const { reminderMode, reminderMin } = overrides?.[event.id] ?? event;
+  if (reminderMode === 'off') return null;
+  return reminderMode === 'custom' ? reminderMin : defaultReminderMin;
+}
+
+/** The active timetable and shared ones remind, unless the user has set their switch. */
+export const timetableReminds = (timetable, { activeTimetableId, timetableSwitches }) =>
+  !timetable.deleted &&
+  (timetableSwitches?.[timetable.id] ??
+    (timetable.id === activeTimetableId || Boolean(timetable.familyGroupId)));
+
+export const ringMinute = ({ day, startMin }, lead) => minuteOfWeek(day, startMin - lead);
+
+/** When in the week a reminder rings; Monday 0:05 less 10 minutes is Sunday 23:55. */
+export const reminderTime = (event, lead) => ({
+  ...weekdayAndMinute(ringMinute(event, lead)),
+  dayBefore: lead > event.startMin,
+});
+
+/** The date (`YYYY-MM-DD`) of the first occurrence of the event whose reminder is still to ring. */
+export function nextRemindedDate(event, lead, { pausedUntil }, now) {
+  const dateAfter = (wallMinute) =>
+    writeDayNumber(dayNumberOf(nextOccurrence(ringMinute(event, lead), wallMinute) + lead));
+  const date = dateAfter(wallMinuteOf(now));
+  if (!pausedUntil || date >= pausedUntil) return date;
+  return dateAfter(wallMinuteOf(new Date(`${pausedUntil}T00:00`)) - lead - 1);
+}
