@@ -1,1 +1,3 @@
-export {};
+export * from './link.js';
+export * from './qrCode.js';
+export * from './together.js';

@@ -1,0 +1,62 @@
+import { CodedError } from '../errors.js';
+import { checkExport } from '../timetable/exportFile.js';
+import { LIMITS } from '../timetable/schema.js';
+import { byWeekOrder } from '../timetable/week.js';
+import { FORMAT_MARK, packPayload, unpackPayload } from './payload.js';
+import { slimExport } from './slim.js';
+
+/** `<baseUrl>/s#<payload>`. Browsers never send what follows "#", so no server sees the data. */
+export function encodeShareLink(timetable, { baseUrl, withNotes = false }) {
+  const payload = packPayload(JSON.stringify(slimExport(timetable, withNotes)));
+  return `${baseUrl.replace(/\/?$/, '/')}s#${payload}`;
+}
+
+const PERCENT_ESCAPE = /%(?:25)*([0-7][0-9a-f])/gi;
+// Line breaks, invisible break points, mail's quote marks and soft breaks, and Markdown's escapes.
+const ADDED_IN_TRANSIT = /[\s\u00ad\u200b-\u200f\u2060>=\\]/g;
+// A later format's mark is a higher digit. A short "/s#2" is some other site's anchor.
+const LINK = /\/s\/?#(1[\w-]*|[2-9][\w-]{24,}|$)/g;
+const MOST_LINKS_TRIED = 3;
+
+function findPayloads(text) {
+  const restored = text
+    .replace(PERCENT_ESCAPE, (_, hex) => String.fromCharCode(parseInt(hex, 16)))
+    .replace(ADDED_IN_TRANSIT, '');
+  return Array.from(restored.matchAll(LINK), ([, payload]) => payload || FORMAT_MARK);
+}
+
+function parseJson(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new CodedError('damagedLink');
+  }
+}
+
+function readPayload(payload) {
+  if (!payload.startsWith(FORMAT_MARK)) throw new CodedError('newerFormat');
+  const data = parseJson(unpackPayload(payload));
+  // Counted first, so that a million tiny timetables are not each checked.
+  if (data?.timetables?.length !== 1) throw new CodedError('damagedLink');
+  const [timetable] = checkExport(data).timetables;
+  timetable.events.sort(byWeekOrder);
+  return timetable;
+}
+
+/**
+ * The timetable of the first whole link in `text`; a chat may quote a shortened one before it.
+ * Throws `notShareLink`, `damagedLink`, `newerFormat`, `linkTooLarge` or what `checkExport` does.
+ */
+export function decodeShareLink(text) {
+  if (text.length > LIMITS.fileBytes) throw new CodedError('linkTooLarge');
+  let failure = new CodedError('notShareLink');
+  for (const payload of findPayloads(text).slice(0, MOST_LINKS_TRIED)) {
+    try {
+      return readPayload(payload);
+    } catch (error) {
+      if (error.code !== 'damagedLink') throw error;
+      failure = error;
+    }
+  }
+  throw failure;
+}

@@ -1,0 +1,23 @@
+import levels from 'qrcode/lib/core/error-correction-level.js';
+import versions from 'qrcode/lib/core/version.js';
+
+const MOST_BYTES = 2500;
+const STRONGEST_FIRST = ['H', 'Q', 'M', 'L'];
+
+/** The white border that scanners need on every side, in modules. */
+export const QUIET_MODULES = 4;
+
+/**
+ * The smallest QR code that holds `link`, at the highest error correction that does not make it
+ * denser; `null` when the link is too large for a code.
+ */
+export function planQrCode(link) {
+  const bytes = new TextEncoder().encode(link).length;
+  if (bytes > MOST_BYTES) return null;
+  for (let version = 1; ; version++) {
+    const level = STRONGEST_FIRST.find(
+      (name) => versions.getCapacity(version, levels[name]) >= bytes,
+    );
+    if (level) return { version, level, modules: 17 + 4 * version };
+  }
+}

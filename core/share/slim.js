@@ -1,0 +1,46 @@
+import { EVENT_DEFAULTS, EXPORT_FORMAT, TIMETABLE_DEFAULTS } from '../timetable/schema.js';
+import { byWeekOrder } from '../timetable/week.js';
+import { PALETTES, PALETTE_SIZE } from './dictionary.js';
+
+// In the dictionary's order: what a subject's lessons have in common, then the day, then the time.
+const TIMETABLE_KEYS = ['name', 'startHour', 'endHour', 'hideWeekend'];
+const SUBJECT_KEYS = ['title', 'location', 'note', 'color', 'seriesId'];
+const EVENT_KEYS = [...SUBJECT_KEYS, 'reminderMode', 'reminderMin', 'day', 'startMin', 'endMin'];
+
+// Even the default colour is written: with its series number it is one quote of the dictionary.
+const { color, ...OMITTED_VALUES } = EVENT_DEFAULTS;
+
+const withoutDefaults = (object, keys, defaults) =>
+  Object.fromEntries(
+    keys.filter((key) => object[key] !== defaults[key]).map((key) => [key, object[key]]),
+  );
+
+const placeInPalette = (hex) => Math.max(0, ...PALETTES.map((palette) => palette.indexOf(hex)));
+
+/** Each series takes the number that follows its colour in the dictionary, so it costs nothing. */
+function numberSeries(events) {
+  const numbers = new Map();
+  const nextNumbers = Array.from({ length: PALETTE_SIZE }, (_, place) => place);
+  return events.map((event) => {
+    const series = event.seriesId ?? event;
+    if (!numbers.has(series)) {
+      const place = placeInPalette(event.color);
+      numbers.set(series, nextNumbers[place]);
+      nextNumbers[place] += PALETTE_SIZE;
+    }
+    return { ...event, seriesId: numbers.get(series) };
+  });
+}
+
+const byTimeOfDay = (a, b) =>
+  a.startMin - b.startMin || a.endMin - b.endMin || a.seriesId - b.seriesId || a.day - b.day;
+
+/** A valid export file of one timetable, without anything that an import replaces or defaults. */
+export function slimExport(timetable, withNotes) {
+  const keys = withNotes ? EVENT_KEYS : EVENT_KEYS.filter((key) => key !== 'note');
+  const events = numberSeries([...timetable.events].sort(byWeekOrder))
+    .sort(byTimeOfDay)
+    .map((event) => withoutDefaults(event, keys, OMITTED_VALUES));
+  const fields = withoutDefaults(timetable, TIMETABLE_KEYS, TIMETABLE_DEFAULTS);
+  return { format: EXPORT_FORMAT, timetables: [{ ...fields, events }] };
+}
