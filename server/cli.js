@@ -1,0 +1,49 @@
+#!/usr/bin/env node
+import { readFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { SETTING_HELP, readSettings } from './settings.js';
+
+const HELP = `Usage: weekly-timetable [--help] [--version]
+
+Serves the Weekly Timetable Planner and its API. Settings come from the environment:
+
+${Object.entries(SETTING_HELP)
+  .map(([name, help]) => `  ${name.padEnd(21)}${help}`)
+  .join('\n')}`;
+
+const OPTIONS = {
+  help: { type: 'boolean', short: 'h' },
+  version: { type: 'boolean', short: 'v' },
+};
+
+const LISTEN_PROBLEMS = {
+  EADDRINUSE: 'That port is in use. Choose another with PORT.',
+  EADDRNOTAVAIL: 'HOST is not an address of this machine.',
+  ENOTFOUND: 'HOST is not a name that this machine knows.',
+};
+
+async function serve(settings) {
+  // Loaded here so that --help and a bad setting answer at once.
+  const { createServer, listen } = await import('./createServer.js');
+  const server = await createServer(settings);
+  const address = await listen(server);
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => server.close());
+
+  console.log(`Weekly Timetable Planner is running at ${address}`);
+  console.log(`Data: ${settings.databaseUrl ? 'PostgreSQL' : settings.databaseFile}`);
+  if (settings.photoReader === 'sample') {
+    console.log('PHOTO_READER=sample: photos are not read, and every one gives the same rows.');
+  }
+}
+
+try {
+  const { values } = parseArgs({ options: OPTIONS });
+  if (values.help) console.log(HELP);
+  else if (values.version) {
+    console.log(JSON.parse(readFileSync(new URL('../package.json', import.meta.url))).version);
+  } else await serve(readSettings(process.env));
+} catch (error) {
+  const advice = LISTEN_PROBLEMS[error.code];
+  console.error(`weekly-timetable: ${error.message}${advice ? `\n${advice}` : ''}`);
+  process.exit(1);
+}

@@ -1,0 +1,6 @@
+import * as photoQuota from './001-photo-quota.js';
+
+/** Run in the order of their names. A released one is never changed: add another. */
+export const MIGRATIONS = {
+  '001-photo-quota': photoQuota,
+};

@@ -1,0 +1,47 @@
+import { mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
+import { IN_MEMORY } from '../settings.js';
+import { MIGRATIONS } from './migrations/index.js';
+
+const CONNECT_TIMEOUT_MS = 10_000;
+
+async function sqlite(file) {
+  const { default: Database } = await import('better-sqlite3');
+  if (file !== IN_MEMORY) mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  const database = new Database(file);
+  database.pragma('journal_mode = WAL');
+  // What the server has acknowledged must survive a power cut.
+  database.pragma('synchronous = FULL');
+  return new SqliteDialect({ database });
+}
+
+async function postgres(connectionString, log) {
+  const { Pool } = await import('pg');
+  const pool = new Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
+  // The pool replaces an idle connection that drops; unheard, the event would end the process.
+  pool.on('error', (error) => log.warn({ err: error }, 'database connection lost'));
+  return new PostgresDialect({ pool });
+}
+
+async function migrate(db) {
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+}
+
+/** A migrated Kysely instance. Names are camelCase in code and snake_case in the database. */
+export async function openDatabase({ databaseUrl, databaseFile }, log) {
+  let db;
+  try {
+    const dialect = await (databaseUrl ? postgres(databaseUrl, log) : sqlite(databaseFile));
+    db = new Kysely({ dialect, plugins: [new CamelCasePlugin()] });
+    await migrate(db);
+    return db;
+  } catch (cause) {
+    await db?.destroy();
+    const where = databaseUrl ? 'DATABASE_URL' : `${databaseFile} (DATA_DIR)`;
+    const why = cause.message || cause.code;
+    throw new Error(`Cannot open the database at ${where}: ${why}`, { cause });
+  }
+}

@@ -1,0 +1,3 @@
+export default async function healthRoutes(server) {
+  server.get('/health', async () => ({ status: 'ok' }));
+}

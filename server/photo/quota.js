@@ -1,0 +1,61 @@
+import { createHmac } from 'node:crypto';
+import { Refusal } from '../http/errors.js';
+
+const RETRY_WINDOW_MS = 24 * 60 * 60 * 1000;
+
+/**
+ * Equal only for the same picture sent again under the same random key. The key stays with the
+ * sender, so a stored ticket cannot be matched to a picture even by someone who has the picture.
+ */
+export const retryTicket = (key, image) => createHmac('sha256', key).update(image).digest('hex');
+
+const limitReached = (used, limit) =>
+  new Refusal(402, 'photoLimit', `All ${limit} photo reads are used.`, { used, limit });
+
+async function readsUsed(db, owner) {
+  const usage = db.selectFrom('photoUsage').select('used').where('owner', '=', owner);
+  return (await usage.executeTakeFirst())?.used ?? 0;
+}
+
+/** Refuses before any work is done. `owner` is any string, such as `install:<uuid>`. */
+export async function checkQuota(db, { owner, limit, ticket }) {
+  const used = await readsUsed(db, owner);
+  if (used < limit) return;
+  const paidFor = await db
+    .selectFrom('photoRetries')
+    .select('ticket')
+    .where((where) => where.and({ owner, ticket }))
+    .where('expiresAt', '>', new Date().toISOString())
+    .executeTakeFirst();
+  if (!paidFor) throw limitReached(used, limit);
+}
+
+/** Counts a read unless its ticket was counted before, and gives the number used. */
+export async function spendRead(db, { owner, limit, ticket }) {
+  await db.deleteFrom('photoRetries').where('expiresAt', '<=', new Date().toISOString()).execute();
+
+  return db.transaction().execute(async (transaction) => {
+    const isNew = await transaction
+      .insertInto('photoRetries')
+      .values({ owner, ticket, expiresAt: new Date(Date.now() + RETRY_WINDOW_MS).toISOString() })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('ticket')
+      .executeTakeFirst();
+    if (!isNew) return readsUsed(transaction, owner);
+
+    // One statement tests and raises the count, so parallel requests cannot pass the limit.
+    const counted = await transaction
+      .insertInto('photoUsage')
+      .values({ owner, used: 1 })
+      .onConflict((conflict) =>
+        conflict
+          .column('owner')
+          .doUpdateSet((row) => ({ used: row('photoUsage.used', '+', 1) }))
+          .where('photoUsage.used', '<', limit),
+      )
+      .returning('used')
+      .executeTakeFirst();
+    if (!counted) throw limitReached(await readsUsed(transaction, owner), limit);
+    return counted.used;
+  });
+}

@@ -1,0 +1,49 @@
+import { buffer } from 'node:stream/consumers';
+import sharp from 'sharp';
+import { PHOTO_LIMITS } from '#core';
+import { Refusal } from '../http/errors.js';
+
+// Its cache would hold on to pictures after their request has ended.
+sharp.cache(false);
+
+const FORM_LIMITS = { fileSize: PHOTO_LIMITS.bytes, files: 1, fields: 8, fieldSize: 32 * 1024 };
+const LARGEST_FORM = FORM_LIMITS.fileSize + FORM_LIMITS.fields * FORM_LIMITS.fieldSize;
+
+/** JPEG, PNG and WebP. sharp would also parse SVG and others, which we never need to risk. */
+const SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
+
+const tooLarge = (limit) => new Refusal(413, 'tooLarge', `The picture is over ${limit}.`);
+const tooManyBytes = () => tooLarge(`${PHOTO_LIMITS.bytes / 2 ** 20} MB`);
+const badForm = () =>
+  new Refusal(400, 'badRequest', 'Send multipart form data with one file, named "image".');
+
+export const notAnImage = () =>
+  new Refusal(415, 'notAnImage', 'The file is not a whole JPEG, PNG or WebP picture.');
+
+/** The form's fields, with the picture as a Buffer in `image`. Nothing touches the disk. */
+export async function readForm(request) {
+  if (Number(request.headers['content-length']) > LARGEST_FORM) throw tooManyBytes();
+  const form = {};
+  try {
+    for await (const part of request.parts({ limits: FORM_LIMITS })) {
+      part.file?.once('limit', () => part.file.destroy(tooManyBytes()));
+      if (part.file?.truncated) throw tooManyBytes();
+      form[part.fieldname] = part.file ? await buffer(part.file) : part.value;
+    }
+  } catch (error) {
+    throw error instanceof Refusal ? error : badForm();
+  }
+  if (!Buffer.isBuffer(form.image)) throw badForm();
+  return form;
+}
+
+/** Reads only the header, so a small file that unpacks to a huge picture is refused at once. */
+export async function checkImage(image) {
+  if (!SIGNATURE.test(image.toString('latin1', 0, 12))) throw notAnImage();
+  const { width, height } = await sharp(image, { limitInputPixels: false })
+    .metadata()
+    .catch(() => Promise.reject(notAnImage()));
+  if (width * height > PHOTO_LIMITS.pixels) {
+    throw tooLarge(`${PHOTO_LIMITS.pixels / 1e6} megapixels`);
+  }
+}
