@@ -1,1 +1,2 @@
+export * from './crop.js';
 export * from './limits.js';
