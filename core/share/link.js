@@ -8,7 +8,9 @@ import { slimExport } from './slim.js';
 /** `<baseUrl>/s#<payload>`. Browsers never send what follows "#", so no server sees the data. */
 export function encodeShareLink(timetable, { baseUrl, withNotes = false }) {
   const payload = packPayload(JSON.stringify(slimExport(timetable, withNotes)));
-  return `${baseUrl.replace(/\/?$/, '/')}s#${payload}`;
+  // The base is an address or a bare scheme, with or without its closing slashes.
+  const base = baseUrl.replace(/\/+$/, '');
+  return `${base}${base.endsWith(':') ? '//' : '/'}s#${payload}`;
 }
 
 const PERCENT_ESCAPE = /%(?:25)*([0-7][0-9a-f])/gi;

@@ -97,7 +97,8 @@ for (const [how, text] of Object.entries(IN_TRANSIT)) {
   });
 }
 
-test('a base address may end in a slash', () => {
+test('a base may end in a slash, or be a bare scheme', () => {
+  assert.match(encodeShareLink(week, { baseUrl: 'weeklytimetable:/' }), /^weeklytimetable:\/\/s#1/);
   assert.equal(encodeShareLink(week, { baseUrl: `${BASE.baseUrl}/` }), link);
 });
 
