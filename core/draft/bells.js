@@ -1,37 +1,40 @@
 import { MINUTES_PER_DAY } from '../timetable/week.js';
 
-const pattern = (firstStart, lessonMin, breakMin, lunchAfter, lunchMin) => ({
+const pattern = (firstStart, lessonMin, breakMin, lunchAfter, lunchMin, longBreaks = {}) => ({
   firstStart,
   lessonMin,
   breakMin,
   lunchAfter,
   lunchMin,
+  longBreaks,
   adjusted: {},
 });
 
-/** Typical days, as a starting point. Lunch stands in place of the break after its period. */
+/** Typical days, as a starting point. Lunch and long breaks stand in place of the usual break. */
 export const BELL_PATTERNS = {
   koPrimary: pattern(540, 40, 10, 4, 50),
   koMiddle: pattern(540, 45, 10, 4, 60),
   koHigh: pattern(520, 50, 10, 4, 60),
-  jaPrimary: { ...pattern(525, 45, 5, 4, 80), adjusted: { 3: { startMin: 640, endMin: 685 } } },
+  jaPrimary: pattern(525, 45, 5, 4, 80, { 2: 20 }),
   jaSecondary: pattern(530, 50, 10, 4, 50),
   jaUniversity: pattern(540, 90, 10, 2, 50),
-  enSecondary: { ...pattern(540, 60, 0, 4, 50), adjusted: { 3: { startMin: 680, endMin: 740 } } },
+  enSecondary: pattern(540, 60, 0, 4, 50, { 2: 20 }),
 };
 
 /**
  * `[{ startMin, endMin }]`, indexed by period from 0 (the Korean "0교시") to `lastPeriod`.
- * The periods after an adjusted one follow it, so one change makes room for a long break.
+ * The periods after an adjusted one follow it, so one change makes room for an assembly.
  */
 export function bellTimes(bells, lastPeriod) {
-  const { firstStart, lessonMin, breakMin, lunchAfter, lunchMin, adjusted } = bells;
+  const { firstStart, lessonMin, breakMin, lunchAfter, lunchMin, longBreaks, adjusted } = bells;
+  const pauseAfter = (period) =>
+    period === lunchAfter ? lunchMin : (longBreaks[period] ?? breakMin);
   const times = [];
   for (let period = 0; period <= lastPeriod; period++) {
     const usualStart =
       period <= 1
         ? firstStart - (1 - period) * (lessonMin + breakMin)
-        : times[period - 1].endMin + (period - 1 === lunchAfter ? lunchMin : breakMin);
+        : times[period - 1].endMin + pauseAfter(period - 1);
     const startMin = adjusted[period]?.startMin ?? usualStart;
     times.push({ startMin, endMin: adjusted[period]?.endMin ?? startMin + lessonMin });
   }

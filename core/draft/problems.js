@@ -22,6 +22,9 @@ export function rowErrors(row) {
   return errorsByRow.get(row);
 }
 
+/** Errors that one answer for the whole timetable clears, so they are not raised row by row. */
+export const isSharedQuestion = (code) => code === 'needsBells' || code === 'needsLength';
+
 export const isPlaced = (row) => rowErrors(row).every((code) => /^(title|location)\./.test(code));
 
 /** Finds, for any row, those of `events` that share its time. */

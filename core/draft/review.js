@@ -4,7 +4,7 @@ import { LIMITS } from '../timetable/schema.js';
 import { byWeekOrder } from '../timetable/week.js';
 import { slotKey } from './compare.js';
 import { chooseDestination } from './destination.js';
-import { isPlaced, overlapFinder, rowDoubts, rowErrors } from './problems.js';
+import { isPlaced, isSharedQuestion, overlapFinder, rowDoubts, rowErrors } from './problems.js';
 import { likelySpellings } from './spellings.js';
 
 const byPlace = (a, b) => byWeekOrder(a, b) || (a.period?.[0] ?? 0) - (b.period?.[0] ?? 0);
@@ -126,6 +126,8 @@ export function reviewDraft(draft, device) {
 export function nextProblem({ entries }, afterId) {
   const at = entries.findIndex(({ row }) => row.id === afterId);
   const others = [...entries.slice(at + 1), ...entries.slice(0, Math.max(at, 0))];
-  const find = (wanted) => others.find(({ state }) => state === wanted);
-  return find('fix') ?? find('check');
+  return (
+    others.find(({ state, errors }) => state === 'fix' && !errors.every(isSharedQuestion)) ??
+    others.find(({ state }) => state === 'check')
+  );
 }
