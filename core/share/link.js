@@ -16,8 +16,9 @@ export function encodeShareLink(timetable, { baseUrl, withNotes = false }) {
 const PERCENT_ESCAPE = /%(?:25)*([0-7][0-9a-f])/gi;
 // Line breaks, invisible break points, mail's quote marks and soft breaks, and Markdown's escapes.
 const ADDED_IN_TRANSIT = /[\s\u00ad\u200b-\u200f\u2060>=\\]/g;
-// A later format's mark is a higher digit. A short "/s#2" is some other site's anchor.
-const LINK = /\/s\/?#(1[\w-]*|[2-9][\w-]{24,}|$)/g;
+// Tracking parameters may come before the "#". A later format's mark is a higher digit, but a short
+// "/s#2" is some other site's anchor.
+const LINK = /\/s\/?(?:\?[^#/]*)?#(1[\w-]*|[2-9][\w-]{24,}|$)/g;
 const MOST_LINKS_TRIED = 3;
 
 function findPayloads(text) {

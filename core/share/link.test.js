@@ -86,6 +86,7 @@ const IN_TRANSIT = {
   'wrapped and quoted in a mail': wrapped('\n> '),
   'with invisible break points': wrapped('\u200b'),
   'percent-encoded by a redirect': `https://chat.example/out?to=${encodeURIComponent(link)}&id=7`,
+  'with tracking parameters added': link.replace('#', '?utm_source=chat&id=7#'),
   'percent-encoded twice': encodeURIComponent(encodeURIComponent(link)),
   'after a lone percent sign': `100% right: ${link}`,
   'after its own shortened preview': `${link.slice(0, 60)}… ${link}`,
