@@ -3,6 +3,8 @@ export const cleanText = (text) => text.trim().normalize('NFC');
 /** Counts code points, so that an emoji or a rare kanji is one character and not two. */
 export const countCharacters = (text) => Array.from(text).length;
 
+export const utf8Length = (text) => new TextEncoder().encode(text).length;
+
 // Marks, joiners, variation selectors, skin tones and tags belong to the character before them.
 const CONTINUES_CHARACTER = /[\p{M}\u200d\u{1f3fb}-\u{1f3ff}\u{e0020}-\u{e007f}]/u;
 const FLAG_HALVES = /[\u{1f1e6}-\u{1f1ff}]*$/u;

@@ -1,3 +1,4 @@
+import { pick } from '../collections.js';
 import { EVENT_FIELDS, TIMETABLE_FIELDS } from './schema.js';
 
 /*
@@ -52,4 +53,16 @@ export function diffTimetables(before, after) {
 export function reverseChange(before, after, newId) {
   const change = diffTimetables(after, before);
   return { ...change, add: change.add.map((event) => ({ ...event, id: newId() })) };
+}
+
+/**
+ * Puts what changed from `base` to `mine` on top of `theirs`. An event that both changed is taken
+ * whole from `mine`, since one side's start and the other's end might not fit together.
+ */
+export function rebaseTimetable(base, mine, theirs) {
+  const change = diffTimetables(base, mine);
+  const updated = new Set(change.update.map(({ id }) => id));
+  const update = mine.events.filter(({ id }) => updated.has(id));
+  const fields = change.fields && pick(mine, TIMETABLE_FIELDS);
+  return applyChange(theirs, { ...change, fields, update }, { updatedAt: mine.updatedAt });
 }

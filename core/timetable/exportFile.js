@@ -1,6 +1,6 @@
 import { pick } from '../collections.js';
 import { CodedError } from '../errors.js';
-import { cutText } from '../text.js';
+import { cutText, utf8Length } from '../text.js';
 import { EXPORT_FORMAT, LIMITS, eventSchema, exportSchema, timetableSchema } from './schema.js';
 import { DAYS } from './week.js';
 
@@ -35,7 +35,7 @@ export function checkExport(data) {
 
 const isTooLarge = (text) =>
   text.length > LIMITS.fileBytes ||
-  (text.length * 3 > LIMITS.fileBytes && new TextEncoder().encode(text).length > LIMITS.fileBytes);
+  (text.length * 3 > LIMITS.fileBytes && utf8Length(text) > LIMITS.fileBytes);
 
 export function readExport(text) {
   if (isTooLarge(text)) throw new CodedError('fileTooLarge');

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { useChoose } from '../../context/choices';
+import { showWeek } from '../shell/showWeek';
+import { useCommitEdit } from '../timetables/useCommitEdit';
+
+/** How both editors end: by saving a change or deleting events, and returning to Week. */
+export function useEditorActions(timetable, editor) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const choose = useChoose();
+  const commit = useCommitEdit();
+
+  function finish(change, message) {
+    if (!commit({ changes: { [timetable.id]: change } }, message)) return;
+    editor.markSaved();
+    showWeek(navigation);
+  }
+
+  /** `scopes` are the `{ label, events }` to offer. */
+  async function confirmDelete(scopes) {
+    const name = scopes[0].events[0].title;
+    const events = await choose({
+      title: t('editor.deleteTitle', { name }),
+      options: scopes.map(({ label, events: value }) => ({ label, value, icon: Trash, danger: true })),
+      cancelLabel: t('actions.cancel'),
+    });
+    if (events) finish({ remove: events.map(({ id }) => id) }, t('actions.deleted', { name }));
+  }
+
+  return { finish, confirmDelete };
+}

@@ -1,0 +1,59 @@
+import {
+  applyChange,
+  blankForm,
+  changeFromForm,
+  formOfEvents,
+  formProblems,
+  subjectKey,
+} from '@weekly-timetable/core';
+import { useState } from 'react';
+import { useLeaveGuard } from '../shell/useLeaveGuard';
+
+/**
+ * The state of either editor. `edited` are the stored events that it stands for, none for new
+ * ones, which start from `blank`: `{ days, startMin }`.
+ */
+export function useEventForm(timetable, edited, blank) {
+  const [initial] = useState(() => (edited.length ? formOfEvents(edited) : blankForm(timetable, blank)));
+  const [changes, setChanges] = useState({});
+  const form = { ...initial, ...changes };
+  const changedFields = Object.keys(changes).filter((key) => String(form[key]) !== String(initial[key]));
+  const markSaved = useLeaveGuard(changedFields.length > 0);
+  const problems = formProblems(form);
+
+  function update(fields) {
+    // Typing over a suggested subject means another subject, which is not part of its series.
+    const leavesSeries = 'title' in fields && subjectKey(fields.title) !== subjectKey(form.title);
+    setChanges(({ seriesId, ...rest }) => ({
+      ...rest,
+      ...(seriesId && !leavesSeries && { seriesId }),
+      ...fields,
+    }));
+  }
+
+  const toChange = (newId, overrides) => changeFromForm({ form, initial, edited, ...overrides }, newId);
+
+  // The timetable as it would be after saving, for the overlap warning and the list of days.
+  let previewIds = 0;
+  const change = toChange(() => `preview-${previewIds++}`);
+  const preview = {
+    events: applyChange(timetable, change, {}).events,
+    ids: [...change.add, ...change.update].map(({ id }) => id),
+  };
+
+  return {
+    form,
+    update,
+    changedFields,
+    preview,
+    toChange,
+    markSaved,
+    canSave: Object.keys(problems).length === 0,
+    // A field that is still empty is not an error until it has been touched.
+    problems: {
+      ...problems,
+      title: 'title' in changes ? problems.title : undefined,
+      days: 'days' in changes ? problems.days : undefined,
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { DrawerContentScrollView, useDrawerStatus } from '@react-navigation/drawer';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GAP, RADIUS, useTheme } from '../../context/theme';
+import ListRow from '../ui/ListRow';
+import Text from '../ui/Text';
+
+export default function DrawerMenu({ entries, state, navigation }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  // Closed, it only lies off the screen, where a keyboard or screen reader could still reach it.
+  const isClosed = useDrawerStatus() === 'closed';
+  const current = state.routes[state.index].name;
+
+  return (
+    <DrawerContentScrollView aria-hidden={isClosed}>
+      <Text size="heading" style={styles.name}>
+        {t('appName')}
+      </Text>
+      {entries.map(({ route, icon, labelKey }) => (
+        <ListRow
+          key={route}
+          role="link"
+          tabIndex={isClosed ? -1 : 0}
+          icon={icon}
+          label={t(labelKey)}
+          bold={route === current}
+          color={route === current ? 'primary' : 'onBackground'}
+          onPress={() => {
+            navigation.navigate(route);
+            navigation.closeDrawer();
+          }}
+          style={[styles.entry, route === current && { backgroundColor: colors.primaryTint }]}
+        />
+      ))}
+    </DrawerContentScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: { padding: GAP },
+  entry: { paddingHorizontal: GAP, borderRadius: RADIUS },
+});

@@ -1,0 +1,48 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, TOUCH_SIZE, useTheme } from '../../context/theme';
+import Button from './Button';
+import Text from './Text';
+
+const TONES = {
+  info: { icon: Info, ink: 'muted', fill: 'surface' },
+  success: { icon: CircleCheck, ink: 'success', fill: 'successTint' },
+  warning: { icon: TriangleAlert, ink: 'warning', fill: 'warningTint' },
+  error: { icon: CircleAlert, ink: 'error', fill: 'errorTint' },
+};
+
+/** A message in the flow of a screen. `action` is `{ label, onPress }`. */
+export default function Notice({ tone = 'info', icon, message, action, style }) {
+  const { colors } = useTheme();
+  const { ink, fill } = TONES[tone];
+  const Icon = icon ?? TONES[tone].icon;
+  return (
+    <View
+      role={tone === 'error' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors[fill] }, style]}
+    >
+      <Icon size={20} color={colors[ink]} />
+      <Text size="small" style={styles.message}>
+        {message}
+      </Text>
+      {action ? <Button kind="plain" compact style={styles.action} {...action} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 12,
+    borderRadius: RADIUS,
+  },
+  message: { flex: 1, paddingVertical: 10 },
+  action: { maxWidth: '40%', marginRight: -8 },
+});

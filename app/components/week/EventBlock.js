@@ -1,0 +1,108 @@
+import { textColorOn } from '@weekly-timetable/core';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { memo } from 'react';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { useTheme } from '../../context/theme';
+import { i18n } from '../../util/i18n';
+import { formatDayAndTimes, formatTimes } from '../../util/time/format';
+import { fitTitleSize } from './fitTitle';
+
+const OVERLAP_RED = '#D50000';
+const EDGE = 4;
+const ROOMY_WIDTH = 96;
+
+const describe = (event, overlaps) =>
+  [
+    event.title,
+    formatDayAndTimes(event, 'long'),
+    event.location,
+    overlaps && i18n.t('week.overlaps'),
+    event.reminderMode === 'off' && i18n.t('week.reminderOff'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+/** Built from bare primitives and not the kit, because a week draws hundreds at once. */
+function EventBlock({ event, overlaps, selected, top, height, left, width, textScale, onPress }) {
+  const { colors } = useTheme();
+  const ink = textColorOn(event.color);
+  const isRoomy = width >= ROOMY_WIDTH;
+  const padding = isRoomy ? 6 : 2;
+  const inset = overlaps ? EDGE + 1 : 0;
+  const largest = (isRoomy ? 14 : 12) * textScale;
+  const fontSize = fitTitleSize(event.title, width - 2 * padding - inset, largest);
+  const lineHeight = Math.ceil(fontSize * 1.15);
+  const detailSize = Math.min(fontSize, largest - 2);
+  const details = [isRoomy && formatTimes(event), event.location].filter(Boolean).join(' · ');
+  const lines = Math.max(1, Math.floor((height - 5) / lineHeight));
+  const detailLines = details ? Math.min(2, Math.floor(lines / 2)) : 0;
+
+  const frame = {
+    top,
+    height,
+    left,
+    width,
+    paddingLeft: padding + inset,
+    paddingRight: padding,
+    backgroundColor: event.color,
+  };
+  const ring = selected && [styles.selected, { outlineColor: colors.onBackground }];
+  return (
+    <Pressable
+      role="button"
+      aria-label={describe(event, overlaps)}
+      testID="event-block"
+      onPress={() => onPress?.(event)}
+      style={({ pressed }) => [styles.block, frame, ring, pressed && styles.pressed]}
+    >
+      <Text
+        allowFontScaling={false}
+        numberOfLines={lines - detailLines}
+        style={[styles.title, { color: ink, fontSize, lineHeight }]}
+      >
+        {event.title}
+      </Text>
+      {detailLines > 0 ? (
+        <Text allowFontScaling={false} numberOfLines={detailLines} style={{ color: ink, fontSize: detailSize, lineHeight }}>
+          {details}
+        </Text>
+      ) : null}
+      {event.reminderMode === 'off' ? <BellOff size={11} color={ink} style={styles.bell} /> : null}
+      {overlaps ? (
+        <View testID="overlap-marker" style={styles.edge}>
+          <View style={styles.flag} />
+        </View>
+      ) : null}
+    </Pressable>
+  );
+}
+
+export default memo(EventBlock);
+
+const styles = StyleSheet.create({
+  block: { position: 'absolute', paddingTop: 3, borderRadius: 6, overflow: 'hidden' },
+  pressed: { opacity: 0.6 },
+  selected: { outlineWidth: 3, outlineStyle: 'solid', zIndex: 1 },
+  title: { fontWeight: '700', letterSpacing: -0.2 },
+  bell: { position: 'absolute', right: 2, bottom: 2 },
+  // The white rule and the corner flag keep the marker distinct on a red block and without colour.
+  edge: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    width: EDGE + 1,
+    borderRightWidth: 1,
+    borderColor: '#FFFFFF',
+    backgroundColor: OVERLAP_RED,
+  },
+  flag: {
+    position: 'absolute',
+    bottom: 0,
+    left: EDGE,
+    borderBottomWidth: 9,
+    borderRightWidth: 9,
+    borderBottomColor: OVERLAP_RED,
+    borderRightColor: 'transparent',
+  },
+});

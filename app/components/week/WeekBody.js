@@ -1,0 +1,45 @@
+import { byWeekOrder, dayOfDate, groupBy, minuteOfDate } from '@weekly-timetable/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import DayColumn from './DayColumn';
+import HourLines, { HOUR_GUTTER } from './HourLines';
+import NowLine from './NowLine';
+
+/** The hours and blocks of the grid, under its day headers. */
+export default function WeekBody({ events, days, hours, scale, width, now, textScale = 1, ...handlers }) {
+  const { i18n } = useTranslation();
+  const eventsByDay = groupBy([...events].sort(byWeekOrder), (event) => event.day);
+  const dayWidth = (width - HOUR_GUTTER) / days.length;
+  const minute = now && minuteOfDate(now);
+  const showsNow = now && minute >= hours.startHour * 60 && minute < hours.endHour * 60;
+
+  return (
+    // The key redraws the memoised blocks, whose labels are in the language.
+    <View key={i18n.language} style={[styles.body, { height: scale.height }]}>
+      <HourLines hours={hours} scale={scale} />
+      {days.map((day) => (
+        <DayColumn
+          key={day}
+          day={day}
+          events={eventsByDay.get(day) ?? []}
+          width={dayWidth}
+          scale={scale}
+          textScale={textScale}
+          {...handlers}
+        />
+      ))}
+      {showsNow ? (
+        <NowLine
+          top={scale.offsetOf(minute)}
+          left={HOUR_GUTTER}
+          todayLeft={days.indexOf(dayOfDate(now)) * dayWidth}
+          todayWidth={dayWidth}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flexDirection: 'row', paddingLeft: HOUR_GUTTER },
+});

@@ -1,0 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Camera from 'lucide-react-native/icons/camera';
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useTranslation } from 'react-i18next';
+
+/** The ways to fill a timetable, each `{ label, icon, onPress }`. */
+export function useWaysToAdd(timetableId) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const way = (key, icon, route, params) => ({
+    label: t(`week.${key}`),
+    icon,
+    onPress: () => navigation.navigate(route, params),
+  });
+  return {
+    event: way('newEvent', CalendarPlus, 'EventEditor', { timetableId }),
+    bulk: way('bulkAdd', CopyPlus, 'BulkEditor', { timetableId }),
+    photo: way('fromPhoto', Camera, 'PhotoImport'),
+    scan: way('scan', ScanLine, 'Scan'),
+  };
+}

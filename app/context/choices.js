@@ -1,0 +1,9 @@
+import { createContext, useContext } from 'react';
+
+export const ChoicesContext = createContext(null);
+
+/**
+ * `await choose({ title, message?, cancelLabel?, options })` shows a sheet and resolves to the
+ * chosen option's value, or to undefined. An option is `{ value, label, icon?, danger?, selected? }`.
+ */
+export const useChoose = () => useContext(ChoicesContext);

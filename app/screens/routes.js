@@ -1,0 +1,79 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import Bell from 'lucide-react-native/icons/bell';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Layers from 'lucide-react-native/icons/layers';
+import Settings from 'lucide-react-native/icons/settings';
+import AppFrame from '../components/shell/AppFrame';
+import BackButton from '../components/shell/BackButton';
+import DrawerMenu from '../components/shell/DrawerMenu';
+import MenuButton from '../components/shell/MenuButton';
+import ShareWeekButton from '../components/week/ShareWeekButton';
+import TimetableSwitcher from '../components/week/TimetableSwitcher';
+import BothFreeScreen from './BothFreeScreen';
+import BulkEditorScreen from './BulkEditorScreen';
+import EventEditorScreen from './EventEditorScreen';
+import ImportPreviewScreen from './ImportPreviewScreen';
+import PaywallScreen from './PaywallScreen';
+import PhotoImportScreen from './PhotoImportScreen';
+import RemindersScreen from './RemindersScreen';
+import ScanScreen from './ScanScreen';
+import SettingsScreen from './SettingsScreen';
+import ShareScreen from './ShareScreen';
+import TimetableEditorScreen from './TimetableEditorScreen';
+import TimetablesScreen from './TimetablesScreen';
+import WeekScreen from './WeekScreen';
+
+const HEADER = {
+  title: '',
+  headerTitleAlign: 'center',
+  headerTitleStyle: { fontWeight: '700', fontSize: 18 },
+  headerShadowVisible: false,
+};
+
+const MENU = [
+  { route: 'Week', icon: CalendarDays, labelKey: 'week.title' },
+  { route: 'Timetables', icon: Layers, labelKey: 'timetables.title' },
+  { route: 'Reminders', icon: Bell, labelKey: 'menu.reminders' },
+  { route: 'Settings', icon: Settings, labelKey: 'settings.title' },
+];
+
+const Home = createDrawerNavigator({
+  drawerContent: (props) => <DrawerMenu entries={MENU} {...props} />,
+  screenOptions: ({ navigation }) => ({
+    ...HEADER,
+    drawerType: 'front',
+    drawerStyle: { width: 290 },
+    headerLeft: () => <MenuButton onPress={navigation.openDrawer} />,
+  }),
+  screens: {
+    Week: {
+      screen: WeekScreen,
+      options: { headerTitle: () => <TimetableSwitcher />, headerRight: () => <ShareWeekButton /> },
+    },
+    Timetables: TimetablesScreen,
+    Reminders: RemindersScreen,
+    Settings: SettingsScreen,
+  },
+});
+
+export const RootStack = createNativeStackNavigator({
+  layout: ({ children }) => <AppFrame>{children}</AppFrame>,
+  screenOptions: ({ navigation }) => ({
+    ...HEADER,
+    headerLeft: () => <BackButton onPress={() => navigation.goBack()} />,
+  }),
+  screens: {
+    Home: { screen: Home, options: { headerShown: false } },
+    // An id for each event, so that a reminder tapped during an edit opens its own editor.
+    EventEditor: { screen: EventEditorScreen, getId: ({ params }) => params.eventId ?? 'new' },
+    BulkEditor: BulkEditorScreen,
+    TimetableEditor: TimetableEditorScreen,
+    ImportPreview: ImportPreviewScreen,
+    PhotoImport: PhotoImportScreen,
+    Share: ShareScreen,
+    Scan: ScanScreen,
+    BothFree: BothFreeScreen,
+    Paywall: PaywallScreen,
+  },
+});

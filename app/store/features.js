@@ -1,0 +1,24 @@
+import draft from './draft';
+import entitlement from './entitlement';
+import photo from './photo';
+import reminders from './reminders';
+import settings from './settings';
+import storageStatus from './storage/status';
+import timetables from './timetables';
+import toast from './toast';
+
+/**
+ * Each feature is `{ slice, stored?, start? }`.
+ * - `stored: { schema, migrations? }` keeps the schema's keys of the slice on the device.
+ * - `start(store)` runs once stored data is loaded, and may return the way to stop.
+ */
+export const FEATURES = [
+  settings,
+  timetables,
+  entitlement,
+  storageStatus,
+  toast,
+  draft,
+  photo,
+  reminders,
+];

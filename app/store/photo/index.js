@@ -1,0 +1,5 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const slice = createSlice({ name: 'photo', initialState: {}, reducers: {} });
+
+export default { slice };

@@ -1,0 +1,43 @@
+import { createAction, createSlice } from '@reduxjs/toolkit';
+import { applyEdit, createTimetable, timetablesLeft } from '@weekly-timetable/core';
+import { newId } from '../util/newId';
+
+/** An edit that the user made on this device: `{ timetables, activate? }`. */
+export const timetablesEdited = createAction('timetables/edited');
+
+const slice = createSlice({
+  name: 'timetables',
+  initialState: [],
+  reducers: {},
+  extraReducers: (builder) =>
+    builder.addCase(timetablesEdited, (_, { payload }) => payload.timetables),
+});
+
+export const selectTimetables = slice.selectSlice;
+
+export const selectTimetable = (state, id) =>
+  state.timetables.find((timetable) => timetable.id === id);
+
+/** Undefined only when there is no timetable at all. */
+export const selectActiveTimetable = (state) =>
+  selectTimetable(state, state.settings.activeTimetableId);
+
+export const selectTimetablesLeft = (state) =>
+  timetablesLeft(state.timetables, state.entitlement.purchased);
+
+/** A timetable for an edit's `create`, with new ids, from a name alone or from one with events. */
+export const freshTimetable = (source) => createTimetable(source, { newId, now: new Date() });
+
+/** Applies an edit whole or throws a coded error, and returns the edit that undoes it. */
+export const commitEdit = (edit) => (dispatch, getState) => {
+  const { timetables: before, settings, entitlement } = getState();
+  const context = { purchased: entitlement.purchased, newId, now: new Date() };
+  const { timetables, undo } = applyEdit(before, edit, context);
+  dispatch(timetablesEdited({ timetables, activate: edit.activate }));
+
+  const wasActive = settings.activeTimetableId;
+  if (edit.discard?.includes(wasActive)) return { ...undo, activate: undo.create[0].id };
+  return edit.activate ? { ...undo, activate: wasActive } : undo;
+};
+
+export default { slice };

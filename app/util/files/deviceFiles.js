@@ -1,0 +1,17 @@
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export async function takePickedBytes({ uri }) {
+  const copy = new File(uri);
+  const bytes = await copy.bytes();
+  copy.delete();
+  return bytes;
+}
+
+/** The file stays in the cache, because Android's share sheet returns before it has been read. */
+export async function handOverJson(name, text) {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+}

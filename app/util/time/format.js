@@ -1,0 +1,43 @@
+import { MINUTES_PER_DAY } from '@weekly-timetable/core';
+import dayjs from 'dayjs';
+import 'dayjs/locale/ja';
+import 'dayjs/locale/ko';
+import { i18n } from '../i18n';
+import { uses24HourClock } from './clockHabit';
+
+/** A wall-clock time as a date, in a week that starts on a Monday and has no clock change. */
+export const onPlainWeek = (day, minute = 0) => new Date(2024, 0, day, 0, minute);
+
+const known = new Map();
+let is24Hour = uses24HourClock();
+
+/** The 12- or 24-hour habit can change while the app is in the background. */
+export function refreshClockHabit() {
+  is24Hour = uses24HourClock();
+}
+
+// A full week asks for the same few times and days hundreds of times.
+function formatOnPlainWeek(day, minute, patternKey) {
+  const key = `${i18n.language} ${day} ${minute} ${patternKey}`;
+  if (!known.has(key)) known.set(key, formatDate(onPlainWeek(day, minute), patternKey));
+  return known.get(key);
+}
+
+/** `patternKey` names a Day.js pattern under `patterns` in the locale files. */
+export const formatDate = (date, patternKey = 'date') =>
+  dayjs(date).locale(i18n.language).format(i18n.t(`patterns.${patternKey}`));
+
+export const formatDay = (day, length = 'short') => formatOnPlainWeek(day, 0, `${length}Day`);
+
+export function formatTime(minute) {
+  if (is24Hour && minute === MINUTES_PER_DAY) return '24:00';
+  return formatOnPlainWeek(1, minute, is24Hour ? 'time24' : 'time12');
+}
+
+export const formatHour = (hour) => formatOnPlainWeek(1, hour * 60, is24Hour ? 'hour24' : 'hour12');
+
+export const formatTimes = ({ startMin, endMin }) =>
+  `${formatTime(startMin)}–${formatTime(endMin)}`;
+
+export const formatDayAndTimes = (event, length) =>
+  `${formatDay(event.day, length)} ${formatTimes(event)}`;

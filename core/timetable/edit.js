@@ -1,0 +1,62 @@
+import { CodedError } from '../errors.js';
+import { utf8Length } from '../text.js';
+import { timetablesLeft } from './allowance.js';
+import { applyChange, reverseChange } from './change.js';
+import { createTimetable } from './create.js';
+import { LIMITS, timetableSchema } from './schema.js';
+
+/*
+ * An edit is everything that one action of the user does to their timetables, all or nothing:
+ *   { create?: Timetable[], changes?: { [timetable id]: change }, discard?: id[], activate?: id }
+ */
+
+// Android cannot read back a stored value of 2 MB. Few events cannot get there, whatever they hold.
+const STORED_BYTES = 1_900_000;
+const EVENTS_THAT_ALWAYS_FIT = 500;
+
+function checkStorable(timetable, eventsBefore) {
+  if (timetable.events.length > LIMITS.events) throw new CodedError('tooManyEvents');
+  const unchanged = new Set(eventsBefore);
+  const events = timetable.events.filter((event) => !unchanged.has(event));
+  if (!timetableSchema.safeParse({ ...timetable, events }).success) {
+    throw new CodedError('invalidEdit');
+  }
+  const mayBeLarge = events.length > 0 && timetable.events.length > EVENTS_THAT_ALWAYS_FIT;
+  if (mayBeLarge && utf8Length(JSON.stringify(timetable)) > STORED_BYTES) {
+    throw new CodedError('timetableTooLarge');
+  }
+}
+
+/** Returns the edited timetables and the edit that undoes this one, or throws and changes nothing. */
+export function applyEdit(before, edit, { purchased, newId, now, uid = null }) {
+  const { create = [], changes = {}, discard = [] } = edit;
+  const kept = before.filter(({ id }) => !discard.includes(id));
+  const local = create.filter((timetable) => !timetable.familyGroupId);
+  if (local.length > timetablesLeft(kept, purchased)) throw new CodedError('timetableLimit');
+  if (Object.keys(changes).some((id) => !kept.some((timetable) => timetable.id === id))) {
+    throw new CodedError('timetableGone');
+  }
+
+  const undo = {
+    create: before
+      .filter(({ id }) => discard.includes(id))
+      .map((timetable) => ({
+        ...createTimetable(timetable, { newId, now }),
+        createdAt: timetable.createdAt,
+      })),
+    changes: {},
+    discard: create.map(({ id }) => id),
+  };
+  const stamp = { updatedAt: now.toISOString(), updatedBy: uid };
+  const changed = kept.map((timetable) => {
+    if (!changes[timetable.id]) return timetable;
+    const after = applyChange(timetable, changes[timetable.id], stamp);
+    checkStorable(after, timetable.events);
+    undo.changes[timetable.id] = reverseChange(timetable, after, newId);
+    return after;
+  });
+  for (const timetable of create) checkStorable(timetable, []);
+  return { timetables: [...changed, ...create].sort(byCreation), undo };
+}
+
+export const byCreation = (a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt);
