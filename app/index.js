@@ -1,3 +1,4 @@
+import './util/schemaSetup';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import Launch from './Launch';

@@ -8,7 +8,9 @@ const asset = (name) => join(ROOT, 'app/assets', name);
 const square = readFileSync(asset('icon.svg'), 'utf8');
 const rounded = square.replace('id="ground"', 'rx="220"');
 // Android masks away the outer third of an adaptive icon.
-const blocksOnly = square.replace(/<rect id="ground".*/, '').replace('0 0 1024 1024', '-200 -200 1424 1424');
+const blocksOnly = square
+  .replace(/<rect id="ground".*/, '')
+  .replace('0 0 1024 1024', '-200 -200 1424 1424');
 const silhouette = square.replace(/<rect id="ground".*/, '').replace(/#\w{6}/g, '#FFFFFF');
 
 const draw = (svg, size) => sharp(Buffer.from(svg)).resize(size, size).png({ palette: true });

@@ -35,20 +35,40 @@ export default function BulkEditorScreen({ route }) {
       options: others.map((other) => ({ label: other.name, value: other })),
     });
     if (!target) return;
-    const add = copyEvents(preview.events.filter(({ id }) => preview.ids.includes(id)), newId);
+    const add = copyEvents(
+      preview.events.filter(({ id }) => preview.ids.includes(id)),
+      newId,
+    );
     commit({ changes: { [target.id]: { add } } }, t('editor.copied', { name: target.name }));
   }
 
   return (
     <Screen
       title={t(seriesId ? 'editor.bulkTitle' : 'week.bulkAdd')}
-      footer={<Button label={t('actions.save')} disabled={!canSave} onPress={() => finish(editor.toChange(newId))} />}
+      footer={
+        <Button
+          label={t('actions.save')}
+          disabled={!canSave}
+          onPress={() => finish(editor.toChange(newId))}
+        />
+      }
     >
-      <EventFields timetable={timetable} edited={series} editor={editor} timesNotice={timesDiffer && t('editor.timesDiffer')} />
+      <EventFields
+        timetable={timetable}
+        edited={series}
+        editor={editor}
+        timesNotice={timesDiffer && t('editor.timesDiffer')}
+      />
       {problems.startMin || problems.endMin ? null : <SeriesDays {...preview} />}
       {series.length > 0 ? (
         <>
-          <Button kind="secondary" icon={Copy} label={t('editor.copyTo')} disabled={!canSave} onPress={copySeries} />
+          <Button
+            kind="secondary"
+            icon={Copy}
+            label={t('editor.copyTo')}
+            disabled={!canSave}
+            onPress={copySeries}
+          />
           <Button
             kind="danger"
             icon={Trash}

@@ -68,7 +68,9 @@ export default function EventEditorScreen({ route }) {
             kind="secondary"
             icon={CalendarRange}
             label={t('editor.openBulk')}
-            onPress={() => navigation.replace('BulkEditor', { timetableId, seriesId: event.seriesId })}
+            onPress={() =>
+              navigation.replace('BulkEditor', { timetableId, seriesId: event.seriesId })
+            }
           />
           <Button kind="danger" icon={Trash} label={t('actions.delete')} onPress={remove} />
         </>

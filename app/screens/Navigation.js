@@ -24,7 +24,18 @@ export default function Navigation(props) {
   const theme = useMemo(() => {
     const base = isDark ? DarkTheme : DefaultTheme;
     const { primary, background, border, onBackground: text } = colors;
-    return { ...base, colors: { ...base.colors, primary, background, border, text, card: background } };
+    return {
+      ...base,
+      colors: { ...base.colors, primary, background, border, text, card: background },
+    };
   }, [colors, isDark]);
-  return <StaticNavigation theme={theme} linking={LINKING} documentTitle={DOCUMENT_TITLE} onReady={hideAsync} {...props} />;
+  return (
+    <StaticNavigation
+      theme={theme}
+      linking={LINKING}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={hideAsync}
+      {...props}
+    />
+  );
 }

@@ -57,13 +57,22 @@ export default function PaywallScreen() {
       <Text size="display">{t('paywall.headline')}</Text>
       <View>
         {Object.entries(UNLOCKS).map(([key, icon]) => (
-          <ListRow key={key} bold icon={icon} label={t(`paywall.${key}`)} detail={t(`paywall.${key}Detail`)} />
+          <ListRow
+            key={key}
+            bold
+            icon={icon}
+            label={t(`paywall.${key}`)}
+            detail={t(`paywall.${key}Detail`)}
+          />
         ))}
       </View>
       {purchased ? (
         <Notice tone="success" message={t('paywall.unlocked')} />
       ) : (
-        <Notice tone={isAvailable ? 'info' : 'warning'} message={t(isAvailable ? 'paywall.noCharge' : 'paywall.unavailable')} />
+        <Notice
+          tone={isAvailable ? 'info' : 'warning'}
+          message={t(isAvailable ? 'paywall.noCharge' : 'paywall.unavailable')}
+        />
       )}
       {failed ? <Notice tone="error" message={t('paywall.failed')} /> : null}
     </Screen>

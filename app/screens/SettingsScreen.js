@@ -38,16 +38,24 @@ export default function SettingsScreen() {
         <SettingChoice
           name="defaultReminderMin"
           icon={Bell}
-          describe={(minutes) => t(minutes ? 'settings.minutesBefore' : 'settings.atStart', { minutes })}
+          describe={(minutes) =>
+            t(minutes ? 'settings.minutesBefore' : 'settings.atStart', { minutes })
+          }
         />
-        <SettingChoice name="firstDay" icon={CalendarDays} describe={(day) => formatDay(day === 'sun' ? 7 : 1, 'long')} />
+        <SettingChoice
+          name="firstDay"
+          icon={CalendarDays}
+          describe={(day) => formatDay(day === 'sun' ? 7 : 1, 'long')}
+        />
         {active ? (
           <SwitchRow
             icon={CalendarMinus}
             label={t('fields.hideWeekend')}
             detail={active.name}
             value={active.hideWeekend}
-            onChange={(hideWeekend) => commit({ changes: { [active.id]: { fields: { hideWeekend } } } })}
+            onChange={(hideWeekend) =>
+              commit({ changes: { [active.id]: { fields: { hideWeekend } } } })
+            }
           />
         ) : null}
       </Section>

@@ -36,7 +36,10 @@ export default function TimetableEditorScreen({ route }) {
   const input = (field) => ({
     label: t(`fields.${field}`),
     value: form[field],
-    error: field === 'name' && !('name' in changes) ? undefined : describeProblem(field, problems[field]),
+    error:
+      field === 'name' && !('name' in changes)
+        ? undefined
+        : describeProblem(field, problems[field]),
   });
   const setter = (field) => (value) => setChanges({ ...changes, [field]: value });
 
@@ -44,7 +47,9 @@ export default function TimetableEditorScreen({ route }) {
     if (!canSave) return;
     const fields = { ...form, name: cleanText(form.name) };
     const created = !stored && freshTimetable(fields);
-    const edit = created ? { create: [created], activate: created.id } : { changes: { [timetableId]: { fields } } };
+    const edit = created
+      ? { create: [created], activate: created.id }
+      : { changes: { [timetableId]: { fields } } };
     if (!commit(edit)) return;
     markSaved();
     navigation.goBack();
@@ -64,7 +69,11 @@ export default function TimetableEditorScreen({ route }) {
       />
       <HourStepper {...input('startHour')} least={0} most={23} onChange={setter('startHour')} />
       <HourStepper {...input('endHour')} least={1} most={24} onChange={setter('endHour')} />
-      <SwitchRow label={t('fields.hideWeekend')} value={form.hideWeekend} onChange={setter('hideWeekend')} />
+      <SwitchRow
+        label={t('fields.hideWeekend')}
+        value={form.hideWeekend}
+        onChange={setter('hideWeekend')}
+      />
     </Screen>
   );
 }

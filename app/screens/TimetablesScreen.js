@@ -24,15 +24,26 @@ export default function TimetablesScreen() {
   const { importFile } = useTimetableFiles();
 
   return (
-    <Screen title={t('timetables.title')} footer={<Button icon={Plus} label={t('timetables.create')} onPress={create} />}>
+    <Screen
+      title={t('timetables.title')}
+      footer={<Button icon={Plus} label={t('timetables.create')} onPress={create} />}
+    >
       {timetables.length === 0 ? <Notice message={t('timetables.noneHint')} /> : null}
       <View style={styles.list}>
         {timetables.map((timetable) => (
-          <TimetableRow key={timetable.id} timetable={timetable} isActive={timetable.id === activeId} />
+          <TimetableRow
+            key={timetable.id}
+            timetable={timetable}
+            isActive={timetable.id === activeId}
+          />
         ))}
       </View>
       <Section title={t('timetables.bringIn')}>
-        <ListRow icon={ScanLine} label={t('week.scan')} onPress={() => navigation.navigate('Scan')} />
+        <ListRow
+          icon={ScanLine}
+          label={t('week.scan')}
+          onPress={() => navigation.navigate('Scan')}
+        />
         <ListRow icon={FileDown} label={t('timetables.importFile')} onPress={importFile} />
       </Section>
     </Screen>

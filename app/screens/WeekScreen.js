@@ -3,6 +3,7 @@ import { isWeekend, shownDays } from '@weekly-timetable/core';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import ReminderNotices from '../components/reminders/ReminderNotices';
 import ResumeDraftNotice from '../components/review/ResumeDraftNotice';
 import NoTimetable from '../components/timetables/NoTimetable';
 import AddButton from '../components/ui/AddButton';
@@ -24,13 +25,16 @@ export default function WeekScreen() {
   const [peekingId, setPeekingId] = useState(null);
 
   const timetableId = timetable?.id;
-  const hiddenCount = timetable?.hideWeekend ? timetable.events.filter(({ day }) => isWeekend(day)).length : 0;
+  const hiddenCount = timetable?.hideWeekend
+    ? timetable.events.filter(({ day }) => isWeekend(day)).length
+    : 0;
   const isPeeking = hiddenCount > 0 && peekingId === timetableId;
   const hidesWeekend = timetable?.hideWeekend && !isPeeking;
   const days = useMemo(() => shownDays(firstDay, hidesWeekend), [firstDay, hidesWeekend]);
 
   const editEvent = useCallback(
-    (event) => navigation.navigate('EventEditor', { timetableId: event.timetableId, eventId: event.id }),
+    (event) =>
+      navigation.navigate('EventEditor', { timetableId: event.timetableId, eventId: event.id }),
     [navigation],
   );
   const addAtSlot = (slot) => navigation.navigate('EventEditor', { timetableId, ...slot });
@@ -43,6 +47,7 @@ export default function WeekScreen() {
   return (
     <Screen title={t('week.title')} fill>
       <ResumeDraftNotice />
+      <ReminderNotices />
       {hiddenCount > 0 ? (
         <Button
           kind="plain"
@@ -53,7 +58,12 @@ export default function WeekScreen() {
       ) : null}
       {timetable ? (
         <>
-          <LiveWeek timetable={timetable} days={days} onPressEvent={editEvent} onPressSlot={addAtSlot} />
+          <LiveWeek
+            timetable={timetable}
+            days={days}
+            onPressEvent={editEvent}
+            onPressSlot={addAtSlot}
+          />
           {timetable.events.length === 0 ? <EmptyWeek ways={ways} /> : null}
           <AddButton label={t('week.add')} onPress={openAddMenu} />
         </>

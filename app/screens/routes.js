@@ -64,7 +64,7 @@ export const RootStack = createNativeStackNavigator({
     headerLeft: () => <BackButton onPress={() => navigation.goBack()} />,
   }),
   screens: {
-    Home: { screen: Home, options: { headerShown: false } },
+    Home: { screen: Home, linking: '', options: { headerShown: false } },
     // An id for each event, so that a reminder tapped during an edit opens its own editor.
     EventEditor: { screen: EventEditorScreen, getId: ({ params }) => params.eventId ?? 'new' },
     BulkEditor: BulkEditorScreen,

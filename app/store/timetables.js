@@ -28,12 +28,16 @@ export const selectTimetablesLeft = (state) =>
 /** A timetable for an edit's `create`, with new ids, from a name alone or from one with events. */
 export const freshTimetable = (source) => createTimetable(source, { newId, now: new Date() });
 
-/** Applies an edit whole or throws a coded error, and returns the edit that undoes it. */
+/**
+ * Applies an edit whole or throws a coded error, and returns the edit that undoes it. An edit's
+ * `followUp` is an action to dispatch once it is made.
+ */
 export const commitEdit = (edit) => (dispatch, getState) => {
   const { timetables: before, settings, entitlement } = getState();
   const context = { purchased: entitlement.purchased, newId, now: new Date() };
   const { timetables, undo } = applyEdit(before, edit, context);
   dispatch(timetablesEdited({ timetables, activate: edit.activate }));
+  if (edit.followUp) dispatch(edit.followUp);
 
   const wasActive = settings.activeTimetableId;
   if (edit.discard?.includes(wasActive)) return { ...undo, activate: undo.create[0].id };

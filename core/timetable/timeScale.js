@@ -5,7 +5,11 @@ import { MINUTES_PER_DAY } from './week.js';
  * `shortestBlock` high, so that it can be read and tapped without covering its neighbour.
  */
 export function createTimeScale({ startHour, endHour }, events, { hourHeight, shortestBlock }) {
-  const heights = new Float64Array(MINUTES_PER_DAY).fill(hourHeight / 60, startHour * 60, endHour * 60);
+  const heights = new Float64Array(MINUTES_PER_DAY).fill(
+    hourHeight / 60,
+    startHour * 60,
+    endHour * 60,
+  );
   for (const { startMin, endMin } of events) {
     const needed = shortestBlock / (endMin - startMin);
     if (needed <= hourHeight / 60) continue;
@@ -19,6 +23,9 @@ export function createTimeScale({ startHour, endHour }, events, { hourHeight, sh
     height: Math.round(offsets.at(-1)),
     offsetOf: (minute) => Math.round(offsets[minute]),
     minuteAt: (offset) =>
-      Math.min(offsets.findLastIndex((start) => start <= Math.max(offset, 0)), endHour * 60 - 1),
+      Math.min(
+        offsets.findLastIndex((start) => start <= Math.max(offset, 0)),
+        endHour * 60 - 1,
+      ),
   };
 }

@@ -20,7 +20,9 @@ export default function ColorSwatches({ value, onChange }) {
             onPress={() => onChange(color)}
             style={[styles.swatch, { backgroundColor: color }]}
           >
-            {color === value ? <Check size={24} strokeWidth={3} color={textColorOn(color)} /> : null}
+            {color === value ? (
+              <Check size={24} strokeWidth={3} color={textColorOn(color)} />
+            ) : null}
           </Tappable>
         ))}
       </View>

@@ -21,17 +21,27 @@ export default function EventFields({ timetable, edited, editor, timesNotice }) 
   });
   const toggleDay = (day) =>
     update({
-      days: form.days.includes(day) ? form.days.filter((other) => other !== day) : [...form.days, day].sort(),
+      days: form.days.includes(day)
+        ? form.days.filter((other) => other !== day)
+        : [...form.days, day].sort(),
     });
   const isNew = edited.length === 0;
 
   return (
     <>
-      <TextField {...textField('title')} placeholder={t('editor.titleExample')} autoFocus={isNew && !timetable.events.length} />
+      <TextField
+        {...textField('title')}
+        placeholder={t('editor.titleExample')}
+        autoFocus={isNew && !timetable.events.length}
+      />
       {isNew || changedFields.includes('title') ? (
         <SubjectSuggestions events={timetable.events} form={form} onPick={update} />
       ) : null}
-      <DayChips days={form.days} error={describeProblem('days', problems.days)} onToggle={toggleDay} />
+      <DayChips
+        days={form.days}
+        error={describeProblem('days', problems.days)}
+        onToggle={toggleDay}
+      />
       <TimeRange form={form} problems={problems} onChange={update} />
       {timesNotice ? <Notice message={timesNotice} /> : null}
       {problems.startMin || problems.endMin ? null : <OverlapWarning {...preview} />}

@@ -12,7 +12,12 @@ export default function SeriesDays({ events, ids }) {
   return (
     <Section title={t('editor.inSeries', { count: series.length })}>
       {series.map((event) => (
-        <ListRow key={event.id} label={formatDay(event.day, 'long')} detail={event.location} value={formatTimes(event)} />
+        <ListRow
+          key={event.id}
+          label={formatDay(event.day, 'long')}
+          detail={event.location}
+          value={formatTimes(event)}
+        />
       ))}
     </Section>
   );

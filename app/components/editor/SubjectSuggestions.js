@@ -14,7 +14,13 @@ export default function SubjectSuggestions({ events, form, onPick }) {
   if (!subjects.length) return null;
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.row} contentContainerStyle={styles.chips}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
       {subjects.map((subject) => {
         const label = [subject.title, subject.location].filter(Boolean).join(' · ');
         return (

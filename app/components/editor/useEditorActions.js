@@ -23,7 +23,12 @@ export function useEditorActions(timetable, editor) {
     const name = scopes[0].events[0].title;
     const events = await choose({
       title: t('editor.deleteTitle', { name }),
-      options: scopes.map(({ label, events: value }) => ({ label, value, icon: Trash, danger: true })),
+      options: scopes.map(({ label, events: value }) => ({
+        label,
+        value,
+        icon: Trash,
+        danger: true,
+      })),
       cancelLabel: t('actions.cancel'),
     });
     if (events) finish({ remove: events.map(({ id }) => id) }, t('actions.deleted', { name }));

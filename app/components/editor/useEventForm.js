@@ -14,10 +14,14 @@ import { useLeaveGuard } from '../shell/useLeaveGuard';
  * ones, which start from `blank`: `{ days, startMin }`.
  */
 export function useEventForm(timetable, edited, blank) {
-  const [initial] = useState(() => (edited.length ? formOfEvents(edited) : blankForm(timetable, blank)));
+  const [initial] = useState(() =>
+    edited.length ? formOfEvents(edited) : blankForm(timetable, blank),
+  );
   const [changes, setChanges] = useState({});
   const form = { ...initial, ...changes };
-  const changedFields = Object.keys(changes).filter((key) => String(form[key]) !== String(initial[key]));
+  const changedFields = Object.keys(changes).filter(
+    (key) => String(form[key]) !== String(initial[key]),
+  );
   const markSaved = useLeaveGuard(changedFields.length > 0);
   const problems = formProblems(form);
 
@@ -31,7 +35,8 @@ export function useEventForm(timetable, edited, blank) {
     }));
   }
 
-  const toChange = (newId, overrides) => changeFromForm({ form, initial, edited, ...overrides }, newId);
+  const toChange = (newId, overrides) =>
+    changeFromForm({ form, initial, edited, ...overrides }, newId);
 
   // The timetable as it would be after saving, for the overlap warning and the list of days.
   let previewIds = 0;

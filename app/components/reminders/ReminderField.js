@@ -16,12 +16,21 @@ export default function ReminderField({ form, error, onChange }) {
     <>
       <ChipChoice
         label={t('fields.reminderMode')}
-        options={['default', 'off', 'custom'].map((value) => ({ value, label: t(`editor.reminder.${value}`) }))}
+        options={['default', 'off', 'custom'].map((value) => ({
+          value,
+          label: t(`editor.reminder.${value}`),
+        }))}
         value={form.reminderMode}
         onChange={setMode}
       />
       {form.reminderMode === 'custom' ? (
-        <TextField label={t('fields.reminderMin')} inputMode="numeric" value={String(form.reminderMin ?? '')} error={error} onChangeText={setMinutes} />
+        <TextField
+          label={t('fields.reminderMin')}
+          inputMode="numeric"
+          value={String(form.reminderMin ?? '')}
+          error={error}
+          onChangeText={setMinutes}
+        />
       ) : null}
     </>
   );

@@ -13,7 +13,11 @@ export default function SettingChoice({ name, icon, describe }) {
   const title = t(`settings.${name}`);
 
   async function open() {
-    const options = SETTING_CHOICES[name].map((value) => ({ value, label: describe(value), selected: value === current }));
+    const options = SETTING_CHOICES[name].map((value) => ({
+      value,
+      label: describe(value),
+      selected: value === current,
+    }));
     const value = await choose({ title, options });
     if (value !== undefined) dispatch(settingsChanged({ [name]: value }));
   }

@@ -23,8 +23,12 @@ export default function StorageNotices() {
   };
   return (
     <View style={[styles.notices, { marginBottom: bottom }]}>
-      {writeFailed ? <Notice tone="error" message={t('storage.writeFailed')} action={retry} /> : null}
-      {reasons.includes('damaged') ? <Notice tone="error" message={t('storage.damaged')} action={setAside} /> : null}
+      {writeFailed ? (
+        <Notice tone="error" message={t('storage.writeFailed')} action={retry} />
+      ) : null}
+      {reasons.includes('damaged') ? (
+        <Notice tone="error" message={t('storage.damaged')} action={setAside} />
+      ) : null}
       {reasons.includes('newer') ? <Notice tone="error" message={t('storage.newer')} /> : null}
     </View>
   );

@@ -28,14 +28,20 @@ export default function Toast() {
     AccessibilityInfo.announceForAccessibility(toast.message);
     // An error stays until it has been read and closed.
     if (toast.isError) return;
-    const timer = setTimeout(() => dispatch(toastDismissed()), SHOWN_MS[toast.undo ? 'undo' : 'plain']);
+    const timer = setTimeout(
+      () => dispatch(toastDismissed()),
+      SHOWN_MS[toast.undo ? 'undo' : 'plain'],
+    );
     return () => clearTimeout(timer);
   }, [toast, dispatch]);
 
   if (!toast) return null;
   return (
     <View style={[styles.place, { bottom: bottom + ADD_BUTTON_CLEARANCE }]}>
-      <View role={toast.isError ? 'alert' : 'status'} style={[styles.toast, { backgroundColor: colors.inverse }]}>
+      <View
+        role={toast.isError ? 'alert' : 'status'}
+        style={[styles.toast, { backgroundColor: colors.inverse }]}
+      >
         {toast.isError ? <CircleAlert size={20} color={colors.onInverse} /> : null}
         <Text size="small" color="onInverse" style={styles.message}>
           {toast.message}
@@ -47,14 +53,26 @@ export default function Toast() {
             </Text>
           </Tappable>
         ) : null}
-        <IconButton icon={X} size={18} color="onInverse" label={t('actions.dismiss')} onPress={() => dispatch(toastDismissed())} />
+        <IconButton
+          icon={X}
+          size={18}
+          color="onInverse"
+          label={t('actions.dismiss')}
+          onPress={() => dispatch(toastDismissed())}
+        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: GAP, right: GAP, alignItems: 'center', pointerEvents: 'box-none' },
+  place: {
+    position: 'absolute',
+    left: GAP,
+    right: GAP,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   toast: {
     width: '100%',
     maxWidth: 480,
@@ -65,5 +83,10 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
   },
   message: { flex: 1, paddingVertical: 12 },
-  undo: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 8 },
+  undo: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: 8,
+  },
 });

@@ -14,11 +14,21 @@ export default function HourStepper({ label, value, least, most, error, onChange
   return (
     <Field label={label} error={error}>
       <View style={[box, styles.stepper]}>
-        <IconButton icon={Minus} label={t('timetables.earlier', { field: label })} disabled={value <= least} onPress={() => onChange(value - 1)} />
+        <IconButton
+          icon={Minus}
+          label={t('timetables.earlier', { field: label })}
+          disabled={value <= least}
+          onPress={() => onChange(value - 1)}
+        />
         <Text aria-live="polite" color={error ? 'error' : 'onBackground'}>
           {formatTime(value * 60)}
         </Text>
-        <IconButton icon={Plus} label={t('timetables.later', { field: label })} disabled={value >= most} onPress={() => onChange(value + 1)} />
+        <IconButton
+          icon={Plus}
+          label={t('timetables.later', { field: label })}
+          disabled={value >= most}
+          onPress={() => onChange(value + 1)}
+        />
       </View>
     </Field>
   );

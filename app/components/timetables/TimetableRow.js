@@ -45,7 +45,11 @@ export default function TimetableRow({ timetable, isActive }) {
           onPress={() => navigation.navigate('Share', { timetableId: id })}
         />
       ) : null}
-      <IconButton icon={EllipsisVertical} label={t('timetables.more', { name })} onPress={openMenu} />
+      <IconButton
+        icon={EllipsisVertical}
+        label={t('timetables.more', { name })}
+        onPress={openMenu}
+      />
     </View>
   );
 }

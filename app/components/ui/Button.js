@@ -10,7 +10,16 @@ const KINDS = {
   danger: { ink: 'error' },
 };
 
-export default function Button({ label, kind = 'primary', icon: Icon, compact, busy, disabled, style, ...rest }) {
+export default function Button({
+  label,
+  kind = 'primary',
+  icon: Icon,
+  compact,
+  busy,
+  disabled,
+  style,
+  ...rest
+}) {
   const { colors } = useTheme();
   const { fill, ink } = KINDS[kind];
   return (

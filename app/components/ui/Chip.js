@@ -14,7 +14,12 @@ export default function Chip({ label, selected, dot, style, ...rest }) {
       {...rest}
     >
       {dot ? <View style={[styles.dot, { backgroundColor: dot }]} /> : null}
-      <Text size="small" bold={selected} color={selected ? 'onPrimary' : 'onBackground'} style={styles.label}>
+      <Text
+        size="small"
+        bold={selected}
+        color={selected ? 'onPrimary' : 'onBackground'}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Tappable>

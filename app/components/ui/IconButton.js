@@ -2,7 +2,14 @@ import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE, useTheme } from '../../context/theme';
 import Tappable from './Tappable';
 
-export default function IconButton({ icon: Icon, label, color = 'onBackground', size = 24, style, ...rest }) {
+export default function IconButton({
+  icon: Icon,
+  label,
+  color = 'onBackground',
+  size = 24,
+  style,
+  ...rest
+}) {
   const { colors } = useTheme();
   return (
     <Tappable aria-label={label} style={[styles.button, style]} {...rest}>

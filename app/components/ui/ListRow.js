@@ -4,7 +4,17 @@ import Tappable from './Tappable';
 import Text from './Text';
 
 /** A row with an optional icon, second line and value. `children` go at its end. */
-export default function ListRow({ label, detail, value, icon: Icon, color = 'onBackground', bold, style, children, ...rest }) {
+export default function ListRow({
+  label,
+  detail,
+  value,
+  icon: Icon,
+  color = 'onBackground',
+  bold,
+  style,
+  children,
+  ...rest
+}) {
   const { colors } = useTheme();
   const Box = rest.onPress ? Tappable : View;
   return (

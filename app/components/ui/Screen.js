@@ -26,7 +26,10 @@ export default function Screen({ title, footer, fill, children }) {
         {fill ? (
           <View style={styles.fill}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.column, styles.content]}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.column, styles.content]}
+          >
             {children}
           </ScrollView>
         )}

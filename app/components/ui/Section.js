@@ -6,7 +6,13 @@ export default function Section({ title, children }) {
   const { colors } = useTheme();
   return (
     <View>
-      <Text role="heading" size="small" bold color="primary" style={[styles.title, { borderColor: colors.border }]}>
+      <Text
+        role="heading"
+        size="small"
+        bold
+        color="primary"
+        style={[styles.title, { borderColor: colors.border }]}
+      >
         {title}
       </Text>
       {children}

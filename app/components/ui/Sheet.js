@@ -22,9 +22,22 @@ export default function Sheet({ visible = true, title, footer, onClose, onDismis
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={[styles.outside, { minHeight: top + GAP }]} />
-        <View style={[styles.panel, { backgroundColor: colors.background, paddingBottom: bottom + GAP }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.outside, { minHeight: top + GAP }]}
+        />
+        <View
+          style={[
+            styles.panel,
+            { backgroundColor: colors.background, paddingBottom: bottom + GAP },
+          ]}
+        >
           <View style={styles.header}>
             <Text role="heading" size="heading" style={styles.title}>
               {title}

@@ -7,7 +7,13 @@ export default function SwitchRow({ value, onChange, ...rest }) {
   const { colors } = useTheme();
   return (
     <ListRow role="switch" aria-checked={value} onPress={() => onChange(!value)} {...rest}>
-      <View style={[styles.track, value && styles.on, { backgroundColor: value ? colors.primary : colors.outline }]}>
+      <View
+        style={[
+          styles.track,
+          value && styles.on,
+          { backgroundColor: value ? colors.primary : colors.outline },
+        ]}
+      >
         <View style={[styles.knob, { backgroundColor: colors.background }]} />
       </View>
     </ListRow>

@@ -2,7 +2,14 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { useTheme } from '../../context/theme';
 
 /** `size` is caption, small, body, heading or display. `color` names a role in the palette. */
-export default function Text({ size = 'body', color = 'onBackground', bold, center, style, ...rest }) {
+export default function Text({
+  size = 'body',
+  color = 'onBackground',
+  bold,
+  center,
+  style,
+  ...rest
+}) {
   const { colors } = useTheme();
   const look = [styles[size], bold && styles.bold, center && styles.center];
   return <NativeText style={[look, { color: colors[color] }, style]} {...rest} />;

@@ -5,7 +5,16 @@ import EventBlock from './EventBlock';
 
 const BLOCK_GAP = 1.5;
 
-export default function DayColumn({ day, events, width, scale, selectedIds, onPressSlot, onPressEvent, ...shared }) {
+export default function DayColumn({
+  day,
+  events,
+  width,
+  scale,
+  selectedIds,
+  onPressSlot,
+  onPressEvent,
+  ...shared
+}) {
   const { colors } = useTheme();
   const pressSlot = ({ nativeEvent }) => {
     // A browser reports a tap as a click, which names the same distance differently.
@@ -21,7 +30,10 @@ export default function DayColumn({ day, events, width, scale, selectedIds, onPr
           tabIndex={-1}
           testID={`day-slots-${day}`}
           onPress={pressSlot}
-          style={({ pressed }) => [StyleSheet.absoluteFill, pressed && { backgroundColor: colors.primaryTint }]}
+          style={({ pressed }) => [
+            StyleSheet.absoluteFill,
+            pressed && { backgroundColor: colors.primaryTint },
+          ]}
         />
       ) : null}
       {layoutDay(events).map(({ id, column, columns, overlaps }, index) => {

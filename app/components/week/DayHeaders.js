@@ -11,7 +11,8 @@ export default function DayHeaders({ days, today, openDay, onPressDay }) {
   const { colors } = useTheme();
   const Header = onPressDay ? Tappable : View;
   const asButton = (day) => ({
-    'aria-label': day === today ? t('week.today', { day: formatDay(day, 'long') }) : formatDay(day, 'long'),
+    'aria-label':
+      day === today ? t('week.today', { day: formatDay(day, 'long') }) : formatDay(day, 'long'),
     'aria-expanded': day === openDay,
     onPress: () => onPressDay(day),
   });
@@ -25,7 +26,12 @@ export default function DayHeaders({ days, today, openDay, onPressDay }) {
           {...(onPressDay && asButton(day))}
         >
           <View style={[styles.circle, day === today && { backgroundColor: colors.primary }]}>
-            <Text size="caption" bold maxFontSizeMultiplier={1.3} color={day === today ? 'onPrimary' : 'onBackground'}>
+            <Text
+              size="caption"
+              bold
+              maxFontSizeMultiplier={1.3}
+              color={day === today ? 'onPrimary' : 'onBackground'}
+            >
               {formatDay(day)}
             </Text>
           </View>
@@ -45,5 +51,11 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderColor: 'transparent',
   },
-  circle: { minWidth: 34, height: 34, borderRadius: 17, alignItems: 'center', justifyContent: 'center' },
+  circle: {
+    minWidth: 34,
+    height: 34,
+    borderRadius: 17,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -12,7 +12,9 @@ export default function EmptyWeek({ ways }) {
   const { colors } = useTheme();
   return (
     <View style={[StyleSheet.absoluteFill, styles.place]}>
-      <ScrollView style={[styles.card, { backgroundColor: colors.background, borderColor: colors.border }]}>
+      <ScrollView
+        style={[styles.card, { backgroundColor: colors.background, borderColor: colors.border }]}
+      >
         <EmptyState icon={CalendarDays} title={t('week.empty')} message={t('week.emptyHint')}>
           <Button {...ways.event} icon={Plus} label={t('actions.add')} />
           <Button {...ways.photo} kind="secondary" label={t('week.photo')} />
@@ -24,6 +26,11 @@ export default function EmptyWeek({ ways }) {
 }
 
 const styles = StyleSheet.create({
-  place: { alignItems: 'center', justifyContent: 'center', padding: GAP, pointerEvents: 'box-none' },
+  place: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: GAP,
+    pointerEvents: 'box-none',
+  },
   card: { flexGrow: 0, width: '100%', maxWidth: 290, borderRadius: 2 * RADIUS, borderWidth: 1 },
 });

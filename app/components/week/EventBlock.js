@@ -63,7 +63,11 @@ function EventBlock({ event, overlaps, selected, top, height, left, width, textS
         {event.title}
       </Text>
       {detailLines > 0 ? (
-        <Text allowFontScaling={false} numberOfLines={detailLines} style={{ color: ink, fontSize: detailSize, lineHeight }}>
+        <Text
+          allowFontScaling={false}
+          numberOfLines={detailLines}
+          style={{ color: ink, fontSize: detailSize, lineHeight }}
+        >
           {details}
         </Text>
       ) : null}

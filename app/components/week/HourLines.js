@@ -8,9 +8,15 @@ export const HOUR_GUTTER = 32;
 export default function HourLines({ hours: { startHour, endHour }, scale }) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.lines, { borderColor: colors.border }]}>
+    <View
+      aria-hidden
+      style={[StyleSheet.absoluteFill, styles.lines, { borderColor: colors.border }]}
+    >
       {Array.from({ length: endHour - startHour }, (_, index) => startHour + index).map((hour) => (
-        <View key={hour} style={[styles.line, { top: scale.offsetOf(hour * 60), borderColor: colors.border }]}>
+        <View
+          key={hour}
+          style={[styles.line, { top: scale.offsetOf(hour * 60), borderColor: colors.border }]}
+        >
           <Text center color="muted" allowFontScaling={false} style={styles.label}>
             {formatHour(hour)}
           </Text>

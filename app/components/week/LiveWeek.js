@@ -54,7 +54,10 @@ export default function LiveWeek({ timetable, days, onPressEvent, onPressSlot })
         onPressDay={(day) => setTappedDay(day === openDay ? null : day)}
       />
       <ScrollView ref={scroller} onLayout={onLayout} contentContainerStyle={styles.content}>
-        <GestureDetector touchAction="pan-y" gesture={Gesture.Race(swipe(Directions.LEFT, 1), swipe(Directions.RIGHT, -1))}>
+        <GestureDetector
+          touchAction="pan-y"
+          gesture={Gesture.Race(swipe(Directions.LEFT, 1), swipe(Directions.RIGHT, -1))}
+        >
           <View collapsable={false}>
             <WeekBody
               events={events}

@@ -19,7 +19,13 @@ export default function NowLine({ top, left, todayLeft, todayWidth }) {
 }
 
 const styles = StyleSheet.create({
-  now: { position: 'absolute', right: 0, height: 8, justifyContent: 'center', pointerEvents: 'none' },
+  now: {
+    position: 'absolute',
+    right: 0,
+    height: 8,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   faint: { height: 1, opacity: 0.35 },
   today: { position: 'absolute', flexDirection: 'row', alignItems: 'center' },
   dot: { width: 8, height: 8, borderRadius: 4 },

@@ -6,7 +6,16 @@ import HourLines, { HOUR_GUTTER } from './HourLines';
 import NowLine from './NowLine';
 
 /** The hours and blocks of the grid, under its day headers. */
-export default function WeekBody({ events, days, hours, scale, width, now, textScale = 1, ...handlers }) {
+export default function WeekBody({
+  events,
+  days,
+  hours,
+  scale,
+  width,
+  now,
+  textScale = 1,
+  ...handlers
+}) {
   const { i18n } = useTranslation();
   const eventsByDay = groupBy([...events].sort(byWeekOrder), (event) => event.day);
   const dayWidth = (width - HOUR_GUTTER) / days.length;

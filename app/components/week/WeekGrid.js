@@ -15,7 +15,14 @@ export default function WeekGrid({ events, days, hours: wanted, hourHeight = 52,
   return (
     <View onLayout={onLayout} style={{ width }}>
       <DayHeaders days={days} />
-      <WeekBody events={events} days={days} hours={hours} scale={scale} width={width ?? size.width} {...rest} />
+      <WeekBody
+        events={events}
+        days={days}
+        hours={hours}
+        scale={scale}
+        width={width ?? size.width}
+        {...rest}
+      />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 // Expo writes these two settings into the bundle when the app is built.
-const url = (process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:8080').replace(/\/+$/, '');
+const url = (process.env.EXPO_PUBLIC_SERVER_URL ?? 'http://localhost:3000').replace(/\/+$/, '');
 const isPublic = url.startsWith('https://');
 
 export const serverSettings = {

@@ -25,7 +25,9 @@ function formatOnPlainWeek(day, minute, patternKey) {
 
 /** `patternKey` names a Day.js pattern under `patterns` in the locale files. */
 export const formatDate = (date, patternKey = 'date') =>
-  dayjs(date).locale(i18n.language).format(i18n.t(`patterns.${patternKey}`));
+  dayjs(date)
+    .locale(i18n.language)
+    .format(i18n.t(`patterns.${patternKey}`));
 
 export const formatDay = (day, length = 'short') => formatOnPlainWeek(day, 0, `${length}Day`);
 

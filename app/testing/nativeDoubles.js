@@ -1,0 +1,29 @@
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-date-picker', () => 'DatePicker');
+jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
+jest.mock('expo-localization', () => ({
+  getLocales: jest.fn(() => [{ languageCode: 'en', languageTag: 'en-GB' }]),
+  getCalendars: jest.fn(() => [{ uses24hourClock: true, timeZone: 'UTC' }]),
+}));
+
+// The preset's Modal never reports that it has gone. The real one does, on iOS only.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { createElement, useEffect, useEffectEvent } = require('react');
+  function Modal({ visible = true, onDismiss, ...props }) {
+    const dismissed = useEffectEvent(() => onDismiss?.());
+    useEffect(() => {
+      if (!visible && require('react-native').Platform.OS === 'ios') dismissed();
+    }, [visible]);
+    return visible ? createElement('Modal', props) : null;
+  }
+  return { __esModule: true, default: Modal };
+});
