@@ -1,5 +1,39 @@
+import FileQuestion from 'lucide-react-native/icons/file-question-mark';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { useNavigation } from '@react-navigation/native';
+import DraftReview from '../components/review/DraftReview';
+import { showWeek } from '../components/shell/showWeek';
+import Button from '../components/ui/Button';
+import EmptyState from '../components/ui/EmptyState';
 import Screen from '../components/ui/Screen';
+import { resumeDraft, selectDraft, selectReview } from '../store/draft';
 
 export default function ImportPreviewScreen() {
-  return <Screen title="ImportPreview" />;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const draft = useSelector(selectDraft);
+  const review = useSelector(selectReview);
+
+  useEffect(() => {
+    dispatch(resumeDraft());
+  }, [dispatch]);
+
+  if (draft?.timetables.length) return <DraftReview key={draft.id} draft={draft} review={review} />;
+  // With no draft the screen is on its way out, after Save or Discard.
+  return (
+    <Screen title={t('review.title')}>
+      {draft ? (
+        <EmptyState
+          icon={FileQuestion}
+          title={t('review.empty.title')}
+          message={t('review.empty.message')}
+        >
+          <Button label={t('review.empty.back')} onPress={() => showWeek(navigation)} />
+        </EmptyState>
+      ) : null}
+    </Screen>
+  );
 }

@@ -1,0 +1,39 @@
+import { slotAt } from '@weekly-timetable/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { draftEdited } from '../../store/draft';
+import Button from '../ui/Button';
+import Sheet from '../ui/Sheet';
+import RowFields from './RowFields';
+import { useRowForm } from './useRowForm';
+
+const NO_OFFERS = { subject: 0, period: 0 };
+
+/** Adds a lesson that the source missed. Closed with a title typed, it is added as far as it goes. */
+export default function AddRowSheet({ draft, timetable, day = 1, minute = 540, onClose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [entry] = useState(() => ({
+    row: { title: '', location: '', day, period: null, ...slotAt(draft.rows, minute) },
+    errors: [],
+    doubts: [],
+  }));
+  const form = useRowForm(draft, entry);
+
+  const finish = () => {
+    const fields = { ...entry.row, ...form.typed.changes };
+    if (fields.title) dispatch(draftEdited({ type: 'addRow', timetable, fields }));
+    onClose();
+  };
+
+  return (
+    <Sheet
+      title={t('review.tools.addRow')}
+      onClose={finish}
+      footer={<Button label={t('review.sheet.add')} disabled={!form.isValid} onPress={finish} />}
+    >
+      <RowFields entry={entry} form={{ ...form, offers: NO_OFFERS }} />
+    </Sheet>
+  );
+}

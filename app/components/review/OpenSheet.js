@@ -1,0 +1,69 @@
+import { eventFieldSchemas } from '@weekly-timetable/core';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { draftEdited } from '../../store/draft';
+import { describeProblem } from '../../util/i18n/describeError';
+import ColorSwatches from '../editor/ColorSwatches';
+import AddRowSheet from './AddRowSheet';
+import AnswerSheet from './AnswerSheet';
+import BellSheet from './BellSheet';
+import RowSheet from './RowSheet';
+import TargetSheet from './TargetSheet';
+import { TYPED } from './useTypedFields';
+
+/** Whichever sheet `view.sheet` asks for. */
+export default function OpenSheet({ draft, review, view }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { type, ids, slot } = view.sheet;
+  const shared = { draft, review, onClose: () => view.open(null) };
+  const setFields = (fields) => dispatch(draftEdited({ type: 'setFields', ids, fields }));
+  const eventField = (field) => ({
+    label: t(`fields.${field}`),
+    hint: t('review.sheet.appliesTo', { count: ids.length }),
+    kind: TYPED.text,
+    problemOf: (value) =>
+      describeProblem(field, eventFieldSchemas[field].safeParse(value).error?.issues[0].message),
+    onAnswer: (value) => setFields({ [field]: value }),
+    onClose: shared.onClose,
+  });
+  const entry = ids && review.entries.find(({ row }) => row.id === ids[0]);
+  // Another tab or a link can change the draft under an open sheet.
+  if (ids && !entry) return null;
+
+  switch (type) {
+    case 'row':
+      return <RowSheet {...shared} entry={entry} onNext={view.showNextProblem} />;
+    case 'add':
+      return (
+        <AddRowSheet {...shared} timetable={view.shown} day={slot?.day} minute={slot?.startMin} />
+      );
+    case 'bells':
+      return <BellSheet {...shared} />;
+    case 'target':
+      return <TargetSheet {...shared} />;
+    case 'room':
+      return <AnswerSheet title={t('review.select.room')} {...eventField('location')} />;
+    case 'subject':
+      return (
+        <AnswerSheet
+          title={t('review.sheet.subject')}
+          value={entry.row.title}
+          {...eventField('title')}
+        >
+          <ColorSwatches value={entry.row.color} onChange={(color) => setFields({ color })} />
+        </AnswerSheet>
+      );
+    default:
+      return (
+        <AnswerSheet
+          title={t('review.ask.length')}
+          label={t('review.bells.lessonMin')}
+          kind={TYPED.length}
+          problemOf={(minutes) => minutes === null && t('review.field.range', TYPED.length.range)}
+          onAnswer={(minutes) => dispatch(draftEdited({ type: 'setLength', minutes }))}
+          onClose={shared.onClose}
+        />
+      );
+  }
+}

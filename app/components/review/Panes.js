@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSelector } from 'react-redux';
+import { GAP, TOUCH_SIZE, useTheme } from '../../context/theme';
+import { selectDraftPhotos } from '../../store/draft';
+import Tappable from '../ui/Tappable';
+import Text from '../ui/Text';
+import PhotoPane from './PhotoPane';
+import WeekPane from './WeekPane';
+
+// Below this many lines' worth of screen, a pane would leave no room for the rows.
+const ROOMY_HEIGHT = 560;
+
+/** The week and the photo: both at once beside the rows on a tablet, one above them on a phone. */
+export default function Panes({ draftId, isWide, staying, onAdd, ...linked }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const photos = Object.values(useSelector(selectDraftPhotos)).filter(
+    (photo) => photo.draftId === draftId,
+  );
+  const [chosen, setChosen] = useState(null);
+
+  const week = <WeekPane staying={staying} onAdd={onAdd} {...linked} />;
+  const photo = photos.length ? <PhotoPane photos={photos} {...linked} /> : null;
+  if (isWide) {
+    return (
+      <View style={[styles.beside, { borderColor: colors.border }]}>
+        {photo}
+        {week}
+      </View>
+    );
+  }
+
+  const panes = { week, ...(photo && { photo }), list: null };
+  const hasWeek = linked.entries.some(({ placed }) => placed);
+  const usual = hasWeek || !photo ? 'week' : 'photo';
+  const shown = chosen ?? (height / fontScale < ROOMY_HEIGHT ? 'list' : usual);
+  return (
+    <View style={[styles.above, { borderColor: colors.border }]}>
+      <View role="tablist" style={styles.tabs}>
+        {Object.keys(panes).map((name) => (
+          <Tappable
+            key={name}
+            role="tab"
+            aria-selected={name === shown}
+            onPress={() => setChosen(name)}
+            style={[styles.tab, name === shown && { borderColor: colors.primary }]}
+          >
+            <Text size="small" bold center color={name === shown ? 'primary' : 'muted'}>
+              {t(`review.pane.${name}`)}
+            </Text>
+          </Tappable>
+        ))}
+      </View>
+      {panes[shown] ? (
+        <View style={{ height: Math.round(height * 0.33) }}>{panes[shown]}</View>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: { flex: 1.2, borderRightWidth: StyleSheet.hairlineWidth },
+  above: { borderBottomWidth: StyleSheet.hairlineWidth },
+  tabs: { flexDirection: 'row', paddingHorizontal: GAP },
+  tab: {
+    flex: 1,
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+});

@@ -1,0 +1,83 @@
+import { nextProblem } from '@weekly-timetable/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { draftEdited } from '../../store/draft';
+import Button from '../ui/Button';
+import Sheet from '../ui/Sheet';
+import PhotoCutout from './PhotoCutout';
+import RowFields from './RowFields';
+import RowNotes from './RowNotes';
+import { useRowForm } from './useRowForm';
+import { notesOf, rawOf } from './wording';
+
+/** Edits one row. Closing it keeps what was validly typed; only its buttons settle the doubts. */
+export default function RowSheet({ draft, review, entry, onNext, onClose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const { row, doubts, state } = entry;
+  const form = useRowForm(draft, entry);
+  const hasChanges = Object.keys(form.fields).length > 0;
+  const isProblem = state === 'fix' || state === 'check';
+  const goesOn = isProblem && Boolean(nextProblem(review, row.id));
+
+  const keep = (seenDoubts) => {
+    if (!hasChanges && !seenDoubts.length) return;
+    dispatch(
+      draftEdited({ type: 'correct', id: row.id, fields: form.fields, seenDoubts, ...form.reach }),
+    );
+  };
+  const moveOn = () => (goesOn ? onNext(row.id) : onClose());
+  const accept = () => {
+    keep(doubts);
+    moveOn();
+  };
+  const leaveOut = () => {
+    keep([]);
+    dispatch(draftEdited({ type: 'check', ids: [row.id], checked: false }));
+    moveOn();
+  };
+  const close = () => {
+    keep([]);
+    onClose();
+  };
+
+  const verdict = state === 'check' && !hasChanges ? 'right' : 'done';
+  const notes = [...notesOf(entry), ...(rawOf(row) ? [{ tone: 'muted', text: rawOf(row) }] : [])];
+  return (
+    <Sheet
+      title={t('review.sheet.edit')}
+      onClose={close}
+      footer={
+        <View style={styles.buttons}>
+          {isProblem ? (
+            <Button kind="secondary" label={t('review.sheet.leaveOut')} onPress={leaveOut} />
+          ) : null}
+          <Button
+            label={t(`review.sheet.${verdict}${goesOn ? 'Next' : ''}`)}
+            disabled={!form.isValid}
+            onPress={accept}
+            style={styles.accept}
+          />
+        </View>
+      }
+    >
+      {notes.length || row.reading ? (
+        <View style={styles.evidence}>
+          <PhotoCutout reading={row.reading} width={150} height={88} />
+          <View style={styles.notes}>
+            <RowNotes notes={notes} />
+          </View>
+        </View>
+      ) : null}
+      <RowFields entry={entry} form={form} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  evidence: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  notes: { flex: 1, gap: 4 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  accept: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -1,0 +1,64 @@
+import { likelyLengths } from '@weekly-timetable/core';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { draftEdited, selectLastBells } from '../../store/draft';
+import { formatTime } from '../../util/time/format';
+import Question from './Question';
+
+/** What the photo left open for the whole timetable: bell times, lesson length, am or pm. */
+export default function SharedQuestions({ entries, onOpen }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const lastBells = useSelector(selectLastBells);
+  const edit = (type, input) => () => dispatch(draftEdited({ type, ...input }));
+  const rowsWith = (code) =>
+    entries
+      .filter(({ checked, errors, doubts }) => checked && [...errors, ...doubts].includes(code))
+      .map(({ row }) => row);
+  const openEnded = rowsWith('needsLength');
+  const ids = rowsWith('night').map(({ id }) => id);
+
+  const reuseBells = lastBells && {
+    label: t('review.ask.bellsAgain', {
+      start: formatTime(lastBells.firstStart),
+      minutes: lastBells.lessonMin,
+    }),
+    onPress: edit('setBells', { bells: lastBells }),
+  };
+  const setBells = { label: t('review.ask.bellsSet'), onPress: () => onOpen({ type: 'bells' }) };
+
+  return (
+    <>
+      {rowsWith('needsBells').length ? (
+        <Question
+          title={t('review.ask.bellsTitle')}
+          message={t('review.ask.bells')}
+          answers={reuseBells ? [reuseBells, setBells] : [setBells]}
+        />
+      ) : null}
+      {openEnded.length ? (
+        <Question
+          title={t('review.ask.lengthTitle')}
+          message={t('review.ask.length')}
+          answers={[
+            ...likelyLengths(openEnded).map((minutes) => ({
+              label: t('review.minutes', { minutes }),
+              onPress: edit('setLength', { minutes }),
+            })),
+            { label: t('review.ask.lengthOther'), onPress: () => onOpen({ type: 'length' }) },
+          ]}
+        />
+      ) : null}
+      {ids.length ? (
+        <Question
+          title={t('review.ask.nightTitle')}
+          message={t('review.ask.night', { count: ids.length })}
+          answers={[
+            { label: t('review.ask.nightYes'), onPress: edit('toAfternoon', { ids }) },
+            { label: t('review.ask.nightNo'), onPress: edit('settle', { ids, doubts: ['night'] }) },
+          ]}
+        />
+      ) : null}
+    </>
+  );
+}

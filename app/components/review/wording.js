@@ -1,0 +1,64 @@
+import { LIMITS, isBreakTitle, isSharedQuestion } from '@weekly-timetable/core';
+import { i18n } from '../../util/i18n';
+import { formatDay, formatDayAndTimes, formatTime, formatTimes } from '../../util/time/format';
+
+const t = (key, values) => i18n.t(`review.${key}`, values);
+
+export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
+
+export const titleOf = ({ title }) => title || t('row.noTitle');
+
+function timesOf({ startMin, endMin, period }) {
+  if (startMin !== null && endMin !== null) return formatTimes({ startMin, endMin });
+  if (startMin !== null) return `${formatTime(startMin)}–?`;
+  if (!period) return t('row.noTime');
+  return t('row.period', { period: [...new Set(period)].join('–') });
+}
+
+/** A row's day and times, as far as they are known. */
+export const whenOf = (row, length) =>
+  `${row.day === null ? t('row.noDay') : formatDay(row.day, length)} ${timesOf(row)}`;
+
+const nameEvent = (event) => event && `${titleOf(event)} (${formatDayAndTimes(event)})`;
+
+function comparisonNote({ kind, event, replaces, row, checked }) {
+  if (kind === 'changed') {
+    const was = joinParts(formatDayAndTimes(event), event.location);
+    return t(checked && replaces ? 'note.replaces' : 'note.changed', { was });
+  }
+  if (kind) return t(`note.${kind}`);
+  return !checked && row.reading && isBreakTitle(row.title) ? t('note.break') : null;
+}
+
+/** Everything there is to say about a row, worst first: `[{ tone, text }]`. */
+export function notesOf(entry) {
+  const { errors, doubts, clashes, overlaps, spelling, checked } = entry;
+  const values = {
+    limit: LIMITS.title,
+    spelling,
+    clash: nameEvent(clashes[0]),
+    overlap: nameEvent(overlaps[0]),
+  };
+  const notes = [
+    ...errors.map((code) => ({
+      tone: checked && !isSharedQuestion(code) ? 'error' : 'muted',
+      text: i18n.t([`review.error.${code}`, 'problems.invalid'], values),
+    })),
+    ...(checked ? doubts : []).map((doubt) => ({
+      tone: 'warning',
+      text: t(`doubt.${doubt}`, values),
+    })),
+    {
+      tone: 'muted',
+      text: clashes.length && !(checked && doubts.includes('clash')) && t('doubt.clash', values),
+    },
+    { tone: 'muted', text: comparisonNote(entry) },
+  ];
+  return notes.filter(({ text }) => text);
+}
+
+/** The text as the reader saw it, on one line. */
+export const rawOf = ({ reading }) =>
+  reading?.raw ? t('row.raw', { raw: reading.raw.replace(/\s+/g, ' ') }) : null;
+
+export const STATE_TONES = { ready: 'success', check: 'warning', fix: 'error', skipped: 'muted' };

@@ -1,0 +1,41 @@
+import * as z from 'zod';
+
+const number = z.number().nullable();
+
+// Looser than an event: a row may be wrong in any way that the preview can show.
+const row = z.looseObject({
+  id: z.string(),
+  timetable: z.int(),
+  title: z.string(),
+  location: z.string(),
+  day: number,
+  startMin: number,
+  endMin: number,
+  period: z.tuple([z.int(), z.int()]).nullable(),
+  reading: z.looseObject({ doubts: z.array(z.string()) }).nullable(),
+  settled: z.array(z.string()),
+});
+
+const draft = z.looseObject({
+  id: z.string(),
+  source: z.enum(['file', 'qr', 'photo']),
+  timetables: z.array(z.looseObject({ name: z.string() })),
+  rows: z.array(row),
+  rowsMade: z.int(),
+});
+
+const bells = z.object({
+  firstStart: z.int(),
+  lessonMin: z.int(),
+  breakMin: z.int(),
+  lunchAfter: z.int(),
+  lunchMin: z.int(),
+  longBreaks: z.record(z.string(), z.int()),
+  adjusted: z.record(z.string(), z.object({ startMin: z.int(), endMin: z.int() }).partial()),
+});
+
+/** What stays on the device: unsaved drafts and the last bell times, but never a photo. */
+export const storedSchema = z.object({
+  kept: z.array(draft).default([]),
+  bells: bells.nullable().default(null),
+});

@@ -1,0 +1,52 @@
+import { createSlice, original } from '@reduxjs/toolkit';
+import { recordEdit, redoEdit, startHistory, undoEdit } from '@weekly-timetable/core';
+import { storedSchema } from './schema';
+
+// A larger file could outgrow a stored value on Android, and it can simply be opened again.
+const MOST_ROWS_KEPT = 500;
+const isKeepable = ({ source, rows, timetables }) =>
+  source === 'photo' || rows.length + timetables.length <= MOST_ROWS_KEPT;
+
+/** Only a photo draft outlives the opening of another: it cost a read, and a file or code did not. */
+function withOpen(state, history) {
+  const { draft } = history;
+  const others = state.kept.filter(({ id, source }) => id !== draft.id && source === 'photo');
+  return { ...state, history, kept: isKeepable(draft) ? [...others, draft] : others };
+}
+
+function withEdit(state, edit) {
+  const bells = edit.type === 'setBells' ? edit.bells : state.bells;
+  return withOpen({ ...state, bells }, recordEdit(state.history, edit));
+}
+
+function withoutDraft(state, id) {
+  const photos = Object.entries(state.photos).filter(([, photo]) => photo.draftId !== id);
+  return {
+    ...state,
+    history: state.history?.draft.id === id ? null : state.history,
+    kept: state.kept.filter((draft) => draft.id !== id),
+    photos: Object.fromEntries(photos),
+  };
+}
+
+// The draft's rules are pure already, and far faster on plain objects than on Immer's proxies.
+const plain =
+  (reducer) =>
+  (state, { payload }) =>
+    reducer(original(state), payload);
+
+export const slice = createSlice({
+  name: 'draft',
+  initialState: { ...storedSchema.parse({}), history: null, photos: {} },
+  reducers: {
+    draftOpened: plain((state, draft) => withOpen(state, startHistory(draft))),
+    draftEdited: plain(withEdit),
+    draftUndone: plain((state) => withOpen(state, undoEdit(state.history))),
+    draftRedone: plain((state) => withOpen(state, redoEdit(state.history))),
+    draftClosed: plain(withoutDraft),
+    photoHeld: plain((state, photo) => ({
+      ...state,
+      photos: { ...state.photos, [photo.id]: photo },
+    })),
+  },
+});
