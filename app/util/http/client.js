@@ -1,0 +1,29 @@
+import { CodedError } from '@weekly-timetable/core';
+import axios from 'axios';
+import { serverSettings } from '../server';
+
+const TIMEOUT_MS = 15_000;
+
+/** For replies that a proxy made up because our server did not answer it. */
+const CODES_BY_STATUS = { 413: 'tooLarge', 429: 'rateLimited', 504: 'timeout' };
+
+function asCodedError(error) {
+  if (axios.isCancel(error)) return new CodedError('cancelled');
+  if (!error.response) return new CodedError(error.code === 'ETIMEDOUT' ? 'timeout' : 'offline');
+  const { status, data } = error.response;
+  if (!data?.error) return new CodedError(CODES_BY_STATUS[status] ?? 'serverError', { status });
+  const { error: code, message, ...details } = data;
+  return new CodedError(code, { ...details, status });
+}
+
+/** The one way to our server. A call resolves to the reply's body or rejects with a CodedError. */
+export const http = axios.create({
+  baseURL: serverSettings.url,
+  timeout: TIMEOUT_MS,
+  transitional: { clarifyTimeoutError: true },
+});
+
+http.interceptors.response.use(
+  (response) => response.data,
+  (error) => Promise.reject(asCodedError(error)),
+);

@@ -1,0 +1,25 @@
+import { CodedError } from '@weekly-timetable/core';
+import { asFormFile } from '../picture/devicePictures';
+import { http } from './client';
+
+/** Time to upload on a slow line, wait in the server's queue and be read. */
+const TIMEOUT_MS = 90_000;
+
+/** Resolves to `{ rows, used, limit }`. Sending again with the same `key` is not counted again. */
+export async function postPhoto({ photo, key, installId, lang, receipt, signal }) {
+  const form = new FormData();
+  form.append('lang', lang);
+  if (receipt) form.append('receipt', receipt);
+  form.append('image', await asFormFile(photo));
+  const reply = await http.post('/import/photo', form, {
+    headers: {
+      'X-Install-Id': installId,
+      'Idempotency-Key': key,
+    },
+    timeout: TIMEOUT_MS,
+    signal,
+  });
+  // A Wi-Fi sign-in page answers every request with a 200 of its own.
+  if (!Array.isArray(reply?.rows)) throw new CodedError('offline');
+  return reply;
+}

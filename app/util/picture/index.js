@@ -1,0 +1,44 @@
+import { CodedError } from '@weekly-timetable/core';
+import * as ImagePicker from 'expo-image-picker';
+import { discardCopy, renderJpeg } from './devicePictures';
+
+// A picture is `{ uri, width, height }`, where the uri is a `data:` JPEG. It lives only in memory,
+// and being drawn afresh it carries no location or other metadata, whatever format it came in.
+
+/** Roomy, so that a tight crop still has legible letters. */
+const FOR_CROPPING = { maxPixels: 9_000_000, quality: 0.92 };
+const FOR_READING = { maxPixels: 5_000_000, quality: 0.9 };
+
+const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 };
+
+const unusable = () => Promise.reject(new CodedError('notAnImage'));
+
+async function takeOver(result) {
+  if (!result?.assets) return null;
+  const [{ uri }] = result.assets;
+  return renderJpeg(uri, FOR_CROPPING)
+    .catch(unusable)
+    .finally(() => discardCopy(uri));
+}
+
+async function openCamera() {
+  const { granted, canAskAgain } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) throw new CodedError(canAskAgain ? 'cameraDenied' : 'cameraBlocked');
+  return ImagePicker.launchCameraAsync(PICKER_OPTIONS).catch(() =>
+    Promise.reject(new CodedError('noCamera')),
+  );
+}
+
+// The system's photo picker needs no permission.
+const openLibrary = () => ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS).catch(unusable);
+
+/** From the 'camera' or the 'library'. Resolves to null if the user backs out. */
+export const getPicture = async (from) =>
+  takeOver(await (from === 'camera' ? openCamera() : openLibrary()));
+
+/** The picture that was being taken when Android ended the app to make room for the camera. */
+export const getInterruptedPicture = async () =>
+  takeOver(await ImagePicker.getPendingResultAsync());
+
+export const cutPicture = ({ uri }, { crop, turns }) =>
+  renderJpeg(uri, { crop, turns, ...FOR_READING }).catch(unusable);
