@@ -50,6 +50,6 @@ export default function Cropper({ picture, edits: { crop, turns }, locked, onCro
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, minHeight: 260, alignItems: 'center', justifyContent: 'center' },
+  room: { flexGrow: 1, minHeight: 200, alignItems: 'center', justifyContent: 'center' },
   frame: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
 });
