@@ -1,3 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { CodedError } from '@weekly-timetable/core';
+import { useEffect, useEffectEvent } from 'react';
+import { useDispatch } from 'react-redux';
+import { openSharedTimetable } from '../../store/share/openSharedTimetable';
+import { onIncomingLink } from '../../util/links/incomingLinks';
+import { useShowError } from '../shell/useShowError';
+
+// Also with nothing after it: some apps drop a link's "#" part, or write the "#" as "%23".
+const SHARE_PATH = /^[^?#]*\/s\/?($|[?#]|%23)/;
+
+/** Opens a share link that starts the app, or reaches it while it runs. */
 export default function ShareLinkOpener() {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const showError = useShowError('share');
+
+  const open = useEffectEvent((url) => {
+    if (!SHARE_PATH.test(url)) return;
+    try {
+      dispatch(openSharedTimetable(url));
+      navigation.navigate('ImportPreview', undefined, { pop: true });
+    } catch (error) {
+      showError(error.code === 'notShareLink' ? new CodedError('damagedLink') : error);
+    }
+  });
+  useEffect(() => onIncomingLink((url) => open(url)), []);
   return null;
 }

@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { captureRef } from 'react-native-view-shot';
 
 export async function takePickedBytes({ uri }) {
   const copy = new File(uri);
@@ -14,4 +15,9 @@ export async function handOverJson(name, text) {
   file.create({ overwrite: true });
   file.write(text);
   await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+}
+
+export async function handOverPicture(view) {
+  const uri = await captureRef(view, { format: 'png' });
+  await shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' });
 }

@@ -1,7 +1,20 @@
+const PIXELS_PER_POINT = 3;
+
 export const takePickedBytes = ({ file }) => file.arrayBuffer();
 
-export async function handOverJson(name, text) {
-  const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
+function download(name, blob) {
+  const href = URL.createObjectURL(blob);
   Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
+}
+
+export async function handOverJson(name, text) {
+  download(name, new Blob([text], { type: 'application/json' }));
+}
+
+/** view-shot's own web side would draw at the monitor's scale, which is too coarse for a code. */
+export async function handOverPicture(view) {
+  const { default: drawElement } = await import('html2canvas');
+  const canvas = await drawElement(view, { scale: PIXELS_PER_POINT, logging: false });
+  download('timetable.png', await new Promise((resolve) => canvas.toBlob(resolve)));
 }

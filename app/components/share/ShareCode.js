@@ -1,0 +1,33 @@
+import { QUIET_MODULES } from '@weekly-timetable/core';
+import { useTranslation } from 'react-i18next';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { RADIUS } from '../../context/theme';
+
+/** Black on white in every theme, since many scanners cannot read the reverse. */
+export default function ShareCode({ code: { link, level, modules }, size }) {
+  const { t } = useTranslation();
+  // Whole pixels per module keep the edges sharp. What is left over widens the quiet zone.
+  const pixels = Math.floor((size * PixelRatio.get()) / (modules + 2 * QUIET_MODULES));
+  const drawnSize = (Math.max(pixels, 1) * modules) / PixelRatio.get();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('share.codeLabel')}
+      style={[styles.paper, { width: size, height: size }]}
+    >
+      <QRCode value={link} ecl={level} size={drawnSize} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: {
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+    backgroundColor: 'white',
+  },
+});

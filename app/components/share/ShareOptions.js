@@ -1,0 +1,41 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useTheme } from '../../context/theme';
+import ListRow from '../ui/ListRow';
+import SwitchRow from '../ui/SwitchRow';
+import SubjectsSheet from './SubjectsSheet';
+
+export default function ShareOptions({ subjects, setLeftOut, hasNotes, withNotes, setWithNotes }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isChoosing, setChoosing] = useState(false);
+  const chosen = subjects.filter(({ included }) => included).length;
+
+  function finishChoosing(leftOut) {
+    setLeftOut(leftOut);
+    setChoosing(false);
+  }
+
+  return (
+    <View>
+      <ListRow
+        label={t('share.subjects')}
+        value={t('share.subjectsChosen', { chosen, total: subjects.length })}
+        onPress={() => setChoosing(true)}
+      >
+        <ChevronRight size={20} color={colors.muted} />
+      </ListRow>
+      {hasNotes ? (
+        <SwitchRow
+          label={t('share.includeNotes')}
+          detail={t(withNotes ? 'share.notesSent' : 'share.notesPrivate')}
+          value={withNotes}
+          onChange={setWithNotes}
+        />
+      ) : null}
+      {isChoosing ? <SubjectsSheet subjects={subjects} onDone={finishChoosing} /> : null}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Button from '../ui/Button';
+import ListRow from '../ui/ListRow';
+import Sheet from '../ui/Sheet';
+
+/** `onDone` gets the keys of the subjects to leave out, so the code is redrawn only once. */
+export default function SubjectsSheet({ subjects, onDone }) {
+  const { t } = useTranslation();
+  const keysOf = (some) => some.map(({ key }) => key);
+  const [leftOut, setLeftOut] = useState(keysOf(subjects.filter(({ included }) => !included)));
+  const finish = () => onDone(leftOut);
+  const toggle = (key) =>
+    setLeftOut(
+      leftOut.includes(key) ? leftOut.filter((other) => other !== key) : [...leftOut, key],
+    );
+
+  return (
+    <Sheet
+      title={t('share.subjectsTitle')}
+      onClose={finish}
+      footer={<Button label={t('share.done')} onPress={finish} />}
+    >
+      <View>
+        <Button
+          kind="plain"
+          compact
+          label={t(leftOut.length ? 'share.selectAll' : 'share.selectNone')}
+          onPress={() => setLeftOut(leftOut.length ? [] : keysOf(subjects))}
+          style={styles.all}
+        />
+        {subjects.map(({ key, title, color, count }) => (
+          <ListRow
+            key={key}
+            role="checkbox"
+            aria-checked={!leftOut.includes(key)}
+            icon={leftOut.includes(key) ? Square : SquareCheck}
+            color={leftOut.includes(key) ? 'muted' : 'onBackground'}
+            label={title}
+            value={t('share.classes', { count })}
+            onPress={() => toggle(key)}
+          >
+            <View style={[styles.dot, { backgroundColor: color }]} />
+          </ListRow>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  all: { alignSelf: 'flex-start', marginLeft: -12 },
+  dot: { width: 14, height: 14, borderRadius: 7 },
+});

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { serverSettings } from '../../util/server';
+import EmptyState from '../ui/EmptyState';
+import Notice from '../ui/Notice';
+import Screen from '../ui/Screen';
+import Text from '../ui/Text';
+import BrightCode from './BrightCode';
+import ShareActions from './ShareActions';
+import ShareOptions from './ShareOptions';
+import { useSharedCopy } from './useSharedCopy';
+
+export default function TimetableShare({ timetable }) {
+  const { t } = useTranslation();
+  const { copy, code, ...options } = useSharedCopy(timetable);
+  const count = copy.events.length;
+  const obstacle = (!count && 'noneChosen') || (!code && 'tooLarge');
+
+  return (
+    <Screen
+      title={t('share.title')}
+      footer={count ? <ShareActions copy={copy} code={code} /> : null}
+    >
+      {obstacle ? (
+        <EmptyState
+          icon={QrCode}
+          title={t(`share.${obstacle}.title`)}
+          message={t(`share.${obstacle}.message`)}
+        />
+      ) : (
+        <BrightCode code={code} />
+      )}
+      <View style={styles.words}>
+        <Text role="heading" size="heading" center>
+          {timetable.name}
+        </Text>
+        <Text size="small" color="muted" center>
+          {t('share.contents', { count })}
+        </Text>
+      </View>
+      {obstacle || serverSettings.publicUrl ? null : <Notice message={t('share.needsApp')} />}
+      <ShareOptions {...options} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { gap: 4 },
+});

@@ -1,0 +1,47 @@
+import { CodedError } from '@weekly-timetable/core';
+import { scanFromURLAsync, useCameraPermissions } from 'expo-camera';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { useEffect, useState } from 'react';
+import { onForeground } from '../onForeground';
+import { discardPickedPicture, loadDecoder } from './device';
+
+export { openCameraSettings } from './device';
+
+/** On Android `data` is a version for display, which may leave something out. */
+export const textOfCode = ({ raw, data }) => raw ?? data;
+
+function accessOf(permission, decoder) {
+  if (!permission) return 'checking';
+  if (permission.granted) return decoder;
+  if (permission.status === 'undetermined') return 'unasked';
+  return permission.canAskAgain ? 'denied' : 'blocked';
+}
+
+/** `access` is checking, unasked, denied, blocked (only Settings can help), broken or ready. */
+export function useCameraAccess() {
+  const [permission, ask, refresh] = useCameraPermissions();
+  const [decoder, setDecoder] = useState('checking');
+  useEffect(() => onForeground(refresh), [refresh]);
+  useEffect(() => {
+    loadDecoder().then(
+      () => setDecoder('ready'),
+      () => setDecoder('broken'),
+    );
+  }, []);
+  return { access: accessOf(permission, decoder), ask };
+}
+
+/** The text of each QR code in a picture that the user picks, or null if they cancel. */
+export async function pickAndReadCodes() {
+  const { canceled, assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
+  if (canceled) return null;
+  const [{ uri }] = assets;
+  try {
+    await loadDecoder();
+    return (await scanFromURLAsync(uri, ['qr'])).map(textOfCode);
+  } catch {
+    throw new CodedError('unreadablePicture');
+  } finally {
+    discardPickedPicture(uri);
+  }
+}

@@ -1,0 +1,2 @@
+/** This is the app already. */
+export const openInApp = null;
