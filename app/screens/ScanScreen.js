@@ -3,12 +3,11 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import ButtonRow from '../components/share/ButtonRow';
 import CameraAccess from '../components/share/CameraAccess';
 import PasteSheet from '../components/share/PasteSheet';
 import Viewfinder from '../components/share/Viewfinder';
 import { useCodeReader } from '../components/share/useCodeReader';
-import Button from '../components/ui/Button';
 import Notice from '../components/ui/Notice';
 import Screen from '../components/ui/Screen';
 import { useCameraAccess } from '../util/camera';
@@ -21,28 +20,19 @@ export default function ScanScreen() {
   const [isBroken, setBroken] = useState(false);
   const access = isBroken ? 'broken' : camera.access;
 
+  const otherWays = [
+    {
+      icon: ImageIcon,
+      label: t('share.scan.fromPicture'),
+      busy: reader.isReadingPicture,
+      onPress: reader.readPicture,
+    },
+    { icon: ClipboardPaste, label: t('share.scan.paste'), onPress: reader.readClipboard },
+  ];
   const footer = (
     <>
       {reader.problem && !reader.isTyping ? <Notice tone="error" message={reader.problem} /> : null}
-      <View style={styles.pair}>
-        <Button
-          kind="secondary"
-          compact
-          icon={ImageIcon}
-          label={t('share.scan.fromPicture')}
-          busy={reader.isReadingPicture}
-          onPress={reader.readPicture}
-          style={styles.half}
-        />
-        <Button
-          kind="secondary"
-          compact
-          icon={ClipboardPaste}
-          label={t('share.scan.paste')}
-          onPress={reader.readClipboard}
-          style={styles.half}
-        />
-      </View>
+      <ButtonRow buttons={otherWays} />
     </>
   );
 
@@ -60,8 +50,3 @@ export default function ScanScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: 8 },
-  half: { flex: 1, minHeight: 52 },
-});

@@ -1,15 +1,13 @@
 import { QUIET_MODULES } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { RADIUS } from '../../context/theme';
 
 /** Black on white in every theme, since many scanners cannot read the reverse. */
 export default function ShareCode({ code: { link, level, modules }, size }) {
   const { t } = useTranslation();
-  // Whole pixels per module keep the edges sharp. What is left over widens the quiet zone.
-  const pixels = Math.floor((size * PixelRatio.get()) / (modules + 2 * QUIET_MODULES));
-  const drawnSize = (Math.max(pixels, 1) * modules) / PixelRatio.get();
+  const drawnSize = (size * modules) / (modules + 2 * QUIET_MODULES);
   return (
     <View
       accessible

@@ -1,13 +1,14 @@
+import QrCode from 'lucide-react-native/icons/qr-code';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import { serverSettings } from '../../util/server';
 import EmptyState from '../ui/EmptyState';
 import Notice from '../ui/Notice';
 import Screen from '../ui/Screen';
 import Text from '../ui/Text';
 import BrightCode from './BrightCode';
-import ShareActions from './ShareActions';
+import CodeActions from './CodeActions';
+import SendButton from './SendButton';
 import ShareOptions from './ShareOptions';
 import { useSharedCopy } from './useSharedCopy';
 
@@ -18,10 +19,7 @@ export default function TimetableShare({ timetable }) {
   const obstacle = (!count && 'noneChosen') || (!code && 'tooLarge');
 
   return (
-    <Screen
-      title={t('share.title')}
-      footer={count ? <ShareActions copy={copy} code={code} /> : null}
-    >
+    <Screen title={t('share.title')} footer={count ? <SendButton copy={copy} code={code} /> : null}>
       {obstacle ? (
         <EmptyState
           icon={QrCode}
@@ -41,6 +39,7 @@ export default function TimetableShare({ timetable }) {
       </View>
       {obstacle || serverSettings.publicUrl ? null : <Notice message={t('share.needsApp')} />}
       <ShareOptions {...options} />
+      {obstacle ? null : <CodeActions code={code} />}
     </Screen>
   );
 }

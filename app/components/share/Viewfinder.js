@@ -12,7 +12,7 @@ import Text from '../ui/Text';
 const ONLY_QR = { barcodeTypes: ['qr'] };
 const SHADE = 'rgba(0, 0, 0, 0.7)';
 
-/** `onCode` is called again and again while a code is in view. In a browser the first one given is kept. */
+/** `onCode` is called again and again while a code is in view. A browser keeps the first given. */
 export default function Viewfinder({ onCode, onBroken }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();

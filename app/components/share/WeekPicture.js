@@ -8,9 +8,9 @@ import WeekGrid from '../week/WeekGrid';
 import ShareCode from './ShareCode';
 import { useDaysToDraw } from './useDaysToDraw';
 
-const WIDTH = 600;
-const GRID_HEIGHT = 520;
-// About 40% of the picture's height, which still scans after a chat app has shrunk it.
+const WIDTH = 500;
+const GRID_HEIGHT = 640;
+// Over a third of the picture's height, which still scans after a chat app has shrunk it.
 const CODE_SIZE = 440;
 
 /** The week above its code, laid out off the screen. `onDrawn` gets the view to capture, once. */
@@ -45,7 +45,7 @@ export default function WeekPicture({ timetable, code, onDrawn }) {
             events={events}
             days={days}
             hours={hours}
-            hourHeight={Math.min(80, GRID_HEIGHT / (hours.endHour - hours.startHour))}
+            hourHeight={Math.min(64, GRID_HEIGHT / (hours.endHour - hours.startHour))}
             width={WIDTH - 2 * GAP}
           />
           <ShareCode code={code} size={CODE_SIZE} />
