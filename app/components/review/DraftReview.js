@@ -62,7 +62,11 @@ export default function DraftReview({ draft, review }) {
             review={review}
             view={view}
             header={<ListIntro draft={draft} review={review} view={view} />}
-            footer={view.selecting ? null : <ToolList tools={tools} />}
+            footer={
+              view.selecting ? null : (
+                <ToolList tools={tools} showsReads={draft.source === 'photo'} />
+              )
+            }
           />
         </View>
       </View>

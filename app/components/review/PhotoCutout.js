@@ -2,38 +2,32 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useTheme } from '../../context/theme';
 import { selectDraftPhotos } from '../../store/draft';
+import { useCutout } from '../../util/cutouts/useCutout';
 
 /** The part of the photo that a row was read from. Nothing, once the photo is gone. */
 export default function PhotoCutout({ reading, width, height }) {
   const { colors } = useTheme();
   const photo = useSelector((state) => selectDraftPhotos(state)[reading?.photoId]);
+  const uri = useCutout(photo, reading?.box);
   if (!photo || !reading.box) return null;
 
-  const [x, y, w, h] = reading.box;
-  const scale = Math.min(width / (w * photo.width), height / (h * photo.height));
-  const whole = { width: photo.width * scale, height: photo.height * scale };
+  const cell = { width: reading.box[2] * photo.width, height: reading.box[3] * photo.height };
+  const scale = Math.min(width / cell.width, height / cell.height);
+  const look = {
+    width: cell.width * scale,
+    height: cell.height * scale,
+    borderColor: colors.border,
+  };
   return (
-    <View aria-hidden testID="cutout" style={[styles.frame, { width, height }]}>
-      <View
-        style={[
-          styles.cell,
-          { width: w * whole.width, height: h * whole.height, borderColor: colors.border },
-        ]}
-      >
-        <Image
-          source={{ uri: photo.uri }}
-          // Android would otherwise decode the photo again at each cut-out's size.
-          resizeMethod="scale"
-          fadeDuration={0}
-          style={[styles.photo, whole, { left: -x * whole.width, top: -y * whole.height }]}
-        />
-      </View>
+    <View aria-hidden style={[styles.frame, { width, height }]}>
+      {uri ? (
+        <Image testID="cutout" source={{ uri }} fadeDuration={0} style={[styles.cell, look]} />
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center' },
-  cell: { overflow: 'hidden', borderRadius: 6, borderWidth: StyleSheet.hairlineWidth },
-  photo: { position: 'absolute' },
+  cell: { borderRadius: 6, borderWidth: StyleSheet.hairlineWidth },
 });

@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/theme';
+import ReadsLeft from '../photo/ReadsLeft';
 import ListRow from '../ui/ListRow';
 
-export default function ToolList({ tools }) {
+export default function ToolList({ tools, showsReads }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.tools, { borderColor: colors.border }]}>
       {tools.map((tool) => (
         <ListRow key={tool.label} {...tool} />
       ))}
+      {showsReads ? <ReadsLeft /> : null}
     </View>
   );
 }
