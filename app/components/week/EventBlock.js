@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { i18n } from '../../util/i18n';
 import { formatDayAndTimes, formatTimes } from '../../util/time/format';
-import { fitTitleSize } from './fitTitle';
+import { fitTitle } from './fitTitle';
 
 const OVERLAP_RED = '#D50000';
 const EDGE = 4;
@@ -30,12 +30,14 @@ function EventBlock({ event, overlaps, selected, top, height, left, width, textS
   const padding = isRoomy ? 6 : 2;
   const inset = overlaps ? EDGE + 1 : 0;
   const largest = (isRoomy ? 14 : 12) * textScale;
-  const fontSize = fitTitleSize(event.title, width - 2 * padding - inset, largest);
-  const lineHeight = Math.ceil(fontSize * 1.15);
-  const detailSize = Math.min(fontSize, largest - 2);
+  const inside = { width: width - 2 * padding - inset, height: height - 4, largest };
+  const { type, room, needed } = fitTitle(event.title, inside);
   const details = [isRoomy && formatTimes(event), event.location].filter(Boolean).join(' · ');
-  const lines = Math.max(1, Math.floor((height - 5) / lineHeight));
-  const detailLines = details ? Math.min(2, Math.floor(lines / 2)) : 0;
+  const detailLines = details ? Math.max(room > 2 ? 1 : 0, Math.min(2, room - needed)) : 0;
+  const detailType = {
+    fontSize: Math.min(type.fontSize, largest - 2),
+    lineHeight: type.lineHeight,
+  };
 
   const frame = {
     top,
@@ -57,8 +59,8 @@ function EventBlock({ event, overlaps, selected, top, height, left, width, textS
     >
       <Text
         allowFontScaling={false}
-        numberOfLines={lines - detailLines}
-        style={[styles.title, { color: ink, fontSize, lineHeight }]}
+        numberOfLines={room - detailLines}
+        style={[styles.title, type, { color: ink }]}
       >
         {event.title}
       </Text>
@@ -66,7 +68,7 @@ function EventBlock({ event, overlaps, selected, top, height, left, width, textS
         <Text
           allowFontScaling={false}
           numberOfLines={detailLines}
-          style={{ color: ink, fontSize: detailSize, lineHeight }}
+          style={[detailType, { color: ink }]}
         >
           {details}
         </Text>
@@ -84,10 +86,10 @@ function EventBlock({ event, overlaps, selected, top, height, left, width, textS
 export default memo(EventBlock);
 
 const styles = StyleSheet.create({
-  block: { position: 'absolute', paddingTop: 3, borderRadius: 6, overflow: 'hidden' },
+  block: { position: 'absolute', paddingTop: 2, borderRadius: 6, overflow: 'hidden' },
   pressed: { opacity: 0.6 },
   selected: { outlineWidth: 3, outlineStyle: 'solid', zIndex: 1 },
-  title: { fontWeight: '700', letterSpacing: -0.2 },
+  title: { fontWeight: '700' },
   bell: { position: 'absolute', right: 2, bottom: 2 },
   // The white rule and the corner flag keep the marker distinct on a red block and without colour.
   edge: {

@@ -1,7 +1,12 @@
 // Hangul, kana, kanji and emoji are about one em wide, and a line may break between any two.
 const WIDE = /[\u1100-\u11ff\u2e80-\ud7af\uf900-\ufaff\uff00-\uff60\u{1f000}-\u{3ffff}]/u;
-const NARROW = /[iljtfrI.,'!:()\-]/;
+const NARROW = /[ iljtfrI.,'!:()-]/;
 const BROAD = /[mwMW]/;
+const PIECES = new RegExp(`${WIDE.source}|\\s|(?:(?!${WIDE.source})[^\\s-])+-?|-`, 'gu');
+
+const SMALLEST_SIZE = 9;
+const SPACING = { usual: -0.2, tightest: -0.7 };
+const LINE_HEIGHT = 1.15;
 
 function emsOf(character) {
   if (WIDE.test(character)) return 1;
@@ -10,17 +15,39 @@ function emsOf(character) {
   return character === character.toLowerCase() ? 0.56 : 0.66;
 }
 
-const SMALLEST_SIZE = 9;
-// A run of wide characters longer than this wraps and stays large, since it reads as well wrapped.
-const WIDE_RUN_EMS = 4;
+/** The parts of a title that a line cannot break inside, each with its estimated width in ems. */
+const piecesOf = (title) =>
+  (title.match(PIECES) ?? []).map((text) => ({
+    length: text.length,
+    ems: Array.from(text, emsOf).reduce((sum, ems) => sum + ems, 0),
+  }));
 
-/** The largest type size up to `largest` at which no word of the title has to be broken. */
-export function fitTitleSize(title, width, largest) {
-  const widestWord = Math.max(
-    ...title.split(/[\s-]+/).map((word) => {
-      const ems = Array.from(word, emsOf).reduce((sum, part) => sum + part, 0);
-      return WIDE.test(word) ? Math.min(ems, WIDE_RUN_EMS) : ems;
-    }),
-  );
-  return Math.max(SMALLEST_SIZE, Math.min(largest, Math.floor((2 * width) / widestWord) / 2));
+function countLines(pieces, emsPerLine) {
+  let lines = 1;
+  let used = 0;
+  for (const { ems } of pieces) {
+    if (used > 0 && used + ems > emsPerLine) [lines, used] = [lines + 1, 0];
+    used += ems;
+  }
+  return lines;
+}
+
+/**
+ * The largest type, up to `largest`, in which the title fits its block with no word broken. At the
+ * smallest readable size the letters move closer together instead.
+ */
+export function fitTitle(title, { width, height, largest }) {
+  const pieces = piecesOf(title);
+  const widest = pieces.reduce((a, b) => (b.ems > a.ems ? b : a), { ems: 0, length: 1 });
+  for (let fontSize = largest; ; fontSize = Math.max(SMALLEST_SIZE, fontSize - 0.5)) {
+    const lineHeight = Math.ceil(fontSize * LINE_HEIGHT);
+    const room = Math.max(1, Math.floor(height / lineHeight));
+    const lines = countLines(pieces, width / fontSize);
+    const spare = (width - widest.ems * fontSize) / widest.length;
+    if ((spare >= 0 && lines <= room) || fontSize <= SMALLEST_SIZE) {
+      const letterSpacing = Math.max(SPACING.tightest, Math.min(SPACING.usual, spare - 0.1));
+      const needed = spare < SPACING.tightest ? room : lines;
+      return { type: { fontSize, lineHeight, letterSpacing }, room, needed };
+    }
+  }
 }

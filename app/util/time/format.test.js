@@ -1,0 +1,15 @@
+import { getCalendars } from 'expo-localization';
+import { applyLanguage } from '../i18n';
+import { formatDayAndTimes, refreshClockHabit } from './format';
+
+test.each([
+  ['en', true, 'Sun 13:05–24:00'],
+  ['en', false, 'Sun 1:05 PM–12:00 AM'],
+  ['ko', false, '일 오후 1:05–오전 12:00'],
+  ['ja', true, '日 13:05–24:00'],
+])('times in %s with a 24-hour clock %s', (language, uses24hourClock, expected) => {
+  getCalendars.mockReturnValue([{ uses24hourClock }]);
+  refreshClockHabit();
+  applyLanguage(language);
+  expect(formatDayAndTimes({ day: 7, startMin: 785, endMin: 1440 })).toBe(expected);
+});

@@ -1,0 +1,48 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { SEEDED, anyEvent } from '../testing/arbitraries.js';
+import { eventsOverlap, layoutDay } from './overlap.js';
+
+const placesOf = (...spans) =>
+  layoutDay(spans.map(([startMin, endMin], id) => ({ id, startMin, endMin })));
+const alone = (id) => ({ id, column: 0, columns: 1, overlaps: false });
+
+test('events back to back have the full width and no marker', () => {
+  assert.deepEqual(placesOf([540, 600], [600, 660]), [alone(0), alone(1)]);
+  assert.deepEqual(placesOf([600, 605], [605, 610]), [alone(0), alone(1)]);
+});
+
+test('a long event with two inside it takes two columns, all marked', () => {
+  assert.deepEqual(placesOf([600, 1080], [540, 630], [780, 840]), [
+    { id: 0, column: 1, columns: 2, overlaps: true },
+    { id: 1, column: 0, columns: 2, overlaps: true },
+    { id: 2, column: 0, columns: 2, overlaps: true },
+  ]);
+});
+
+test('overlapping blocks never share a column, and a lone block has the full width', () => {
+  const oneDay = fc.array(
+    anyEvent.map((event) => ({ ...event, day: 1 })),
+    { maxLength: 25 },
+  );
+  fc.assert(
+    fc.property(oneDay, (events) => {
+      const places = layoutDay(events);
+      for (const [index, place] of places.entries()) {
+        const rivals = places.filter(
+          (_, other) => other !== index && eventsOverlap(events[index], events[other]),
+        );
+        assert.equal(place.id, events[index].id);
+        assert.equal(place.overlaps, rivals.length > 0);
+        assert.ok(place.column < place.columns);
+        if (!rivals.length) assert.equal(place.columns, 1);
+        for (const rival of rivals) {
+          assert.notEqual(rival.column, place.column);
+          assert.equal(rival.columns, place.columns);
+        }
+      }
+    }),
+    SEEDED,
+  );
+});
