@@ -1,5 +1,12 @@
 export * from './localNotifier.js';
 export * from './plan.js';
 export * from './reconcile.js';
-export { nextRemindedDate, reminderLead, reminderTime, timetableReminds } from './rules.js';
+export {
+  nextRemindedDate,
+  nextWeeklyRing,
+  reminderLead,
+  reminderTime,
+  timetableReminds,
+} from './rules.js';
 export * from './silence.js';
+export { toDateText } from './wallClock.js';

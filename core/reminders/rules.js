@@ -1,5 +1,7 @@
+import { MINUTES_PER_WEEK } from '../timetable/week.js';
 import {
   dayNumberOf,
+  instantOf,
   minuteOfWeek,
   nextOccurrence,
   wallMinuteOf,
@@ -35,4 +37,11 @@ export function nextRemindedDate(event, lead, { pausedUntil }, now) {
   const date = dateAfter(wallMinuteOf(now));
   if (!pausedUntil || date >= pausedUntil) return date;
   return dateAfter(wallMinuteOf(new Date(`${pausedUntil}T00:00`)) - lead - 1);
+}
+
+/** The instant after `now` at which a weekly reminder next rings. */
+export function nextWeeklyRing(weekday, min, now) {
+  const wallMinute = nextOccurrence(minuteOfWeek(weekday, min), wallMinuteOf(now));
+  const at = instantOf(wallMinute);
+  return at > now.getTime() ? at : instantOf(wallMinute + MINUTES_PER_WEEK);
 }

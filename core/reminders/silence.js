@@ -3,10 +3,10 @@ import { reminderLead, timetableReminds } from './rules.js';
 import { eventItems } from './slots.js';
 import { readDayNumber, wallMinuteOf, weekdayOf } from './wallClock.js';
 
-/** The skip that still lies ahead of an event, if any. Moving the event to another day voids it. */
-export function comingSkip(event, { skips = [] }, now) {
+/** The skips that still lie ahead of an event. Moving the event to another day voids them. */
+export function comingSkips(event, { skips = [] }, now) {
   const present = wallMinuteOf(now);
-  return skips.find(({ eventId, date }) => {
+  return skips.filter(({ eventId, date }) => {
     if (eventId !== event.id) return false;
     const day = readDayNumber(date);
 
@@ -16,7 +16,7 @@ export function comingSkip(event, { skips = [] }, now) {
 
 /**
  * The events of reminding timetables that will not ring, each with its `reason`: `off`,
- * `offHere` (only on this device), `duringEvent`, or `skipped` with the `date`.
+ * `offHere` (only on this device), `duringEvent`, or `skipped` with the `date`. Skips come first.
  */
 export function silentEvents(timetables, settings, now) {
   const silent = [];
@@ -27,10 +27,9 @@ export function silentEvents(timetables, settings, now) {
       add(event, settings.overrides?.[event.id] ? 'offHere' : 'off');
     }
     for (const { event, interrupted } of eventItems(timetable, settings)) {
-      const skip = comingSkip(event, settings, now);
-      if (skip) add(event, 'skipped', skip.date);
-      else if (interrupted) add(event, 'duringEvent');
+      for (const { date } of comingSkips(event, settings, now)) add(event, 'skipped', date);
+      if (interrupted) add(event, 'duringEvent');
     }
   }
-  return silent.sort((a, b) => byWeekOrder(a.event, b.event));
+  return silent.sort((a, b) => !a.date - !b.date || byWeekOrder(a.event, b.event));
 }

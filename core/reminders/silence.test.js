@@ -28,7 +28,7 @@ test('every silent event has its reason', () => {
   };
   assert.deepEqual(
     silentEvents([timetableOf(events)], settings, MONDAY).map((s) => `${s.event.id} ${s.reason}`),
-    ['Hushed duringEvent', 'Off off', 'Muted offHere', 'Cancelled skipped'],
+    ['Cancelled skipped', 'Hushed duringEvent', 'Off off', 'Muted offHere'],
   );
 });
 

@@ -1,0 +1,3 @@
+import { createExpoNotifier } from './expoNotifier';
+
+export const notifier = createExpoNotifier();

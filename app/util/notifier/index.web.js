@@ -1,0 +1,3 @@
+import { createBrowserNotifier } from './browserNotifier';
+
+export const notifier = createBrowserNotifier();
