@@ -2,6 +2,7 @@ import './util/schemaSetup';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import Launch from './Launch';
+import './store/reminders/background';
 
 preventAutoHideAsync();
 registerRootComponent(Launch);

@@ -1,5 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import NextReminders from '../components/reminders/NextReminders';
+import RemindingTimetables from '../components/reminders/RemindingTimetables';
+import ReminderOptions from '../components/reminders/ReminderOptions';
+import ReminderStatus from '../components/reminders/ReminderStatus';
+import SilentEvents from '../components/reminders/SilentEvents';
+import TestReminder from '../components/reminders/TestReminder';
 import Screen from '../components/ui/Screen';
+import { selectPlan } from '../store/reminders';
+import { useNow } from '../util/time/useNow';
 
 export default function RemindersScreen() {
-  return <Screen title="Reminders" />;
+  const { t } = useTranslation();
+  const now = useNow();
+  const plan = useSelector((state) => selectPlan(state, now));
+  const reminders = plan.filter(({ id }) => id !== 'test');
+  return (
+    <Screen title={t('reminders.title')}>
+      <ReminderStatus hasReminders={reminders.length > 0} />
+      <NextReminders reminders={reminders} now={now} />
+      <SilentEvents now={now} />
+      <RemindingTimetables />
+      <ReminderOptions now={now} />
+      <TestReminder />
+    </Screen>
+  );
 }

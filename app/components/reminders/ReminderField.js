@@ -1,21 +1,36 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import ChipChoice from '../ui/ChipChoice';
 import TextField from '../ui/TextField';
+import DeviceOverride from './DeviceOverride';
+import ReminderObstacle from './ReminderObstacle';
+import SkipOnce from './SkipOnce';
+import { useReminderOutcome } from './useReminderOutcome';
 
-export default function ReminderField({ form, error, onChange }) {
+/** The reminder of the editors' `form`. `edited` are the stored events that the form stands for. */
+export default function ReminderField({ timetable, edited, form, error, onChange }) {
   const { t } = useTranslation();
   const defaultMin = useSelector((state) => state.settings.defaultReminderMin);
-  const setMode = (reminderMode) =>
+  const outcome = useReminderOutcome(timetable, edited, form);
+  const isCustom = form.reminderMode === 'custom';
+  const hint = error ? undefined : outcome.words;
+
+  function setMode(reminderMode) {
+    if (reminderMode === form.reminderMode) return;
     onChange({ reminderMode, reminderMin: reminderMode === 'custom' ? defaultMin : null });
-  const setMinutes = (text) => {
+  }
+
+  function setMinutes(text) {
     const digits = text.normalize('NFKC').replace(/\D/g, '');
     onChange({ reminderMin: digits ? Number(digits.slice(0, 5)) : null });
-  };
+  }
+
   return (
-    <>
+    <View style={styles.field}>
       <ChipChoice
         label={t('fields.reminderMode')}
+        hint={isCustom ? undefined : hint}
         options={['default', 'off', 'custom'].map((value) => ({
           value,
           label: t(`editor.reminder.${value}`),
@@ -23,15 +38,25 @@ export default function ReminderField({ form, error, onChange }) {
         value={form.reminderMode}
         onChange={setMode}
       />
-      {form.reminderMode === 'custom' ? (
+      {isCustom ? (
         <TextField
           label={t('fields.reminderMin')}
           inputMode="numeric"
           value={String(form.reminderMin ?? '')}
           error={error}
+          hint={hint}
           onChangeText={setMinutes}
         />
       ) : null}
-    </>
+      <ReminderObstacle timetable={timetable} outcome={outcome} />
+      {timetable.familyGroupId && edited.length ? <DeviceOverride events={edited} /> : null}
+      {edited.length === 1 && outcome.isOn && !outcome.isMoved ? (
+        <SkipOnce event={edited[0]} />
+      ) : null}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { gap: 8 },
+});

@@ -1,5 +1,8 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { startScheduling } from './scheduling';
+import { slice, storedSchema } from './slice';
 
-const slice = createSlice({ name: 'reminders', initialState: {}, reducers: {} });
+export * from './actions';
+export * from './selectors';
+export { reminderOverridden, remindersChanged, reminderSkipped, skipUndone } from './slice';
 
-export default { slice };
+export default { slice, stored: { schema: storedSchema }, start: startScheduling };

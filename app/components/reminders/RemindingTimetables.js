@@ -1,0 +1,34 @@
+import { timetableReminds } from '@weekly-timetable/core';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { selectReminderSettings, switchTimetable } from '../../store/reminders';
+import { joinParts } from '../../store/reminders/wording';
+import { selectTimetables } from '../../store/timetables';
+import Section from '../ui/Section';
+import SwitchRow from '../ui/SwitchRow';
+
+export default function RemindingTimetables() {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const timetables = useSelector(selectTimetables);
+  const settings = useSelector(selectReminderSettings);
+  if (!timetables.length) return null;
+
+  return (
+    <Section title={t('reminders.timetables')}>
+      {timetables.map((timetable) => (
+        <SwitchRow
+          key={timetable.id}
+          label={timetable.name}
+          detail={joinParts(
+            timetable.id === settings.activeTimetableId && t('timetables.active'),
+            timetable.familyGroupId && t('timetables.shared'),
+            t('timetables.events', { count: timetable.events.length }),
+          )}
+          value={timetableReminds(timetable, settings)}
+          onChange={(isOn) => dispatch(switchTimetable(timetable, isOn))}
+        />
+      ))}
+    </Section>
+  );
+}

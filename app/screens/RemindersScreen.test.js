@@ -1,0 +1,85 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { lesson } from '@weekly-timetable/core/reminders/testing/builders';
+import { Linking } from 'react-native';
+import { timetablesEdited } from '../store/timetables';
+import { openTestStore } from '../testing/openTestStore';
+import { press, renderApp } from '../testing/renderApp';
+import { phone } from '../util/notifier/testing/phone';
+
+const term = { name: 'Term', events: [lesson('Maths', 2, '14:00')] };
+const pendingIds = () => [...phone.pending.keys()];
+
+beforeEach(() => {
+  phone.reset();
+  jest.useFakeTimers({ now: new Date('2027-01-04T06:00') });
+});
+
+/** Leaves a reminder of the second timetable in the tray, and the app closed. */
+async function ringWhileClosed() {
+  const store = await openTestStore({ timetables: [{ name: 'Other' }, term] });
+  const [other, shown] = store.getState().timetables;
+  store.dispatch(timetablesEdited({ timetables: [other, shown], activate: shown.id }));
+  await jest.advanceTimersByTimeAsync(0);
+  const [request] = phone.list();
+  store.dispatch(timetablesEdited({ timetables: [other, shown], activate: other.id }));
+  await store.saved();
+  store.close();
+  return request;
+}
+
+test('a tap that starts the app opens its event, in another timetable, once', async () => {
+  phone.tap(await ringWhileClosed());
+  await renderApp();
+  expect(await screen.findByDisplayValue('Maths')).toBeOnTheScreen();
+  expect(screen.getByText('This timetable is not reminding')).toBeOnTheScreen();
+  expect(phone.lastResponse).toBeNull();
+});
+
+test('a tap for a deleted event says so', async () => {
+  const request = await ringWhileClosed();
+  await renderApp({ timetables: [{ name: 'Empty' }] });
+  await act(async () => phone.tap(request));
+  expect(screen.getByText('That event has been deleted.')).toBeOnTheScreen();
+});
+
+test('permission is asked after the first reminder, and a refusal leads to the settings', async () => {
+  Object.assign(phone, { permission: 'undetermined', answer: 'denied' });
+  await renderApp();
+  expect(screen.queryByText(/Allow notifications/)).toBeNull();
+  await press('Add');
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Piano');
+  await press('Save');
+  expect(phone.prompts).toBe(0);
+  await press('Allow');
+  await press(/^Piano/);
+  expect(screen.getByText('Notifications off in system settings')).toBeOnTheScreen();
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('a pause ends on the picked day, with its first reminder already scheduled', async () => {
+  const { navigate } = await renderApp({ timetables: [term] });
+  await navigate('Reminders');
+  expect(screen.getByText(/repeat every week/)).toBeOnTheScreen();
+  await press(/^Pause until/, 'switch');
+  await press('Reminders return on');
+  const { onConfirm } = screen.UNSAFE_getByType('DatePicker').props;
+  await act(async () => onConfirm(new Date('2027-02-01T12:00')));
+  expect(screen.getByText('Paused until Mon 1 Feb')).toBeOnTheScreen();
+  expect(screen.getByText(/Covered until Tuesday 1 February 2028, 13:50/)).toBeOnTheScreen();
+  expect(pendingIds().sort()[0]).toBe('2027-02-02-13:50');
+  await press('Resume now');
+  expect(pendingIds()).toEqual(['weekly-2-13:50']);
+});
+
+test('a member sets a shared reminder for this device alone', async () => {
+  const { store } = await renderApp({ timetables: [term] });
+  const timetables = [{ ...store.getState().timetables[0], familyGroupId: 'family' }];
+  await act(async () => store.dispatch(timetablesEdited({ timetables })));
+  await press(/^Maths/);
+  await press(/^On this device/);
+  await act(async () => fireEvent.press(screen.getByText('30 min before')));
+  expect(await screen.findByText('Reminds Tue 13:30')).toBeOnTheScreen();
+  expect(pendingIds()).toEqual(['weekly-2-13:30']);
+  expect(store.getState().timetables).toBe(timetables);
+});

@@ -1,0 +1,221 @@
+import { lesson, manyLessons } from '@weekly-timetable/core/reminders/testing/builders';
+import { localWallText } from '@weekly-timetable/core/reminders/testing/expectedRings';
+import { getCalendars } from 'expo-localization';
+import { AppState, Platform } from 'react-native';
+import { openTestStore } from '../../testing/openTestStore';
+import { notifier } from '../../util/notifier';
+import { createExpoNotifier } from '../../util/notifier/expoNotifier';
+import { phone } from '../../util/notifier/testing/phone';
+import { restoreTimeZone, setTimeZone } from '../../util/notifier/testing/timeZone';
+import { settingsChanged } from '../settings';
+import { commitEdit } from '../timetables';
+import { askPermission, remindersChanged, selectPermission, switchTimetable } from '.';
+
+const isAndroid = Platform.OS === 'android';
+const maths = { ...lesson('Maths', 2, '14:00'), location: 'M12' };
+
+const settled = () => jest.advanceTimersByTimeAsync(0);
+const ringUntil = (time) => phone.ringUntil(new Date(time).getTime());
+const timesUntil = (time) => ringUntil(time).map(({ at }) => localWallText(at));
+const wordsUntil = (time) =>
+  ringUntil(time).map(({ request: { content } }) => [content.title, content.body]);
+
+function travelTo(timeZone) {
+  setTimeZone(timeZone);
+  getCalendars.mockReturnValue([{ uses24hourClock: true, timeZone }]);
+  phone.zoneChanged();
+}
+
+async function comeToFront() {
+  AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active'));
+  await settled();
+}
+
+async function open(events, ...otherTimetables) {
+  AppState.addEventListener.mockClear();
+  const store = await openTestStore({ timetables: [{ name: 'Term', events }, ...otherTimetables] });
+  await settled();
+  const [{ id, events: saved }] = store.getState().timetables;
+  const edit = (change) => store.dispatch(commitEdit({ changes: { [id]: change } }));
+  return { store, edit, eventId: saved[0].id };
+}
+
+beforeEach(() => {
+  phone.reset();
+  travelTo('Europe/Berlin');
+  jest.useFakeTimers({ now: new Date('2027-10-25T06:00') });
+});
+afterAll(restoreTimeZone);
+
+describe('faults that other apps have shipped', () => {
+  test('the minute holds across a clock change, and for a year with the app closed', async () => {
+    await open([maths]);
+    const times = timesUntil('2028-10-25T06:00');
+    expect(times.slice(0, 2)).toEqual(['2027-10-26T13:50', '2027-11-02T13:50']);
+    expect(times.filter((time) => time.endsWith('T13:50'))).toHaveLength(53);
+  });
+
+  test.each([
+    ['on return to the app', comeToFront],
+    ['while the app stays open', () => jest.advanceTimersByTimeAsync(60_000)],
+  ])('a new time zone is followed %s', async (_, notice) => {
+    travelTo('Asia/Seoul');
+    await open([lesson('Art', 3, '9:00')]);
+    travelTo('Europe/London');
+    await notice();
+    expect(timesUntil('2027-10-28T00:00')).toEqual(['2027-10-27T08:50']);
+  });
+
+  test('a moved event rings only at its new time, for two system calls', async () => {
+    const { edit, eventId } = await open([lesson('Art', 4, '16:00')]);
+    phone.intercept = jest.fn((call) => call());
+    edit({ update: [{ id: eventId, startMin: 900 }] });
+    await comeToFront();
+    expect(phone.intercept).toHaveBeenCalledTimes(2);
+    expect(timesUntil('2027-11-01T00:00')).toEqual(['2027-10-28T14:50']);
+  });
+
+  test('an event deleted while it is being scheduled leaves nothing pending', async () => {
+    phone.intercept = (call) => new Promise((resolve) => setTimeout(resolve, 100)).then(call);
+    const { edit, eventId } = await open([maths]);
+    edit({ remove: [eventId] });
+    await jest.advanceTimersByTimeAsync(100);
+    expect(phone.list()).toHaveLength(1);
+    await jest.advanceTimersByTimeAsync(100);
+    expect(phone.list()).toEqual([]);
+  });
+
+  test('Monday 0:05 rings on Sunday, which the library calls weekday 1', async () => {
+    await open([lesson('Shift', 1, '0:05')]);
+    const [{ trigger, content }] = phone.list();
+    expect(trigger.dateComponents ?? trigger).toMatchObject({ weekday: 1, hour: 23, minute: 55 });
+    expect([content.title, content.body]).toEqual(['Shift in 10 min', 'Tomorrow 0:05–0:50']);
+  });
+
+  test('a launch after "Force stop" arms the alarms again', async () => {
+    const { store } = await open([maths]);
+    store.close();
+    phone.forceStop();
+    Object.assign(notifier, createExpoNotifier());
+    await openTestStore();
+    await settled();
+    expect(timesUntil('2027-10-27T00:00')).toEqual(['2027-10-26T13:50']);
+  });
+
+  test('storage that cannot be read does not cancel the reminders', async () => {
+    (await open([maths])).store.close();
+    const storage = {
+      keys: async () => ['timetable/a'],
+      read: () => Promise.reject(new Error('locked')),
+      onOutsideWrite: () => () => {},
+    };
+    await openTestStore({ storage });
+    await settled();
+    expect(phone.list()).toHaveLength(1);
+  });
+});
+
+describe('the notification', () => {
+  test('is urgent, shows in the foreground and has a Snooze that opens the app', async () => {
+    await open([maths]);
+    const [{ content, trigger }] = phone.list();
+    expect(content.interruptionLevel).toBe('timeSensitive');
+    expect(phone.categories.get(content.categoryIdentifier)).toMatchObject([
+      { buttonTitle: 'Snooze 5 min', options: { opensAppToForeground: true } },
+    ]);
+    expect(await phone.handler.handleNotification()).toMatchObject({
+      shouldShowBanner: true,
+      shouldPlaySound: true,
+    });
+    expect(phone.channels.get(trigger.channelId)?.importance).toBe(isAndroid ? 6 : undefined);
+  });
+
+  test.each([
+    ['en', '{{name}} $t(save) in 10 min'],
+    ['ko', '{{name}} $t(save) 10분 후 시작'],
+    ['ja', '{{name}} $t(save)まであと10分'],
+  ])('follows the language (%s) and keeps a title as text', async (language, title) => {
+    const { store } = await open([{ ...maths, title: '{{name}} $t(save)' }]);
+    store.dispatch(settingsChanged({ language }));
+    await settled();
+    expect(wordsUntil('2027-10-27T00:00')).toEqual([[title, '14:00–14:45 · M12']]);
+  });
+
+  test('names the timetables when several remind, and joins one minute', async () => {
+    const { store } = await open([maths], {
+      name: 'Mina',
+      events: [lesson('Art', 2, '15:20', 90)],
+    });
+    store.dispatch(switchTimetable(store.getState().timetables[1], true));
+    await settled();
+    expect(wordsUntil('2027-10-27T00:00')).toEqual([
+      [
+        'Term · Maths in 10 min, and 1 more',
+        '14:00–14:45 · M12\nMina · Art in 1 h 30 min · 15:20–16:05',
+      ],
+    ]);
+  });
+
+  test('sums up tomorrow in the evening', async () => {
+    const { store } = await open([maths, lesson('Art', 2, '8:45', 'off')]);
+    store.dispatch(remindersChanged({ summaryMin: 1200 }));
+    await settled();
+    expect(wordsUntil('2027-10-26T00:00')).toEqual([
+      ['Tomorrow: 2 classes, first Art at 8:45', 'Finishes at 14:45'],
+    ]);
+  });
+
+  test('can be snoozed, and the snooze survives later runs', async () => {
+    const { store } = await open([maths]);
+    jest.setSystemTime(new Date('2027-10-26T13:51'));
+    phone.tap(phone.ringUntil(Date.now())[0].request, 'snooze');
+    await comeToFront();
+    expect(store.getState().toast.message).toBe('Snoozed until 13:56');
+    expect(wordsUntil('2027-10-26T13:56')).toEqual([['Maths in 4 min', '14:00–14:45 · M12']]);
+  });
+});
+
+test('past the cap the last one says to open the app, which tops up', async () => {
+  const { store } = await open(manyLessons(100));
+  const warnings = () =>
+    phone.list().filter(({ content }) => content.body.includes('Open the app'));
+  const cover = () => store.getState().reminders.coveredUntil;
+  expect(phone.list()).toHaveLength(isAndroid ? 100 : 64);
+  expect(warnings().map(({ identifier }) => identifier)).toEqual(
+    isAndroid ? [] : ['weekly-5-09:50'],
+  );
+  expect(cover()).toBe(isAndroid ? null : new Date('2027-10-29T09:50').getTime());
+
+  jest.setSystemTime(new Date('2027-10-26T06:00'));
+  await comeToFront();
+  expect(warnings()).toHaveLength(isAndroid ? 0 : 1);
+  expect(cover()).toBe(isAndroid ? null : new Date('2027-10-30T09:50').getTime());
+});
+
+test('a refusal is reported, and allowing it later schedules everything on return', async () => {
+  Object.assign(phone, { permission: 'undetermined', answer: 'denied' });
+  const { store } = await open([maths]);
+  expect([selectPermission(store.getState()), phone.prompts]).toEqual(['askable', 0]);
+  await store.dispatch(askPermission());
+  await settled();
+  expect([selectPermission(store.getState()), phone.list()]).toEqual(['denied', []]);
+
+  phone.permission = 'granted';
+  await comeToFront();
+  expect(timesUntil('2027-10-27T00:00')).toEqual(['2027-10-26T13:50']);
+});
+
+test('an Android channel that the user switched off counts as denied', async () => {
+  phone.channels.set('reminders', { importance: 2 });
+  const { store } = await open([maths]);
+  expect(selectPermission(store.getState())).toBe(isAndroid ? 'denied' : 'granted');
+});
+
+test('a system that refuses is reported, and tried again', async () => {
+  phone.intercept = () => Promise.reject(new Error('refused'));
+  const { store } = await open([maths]);
+  expect(store.getState().reminders.failed).toBe(true);
+  phone.intercept = (call) => call();
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect([store.getState().reminders.failed, phone.list().length]).toEqual([false, 1]);
+});

@@ -1,0 +1,86 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { eventFieldSchemas, MINUTES_PER_DAY } from '@weekly-timetable/core';
+import * as z from 'zod';
+
+const { reminderMode, reminderMin } = eventFieldSchemas;
+
+/** The planner's optional settings. They belong to this device and are never synced or exported. */
+export const planOptionsSchema = z.object({
+  pausedUntil: z.iso.date().nullable().default(null),
+  skips: z.array(z.object({ eventId: z.string(), date: z.iso.date() })).default([]),
+  snoozes: z.array(z.object({ at: z.int(), eventIds: z.array(z.string()) })).default([]),
+  testAt: z.int().nullable().default(null),
+  timetableSwitches: z.record(z.string(), z.boolean()).default({}),
+  overrides: z.record(z.string(), z.object({ reminderMode, reminderMin })).default({}),
+  quietDuringEvents: z.boolean().default(false),
+  summaryMin: z.int().min(0).lt(MINUTES_PER_DAY).nullable().default(null),
+});
+
+export const storedSchema = planOptionsSchema.extend({
+  prompt: z.enum(['unanswered', 'answered', 'refused']).default('unanswered'),
+});
+
+function dropWhere(list, isOver) {
+  for (let index = list.length - 1; index >= 0; index--) {
+    if (isOver(list[index])) list.splice(index, 1);
+  }
+}
+
+export const slice = createSlice({
+  name: 'reminders',
+  initialState: {
+    ...storedSchema.parse({}),
+    /** 'granted', 'askable' or 'denied', once the system has been asked. */
+    permission: null,
+    /** What the last run left with the system. */
+    failed: false,
+    coveredUntil: null,
+    /** `{ timetableId, eventId }` of a tapped notification, until the app has opened it. */
+    tapped: null,
+    /** The reminder that a browser page is showing. */
+    ringing: null,
+  },
+  reducers: {
+    remindersChanged: (state, { payload }) => void Object.assign(state, payload),
+
+    timetableSwitched(state, { payload: { id, isOn } }) {
+      if (isOn === null) delete state.timetableSwitches[id];
+      else state.timetableSwitches[id] = isOn;
+    },
+
+    reminderOverridden(state, { payload: { eventIds, reminder } }) {
+      for (const eventId of eventIds) {
+        if (reminder) state.overrides[eventId] = reminder;
+        else delete state.overrides[eventId];
+      }
+    },
+
+    reminderSkipped: (state, { payload }) => void state.skips.push(payload),
+
+    skipUndone: (state, { payload: { eventId, date } }) =>
+      dropWhere(state.skips, (skip) => skip.eventId === eventId && skip.date === date),
+
+    reminderSnoozed(state, { payload: { at, eventIds } }) {
+      const sameTime = state.snoozes.find((snooze) => snooze.at === at);
+      if (sameTime) sameTime.eventIds.push(...eventIds);
+      else state.snoozes.push({ at, eventIds });
+    },
+
+    pastForgotten(state, { payload: { now, today } }) {
+      dropWhere(state.skips, (skip) => skip.date < today);
+      dropWhere(state.snoozes, (snooze) => snooze.at <= now);
+      if (state.testAt <= now) state.testAt = null;
+      if (state.pausedUntil <= today) state.pausedUntil = null;
+    },
+  },
+});
+
+export const {
+  remindersChanged,
+  timetableSwitched,
+  reminderOverridden,
+  reminderSkipped,
+  skipUndone,
+  reminderSnoozed,
+  pastForgotten,
+} = slice.actions;
