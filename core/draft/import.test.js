@@ -44,7 +44,13 @@ test('an updated code replaces what moved, with no clash between two swapped les
   ];
   const draft = draftOf({ ...school, events: [...events, ...rest] });
   const device = deviceWith(school);
-  assert.deepEqual(reviewDraft(draft, device).counts, { ready: 3, check: 0, fix: 0, skipped: 32 });
+  assert.deepEqual(reviewDraft(draft, device).counts, {
+    ready: 3,
+    check: 0,
+    fix: 0,
+    waiting: 0,
+    skipped: 32,
+  });
   const { change, replaced } = planSave(draft, device, countingIds());
   assert.equal(replaced, 3);
   assert.deepEqual(change.add, []);

@@ -21,7 +21,7 @@ test('errors block Save until fixed or unchecked, doubts only ask, and lunch sta
     read('Lunch', 1, '12:00', '13:00'),
   ]);
   const review = reviewDraft(draft, NEW_INSTALL);
-  assert.deepEqual(review.counts, { ready: 1, check: 1, fix: 2, skipped: 1 });
+  assert.deepEqual(review.counts, { ready: 1, check: 1, fix: 2, waiting: 0, skipped: 1 });
   assert.deepEqual(entriesOf(draft)[3].errors, ['title.tooLong', 'day.required']);
   assert.equal(nextProblem(review).row.title, 'Music');
   assert.throws(() => planSave(draft, NEW_INSTALL, countingIds()), { code: 'errors' });

@@ -77,7 +77,9 @@ test('after any edits, Save writes exactly the checked rows, and all are valid',
   const property = fc.property(anyCase, anyEdits, ([first, own], edits) => {
     const device = deviceWith(own);
     let history = run(first, edits);
-    const broken = reviewDraft(history.draft, device).entries.filter((e) => e.state === 'fix');
+    const broken = reviewDraft(history.draft, device).entries.filter(
+      (e) => e.checked && e.errors.length,
+    );
     if (broken.length) assert.throws(() => planSave(history.draft, device, countingIds()));
     const ids = broken.map(({ row }) => row.id);
     history = recordEdit(history, { type: 'check', ids, checked: false });

@@ -33,7 +33,7 @@ function groupSubjects(rows, findsMisreadings) {
 
 function stateOf({ checked, errors, doubts }) {
   if (!checked) return 'skipped';
-  if (errors.length) return 'fix';
+  if (errors.length) return errors.every(isSharedQuestion) ? 'waiting' : 'fix';
   return doubts.length ? 'check' : 'ready';
 }
 
@@ -51,6 +51,7 @@ function decideRows(rows, { pairs, isUpdate }) {
 
 function findBlocker(entries, { included, target }, existing) {
   if (entries.some(({ state }) => state === 'fix')) return 'errors';
+  if (entries.some(({ state }) => state === 'waiting')) return 'needsTimes';
   const checked = entries.filter((entry) => entry.checked);
   // An empty timetable in a backup is still worth restoring.
   if (!included.length || (included.length === 1 && entries.length && !checked.length)) {
@@ -105,7 +106,7 @@ export function reviewDraft(draft, device) {
   subjects.sort((a, b) => isOld(a) - isOld(b));
 
   const entries = subjects.flatMap((subject) => subject.entries);
-  const counts = { ready: 0, check: 0, fix: 0, skipped: 0 };
+  const counts = { ready: 0, check: 0, fix: 0, waiting: 0, skipped: 0 };
   for (const { state } of entries) counts[state]++;
   const newTimetables = included.length - (target === 'active' ? 1 : 0);
   return {
@@ -127,7 +128,6 @@ export function nextProblem({ entries }, afterId) {
   const at = entries.findIndex(({ row }) => row.id === afterId);
   const others = [...entries.slice(at + 1), ...entries.slice(0, Math.max(at, 0))];
   return (
-    others.find(({ state, errors }) => state === 'fix' && !errors.every(isSharedQuestion)) ??
-    others.find(({ state }) => state === 'check')
+    others.find(({ state }) => state === 'fix') ?? others.find(({ state }) => state === 'check')
   );
 }

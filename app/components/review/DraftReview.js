@@ -1,11 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { nextProblem } from '@weekly-timetable/core';
-import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { useChoose } from '../../context/choices';
+import { useTheme } from '../../context/theme';
 import Screen from '../ui/Screen';
-import HeaderActions from './HeaderActions';
 import ListIntro from './ListIntro';
 import OpenSheet from './OpenSheet';
 import Panes from './Panes';
@@ -14,6 +11,7 @@ import SaveBar from './SaveBar';
 import SelectionBar from './SelectionBar';
 import Summary from './Summary';
 import ToolList from './ToolList';
+import { useHeaderActions } from './useHeaderActions';
 import { useReviewView } from './useReviewView';
 import { useTools } from './useTools';
 
@@ -21,17 +19,11 @@ const TABLET_WIDTH = 720;
 
 export default function DraftReview({ draft, review }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const choose = useChoose();
+  const { colors } = useTheme();
   const isWide = useWindowDimensions().width >= TABLET_WIDTH;
   const view = useReviewView(review);
   const tools = useTools(draft, view);
-
-  useLayoutEffect(() => {
-    const options = tools.map(({ onPress, ...tool }) => ({ ...tool, value: onPress }));
-    const showTools = async () => (await choose({ title: t('review.tools.title'), options }))?.();
-    navigation.setOptions({ headerRight: () => <HeaderActions onMore={showTools} /> });
-  }, [navigation, choose, t, tools]);
+  useHeaderActions(tools);
 
   const footer = view.selecting ? (
     <SelectionBar view={view} />
@@ -42,7 +34,7 @@ export default function DraftReview({ draft, review }) {
 
   return (
     <Screen title={t('review.title')} fill footer={footer}>
-      <View style={[styles.fill, isWide && styles.sideBySide]}>
+      <View style={[styles.body, isWide && styles.sideBySide, { borderColor: colors.border }]}>
         <Panes
           draftId={draft.id}
           isWide={isWide}
@@ -77,5 +69,6 @@ export default function DraftReview({ draft, review }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  body: { flex: 1, borderBottomWidth: StyleSheet.hairlineWidth },
   sideBySide: { flexDirection: 'row' },
 });

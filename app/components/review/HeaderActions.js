@@ -3,29 +3,27 @@ import Redo from 'lucide-react-native/icons/redo-2';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
-import { draftRedone, draftUndone, selectDraftHistory } from '../../store/draft';
+import { useDispatch } from 'react-redux';
+import { draftRedone, draftUndone } from '../../store/draft';
 import IconButton from '../ui/IconButton';
 
-/** Undo and redo appear with the first edit. */
-export default function HeaderActions({ onMore }) {
+export default function HeaderActions({ canUndo, canRedo, onMore }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { past = [], future = [] } = useSelector(selectDraftHistory) ?? {};
   return (
     <View style={styles.actions}>
-      {past.length || future.length ? (
+      {canUndo || canRedo ? (
         <>
           <IconButton
             icon={Undo}
             label={t('actions.undo')}
-            disabled={!past.length}
+            disabled={!canUndo}
             onPress={() => dispatch(draftUndone())}
           />
           <IconButton
             icon={Redo}
             label={t('review.redo')}
-            disabled={!future.length}
+            disabled={!canRedo}
             onPress={() => dispatch(draftRedone())}
           />
         </>

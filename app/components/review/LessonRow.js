@@ -1,4 +1,3 @@
-import { isSharedQuestion } from '@weekly-timetable/core';
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check-big';
 import { memo } from 'react';
@@ -8,82 +7,81 @@ import { useDispatch } from 'react-redux';
 import { RADIUS, TOUCH_SIZE, useTheme } from '../../context/theme';
 import { draftEdited } from '../../store/draft';
 import Checkbox from '../ui/Checkbox';
-import Chip from '../ui/Chip';
+import SwitchRow from '../ui/SwitchRow';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
 import PhotoCutout from './PhotoCutout';
 import RowNotes from './RowNotes';
-import { joinParts, notesOf, rawOf, titleOf, whenOf } from './wording';
+import { joinParts, notesOf, titleOf, whenOf } from './wording';
 
-function fillOf({ state, errors }) {
-  if (state === 'check') return 'warningTint';
-  return state === 'fix' && !errors.every(isSharedQuestion) ? 'errorTint' : null;
-}
+const FILLS = { check: 'warningTint', fix: 'errorTint' };
 
 /** While `selecting`, a tap marks the row for a move, and its tick gives way to a circle. */
 function LessonRow({ entry, isMarked, selecting, isNew, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useDispatch();
-  const { row, checked, kind, replaces } = entry;
+  const { row, checked, kind, replaces, state } = entry;
   const edit = (type, input) => dispatch(draftEdited({ type, ids: [row.id], ...input }));
-  const fill = fillOf(entry);
-  const notes = [
-    ...notesOf(entry),
-    ...(fill && rawOf(row) ? [{ tone: 'muted', text: rawOf(row) }] : []),
-  ];
+  const notes = notesOf(entry, { withRaw: state in FILLS });
   const name = `${titleOf(row)}, ${whenOf(row, 'long')}`;
-  const detail = joinParts(row.reading && row.title, row.location, isNew && t('review.note.new'));
+  const extras = [row.location, isNew && t('review.note.new')];
+  const repeatsRaw = state in FILLS && row.reading?.raw === row.title;
+  const detail = joinParts(row.reading && !repeatsRaw && row.title, ...extras);
+  const spoken = [
+    selecting ? name : t('review.row.edit', { name }),
+    ...extras,
+    ...notes.map(({ text }) => text),
+  ];
   const Mark = isMarked ? CircleCheck : Circle;
 
   return (
     <View
       style={[
         styles.row,
-        { backgroundColor: colors[fill] },
+        { backgroundColor: colors[FILLS[state]] },
         isMarked && { borderColor: colors.onBackground },
       ]}
     >
-      {selecting ? null : (
-        <Checkbox
-          label={name}
-          checked={checked}
-          onChange={(next) => edit('check', { checked: next })}
-        />
-      )}
-      <Tappable
-        aria-label={[
-          selecting ? name : t('review.row.edit', { name }),
-          row.location,
-          isNew && t('review.note.new'),
-          ...notes.map(({ text }) => text),
-        ]
-          .filter(Boolean)
-          .join('. ')}
-        {...(selecting && { role: 'checkbox', 'aria-checked': isMarked })}
-        onPress={() => onPress(row.id)}
-        style={styles.main}
-      >
-        {selecting ? (
-          <Mark size={24} color={isMarked ? colors.primary : colors.outline} style={styles.mark} />
-        ) : null}
-        <PhotoCutout reading={row.reading} width={76} height={48} />
-        <View style={styles.words}>
-          <Text color={checked ? 'onBackground' : 'muted'}>{whenOf(row)}</Text>
-          {detail ? (
-            <Text size="small" color="muted" numberOfLines={2}>
-              {detail}
-            </Text>
+      <View style={styles.line}>
+        {selecting ? null : (
+          <Checkbox
+            label={name}
+            checked={checked}
+            onChange={(next) => edit('check', { checked: next })}
+          />
+        )}
+        <Tappable
+          aria-label={spoken.filter(Boolean).join('. ')}
+          {...(selecting && { role: 'checkbox', 'aria-checked': isMarked })}
+          onPress={() => onPress(row.id)}
+          style={[styles.line, styles.main]}
+        >
+          {selecting ? (
+            <Mark
+              size={24}
+              color={isMarked ? colors.primary : colors.outline}
+              style={styles.mark}
+            />
           ) : null}
-          <RowNotes notes={notes} />
-        </View>
-      </Tappable>
+          {row.reading ? <PhotoCutout reading={row.reading} width={76} height={48} /> : null}
+          <View style={styles.words}>
+            <Text color={checked ? 'onBackground' : 'muted'}>{whenOf(row)}</Text>
+            {detail ? (
+              <Text size="small" color="muted" numberOfLines={2}>
+                {detail}
+              </Text>
+            ) : null}
+            <RowNotes notes={notes} />
+          </View>
+        </Tappable>
+      </View>
       {kind === 'changed' && checked && !selecting ? (
-        <Chip
+        <SwitchRow
           label={t('review.row.replace')}
           aria-label={`${t('review.row.replace')}: ${name}`}
-          selected={replaces}
-          onPress={() => edit('replace', { replace: !replaces })}
+          value={replaces}
+          onChange={(replace) => edit('replace', { replace })}
           style={styles.replace}
         />
       ) : null}
@@ -95,8 +93,6 @@ export default memo(LessonRow);
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
     marginLeft: 12,
     marginVertical: 1,
     paddingRight: 8,
@@ -104,15 +100,9 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: 'transparent',
   },
-  main: {
-    flex: 1,
-    minHeight: TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    paddingVertical: 3,
-  },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  main: { flex: 1, minHeight: TOUCH_SIZE, gap: 10, paddingVertical: 3 },
   mark: { marginLeft: 10, flexShrink: 0 },
   words: { flex: 1, gap: 1 },
-  replace: { maxWidth: '35%', marginLeft: 6 },
+  replace: { minHeight: TOUCH_SIZE, marginLeft: TOUCH_SIZE },
 });

@@ -2,8 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectDraftPhotos } from '../../store/draft';
+import ReceivedCodeActions from '../share/ReceivedCodeActions';
 import Notice from '../ui/Notice';
 import SharedQuestions from './SharedQuestions';
+
+/** Unchecked rows count too: the friend is busy then, whether or not they are saved. */
+const asReceived = ({ timetables: [settings] }, entries) => ({
+  ...settings,
+  events: entries.filter(({ placed }) => placed).map(({ row }) => row),
+});
 
 /** What comes before the rows. For a clean read it is nothing. */
 export default function ListIntro({ draft, review, view }) {
@@ -14,8 +21,14 @@ export default function ListIntro({ draft, review, view }) {
 
   return (
     <View style={styles.intro}>
+      {draft.source === 'qr' ? (
+        <ReceivedCodeActions timetable={asReceived(draft, view.entries)} link={draft.link} />
+      ) : null}
       {count > 1 && count > review.room ? (
-        <Notice message={t('review.backup.room', { number: count, room: review.room })} />
+        <Notice
+          message={t('review.backup.room', { number: count, room: review.room })}
+          style={styles.room}
+        />
       ) : null}
       <SharedQuestions entries={view.entries} onOpen={view.open} />
       {lostPhoto ? <Notice message={t('review.photo.gone')} /> : null}
@@ -25,4 +38,5 @@ export default function ListIntro({ draft, review, view }) {
 
 const styles = StyleSheet.create({
   intro: { gap: 8 },
+  room: { marginBottom: 8 },
 });

@@ -6,6 +6,7 @@ import { GAP, TOUCH_SIZE, useTheme } from '../../context/theme';
 import { selectDraftPhotos } from '../../store/draft';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
+import { useLayoutSize } from '../ui/useLayoutSize';
 import PhotoPane from './PhotoPane';
 import WeekPane from './WeekPane';
 
@@ -20,13 +21,17 @@ export default function Panes({ draftId, isWide, staying, onAdd, ...linked }) {
   const photos = Object.values(useSelector(selectDraftPhotos)).filter(
     (photo) => photo.draftId === draftId,
   );
+  const [size, onLayout] = useLayoutSize();
   const [chosen, setChosen] = useState(null);
 
-  const week = <WeekPane staying={staying} onAdd={onAdd} {...linked} />;
+  const paneHeight = Math.round(isWide ? size.height / (photos.length ? 2 : 1) : height * 0.33);
+  const week = (
+    <WeekPane staying={staying} onAdd={onAdd} width={size.width} height={paneHeight} {...linked} />
+  );
   const photo = photos.length ? <PhotoPane photos={photos} {...linked} /> : null;
   if (isWide) {
     return (
-      <View style={[styles.beside, { borderColor: colors.border }]}>
+      <View onLayout={onLayout} style={[styles.beside, { borderColor: colors.border }]}>
         {photo}
         {week}
       </View>
@@ -38,7 +43,7 @@ export default function Panes({ draftId, isWide, staying, onAdd, ...linked }) {
   const usual = hasWeek || !photo ? 'week' : 'photo';
   const shown = chosen ?? (height / fontScale < ROOMY_HEIGHT ? 'list' : usual);
   return (
-    <View style={[styles.above, { borderColor: colors.border }]}>
+    <View onLayout={onLayout} style={[styles.above, { borderColor: colors.border }]}>
       <View role="tablist" style={styles.tabs}>
         {Object.keys(panes).map((name) => (
           <Tappable
@@ -54,9 +59,7 @@ export default function Panes({ draftId, isWide, staying, onAdd, ...linked }) {
           </Tappable>
         ))}
       </View>
-      {panes[shown] ? (
-        <View style={{ height: Math.round(height * 0.33) }}>{panes[shown]}</View>
-      ) : null}
+      {panes[shown] ? <View style={{ height: paneHeight }}>{panes[shown]}</View> : null}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import PhotoCutout from './PhotoCutout';
 import RowFields from './RowFields';
 import RowNotes from './RowNotes';
 import { useRowForm } from './useRowForm';
-import { notesOf, rawOf } from './wording';
+import { notesOf } from './wording';
 
 /** Edits one row. Closing it keeps what was validly typed; only its buttons settle the doubts. */
 export default function RowSheet({ draft, review, entry, onNext, onClose }) {
@@ -43,7 +43,7 @@ export default function RowSheet({ draft, review, entry, onNext, onClose }) {
   };
 
   const verdict = state === 'check' && !hasChanges ? 'right' : 'done';
-  const notes = [...notesOf(entry), ...(rawOf(row) ? [{ tone: 'muted', text: rawOf(row) }] : [])];
+  const notes = notesOf(entry, { withRaw: true });
   return (
     <Sheet
       title={t('review.sheet.edit')}

@@ -11,8 +11,10 @@ import { STATE_TONES } from './wording';
 export default function Summary({ counts, onNextProblem }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const states = Object.keys(counts).filter((state) => counts[state] || state === 'ready');
-  const isClean = counts.ready > 0 && !counts.check && !counts.fix;
+  const states = Object.keys(counts).filter(
+    (state) => counts[state] || (state === 'ready' && !counts.waiting),
+  );
+  const isClean = counts.ready > 0 && !counts.check && !counts.fix && !counts.waiting;
 
   return (
     <View style={styles.summary}>

@@ -1,21 +1,30 @@
 import { isWeekend, shownDays, shownHours } from '@weekly-timetable/core';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import {
+  memo,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useTheme } from '../../context/theme';
-import { useLayoutSize } from '../ui/useLayoutSize';
+import { TOUCH_SIZE, useTheme } from '../../context/theme';
 import DayHeaders from '../week/DayHeaders';
 import WeekBody from '../week/WeekBody';
 import { useWeekScale } from '../week/useWeekScale';
 
 const HOUR_HEIGHT = 28;
+const MARGIN = 8;
+const DAYBREAK = 7 * 60;
 const SCHOOL_HOURS = { startHour: 9, endHour: 15 };
 
 /** The week as it would be after Save. What the target timetable holds already is grey. */
-export default function WeekPane({ entries, staying, markedIds, onPick, onAdd }) {
+function WeekPane({ entries, staying, markedIds, onPick, onAdd, width, height }) {
   const { colors } = useTheme();
   const firstDay = useSelector((state) => state.settings.firstDay);
-  const [size, onLayout] = useLayoutSize();
+  const bodyHeight = height - TOUCH_SIZE;
   const existing = useMemo(
     () => staying.map((event) => ({ ...event, color: colors.border, isExisting: true })),
     [staying, colors],
@@ -30,33 +39,40 @@ export default function WeekPane({ entries, staying, markedIds, onPick, onAdd })
   const wanted = events.length ? shownHours({ startHour: 24, endHour: 0 }, events) : SCHOOL_HOURS;
   const { hours, scale } = useWeekScale(wanted, events, {
     hourHeight: HOUR_HEIGHT,
-    heightToFill: size.height,
+    heightToFill: bodyHeight,
   });
   const days = shownDays(firstDay, !events.some(({ day }) => isWeekend(day)));
   const pick = useCallback((event) => event.isExisting || onPick(event.id), [onPick]);
 
   const scroller = useRef(null);
+  const firstOfDay = Math.min(
+    ...events.map(({ startMin }) => startMin).filter((start) => start >= DAYBREAK),
+  );
+  const openingY = Number.isFinite(firstOfDay) ? Math.max(0, scale.offsetOf(firstOfDay) - 4) : 0;
   const reveal = useEffectEvent((id) => {
     const event = events.find((each) => each.id === id);
-    if (event)
-      scroller.current.scrollTo({
-        y: Math.max(0, scale.offsetOf(event.startMin) - size.height / 3),
-      });
+    const y = event ? scale.offsetOf(event.startMin) - bodyHeight / 3 : openingY;
+    if (event || !id) scroller.current.scrollTo({ y: Math.max(0, y), animated: Boolean(event) });
   });
+  useEffect(() => reveal(), []);
   useEffect(() => {
     if (markedIds.length === 1) reveal(markedIds[0]);
   }, [markedIds]);
 
+  // The blocks out of sight are drawn just after the first paint, so a long draft opens as fast.
+  const isOpening = useDeferredValue(false, true);
+  const isInSight = ({ startMin }) => scale.offsetOf(startMin) < openingY + bodyHeight;
+
   return (
     <View testID="preview-week" style={styles.pane}>
       <DayHeaders days={days} />
-      <ScrollView ref={scroller} tabIndex={0} onLayout={onLayout}>
+      <ScrollView ref={scroller} tabIndex={0}>
         <WeekBody
-          events={events}
+          events={isOpening ? events.filter(isInSight) : events}
           days={days}
           hours={hours}
           scale={scale}
-          width={size.width}
+          width={width - MARGIN}
           selectedIds={markedIds}
           onPressEvent={pick}
           onPressSlot={onAdd}
@@ -66,6 +82,8 @@ export default function WeekPane({ entries, staying, markedIds, onPick, onAdd })
   );
 }
 
+export default memo(WeekPane);
+
 const styles = StyleSheet.create({
-  pane: { flex: 1, marginRight: 8 },
+  pane: { flex: 1, marginRight: MARGIN },
 });

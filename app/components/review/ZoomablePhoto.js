@@ -12,7 +12,13 @@ import { useLayoutSize } from '../ui/useLayoutSize';
 import { usePanZoom } from './usePanZoom';
 import { STATE_TONES } from './wording';
 
-const BORDERS = { ready: 'solid', check: 'dashed', fix: 'solid', skipped: 'dotted' };
+const BORDERS = {
+  ready: 'solid',
+  check: 'dashed',
+  fix: 'solid',
+  waiting: 'solid',
+  skipped: 'dotted',
+};
 
 const contains = ([left, top, width, height], x, y) =>
   x >= left && x <= left + width && y >= top && y <= top + height;

@@ -1,6 +1,8 @@
-import { LIMITS, isBreakTitle, isSharedQuestion } from '@weekly-timetable/core';
+import { LIMITS, cutText, isBreakTitle, isSharedQuestion } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { formatDay, formatDayAndTimes, formatTime, formatTimes } from '../../util/time/format';
+
+const LONGEST_RAW = 160;
 
 const t = (key, values) => i18n.t(`review.${key}`, values);
 
@@ -30,8 +32,11 @@ function comparisonNote({ kind, event, replaces, row, checked }) {
   return !checked && row.reading && isBreakTitle(row.title) ? t('note.break') : null;
 }
 
+const rawOf = ({ reading }) =>
+  reading?.raw && t('row.raw', { raw: cutText(reading.raw.replace(/\s+/g, ' '), LONGEST_RAW) });
+
 /** Everything there is to say about a row, worst first: `[{ tone, text }]`. */
-export function notesOf(entry) {
+export function notesOf(entry, { withRaw }) {
   const { errors, doubts, clashes, overlaps, spelling, checked } = entry;
   const values = {
     limit: LIMITS.title,
@@ -53,12 +58,15 @@ export function notesOf(entry) {
       text: clashes.length && !(checked && doubts.includes('clash')) && t('doubt.clash', values),
     },
     { tone: 'muted', text: comparisonNote(entry) },
+    { tone: 'muted', text: withRaw && rawOf(entry.row) },
   ];
   return notes.filter(({ text }) => text);
 }
 
-/** The text as the reader saw it, on one line. */
-export const rawOf = ({ reading }) =>
-  reading?.raw ? t('row.raw', { raw: reading.raw.replace(/\s+/g, ' ') }) : null;
-
-export const STATE_TONES = { ready: 'success', check: 'warning', fix: 'error', skipped: 'muted' };
+export const STATE_TONES = {
+  ready: 'success',
+  check: 'warning',
+  fix: 'error',
+  waiting: 'warning',
+  skipped: 'muted',
+};
