@@ -1,6 +1,6 @@
 import { groupBy } from '@weekly-timetable/core';
 import dayjs from 'dayjs';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectRemindingTimetables } from '../../store/reminders';
 import Section from '../ui/Section';
@@ -21,7 +21,7 @@ export default function NextReminders({ reminders, now }) {
   if (!rows.length) return null;
 
   return (
-    <View>
+    <View style={styles.days}>
       {Array.from(
         groupBy(shown, ({ reminder }) => reminder.date),
         ([date, ofDay]) => (
@@ -41,3 +41,7 @@ export default function NextReminders({ reminders, now }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  days: { gap: 8 },
+});

@@ -13,6 +13,8 @@ import Button from '../ui/Button';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
 
+const NOON = 12 * 60;
+
 /** One item of a planned reminder: when it rings, and for what. */
 export default function ReminderRow({ reminder, item, withName }) {
   const { t } = useTranslation();
@@ -22,6 +24,8 @@ export default function ReminderRow({ reminder, item, withName }) {
   const { event, timetable, tomorrow } = item;
   const isSnooze = reminder.id.startsWith('snooze');
   const time = formatTime(reminder.min);
+  // Wide enough for the longest time of this clock, so that the rows line up.
+  const timeWidth = formatTime(NOON).length > 5 ? 80 : 48;
   const title = event?.title ?? t('reminders.summary.label');
   const detail = joinParts(
     isSnooze && t('reminders.next.snoozed'),
@@ -47,7 +51,7 @@ export default function ReminderRow({ reminder, item, withName }) {
   return (
     <View testID="next-reminder" style={styles.row}>
       <Box onPress={event && open} style={styles.main}>
-        <Text bold style={styles.time}>
+        <Text bold style={[styles.time, { minWidth: timeWidth }]}>
           {time}
         </Text>
         <View style={[styles.bar, { backgroundColor: event?.color ?? colors.outline }]} />
@@ -82,7 +86,7 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: 8,
   },
-  time: { minWidth: 48, maxWidth: '40%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  time: { maxWidth: '40%', textAlign: 'right', fontVariant: ['tabular-nums'] },
   bar: { width: 4, alignSelf: 'stretch', borderRadius: 2 },
   words: { flex: 1, gap: 2 },
   skip: { marginRight: -12 },

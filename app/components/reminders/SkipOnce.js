@@ -20,7 +20,7 @@ export default function SkipOnce({ event }) {
   return (
     <SwitchRow
       label={t('reminders.skip.label')}
-      detail={t('reminders.skip.hint', { date: formatDate(date) })}
+      detail={t(`reminders.skip.${skip ? 'skipped' : 'hint'}`, { date: formatDate(date) })}
       value={Boolean(skip)}
       onChange={(isOn) =>
         dispatch((isOn ? reminderSkipped : skipUndone)({ eventId: event.id, date }))

@@ -1,7 +1,9 @@
 import { lesson, manyLessons } from '@weekly-timetable/core/reminders/testing/builders';
 import { localWallText } from '@weekly-timetable/core/reminders/testing/expectedRings';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getCalendars } from 'expo-localization';
 import { AppState, Platform } from 'react-native';
+import stored from '../../../fixtures/reminders/v1.json';
 import { openTestStore } from '../../testing/openTestStore';
 import { notifier } from '../../util/notifier';
 import { createExpoNotifier } from '../../util/notifier/expoNotifier';
@@ -218,4 +220,22 @@ test('a system that refuses is reported, and tried again', async () => {
   phone.intercept = (call) => call();
   await jest.advanceTimersByTimeAsync(60_000);
   expect([store.getState().reminders.failed, phone.list().length]).toEqual([false, 1]);
+});
+
+test('the first stored format opens, and what is over is forgotten', async () => {
+  await AsyncStorage.setItem('weekly-timetable/reminders', JSON.stringify(stored));
+  const store = await openTestStore();
+  await settled();
+  expect(store.getState().reminders).toMatchObject(stored.data);
+
+  jest.setSystemTime(new Date('2027-11-10T06:00'));
+  store.dispatch(settingsChanged({ defaultReminderMin: 5 }));
+  await settled();
+  expect(store.getState().reminders).toMatchObject({
+    ...stored.data,
+    pausedUntil: null,
+    skips: [],
+    snoozes: [],
+    testAt: null,
+  });
 });
