@@ -2,7 +2,8 @@ import fastq from 'fastq';
 import { Refusal } from '../http/errors.js';
 import { notAnImage } from './upload.js';
 
-const READ_TIMEOUT_MS = 30_000;
+/** Generous, because the first read also loads the models, and a timeout unloads them. */
+const READ_TIMEOUT_MS = 60_000;
 const WAITING_PER_READER = 8;
 
 /** Its message might quote the picture's text, so only where it was thrown is logged. */

@@ -3,7 +3,7 @@ import { asFormFile } from '../picture/devicePictures';
 import { http } from './client';
 
 /** Time to upload on a slow line, wait in the server's queue and be read. */
-const TIMEOUT_MS = 90_000;
+const TIMEOUT_MS = 120_000;
 
 /** Resolves to `{ rows, used, limit }`. Sending again with the same `key` is not counted again. */
 export async function postPhoto({ photo, key, installId, lang, receipt, signal }) {
