@@ -1,0 +1,143 @@
+import { around, height, midY, sharedX } from '../geometry.js';
+import { best, median, neighbours, sum } from '../numbers.js';
+import { dayOfHeading, daysIn } from '../words/days.js';
+import { isRoom } from '../words/details.js';
+import { timesIn } from '../words/times.js';
+import { spanOf } from './clock.js';
+import { inReadingOrder } from './reading.js';
+import { hasWallBetween, wallsAlong } from './walls.js';
+
+const TITLE_HEADING =
+  /^(course|class|subject|module|unit)?\s?(title|name)$|^(subject|activity)$|과목\s?명|강[의좌]명|^교?과목$|(科目|授業|講義)名|^(授業)?科目$/i;
+const ROOM_HEADING = /^(class)?(room|location|venue|where)|강의실$|^장소|教室|^場所/i;
+const DAY_LETTERS = '월화수목금토月火水木金土';
+// One entry may hold several meetings: "Mon 10:00-11:15, Wed 13:00-14:15", "월3,4 수5".
+const NEXT_MEETING = new RegExp(
+  `(?<=(?:\\d|[ap]m|[)\\]]|교시|限)[\\s,;/]*)(?=[${DAY_LETTERS}]|\\b(?:mon|tue|wed|thu|fri|sat|sun))`,
+  'i',
+);
+const PERIODS = new RegExp(
+  `[${DAY_LETTERS}](?:요일|曜日?)?[\\s(/]*(\\d\\d?(?:\\s?[,~・-]\\s?\\d\\d?)*)(?![\\d:])`,
+);
+
+function whenOf(text) {
+  const { times } = timesIn(text);
+  if (times.length) return { ...spanOf(times), period: null, doubts: [] };
+  const numbers = text.match(PERIODS)?.[1].match(/\d+/g).map(Number);
+  const sound = numbers && numbers[0] <= numbers.at(-1) && numbers.at(-1) <= 16;
+  return sound
+    ? { start: null, end: null, period: [numbers[0], numbers.at(-1)], doubts: [] }
+    : null;
+}
+
+const isSchedule = ({ text }) => Boolean(whenOf(text));
+const isDays = (line) =>
+  daysIn(line.text).length > 0 &&
+  /^[^\d]{1,16}$/.test(line.text) &&
+  (dayOfHeading(line) || daysIn(line.text).length > 1);
+
+/** The meetings that one row of a list names, each `{ days, when }`. */
+function meetingsIn(row) {
+  const lines = row.filter((line) => isSchedule(line) || isDays(line));
+  const days = lines.filter((line) => !isSchedule(line)).flatMap(({ text }) => daysIn(text));
+  return lines
+    .filter(isSchedule)
+    .map(({ text }) => text.normalize('NFKC'))
+    .join(' ')
+    .split(NEXT_MEETING)
+    .map((text) => ({ days: daysIn(text).length ? daysIn(text) : days, when: whenOf(text) }))
+    .filter(({ when }) => when);
+}
+
+const wordiness = ({ text }) =>
+  (text.match(/\p{L}/gu) ?? []).length * (/\d{3}/.test(text) ? 0.2 : 1);
+
+/** The column of titles: under a heading that says so, or else the wordiest, most likely first. */
+function titleColumn(page, records) {
+  const top = records[0].box.y0;
+  const heading = page.lines.findLast(
+    (line) => line.y1 < top && TITLE_HEADING.test(line.text.trim()),
+  );
+  const words = records.flatMap((record) => record.others);
+  const column = (seed) => words.filter((line) => sharedX(line, seed) > 0);
+  if (heading && column(heading).length) return heading;
+  return best(
+    records[0].others,
+    (seed) => sum(column(seed).map(wordiness)) * (1.3 - seed.x0 / page.width),
+  );
+}
+
+/** Gives each line that is not a schedule to the record that it is printed with. */
+function gather(page, records, lines) {
+  const { x0, x1 } = around(records.map(({ box }) => box));
+  const walls = wallsAlong(page.rules.level, x0, x1);
+  const pitch = median(neighbours(records).map(([a, b]) => b.box.y0 - a.box.y0));
+  const distance = (record, line) => Math.abs(midY(record.box) - midY(line));
+  for (const line of lines) {
+    const joined = records.filter(({ box }) => {
+      const [from, to] = [midY(box), midY(line)].sort((a, b) => a - b);
+      return !hasWallBetween(walls, from, to) && to - from < Math.min(pitch * 0.6, height(box) * 4);
+    });
+    best(joined, (record) => -distance(record, line))?.others.push(line);
+  }
+}
+
+/** Reads a page as a list of courses, each with its days and times, or under a day's heading. */
+export function listEntries(page) {
+  const lines = page.lines.filter(({ stray }) => !stray);
+  let heading = [];
+  const records = inReadingOrder(page.lines).flatMap((row) => {
+    const meetings = meetingsIn(row);
+    const named = row.find(isDays);
+    if (named && row.indexOf(named) === 0) heading = daysIn(named.text);
+    const dated = meetings.map((meeting) => ({
+      ...meeting,
+      days: meeting.days.length ? meeting.days : heading,
+    }));
+    return dated.length
+      ? [{ meetings: dated, row, box: around(row.filter(isSchedule)), others: [] }]
+      : [];
+  });
+  const dated = records.filter(({ meetings }) => meetings.some(({ days }) => days.length));
+  if (dated.length < Math.max(2, records.length / 2)) return [];
+
+  const table = records.slice(records.indexOf(dated[0]));
+  const isHeading = ({ text }) =>
+    TITLE_HEADING.test(text) || ROOM_HEADING.test(text.replace(/.*\d.*/, ''));
+  gather(
+    page,
+    table,
+    lines.filter((line) => !isSchedule(line) && !isDays(line) && !isHeading(line)),
+  );
+  const titles = titleColumn(page, table);
+  const rooms = lines.find((line) => line.y1 < table[0].box.y0 && ROOM_HEADING.test(line.text));
+  return table.flatMap((record, index) => {
+    const inColumn = (from, column) =>
+      from.others.filter((line) => column && sharedX(line, column) > 0);
+    const inline = record.row.filter(
+      (line) =>
+        isSchedule(line) &&
+        !daysIn(line.text).length &&
+        wordiness({ text: timesIn(line.text).rest }) > 2,
+    );
+    // A second meeting is often printed on a line of its own under the first.
+    const owner = [record, table[index - 1], table[index + 1]].find(
+      (r) => r && inColumn(r, titles).length,
+    );
+    const own = inline.length ? inline : owner ? inColumn(owner, titles) : [];
+    const room =
+      inColumn(record, rooms)[0] ??
+      record.others.find(
+        (line) => !own.includes(line) && line.x0 > titles?.x0 && isRoom(line.text),
+      );
+    const box = around([...own, ...record.row]);
+    return record.meetings.map(({ days, when }) => ({
+      lines: own,
+      box,
+      days,
+      when,
+      location: room?.text,
+      listed: record.row,
+    }));
+  });
+}

@@ -1,0 +1,43 @@
+export const sum = (values) => values.reduce((total, value) => total + value, 0);
+export const mean = (values) => (values.length ? sum(values) / values.length : 0);
+export const quantile = (values, share) =>
+  Float64Array.from(values).sort()[Math.min(values.length - 1, Math.floor(values.length * share))];
+export const median = (values) => quantile(values, 0.5);
+
+/** The first item with the highest score, or `undefined` when there is none. */
+export function best(items, scoreOf) {
+  const scores = items.map(scoreOf);
+  return items[scores.indexOf(Math.max(...scores))];
+}
+
+/** `[a, b, c]` gives `[[a, b], [b, c]]`. */
+export const neighbours = (items) => items.slice(1).map((item, index) => [items[index], item]);
+
+/** Cuts a list wherever `together(previous, item, group)` fails. */
+export function runsOf(items, together) {
+  const groups = [];
+  for (const item of items) {
+    const group = groups.at(-1);
+    if (group && together(group.at(-1), item, group)) group.push(item);
+    else groups.push([item]);
+  }
+  return groups;
+}
+
+/** The longest ordered selection in which each item `follows` the one before it. */
+export function longestChain(items, follows) {
+  const chains = [];
+  for (const item of items) {
+    const open = chains.filter((chain) => follows(chain.at(-1), item));
+    chains.push([...(best(open, (chain) => chain.length) ?? []), item]);
+  }
+  return best(chains, (chain) => chain.length) ?? [];
+}
+
+/** Joins `[x, y]` points, in order of x, by straight lines that carry on past both ends. */
+export const interpolate = (points) => (x) => {
+  const next = points.findIndex(([at]) => at > x);
+  const index = next < 0 ? points.length - 1 : Math.max(1, next);
+  const [[x0, y0], [x1, y1]] = [points[index - 1], points[index]];
+  return y0 + ((x - x0) * (y1 - y0)) / (x1 - x0);
+};

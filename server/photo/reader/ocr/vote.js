@@ -1,0 +1,109 @@
+// A reading is a list of characters: `{ text, sure, spaced, place }`.
+import { groupBy } from '#core';
+import { best, mean, runsOf, sum } from '../numbers.js';
+import { asKanji } from './kanji.js';
+
+export const NATIVE = /[가-힣ぁ-ゖァ-ヺー\p{sc=Han}]/u;
+export const LATIN = /[!-~Ⅱ-Ⅳ·•—]/;
+const KANJI = /\p{sc=Han}/u;
+
+export const textOf = (reading) =>
+  reading.map(({ text, spaced }, index) => (spaced && index ? ` ${text}` : text)).join('');
+export const lettersOf = (reading) => reading.map(({ text }) => text).join('');
+
+/** A reading is as sure as its weakest letter or digit. */
+export function sureOf(reading) {
+  const written = reading.filter(({ text }) => /[\p{L}\p{N}]/u.test(text));
+  return written.length ? Math.min(...written.map(({ sure }) => sure)) : 0;
+}
+
+export const meanSure = (reading) => mean(reading.map(({ sure }) => sure));
+
+/** Tesseract's own positions are unreliable, but these scripts set every character equally wide. */
+function withPlaces(reading) {
+  const widths = reading.map(({ text }) => (NATIVE.test(text) ? 1 : 0.6));
+  return reading.map((character, index) => ({
+    ...character,
+    place: (sum(widths.slice(0, index)) + widths[index] / 2) / sum(widths),
+  }));
+}
+
+/** Lets several readings of one line vote, first on its length and then on each character. */
+export function consensus(readings) {
+  const lengths = groupBy(
+    readings.filter((reading) => reading.length),
+    (reading) => reading.length,
+  );
+  const alike = best([...lengths.values()], (group) => sum(group.map((r) => meanSure(r) ** 4)));
+  if (!alike) return [];
+  return withPlaces(
+    alike[0].map((_, index) => {
+      const votes = [
+        ...groupBy(
+          alike.map((reading) => reading[index]),
+          ({ text }) => text,
+        ).values(),
+      ];
+      const weigh = (group) => sum(group.map(({ sure }) => sure ** 4));
+      const winners = best(votes, weigh);
+      const surest = best(winners, ({ sure }) => sure);
+      const share = weigh(winners) / sum(votes.map(weigh));
+      return { ...surest, sure: surest.sure * (0.7 + 0.3 * share) };
+    }),
+  );
+}
+
+/** Tesseract blurs dense kanji that PaddleOCR reads well; each takes the surer of the two. */
+export function withKanjiFrom(reading, paddle) {
+  const result = [...reading];
+  const reach = 0.75 / reading.length;
+  for (const seen of paddle) {
+    const text = asKanji(seen.text);
+    const distance = ({ place }) => Math.abs(place - seen.place);
+    const near = reading.filter((own) => KANJI.test(own.text) && distance(own) < reach);
+    const agreeing = reading.find((own) => own.text === text && distance(own) < reach * 2);
+    const own = agreeing ?? best(near, (character) => -distance(character));
+    if (!text || !own) continue;
+    const index = reading.indexOf(own);
+    if (agreeing) result[index] = { ...own, sure: 1 - (1 - own.sure) * (1 - seen.sure) };
+    else if (own.sure < 0.93 && seen.sure > own.sure - 0.15 && result[index] === own) {
+      result[index] = { ...own, text, sure: seen.sure * 0.9 };
+    }
+  }
+  return result;
+}
+
+/** Tesseract makes scrawl of Latin letters among Korean or Japanese; PaddleOCR's take its place. */
+export function withLatinFrom(reading, paddle) {
+  const isLatin = ({ text }) => LATIN.test(text);
+  const reach = 1 / Math.max(2, reading.length);
+  const parted = (a, b) =>
+    reading.some(
+      ({ text, sure, place }) =>
+        NATIVE.test(text) && sure > 0.93 && place > a.place && place < b.place,
+    );
+  const words = runsOf(
+    paddle.filter(({ text, sure }) => sure > 0.5 || /\W/.test(text)),
+    (a, b) => isLatin(a) && isLatin(b) && !parted(a, b),
+  )
+    .filter((word) => isLatin(word[0]) && /[\dA-Za-zⅡ-Ⅳ]/.test(lettersOf(word)))
+    .filter((word) => meanSure(word) > (word.length > 1 ? 0.8 : 0.6));
+  return words.reduce((result, word) => {
+    const [from, to] = [word[0].place, word.at(-1).place];
+    const within = (slack) => (own) => own.place > from - slack && own.place < to + slack;
+    const isScrawl = (own) => !NATIVE.test(own.text) || within(0)(own);
+    const scrawl = runsOf(result, (a, b) => isScrawl(a) && isScrawl(b)).find(
+      (run) => isScrawl(run[0]) && run.some(within(reach)),
+    );
+    if (scrawl) {
+      const sound = sureOf(scrawl) > 0.85 && scrawl.length >= word.length && sureOf(word) < 0.9;
+      if (sound && !/[A-Z]/.test(lettersOf(word).replace(/[NOSZI]/g, ''))) return result;
+      const first = { ...word[0], spaced: scrawl[0].spaced };
+      return result.toSpliced(result.indexOf(scrawl[0]), scrawl.length, first, ...word.slice(1));
+    }
+    if (meanSure(word) < 0.9) return result;
+    const kept = result.filter((own) => own.sure > 0.9 || !within(reach / 3)(own));
+    const clash = kept.some(within(reach / 5));
+    return clash ? result : [...kept, ...word].sort((a, b) => a.place - b.place);
+  }, reading);
+}

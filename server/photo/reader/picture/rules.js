@@ -1,0 +1,64 @@
+import { shared, transpose } from '../geometry.js';
+import { median, sum } from '../numbers.js';
+import { cv, transform } from './cv.js';
+
+const SHORTEST = 22;
+const FAINTEST = 6;
+
+/** How sharply the colour changes from just above each pixel to just below it. */
+function steps(picture) {
+  const { data, width, height } = transform(picture, (source, target) =>
+    cv.blur(source, target, new cv.Size(5, 1)),
+  );
+  const change = new Uint8Array(width * height);
+  const row = width * 3;
+  for (let pixel = width, at = row; pixel < change.length - width; pixel++, at += 3) {
+    change[pixel] = Math.max(
+      Math.abs(data[at + row] - data[at - row]),
+      Math.abs(data[at + row + 1] - data[at - row + 1]),
+      Math.abs(data[at + row + 2] - data[at - row + 2]),
+    );
+  }
+  return change;
+}
+
+/** Whether the colour is still different a little way off on each side, as at a block's edge. */
+function partsColours({ data, width, height }, x, y) {
+  const [above, below] = [Math.max(0, y - 6), Math.min(height - 1, y + 6)].map(
+    (row) => (row * width + x) * 3,
+  );
+  return [0, 1, 2].some((channel) => Math.abs(data[above + channel] - data[below + channel]) > 10);
+}
+
+function levelRules(picture, texts) {
+  const { width, height } = picture;
+  const change = steps(picture);
+  const noise = median(Array.from({ length: 5000 }, (_, i) => change[(i * 7919) % change.length]));
+  const threshold = Math.max(FAINTEST, noise * 3);
+  const rules = [];
+  for (let at = 0; at < height; at++) {
+    const here = texts.filter((box) => box.y0 <= at && at < box.y1);
+    for (let from = 0, to = 0; from < width; from = ++to) {
+      while (to < width && change[at * width + to] >= threshold) to++;
+      if (to - from < SHORTEST) continue;
+      // Letters have edges too, but theirs end where the text does.
+      const inText = sum(here.map((box) => Math.max(0, shared(from, to, box.x0, box.x1))));
+      if (to - from - inText <= Math.max(SHORTEST / 2, inText / 8)) continue;
+      rules.push({ at, from, to, fill: partsColours(picture, (from + to) >> 1, at) });
+    }
+  }
+  return rules;
+}
+
+/**
+ * Every straight stretch of a ruled line or of a coloured block's edge, one for each row or column
+ * of pixels: `level` ones at a height `at`, and `upright` ones at a distance `at` from the left.
+ * `fill` tells a block's edge from a mere line.
+ */
+export const findRules = (picture, texts) => ({
+  level: levelRules(picture, texts),
+  upright: levelRules(
+    transform(picture, (source, target) => cv.transpose(source, target)),
+    texts.map(transpose),
+  ),
+});

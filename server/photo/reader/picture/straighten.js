@@ -1,0 +1,112 @@
+import { best, sum } from '../numbers.js';
+import { cv, resize, toMat, transform, withMats } from './cv.js';
+
+const SEARCH_SIDE = 900;
+const STEEPEST = 0.6;
+const SAME_SLOPE = 0.012;
+const LEVEL_ENOUGH = 0.004;
+
+function straightEdges(picture) {
+  const scale = SEARCH_SIDE / Math.max(picture.width, picture.height);
+  const [width, height] = [picture.width, picture.height].map((side) => Math.ceil(side * scale));
+  return withMats((keep) => {
+    const [edges, found] = [keep(), keep()];
+    cv.GaussianBlur(keep(toMat(resize(picture, width, height))), edges, new cv.Size(3, 3), 0);
+    const thin = keep();
+    cv.Canny(edges, thin, 20, 50);
+    cv.HoughLinesP(thin, found, 1, Math.PI / 720, 70, SEARCH_SIDE / 9, 3);
+    return Array.from({ length: found.data32S.length / 4 }, (_, index) =>
+      Array.from(found.data32S.subarray(index * 4, index * 4 + 4), (value) => value / scale),
+    );
+  });
+}
+
+function fitSlopes(lines) {
+  const total = sum(lines.map((line) => line.length));
+  const average = (valueOf) => sum(lines.map((line) => valueOf(line) * line.length)) / total;
+  const [at, slope] = [average((line) => line.at), average((line) => line.slope)];
+  // The constant keeps a few lines that lie close together from implying a steep perspective.
+  const spread = average((line) => (line.at - at) ** 2) + 400;
+  const change = average((line) => (line.at - at) * (line.slope - slope)) / spread;
+  return (place) => slope + change * (place - at);
+}
+
+/**
+ * Parallel lines seen in perspective fan out: their slope changes steadily with where they cross
+ * the picture's middle. Finds the fan that most of the near-level edges agree on.
+ */
+function findFan(edges, middle) {
+  const lines = edges
+    .map(([x0, y0, x1, y1]) => {
+      const slope = (y1 - y0) / (x1 - x0);
+      return { slope, at: y0 + slope * (middle - x0), length: Math.abs(x1 - x0) };
+    })
+    .filter((line) => Math.abs(line.slope) < STEEPEST)
+    .sort((a, b) => b.length - a.length);
+  const seeds = lines.slice(0, 30);
+  const agreeing = (fan) =>
+    lines.filter((line) => Math.abs(fan(line.at) - line.slope) < SAME_SLOPE);
+  const groups = seeds.flatMap((a, index) =>
+    seeds.slice(index).map((b) => agreeing(fitSlopes([a, b]))),
+  );
+  const group = best(groups, (members) => sum(members.map((line) => line.length)));
+  return group?.length >= 3 ? fitSlopes(group) : null;
+}
+
+/** The corners, clockwise from top left, of a true rectangle about as large as the picture. */
+function findCorners(picture) {
+  const { width, height } = picture;
+  const edges = straightEdges(picture);
+  const level = findFan(edges, width / 2);
+  const upright = findFan(
+    edges.map(([x0, y0, x1, y1]) => [y0, x0, y1, x1]),
+    height / 2,
+  );
+  const across = level ?? (() => -(upright?.(width / 2) ?? 0));
+  const down = upright ?? (() => -across(height / 2));
+  const slopes = [across(0), across(height), down(0), down(width)].map(Math.abs);
+  if (Math.max(...slopes) < LEVEL_ENOUGH || Math.max(...slopes) > STEEPEST) return null;
+
+  const meet = (x, y) => {
+    const [a, b] = [across(y), down(x)];
+    const left = (x + b * (y - (a * width) / 2 - height / 2)) / (1 - a * b);
+    return [left, y + a * (left - width / 2)];
+  };
+  return [meet(0, 0), meet(width, 0), meet(width, height), meet(0, height)];
+}
+
+const project = ([a, b, c, d, e, f, g, h, i], x, y) =>
+  [a * x + b * y + c, d * x + e * y + f].map((value) => value / (g * x + h * y + i));
+
+const homography = (from, to) =>
+  withMats((keep) => {
+    const quads = [from, to].map((quad) => keep(cv.matFromArray(4, 1, cv.CV_32FC2, quad.flat())));
+    return [...keep(cv.getPerspectiveTransform(...quads)).data64F];
+  });
+
+/** Undoes tilt and perspective. `toSource(x, y)` leads from the result back into `picture`. */
+export function straighten(picture) {
+  const corners = findCorners(picture);
+  if (!corners) return { picture, toSource: (x, y) => [x, y] };
+
+  const { width, height } = picture;
+  const frame = [0, 0, width, 0, width, height, 0, height];
+  const forward = homography(corners, frame);
+  // The result grows to keep the picture's corners, within reason.
+  const moved = [0, 2, 4, 6].map((index) => project(forward, frame[index], frame[index + 1]));
+  const [[left, right], [top, bottom]] = [width, height].map((side, axis) => [
+    Math.max(-side / 6, Math.min(...moved.map((point) => point[axis]))),
+    Math.min(side * (7 / 6), Math.max(...moved.map((point) => point[axis]))),
+  ]);
+  const shifted = frame.map((value, index) => value - (index % 2 ? top : left));
+  const back = homography(shifted, corners);
+  return {
+    picture: transform(picture, (source, target, keep) => {
+      const matrix = keep(cv.matFromArray(3, 3, cv.CV_64F, back));
+      const size = new cv.Size(Math.ceil(right - left), Math.ceil(bottom - top));
+      const flags = cv.INTER_LINEAR | cv.WARP_INVERSE_MAP;
+      cv.warpPerspective(source, target, matrix, size, flags, cv.BORDER_REPLICATE);
+    }),
+    toSource: (x, y) => project(back, x, y),
+  };
+}

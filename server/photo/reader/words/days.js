@@ -1,0 +1,53 @@
+import { distance } from 'fastest-levenshtein';
+import { parseDay } from '#core';
+
+const NAMES = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
+const DATES =
+  /\d+\s*[月월]\s*\d+\s*[日일]?|\d+\s*[日일](?=.)|\d+(st|nd|rd|th)?|\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]*/g;
+const LONGEST_HEADING = 24;
+
+function exactDay(text) {
+  const word = text.replace(DATES, '').replace(/[^\p{L}]/gu, '');
+  // "18日" is a date, not Sunday.
+  if (!word || /^\d+\s*[日일]$/.test(text)) return null;
+  const bilingual = word.match(/^([^a-z]+)([a-z]{3,})$/);
+  return parseDay(word) ?? (bilingual && (parseDay(bilingual[2]) ?? parseDay(bilingual[1])));
+}
+
+function misspeltDay(text) {
+  const word = text.replace(/[^a-z]/g, '');
+  const index = NAMES.findIndex(
+    (name) => word.length > 4 && distance(word, name) <= name.length / 4,
+  );
+  return index < 0 ? null : index + 1;
+}
+
+/** The day that a heading names, whatever date stands beside it, or `null`. */
+export function dayOfHeading({ text, others = [] }) {
+  if (text.length > LONGEST_HEADING) return null;
+  const readings = [text, ...others].map((reading) => reading.normalize('NFKC').toLowerCase());
+  return readings.map(exactDay).find(Boolean) ?? misspeltDay(readings[0]);
+}
+
+const ENGLISH_DAY =
+  /\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:days?)?(?![a-z])/gi;
+// As in course catalogues: "MWF", "TTh", "TuTh", "M/W".
+const INITIALS = /(?<![A-Za-z])(?:(?:M[Oo]?|T[UuHh]?|W[Ee]?|R|Fr?|S[AaUu])[/, ]*)+(?=\s*\d|$)/;
+const INITIAL = /M[Oo]?|T[UuHh]?|W[Ee]?|R|Fr?|S[AaUu]/g;
+const EAST_ASIAN_DAYS =
+  /(?<![\p{L}\d])(?:[월화수목금토일月火水木金土日](?:요일|曜日?)?[\s,/·・~-]*)+(?!\p{L})|(?<=[\d)])[월화수목금토月火水木金土](?=\s*\(?\d\d?(?:[:,]|$))/u;
+
+const range = (first, last) => Array.from({ length: last - first + 1 }, (_, i) => first + i);
+
+/** The days named in a course list's entry: "Mon/Wed", "Mon-Fri", "TTh", "월,수", "火". */
+export function daysIn(text) {
+  const eastAsian = text.match(EAST_ASIAN_DAYS)?.[0].replace(/요일|曜日?/g, '');
+  const names =
+    text.match(ENGLISH_DAY) ??
+    eastAsian?.match(/\p{L}/gu) ??
+    text.match(INITIALS)?.[0].match(INITIAL) ??
+    [];
+  const days = names.map((name) => parseDay({ T: 'tu', R: 'th' }[name] ?? name));
+  const spans = /(?:day|mon|tue|wed|[월화수月火水])\s*(?:[-–~]|to)\s*\p{L}/iu.test(text);
+  return spans && days.length === 2 && days[1] - days[0] > 2 ? range(...days) : [...new Set(days)];
+}

@@ -1,0 +1,19 @@
+// What else a cell holds besides the subject.
+
+const ROOM = [
+  /^(room|rm|hall|bldg|building|block|studio|venue|online|zoom|e-?learning)\b/i,
+  /\b(auditorium|theat(re|er)|hall|building|bldg|room|campus)\b|^lab\.?\s?\w?\d/i,
+  /^@|^[A-Z][A-Z\d]{0,5}[- ]?\d{2,4}[A-Z]?$|^[A-Z\d]{1,6}([-./][A-Z]{0,3}\d{1,4}[A-Z]?)+$|^[A-Z]{0,2}\d{3,}|^[A-Z]\d$/,
+  /\d\s?(호|号|室)|[가-힣\p{sc=Han}][A-Z]?[\s-]?\d{3}|教室|講義室|[館棟]\s?[A-Z]?\d|[관동]\s?[A-Z]?\d/u,
+  /(강의|음악|미술|과학|컴퓨터|실습|실험|도서|어학)실$|(체육관|운동장|강당)$|^(体育館|校庭|運動場|オンライン)$|\p{sc=Han}室$/u,
+];
+
+const TEACHER = [
+  /^(mr|mrs|ms|miss|dr|prof|professor|sir|mx|teacher|instructor|coach)\b|^(Mrs?|Ms|Dr|Prof)\.?[A-Z]|^[A-Z]\.\s?[A-Z][a-z]+|^[A-Z][a-z]+, [A-Z]\.?$/i,
+  /(선생님?|교수님?|강사|쌤|[가-힣]\s?T|先生|教授|講師)$/,
+  /^[김이박최정강조윤장임한오서신권황안송류홍전고문손양배백허남노하곽성차주우구민유나진엄채원천방공현함변염여추도소석선설마길][가-힣]{1,2}[*]?$/,
+  /^(佐藤|鈴木|高橋|田中|伊藤|渡辺|山本|中村|小林|加藤|吉田|山田|佐々木|山口|松本|井上|木村|斎藤|清水|山崎|池田|橋本|阿部|石川|山下|中島|石井|小川|前田|岡田|長谷川|藤田|後藤|近藤|村上|遠藤|青木|坂本)/,
+];
+
+export const isRoom = (text) => ROOM.some((pattern) => pattern.test(text));
+export const isTeacher = (text) => TEACHER.some((pattern) => pattern.test(text));

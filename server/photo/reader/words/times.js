@@ -1,0 +1,66 @@
+import { parseTime } from '#core';
+
+const BEFORE = '(?:오전|오후|午前|午後|(?<![a-z])[ap]m(?=\\s?\\d\\d?:))';
+const AFTER = '(?:[ap]\\.?\\s?m\\.?(?![a-z]{2})|noon)';
+const CLOCK = '\\d\\d?\\s?[:.;]\\s?[0-5]\\d';
+const HOUR = '\\d\\d?\\s?[시時](?![간間限])(?:\\s?\\d\\d?\\s?[분分]|\\s?[반半])?';
+const TIME = new RegExp(
+  `(?:${BEFORE}\\s?)?(?<!\\d)(?:(?:${CLOCK}|${HOUR})(?:\\s?${AFTER})?|\\d{1,4}\\s?${AFTER})`,
+  'g',
+);
+const TO = '\\s?(?:[-–—~〜]|to)\\s?';
+const PERIOD =
+  /^(?:제|第)?\s?(\d\d?)\s?(?:교시|[교고]\S?|時限目?|時間目|校時|講時|限目?|コマ|st|nd|rd|th)|^(?:period|lesson|slot|hour|lecture|session|class|block|per|pd|p|l)[\s.-]*(\d\d?)(?!\d)/;
+const ROMAN = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x'];
+
+const tidy = (text) =>
+  text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/(?<=[\d:])o|o(?=\d:)/g, '0')
+    .replace(/t0/g, 'to')
+    .replace(/(?<=:\d\d)(?=\d\d?:\d\d)/g, '-');
+
+/** In a heading nothing but a time is expected, so colons may be lost and hours may stand bare. */
+const withColons = (text) =>
+  text
+    .replace(/(?<![\d:.])([01]?\d|2[0-3])([0-5][05])(?![\d:.])/g, '$1:$2')
+    .replace(/(?<![\d:.])(1[0-2])1([0-5][05])(?![\d:.])/g, '$1:$2')
+    .replace(new RegExp(`(?<![\\d:.])(\\d\\d?)(?=${TO}\\d)`), '$1:00')
+    .replace(new RegExp(`(?<=\\d(?:\\s?[ap]m)?${TO})(\\d\\d?)$`), '$1:00');
+
+function findTimes(text) {
+  return [...text.matchAll(TIME)].flatMap(([written]) => {
+    const minute = parseTime(written.replace(/^([ap]m)(.*)[ap]m$/, '$1$2'));
+    const fixed = /[ap]|오[전후]|午/.test(written) || minute >= 13 * 60;
+    return minute === null ? [] : [{ minute, fixed }];
+  });
+}
+
+/**
+ * The clock times in a lesson's text, and the `rest` of it. A time is `fixed` when it says which
+ * half of the day it means.
+ */
+export function timesIn(text) {
+  const plain = text.normalize('NFKC');
+  const times = findTimes(
+    tidy(plain).replace(new RegExp(`(?<![\\d:.])(\\d\\d?)(?=${TO}[\\d:]+\\s?[ap]m)`), '$1:00'),
+  );
+  const printed = new RegExp(
+    `\\(?(?:\\b\\d\\d?${TO})?(?:${TIME.source})(?:${TO}(?:${TIME.source}|[\\d:]*\\w?$))?\\)?`,
+    'gi',
+  );
+  return { times, rest: times.length ? plain.replace(printed, ' ').trim() : text };
+}
+
+/** What a heading on the time axis says: its `times`, its `period`, and if that is a `bare` number. */
+export function readHeading(text) {
+  const plain = tidy(text).trim();
+  const named = plain.match(PERIOD);
+  const numbered = plain.match(/^\(?(\d\d?)\)?\.?$|^(\d\d?)(?:\s?\(|\s)(?=\d\d?[:.]\d\d)/);
+  const period = named ?? numbered;
+  const times = findTimes(withColons(period ? plain.slice(period[0].length) : plain));
+  const roman = ROMAN.indexOf(plain.replace(/[l|]/g, 'i')) + 1;
+  const number = period ? Number(period[1] ?? period[2]) : roman || null;
+  return { times, period: number, bare: !named && !times.length && number !== null };
+}
