@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../ui/Button';
 import Sheet from '../ui/Sheet';
-import TextField from '../ui/TextField';
+import TypedField from './TypedField';
 import { useTypedFields } from './useTypedFields';
 
 /** Asks for one typed value. `problemOf(value)` puts what is wrong with it in words. */
@@ -31,7 +31,7 @@ export default function AnswerSheet({
       onClose={finish}
       footer={<Button label={t('actions.done')} disabled={Boolean(error)} onPress={finish} />}
     >
-      <TextField
+      <TypedField
         label={label}
         hint={hint}
         error={error}

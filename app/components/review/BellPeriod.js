@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../../context/theme';
 import Text from '../ui/Text';
-import TextField from '../ui/TextField';
 import FieldRow from './FieldRow';
+import TypedField from './TypedField';
 
 export default function BellPeriod({ period, times, typed }) {
   const { t } = useTranslation();
@@ -23,8 +23,8 @@ export default function BellPeriod({ period, times, typed }) {
   return (
     <FieldRow>
       <Text style={styles.name}>{name}</Text>
-      <TextField {...field('startMin')} />
-      <TextField {...field('endMin', !fitsInDay(times) && t(`review.error.time.${problem}`))} />
+      <TypedField {...field('startMin')} />
+      <TypedField {...field('endMin', !fitsInDay(times) && t(`review.error.time.${problem}`))} />
     </FieldRow>
   );
 }

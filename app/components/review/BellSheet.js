@@ -8,9 +8,9 @@ import Button from '../ui/Button';
 import Chip from '../ui/Chip';
 import Sheet from '../ui/Sheet';
 import Text from '../ui/Text';
-import TextField from '../ui/TextField';
 import BellPeriod from './BellPeriod';
 import FieldRow from './FieldRow';
+import TypedField from './TypedField';
 import { TYPED, useTypedFields } from './useTypedFields';
 
 const DAY_KINDS = {
@@ -100,13 +100,13 @@ export default function BellSheet({ draft, onClose }) {
         ))}
       </ScrollView>
       <FieldRow>
-        <TextField {...field('firstStart')} />
-        <TextField {...field('lessonMin')} />
-        <TextField {...field('breakMin')} />
+        <TypedField {...field('firstStart')} />
+        <TypedField {...field('lessonMin')} />
+        <TypedField {...field('breakMin')} />
       </FieldRow>
       <FieldRow>
-        <TextField {...field('lunchAfter')} />
-        <TextField {...field('lunchMin')} />
+        <TypedField {...field('lunchAfter')} />
+        <TypedField {...field('lunchMin')} />
       </FieldRow>
       <Text size="small" color="muted">
         {t('review.bells.adjust')}

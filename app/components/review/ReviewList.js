@@ -1,5 +1,5 @@
 import { groupBy } from '@weekly-timetable/core';
-import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { GAP } from '../../context/theme';
 import LessonRow from './LessonRow';
@@ -36,6 +36,7 @@ export default function ReviewList({ draft, review, view, header, footer }) {
     [draft, review.included, shown, subjects],
   );
 
+  const isOpening = useDeferredValue(false, true);
   const list = useRef(null);
   const retry = useRef(null);
   const reveal = (id) => {
@@ -74,11 +75,12 @@ export default function ReviewList({ draft, review, view, header, footer }) {
       testID="preview-rows"
       data={items}
       renderItem={renderItem}
-      initialNumToRender={8}
+      initialNumToRender={7}
+      maxToRenderPerBatch={6}
       windowSize={15}
       onScrollToIndexFailed={approach}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      ListFooterComponent={isOpening ? null : footer}
       contentContainerStyle={styles.content}
     />
   );

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { describeProblem } from '../../util/i18n/describeError';
 import Chip from '../ui/Chip';
 import SwitchRow from '../ui/SwitchRow';
-import TextField from '../ui/TextField';
 import WhenFields from './WhenFields';
+import TypedField from './TypedField';
 
 /** A row's fields, with the offer to fix its subject or period once a change calls for it. */
 export default function RowFields({ entry: { row, doubts, spelling }, form }) {
@@ -18,7 +18,7 @@ export default function RowFields({ entry: { row, doubts, spelling }, form }) {
 
   return (
     <>
-      <TextField {...textField('title')} />
+      <TypedField {...textField('title')} />
       {doubts.includes('spelling') && !('title' in form.fields) ? (
         <Chip
           label={t('review.sheet.useSpelling', { spelling })}
@@ -46,7 +46,7 @@ export default function RowFields({ entry: { row, doubts, spelling }, form }) {
           onChange={(wholePeriod) => setReach({ wholePeriod })}
         />
       ) : null}
-      <TextField {...textField('location')} />
+      <TypedField {...textField('location')} />
     </>
   );
 }

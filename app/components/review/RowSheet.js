@@ -5,11 +5,9 @@ import { useDispatch } from 'react-redux';
 import { draftEdited } from '../../store/draft';
 import Button from '../ui/Button';
 import Sheet from '../ui/Sheet';
-import PhotoCutout from './PhotoCutout';
+import RowEvidence from './RowEvidence';
 import RowFields from './RowFields';
-import RowNotes from './RowNotes';
 import { useRowForm } from './useRowForm';
-import { notesOf } from './wording';
 
 /** Edits one row. Closing it keeps what was validly typed; only its buttons settle the doubts. */
 export default function RowSheet({ draft, review, entry, onNext, onClose }) {
@@ -43,7 +41,6 @@ export default function RowSheet({ draft, review, entry, onNext, onClose }) {
   };
 
   const verdict = state === 'check' && !hasChanges ? 'right' : 'done';
-  const notes = notesOf(entry, { withRaw: true });
   return (
     <Sheet
       title={t('review.sheet.edit')}
@@ -62,22 +59,13 @@ export default function RowSheet({ draft, review, entry, onNext, onClose }) {
         </View>
       }
     >
-      {notes.length || row.reading ? (
-        <View style={styles.evidence}>
-          <PhotoCutout reading={row.reading} width={150} height={88} />
-          <View style={styles.notes}>
-            <RowNotes notes={notes} />
-          </View>
-        </View>
-      ) : null}
+      <RowEvidence entry={entry} />
       <RowFields entry={entry} form={form} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  evidence: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  notes: { flex: 1, gap: 4 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   accept: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -9,7 +9,7 @@ import { describeProblem } from '../../util/i18n/describeError';
 import Button from '../ui/Button';
 import ListRow from '../ui/ListRow';
 import Sheet from '../ui/Sheet';
-import TextField from '../ui/TextField';
+import TypedField from './TypedField';
 import { TYPED, useTypedFields } from './useTypedFields';
 
 export default function TargetSheet({ draft, review: { target, included }, onClose }) {
@@ -57,7 +57,7 @@ export default function TargetSheet({ draft, review: { target, included }, onClo
         {option('new', t('review.target.new'), !timetablesLeft && t('review.target.locked'))}
       </View>
       {target === 'new' ? (
-        <TextField
+        <TypedField
           label={t('fields.name')}
           error={describeProblem('name', problem)}
           {...typed.inputFor('name', name)}

@@ -1,17 +1,17 @@
 import { DAYS } from '@weekly-timetable/core';
-import { useState } from 'react';
+import { useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { describeProblem } from '../../util/i18n/describeError';
 import { formatDay, formatTime } from '../../util/time/format';
 import Chip from '../ui/Chip';
-import TextField from '../ui/TextField';
 import FieldRow from './FieldRow';
+import TypedField from './TypedField';
 
 /** Day, start and end, typed in any way that `parseDay` and `parseTime` know. */
 export default function WhenFields({ row, typed, problems, asksDay }) {
   const { t } = useTranslation();
-  const [hasTouchedDay, setTouchedDay] = useState(false);
+  const [hasTouchedDay, touchDay] = useReducer(() => true, false);
 
   const field = (name, show, example) => {
     const value = name in typed.changes ? typed.changes[name] : row[name];
@@ -34,9 +34,9 @@ export default function WhenFields({ row, typed, problems, asksDay }) {
   return (
     <>
       <FieldRow>
-        <TextField {...field('day', formatDay, formatDay(1))} onFocus={() => setTouchedDay(true)} />
-        <TextField {...field('startMin', formatTime, '9:30')} />
-        <TextField {...field('endMin', formatTime, '14:20')} />
+        <TypedField {...field('day', formatDay, formatDay(1))} onFocus={touchDay} />
+        <TypedField {...field('startMin', formatTime, '9:30')} />
+        <TypedField {...field('endMin', formatTime, '14:20')} />
       </FieldRow>
       {asksDay || hasTouchedDay ? (
         <View role="radiogroup" aria-label={t('fields.days')} style={styles.days}>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffectEvent, useLayoutEffect } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useChoose } from '../../context/choices';
@@ -14,17 +14,21 @@ export function useHeaderActions(tools) {
   const canUndo = useSelector((state) => selectDraftHistory(state)?.past.length > 0);
   const canRedo = useSelector((state) => selectDraftHistory(state)?.future.length > 0);
 
-  const showTools = useEffectEvent(async () => {
-    const options = tools.map(({ onPress, ...tool }) => ({ ...tool, value: onPress }));
-    (await choose({ title: t('review.tools.title'), options }))?.();
-  });
+  // Setting options redraws the navigator, which is too much to do for each change of the tools.
+  const latest = useRef(tools);
   useLayoutEffect(() => {
+    latest.current = tools;
+  });
+
+  useLayoutEffect(() => {
+    async function showTools() {
+      const options = latest.current.map(({ onPress, ...tool }) => ({ ...tool, value: onPress }));
+      (await choose({ title: t('review.tools.title'), options }))?.();
+    }
     navigation.setOptions({
       // Three buttons would run into a centred title on a phone.
       headerTitleAlign: canUndo || canRedo ? 'left' : 'center',
-      headerRight: () => (
-        <HeaderActions canUndo={canUndo} canRedo={canRedo} onMore={() => showTools()} />
-      ),
+      headerRight: () => <HeaderActions canUndo={canUndo} canRedo={canRedo} onMore={showTools} />,
     });
-  }, [navigation, canUndo, canRedo]);
+  }, [navigation, choose, t, canUndo, canRedo]);
 }

@@ -1,5 +1,5 @@
 import { asEndMinute, cleanText, parseDay, parseTime } from '@weekly-timetable/core';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { formatDay, formatTime } from '../../util/time/format';
 
 const whole = (least, most) => ({
@@ -30,15 +30,22 @@ export const TYPED = {
 export function useTypedFields(kinds, subject) {
   const [state, setState] = useState({ subject, texts: {} });
   const texts = state.subject === subject ? state.texts : {};
-  const type = (field, text) => setState({ subject, texts: { ...texts, [field]: text } });
+  const type = useCallback(
+    (field, text) =>
+      setState((now) => ({
+        subject,
+        texts: { ...(now.subject === subject && now.texts), [field]: text },
+      })),
+    [subject],
+  );
   const changes = Object.fromEntries(
     Object.entries(texts).map(([field, text]) => [field, kinds[field].read(text)]),
   );
   const inputFor = (field, value) => ({
     value: texts[field] ?? (value === null ? '' : kinds[field].show(value)),
-    onChangeText: (text) => type(field, text),
+    name: field,
+    onType: type,
     inputMode: kinds[field].inputMode,
-    autoCorrect: false,
     selectTextOnFocus: kinds[field] !== TYPED.text,
   });
   return { texts, changes, type, inputFor, clear: () => setState({ subject, texts: {} }) };

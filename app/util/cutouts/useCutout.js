@@ -8,8 +8,11 @@ const MAX_PIXELS = 80_000;
 // it is decoded once, and the bitmap and its cut-outs go when the draft lets the photo go.
 const opened = new WeakMap();
 
+const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
 function cutOut(photo, box) {
-  if (!opened.has(photo)) opened.set(photo, { bitmap: openBitmap(photo.uri), parts: new Map() });
+  if (!opened.has(photo))
+    opened.set(photo, { bitmap: afterPaint().then(() => openBitmap(photo.uri)), parts: new Map() });
   const { bitmap, parts } = opened.get(photo);
   if (!parts.has(box)) {
     const [left, top, width, height] = box;
