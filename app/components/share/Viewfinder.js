@@ -10,7 +10,7 @@ import IconButton from '../ui/IconButton';
 import Text from '../ui/Text';
 
 const ONLY_QR = { barcodeTypes: ['qr'] };
-const SHADE = 'rgba(0, 0, 0, 0.7)';
+const SHADE = 'rgba(0, 0, 0, 0.6)';
 
 /** `onCode` is called again and again while a code is in view. A browser keeps the first given. */
 export default function Viewfinder({ onCode, onBroken }) {

@@ -1,0 +1,133 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { encodeShareLink } from '@weekly-timetable/core';
+import { camera, scanFromURLAsync } from 'expo-camera';
+import { getStringAsync } from 'expo-clipboard';
+import { deleted } from 'expo-file-system';
+import * as ExpoLinking from 'expo-linking';
+import { AppState, Linking } from 'react-native';
+import { selectDraft } from '../store/draft';
+import { press, renderApp } from '../testing/renderApp';
+
+jest.mock('expo-camera', () => {
+  const camera = { now: null, answer: null };
+  return {
+    camera,
+    CameraView: 'CameraView',
+    scanFromURLAsync: jest.fn(),
+    useCameraPermissions: require('expo').createPermissionHook({
+      getMethod: async () => camera.now,
+      requestMethod: async () => (camera.now = camera.answer),
+    }),
+  };
+});
+jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: async () => null,
+  launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///cache/picked.jpg' }] }),
+}));
+jest.mock('expo-file-system', () => {
+  const deleted = [];
+  function File(uri) {
+    this.delete = () => deleted.push(uri);
+  }
+  return { deleted, File };
+});
+jest.mock('expo-linking', () => ({
+  getInitialURL: jest.fn(async () => null),
+  addEventListener: jest.fn(() => ({ remove() {} })),
+}));
+
+const UNASKED = { status: 'undetermined', granted: false, canAskAgain: true };
+const DENIED = { ...UNASKED, status: 'denied' };
+const BLOCKED = { ...DENIED, canAskAgain: false };
+const GRANTED = { ...UNASKED, status: 'granted', granted: true };
+
+const linkTo = (name, baseUrl = 'https://timetable.example') =>
+  encodeShareLink(
+    { name, events: [{ title: 'Maths', day: 1, startMin: 540, endMin: 600 }] },
+    { baseUrl },
+  );
+const draftName = (store) => selectDraft(store.getState())?.timetables[0].name;
+const viewfinder = () => screen.UNSAFE_getByType('CameraView').props;
+
+async function sees(...codes) {
+  const { onBarcodeScanned } = viewfinder();
+  await act(async () => codes.forEach((code) => onBarcodeScanned({ type: 'qr', ...code })));
+}
+
+async function openScan(permission) {
+  camera.now = permission;
+  const { store, navigate } = await renderApp();
+  await navigate('Scan');
+  return store;
+}
+
+test('each state of the permission offers its own way forward', async () => {
+  const listening = jest.spyOn(AppState, 'addEventListener');
+  await openScan(UNASKED);
+  const comesBack = listening.mock.lastCall[1];
+  camera.answer = DENIED;
+  await press('Use the camera');
+  camera.answer = BLOCKED;
+  await press('Allow the camera');
+  expect(screen.getByText('Camera is off in Settings')).toBeOnTheScreen();
+  await press('Open Settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  camera.now = GRANTED;
+  await act(async () => comesBack('active'));
+  await press('Torch', 'switch');
+  expect(viewfinder().enableTorch).toBe(true);
+});
+
+test('each bad code has its message, and only the first good one opens', async () => {
+  const store = await openScan(GRANTED);
+  const messages = {
+    'WIFI:S:cafe;;': /not a timetable/,
+    [linkTo('Cut').slice(0, -9)]: /damaged or cut short/,
+    [linkTo('Later').replace('#1', '#2')]: /newer version/,
+    [linkTo('x'.repeat(6_000_000))]: /holds more than a timetable can/,
+  };
+  for (const [data, message] of Object.entries(messages)) {
+    await sees({ data });
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  }
+  await sees({ data: 'timetable.example', raw: linkTo('First') }, { data: linkTo('Second') });
+  expect(draftName(store)).toBe('First');
+  expect(screen.UNSAFE_queryByType('CameraView')).toBeNull();
+});
+
+test('with the camera blocked a saved picture works, and its copy is deleted', async () => {
+  const store = await openScan(BLOCKED);
+  scanFromURLAsync.mockResolvedValue([{ data: 'https://shop.example' }, { data: linkTo('Saved') }]);
+  await press('From a saved picture');
+  expect(draftName(store)).toBe('Saved');
+  expect(deleted).toEqual(['file:///cache/picked.jpg']);
+});
+
+test('when iOS refuses the clipboard, the link can be pasted into a field', async () => {
+  const store = await openScan(BLOCKED);
+  getStringAsync.mockResolvedValue('');
+  await press('Paste link');
+  fireEvent.changeText(screen.getByLabelText(/^The link/), `Here: ${linkTo('Pasted')}!`);
+  await press('Open');
+  expect(draftName(store)).toBe('Pasted');
+});
+
+test('a link opens Import preview from cold and from warm, and a bad one says why', async () => {
+  const arrives = (url) =>
+    act(async () => ExpoLinking.addEventListener.mock.calls.forEach(([, hear]) => hear({ url })));
+  ExpoLinking.addEventListener.mockClear();
+  ExpoLinking.getInitialURL.mockResolvedValue(linkTo('Cold'));
+  const { store } = await renderApp();
+  expect(await screen.findByRole('button', { name: 'When are we both free?' })).toBeOnTheScreen();
+  expect(screen.queryByText('Open in the app')).toBeNull();
+  expect(draftName(store)).toBe('Cold');
+
+  await arrives(linkTo('Warm', 'weeklytimetable://'));
+  await arrives('weeklytimetable://week');
+  expect(screen.queryByText(/damaged/)).toBeNull();
+  await arrives('https://timetable.example/s');
+  expect(screen.getByText(/damaged or cut short/)).toBeOnTheScreen();
+  expect(draftName(store)).toBe('Warm');
+});

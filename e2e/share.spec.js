@@ -1,0 +1,202 @@
+import { readFileSync } from 'node:fs';
+import AxeBuilder from '@axe-core/playwright';
+import QRCode from 'qrcode';
+import sharp from 'sharp';
+import { decodeShareLink, encodeShareLink } from '#core';
+import { contentOf, unusualWeek } from '../core/share/testing/weeks.js';
+import {
+  blocks,
+  button,
+  openApp,
+  openFromAddMenu,
+  sample,
+  storedTimetables,
+} from './support/app.js';
+import { pickPicture, shareCode, test } from './support/share.js';
+import { expect } from './support/test.js';
+
+const school = sample('school-en-35');
+const withoutNotes = ({ events, ...rest }) => ({
+  ...rest,
+  events: events.map((event) => ({ ...event, note: '' })),
+});
+const jpegOf = async (text) =>
+  sharp(await QRCode.toBuffer(text, { width: 480 }))
+    .jpeg()
+    .toBuffer();
+const linkTo = (timetable, baseUrl) => encodeShareLink(timetable, { baseUrl });
+
+async function showCode(page, timetable) {
+  await openApp(page, { timetables: [timetable] });
+  await button(page, 'Share by QR code').click();
+  await expect(shareCode(page)).toBeVisible();
+}
+
+/** The shared picture as a chat app passes it on. */
+async function pictureAfterChat(page, timetable) {
+  await showCode(page, timetable);
+  const download = page.waitForEvent('download');
+  await button(page, 'Share as picture').click();
+  const png = readFileSync(await (await download).path());
+  return sharp(png).resize(1080, 1080, { fit: 'inside' }).jpeg({ quality: 60 }).toBuffer();
+}
+
+async function openScan(page) {
+  await openApp(page);
+  await openFromAddMenu(page, 'Scan QR code');
+}
+
+async function expectToSave(page, timetable) {
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await storedTimetables(page)).map((saved) => contentOf(saved).series))
+    .toEqual([contentOf(withoutNotes(timetable)).series]);
+}
+
+/** Returns a check that the page has asked only its own server, and only for the app's files. */
+function watchRequests(page, baseURL) {
+  const requests = [];
+  page.on('request', (request) => requests.push(request));
+  return async () => {
+    for (const request of requests.filter((each) => !each.url().startsWith('blob:'))) {
+      const { origin, pathname, search } = new URL(request.url());
+      expect([origin, search]).toEqual([baseURL, '']);
+      expect(pathname).toMatch(/^\/(s|stats|favicon\.ico|.*\.(js|wasm|png))?$/);
+      expect(request.postData() ?? '').toMatch(/^(\{"event":"\w+"\})?$/);
+      expect((await request.allHeaders()).referer ?? '').not.toContain('#');
+    }
+  };
+}
+
+test("one browser's code, seen by another's camera, saves the same week", async ({
+  page,
+  phoneFacing,
+  baseURL,
+}) => {
+  const senderSentNothing = watchRequests(page, baseURL);
+  await showCode(page, school);
+  const friend = await phoneFacing(await page.screenshot({ type: 'jpeg' }));
+  const friendSentNothing = watchRequests(friend, baseURL);
+  await openScan(friend);
+  await expectToSave(friend, school);
+  await senderSentNothing();
+  await friendSentNothing();
+});
+
+test('the shared picture scans by camera after a chat app has shrunk it', async ({
+  page,
+  phoneFacing,
+}) => {
+  const korean = sample('school-ko-60');
+  const friend = await phoneFacing(await pictureAfterChat(page, korean));
+  await openScan(friend);
+  await expectToSave(friend, korean);
+});
+
+test('the shrunk picture of 200 events opens as a saved picture, with no camera', async ({
+  page,
+  browser,
+}) => {
+  const crowded = unusualWeek('ja', 200, 3);
+  const picture = await pictureAfterChat(page, crowded);
+  const friend = await browser.newPage();
+  await openScan(friend);
+  await pickPicture(
+    friend,
+    await sharp(picture).extract({ left: 0, top: 0, width: 300, height: 300 }).toBuffer(),
+  );
+  await expect(friend.getByRole('alert')).toContainText('No QR code found');
+  await pickPicture(friend, picture);
+  await expectToSave(friend, crowded);
+  await friend.close();
+});
+
+test("someone else's code is named, not opened, and scanning goes on", async ({
+  phoneFacing,
+  baseURL,
+}) => {
+  const friend = await phoneFacing(await jpegOf(`${baseURL}/menu`));
+  const sentNothing = watchRequests(friend, baseURL);
+  await openScan(friend);
+  await expect(friend.getByRole('alert')).toHaveText('That QR code is not a timetable.');
+  await expect(friend.getByRole('switch', { name: 'Torch' })).toBeVisible();
+  await pickPicture(friend, await jpegOf(linkTo(school, baseURL)));
+  await expectToSave(friend, school);
+  await sentNothing();
+});
+
+test('a copied link is found in a pasted message', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await showCode(page, school);
+  await button(page, 'Copy link').click();
+  await expect(page.getByText('Link copied')).toBeVisible();
+  await page.evaluate(async () => {
+    await navigator.clipboard.writeText(`Ours (${await navigator.clipboard.readText()}), enjoy!`);
+  });
+  await button(page, 'Back').click();
+  await openFromAddMenu(page, 'Scan QR code');
+  await button(page, 'Paste link').click();
+  await expect(page.getByText('Already there').first()).toBeVisible();
+  await expect(button(page, 'Save')).toBeDisabled();
+});
+
+test('with no app the link opens in the browser, which can hand it on', async ({
+  page,
+  baseURL,
+}) => {
+  const sentNothing = watchRequests(page, baseURL);
+  await openApp(page, { url: linkTo(school, baseURL) });
+  await expect(blocks(page)).toHaveCount(35);
+  await sentNothing();
+  await page.evaluate(() =>
+    navigation.addEventListener('navigate', (event) => {
+      event.preventDefault();
+      window.handedOn = event.destination.url;
+    }),
+  );
+  await button(page, 'Open in the app').click();
+  const handedOn = await page.evaluate(() => window.handedOn);
+  expect(handedOn).toMatch(/^weeklytimetable:\/\/s#1/);
+  expect(contentOf(decodeShareLink(handedOn))).toEqual(contentOf(school));
+});
+
+test('a cut link says so, and leaves the app usable', async ({ page, baseURL }) => {
+  await openApp(page, { url: linkTo(school, baseURL).slice(0, 200) });
+  await expect(page.getByText('This link is damaged or cut short.')).toBeVisible();
+  await expect(page.getByText('No classes yet')).toBeVisible();
+});
+
+test('two weeks are compared at the free limit, and nothing is saved', async ({
+  page,
+  baseURL,
+}) => {
+  const tennis = { title: 'Tennis', day: 6, startMin: 600, endMin: 720 };
+  const mine = { name: 'Mine', events: [school.events[0], tennis] };
+  const timetables = [mine, { name: 'Holiday' }];
+  const before = await openApp(page, { url: linkTo(school, baseURL), timetables });
+  await button(page, 'When are we both free?').click();
+  await expect(page.getByText('8:00–10:00 12:00–18:00')).toBeVisible();
+  await expect(page.getByText('8:45–9:30 English')).toBeVisible();
+  await page.getByRole('radio', { name: 'Holiday' }).click();
+  await expect(page.getByText('No classes in common.')).toBeVisible();
+  expect(await storedTimetables(page)).toEqual(before);
+});
+
+test('Share, its full screen and Scan pass the accessibility rules in the dark', async ({
+  page,
+}) => {
+  const violations = async () =>
+    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations;
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await showCode(page, sample('school-ko-60'));
+  await expect(shareCode(page)).toHaveCSS('background-color', 'rgb(255, 255, 255)');
+  expect(await violations()).toEqual([]);
+  await button(page, 'Full screen').click();
+  await expect(shareCode(page.getByRole('dialog'))).toBeVisible();
+  expect(await violations()).toEqual([]);
+  await button(page, 'Close').click();
+  await button(page, 'Back').click();
+  await openFromAddMenu(page, 'Scan QR code');
+  await expect(button(page, 'Use the camera')).toBeVisible();
+  expect(await violations()).toEqual([]);
+});

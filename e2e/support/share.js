@@ -1,0 +1,33 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { dirname } from 'node:path';
+import { button } from './app.js';
+import { PHONE, launchOptions } from './chromium.js';
+import { test as base } from './test.js';
+
+export const shareCode = (page) => page.getByRole('img', { name: 'QR code of this timetable' });
+
+/** From the Scan screen. */
+export async function pickPicture(page, buffer) {
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'From a saved picture').click();
+  await (await chooser).setFiles({ name: 'saved.jpg', mimeType: 'image/jpeg', buffer });
+}
+
+export const test = base.extend({
+  /** `await phoneFacing(...jpegs)` is a page of a second browser, whose camera loops the JPEGs. */
+  async phoneFacing({ playwright, baseURL }, provide, testInfo) {
+    const film = testInfo.outputPath('camera.mjpeg');
+    const args = [
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${film}`,
+    ];
+    let browser;
+    await provide(async (...frames) => {
+      mkdirSync(dirname(film), { recursive: true });
+      writeFileSync(film, Buffer.concat(frames));
+      browser = await playwright.chromium.launch(launchOptions(args));
+      return browser.newPage({ ...PHONE, baseURL, permissions: ['camera'] });
+    });
+    await browser?.close();
+  },
+});
