@@ -7,6 +7,9 @@ const STRONGEST_FIRST = ['H', 'Q', 'M', 'L'];
 /** The white border that scanners need on every side, in modules. */
 export const QUIET_MODULES = 4;
 
+/** Compressed data looks random under any mask, and trying all eight takes ten times as long. */
+export const QR_MASK = 2;
+
 /**
  * The smallest QR code that holds `link`, at the highest error correction that does not make it
  * denser; `null` when the link is too large for a code.

@@ -1,4 +1,4 @@
-import { QUIET_MODULES } from '@weekly-timetable/core';
+import { QR_MASK, QUIET_MODULES } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -15,7 +15,8 @@ export default function ShareCode({ code: { link, level, modules }, size }) {
       aria-label={t('share.codeLabel')}
       style={[styles.paper, { width: size, height: size }]}
     >
-      <QRCode value={link} ecl={level} size={drawnSize} />
+      {/* `maskPattern` comes from our patch of the library. */}
+      <QRCode value={link} ecl={level} maskPattern={QR_MASK} size={drawnSize} />
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import QrCode from 'lucide-react-native/icons/qr-code';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { serverSettings } from '../../util/server';
@@ -15,11 +16,16 @@ import { useSharedCopy } from './useSharedCopy';
 export default function TimetableShare({ timetable }) {
   const { t } = useTranslation();
   const { copy, code, ...options } = useSharedCopy(timetable);
+  // The controls wait one frame, so that the code is on the screen sooner.
+  const hasControls = useDeferredValue(true, false);
   const count = copy.events.length;
   const obstacle = (!count && 'noneChosen') || (!code && 'tooLarge');
 
   return (
-    <Screen title={t('share.title')} footer={count ? <SendButton copy={copy} code={code} /> : null}>
+    <Screen
+      title={t('share.title')}
+      footer={hasControls && count ? <SendButton copy={copy} code={code} /> : null}
+    >
       {obstacle ? (
         <EmptyState
           icon={QrCode}
@@ -38,8 +44,8 @@ export default function TimetableShare({ timetable }) {
         </Text>
       </View>
       {obstacle || serverSettings.publicUrl ? null : <Notice message={t('share.needsApp')} />}
-      <ShareOptions {...options} />
-      {obstacle ? null : <CodeActions code={code} />}
+      {hasControls ? <ShareOptions {...options} /> : null}
+      {hasControls && !obstacle ? <CodeActions code={code} /> : null}
     </Screen>
   );
 }
