@@ -8,7 +8,7 @@ import { showWeek } from '../components/shell/showWeek';
 import Button from '../components/ui/Button';
 import EmptyState from '../components/ui/EmptyState';
 import Screen from '../components/ui/Screen';
-import { resumeDraft, selectDraft, selectReview } from '../store/draft';
+import { draftClosed, resumeDraft, selectDraft, selectReview } from '../store/draft';
 
 export default function ImportPreviewScreen() {
   const { t } = useTranslation();
@@ -21,6 +21,11 @@ export default function ImportPreviewScreen() {
     dispatch(resumeDraft());
   }, [dispatch]);
 
+  function leave() {
+    dispatch(draftClosed(draft.id));
+    showWeek(navigation);
+  }
+
   if (draft?.timetables.length) return <DraftReview key={draft.id} draft={draft} review={review} />;
   // With no draft the screen is on its way out, after Save or Discard.
   return (
@@ -31,7 +36,7 @@ export default function ImportPreviewScreen() {
           title={t('review.empty.title')}
           message={t('review.empty.message')}
         >
-          <Button label={t('review.empty.back')} onPress={() => showWeek(navigation)} />
+          <Button label={t('review.empty.back')} onPress={leave} />
         </EmptyState>
       ) : null}
     </Screen>

@@ -20,6 +20,7 @@ export function pairWithEvents(rows, events) {
   const pairs = new Map();
   const free = new Set(events);
   for (const [likeness, keyOf] of LIKENESSES) {
+    if (!free.size) break;
     const candidates = groupBy(free, keyOf);
     for (const row of rows) {
       const event = !pairs.has(row.id) && candidates.get(keyOf(row))?.shift();

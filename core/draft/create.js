@@ -35,6 +35,9 @@ const BLANK_ROW = {
 
 const READER_FIELDS = { start: 'startMin', end: 'endMin' };
 
+// A larger number is a room or a year that was taken for a period.
+const isPeriod = (number) => number >= 0 && number <= 24;
+
 export function appendRows(draft, rows) {
   const made = rows.map((row, index) => ({
     ...BLANK_ROW,
@@ -89,7 +92,7 @@ export function appendPhotoRows(draft, { rows, photoId, knownEvents = [] }) {
       color: colorOf(title),
       day: row.error === 'unreadableDay' ? null : (row.day ?? null),
       ...readTimes(row),
-      period: row.period ?? null,
+      period: row.period?.every(isPeriod) ? row.period : null,
       checked: isBreakTitle(title) ? false : null,
       reading: {
         photoId,

@@ -28,7 +28,7 @@ export default function OpenSheet({ draft, review, view }) {
     onClose: shared.onClose,
   });
   const entry = ids && review.entries.find(({ row }) => row.id === ids[0]);
-  // Another tab or a link can change the draft under an open sheet.
+  // Which timetables of a backup fit can change in another tab, under an open sheet.
   if (ids && !entry) return null;
 
   switch (type) {

@@ -16,7 +16,7 @@ export default function ResumeDraftNotice() {
   const navigation = useNavigation();
   const discard = useDiscard();
   const draft = useSelector(selectWaitingDraft);
-  if (!draft?.rows.length) return null;
+  if (!draft) return null;
 
   return (
     <View style={styles.row}>

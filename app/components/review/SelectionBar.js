@@ -9,14 +9,14 @@ import Chip from '../ui/Chip';
 import Text from '../ui/Text';
 
 /** Takes Save's place while rows are being selected: picks many at once, and moves them. */
-export default function SelectionBar({
-  view: { entries, markedIds: ids, toggle, setSelection, open },
-}) {
+export default function SelectionBar({ view: { entries, markedIds, toggle, setSelection, open } }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const rows = entries.map(({ row }) => row);
-  const marked = new Set(ids);
+  const marked = new Set(markedIds);
   const selected = rows.filter(({ id }) => marked.has(id));
+
+  const ids = selected.map(({ id }) => id);
 
   const groups = [
     [t('review.select.all'), rows],

@@ -1,0 +1,79 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { Dimensions } from 'react-native';
+import { addPhotoRows } from '../store/draft';
+import { selectActiveTimetable } from '../store/timetables';
+import { press, renderApp } from '../testing/renderApp';
+
+jest.mock('expo-image-manipulator', () => ({
+  SaveFormat: { JPEG: 'jpeg' },
+  ImageManipulator: { manipulate: jest.fn() },
+}));
+
+const photo = { uri: 'data:image/jpeg;base64,AAAA', width: 1000, height: 800 };
+const ROWS = [
+  { title: 'Maths', day: 1, start: '09:00', end: '10:00', box: [0, 0, 0.2, 0.1] },
+  { title: 'Art', day: 2, end: '10:00', error: 'unreadableTime', box: [0.2, 0, 0.2, 0.1] },
+];
+
+let files;
+
+/** Saving leaves a file in the cache, as on a phone; its "picture" names the part that was cut. */
+function manipulate() {
+  let cut;
+  async function saveAsync() {
+    const file = new File(Paths.cache, `cut-${files.length}.jpeg`);
+    file.create({ overwrite: true });
+    files.push(file);
+    return { uri: file.uri, base64: Object.values(cut).join('-') };
+  }
+  const context = {
+    crop: (source) => ((cut = source), context),
+    resize: () => context,
+    renderAsync: async () => ({ saveAsync }),
+  };
+  return context;
+}
+
+async function preview(window) {
+  files = [];
+  ImageManipulator.manipulate.mockImplementation(manipulate);
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1, ...window } });
+  const { store, navigate } = await renderApp();
+  await act(async () => store.dispatch(addPhotoRows({ rows: ROWS, photo })));
+  await navigate('ImportPreview');
+  await screen.findAllByTestId('cutout', { includeHiddenElements: true });
+  return store;
+}
+
+test('each row shows its own part of the photo, and no file is left behind', async () => {
+  await preview();
+  const cutouts = screen.getAllByTestId('cutout', { includeHiddenElements: true });
+  expect(cutouts.map(({ props }) => props.source.uri.split(',')[1])).toEqual([
+    '0-0-200-80',
+    '200-0-200-80',
+  ]);
+  expect(files.map(({ exists }) => exists)).toEqual([false, false]);
+});
+
+test('at 200% text the rows get the screen, and an error is fixed and saved', async () => {
+  const store = await preview({ fontScale: 2 });
+  expect(screen.getByRole('tab', { name: 'List only' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await press(/^Edit Art, Tuesday.*The time could not be read/);
+  fireEvent.changeText(screen.getByLabelText('Start'), '9시 반');
+  await press('Done');
+  await press('Save');
+  expect(selectActiveTimetable(store.getState()).events.map(({ startMin }) => startMin)).toEqual([
+    540, 570,
+  ]);
+});
+
+test('a tablet shows the photo and the week beside the rows', async () => {
+  await preview({ width: 1024 });
+  expect(screen.queryByRole('tab')).toBeNull();
+  expect(screen.getByRole('img', { name: /^Your photo/ })).toBeOnTheScreen();
+  await press(/^Maths, Monday/);
+  expect(screen.getByTestId('marked-box')).toBeOnTheScreen();
+});
