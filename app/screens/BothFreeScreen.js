@@ -9,6 +9,7 @@ import Notice from '../components/ui/Notice';
 import Screen from '../components/ui/Screen';
 import Text from '../components/ui/Text';
 import WeekGrid from '../components/week/WeekGrid';
+import { useTheme } from '../context/theme';
 import { selectSettings } from '../store/settings';
 import { selectTimetables } from '../store/timetables';
 import { formatTimes } from '../util/time/format';
@@ -18,21 +19,28 @@ const FREE_COLOR = '#1B7A3D';
 /** Compares a received timetable with one of the user's own. It changes nothing. */
 export default function BothFreeScreen({ route }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const theirs = route.params.timetable;
   const timetables = useSelector(selectTimetables);
   const { activeTimetableId, firstDay } = useSelector(selectSettings);
   const [chosenId, setChosenId] = useState(activeTimetableId);
   const mine = timetables.find(({ id }) => id === chosenId) ?? { ...theirs, events: [] };
-  const { hours, free, shared } = compareWeeks(mine, theirs);
+  const { hours, free, busy, shared } = compareWeeks(mine, theirs);
   const drawnDays = useDaysToDraw([...mine.events, ...theirs.events]);
   const days = shownDays(firstDay);
 
-  const freeBlocks = free.map((span, index) => ({
-    ...span,
-    id: index,
-    title: t('share.together.free'),
-    color: FREE_COLOR,
-  }));
+  const asBlocks = (spans, kind, color) =>
+    spans.map((span, index) => ({
+      ...span,
+      id: `${kind}-${index}`,
+      title: t(`share.together.${kind}`),
+      color,
+    }));
+  const blocks = [
+    ...asBlocks(free, 'free', FREE_COLOR),
+    ...asBlocks(busy, 'busy', colors.border),
+    ...shared,
+  ];
   const isWholeDay = ({ startMin, endMin }) =>
     endMin - startMin === (hours.endHour - hours.startHour) * 60;
 
@@ -53,12 +61,7 @@ export default function BothFreeScreen({ route }) {
       ) : (
         <Notice message={t('share.together.mineEmpty')} />
       )}
-      <WeekGrid
-        events={[...freeBlocks, ...shared]}
-        days={drawnDays}
-        hours={hours}
-        hourHeight={36}
-      />
+      <WeekGrid events={blocks} days={drawnDays} hours={hours} hourHeight={36} />
       <DayList
         title={t('share.together.freeTitle')}
         days={days}

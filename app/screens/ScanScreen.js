@@ -44,7 +44,7 @@ export default function ScanScreen() {
       {access === 'ready' || access === 'checking' ? null : (
         <CameraAccess access={access} onAsk={camera.ask} />
       )}
-      {reader.isTyping ? (
+      {reader.isTyping && isFocused ? (
         <PasteSheet error={reader.problem} onSubmit={reader.readText} onClose={reader.stopTyping} />
       ) : null}
     </Screen>

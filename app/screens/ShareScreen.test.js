@@ -32,6 +32,7 @@ const sent = (field) => decodeShareLink(shownLink()).events.map((event) => event
 async function openShare(events = LESSONS) {
   const { store, navigate } = await renderApp({ timetables: [{ name: 'Term', events }] });
   await navigate('Share', { timetableId: store.getState().timetables[0].id });
+  return navigate;
 }
 
 test('with no public address the code opens only the app, and the screen says so', async () => {
@@ -58,11 +59,15 @@ test('the screen is bright only while the code is in front', async () => {
   const listening = jest.spyOn(AppState, 'addEventListener');
   const becomes = (state) => act(async () => listening.mock.lastCall[1](state));
   const usersOwn = { system: 0.3, override: null };
-  await openShare();
+  const navigate = await openShare();
   expect(Brightness.display[Platform.OS === 'android' ? 'override' : 'system']).toBe(1);
   await becomes('background');
   expect(Brightness.display).toEqual(usersOwn);
   await becomes('active');
+  expect(await Brightness.getBrightnessAsync()).toBe(1);
+  await navigate('Paywall');
+  expect(Brightness.display).toEqual(usersOwn);
+  await press('Back');
   expect(await Brightness.getBrightnessAsync()).toBe(1);
   await press('Back');
   expect(Brightness.display).toEqual(usersOwn);

@@ -4,11 +4,12 @@ import { DAYS, byWeekOrder, shownHours } from '../timetable/week.js';
 /** A shorter gap is the walk between two classes, not time to meet. */
 export const SHORTEST_FREE_MIN = 30;
 
-function freeSpans(events, day, { startHour, endHour }) {
+function gapsBetween(events, day, { startHour, endHour }) {
   const closing = { startMin: endHour * 60, endMin: endHour * 60 };
   const spans = [];
   let freeFrom = startHour * 60;
-  for (const { startMin, endMin } of [...events.filter((event) => event.day === day), closing]) {
+  const inOrder = events.filter((event) => event.day === day).sort(byWeekOrder);
+  for (const { startMin, endMin } of [...inOrder, closing]) {
     if (startMin - freeFrom >= SHORTEST_FREE_MIN) {
       spans.push({ day, startMin: freeFrom, endMin: startMin });
     }
@@ -20,17 +21,22 @@ function freeSpans(events, day, { startHour, endHour }) {
 const lessonKey = ({ title, day, startMin, endMin }) =>
   [day, startMin, endMin, subjectKey(title)].join();
 
-/** When neither person is busy, within the hours that either shows, and the classes both attend. */
+/**
+ * Within the hours that either week shows: when both are `free`, the classes that are `shared`,
+ * and the rest, when one of the two is `busy`.
+ */
 export function compareWeeks(mine, theirs) {
-  const events = [...mine.events, ...theirs.events].sort(byWeekOrder);
+  const events = [...mine.events, ...theirs.events];
   const startHour = Math.min(mine.startHour, theirs.startHour);
   const endHour = Math.max(mine.endHour, theirs.endHour);
   const hours = shownHours({ startHour, endHour }, events);
+  const gaps = (filled) => DAYS.flatMap((day) => gapsBetween(filled, day, hours));
+
   const theirLessons = new Set(theirs.events.map(lessonKey));
-  return {
-    hours,
-    free: DAYS.flatMap((day) => freeSpans(events, day, hours)),
-    // Deleting makes a lesson that I have twice count once.
-    shared: mine.events.filter((event) => theirLessons.delete(lessonKey(event))).sort(byWeekOrder),
-  };
+  // Deleting makes a lesson that I have twice count once.
+  const shared = mine.events
+    .filter((event) => theirLessons.delete(lessonKey(event)))
+    .sort(byWeekOrder);
+  const free = gaps(events);
+  return { hours, free, shared, busy: gaps([...free, ...shared]) };
 }

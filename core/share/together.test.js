@@ -27,7 +27,9 @@ test('a shared class has the same subject, however spelt, at the same time', () 
     monday('Art', 660, 720),
     monday('IT', 700, 760),
   );
-  assert.deepEqual(compareWeeks(mine, theirs).shared, [maths]);
+  const { shared, busy } = compareWeeks(mine, theirs);
+  assert.deepEqual(shared, [maths]);
+  assert.deepEqual(busy, [{ day: 1, startMin: 600, endMin: 760 }]);
 });
 
 test('a half hour is inside a free span exactly when nobody is busy in it', () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +17,10 @@ import { useSharedCopy } from './useSharedCopy';
 export default function TimetableShare({ timetable }) {
   const { t } = useTranslation();
   const { copy, code, ...options } = useSharedCopy(timetable);
+  // A link or reminder can open a screen above this one, which must end the brightness and sheets.
+  const isFocused = useIsFocused();
   // The controls wait one frame, so that the code is on the screen sooner.
-  const hasControls = useDeferredValue(true, false);
+  const hasControls = useDeferredValue(true, false) && isFocused;
   const count = copy.events.length;
   const obstacle = (!count && 'noneChosen') || (!code && 'tooLarge');
 
@@ -32,9 +35,8 @@ export default function TimetableShare({ timetable }) {
           title={t(`share.${obstacle}.title`)}
           message={t(`share.${obstacle}.message`)}
         />
-      ) : (
-        <BrightCode code={code} />
-      )}
+      ) : null}
+      {isFocused && !obstacle ? <BrightCode code={code} /> : null}
       <View style={styles.words}>
         <Text role="heading" size="heading" center>
           {timetable.name}

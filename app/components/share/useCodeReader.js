@@ -22,7 +22,6 @@ export function useCodeReader() {
     try {
       dispatch(openSharedTimetable(text));
       hasOpened.current = true;
-      setTyping(false);
       navigation.dispatch(StackActions.replace('ImportPreview'));
     } catch (failure) {
       setError(failure.code === 'notShareLink' ? new CodedError(codeForNoLink) : failure);
