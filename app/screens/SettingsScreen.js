@@ -9,6 +9,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import ReminderObstacle from '../components/reminders/ReminderObstacle';
 import SettingChoice from '../components/settings/SettingChoice';
 import { useCommitEdit } from '../components/timetables/useCommitEdit';
 import { useTimetableFiles } from '../components/timetables/useTimetableFiles';
@@ -42,6 +43,7 @@ export default function SettingsScreen() {
             t(minutes ? 'settings.minutesBefore' : 'settings.atStart', { minutes })
           }
         />
+        <ReminderObstacle />
         <SettingChoice
           name="firstDay"
           icon={CalendarDays}

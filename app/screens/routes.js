@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Layers from 'lucide-react-native/icons/layers';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
 import AppFrame from '../components/shell/AppFrame';
 import BackButton from '../components/shell/BackButton';
@@ -23,6 +24,7 @@ import ShareScreen from './ShareScreen';
 import TimetableEditorScreen from './TimetableEditorScreen';
 import TimetablesScreen from './TimetablesScreen';
 import WeekScreen from './WeekScreen';
+import WidgetsScreen from './WidgetsScreen';
 
 const HEADER = {
   title: '',
@@ -35,6 +37,7 @@ const MENU = [
   { route: 'Week', icon: CalendarDays, labelKey: 'week.title' },
   { route: 'Timetables', icon: Layers, labelKey: 'timetables.title' },
   { route: 'Reminders', icon: Bell, labelKey: 'menu.reminders' },
+  { route: 'Widgets', icon: LayoutGrid, labelKey: 'widgets.title' },
   { route: 'Settings', icon: Settings, labelKey: 'settings.title' },
 ];
 
@@ -53,6 +56,7 @@ const Home = createDrawerNavigator({
     },
     Timetables: TimetablesScreen,
     Reminders: RemindersScreen,
+    Widgets: WidgetsScreen,
     Settings: SettingsScreen,
   },
 });

@@ -6,9 +6,10 @@ import settings from './settings';
 import storageStatus from './storage/status';
 import timetables from './timetables';
 import toast from './toast';
+import widgets from './widgets';
 
 /**
- * Each feature is `{ slice, stored?, start? }`.
+ * Each feature is `{ slice?, stored?, start? }`.
  * - `stored: { schema, migrations? }` keeps the schema's keys of the slice on the device.
  * - `start(store)` runs once stored data is loaded, and may return the way to stop.
  */
@@ -21,4 +22,5 @@ export const FEATURES = [
   draft,
   photo,
   reminders,
+  widgets,
 ];

@@ -3,7 +3,7 @@ import { FEATURES } from './features';
 import { recordsLoaded, withRecords } from './storage/records';
 import { selectTimetable, timetablesEdited } from './timetables';
 
-const combined = combineSlices(...FEATURES.map(({ slice }) => slice));
+const combined = combineSlices(...FEATURES.flatMap(({ slice }) => slice ?? []));
 
 /** However timetables come and go, one of them is active. */
 function withActiveTimetable(state, wantedId) {

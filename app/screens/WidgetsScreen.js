@@ -1,0 +1,5 @@
+import Screen from '../components/ui/Screen';
+
+export default function WidgetsScreen() {
+  return <Screen title="Widgets" />;
+}
