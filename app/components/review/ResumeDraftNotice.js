@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { GAP } from '../../context/theme';
+
 import { selectWaitingDraft } from '../../store/draft';
 import IconButton from '../ui/IconButton';
 import Notice from '../ui/Notice';
@@ -44,9 +44,8 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingLeft: GAP,
-    paddingRight: 4,
-    paddingBottom: 4,
+    paddingLeft: 8,
+    paddingBottom: 8,
   },
   notice: { flex: 1 },
 });

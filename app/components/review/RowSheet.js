@@ -48,7 +48,12 @@ export default function RowSheet({ draft, review, entry, onNext, onClose }) {
       footer={
         <View style={styles.buttons}>
           {isProblem ? (
-            <Button kind="secondary" label={t('review.sheet.leaveOut')} onPress={leaveOut} />
+            <Button
+              kind="secondary"
+              label={t('review.sheet.leaveOut')}
+              onPress={leaveOut}
+              style={styles.leaveOut}
+            />
           ) : null}
           <Button
             label={t(`review.sheet.${verdict}${goesOn ? 'Next' : ''}`)}
@@ -67,5 +72,6 @@ export default function RowSheet({ draft, review, entry, onNext, onClose }) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  accept: { flexGrow: 1, maxWidth: '100%' },
+  leaveOut: { flexGrow: 1 },
+  accept: { flexGrow: 4, maxWidth: '100%' },
 });

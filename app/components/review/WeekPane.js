@@ -41,7 +41,9 @@ function WeekPane({ entries, staying, markedIds, onPick, onAdd, width, height })
     hourHeight: HOUR_HEIGHT,
     heightToFill: bodyHeight,
   });
-  const days = shownDays(firstDay, !events.some(({ day }) => isWeekend(day)));
+  const days = shownDays(firstDay).filter(
+    (day) => !isWeekend(day) || events.some((event) => event.day >= day),
+  );
   const pick = useCallback((event) => event.isExisting || onPick(event.id), [onPick]);
 
   const scroller = useRef(null);

@@ -6,7 +6,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { PALETTES } from '../../context/palettes';
-import { RADIUS, useTheme } from '../../context/theme';
+import { TOUCH_SIZE, useTheme } from '../../context/theme';
 import IconButton from '../ui/IconButton';
 import { useLayoutSize } from '../ui/useLayoutSize';
 import { usePanZoom } from './usePanZoom';
@@ -65,16 +65,16 @@ export default function ZoomablePhoto({ photo, entries, markedIds, onPick }) {
       />
     );
   }
-  const button = { size: 20, style: [styles.button, { backgroundColor: colors.background }] };
 
   return (
-    <View onLayout={onLayout} style={[styles.frame, { backgroundColor: colors.surface }]}>
+    <View style={[styles.frame, { backgroundColor: colors.surface }]}>
       <GestureDetector gesture={zoomer.gesture}>
         <View
           collapsable={false}
           accessible
           role="img"
           aria-label={t('review.photo.label')}
+          onLayout={onLayout}
           style={styles.stage}
         >
           <Animated.View style={[styles.picture, picture, zoomer.style]}>
@@ -88,13 +88,13 @@ export default function ZoomablePhoto({ photo, entries, markedIds, onPick }) {
           icon={ZoomIn}
           label={t('review.photo.zoomIn')}
           onPress={() => zoomer.zoomBy(2)}
-          {...button}
+          size={20}
         />
         <IconButton
           icon={ZoomOut}
           label={t('review.photo.zoomOut')}
           onPress={() => zoomer.zoomBy(0.5)}
-          {...button}
+          size={20}
         />
       </View>
     </View>
@@ -102,8 +102,18 @@ export default function ZoomablePhoto({ photo, entries, markedIds, onPick }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden' },
-  stage: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  frame: { flex: 1 },
+  // It stops short of the buttons, so that they never cover a lesson.
+  stage: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    right: TOUCH_SIZE,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   picture: { pointerEvents: 'none' },
   box: { position: 'absolute', borderWidth: 1, borderRadius: 2 },
   marked: {
@@ -113,6 +123,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineColor: '#000000',
   },
-  buttons: { position: 'absolute', right: 6, bottom: 6, gap: 4 },
-  button: { borderRadius: RADIUS, opacity: 0.92 },
+  buttons: { position: 'absolute', right: 0, bottom: 0 },
 });

@@ -1,4 +1,10 @@
-import { LIMITS, cutText, isBreakTitle, isSharedQuestion } from '@weekly-timetable/core';
+import {
+  EVENT_FIELDS,
+  LIMITS,
+  cutText,
+  isBreakTitle,
+  isSharedQuestion,
+} from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { formatDay, formatDayAndTimes, formatTime, formatTimes } from '../../util/time/format';
 
@@ -35,6 +41,18 @@ function comparisonNote({ kind, event, replaces, row, checked }) {
 const rawOf = ({ reading }) =>
   reading?.raw && t('row.raw', { raw: cutText(reading.raw.replace(/\s+/g, ' '), LONGEST_RAW) });
 
+/** Several unsure fields share one line, so that a poor photo does not bury its rows in warnings. */
+function wordDoubts(doubts, values) {
+  const unsure = doubts.filter((doubt) => EVENT_FIELDS.includes(doubt));
+  const word = (doubt) => t(`doubt.${doubt}`, values);
+  if (unsure.length < 2) return doubts.map(word);
+  const fields = joinParts(...unsure.map((field) => i18n.t(`fields.${field}`)));
+  return [
+    t('doubt.several', { fields }),
+    ...doubts.filter((doubt) => !unsure.includes(doubt)).map(word),
+  ];
+}
+
 /** Everything there is to say about a row, worst first: `[{ tone, text }]`. */
 export function notesOf(entry, { withRaw }) {
   const { errors, doubts, clashes, overlaps, spelling, checked } = entry;
@@ -49,10 +67,7 @@ export function notesOf(entry, { withRaw }) {
       tone: checked && !isSharedQuestion(code) ? 'error' : 'muted',
       text: i18n.t([`review.error.${code}`, 'problems.invalid'], values),
     })),
-    ...(checked ? doubts : []).map((doubt) => ({
-      tone: 'warning',
-      text: t(`doubt.${doubt}`, values),
-    })),
+    ...wordDoubts(checked ? doubts : [], values).map((text) => ({ tone: 'warning', text })),
     {
       tone: 'muted',
       text: clashes.length && !(checked && doubts.includes('clash')) && t('doubt.clash', values),
