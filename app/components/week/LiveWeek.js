@@ -2,6 +2,7 @@ import { dayOfDate, minuteOfDate } from '@weekly-timetable/core';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSelector } from 'react-redux';
 import { useNow } from '../../util/time/useNow';
 import { ADD_BUTTON_CLEARANCE } from '../ui/AddButton';
 import { useLayoutSize } from '../ui/useLayoutSize';
@@ -18,9 +19,13 @@ export default function LiveWeek({ timetable, days, onPressEvent, onPressSlot })
   const [size, onLayout] = useLayoutSize();
   const [tappedDay, setTappedDay] = useState(null);
   const openDay = days.includes(tappedDay) ? tappedDay : null;
+  const ownReminders = useSelector((state) => state.reminders.overrides);
   const events = useMemo(
-    () => timetable.events.filter((event) => days.includes(event.day)),
-    [timetable.events, days],
+    () =>
+      timetable.events
+        .filter((event) => days.includes(event.day))
+        .map((event) => (ownReminders[event.id] ? { ...event, ...ownReminders[event.id] } : event)),
+    [timetable.events, days, ownReminders],
   );
   const { hours, scale } = useWeekScale(timetable, events, {
     hourHeight: HOUR_HEIGHT * Math.max(1, fontScale),

@@ -2,6 +2,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import locales from '../../locales';
+import { announceLanguage } from './announceLanguage';
 
 export const LANGUAGES = Object.keys(locales);
 
@@ -17,6 +18,7 @@ const restoreSyntax = {
 
 export const i18n = createInstance().use(initReactI18next).use(restoreSyntax);
 
+i18n.on('languageChanged', announceLanguage);
 i18n.init({
   resources: locales,
   lng: 'en',

@@ -1,0 +1,2 @@
+/** A phone picks fonts and voices for an app's text by itself. */
+export const announceLanguage = () => {};
