@@ -26,7 +26,7 @@ jest.mock('expo-brightness', () => {
 
 const lesson = (title, day, note = '') => ({ title, day, note, startMin: 540, endMin: 600 });
 const LESSONS = [lesson('Maths', 1, 'Ask about my mark'), lesson('Maths', 2), lesson('Therapy', 3)];
-const shownLink = () => screen.UNSAFE_getByType(QRCode).props.value;
+const shownLink = () => screen.UNSAFE_getByType(QRCode).props.value[0].data;
 const sent = (field) => decodeShareLink(shownLink()).events.map((event) => event[field]);
 
 async function openShare(events = LESSONS) {

@@ -1,4 +1,5 @@
 import { QR_MASK, QUIET_MODULES } from '@weekly-timetable/core';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -7,6 +8,8 @@ import { RADIUS } from '../../context/theme';
 /** Black on white in every theme, since many scanners cannot read the reverse. */
 export default function ShareCode({ code: { link, level, modules }, size }) {
   const { t } = useTranslation();
+  // Given plain text, the encoder searches for runs of digits, which base64 does not have.
+  const segments = useMemo(() => [{ data: link, mode: 'byte' }], [link]);
   const drawnSize = (size * modules) / (modules + 2 * QUIET_MODULES);
   return (
     <View
@@ -16,7 +19,7 @@ export default function ShareCode({ code: { link, level, modules }, size }) {
       style={[styles.paper, { width: size, height: size }]}
     >
       {/* `maskPattern` comes from our patch of the library. */}
-      <QRCode value={link} ecl={level} maskPattern={QR_MASK} size={drawnSize} />
+      <QRCode value={segments} ecl={level} maskPattern={QR_MASK} size={drawnSize} />
     </View>
   );
 }
