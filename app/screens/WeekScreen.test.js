@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import * as fitting from '../components/week/fitTitle';
+import * as fitting from '../components/week/fitText';
 import { commitEdit } from '../store/timetables';
 import { press, renderApp } from '../testing/renderApp';
 
@@ -34,7 +34,7 @@ test('a tap on a day’s header shows only that day, and another the week again'
 
 test('changing one event redraws no other block', async () => {
   const { store } = await renderApp({ timetables: [{ name: 'Term', events }] });
-  const drawn = jest.spyOn(fitting, 'fitTitle');
+  const drawn = jest.spyOn(fitting, 'fitText');
   const { id, events: stored } = store.getState().timetables[0];
   const update = [{ id: stored[0].id, title: 'Algebra' }];
   await act(async () => store.dispatch(commitEdit({ changes: { [id]: { update } } })));

@@ -1,12 +1,13 @@
 import { SUBJECT_COLORS, textColorOn } from '@weekly-timetable/core';
 import Check from 'lucide-react-native/icons/check';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, TOUCH_SIZE } from '../../context/theme';
 import Field from '../ui/Field';
 import Tappable from '../ui/Tappable';
 
-export default function ColorSwatches({ value, onChange }) {
+function ColorSwatches({ value, onChange }) {
   const { t } = useTranslation();
   return (
     <Field label={t('fields.color')}>
@@ -17,7 +18,7 @@ export default function ColorSwatches({ value, onChange }) {
             role="radio"
             aria-label={t(`colors.${name}`)}
             aria-checked={color === value}
-            onPress={() => onChange(color)}
+            onPress={() => onChange({ color })}
             style={[styles.swatch, { backgroundColor: color }]}
           >
             {color === value ? (
@@ -29,6 +30,8 @@ export default function ColorSwatches({ value, onChange }) {
     </Field>
   );
 }
+
+export default memo(ColorSwatches);
 
 const styles = StyleSheet.create({
   swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

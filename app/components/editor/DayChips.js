@@ -1,4 +1,5 @@
-import { shownDays } from '@weekly-timetable/core';
+import { DAYS, shownDays } from '@weekly-timetable/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -6,9 +7,10 @@ import { formatDay } from '../../util/time/format';
 import Chip from '../ui/Chip';
 import Field from '../ui/Field';
 
-export default function DayChips({ days, error, onToggle }) {
+function DayChips({ days, error, onChange }) {
   const { t } = useTranslation();
   const firstDay = useSelector((state) => state.settings.firstDay);
+  const toggled = (day) => DAYS.filter((each) => days.includes(each) !== (each === day));
   return (
     <Field label={t('fields.days')} error={error}>
       <View style={styles.chips}>
@@ -18,7 +20,7 @@ export default function DayChips({ days, error, onToggle }) {
             label={formatDay(day)}
             aria-label={formatDay(day, 'long')}
             selected={days.includes(day)}
-            onPress={() => onToggle(day)}
+            onPress={() => onChange({ days: toggled(day) })}
             style={styles.chip}
           />
         ))}
@@ -26,6 +28,8 @@ export default function DayChips({ days, error, onToggle }) {
     </Field>
   );
 }
+
+export default memo(DayChips);
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },

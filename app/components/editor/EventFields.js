@@ -19,12 +19,6 @@ export default function EventFields({ timetable, edited, editor, timesNotice }) 
     error: describeProblem(field, problems[field]),
     onChangeText: (text) => update({ [field]: text }),
   });
-  const toggleDay = (day) =>
-    update({
-      days: form.days.includes(day)
-        ? form.days.filter((other) => other !== day)
-        : [...form.days, day].sort(),
-    });
   const isNew = edited.length === 0;
 
   return (
@@ -37,16 +31,12 @@ export default function EventFields({ timetable, edited, editor, timesNotice }) 
       {isNew || changedFields.includes('title') ? (
         <SubjectSuggestions events={timetable.events} form={form} onPick={update} />
       ) : null}
-      <DayChips
-        days={form.days}
-        error={describeProblem('days', problems.days)}
-        onToggle={toggleDay}
-      />
+      <DayChips days={form.days} error={describeProblem('days', problems.days)} onChange={update} />
       <TimeRange form={form} problems={problems} onChange={update} />
       {timesNotice ? <Notice message={timesNotice} /> : null}
       {problems.startMin || problems.endMin ? null : <OverlapWarning {...preview} />}
       <TextField {...textField('location')} placeholder={t('editor.optional')} />
-      <ColorSwatches value={form.color} onChange={(color) => update({ color })} />
+      <ColorSwatches value={form.color} onChange={update} />
       <ReminderField
         timetable={timetable}
         edited={edited}

@@ -6,8 +6,15 @@ import {
   formProblems,
   subjectKey,
 } from '@weekly-timetable/core';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useLeaveGuard } from '../shell/useLeaveGuard';
+
+function withFields({ seriesId, ...changes }, fields) {
+  // Typing over a suggested subject means another subject, which is not part of its series.
+  const staysInSeries =
+    seriesId && subjectKey(fields.title ?? changes.title) === subjectKey(changes.title);
+  return { ...changes, ...(staysInSeries && { seriesId }), ...fields };
+}
 
 /**
  * The state of either editor. `edited` are the stored events that it stands for, none for new
@@ -25,15 +32,7 @@ export function useEventForm(timetable, edited, blank) {
   const markSaved = useLeaveGuard(changedFields.length > 0);
   const problems = formProblems(form);
 
-  function update(fields) {
-    // Typing over a suggested subject means another subject, which is not part of its series.
-    const leavesSeries = 'title' in fields && subjectKey(fields.title) !== subjectKey(form.title);
-    setChanges(({ seriesId, ...rest }) => ({
-      ...rest,
-      ...(seriesId && !leavesSeries && { seriesId }),
-      ...fields,
-    }));
-  }
+  const update = useCallback((fields) => setChanges((earlier) => withFields(earlier, fields)), []);
 
   const toChange = (newId, overrides) =>
     changeFromForm({ form, initial, edited, ...overrides }, newId);

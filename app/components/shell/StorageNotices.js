@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +8,7 @@ import Notice from '../ui/Notice';
 import { useShowError } from './useShowError';
 
 /** Stays under every screen for as long as something is unsaved or could not be read. */
-export default function StorageNotices() {
+function StorageNotices() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const dispatch = useDispatch();
@@ -33,6 +34,8 @@ export default function StorageNotices() {
     </View>
   );
 }
+
+export default memo(StorageNotices);
 
 const styles = StyleSheet.create({
   notices: { gap: 8, padding: 8 },

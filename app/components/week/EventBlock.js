@@ -1,11 +1,11 @@
 import { textColorOn } from '@weekly-timetable/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { memo } from 'react';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { i18n } from '../../util/i18n';
 import { formatDayAndTimes, formatTimes } from '../../util/time/format';
-import { fitTitle } from './fitTitle';
+import BlockText from './BlockText';
 
 const OVERLAP_RED = '#D50000';
 const EDGE = 4;
@@ -29,15 +29,7 @@ function EventBlock({ event, overlaps, selected, top, height, left, width, textS
   const isRoomy = width >= ROOMY_WIDTH;
   const padding = isRoomy ? 6 : 2;
   const inset = overlaps ? EDGE + 1 : 0;
-  const largest = (isRoomy ? 14 : 12) * textScale;
-  const inside = { width: width - 2 * padding - inset, height: height - 4, largest };
-  const { type, room, needed } = fitTitle(event.title, inside);
   const details = [isRoomy && formatTimes(event), event.location].filter(Boolean).join(' · ');
-  const detailLines = details ? Math.max(room > 2 ? 1 : 0, Math.min(2, room - needed)) : 0;
-  const detailType = {
-    fontSize: Math.min(type.fontSize, largest - 2),
-    lineHeight: type.lineHeight,
-  };
 
   const frame = {
     top,
@@ -57,28 +49,9 @@ function EventBlock({ event, overlaps, selected, top, height, left, width, textS
       onPress={() => onPress?.(event)}
       style={({ pressed }) => [styles.block, frame, ring, pressed && styles.pressed]}
     >
-      <Text
-        allowFontScaling={false}
-        numberOfLines={room - detailLines}
-        style={[styles.title, type, { color: ink }]}
-      >
-        {event.title}
-      </Text>
-      {detailLines > 0 ? (
-        <Text
-          allowFontScaling={false}
-          numberOfLines={detailLines}
-          style={[detailType, { color: ink }]}
-        >
-          {details}
-        </Text>
-      ) : null}
+      <BlockText title={event.title} details={details} color={ink} width={width - 2 * padding - inset} height={height - 4} largest={(isRoomy ? 14 : 12) * textScale} />
       {event.reminderMode === 'off' ? <BellOff size={11} color={ink} style={styles.bell} /> : null}
-      {overlaps ? (
-        <View testID="overlap-marker" style={styles.edge}>
-          <View style={styles.flag} />
-        </View>
-      ) : null}
+      {overlaps ? <View testID="overlap-marker" style={styles.edge} /> : null}
     </Pressable>
   );
 }
@@ -89,26 +62,19 @@ const styles = StyleSheet.create({
   block: { position: 'absolute', paddingTop: 2, borderRadius: 6, overflow: 'hidden' },
   pressed: { opacity: 0.6 },
   selected: { outlineWidth: 3, outlineStyle: 'solid', zIndex: 1 },
-  title: { fontWeight: '700' },
   bell: { position: 'absolute', right: 2, bottom: 2 },
-  // The white rule and the corner flag keep the marker distinct on a red block and without colour.
+  // The white rule and the slanted ends keep the marker distinct on a red block and without colour.
   edge: {
     position: 'absolute',
     top: 0,
     bottom: 0,
     left: 0,
     width: EDGE + 1,
-    borderRightWidth: 1,
-    borderColor: '#FFFFFF',
-    backgroundColor: OVERLAP_RED,
-  },
-  flag: {
-    position: 'absolute',
-    bottom: 0,
-    left: EDGE,
-    borderBottomWidth: 9,
-    borderRightWidth: 9,
-    borderBottomColor: OVERLAP_RED,
-    borderRightColor: 'transparent',
+    backgroundColor: '#FFFFFF',
+    borderLeftWidth: EDGE,
+    borderLeftColor: OVERLAP_RED,
+    borderTopWidth: 2 * EDGE,
+    borderBottomWidth: 2 * EDGE,
+    borderColor: 'transparent',
   },
 });

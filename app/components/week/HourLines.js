@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { formatHour } from '../../util/time/format';
@@ -5,7 +6,7 @@ import Text from '../ui/Text';
 
 export const HOUR_GUTTER = 32;
 
-export default function HourLines({ hours: { startHour, endHour }, scale }) {
+function HourLines({ hours: { startHour, endHour }, scale }) {
   const { colors } = useTheme();
   return (
     <View
@@ -25,6 +26,8 @@ export default function HourLines({ hours: { startHour, endHour }, scale }) {
     </View>
   );
 }
+
+export default memo(HourLines);
 
 const styles = StyleSheet.create({
   lines: { borderBottomWidth: StyleSheet.hairlineWidth },

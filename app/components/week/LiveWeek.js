@@ -1,5 +1,5 @@
 import { dayOfDate, minuteOfDate } from '@weekly-timetable/core';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
@@ -19,6 +19,7 @@ export default function LiveWeek({ timetable, days, onPressEvent, onPressSlot })
   const [size, onLayout] = useLayoutSize();
   const [tappedDay, setTappedDay] = useState(null);
   const openDay = days.includes(tappedDay) ? tappedDay : null;
+  const toggleDay = useCallback((day) => setTappedDay((open) => (day === open ? null : day)), []);
   const ownReminders = useSelector((state) => state.reminders.overrides);
   const events = useMemo(
     () =>
@@ -52,12 +53,7 @@ export default function LiveWeek({ timetable, days, onPressEvent, onPressSlot })
 
   return (
     <View style={styles.fill}>
-      <DayHeaders
-        days={days}
-        today={dayOfDate(now)}
-        openDay={openDay}
-        onPressDay={(day) => setTappedDay(day === openDay ? null : day)}
-      />
+      <DayHeaders days={days} today={dayOfDate(now)} openDay={openDay} onPressDay={toggleDay} />
       <ScrollView ref={scroller} onLayout={onLayout} contentContainerStyle={styles.content}>
         <GestureDetector
           touchAction="pan-y"

@@ -1,38 +1,38 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Layers from 'lucide-react-native/icons/layers';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { useChoose } from '../../context/choices';
 import { TOUCH_SIZE, useTheme } from '../../context/theme';
 import { settingsChanged } from '../../store/settings';
-import { selectActiveTimetable, selectTimetables } from '../../store/timetables';
+import { selectActiveTimetable } from '../../store/timetables';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
 
 const HEADER_BUTTONS_WIDTH = 130;
 
 /** Week's title: the active timetable's name, which drops down the others. */
-export default function TimetableSwitcher() {
+function TimetableSwitcher() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
   const choose = useChoose();
-  const timetables = useSelector(selectTimetables);
-  const active = useSelector(selectActiveTimetable);
-  const name = active?.name ?? t('week.title');
+  const store = useStore();
+  const name = useSelector((state) => selectActiveTimetable(state)?.name) ?? t('week.title');
 
   async function open() {
+    const { timetables, settings } = store.getState();
     const action = await choose({
       title: t('week.switch'),
       options: [
         ...timetables.map(({ id, name: label }) => ({
           label,
-          selected: id === active.id,
-          value: () => dispatch(settingsChanged({ activeTimetableId: id })),
+          selected: id === settings.activeTimetableId,
+          value: () => store.dispatch(settingsChanged({ activeTimetableId: id })),
         })),
         { label: t('week.manage'), icon: Layers, value: () => navigation.navigate('Timetables') },
       ],
@@ -53,6 +53,8 @@ export default function TimetableSwitcher() {
     </Tappable>
   );
 }
+
+export default memo(TimetableSwitcher);
 
 const styles = StyleSheet.create({
   switcher: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 4 },

@@ -1,8 +1,10 @@
-// Hangul, kana, kanji and emoji are about one em wide, and a line may break between any two.
+// Hangul, kana, kanji and emoji are about one em wide.
 const WIDE = /[\u1100-\u11ff\u2e80-\ud7af\uf900-\ufaff\uff00-\uff60\u{1f000}-\u{3ffff}]/u;
 const NARROW = /[ iljtfrI.,'!:()-]/;
 const BROAD = /[mwMW]/;
-const PIECES = new RegExp(`${WIDE.source}|\\s|(?:(?!${WIDE.source})[^\\s-])+-?|-`, 'gu');
+// A line may break after any kana, kanji or emoji. Korean and English break between words.
+const BREAKS_ANYWHERE = '\\u2e80-\\u9fff\\uf900-\\ufaff\\uff00-\\uff60\\u{1f000}-\\u{3ffff}';
+const PIECES = new RegExp(`[^\\s${BREAKS_ANYWHERE}-]+-?|[^]`, 'gu');
 
 const SMALLEST_SIZE = 9;
 const SPACING = { usual: -0.2, tightest: -0.7 };
@@ -15,9 +17,9 @@ function emsOf(character) {
   return character === character.toLowerCase() ? 0.56 : 0.66;
 }
 
-/** The parts of a title that a line cannot break inside, each with its estimated width in ems. */
-const piecesOf = (title) =>
-  (title.match(PIECES) ?? []).map((text) => ({
+/** The parts of a text that a line cannot break inside, each with its estimated width in ems. */
+const piecesOf = (words) =>
+  (words.match(PIECES) ?? []).map((text) => ({
     length: text.length,
     ems: Array.from(text, emsOf).reduce((sum, ems) => sum + ems, 0),
   }));
@@ -33,11 +35,11 @@ function countLines(pieces, emsPerLine) {
 }
 
 /**
- * The largest type, up to `largest`, in which the title fits its block with no word broken. At the
+ * The largest type, up to `largest`, in which a text fits its area with no word broken. At the
  * smallest readable size the letters move closer together instead.
  */
-export function fitTitle(title, { width, height, largest }) {
-  const pieces = piecesOf(title);
+export function fitText(words, { width, height, largest }) {
+  const pieces = piecesOf(words);
   const widest = pieces.reduce((a, b) => (b.ems > a.ems ? b : a), { ems: 0, length: 1 });
   for (let fontSize = largest; ; fontSize = Math.max(SMALLEST_SIZE, fontSize - 0.5)) {
     const lineHeight = Math.ceil(fontSize * LINE_HEIGHT);
