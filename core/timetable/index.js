@@ -1,3 +1,4 @@
+export * from '../widget/index.js';
 export * from './allowance.js';
 export * from './change.js';
 export * from './colors.js';

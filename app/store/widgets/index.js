@@ -1,1 +1,44 @@
-export default {};
+import { createSlice } from '@reduxjs/toolkit';
+import { widgetsAt } from '@weekly-timetable/core';
+import { onForeground } from '../../util/onForeground';
+import { publishSnapshot } from '../../util/widgets/homeScreen';
+import { selectActiveTimetable } from '../timetables';
+import { watch } from '../watch';
+import { takeSnapshot } from './snapshot';
+
+const slice = createSlice({
+  name: 'widgets',
+  initialState: { failed: false },
+  reducers: { published: (state, { payload }) => payload },
+});
+
+export const selectWidgetsFailed = (state) => state.widgets.failed;
+
+function start(store) {
+  let timer;
+  function report(failed) {
+    if (failed !== selectWidgetsFailed(store.getState())) {
+      store.dispatch(slice.actions.published({ failed }));
+    }
+  }
+  function publish() {
+    const snapshot = takeSnapshot(selectActiveTimetable(store.getState()));
+    clearTimeout(timer);
+    timer = setTimeout(publish, widgetsAt(snapshot, new Date()).changesAt - Date.now());
+    publishSnapshot(snapshot).then(
+      () => report(false),
+      () => report(true),
+    );
+  }
+
+  publish();
+  const stops = [
+    watch(store, (state) => [selectActiveTimetable(state), state.settings.language], publish),
+    // The time zone, the system's language or its clock habit may have changed meanwhile.
+    onForeground(publish),
+    () => clearTimeout(timer),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+export default { slice, start };

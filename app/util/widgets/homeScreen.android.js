@@ -1,0 +1,34 @@
+import { fitWidget, widgetsAt } from '@weekly-timetable/core';
+import { PixelRatio } from 'react-native';
+import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
+import AndroidWidget from './AndroidWidget';
+import { ROW_HEIGHT, WIDGET_COLORS, WIDGET_PADDING } from './look';
+import NAMES from './names.json';
+import { readSnapshot, writeSnapshot } from './snapshotFile';
+
+export const HOME_SCREEN = 'android';
+
+function draw(snapshot, { widgetName, height }) {
+  const { small, medium } = widgetsAt(snapshot, new Date());
+  const rowHeight = ROW_HEIGHT * PixelRatio.getFontScale();
+  const lines = Math.floor((height - 2 * WIDGET_PADDING) / rowHeight);
+  const rowCount = Math.max(1, lines - 1);
+  const face = fitWidget(widgetName === NAMES.small ? small : medium, snapshot, rowCount);
+  const inColors = (colors) => <AndroidWidget {...{ face, colors, rowHeight }} />;
+  return { light: inColors(WIDGET_COLORS.light), dark: inColors(WIDGET_COLORS.dark) };
+}
+
+export async function publishSnapshot(snapshot) {
+  writeSnapshot(snapshot);
+  const renderWidget = (widget) => draw(snapshot, widget);
+  await Promise.all(
+    Object.values(NAMES).map((widgetName) => requestWidgetUpdate({ widgetName, renderWidget })),
+  );
+}
+
+/** Android asks for a picture when a widget is added or resized, and every half hour. */
+export function answerRefreshes(rebuildSnapshot) {
+  registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
+    renderWidget(draw(readSnapshot() ?? (await rebuildSnapshot()), widgetInfo));
+  });
+}
