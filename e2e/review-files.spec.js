@@ -125,3 +125,15 @@ test('a file with only deleted timetables says so', async ({ page }) => {
   await importFile(page, [named('Gone', { deleted: true })]);
   await expect(page.getByText('Nothing to import')).toBeVisible();
 });
+
+test('in a long list, a block leads straight to its row', async ({ page }) => {
+  const events = Array.from({ length: 400 }, (_, at) => {
+    const startMin = 420 + Math.floor(at / 7) * 15;
+    const location = at % 3 ? '' : 'A room whose name is so long that it takes two lines here';
+    return { ...lesson(`Class ${at}`, (at % 7) + 1), startMin, endMin: startMin + 15, location };
+  });
+  await openApp(page);
+  await importFile(page, [{ name: 'Long', events }]);
+  await page.locator('[data-testid="event-block"][aria-label^="Class 380,"]').click();
+  await expect(page.getByLabel(/^Edit Class 380,/)).toBeInViewport();
+});

@@ -1,10 +1,13 @@
 import { groupBy } from '@weekly-timetable/core';
-import { useDeferredValue, useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useDeferredValue, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { GAP } from '../../context/theme';
+import { HEADER_KEY, createItemHeights } from './itemHeights';
 import LessonRow from './LessonRow';
 import SubjectHeader from './SubjectHeader';
 import TimetableChoice from './TimetableChoice';
+
+const SETTLING_MS = [150, 500];
 
 function listChoices(draft, included, shown) {
   if (draft.timetables.length < 2) return [];
@@ -38,23 +41,20 @@ export default function ReviewList({ draft, review, view, header, footer }) {
 
   const isOpening = useDeferredValue(false, true);
   const list = useRef(null);
-  const retry = useRef(null);
-  const reveal = (id) => {
+  const [{ measure, getItemLayout }] = useState(createItemHeights);
+  const reveal = useEffectEvent((id) => {
     const index = items.findIndex(({ key }) => key === id);
     if (index >= 0) list.current.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-  };
-  // A row that is not drawn yet has no position: go near it, let it draw, and ask again.
-  const approach = ({ index, averageItemLength }) => {
-    list.current.scrollToOffset({ offset: index * averageItemLength, animated: false });
-    retry.current = setTimeout(() => reveal(items[index].key), 60);
-  };
-  const follow = useEffectEvent(reveal);
+  });
   useEffect(() => {
-    follow(focusId);
-    return () => clearTimeout(retry.current);
+    if (!focusId) return;
+    reveal(focusId);
+    // The first jump is to a guessed place; these correct it as the rows there are measured.
+    const timers = SETTLING_MS.map((delay) => setTimeout(() => reveal(focusId), delay));
+    return () => timers.forEach(clearTimeout);
   }, [focusId]);
 
-  function renderItem({ item: { choice, subject, entry } }) {
+  function contentOf({ choice, subject, entry }) {
     if (choice) return <TimetableChoice choice={choice} onShow={view.show} />;
     if (subject)
       return <SubjectHeader subject={subject} selecting={selecting} onPress={view.pressSubject} />;
@@ -74,12 +74,12 @@ export default function ReviewList({ draft, review, view, header, footer }) {
       ref={list}
       testID="preview-rows"
       data={items}
-      renderItem={renderItem}
+      renderItem={({ item }) => <View onLayout={measure(item.key)}>{contentOf(item)}</View>}
       initialNumToRender={7}
       maxToRenderPerBatch={6}
       windowSize={15}
-      onScrollToIndexFailed={approach}
-      ListHeaderComponent={header}
+      getItemLayout={getItemLayout}
+      ListHeaderComponent={<View onLayout={measure(HEADER_KEY)}>{header}</View>}
       ListFooterComponent={isOpening ? null : footer}
       contentContainerStyle={styles.content}
     />
