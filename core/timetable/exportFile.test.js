@@ -41,6 +41,11 @@ test('text is trimmed and composed, and its length counts code points', () => {
   assert.equal(firstEvent(fileOf([{ ...MATHS, title: '🎻'.repeat(60) }])).title.length, 120);
 });
 
+test('a timestamp may have a space and an offset with no colon', () => {
+  const { updatedAt } = firstEvent(fileOf([{ ...MATHS, updatedAt: '2027-01-04 17:00:00+0900' }]));
+  assert.equal(updatedAt, '2027-01-04T17:00:00+09:00');
+});
+
 test('fields at their defaults may be missing', () => {
   const { location, note, reminderMode, reminderMin } = firstEvent(fileOf([MATHS]));
   assert.deepEqual([location, note, reminderMode, reminderMin], ['', '', 'default', null]);

@@ -71,7 +71,11 @@ const withDefaults = (schemas, defaults) =>
   );
 
 const id = z.string(INVALID).max(64, INVALID);
-const instant = z.iso.datetime({ offset: true, local: true, error: INVALID });
+// Databases and scripts write a space for the "T", and an offset without its colon.
+const instant = z
+  .string(INVALID)
+  .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .check(z.iso.datetime({ offset: true, local: true, error: INVALID }));
 
 // `when` makes a form show these beside its other problems, and not only once those are fixed.
 const endsAfterStart = (start, end) =>

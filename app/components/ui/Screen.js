@@ -4,6 +4,7 @@ import { useContext, useLayoutEffect } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, READABLE_WIDTH, useTheme } from '../../context/theme';
+import { useKeepFocusInView } from './useKeepFocusInView';
 
 /**
  * The frame of every screen: clear of the keyboard and the system's bars, with `footer` pinned at
@@ -12,6 +13,7 @@ import { GAP, READABLE_WIDTH, useTheme } from '../../context/theme';
 export default function Screen({ title, footer, fill, children }) {
   const navigation = useNavigation();
   const { colors } = useTheme();
+  const keepFocusInView = useKeepFocusInView();
   const { left, right, bottom } = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
   useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
@@ -27,6 +29,7 @@ export default function Screen({ title, footer, fill, children }) {
           <View style={styles.fill}>{children}</View>
         ) : (
           <ScrollView
+            {...keepFocusInView}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles.content]}
           >

@@ -5,11 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, RADIUS, READABLE_WIDTH, useTheme } from '../../context/theme';
 import IconButton from './IconButton';
 import Text from './Text';
+import { useKeepFocusInView } from './useKeepFocusInView';
 
 /** A panel over the bottom of the screen. iOS shows one at a time, so never open two. */
 export default function Sheet({ visible = true, title, footer, onClose, onDismiss, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const keepFocusInView = useKeepFocusInView();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
@@ -44,7 +46,11 @@ export default function Sheet({ visible = true, title, footer, onClose, onDismis
             </Text>
             <IconButton icon={X} label={t('actions.close')} color="muted" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            {...keepFocusInView}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
           {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -9,8 +9,13 @@ export default function BlockText({ title, details, color, width, height, larges
   const isSideways = width < SIDEWAYS_BELOW_WIDTH && height > 2 * width;
   const area = isSideways ? { width: height, height: width } : { width, height };
   const { type, room, needed } = fitText(title, { ...area, largest });
-  const detailLines = details && !isSideways ? Math.max(room > 2 ? 1 : 0, Math.min(2, room - needed)) : 0;
-  const detailArea = { width, height: detailLines * type.lineHeight, largest: Math.min(type.fontSize, largest - 2) };
+  const detailLines =
+    details && !isSideways ? Math.max(room > 2 ? 1 : 0, Math.min(2, room - needed)) : 0;
+  const detailArea = {
+    width,
+    height: detailLines * type.lineHeight,
+    largest: Math.min(type.fontSize, largest - 2),
+  };
   const turned = isSideways && {
     width: height,
     maxWidth: height,
@@ -20,11 +25,19 @@ export default function BlockText({ title, details, color, width, height, larges
 
   return (
     <>
-      <Text allowFontScaling={false} numberOfLines={room - detailLines} style={[styles.title, { color, ...type, ...turned }]}>
+      <Text
+        allowFontScaling={false}
+        numberOfLines={room - detailLines}
+        style={[styles.title, { color, ...type, ...turned }]}
+      >
         {title}
       </Text>
       {detailLines > 0 ? (
-        <Text allowFontScaling={false} numberOfLines={detailLines} style={{ color, ...fitText(details, detailArea).type }}>
+        <Text
+          allowFontScaling={false}
+          numberOfLines={detailLines}
+          style={{ color, ...fitText(details, detailArea).type }}
+        >
           {details}
         </Text>
       ) : null}

@@ -49,7 +49,14 @@ function EventBlock({ event, overlaps, selected, top, height, left, width, textS
       onPress={() => onPress?.(event)}
       style={({ pressed }) => [styles.block, frame, ring, pressed && styles.pressed]}
     >
-      <BlockText title={event.title} details={details} color={ink} width={width - 2 * padding - inset} height={height - 4} largest={(isRoomy ? 14 : 12) * textScale} />
+      <BlockText
+        title={event.title}
+        details={details}
+        color={ink}
+        width={width - 2 * padding - inset}
+        height={height - 4}
+        largest={(isRoomy ? 14 : 12) * textScale}
+      />
       {event.reminderMode === 'off' ? <BellOff size={11} color={ink} style={styles.bell} /> : null}
       {overlaps ? <View testID="overlap-marker" style={styles.edge} /> : null}
     </Pressable>
