@@ -10,45 +10,44 @@ import { formatDay, formatDayAndTimes, formatTime, formatTimes } from '../../uti
 
 const LONGEST_RAW = 160;
 
-const t = (key, values) => i18n.t(`review.${key}`, values);
-
 export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
 
-export const titleOf = ({ title }) => title || t('row.noTitle');
+export const titleOf = ({ title }) => title || i18n.t('review.row.noTitle');
 
 function timesOf({ startMin, endMin, period }) {
   if (startMin !== null && endMin !== null) return formatTimes({ startMin, endMin });
   if (startMin !== null) return `${formatTime(startMin)}–?`;
-  if (!period) return t('row.noTime');
-  return t('row.period', { period: [...new Set(period)].join('–') });
+  if (!period) return i18n.t('review.row.noTime');
+  return i18n.t('review.row.period', { period: [...new Set(period)].join('–') });
 }
 
 /** A row's day and times, as far as they are known. */
 export const whenOf = (row, length) =>
-  `${row.day === null ? t('row.noDay') : formatDay(row.day, length)} ${timesOf(row)}`;
+  `${row.day === null ? i18n.t('review.row.noDay') : formatDay(row.day, length)} ${timesOf(row)}`;
 
 const nameEvent = (event) => event && `${titleOf(event)} (${formatDayAndTimes(event)})`;
 
 function comparisonNote({ kind, event, replaces, row, checked }) {
   if (kind === 'changed') {
     const was = joinParts(formatDayAndTimes(event), event.location);
-    return t(checked && replaces ? 'note.replaces' : 'note.changed', { was });
+    return i18n.t(checked && replaces ? 'review.note.replaces' : 'review.note.changed', { was });
   }
-  if (kind) return t(`note.${kind}`);
-  return !checked && row.reading && isBreakTitle(row.title) ? t('note.break') : null;
+  if (kind) return i18n.t(`review.note.${kind}`);
+  return !checked && row.reading && isBreakTitle(row.title) ? i18n.t('review.note.break') : null;
 }
 
 const rawOf = ({ reading }) =>
-  reading?.raw && t('row.raw', { raw: cutText(reading.raw.replace(/\s+/g, ' '), LONGEST_RAW) });
+  reading?.raw &&
+  i18n.t('review.row.raw', { raw: cutText(reading.raw.replace(/\s+/g, ' '), LONGEST_RAW) });
 
 /** Several unsure fields share one line, so that a poor photo does not bury its rows in warnings. */
 function wordDoubts(doubts, values) {
   const unsure = doubts.filter((doubt) => EVENT_FIELDS.includes(doubt));
-  const word = (doubt) => t(`doubt.${doubt}`, values);
+  const word = (doubt) => i18n.t(`review.doubt.${doubt}`, values);
   if (unsure.length < 2) return doubts.map(word);
   const fields = joinParts(...unsure.map((field) => i18n.t(`fields.${field}`)));
   return [
-    t('doubt.several', { fields }),
+    i18n.t('review.doubt.several', { fields }),
     ...doubts.filter((doubt) => !unsure.includes(doubt)).map(word),
   ];
 }
@@ -70,7 +69,10 @@ export function notesOf(entry, { withRaw }) {
     ...wordDoubts(checked ? doubts : [], values).map((text) => ({ tone: 'warning', text })),
     {
       tone: 'muted',
-      text: clashes.length && !(checked && doubts.includes('clash')) && t('doubt.clash', values),
+      text:
+        clashes.length &&
+        !(checked && doubts.includes('clash')) &&
+        i18n.t('review.doubt.clash', values),
     },
     { tone: 'muted', text: comparisonNote(entry) },
     { tone: 'muted', text: withRaw && rawOf(entry.row) },
