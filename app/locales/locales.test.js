@@ -17,7 +17,7 @@ const slotsOf = (text) => [...new Set(text.match(/{{\w+/g))].sort();
 const english = messagesOf('en');
 
 function keysIn(source) {
-  const prefix = source.match(/keyPrefix: '([\w.]+)'/)?.[1];
+  const prefix = source.match(/getFixedT\(null, null, '([\w.]+)'/)?.[1];
   const keys = [...source.matchAll(/\bt\(\s*'([\w.]+)'/g)].map((match) => match[1]);
   return prefix ? keys.map((key) => `${prefix}.${key}`) : keys;
 }

@@ -5,7 +5,7 @@ import { formatTime, formatTimes } from '../../util/time/format';
 const LISTED_ITEMS = 4;
 const HOUR = 60;
 
-const t = (key, values) => i18n.t(`reminders.${key}`, values);
+const t = i18n.getFixedT(null, null, 'reminders');
 
 export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
 
