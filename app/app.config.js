@@ -1,19 +1,44 @@
-const APP_ID = 'app.weeklytimetable.planner';
+const { BLOCKED_PERMISSIONS, PERMISSIONS } = require('./config/permissions');
+const { serverConfig } = require('./config/server');
+const { LANGUAGES, TEXTS } = require('./config/texts');
+const { widgetPlugins } = require('./config/widgets');
 
-export default {
+const APP_ID = 'app.weeklytimetable.planner';
+const BRAND_COLOR = '#BA1A20';
+
+const server = serverConfig(process.env.EXPO_PUBLIC_SERVER_URL);
+const cameraPermission = TEXTS.en.ios.NSCameraUsageDescription;
+const photosPermission = TEXTS.en.ios.NSPhotoLibraryUsageDescription;
+
+module.exports = {
   name: 'Weekly Timetable',
   slug: 'weekly-timetable',
   version: '0.1.0',
   scheme: 'weeklytimetable',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  locales: TEXTS,
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    supportsTablet: true,
+    // Without it, Focus modes hide reminders.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    ...server.ios,
+  },
   android: {
     package: APP_ID,
-    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#BA1A20' },
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: BRAND_COLOR },
+    // For moving to a new phone. The rules in config/android-res keep everything out of the cloud.
+    allowBackup: true,
+    permissions: PERMISSIONS,
+    blockedPermissions: BLOCKED_PERMISSIONS,
+    ...server.android,
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
   plugins: [
+    // The first plugin edits each file last, so it can take back what the others add.
+    './config/withNativeEdits',
     [
       'expo-splash-screen',
       {
@@ -23,5 +48,13 @@ export default {
         dark: { image: './assets/splash-icon.png', backgroundColor: '#121212' },
       },
     ],
+    ['expo-build-properties', { android: { usesCleartextTraffic: server.usesCleartextTraffic } }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    'expo-background-task',
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    ...widgetPlugins(APP_ID),
   ],
 };

@@ -1,0 +1,17 @@
+<?xml version="1.0" encoding="utf-8"?>
+<!--
+  Android 12 and later. Only AsyncStorage's database moves to a new phone. The secure store and the
+  list of armed reminders are shared preferences, and would be wrong there.
+-->
+<data-extraction-rules>
+  <cloud-backup>
+    <exclude domain="root" path="." />
+    <exclude domain="file" path="." />
+    <exclude domain="database" path="." />
+    <exclude domain="sharedpref" path="." />
+    <exclude domain="external" path="." />
+  </cloud-backup>
+  <device-transfer>
+    <include domain="database" path="." />
+  </device-transfer>
+</data-extraction-rules>

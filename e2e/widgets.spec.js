@@ -1,0 +1,22 @@
+import AxeBuilder from '@axe-core/playwright';
+import { lesson } from '../core/reminders/testing/builders.js';
+import { addEvent, openApp, openFromMenu } from './support/app.js';
+import { expect, test } from './support/test.js';
+
+const monday = [9, 10, 11, 12, 13, 14].map((hour) => lesson(`Class ${hour}`, 1, `${hour}:00`));
+
+test('the preview follows an edit, and turns from Sunday into Monday', async ({ page }) => {
+  await page.clock.install({ time: new Date('2027-01-10T23:50Z') });
+  await openApp(page, { timetables: [{ name: 'Term', events: monday }] });
+  await addEvent(page, { title: 'Swim', days: ['Monday'], start: '07:00', end: '08:00' });
+  await openFromMenu(page, 'Widgets');
+  const [small, medium] = ['small', 'medium'].map((size) => page.getByTestId(`${size}-widget`));
+  await expect(small).toHaveText(/^NextMon 7:00.*Swim$/);
+  await expect(medium).toHaveText('SundayNothing today');
+
+  await page.clock.fastForward('11:00');
+  await expect(small).toHaveText(/^Next7:00.*Swim$/);
+  await expect(medium).toHaveText(/^Monday\+3 more7:00.*Swim.*Class 11$/);
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  expect(violations).toEqual([]);
+});
