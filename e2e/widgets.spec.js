@@ -16,7 +16,7 @@ test('the preview follows an edit, and turns from Sunday into Monday', async ({ 
 
   await page.clock.fastForward('11:00');
   await expect(small).toHaveText(/^Next7:00.*Swim$/);
-  await expect(medium).toHaveText(/^Monday\+3 more7:00.*Swim.*Class 11$/);
+  await expect(medium).toHaveText(/^Monday\+3 more\s7:00.*Swim.*Class 11$/);
   const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
   expect(violations).toEqual([]);
 });

@@ -56,12 +56,18 @@ export function widgetsAt(snapshot, now) {
   };
 }
 
+/** A space as wide as a digit puts 9:00 in line with 10:00. */
+const widenHour = (time) => time.replace(/(^|\D)(\d:)/, '$1\u2007$2');
+
 /** Cuts a widget's list to the `rowCount` that it has room for, and says how many `more` follow. */
 export function fitWidget({ events, ...face }, { words }, rowCount) {
   if (!events) return face;
-  const rows = events
-    .slice(0, rowCount)
-    .map(({ title, location, color, start }) => ({ title, location, color, when: start }));
+  const shown = events.slice(0, rowCount);
+  const hasLongHour = shown.some(({ start }) => /\d\d:/.test(start));
+  const rows = shown.map(({ title, location, color, start }) => {
+    const when = hasLongHour ? widenHour(start) : start;
+    return { title, location, color, when };
+  });
   const hidden = events.length - rows.length;
   if (hidden === 0) return { ...face, rows };
   return { ...face, rows, more: words.more.replace(WIDGET_COUNT_MARK, hidden) };

@@ -91,3 +91,13 @@ test('a timeline ends by asking for the app, sooner for a very full week', () =>
   assert.equal(timelineOf(2000).length, 200);
   assert.deepEqual(timelineOf(2000).at(-1).props, { message: 'Open' });
 });
+
+test('a list lines up its times, and counts what does not fit', () => {
+  const fit = (starts) =>
+    fitWidget({ events: starts.map((start) => ({ start })) }, { words: WORDS }, 2);
+  const times = (starts) => fit(starts).rows.map(({ when }) => when);
+  assert.deepEqual(times(['오전 9:00', '오전 10:00']), ['오전 \u20079:00', '오전 10:00']);
+  assert.deepEqual(times(['8:00', '9:00', '10:00']), ['8:00', '9:00']);
+  assert.equal(fit(['8:00', '9:00', '10:00']).more, '+1');
+  assert.equal(fit(['8:00', '9:00']).more, undefined);
+});

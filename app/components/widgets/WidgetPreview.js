@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
   body: { fontSize: 14 },
   detail: { fontSize: 13 },
   bold: { fontWeight: '700' },
-  start: { minWidth: 40, fontVariant: ['tabular-nums'] },
+  start: { fontVariant: ['tabular-nums'] },
   stretch: { flex: 1 },
   place: { maxWidth: '25%' },
 });

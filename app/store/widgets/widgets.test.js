@@ -31,7 +31,7 @@ const BUSY = {
 };
 
 const only = (platform) => (Platform.OS === platform ? test : () => {});
-const texts = (size) => lookAt(size).lines.map(({ text }) => text);
+const texts = (size) => lookAt(size).lines.map(({ text }) => text.trim());
 const shown = () => [texts('small').join('|'), texts('medium').join('|')];
 const settle = () => jest.advanceTimersByTimeAsync(0);
 

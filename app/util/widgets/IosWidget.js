@@ -29,16 +29,7 @@ export default function IosWidget(props, environment) {
   const row = (event, index) => (
     <HStack key={index} spacing={8} modifiers={[frame({ height: 22 })]}>
       {mark(event.color, { width: 4, height: 16 })}
-      <Text
-        modifiers={[
-          font({ size: 14 }),
-          monospacedDigit(),
-          fixedSize(),
-          frame({ minWidth: 40, alignment: 'leading' }),
-        ]}
-      >
-        {event.when}
-      </Text>
+      <Text modifiers={[font({ size: 14 }), monospacedDigit(), fixedSize()]}>{event.when}</Text>
       <Text modifiers={[font({ size: 14, weight: 'semibold' }), lineLimit(1), layoutPriority(1)]}>
         {event.title}
       </Text>

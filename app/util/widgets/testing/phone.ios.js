@@ -18,6 +18,7 @@ function extensionGlobals() {
   const globals = {};
   jest.isolateModules(() => {
     for (const [name, file] of Object.entries(stubs)) jest.doMock(name, () => bundle(file));
+    // The bundle empties deep imports of React Native.
     jest.doMock('react-native/Libraries/Components/TextInput/TextInputState', () => ({}));
     Object.assign(
       globals,
