@@ -31,7 +31,7 @@ export default function WidgetsScreen() {
           <Text size="small" color="muted">
             {t(`widgets.${size}.description`)}
           </Text>
-          <View style={[styles.wallpaper, { backgroundColor: colors.surface }]}>
+          <View style={[styles.wallpaper, { backgroundColor: colors.border }]}>
             <WidgetPreview size={size} face={fitWidget(moment[size], snapshot, MEDIUM_ROWS)} />
           </View>
         </Section>
