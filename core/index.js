@@ -6,4 +6,5 @@ export * from './parse/index.js';
 export * from './photo/index.js';
 export * from './reminders/index.js';
 export * from './share/index.js';
+export * from './sync/index.js';
 export * from './timetable/index.js';

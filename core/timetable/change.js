@@ -7,7 +7,7 @@ import { EVENT_FIELDS, TIMETABLE_FIELDS } from './schema.js';
  * Editing, importing, undoing, merging another tab's work and syncing all speak it.
  */
 
-const SERIES_AND_FIELDS = ['seriesId', ...EVENT_FIELDS];
+export const SERIES_AND_FIELDS = ['seriesId', ...EVENT_FIELDS];
 
 function differingFields(before, after, keys) {
   const changed = keys.filter((key) => key in after && before[key] !== after[key]);

@@ -1,4 +1,5 @@
 import { CodedError } from '../errors.js';
+import { queueEdit } from '../sync/outbox.js';
 import { utf8Length } from '../text.js';
 import { timetablesLeft } from './allowance.js';
 import { applyChange, reverseChange } from './change.js';
@@ -21,14 +22,15 @@ function checkStorable(timetable, eventsBefore) {
   if (!timetableSchema.safeParse({ ...timetable, events }).success) {
     throw new CodedError('invalidEdit');
   }
-  const mayBeLarge = events.length > 0 && timetable.events.length > EVENTS_THAT_ALWAYS_FIT;
+  const rows = timetable.events.length + (timetable.sync?.outbox.length ?? 0);
+  const mayBeLarge = events.length > 0 && rows > EVENTS_THAT_ALWAYS_FIT;
   if (mayBeLarge && utf8Length(JSON.stringify(timetable)) > STORED_BYTES) {
     throw new CodedError('timetableTooLarge');
   }
 }
 
 /** Returns the edited timetables and the edit that undoes this one, or throws and changes nothing. */
-export function applyEdit(before, edit, { purchased, newId, now, uid = null }) {
+export function applyEdit(before, edit, { purchased, newId, now }) {
   const { create = [], changes = {}, discard = [] } = edit;
   const kept = before.filter(({ id }) => !discard.includes(id));
   const local = create.filter((timetable) => !timetable.familyGroupId);
@@ -47,10 +49,11 @@ export function applyEdit(before, edit, { purchased, newId, now, uid = null }) {
     changes: {},
     discard: create.map(({ id }) => id),
   };
-  const stamp = { updatedAt: now.toISOString(), updatedBy: uid };
   const changed = kept.map((timetable) => {
     if (!changes[timetable.id]) return timetable;
-    const after = applyChange(timetable, changes[timetable.id], stamp);
+    const stamp = { updatedAt: now.toISOString(), updatedBy: timetable.sync?.uid ?? null };
+    const edited = applyChange(timetable, changes[timetable.id], stamp);
+    const after = queueEdit(timetable, edited, { newId, now });
     checkStorable(after, timetable.events);
     undo.changes[timetable.id] = reverseChange(timetable, after, newId);
     return after;

@@ -72,20 +72,20 @@ const withDefaults = (schemas, defaults) =>
 
 const id = z.string(INVALID).max(64, INVALID);
 // Databases and scripts write a space for the "T", and an offset without its colon.
-const instant = z
+export const instantSchema = z
   .string(INVALID)
   .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
   .check(z.iso.datetime({ offset: true, local: true, error: INVALID }));
 
 // `when` makes a form show these beside its other problems, and not only once those are fixed.
-const endsAfterStart = (start, end) =>
+export const endsAfterStart = (start, end) =>
   z.refine((value) => value[end] > value[start], {
     error: 'endBeforeStart',
     path: [end],
     when: ({ value }) => Number.isInteger(value?.[start]) && Number.isInteger(value[end]),
   });
 
-const customHasMinutes = z.refine((event) => event.reminderMin !== null, {
+export const customHasMinutes = z.refine((event) => event.reminderMin !== null, {
   error: 'required',
   path: ['reminderMin'],
   when: ({ value }) => value?.reminderMode === 'custom',
@@ -98,7 +98,7 @@ export const eventSchema = z
       timetableId: id.optional(),
       seriesId: z.union([id, z.int()], INVALID).optional(),
       ...withDefaults(eventFieldSchemas, EVENT_DEFAULTS),
-      updatedAt: instant.optional(),
+      updatedAt: instantSchema.optional(),
       updatedBy: id.nullable().default(null),
     },
     INVALID,
@@ -116,8 +116,8 @@ export const timetableSchema = z
       id: id.optional(),
       ...withDefaults(timetableFieldSchemas, TIMETABLE_DEFAULTS),
       familyGroupId: id.nullable().default(null),
-      createdAt: instant.optional(),
-      updatedAt: instant.optional(),
+      createdAt: instantSchema.optional(),
+      updatedAt: instantSchema.optional(),
       deleted: z.boolean(INVALID).default(false),
       events: eventList.default(() => []),
     },
@@ -126,7 +126,7 @@ export const timetableSchema = z
   .check(endsAfterStart('startHour', 'endHour'));
 
 export const exportSchema = z.object({
-  exportedAt: instant.optional(),
+  exportedAt: instantSchema.optional(),
   timetables: z.array(timetableSchema, missingOrInvalid),
 });
 

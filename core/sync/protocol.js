@@ -1,0 +1,38 @@
+import * as z from 'zod';
+import {
+  customHasMinutes,
+  endsAfterStart,
+  eventFieldSchemas,
+  instantSchema,
+  timetableFieldSchemas,
+} from '../timetable/schema.js';
+
+export const EVENT_UPSERT = 'event:upsert';
+export const EVENT_DELETE = 'event:delete';
+export const TIMETABLE_UPDATE = 'timetable:update';
+/** Sent by the server, with no content, when the members or the invite have changed. */
+export const GROUP_CHANGED = 'group:changed';
+
+export const syncIdSchema = z.string().regex(/^[\x21-\x7e]{1,64}$/, 'must be a short id');
+
+const someOf = (schemas) => z.object(schemas).partial().extend({ updatedAt: instantSchema });
+const message = (shape) =>
+  z.object({ opId: syncIdSchema, groupId: syncIdSchema.optional(), ...shape });
+
+/** What a device may send. The server broadcasts each result under the same name. */
+export const SYNC_MESSAGES = {
+  [EVENT_UPSERT]: message({
+    event: someOf({ ...eventFieldSchemas, seriesId: syncIdSchema })
+      .extend({ id: syncIdSchema })
+      .check(endsAfterStart('startMin', 'endMin'), customHasMinutes),
+  }),
+  [EVENT_DELETE]: message({ event: z.object({ id: syncIdSchema, updatedAt: instantSchema }) }),
+  [TIMETABLE_UPDATE]: message({
+    timetable: someOf(timetableFieldSchemas).check(endsAfterStart('startHour', 'endHour')),
+  }),
+};
+
+/** Sending such an edit again cannot help. After any other failure it stays in the outbox. */
+export const FINAL_REFUSALS = ['badRequest', 'tooManyEvents', 'timetableTooLarge'];
+
+export const stampOf = ({ event, timetable }) => Date.parse((event ?? timetable)?.updatedAt) || 0;

@@ -1,0 +1,98 @@
+import { pick } from '../collections.js';
+import { createTimetable } from '../timetable/create.js';
+import { TIMETABLE_FIELDS, eventSchema } from '../timetable/schema.js';
+import { mergeFields } from './merge.js';
+import { EVENT_DELETE, TIMETABLE_UPDATE, stampOf } from './protocol.js';
+
+/*
+ * A device's copy of a shared timetable is the server's at `revision`, with the outbox laid over it:
+ *   timetable.sync = { uid, revision, clock, outbox, syncedAt, copyId }
+ * `clock` is the latest stamp heard from the server. `copyId` is the id that the timetable takes if
+ * it becomes local, chosen in advance so that two tabs do not each keep a copy.
+ */
+
+const laidOver = (values, { updatedAt, ...changes }) =>
+  mergeFields({ values, stamps: {} }, changes, 0).values;
+
+function withOutbox(timetable, outbox) {
+  const events = new Map(timetable.events.map((event) => [event.id, event]));
+  let fields = pick(timetable, TIMETABLE_FIELDS);
+  for (const op of outbox) {
+    const id = op.event?.id;
+    if (op.type === TIMETABLE_UPDATE) fields = laidOver(fields, op.timetable);
+    else if (op.type === EVENT_DELETE) events.delete(id);
+    else if (events.has(id)) events.set(id, laidOver(events.get(id), op.event));
+    // Less than a whole event is an edit to one that somebody has deleted.
+    else if (eventSchema.safeParse(op.event).success) {
+      events.set(id, { ...op.event, timetableId: timetable.id, updatedBy: timetable.sync.uid });
+    }
+  }
+  const sync = { ...timetable.sync, outbox };
+  return { ...timetable, ...fields, events: [...events.values()], sync };
+}
+
+const withSync = (timetable, sync) => ({ ...timetable, sync: { ...timetable.sync, ...sync } });
+
+/** Events that the server did not change keep their identity, so their blocks do not redraw. */
+function keepUnchanged(events, earlier) {
+  const known = new Map(earlier.map((event) => [event.id, event]));
+  const isSame = (a, b) => b && Object.keys(a).every((key) => a[key] === b[key]);
+  return events.map((event) => (isSame(event, known.get(event.id)) ? known.get(event.id) : event));
+}
+
+/** `snapshot` is the reply of `GET /groups/:id/timetable`. */
+export function takeSnapshot(timetable, { revision, ...snapshot }, now) {
+  const events = keepUnchanged(snapshot.events, timetable.events);
+  const clock = Math.max(...[snapshot, ...events].map((event) => stampOf({ event })));
+  const sync = { ...timetable.sync, revision, clock, syncedAt: now.toISOString() };
+  return withOutbox({ ...snapshot, events, sync }, sync.outbox);
+}
+
+export const startReplica = (snapshot, { uid, newId, now }) =>
+  takeSnapshot({ events: [], sync: { uid, outbox: [], copyId: newId() } }, snapshot, now);
+
+function withNews(timetable, { type, event, timetable: fields }) {
+  if (type === TIMETABLE_UPDATE) return { ...timetable, ...fields };
+  const events = new Map(timetable.events.map((each) => [each.id, each]));
+  if (type === EVENT_DELETE) events.delete(event.id);
+  else events.set(event.id, event);
+  return { ...timetable, events: [...events.values()] };
+}
+
+/** `news` is a broadcast and its `type`. The caller has checked that none was missed before it. */
+export function takeNews(timetable, news, now) {
+  const { clock, outbox } = timetable.sync;
+  const heard = withSync(withNews(timetable, news), {
+    revision: news.revision,
+    clock: Math.max(clock, stampOf(news)),
+    syncedAt: now.toISOString(),
+  });
+  return withOutbox(heard, outbox);
+}
+
+/** Takes an answered edit out of the outbox. */
+export const settleOp = (timetable, { opId }, reply) =>
+  withSync(timetable, {
+    outbox: timetable.sync.outbox.filter((op) => op.opId !== opId),
+    clock: Math.max(timetable.sync.clock, stampOf(reply)),
+  });
+
+/** Joins two tabs' copies: the one further ahead, and every edit that neither has seen answered. */
+export function rebaseReplica(base, mine, theirs) {
+  if (!mine.sync || !theirs.sync) return mine.sync ? mine : theirs;
+  const idsIn = ({ sync }) => new Set(sync?.outbox.map(({ opId }) => opId));
+  const [inBase, inMine, inTheirs] = [base, mine, theirs].map(idsIn);
+  const outbox = [
+    ...theirs.sync.outbox.filter(({ opId }) => inMine.has(opId) || !inBase.has(opId)),
+    ...mine.sync.outbox.filter(({ opId }) => !inTheirs.has(opId) && !inBase.has(opId)),
+  ];
+  return withOutbox(theirs.sync.revision > mine.sync.revision ? theirs : mine, outbox);
+}
+
+/** What stays on the device when the group is gone: everything shown, under new ids. */
+export function localCopyOf(timetable, { newId, now }) {
+  const copy = createTimetable(timetable, { newId, now });
+  const id = timetable.sync?.copyId ?? copy.id;
+  const events = copy.events.map((event) => ({ ...event, timetableId: id }));
+  return { ...copy, id, createdAt: timetable.createdAt, events };
+}
