@@ -1,22 +1,38 @@
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify from 'fastify';
+import accountRoutes from './accounts/routes.js';
 import { openDatabase } from './database/openDatabase.js';
+import familyRoutes from './family/routes.js';
+import { openSockets } from './family/sockets.js';
 import healthRoutes from './health/routes.js';
-import { Refusal, sendError } from './http/errors.js';
+import { sendError } from './http/errors.js';
+import { rateLimited } from './http/guesses.js';
+import { BODY_LIMIT, allowEmptyJson } from './http/jsonBody.js';
 import { loggerOptions } from './http/logger.js';
 import { securityHeaders } from './http/securityHeaders.js';
 import linkRoutes from './links/routes.js';
 import photoRoutes from './photo/routes.js';
+import purchaseRoutes from './purchase/routes.js';
+import statsRoutes from './stats/routes.js';
 import webRoutes from './web/routes.js';
 
-const FEATURES = [healthRoutes, linkRoutes, photoRoutes, webRoutes];
+const FEATURES = [
+  accountRoutes,
+  familyRoutes,
+  healthRoutes,
+  linkRoutes,
+  photoRoutes,
+  purchaseRoutes,
+  statsRoutes,
+  webRoutes,
+];
 
 const UPLOAD_TIMEOUT_MS = 120_000;
 const SHUTDOWN_GRACE_MS = 3000;
 
 /**
- * The whole server, not yet listening. Features find `settings` and `db` on the instance.
+ * The whole server, not yet listening. Features find `settings`, `db` and `sockets` on the instance.
  * Tests pass `parts` to stand in for the log stream or the photo reader.
  */
 export async function createServer(settings, parts = {}) {
@@ -24,6 +40,7 @@ export async function createServer(settings, parts = {}) {
     logger: loggerOptions(settings.logLevel, parts.logStream),
     trustProxy: settings.trustedProxies.length > 0 && settings.trustedProxies,
     requestTimeout: UPLOAD_TIMEOUT_MS,
+    bodyLimit: BODY_LIMIT,
     frameworkErrors: sendError,
   });
   server.decorate('settings', settings);
@@ -33,15 +50,17 @@ export async function createServer(settings, parts = {}) {
   server.addHook('preClose', async () => {
     setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
   });
+  server.decorate('sockets', await openSockets(server));
+  server.decorateRequest('session', null);
   server.setErrorHandler(sendError);
+  allowEmptyJson(server);
 
   await server.register(helmet, securityHeaders(settings));
   // A route opts in with `config.rateLimit`.
   await server.register(rateLimit, {
     global: false,
     allowList: () => !settings.rateLimits,
-    errorResponseBuilder: (request, { after }) =>
-      new Refusal(429, 'rateLimited', `Too many requests. Try again in ${after}.`),
+    errorResponseBuilder: (request, { after }) => rateLimited(after),
   });
   for (const feature of FEATURES) await server.register(feature, parts);
   return server;

@@ -3,8 +3,7 @@ import { dirname } from 'node:path';
 import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
 import { IN_MEMORY } from '../settings.js';
 import { MIGRATIONS } from './migrations/index.js';
-
-const CONNECT_TIMEOUT_MS = 10_000;
+import { openPool } from './openPool.js';
 
 async function sqlite(file) {
   const { default: Database } = await import('better-sqlite3');
@@ -16,13 +15,7 @@ async function sqlite(file) {
   return new SqliteDialect({ database });
 }
 
-async function postgres(connectionString, log) {
-  const { Pool } = await import('pg');
-  const pool = new Pool({ connectionString, connectionTimeoutMillis: CONNECT_TIMEOUT_MS });
-  // The pool replaces an idle connection that drops; unheard, the event would end the process.
-  pool.on('error', (error) => log.warn({ err: error }, 'database connection lost'));
-  return new PostgresDialect({ pool });
-}
+const postgres = async (url, log) => new PostgresDialect({ pool: await openPool(url, log) });
 
 async function migrate(db) {
   const provider = { getMigrations: async () => MIGRATIONS };

@@ -16,7 +16,7 @@ export function checked(schema, value) {
   throw new Refusal(400, 'badRequest', `${path.join('.') || 'body'}: ${message}`);
 }
 
-function asRefusal(error, log) {
+export function asRefusal(error, log) {
   if (error instanceof Refusal) return error;
   const { statusCode, message } = error;
   if (statusCode >= 400 && statusCode < 500) {

@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { Refusal } from '../http/errors.js';
+import { addReads, readsUsed } from './owners.js';
 
 const RETRY_WINDOW_MS = 24 * 60 * 60 * 1000;
 
@@ -11,11 +12,6 @@ export const retryTicket = (key, image) => createHmac('sha256', key).update(imag
 
 const limitReached = (used, limit) =>
   new Refusal(402, 'photoLimit', `All ${limit} photo reads are used.`, { used, limit });
-
-async function readsUsed(db, owner) {
-  const usage = db.selectFrom('photoUsage').select('used').where('owner', '=', owner);
-  return (await usage.executeTakeFirst())?.used ?? 0;
-}
 
 /** Refuses before any work is done. `owner` is any string, such as `install:<uuid>`. */
 export async function checkQuota(db, { owner, limit, ticket }) {
@@ -30,8 +26,11 @@ export async function checkQuota(db, { owner, limit, ticket }) {
   if (!paidFor) throw limitReached(used, limit);
 }
 
-/** Counts a read unless its ticket was counted before, and gives the number used. */
-export async function spendRead(db, { owner, limit, ticket }) {
+/**
+ * Counts a read unless its ticket was counted before, and gives the number used. An account's read
+ * is also noted on the `install` that it came from.
+ */
+export async function spendRead(db, { owner, install, limit, ticket }) {
   await db.deleteFrom('photoRetries').where('expiresAt', '<=', new Date().toISOString()).execute();
 
   return db.transaction().execute(async (transaction) => {
@@ -56,6 +55,7 @@ export async function spendRead(db, { owner, limit, ticket }) {
       .returning('used')
       .executeTakeFirst();
     if (!counted) throw limitReached(await readsUsed(transaction, owner), limit);
+    if (install) await addReads(transaction, install, 1, 1);
     return counted.used;
   });
 }

@@ -2,23 +2,21 @@ import { randomUUID } from 'node:crypto';
 import multipart from '@fastify/multipart';
 import { z } from 'zod';
 import { photoReadLimit } from '#core';
+import { signedIn } from '../accounts/sessions.js';
 import { Refusal, checked } from '../http/errors.js';
+import { PER_ADDRESS } from '../http/guesses.js';
 import { verifyReceipt } from '../purchase/verifyReceipt.js';
+import { accountOwner, installIdOf, installOwner, mergeReads, uuid } from './owners.js';
 import { checkQuota, retryTicket, spendRead } from './quota.js';
 import { createReadQueue } from './readQueue.js';
 import { checkImage, readForm } from './upload.js';
-
-/** Enough for a whole class behind one school address. */
-const rateLimit = { max: 60, timeWindow: '1 minute' };
 
 const READERS = {
   ocr: async () => (await import('./reader/index.js')).createOcrReader(),
   sample: async () => (await import('./sampleReader.js')).createSampleReader(),
 };
 
-const uuid = z.guid('must be a uuid').toLowerCase();
 const HEADERS = z.object({
-  'x-install-id': uuid,
   'idempotency-key': uuid.default(() => randomUUID()),
 });
 const FIELDS = z.object({
@@ -28,6 +26,19 @@ const FIELDS = z.object({
     .catch(undefined),
   receipt: z.string().optional(),
 });
+
+/** Whose reads a request spends: the account's if it carries a token, or else the install's. */
+async function payerOf(request) {
+  const installId = installIdOf(request);
+  const install = installId && installOwner(installId);
+  if (!request.headers.authorization) {
+    if (install) return { owner: install };
+    throw new Refusal(400, 'badRequest', 'x-install-id: send it, or a bearer token');
+  }
+  await signedIn(request);
+  await mergeReads(request.server.db, request.session.uid, installId);
+  return { owner: accountOwner(request.session.uid), install };
+}
 
 function whileConnected(reply) {
   const connection = new AbortController();
@@ -49,16 +60,18 @@ export default async function photoRoutes(server, { photoReader, photoTimeoutMs 
 
   await server.register(multipart);
 
-  server.post('/import/photo', { config: { rateLimit } }, async (request, reply) => {
+  server.post('/import/photo', { config: PER_ADDRESS }, async (request, reply) => {
     const signal = whileConnected(reply);
     const headers = checked(HEADERS, request.headers);
+    const payer = await payerOf(request);
     const { image, ...fields } = await readForm(request);
     const { lang, receipt } = checked(FIELDS, fields);
     await checkImage(image);
 
+    const purchased = request.session?.purchaseId || verifyReceipt(receipt, settings).purchased;
     const claim = {
-      owner: `install:${headers['x-install-id']}`,
-      limit: photoReadLimit(verifyReceipt(receipt, settings).purchased),
+      ...payer,
+      limit: photoReadLimit(Boolean(purchased)),
       ticket: retryTicket(headers['idempotency-key'], image),
     };
     await checkQuota(db, claim);

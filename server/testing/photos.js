@@ -14,7 +14,11 @@ export function photoSender(url, installId = randomUUID()) {
     for (const [name, value] of Object.entries(fields)) body.append(name, value);
     const response = await fetch(`${url}/import/photo`, {
       method: 'POST',
-      headers: { 'X-Install-Id': installId, ...(key && { 'Idempotency-Key': key }), ...headers },
+      headers: {
+        ...(installId && { 'X-Install-Id': installId }),
+        ...(key && { 'Idempotency-Key': key }),
+        ...headers,
+      },
       body,
       signal,
     });

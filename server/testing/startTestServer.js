@@ -12,7 +12,7 @@ async function administer(statement) {
 }
 
 /** An empty database: PostgreSQL when TEST_DATABASE_URL is set, otherwise SQLite in memory. */
-async function freshDatabase() {
+export async function freshDatabase() {
   if (!process.env.TEST_DATABASE_URL) return { env: { DATA_DIR: IN_MEMORY }, drop() {} };
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name}`);

@@ -1,0 +1,145 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+import { addPerson, caller, connect, nextMessage } from '../testing/people.js';
+import { photoSender, repeat } from '../testing/photos.js';
+import { startTestServer } from '../testing/startTestServer.js';
+
+const MINA = { username: '미나Kim', password: 'correct horse' };
+const receipt = 'local-test-receipt';
+const outcome = ({ status, error }) => [status, error];
+const accountOf = (url, { token }) => caller(url, token)('GET /auth/account');
+
+test('signing up, in and out, with no secret stored or logged', async (t) => {
+  const { url, server, logs } = await startTestServer(t);
+  const call = caller(url);
+  const first = await call('POST /auth/signup', MINA);
+  const again = await call('POST /auth/signup', { ...MINA, username: ' 미나kim' });
+  assert.deepEqual(outcome(again), [409, 'usernameTaken']);
+  for (const bad of [{ password: 'short' }, { username: 'a b' }, { username: ['x'] }]) {
+    assert.deepEqual(outcome(await call('POST /auth/signup', { ...MINA, ...bad })), [
+      400,
+      'badRequest',
+    ]);
+  }
+  for (const wrong of [{ password: 'x' }, { username: 'nobody' }]) {
+    const reply = await call('POST /auth/signin', { ...MINA, ...wrong });
+    assert.deepEqual(outcome(reply), [401, 'wrongPassword']);
+  }
+  const second = await call('POST /auth/signin', { ...MINA, username: '미나KIM' });
+  assert.equal(second.uid, first.uid);
+
+  const rows = ['accounts', 'sessions'].map((table) =>
+    server.db.selectFrom(table).selectAll().execute(),
+  );
+  const kept = JSON.stringify([await Promise.all(rows), logs]);
+  for (const secret of [MINA.password, first.token, first.recoveryCode])
+    assert.ok(!kept.includes(secret));
+
+  const cut = nextMessage(await connect(url, second.token), 'disconnect');
+  await caller(url, second.token)('POST /auth/signout');
+  await cut;
+  assert.deepEqual(outcome(await accountOf(url, second)), [401, 'unauthorized']);
+  assert.equal((await accountOf(url, first)).username, MINA.username);
+});
+
+test('a token in use is renewed, and an idle one expires', async (t) => {
+  const running = await startTestServer(t);
+  const { db } = running.server;
+  const person = await addPerson(running);
+  const expireIn = (ms) =>
+    db
+      .updateTable('sessions')
+      .set({ expiresAt: new Date(Date.now() + ms).toISOString() })
+      .execute();
+  await expireIn(60_000);
+  await person.call('GET /auth/account');
+  const { expiresAt } = await db.selectFrom('sessions').selectAll().executeTakeFirst();
+  assert.ok(Date.parse(expiresAt) > Date.now() + 80 * 86_400_000);
+  await expireIn(-1);
+  assert.equal((await person.call('GET /auth/account')).status, 401);
+  await assert.rejects(person.connect(), /unauthorized/);
+});
+
+test('a recovery code works once, sets the password and ends other sessions', async (t) => {
+  const { url } = await startTestServer(t);
+  const call = caller(url);
+  const first = await call('POST /auth/signup', MINA);
+  const fresh = { ...MINA, password: 'a new password' };
+  const form = { ...fresh, recoveryCode: first.recoveryCode.toLowerCase().replaceAll('-', ' ') };
+  const recovered = await call('POST /auth/recover', form);
+  assert.notEqual(recovered.recoveryCode, first.recoveryCode);
+  assert.equal((await accountOf(url, recovered)).uid, first.uid);
+  assert.equal((await accountOf(url, first)).status, 401);
+  assert.deepEqual(outcome(await call('POST /auth/recover', form)), [401, 'wrongRecoveryCode']);
+  assert.equal((await call('POST /auth/signin', MINA)).status, 401);
+  assert.equal((await call('POST /auth/signin', fresh)).status, 200);
+});
+
+test('deleting an account takes its password, and takes its group along', async (t) => {
+  const running = await startTestServer(t);
+  const { token } = await caller(running.url)('POST /auth/signup', MINA);
+  const call = caller(running.url, token);
+  await call('POST /entitlement/verify', { receipt });
+  const { inviteCode } = await call('POST /groups', { name: 'Kims', timetable: { name: 'Mina' } });
+  const member = await addPerson(running);
+  await member.call('POST /groups/join', { inviteCode });
+  const cut = nextMessage(await member.connect(), 'disconnect');
+
+  assert.deepEqual(outcome(await call('DELETE /auth/account', { password: 'x' })), [
+    403,
+    'wrongPassword',
+  ]);
+  assert.equal((await call('DELETE /auth/account', MINA)).status, 200);
+  await cut;
+  assert.equal((await call('GET /auth/account')).status, 401);
+  assert.equal((await member.call('GET /auth/account')).group, null);
+});
+
+test('guessing a password or an invite code is cut off after ten tries', async (t) => {
+  const running = await startTestServer(t, { env: { RATE_LIMITS: 'on' } });
+  const person = await addPerson(running);
+  const guesses = [
+    () => caller(running.url)('POST /auth/signin', MINA),
+    () => person.call('POST /groups/join', { inviteCode: randomUUID() }),
+  ];
+  for (const guess of guesses) {
+    const replies = await repeat(12, guess);
+    assert.equal(replies.filter(({ error }) => error === 'rateLimited').length, 2);
+  }
+  const other = await caller(running.url)('POST /auth/signin', { ...MINA, username: 'other' });
+  assert.equal(other.status, 401);
+});
+
+test('a receipt is honoured only where test purchases are on, and a bad one changes nothing', async (t) => {
+  const { call } = await addPerson(await startTestServer(t));
+  assert.equal((await call('POST /entitlement/verify', { receipt })).purchased, true);
+  assert.equal((await call('POST /entitlement/verify', { receipt: 'made-up' })).purchased, false);
+  assert.equal((await call('GET /auth/account')).purchased, true);
+
+  const other = await addPerson(await startTestServer(t, { env: { TEST_PURCHASES: 'off' } }));
+  assert.equal((await other.call('POST /entitlement/verify', { receipt })).purchased, false);
+});
+
+test('photo counts merge once at sign-in, and no change of account gives fresh reads', async (t) => {
+  const { url } = await startTestServer(t);
+  const [phone, tablet] = [randomUUID(), randomUUID()];
+  const from = (installId) => caller(url, null, { 'x-install-id': installId });
+  await repeat(2, photoSender(url, phone));
+  await photoSender(url, tablet)();
+  await from(phone)('POST /auth/signup', MINA);
+  await from(tablet)('POST /auth/signin', MINA);
+  const session = await from(tablet)('POST /auth/signin', MINA);
+  assert.equal((await accountOf(url, session)).photoReads, 3);
+
+  const headers = { authorization: `Bearer ${session.token}` };
+  assert.equal((await photoSender(url, phone)({ headers })).used, 4);
+  const second = await from(phone)('POST /auth/signup', { ...MINA, username: 'second' });
+  assert.equal((await accountOf(url, second)).photoReads, 3);
+  assert.equal((await photoSender(url, phone)()).used, 4);
+
+  await caller(url, session.token)('POST /entitlement/verify', { receipt });
+  const { used, limit } = await photoSender(url, null)({ headers });
+  assert.deepEqual([used, limit], [5, 50]);
+  assert.equal((await photoSender(url)({ headers: { authorization: 'Bearer old' } })).status, 401);
+});

@@ -1,0 +1,55 @@
+import { daysFromNow } from '../database/expiry.js';
+import { Refusal } from '../http/errors.js';
+import { digest, randomText } from './secrets.js';
+
+const IDLE_DAYS = 90;
+const SESSIONS_PER_ACCOUNT = 20;
+
+export const unauthorized = () => new Refusal(401, 'unauthorized', 'Sign in first.');
+
+/** A new token. Only its hash is stored, and the account's longest-idle session makes room. */
+export async function startSession(db, uid) {
+  const token = randomText(32);
+  const session = { tokenHash: digest(token), uid, expiresAt: daysFromNow(IDLE_DAYS) };
+  await db.insertInto('sessions').values(session).execute();
+  const newest = db
+    .selectFrom('sessions')
+    .select('tokenHash')
+    .where('uid', '=', uid)
+    .orderBy('expiresAt', 'desc')
+    .limit(SESSIONS_PER_ACCOUNT);
+  await db
+    .deleteFrom('sessions')
+    .where('uid', '=', uid)
+    .where('tokenHash', 'not in', newest)
+    .execute();
+  return token;
+}
+
+/** `{ uid, username, purchaseId, tokenHash }` for a live token, whose life it extends. */
+export async function findSession(db, token) {
+  if (typeof token !== 'string') throw unauthorized();
+  const tokenHash = digest(token);
+  const session = await db
+    .selectFrom('sessions')
+    .innerJoin('accounts', 'accounts.uid', 'sessions.uid')
+    .select(['accounts.uid', 'username', 'purchaseId', 'tokenHash', 'expiresAt'])
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', daysFromNow(0))
+    .executeTakeFirstOrThrow(unauthorized);
+  if (session.expiresAt < daysFromNow(IDLE_DAYS - 1)) {
+    const expiresAt = daysFromNow(IDLE_DAYS);
+    await db
+      .updateTable('sessions')
+      .set({ expiresAt })
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return session;
+}
+
+/** A hook that sets `request.session`. It runs before a body is read. */
+export async function signedIn(request) {
+  const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+  request.session = await findSession(request.server.db, token);
+}

@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { MOST_MEMBERS, pick } from '#core';
+import { randomText } from '../accounts/secrets.js';
+import { Refusal } from '../http/errors.js';
+import { firstRecords } from './records.js';
+
+const GROUP_FIELDS = ['id', 'ownerUid', 'name', 'inviteCode', 'timetableId'];
+
+/** 128 bits, in 22 characters. */
+const newInviteCode = () => randomText(16);
+
+export const notMember = () => new Refusal(403, 'notMember', 'You are not in this group.');
+const inAnotherGroup = () => new Refusal(409, 'inAnotherGroup', 'You are already in a group.');
+const inviteExpired = () => new Refusal(404, 'inviteExpired', 'This invite has expired.');
+
+/** The spec's FamilyGroup, with the members' names, or null. */
+export async function groupOfMember(db, uid) {
+  const rows = await db
+    .selectFrom('members as me')
+    .innerJoin('familyGroups', 'familyGroups.id', 'me.groupId')
+    .innerJoin('members', 'members.groupId', 'me.groupId')
+    .innerJoin('accounts', 'accounts.uid', 'members.uid')
+    .select([...GROUP_FIELDS, 'members.uid', 'username'])
+    .where('me.uid', '=', uid)
+    .orderBy('members.joinedAt')
+    .execute();
+  if (rows.length === 0) return null;
+  const members = rows.map((row) => pick(row, ['uid', 'username']));
+  return { ...pick(rows[0], GROUP_FIELDS), memberUids: rows.map((row) => row.uid), members };
+}
+
+/**
+ * The group's row, held until the transaction ends, so that its edits and its changes of members
+ * happen one at a time. An update that changes nothing is the lock that both databases have.
+ */
+export const lockGroup = (transaction, column, value, missing = notMember) =>
+  transaction
+    .updateTable('familyGroups')
+    .set((row) => ({ revision: row.ref('revision') }))
+    .where(column, '=', value)
+    .returningAll()
+    .executeTakeFirstOrThrow(missing);
+
+const insertOnce = (transaction, table, row) =>
+  transaction
+    .insertInto(table)
+    .values(row)
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirstOrThrow(inAnotherGroup);
+
+const addMember = (transaction, groupId, uid) =>
+  insertOnce(transaction, 'members', { uid, groupId, joinedAt: new Date().toISOString() });
+
+export function createGroup(db, ownerUid, { name, timetable }) {
+  const id = randomUUID();
+  const timetableId = timetable.id ?? randomUUID();
+  const { record, eventRows } = firstRecords(timetable, { groupId: id, uid: ownerUid });
+  return db.transaction().execute(async (transaction) => {
+    await insertOnce(transaction, 'familyGroups', {
+      id,
+      ownerUid,
+      name,
+      timetableId,
+      inviteCode: newInviteCode(),
+      timetable: JSON.stringify(record),
+      revision: 0,
+      createdAt: timetable.createdAt ?? new Date().toISOString(),
+    });
+    await addMember(transaction, id, ownerUid);
+    if (eventRows.length) await transaction.insertInto('sharedEvents').values(eventRows).execute();
+    return groupOfMember(transaction, ownerUid);
+  });
+}
+
+/** Joining one's own group again changes nothing, so a lost reply can be retried. */
+export const joinGroup = (db, uid, inviteCode) =>
+  db.transaction().execute(async (transaction) => {
+    const { id, ownerUid } = await lockGroup(transaction, 'inviteCode', inviteCode, inviteExpired);
+    const { memberUids } = await groupOfMember(transaction, ownerUid);
+    if (!memberUids.includes(uid)) {
+      if (memberUids.length >= MOST_MEMBERS) {
+        throw new Refusal(409, 'groupFull', `A group holds ${MOST_MEMBERS} members.`);
+      }
+      await addMember(transaction, id, uid);
+    }
+    return groupOfMember(transaction, uid);
+  });
+
+export const regenerateInvite = (db, id) =>
+  db
+    .updateTable('familyGroups')
+    .set({ inviteCode: newInviteCode() })
+    .where('id', '=', id)
+    .execute();
+
+/** Someone who is removed must not walk back in, so the link changes too. */
+export const dropMember = (db, id, uid, { isRemoved }) =>
+  db.transaction().execute(async (transaction) => {
+    await lockGroup(transaction, 'id', id);
+    await transaction
+      .deleteFrom('members')
+      .where((where) => where.and({ groupId: id, uid }))
+      .execute();
+    if (isRemoved) await regenerateInvite(transaction, id);
+  });

@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import { LIMITS, syncIdSchema, timetableFieldSchemas, timetableSchema } from '#core';
+import { signedIn } from '../accounts/sessions.js';
+import { Refusal, checked, notFound } from '../http/errors.js';
+import { PER_ADDRESS, limitGuesses } from '../http/guesses.js';
+import {
+  createGroup,
+  dropMember,
+  groupOfMember,
+  joinGroup,
+  notMember,
+  regenerateInvite,
+} from './groups.js';
+import { readTimetable } from './records.js';
+
+function hasUsableIds({ id, events }) {
+  const ids = [id, ...events.map((event) => event.id)].filter((each) => each !== undefined);
+  return new Set(ids).size === ids.length && z.array(syncIdSchema).safeParse(ids).success;
+}
+
+// PostgreSQL's text cannot hold a NUL. A timetable's own text is stored as JSON, which escapes it.
+const withoutNul = (text) => text.replaceAll('\0', '\ufffd');
+
+const CREATE = z.object({
+  name: timetableFieldSchemas.name.transform(withoutNul),
+  timetable: timetableSchema.refine(hasUsableIds, 'ids must be short and differ'),
+});
+const JOIN = z.object({ inviteCode: z.string().max(100).transform(withoutNul) });
+
+const ownerOnly = () => new Refusal(403, 'notOwner', 'Only the owner of the group can do this.');
+
+async function hasPurchased({ session }) {
+  if (!session.purchaseId) throw new Refusal(403, 'purchaseNeeded', 'A group needs the purchase.');
+}
+
+export default async function familyRoutes(server) {
+  const { db, sockets } = server;
+  const guess = limitGuesses(server);
+  server.addHook('onRequest', signedIn);
+
+  /** A group that does not exist is refused like someone else's. */
+  async function joinedGroup({ session, params }) {
+    const group = await groupOfMember(db, session.uid);
+    if (group?.id !== params.id) throw notMember();
+    return group;
+  }
+
+  async function ownedGroup(request) {
+    const group = await joinedGroup(request);
+    if (group.ownerUid !== request.session.uid) throw ownerOnly();
+    return group;
+  }
+
+  function announced(group) {
+    sockets.groupChanged(group);
+    return group;
+  }
+
+  const creating = { config: PER_ADDRESS, bodyLimit: LIMITS.fileBytes, onRequest: hasPurchased };
+  server.post('/groups', creating, async ({ session, body }) =>
+    announced(await createGroup(db, session.uid, checked(CREATE, body))),
+  );
+
+  server.post('/groups/join', { config: PER_ADDRESS }, async ({ session, body }, reply) => {
+    const { inviteCode } = checked(JOIN, body);
+    return announced(await guess(reply, session.uid, () => joinGroup(db, session.uid, inviteCode)));
+  });
+
+  server.get('/groups/:id/timetable', async (request) =>
+    readTimetable(db, (await joinedGroup(request)).id),
+  );
+
+  server.post('/groups/:id/regenerate', async (request) => {
+    await regenerateInvite(db, (await ownedGroup(request)).id);
+    return announced(await ownedGroup(request));
+  });
+
+  server.delete('/groups/:id/members/:uid', async (request) => {
+    const { uid } = request.params;
+    const isRemoved = uid !== request.session.uid;
+    const group = await (isRemoved ? ownedGroup : joinedGroup)(request);
+    if (uid === group.ownerUid) {
+      throw new Refusal(409, 'ownerCannotLeave', 'The owner deletes the group instead.');
+    }
+    if (!group.memberUids.includes(uid)) throw notFound();
+    await dropMember(db, group.id, uid, { isRemoved });
+    sockets.cutAccounts([uid]);
+    announced(group);
+    return isRemoved ? ownedGroup(request) : {};
+  });
+
+  server.delete('/groups/:id', async (request) => {
+    const { id, memberUids } = await ownedGroup(request);
+    await db.deleteFrom('familyGroups').where('id', '=', id).execute();
+    sockets.cutAccounts(memberUids);
+    return {};
+  });
+}

@@ -1,0 +1,80 @@
+import fastq from 'fastq';
+import { Server } from 'socket.io';
+import { GROUP_CHANGED, SYNC_MESSAGES } from '#core';
+import { findSession } from '../accounts/sessions.js';
+import { sweepDaily } from '../database/expiry.js';
+import { Refusal, asRefusal, checked } from '../http/errors.js';
+import { applyOp } from './applyOp.js';
+import { joinServers } from './joinServers.js';
+
+/** A valid edit is under 3 kB. A message over this ends its connection. */
+const MESSAGE_BYTES = 64 * 1024;
+/** The app sends one edit at a time. */
+const MOST_WAITING = 500;
+
+// Edits go to the sessions that the database names, so no room has to follow a group's members.
+const sessionRoom = (tokenHash) => `session:${tokenHash}`;
+const accountRoom = (uid) => `account:${uid}`;
+
+function serve(socket, { io, db, log }) {
+  const { session } = socket;
+  socket.join([sessionRoom(session.tokenHash), accountRoom(session.uid)]);
+
+  const inOrder = fastq.promise(async ({ type, payload }) => {
+    const message = checked(SYNC_MESSAGES[type], payload);
+    const { result, listeners } = await applyOp(db, session, type, message);
+    if (listeners) io.to(listeners.map(sessionRoom)).emit(type, result);
+    return { ok: true, ...result };
+  }, 1);
+
+  async function take(type, payload) {
+    if (inOrder.length() < MOST_WAITING) return inOrder.push({ type, payload });
+    throw new Refusal(429, 'rateLimited', 'Wait for the earlier edits to be acknowledged.');
+  }
+
+  for (const type of Object.keys(SYNC_MESSAGES)) {
+    socket.on(type, async (...parts) => {
+      const reply = await take(type, parts[0]).catch((error) => {
+        const { code, message } = asRefusal(error, log);
+        return { ok: false, error: code, message };
+      });
+      if (typeof parts.at(-1) === 'function') parts.at(-1)(reply);
+    });
+  }
+}
+
+/** Adds socket.io to the server, and gives what the routes need to reach connected devices. */
+export async function openSockets(server) {
+  const { db, log, settings } = server;
+  const io = new Server(server.server, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MESSAGE_BYTES,
+  });
+  const leave = settings.databaseUrl && (await joinServers(io, settings.databaseUrl, log));
+  await sweepDaily(server, 'appliedOps');
+
+  io.use((socket, next) =>
+    findSession(db, socket.handshake.auth.token).then(
+      (session) => {
+        socket.session = session;
+        next();
+      },
+      (error) => next(new Error(asRefusal(error, log).code)),
+    ),
+  );
+  io.on('connection', (socket) => serve(socket, { io, db, log }));
+
+  // Not `io.close()`, which would also close the HTTP server under Fastify.
+  server.addHook('preClose', async () => void io.engine.close());
+  server.addHook('onClose', async () => {
+    await io.sockets.adapter.close();
+    await leave?.();
+  });
+
+  return {
+    groupChanged: ({ memberUids }) => io.to(memberUids.map(accountRoom)).emit(GROUP_CHANGED),
+    cutAccounts: (uids) => io.in(uids.map(accountRoom)).disconnectSockets(true),
+    cutSession: (tokenHash) => io.in(sessionRoom(tokenHash)).disconnectSockets(true),
+  };
+}
