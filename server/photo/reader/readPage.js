@@ -4,9 +4,10 @@ import { unstacked } from './ocr/frame.js';
 import { detectText } from './ocr/paddle.js';
 import { legibility, readLines } from './ocr/readLines.js';
 import { turn } from './picture/cv.js';
-import { cutLines, marginOf } from './picture/lines.js';
+import { cutLines } from './picture/lines.js';
 import { findMarks } from './picture/marks.js';
-import { findRules } from './picture/rules.js';
+import { marginOf } from './picture/pieces.js';
+import { findEdges, withoutLetters } from './picture/rules.js';
 
 // More than any timetable holds; a page of a book would otherwise take a minute.
 const MOST_LINES = 450;
@@ -14,8 +15,10 @@ const MOST_LINES = 450;
 async function findLines(picture) {
   const cores = await detectText(picture);
   const texts = cores.map((core) => grow(core, marginOf(core), picture));
-  const rules = findRules(picture, texts);
-  return { picture, rules, lines: cutLines(picture, cores, rules) };
+  const edges = findEdges(picture);
+  const lines = cutLines(picture, cores, withoutLetters(edges, texts));
+  const tight = lines.map((line) => grow(line, 2, picture));
+  return { picture, lines, rules: withoutLetters(edges, texts, tight) };
 }
 
 /** How many quarter turns clockwise make the writing upright. */

@@ -14,8 +14,11 @@ export function withTimes(bands) {
   const starts = risingMinutes(bands.map(({ times }) => times[0]));
   const ends = bands.map(({ times }, index) => {
     if (!ranged || times.length < 2) return null;
-    const end = endAfter(starts[index] ?? starts[index - 1] ?? 0, times.at(-1));
-    return end > (starts[index + 1] ?? Infinity) + 15 ? null : end;
+    const next = starts[index + 1] ?? Infinity;
+    const fitting = [times.at(-1), ...(times.at(-1).also ?? [])]
+      .map((time) => endAfter(starts[index] ?? starts[index - 1] ?? 0, time))
+      .filter((end) => end !== null && end <= next + 15);
+    return fitting.find((end) => end === next) ?? fitting[0] ?? null;
   });
   const known = (values) => values.filter((value) => !Number.isNaN(value));
   const lengths = known(ends.map((end, index) => (end ?? NaN) - (starts[index] ?? NaN)));

@@ -3,7 +3,7 @@ import { around, midY, sharedY } from '../geometry.js';
 import { best, interpolate, longestChain, median, neighbours, runsOf } from '../numbers.js';
 import { readHeading } from '../words/times.js';
 import { inReadingOrder } from './reading.js';
-import { wallAfter, wallBefore, wallsAlong } from './walls.js';
+import { wallAfter, wallBefore, wallsAlong } from '../walls.js';
 
 const says = ({ times, period }) => times.length > 0 || period !== null;
 const timeCount = (labels) => labels.flatMap(({ times }) => times).length;
@@ -48,7 +48,12 @@ function bandOf(labels, all) {
   return {
     y: midY(box),
     text: ordered.map(({ text }) => text).join(' '),
-    times: joined.times.length >= times.length ? joined.times : times,
+    times:
+      joined.times.length > times.length ||
+      (joined.times.length === times.length &&
+        joined.times.some(({ fixed }, i) => fixed !== times[i].fixed))
+        ? joined.times
+        : times,
     period: best(numbers, ({ bare, sure }) => sure - Number(bare))?.period ?? joined.period,
     sure: Math.min(1, ...labels.filter((label) => label.times.length).map(({ sure }) => sure)),
   };
@@ -80,7 +85,7 @@ function numbered(bands, { top, spots }) {
     const spot = nearest(spots);
     const beyond = period > read.at(-1).period;
     if (timed) timed.period = period;
-    else if (beyond && !spot) break;
+    else if (beyond && (!spot || timeCount(result) >= read.length)) break;
     else if (y > top) result.push({ y: spot?.y ?? y, text: '', times: [], period, sure: 1 });
   }
   return result.sort((a, b) => a.y - b.y);
@@ -116,7 +121,10 @@ export function findBands(page, axis, gutter, laneWalls) {
     .sort((a, b) => a.y - b.y);
   const spots = gutter
     .filter((line) => line.x1 > x0 && line.x0 < x1 && !isBreakTitle(line.text))
-    .filter(({ text, sure }) => text.length <= 1 || sure < 0.8 || /^\d/.test(text))
+    .filter(
+      ({ text, sure }) =>
+        text.length <= 1 || (text.length <= 4 && (sure < 0.8 || /^\d/.test(text))),
+    )
     .map((line) => ({ y: midY(line) }));
   return withExtents(numbered(bands, { top: axis.top, spots }), walls);
 }

@@ -1,7 +1,7 @@
 import { groupBy } from '#core';
 import { height, midX, midY, shared, width } from '../geometry.js';
 import { best } from '../numbers.js';
-import { wallAfter, wallBefore, wallsAcross, wallsAlong } from './walls.js';
+import { wallAfter, wallBefore, wallsAcross, wallsAlong } from '../walls.js';
 
 /** A line drawn inside a card, such as one under its title, reaches neither of the card's sides. */
 function isInsideCard(wall, left, right) {

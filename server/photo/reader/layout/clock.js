@@ -34,7 +34,7 @@ export function spanOf([from, to], near = 13.5 * 60) {
  */
 export function risingMinutes(times) {
   const options = times.flatMap((time, index) =>
-    time ? meanings(time).map((minute) => ({ minute, index })) : [],
+    time ? [time, ...(time.also ?? [])].flatMap(meanings).map((minute) => ({ minute, index })) : [],
   );
   const chain = longestChain(
     options,

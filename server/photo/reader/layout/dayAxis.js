@@ -2,7 +2,7 @@
 import { around, height, midX, midY, sharedX, sharedY, width } from '../geometry.js';
 import { best, interpolate, longestChain, median, neighbours, sum } from '../numbers.js';
 import { dayOfHeading } from '../words/days.js';
-import { wallsAlong } from './walls.js';
+import { wallsAlong } from '../walls.js';
 
 const inLine = (a, b) => sharedY(a, b) > Math.min(height(a), height(b)) * 0.3;
 
@@ -25,7 +25,10 @@ function withUnreadDays(headings, page) {
   const linesNear = (day) =>
     page.lines.filter((line) => Math.abs(midX(line) - placeOf(day)) < pitch * 0.35);
   const isUnread = (line, day) =>
-    day <= 5 || line.sure < 0.8 || line.text.length <= Math.min(3, headings[0].text.length);
+    day <= 5 ||
+    (Math.abs(line.text.length - headings[0].text.length) <= 1 &&
+      line.sure < 0.95 &&
+      Math.abs(width(line) / width(headings.at(-1)) - 1) < 0.3);
   const all = [];
   for (let day = Math.min(1, first); day <= (first ? 7 : 6); day++) {
     const read = headings.find((heading) => heading.day === day);

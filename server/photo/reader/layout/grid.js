@@ -1,6 +1,6 @@
 import { isBreakTitle } from '#core';
-import { around, height, midX, midY, shared, transpose, width } from '../geometry.js';
-import { median, runsOf } from '../numbers.js';
+import { around, height, midX, midY, shared, sharedX, transpose, width } from '../geometry.js';
+import { median, runsOf, sum } from '../numbers.js';
 import { readHeading, timesIn } from '../words/times.js';
 import { findBands } from './bands.js';
 import { withTimes } from './bandTimes.js';
@@ -22,7 +22,15 @@ function readLabel(line) {
   const headings = [line.text, ...line.others].map(readHeading);
   const saying = ({ times, period }) => times.length || period !== null;
   const trusted = line.sure > 0.9 && line.text.length > 1 ? headings.slice(0, 1) : headings;
-  return { ...line, ...(trusted.find(saying) ?? headings[0]) };
+  const heading = trusted.find(saying) ?? headings[0];
+  const alike = trusted.filter(({ times }) => times.length === heading.times.length);
+  const times = heading.times.map((time, index) => ({
+    ...time,
+    also: alike.map((other) => other.times[index]),
+  }));
+  // An icon or a speck is easily taken for a digit.
+  const period = heading.bare && line.sure < 0.6 ? null : heading.period;
+  return { ...line, ...heading, times, period, bare: heading.bare && period !== null };
 }
 
 /** The headings of the time axis, which stand before the first day, or else after the last. */
@@ -34,7 +42,13 @@ function findGutter(page, { lanes, middle }) {
       .map(readLabel);
   const before = beside(lanes[0].x0 - reach, lanes[0].x0);
   const useful = before.some(({ times, period }) => times.length || period !== null);
-  return useful ? before : beside(lanes.at(-1).x1, lanes.at(-1).x1 + reach / 2);
+  const labels = useful ? before : beside(lanes.at(-1).x1, lanes.at(-1).x1 + reach / 2);
+  // Headings stand in columns; a number in a menu beside the table does not.
+  const saying = labels.filter(({ times, period }) => times.length || period !== null);
+  const peers = (label) =>
+    sum(saying.filter((other) => sharedX(label, other) > -4).map(({ sure }) => sure ** 2));
+  const most = Math.max(...saying.map(peers));
+  return labels.filter((label) => peers(label) > most * 0.3);
 }
 
 /** Blocks are drawn a little inside their times, and most times are round ones. */
@@ -44,8 +58,11 @@ function roundMinute(minute, slack) {
 }
 
 function placeOnRuler(cells, ruler) {
+  const isBoxed = ({ open, lane }) => width(open) < width(lane) * 2.5;
+  const boxed = cells.filter(isBoxed).length > cells.length / 2;
   const slack = Math.min(5, (4 * ruler.step) / ruler.pitch);
   return cells
+    .filter((cell) => !boxed || isBoxed(cell))
     .filter((cell) => cell.y0 > ruler.top && cell.y0 < ruler.bottom && Number.isFinite(cell.y1))
     .map((cell) => {
       const [start, end] = [cell.y0 - 1, cell.y1 + 1].map((y) =>

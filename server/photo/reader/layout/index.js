@@ -21,7 +21,7 @@ function withPrintedTimes({ when, times }) {
 /** A cell under another is a lesson of its own only if its title also heads a cell elsewhere. */
 function withDetailsJoined(cells) {
   const stem = ({ title }) => subjectKey(title).replace(/\(.*/, '');
-  const titles = new Set(cells.filter(({ under }) => !under).map(stem));
+  const titles = new Set(cells.filter(({ under, when }) => !under && when).map(stem));
   const isDetail = (cell) =>
     cell.under &&
     !titles.has(stem(cell)) &&
@@ -42,7 +42,8 @@ function withDetailsJoined(cells) {
 }
 
 function lessonsOf(entries) {
-  const cells = entries.flatMap(({ location, listed, ...entry }) => {
+  const cells = entries.flatMap(({ location, ...entry }) => {
+    const { listed } = entry;
     const cell = readCell(entry.lines, entry.box);
     if (!cell) return [];
     const fromList = listed && { times: [], raw: listed.map(({ text }) => text).join(' ') };
@@ -86,8 +87,12 @@ function rowsOf(lesson) {
 }
 
 /** A break is worth a row only where it has a day's own cell and a time. */
-const isFiller = ({ title, days, when }) =>
-  isBreakTitle(title) && (days.length > 1 || when.start === null || when.doubts.length > 0);
+const isFiller = ({ title, days, when }, lessons) =>
+  isBreakTitle(title) &&
+  (days.length > 1 ||
+    lessons.filter((other) => other.when.start === when.start).length < 2 ||
+    when.start === null ||
+    when.doubts.length > 0);
 
 /** Turns a page's text and rules into rows, with boxes in its pixels; none without a timetable. */
 export function rowsOfPage(page) {
@@ -97,7 +102,7 @@ export function rowsOfPage(page) {
   const lessons =
     usable(grid) >= Math.min(4, usable(list)) && usable(grid) * 2 >= usable(list) ? grid : list;
   return agreeOnTitles(lessons)
-    .filter((lesson) => !isFiller(lesson))
+    .filter((lesson) => !isFiller(lesson, lessons))
     .flatMap(rowsOf)
     .sort(
       (a, b) =>

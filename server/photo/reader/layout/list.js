@@ -5,7 +5,7 @@ import { isRoom } from '../words/details.js';
 import { timesIn } from '../words/times.js';
 import { spanOf } from './clock.js';
 import { inReadingOrder } from './reading.js';
-import { hasWallBetween, wallsAlong } from './walls.js';
+import { hasWallBetween, wallsAlong } from '../walls.js';
 
 const TITLE_HEADING =
   /^(course|class|subject|module|unit)?\s?(title|name)$|^(subject|activity)$|과목\s?명|강[의좌]명|^교?과목$|(科目|授業|講義)名|^(授業)?科目$/i;

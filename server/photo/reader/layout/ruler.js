@@ -1,7 +1,7 @@
 import { midY } from '../geometry.js';
 import { best, interpolate, median, neighbours } from '../numbers.js';
 import { HALF_DAY } from './clock.js';
-import { wallsAcross, wallsAlong } from './walls.js';
+import { wallsAcross, wallsAlong } from '../walls.js';
 
 const EARLIEST_HOUR = 5;
 const onClockFace = (minutes) => ((minutes % HALF_DAY) + HALF_DAY) % HALF_DAY;

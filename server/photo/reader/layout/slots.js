@@ -3,7 +3,7 @@ import { around, height, midY, shared, sharedY, width } from '../geometry.js';
 import { best, median, neighbours, runsOf } from '../numbers.js';
 import { withExtents } from './bands.js';
 import { inReadingOrder } from './reading.js';
-import { hasWallBetween, wallsAcross } from './walls.js';
+import { hasWallBetween, wallsAcross } from '../walls.js';
 
 const textOf = (lines) =>
   inReadingOrder(lines)

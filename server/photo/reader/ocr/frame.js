@@ -3,7 +3,7 @@ import { crop, resize } from '../picture/cv.js';
 const WIDEST = 1600;
 
 /** Sets ink as black writing `letters` pixels tall, in the middle of a white strip. */
-export function framed(ink, { height, letters, margin, stretch = 1 }) {
+export function framed(ink, { height, letters, margin, stretch = 1, darkness = 1 }) {
   const inner = Math.round((ink.width * letters * stretch) / ink.height);
   const scaled = resize(ink, Math.max(1, Math.min(WIDEST, inner)), letters);
   const width = scaled.width + 2 * margin;
@@ -11,7 +11,7 @@ export function framed(ink, { height, letters, margin, stretch = 1 }) {
   const top = (height - letters) >> 1;
   for (let y = 0; y < letters; y++) {
     for (let x = 0; x < scaled.width; x++) {
-      data[(top + y) * width + margin + x] -= scaled.data[y * scaled.width + x];
+      data[(top + y) * width + margin + x] -= scaled.data[y * scaled.width + x] * darkness;
     }
   }
   return { data, width, height };

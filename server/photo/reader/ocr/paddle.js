@@ -19,6 +19,14 @@ const recogniser = await load(models.recognitionPath);
 const keys = (await readFile(models.dictionaryPath, 'utf8')).replace(/\n$/, '').split('\n');
 const ALPHABET = ['', ...keys, ' '];
 
+// The runtime takes one job at a time.
+let running = Promise.resolve();
+
+const otherCase = (letter) => (letter < 'a' ? letter.toLowerCase() : letter.toUpperCase());
+const OTHER_CASE = ALPHABET.map((text) =>
+  /^[a-z]$/i.test(text) ? ALPHABET.indexOf(otherCase(text)) : -1,
+);
+
 async function run(session, { data, width, height }) {
   const pixels = width * height;
   const channels = data.length / pixels;
@@ -30,8 +38,9 @@ async function run(session, { data, width, height }) {
       planes[plane * pixels + pixel] = data[pixel * channels + channel] / 127.5 - 1;
     }
   }
-  const outputs = await session.run({ x: new Tensor('float32', planes, [1, 3, height, width]) });
-  return outputs[session.outputNames[0]];
+  const x = new Tensor('float32', planes, [1, 3, height, width]);
+  running = running.then(() => session.run({ x }));
+  return (await running)[session.outputNames[0]];
 }
 
 /** Boxes round the middle of each line of text. */
@@ -57,9 +66,9 @@ export async function detectText(picture) {
  * Reads Latin letters, digits and Chinese characters. Each comes with how `sure` the model is
  * and its `place` along the ink, from 0 to 1.
  */
-export async function readWithPaddle(ink, { letters = 32, stretch } = {}) {
+export async function readWithPaddle(ink, { letters = 30, stretch = 0.92 } = {}) {
   const margin = 8;
-  const image = framed(ink, { height: LINE_HEIGHT, letters, margin, stretch });
+  const image = framed(ink, { height: LINE_HEIGHT, letters, margin, stretch, darkness: 0.6 });
   const { data, dims } = await run(recogniser, image);
   const [, steps, classes] = dims;
   const characters = [];
@@ -67,11 +76,13 @@ export async function readWithPaddle(ink, { letters = 32, stretch } = {}) {
     const odds = data.subarray(step * classes, (step + 1) * classes);
     let top = 0;
     for (let index = 1; index < classes; index++) if (odds[index] > odds[top]) top = index;
+    // Doubt between "p" and "P" is no doubt about the letter.
+    const sure = odds[top] + (odds[OTHER_CASE[top]] ?? 0);
     if (top && top === previous) {
-      characters.at(-1).sure = Math.max(characters.at(-1).sure, odds[top]);
+      characters.at(-1).sure = Math.max(characters.at(-1).sure, sure);
     } else if (top) {
       const place = (((step + 0.5) * image.width) / steps - margin) / (image.width - 2 * margin);
-      characters.push({ text: ALPHABET[top], sure: odds[top], place });
+      characters.push({ text: ALPHABET[top], sure, place });
     }
     previous = top;
   }

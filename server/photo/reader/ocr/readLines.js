@@ -2,7 +2,9 @@ import { best, median, sum } from '../numbers.js';
 import { turn } from '../picture/cv.js';
 import { unstacked } from './frame.js';
 import { asKanji } from './kanji.js';
+import { latinPart } from './latinPart.js';
 import { readWithPaddle } from './paddle.js';
+import { withSpaces } from './spaces.js';
 import { readWithTesseract } from './tesseract.js';
 import {
   consensus,
@@ -14,24 +16,33 @@ import {
   textOf,
   withKanjiFrom,
   withLatinFrom,
+  withPlaces,
 } from './vote.js';
 
 const CERTAIN = 0.95;
-const SECOND_LOOKS = [{ letters: 24 }, { letters: 40, raw: true }, { letters: 30, stretch: 1.2 }];
+const PADDLE_LOOKS = [
+  { letters: 22, stretch: 1.2 },
+  { letters: 36, stretch: 1.1 },
+];
+const TESSERACT_LOOKS = [
+  { letters: 24 },
+  { letters: 40, raw: true },
+  { letters: 30, stretch: 1.2 },
+];
 const SAMPLE_SIZE = 8;
 
 const paddleReadings = new WeakMap();
-async function paddle(ink) {
-  if (!paddleReadings.has(ink)) paddleReadings.set(ink, await readWithPaddle(ink));
+function paddle(ink) {
+  if (!paddleReadings.has(ink)) paddleReadings.set(ink, readWithPaddle(ink));
   return paddleReadings.get(ink);
 }
 
 /** PaddleOCR passes over Hangul and kana in silence, so a full reading must also fill the line. */
-function isAllLatin(reading, ink) {
+function isAllLatin(reading, ink, least = 0.85) {
   const places = [0, ...reading.map(({ place }) => place), 1];
   const gaps = places.slice(1).map((place, i) => ((place - places[i]) * ink.width) / ink.height);
   const filled = Math.max(gaps[0], gaps.at(-1)) < 0.9 && Math.max(...gaps) < 1.8;
-  return filled && meanSure(reading) > 0.85 && reading.every(({ text }) => LATIN.test(text));
+  return filled && meanSure(reading) > least && reading.every(({ text }) => LATIN.test(text));
 }
 
 const sureCount = (reading, script) =>
@@ -58,17 +69,40 @@ async function findScript(lines, hint) {
   return count >= 2 ? script : 'en';
 }
 
-async function readLatin(ink) {
-  const readings = [await paddle(ink)];
-  if (sureOf(readings[0]) < 0.85) {
-    readings.push(await readWithPaddle(ink, { letters: 38, stretch: 1.1 }));
+async function readLatin(ink, hasty) {
+  const looks = [await paddle(ink)];
+  for (const look of hasty ? [] : PADDLE_LOOKS) {
+    if (looks.every((reading) => sureOf(reading) < 0.8))
+      looks.push(await readWithPaddle(ink, look));
   }
-  return readings.sort((a, b) => meanSure(b) - meanSure(a));
+  return [withSpaces(consensus(looks), ink), ...looks];
+}
+
+async function withLatin(reading, seen, ink) {
+  const merged = withLatinFrom(reading, seen);
+  const part = latinPart(merged, ink);
+  if (
+    !part ||
+    (sureOf(part.own) > 0.97 && /^[\d\W]+$/.test(lettersOf(part.own)) && part.own.length > 2)
+  )
+    return merged;
+  const alone = await readWithPaddle(part.ink);
+  const better =
+    isAllLatin(alone, part.ink, 0.6) &&
+    sureOf(alone) > sureOf(part.own) - 0.25 &&
+    alone.length >= part.own.length - 1;
+  if (!better) return merged;
+  return [
+    ...part.before,
+    { ...alone[0], spaced: part.own[0].spaced },
+    ...alone.slice(1),
+    ...part.after,
+  ];
 }
 
 /** Gives the readings of one line, the best first. */
-async function readInk(ink, script) {
-  if (script === 'en') return readLatin(ink);
+async function readInk(ink, script, hasty) {
+  if (script === 'en') return readLatin(ink, hasty);
   const looks = [await readWithTesseract(ink, script)];
   const native = looks[0].every(({ text }) => NATIVE.test(text));
   const fills = looks[0].length > ink.width / ink.height - 0.9;
@@ -76,15 +110,16 @@ async function readInk(ink, script) {
 
   const seen = await paddle(ink);
   const nativeSeen = looks[0].some(({ text, sure }) => NATIVE.test(text) && sure > 0.93);
-  if (isAllLatin(seen, ink) && !nativeSeen) return readLatin(ink);
+  if (isAllLatin(seen, ink) && !nativeSeen) return readLatin(ink, hasty);
 
-  for (const look of SECOND_LOOKS) looks.push(await readWithTesseract(ink, script, look));
-  const voted = consensus(looks);
+  for (const look of hasty ? [] : TESSERACT_LOOKS)
+    looks.push(await readWithTesseract(ink, script, look));
+  const voted = withPlaces(consensus(looks));
   const kanji = seen.map((character) => ({
     ...character,
     text: asKanji(character.text) ?? character.text,
   }));
-  const merged = withLatinFrom(script === 'ja' ? withKanjiFrom(voted, seen) : voted, seen);
+  const merged = await withLatin(script === 'ja' ? withKanjiFrom(voted, seen) : voted, seen, ink);
   const whole = kanji.length >= merged.length && kanji.length > ink.width / ink.height - 0.7;
   const plain =
     whole && kanji.every(({ text }) => LATIN.test(text) || (script === 'ja' && asKanji(text)));
@@ -93,10 +128,31 @@ async function readInk(ink, script) {
 }
 
 /** Tall writing is either stacked or turned on its side. */
-const posesOf = ({ ink }, usualSize) =>
-  ink.height > ink.width * 1.6 && ink.height > usualSize * 1.6
-    ? [unstacked(ink), turn(ink, 1), turn(ink, 3), ink]
+const posesOf = ({ ink, stray }, usualSize) =>
+  !stray &&
+  ink.height > ink.width * 1.6 &&
+  ink.height > usualSize * 1.6 &&
+  ink.width > usualSize * 0.6
+    ? [unstacked(ink), turn(ink, 1), turn(ink, 3)]
     : [ink];
+
+async function readLine({ ink, poses, ...line }, script) {
+  // Second looks are not spent on specks, nor on lines too long to be a title or a heading.
+  const hasty = line.stray || ink.width > ink.height * 18;
+  const tries = [];
+  for (const pose of poses) {
+    if (tries.every(([first]) => sureOf(first) < 0.85))
+      tries.push(await readInk(pose, script, hasty));
+  }
+  const [reading, ...others] = best(tries, ([first]) => meanSure(first));
+  return {
+    ...line,
+    text: textOf(reading),
+    sure: sureOf(reading),
+    weak: lettersOf(reading.filter(({ sure }) => sure < 0.88)),
+    others: [...new Set(others.map(lettersOf))].filter(Boolean),
+  };
+}
 
 /** Gives each line its `text`, how `sure` that is from 0 to 1, and the `others` it might be. */
 export async function readLines(lines, hint) {
@@ -106,22 +162,7 @@ export async function readLines(lines, hint) {
     posed.map((line) => ({ ...line, ink: line.poses[0] })),
     hint,
   );
-  const result = [];
-  for (const { ink, poses, ...line } of posed) {
-    const tries = [];
-    for (const pose of poses) {
-      if (!tries.some(([reading]) => sureOf(reading) > 0.9))
-        tries.push(await readInk(pose, script));
-    }
-    const [reading, ...others] = best(tries, ([first]) => meanSure(first));
-    result.push({
-      ...line,
-      text: textOf(reading),
-      sure: sureOf(reading),
-      others: [...new Set(others.map(lettersOf))].filter(Boolean),
-    });
-  }
-  return result;
+  return Promise.all(posed.map((line) => readLine(line, script)));
 }
 
 /** How many characters of these inks can be made out, to tell which way up they belong. */

@@ -20,7 +20,7 @@ export function sureOf(reading) {
 export const meanSure = (reading) => mean(reading.map(({ sure }) => sure));
 
 /** Tesseract's own positions are unreliable, but these scripts set every character equally wide. */
-function withPlaces(reading) {
+export function withPlaces(reading) {
   const widths = reading.map(({ text }) => (NATIVE.test(text) ? 1 : 0.6));
   return reading.map((character, index) => ({
     ...character,
@@ -36,21 +36,19 @@ export function consensus(readings) {
   );
   const alike = best([...lengths.values()], (group) => sum(group.map((r) => meanSure(r) ** 4)));
   if (!alike) return [];
-  return withPlaces(
-    alike[0].map((_, index) => {
-      const votes = [
-        ...groupBy(
-          alike.map((reading) => reading[index]),
-          ({ text }) => text,
-        ).values(),
-      ];
-      const weigh = (group) => sum(group.map(({ sure }) => sure ** 4));
-      const winners = best(votes, weigh);
-      const surest = best(winners, ({ sure }) => sure);
-      const share = weigh(winners) / sum(votes.map(weigh));
-      return { ...surest, sure: surest.sure * (0.7 + 0.3 * share) };
-    }),
-  );
+  return alike[0].map((_, index) => {
+    const votes = [
+      ...groupBy(
+        alike.map((reading) => reading[index]),
+        ({ text }) => text,
+      ).values(),
+    ];
+    const weigh = (group) => sum(group.map(({ sure }) => sure ** 4));
+    const winners = best(votes, weigh);
+    const surest = best(winners, ({ sure }) => sure);
+    const share = weigh(winners) / sum(votes.map(weigh));
+    return { ...surest, sure: surest.sure * (0.7 + 0.3 * share) };
+  });
 }
 
 /** Tesseract blurs dense kanji that PaddleOCR reads well; each takes the surer of the two. */

@@ -2,7 +2,7 @@ import { median, quantile } from '../numbers.js';
 import { crop } from './cv.js';
 
 const BRIGHTNESS = [0.3, 0.59, 0.11];
-export const INKED = 115;
+const INKED = 95;
 
 const colourOf = (data, pixels) =>
   [0, 1, 2].map((channel) => median(pixels.map((pixel) => data[pixel * 3 + channel])));
@@ -43,8 +43,8 @@ export function liftInk(picture, box, core) {
   const full = weights.reduce((total, weight, i) => total + weight * (colour[i] - paper[i]), 1);
   const strength = along(weights);
   const ink = new Uint8ClampedArray(width * height);
-  for (let pixel = 0; pixel < ink.length; pixel++) ink[pixel] = (strength(pixel) / full) * 280 - 25;
-  return { ink: { data: ink, width, height }, colour, paper };
+  for (let pixel = 0; pixel < ink.length; pixel++) ink[pixel] = (strength(pixel) / full) * 255;
+  return { ink: { data: ink, width, height }, colour };
 }
 
 /** How many inked pixels each row and each column holds. */

@@ -30,20 +30,16 @@ function partsColours({ data, width, height }, x, y) {
   return [0, 1, 2].some((channel) => Math.abs(data[above + channel] - data[below + channel]) > 10);
 }
 
-function levelRules(picture, texts) {
+function levelEdges(picture) {
   const { width, height } = picture;
   const change = steps(picture);
   const noise = median(Array.from({ length: 5000 }, (_, i) => change[(i * 7919) % change.length]));
   const threshold = Math.max(FAINTEST, noise * 3);
   const rules = [];
   for (let at = 0; at < height; at++) {
-    const here = texts.filter((box) => box.y0 <= at && at < box.y1);
     for (let from = 0, to = 0; from < width; from = ++to) {
       while (to < width && change[at * width + to] >= threshold) to++;
       if (to - from < SHORTEST) continue;
-      // Letters have edges too, but theirs end where the text does.
-      const inText = sum(here.map((box) => Math.max(0, shared(from, to, box.x0, box.x1))));
-      if (to - from - inText <= Math.max(SHORTEST / 2, inText / 8)) continue;
       rules.push({ at, from, to, fill: partsColours(picture, (from + to) >> 1, at) });
     }
   }
@@ -55,10 +51,26 @@ function levelRules(picture, texts) {
  * of pixels: `level` ones at a height `at`, and `upright` ones at a distance `at` from the left.
  * `fill` tells a block's edge from a mere line.
  */
-export const findRules = (picture, texts) => ({
-  level: levelRules(picture, texts),
-  upright: levelRules(
-    transform(picture, (source, target) => cv.transpose(source, target)),
-    texts.map(transpose),
-  ),
+export const findEdges = (picture) => ({
+  level: levelEdges(picture),
+  upright: levelEdges(transform(picture, (source, target) => cv.transpose(source, target))),
 });
+
+function reachesBeyond({ at, from, to }, boxes) {
+  const here = boxes.filter((box) => box.y0 <= at && at < box.y1);
+  const inside = sum(here.map((box) => Math.max(0, shared(from, to, box.x0, box.x1))));
+  return to - from - inside > Math.max(SHORTEST / 2, inside / 8);
+}
+
+/**
+ * Letters have edges too, but theirs end where the text does; the rest are rules. A block's edge
+ * may run close along its text, so it need only be clear of the `tight` boxes.
+ */
+export function withoutLetters({ level, upright }, loose, tight = loose) {
+  const clear = (edges, around, close) =>
+    edges.filter((edge) => reachesBeyond(edge, edge.fill ? close : around));
+  return {
+    level: clear(level, loose, tight),
+    upright: clear(upright, loose.map(transpose), tight.map(transpose)),
+  };
+}

@@ -18,6 +18,7 @@ function asOneLine(parts) {
     ...around(parts),
     text: join(parts.map(({ text }) => text)),
     sure: Math.min(...parts.map(({ sure }) => sure)),
+    weak: parts.map(({ weak }) => weak).join(''),
     others: parts.length > 1 ? [] : parts[0].others,
   };
 }
@@ -46,10 +47,12 @@ function carriesOn(lines, next, rest, box) {
   const line = lines.at(-1);
   const title = join(lines.map(({ text }) => text));
   if (next.y0 - line.y1 > Math.max(height(line), height(next)) * 1.3) return 0;
-  if (isSubject(title + next.text) || title.split('(').length > title.split(')').length) return 1;
+  if (isSubject(title + next.text) || (/\([^)]*$/.test(title) && /^[^(]*\)/.test(next.text)))
+    return 1;
   const lone = next.text.length === 1 && EAST_ASIAN.test(next.text);
   const full = fullness(line, next, box);
-  if (lone) return full > 0.85 || title.length === 1 ? 1 : 0;
+  if (lone) return full > 0.7 || title.length === 1 || looksAlike(line, next) ? 1 : 0;
+  if (title.endsWith('&') || next.text.startsWith('&')) return 1;
   if (!looksAlike(line, next)) return 0;
   if (/[&/・-]$|\b(and|of|to|for|the)$/i.test(title) || FOLLOWS_ON.test(next.text)) return 1;
   if (/^\d\d$/.test(next.text) && /^[A-Z\W\d]+$/.test(title) && full > 0.85) return 0.8;
@@ -58,7 +61,8 @@ function carriesOn(lines, next, rest, box) {
   if (native && isSubject(title) && !isSubject(next.text))
     return full > 1 && next.text.length > 3 ? 0.4 : 0;
   const setApart = rest.some((other) => !looksAlike(line, other));
-  if (isTeacher(next.text) && !isSubject(next.text) && !(native && setApart && full > 1)) return 0;
+  if (isTeacher(next.text) && !isSubject(next.text))
+    return next.text.length === 2 && title.length > 3 && full > 1 ? 0.6 : 0;
   if (/^\(.*\)$/.test(next.text)) return setApart ? 0.8 : 0.3;
   if (!native && isSubject(title) && /^[A-Z]{2,4}\d?$/.test(next.text)) return 0;
   if (full > 0.92) return setApart || LEADS_ON.test(title) ? 1 : 0.75;
@@ -111,6 +115,7 @@ export function readCell(parts, box) {
     title: withLine(),
     others: title.flatMap((line, index) => line.others.map((text) => withLine(index, text))),
     sure: Math.min(...title.map(({ sure }) => sure)),
+    weak: title.map(({ weak }) => weak).join(''),
     unclear: odds.some((likely) => likely > 0.35 && likely < 0.72),
     location,
     locationSure: mean(

@@ -14,19 +14,21 @@ function exactDay(text) {
   return parseDay(word) ?? (bilingual && (parseDay(bilingual[2]) ?? parseDay(bilingual[1])));
 }
 
-function misspeltDay(text) {
+function misspeltDay(text, sure) {
   const word = text.replace(/[^a-z]/g, '');
-  const index = NAMES.findIndex(
-    (name) => word.length > 4 && distance(word, name) <= name.length / 4,
-  );
-  return index < 0 ? null : index + 1;
+  const isNear = (name) =>
+    word.length > 4
+      ? distance(word, name) <= name.length / 4
+      : word.length > 2 && sure < 0.85 && distance(word, name.slice(0, word.length)) === 1;
+  const near = NAMES.filter(isNear);
+  return near.length === 1 ? NAMES.indexOf(near[0]) + 1 : null;
 }
 
 /** The day that a heading names, whatever date stands beside it, or `null`. */
-export function dayOfHeading({ text, others = [] }) {
+export function dayOfHeading({ text, sure, others }) {
   if (text.length > LONGEST_HEADING) return null;
   const readings = [text, ...others].map((reading) => reading.normalize('NFKC').toLowerCase());
-  return readings.map(exactDay).find(Boolean) ?? misspeltDay(readings[0]);
+  return readings.map(exactDay).find(Boolean) ?? misspeltDay(readings[0], sure);
 }
 
 const ENGLISH_DAY =

@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { groupBy, subjectKey } from '#core';
 import { best, sum } from '../numbers.js';
+import { mend } from './mend.js';
 import { isSubject, LEVEL, SUBJECTS } from './subjects.js';
 
 const HANGUL = /[가-힣]/;
@@ -11,32 +12,6 @@ const endingOf = (title) =>
   subjectKey(title)
     .match(/\d+|(?<=[^a-z])[a-z]$|i+$/g)
     ?.join();
-
-const WORDS = SUBJECTS.filter((word) => /^\w{5,}$/.test(word));
-const TERMS = SUBJECTS.filter((word) => /^[ァ-ー]{4,}$/.test(word));
-
-/** Mends what OCR is known to confuse, and misread words of English and of katakana. */
-function mend(title, sure) {
-  const tidy = title
-    .replace(/^[^\p{L}\d([【]+|[\s.,:;'"|_-]+$/gu, '')
-    .replace(/(?<=[ァ-ヶ])[一-](?=[ァ-ヶ]|$)/g, 'ー')
-    .replace(/(?<=\s)[Il|]{2,3}$/, (numeral) => 'I'.repeat(numeral.length))
-    .replace(/(?<=\p{sc=Han})[l|]$/u, 'I')
-    .replace(/(?<=[A-Z]{2})0(?=\d{4})|(?<=[A-Z])0(?=[A-Z]{2})/g, 'O')
-    .replace(/\(\s/g, '(')
-    .replace(/[ㄱ-ㅣ]/g, '');
-  const nearest = (word, list, most) => {
-    const near = list.filter(
-      (known) =>
-        known.length >= word.length && distance(known.toLowerCase(), word.toLowerCase()) <= most,
-    );
-    if (near.length !== 1 || isSubject(word)) return word;
-    return /[a-z]/.test(word) ? near[0] : near[0].toUpperCase();
-  };
-  const spelt =
-    sure > 0.9 ? tidy : tidy.replace(/[A-Za-z]{5,}/g, (word) => nearest(word, WORDS, 1));
-  return sure > 0.95 ? spelt : spelt.replace(/[ァ-ー]{4,}/g, (word) => nearest(word, TERMS, 1));
-}
 
 /** The known subject that an unknown title most likely is, judged by its other readings too. */
 function knownSubject({ title, others, sure }) {
@@ -53,9 +28,12 @@ function knownSubject({ title, others, sure }) {
 function yieldsTo(cell, rival) {
   const gap = apart(cell.title, rival);
   const size = lettersOf(rival).length;
+  // "Programming" and "Programming Lab" are two subjects, however unsure either is.
+  if (subjectKey(cell.title).startsWith(subjectKey(rival)) && cell.sure > 0.6) return false;
+  if (endingOf(cell.title) !== endingOf(rival) && cell.sure > 0.8) return false;
   if (cell.others.some((other) => subjectKey(other) === subjectKey(rival))) return gap <= size / 2;
   if (cell.sure < 0.75) return gap <= Math.max(1, size * 0.35) && size > 2;
-  if (endingOf(cell.title) !== endingOf(rival) && cell.sure > 0.9) return false;
+
   if (HANGUL.test(rival) && isSubject(rival)) return gap === 1;
   return cell.sure < 0.93 && gap <= Math.max(1, size * 0.15) && size > 2;
 }
@@ -66,7 +44,7 @@ function yieldsTo(cell, rival) {
  */
 export function agreeOnTitles(cells) {
   const mended = cells.map((cell) => {
-    const title = mend(cell.title, cell.sure) || cell.title;
+    const title = mend(cell);
     return { ...cell, title: (!isSubject(title) && knownSubject({ ...cell, title })) || title };
   });
   const spellings = [...groupBy(mended, ({ title }) => subjectKey(title)).values()].map((group) => {

@@ -5,7 +5,7 @@ const AFTER = '(?:[ap]\\.?\\s?m\\.?(?![a-z]{2})|noon)';
 const CLOCK = '\\d\\d?\\s?[:.;]\\s?[0-5]\\d';
 const HOUR = '\\d\\d?\\s?[시時](?![간間限])(?:\\s?\\d\\d?\\s?[분分]|\\s?[반半])?';
 const TIME = new RegExp(
-  `(?:${BEFORE}\\s?)?(?<!\\d)(?:(?:${CLOCK}|${HOUR})(?:\\s?${AFTER})?|\\d{1,4}\\s?${AFTER})`,
+  `(?:${BEFORE}\\s?)?(?<!\\d)(?:(?:${CLOCK}|${HOUR})(?:\\s?${AFTER})?|(?<!:)\\d{1,4}\\s?${AFTER})`,
   'g',
 );
 const TO = '\\s?(?:[-–—~〜]|to)\\s?';
@@ -24,6 +24,8 @@ const tidy = (text) =>
 /** In a heading nothing but a time is expected, so colons may be lost and hours may stand bare. */
 const withColons = (text) =>
   text
+    .replace(/(?<=\d)s|s(?=\d)/g, '5')
+    .replace(/(?<![\d:.])([2-9])1([0-5][05])(?=\s?[ap]m)/g, '$1:$2')
     .replace(/(?<![\d:.])([01]?\d|2[0-3])([0-5][05])(?![\d:.])/g, '$1:$2')
     .replace(/(?<![\d:.])(1[0-2])1([0-5][05])(?![\d:.])/g, '$1:$2')
     .replace(new RegExp(`(?<![\\d:.])(\\d\\d?)(?=${TO}\\d)`), '$1:00')

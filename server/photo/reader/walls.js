@@ -1,5 +1,5 @@
-import { shared } from '../geometry.js';
-import { mean, runsOf, sum } from '../numbers.js';
+import { shared } from './geometry.js';
+import { mean, runsOf, sum } from './numbers.js';
 
 const SAME_WALL = 4;
 

@@ -1,0 +1,71 @@
+import { grow, height, sharedY, transpose, width } from '../geometry.js';
+import { wallsAlong } from '../walls.js';
+import { neighbours } from '../numbers.js';
+
+export const SMALLEST = 6;
+
+/** The detector marks only the middle of a line of text; this much more belongs to it. */
+export const marginOf = (core) =>
+  (width(core) * height(core) * 1.7) / (2 * (width(core) + height(core))) + 2;
+
+/** The walls that cross a box from top to bottom and go on past it. */
+function crossings(box, rules, beyond) {
+  const inside = rules.filter(({ at }) => at >= box.x0 - 2 && at < box.x1 + 2);
+  return [
+    ...wallsAlong(inside, box.y0 - beyond, box.y1 - 3, 0.95),
+    ...wallsAlong(inside, box.y0 + 3, box.y1 + beyond, 0.95),
+  ].sort((a, b) => a.at - b.at);
+}
+
+/** The detector can stop a character short, so a box takes what room it has at both ends. */
+function lengthened(box, others, limit) {
+  const beside = others.filter((other) => other !== box && sharedY(other, box) > height(box) / 3);
+  const before = beside.filter(({ x0 }) => x0 < box.x0).map(({ x1 }) => x1);
+  const after = beside.filter(({ x1 }) => x1 > box.x1).map(({ x0 }) => x0);
+  return {
+    ...box,
+    x0: Math.min(box.x0, Math.max(0, box.x0 - height(box), ...before)),
+    x1: Math.max(box.x1, Math.min(limit, box.x1 + height(box), ...after)),
+  };
+}
+
+/** Cuts a level line at the cell edges that cross it, and keeps its margins inside the cell. */
+function cutAtWalls(core, { x0, y0, x1, y1 }, rules) {
+  const level = crossings(transpose({ ...core, y0, y1 }), rules.level, 4);
+  const box = {
+    x0,
+    x1,
+    y0: Math.ceil(Math.max(y0, ...level.filter(({ far }) => far < core.y0).map(({ far }) => far))),
+    y1: Math.floor(
+      Math.min(y1, ...level.filter(({ near }) => near >= core.y1).map(({ near }) => near)),
+    ),
+  };
+  const cuts = crossings(box, rules.upright, height(box) * 0.45);
+  return neighbours([{ far: x0 - 1 }, ...cuts, { near: x1 }])
+    .map(([left, right]) => [
+      Math.max(x0, Math.ceil(left.far) + 1),
+      Math.min(x1, Math.floor(right.near)),
+    ])
+    .map(([from, to]) => ({
+      box: { ...box, x0: from, x1: to },
+      core: { ...core, x0: Math.max(core.x0, from), x1: Math.min(core.x1, to) },
+    }))
+    .filter((piece) => width(piece.core) >= 3 && width(piece.box) >= SMALLEST);
+}
+
+/** For each detected `core`, or part of one, the `box` within one cell where its writing must be. */
+export function findPieces(picture, cores, rules) {
+  const boxes = cores.map((core) => grow(core, marginOf(core), picture));
+  const turned = { level: rules.upright, upright: rules.level };
+  return cores.flatMap((core, index) => {
+    const box = boxes[index];
+    if (height(box) < width(box) * 1.8) {
+      const long = width(core) > height(core) * 2;
+      return cutAtWalls(core, long ? lengthened(box, boxes, picture.width) : box, rules);
+    }
+    return cutAtWalls(transpose(core), transpose(box), turned).map((piece) => ({
+      box: transpose(piece.box),
+      core: transpose(piece.core),
+    }));
+  });
+}
