@@ -1,7 +1,8 @@
 import { shared } from './geometry.js';
 import { mean, runsOf, sum } from './numbers.js';
 
-const SAME_WALL = 4;
+/** How far apart a rule's `fills` are sampled. */
+export const FILL_STEP = 12;
 
 function coveredLength(rules, from, to) {
   let reached = from;
@@ -16,9 +17,16 @@ function coveredLength(rules, from, to) {
   );
 }
 
+function partsColours(rules, from, to) {
+  const filled = rules.flatMap(({ fills }) => fills).filter((at) => at >= from && at < to);
+  const length = sum(rules.map((rule) => shared(rule.from, rule.to, from, to)));
+  return filled.length * FILL_STEP > length * 0.65;
+}
+
 /**
  * The lines and block edges that run along at least `share` of the stretch from `from` to `to`, in
  * order. Each lies `at` some place, between `near` and `far`, and keeps the `rules` that make it.
+ * It has a `fill` where the colours on its two sides differ.
  */
 export function wallsAlong(rules, from, to, share = 0.8) {
   const rows = new Map();
@@ -26,16 +34,17 @@ export function wallsAlong(rules, from, to, share = 0.8) {
     if (rule.to <= from || rule.from >= to) continue;
     // A line that is not quite straight steps from one row of pixels to the next.
     for (let at = rule.at - 2; at <= rule.at + 2; at++)
-      rows.set(at, [...(rows.get(at) ?? []), rule]);
+      (rows.get(at) ?? rows.set(at, []).get(at)).push(rule);
   }
   const covered = [...rows.keys()]
     .filter((at) => coveredLength(rows.get(at), from, to) >= (to - from) * share)
     .sort((a, b) => a - b);
-  return runsOf(covered, (a, b) => b - a < SAME_WALL - 2).map((run) => ({
+  return runsOf(covered, (a, b) => b - a < 3).map((run) => ({
     at: mean(run),
     near: Math.min(run[0] + 2, mean(run)),
     far: Math.max(run.at(-1) - 2, mean(run)),
     rules: [...new Set(run.flatMap((at) => rows.get(at)))],
+    fill: partsColours(rows.get(run[run.length >> 1]), from, to),
   }));
 }
 

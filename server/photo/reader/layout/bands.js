@@ -1,5 +1,5 @@
 import { groupBy, isBreakTitle } from '#core';
-import { around, midY, sharedY } from '../geometry.js';
+import { around, height, midY, sharedY } from '../geometry.js';
 import { best, interpolate, longestChain, median, neighbours, runsOf } from '../numbers.js';
 import { readHeading } from '../words/times.js';
 import { inReadingOrder } from './reading.js';
@@ -33,6 +33,19 @@ function unruledGroups(labels) {
   return runsOf(rows, paired).map((group) => group.flat());
 }
 
+function groupLabels(labels, walls) {
+  const groups = [...groupBy(labels, (label) => wallBefore(walls, midY(label))).values()].flatMap(
+    unruledGroups,
+  );
+  const count = (times) => groups.filter((group) => timeCount(group) === times).length;
+  // Among headings of one time each, a pair is two headings whose line was too faint to see.
+  const isPair = (group) =>
+    group.length === 2 && group.every(({ times }) => times.length === 1) && sharedY(...group) < 0;
+  return groups.flatMap((group) =>
+    isPair(group) && count(1) > count(2) * 2 ? group.map((label) => [label]) : [group],
+  );
+}
+
 function bandOf(labels, all) {
   const box = around(labels);
   const lines = all.filter((line) => labels.includes(line) || sharedY(line, box) > 0);
@@ -47,6 +60,7 @@ function bandOf(labels, all) {
   const numbers = labels.filter(({ period }) => period !== null);
   return {
     y: midY(box),
+    reach: height(box) * 0.4,
     text: ordered.map(({ text }) => text).join(' '),
     times:
       joined.times.length > times.length ||
@@ -102,8 +116,8 @@ export function withExtents(bands, walls) {
     };
     return {
       ...band,
-      y0: reach(bands[index - 1], wallBefore(walls, band.y), -1),
-      y1: reach(bands[index + 1], wallAfter(walls, band.y), 1),
+      y0: reach(bands[index - 1], wallBefore(walls, band.y - (band.reach ?? 0)), -1),
+      y1: reach(bands[index + 1], wallAfter(walls, band.y + (band.reach ?? 0)), 1),
     };
   });
 }
@@ -114,9 +128,10 @@ export function findBands(page, axis, gutter, laneWalls) {
   if (labels.length < 2 && timeCount(labels) < 2) return [];
   const { x0, x1 } = around(labels);
   const own = wallsAlong(page.rules.level, x0, x1);
-  const walls = own.filter(({ at }) => at > axis.top).length > 2 ? own : laneWalls;
-  const bands = [...groupBy(labels, (label) => wallBefore(walls, midY(label))).values()]
-    .flatMap(unruledGroups)
+  const ruled = own.filter(({ at }) => at > axis.top).length > 2;
+  const walls = ruled ? own : laneWalls;
+  const counted = labels.filter(({ period }) => period !== null).length > 2;
+  const bands = groupLabels(labels, ruled || !counted ? walls : [])
     .map((group) => bandOf(group, gutter))
     .sort((a, b) => a.y - b.y);
   const spots = gutter

@@ -5,7 +5,7 @@ import { wallAfter, wallBefore, wallsAcross, wallsAlong } from '../walls.js';
 
 /** A line drawn inside a card, such as one under its title, reaches neither of the card's sides. */
 function isInsideCard(wall, left, right) {
-  if (!left || !right || wall.rules.some(({ fill }) => fill)) return false;
+  if (!left || !right || wall.fill) return false;
   const loose = wall.rules.every(({ from, to }) => from > left.far + 2 && to < right.near - 2);
   const passes = (side, inner) =>
     side.rules.some(

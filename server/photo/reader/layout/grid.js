@@ -4,6 +4,7 @@ import { median, runsOf, sum } from '../numbers.js';
 import { readHeading, timesIn } from '../words/times.js';
 import { findBands } from './bands.js';
 import { withTimes } from './bandTimes.js';
+import { placeOnRuler } from './blocks.js';
 import { findCells } from './cells.js';
 import { findDayAxis } from './dayAxis.js';
 import { upright } from './reading.js';
@@ -51,28 +52,6 @@ function findGutter(page, { lanes, middle }) {
   return labels.filter((label) => peers(label) > most * 0.3);
 }
 
-/** Blocks are drawn a little inside their times, and most times are round ones. */
-function roundMinute(minute, slack) {
-  const quarter = Math.round(minute / 15) * 15;
-  return Math.abs(quarter - minute) <= slack ? quarter : Math.round(minute / 5) * 5;
-}
-
-function placeOnRuler(cells, ruler) {
-  const isBoxed = ({ open, lane }) => width(open) < width(lane) * 2.5;
-  const boxed = cells.filter(isBoxed).length > cells.length / 2;
-  const slack = Math.min(5, (4 * ruler.step) / ruler.pitch);
-  return cells
-    .filter((cell) => !boxed || isBoxed(cell))
-    .filter((cell) => cell.y0 > ruler.top && cell.y0 < ruler.bottom && Number.isFinite(cell.y1))
-    .map((cell) => {
-      const [start, end] = [cell.y0 - 1, cell.y1 + 1].map((y) =>
-        roundMinute(ruler.minuteAt(y), slack),
-      );
-      return { ...cell, when: { start, end, period: null, doubts: [] } };
-    })
-    .filter(({ when }) => when.end > when.start);
-}
-
 /** With no time axis at all, each lesson must print its own time; one starts at each such line. */
 function splitAtTimes(cell) {
   const lines = cell.lines.toSorted((a, b) => midY(a) - midY(b));
@@ -99,7 +78,7 @@ function placeCells(page, axis) {
   );
   const ruler = findRuler(page, axis, gutter);
   if (ruler) {
-    const blocks = placeOnRuler(cells, ruler);
+    const blocks = placeOnRuler(cells, ruler, page);
     const oneStep = ({ when, lines }) =>
       Math.abs(when.end - when.start - ruler.step) <= 5 || isBreakTitle(lines[0].text);
     const drawn = ruler.lined || blocks.length >= axis.lanes.length;

@@ -86,13 +86,18 @@ function rowsOf(lesson) {
   }));
 }
 
-/** A break is worth a row only where it has a day's own cell and a time. */
-const isFiller = ({ title, days, when }, lessons) =>
-  isBreakTitle(title) &&
-  (days.length > 1 ||
-    lessons.filter((other) => other.when.start === when.start).length < 2 ||
-    when.start === null ||
-    when.doubts.length > 0);
+/**
+ * A break is worth a row only where it has a day's own cell and a time. One that runs across the
+ * week may also be spelt out with a letter under each day.
+ */
+function isFiller({ title, days, when }, lessons) {
+  const alongside = lessons.filter(
+    (other) => other.when.start === when.start && other.when.period?.[0] === when.period?.[0],
+  );
+  if (alongside.every((other) => other.title.length === 1)) return true;
+  const own = days.length === 1 && alongside.length > 1 && when.start !== null;
+  return isBreakTitle(title) && (!own || when.doubts.length > 0);
+}
 
 /** Turns a page's text and rules into rows, with boxes in its pixels; none without a timetable. */
 export function rowsOfPage(page) {

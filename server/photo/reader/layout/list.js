@@ -1,5 +1,5 @@
-import { around, height, midY, sharedX } from '../geometry.js';
-import { best, median, neighbours, sum } from '../numbers.js';
+import { around, height, midX, midY, sharedX } from '../geometry.js';
+import { best, median, neighbours, runsOf, sum } from '../numbers.js';
 import { dayOfHeading, daysIn } from '../words/days.js';
 import { isRoom } from '../words/details.js';
 import { timesIn } from '../words/times.js';
@@ -36,6 +36,18 @@ const isDays = (line) =>
   /^[^\d]{1,16}$/.test(line.text) &&
   (dayOfHeading(line) || daysIn(line.text).length > 1);
 
+/** Where the list has a column of periods, a day and the number beside it are one schedule. */
+function withPeriodsJoined(row, page) {
+  const listed = page.lines.some(({ text }) => /^(時限|講時|교시)$/.test(text));
+  const isPeriod = ({ text }) =>
+    /^\d([,~・-]\d)*(限|교시)$/.test(text) || (listed && /^\d([,~・-]\d)*$/.test(text));
+  return runsOf(row, (a, b) => isDays(a) && isPeriod(b)).map((parts) => ({
+    ...parts[0],
+    ...around(parts),
+    text: parts.map(({ text }) => text).join(''),
+  }));
+}
+
 /** The meetings that one row of a list names, each `{ days, when }`. */
 function meetingsIn(row) {
   const lines = row.filter((line) => isSchedule(line) || isDays(line));
@@ -60,11 +72,15 @@ function titleColumn(page, records) {
   );
   const words = records.flatMap((record) => record.others);
   const column = (seed) => words.filter((line) => sharedX(line, seed) > 0);
-  if (heading && column(heading).length) return heading;
-  return best(
-    records[0].others,
-    (seed) => sum(column(seed).map(wordiness)) * (1.3 - seed.x0 / page.width),
-  );
+  const offset = (line) =>
+    Math.min(Math.abs(midX(line) - midX(heading)), Math.abs(line.x0 - heading.x0));
+  const seed = heading
+    ? best(words, (line) => -offset(line))
+    : best(
+        records[0].others,
+        (line) => sum(column(line).map(wordiness)) * (1.3 - line.x0 / page.width),
+      );
+  return seed && around(column(seed));
 }
 
 /** Gives each line that is not a schedule to the record that it is printed with. */
@@ -84,9 +100,10 @@ function gather(page, records, lines) {
 
 /** Reads a page as a list of courses, each with its days and times, or under a day's heading. */
 export function listEntries(page) {
-  const lines = page.lines.filter(({ stray }) => !stray);
+  const rows = inReadingOrder(page.lines).map((row) => withPeriodsJoined(row, page));
+  const lines = rows.flat().filter(({ stray }) => !stray);
   let heading = [];
-  const records = inReadingOrder(page.lines).flatMap((row) => {
+  const records = rows.flatMap((row) => {
     const meetings = meetingsIn(row);
     const named = row.find(isDays);
     if (named && row.indexOf(named) === 0) heading = daysIn(named.text);
@@ -121,9 +138,17 @@ export function listEntries(page) {
         wordiness({ text: timesIn(line.text).rest }) > 2,
     );
     // A second meeting is often printed on a line of its own under the first.
-    const owner = [record, table[index - 1], table[index + 1]].find(
-      (r) => r && inColumn(r, titles).length,
-    );
+    const titled = table
+      .slice(Math.max(0, index - 2), index + 3)
+      .filter((other) => inColumn(other, titles).length);
+    const owner = titled.includes(record)
+      ? record
+      : best(
+          titled,
+          (other) =>
+            -Math.abs(midY(around(inColumn(other, titles))) - midY(record.box)) -
+            (other.box.y0 > record.box.y0) * height(record.box),
+        );
     const own = inline.length ? inline : owner ? inColumn(owner, titles) : [];
     const room =
       inColumn(record, rooms)[0] ??

@@ -95,6 +95,7 @@ export function findRuler(page, axis, labels) {
     pitch,
     top: points[0][0] - pitch * (first.label.bare ? 3 : 1.2),
     bottom: points.at(-1)[0] + pitch * (first.label.bare ? 2 : 1.2),
+    paper: first.label.paper,
     lined: offset !== null,
     centred: offset < -pitch * 0.38 && !first.label.bare,
   };

@@ -3,6 +3,7 @@ import { turn } from '../picture/cv.js';
 import { unstacked } from './frame.js';
 import { asKanji } from './kanji.js';
 import { latinPart } from './latinPart.js';
+import { trailingNumeral } from './numeral.js';
 import { readWithPaddle } from './paddle.js';
 import { withSpaces } from './spaces.js';
 import { readWithTesseract } from './tesseract.js';
@@ -21,8 +22,8 @@ import {
 
 const CERTAIN = 0.95;
 const PADDLE_LOOKS = [
+  { letters: 34, stretch: 1.25 },
   { letters: 22, stretch: 1.2 },
-  { letters: 36, stretch: 1.1 },
 ];
 const TESSERACT_LOOKS = [
   { letters: 24 },
@@ -71,8 +72,11 @@ async function findScript(lines, hint) {
 
 async function readLatin(ink, hasty) {
   const looks = [await paddle(ink)];
+  // Narrow letters crowd the model, which then drops some and is none the less sure.
+  const crowded = looks[0].length > (ink.width / ink.height) * 1.9;
   for (const look of hasty ? [] : PADDLE_LOOKS) {
-    if (looks.every((reading) => sureOf(reading) < 0.8))
+    const enough = crowded && looks.length === 1 ? 0.95 : 0.8;
+    if (looks.every((reading) => sureOf(reading) < enough))
       looks.push(await readWithPaddle(ink, look));
   }
   return [withSpaces(consensus(looks), ink), ...looks];
@@ -90,7 +94,7 @@ async function withLatin(reading, seen, ink) {
   const better =
     isAllLatin(alone, part.ink, 0.6) &&
     sureOf(alone) > sureOf(part.own) - 0.25 &&
-    alone.length >= part.own.length - 1;
+    alone.length >= part.own.length - (sureOf(part.own) < 0.8);
   if (!better) return merged;
   return [
     ...part.before,
@@ -103,6 +107,12 @@ async function withLatin(reading, seen, ink) {
 /** Gives the readings of one line, the best first. */
 async function readInk(ink, script, hasty) {
   if (script === 'en') return readLatin(ink, hasty);
+  const numeral = trailingNumeral(ink);
+  const stems = numeral && (await readInk(numeral.ink, script, hasty));
+  if (stems && NATIVE.test(stems[0].at(-1)?.text) && stems[0].length > 1) {
+    return stems.map((stem) => [...stem, { text: numeral.text, sure: 0.97 }]);
+  }
+
   const looks = [await readWithTesseract(ink, script)];
   const native = looks[0].every(({ text }) => NATIVE.test(text));
   const fills = looks[0].length > ink.width / ink.height - 0.9;

@@ -44,7 +44,7 @@ export function liftInk(picture, box, core) {
   const strength = along(weights);
   const ink = new Uint8ClampedArray(width * height);
   for (let pixel = 0; pixel < ink.length; pixel++) ink[pixel] = (strength(pixel) / full) * 255;
-  return { ink: { data: ink, width, height }, colour };
+  return { ink: { data: ink, width, height }, colour, paper };
 }
 
 /** How many inked pixels each row and each column holds. */

@@ -34,18 +34,21 @@ const move = (box, { x0, y0 }) => ({
 });
 
 function cutOut(picture, { box, core }, usual) {
-  const { ink, colour } = liftInk(picture, box, core);
+  const { ink, colour, paper } = liftInk(picture, box, core);
   const [y0, y1] = inkSpan(profiles(ink).rows, core.y0 - box.y0, core.y1 - box.y0);
   if (y1 - y0 < SMALLEST) return [];
   const whole = { x0: 0, x1: ink.width };
   const { columns } = profiles(crop(ink, { ...whole, y0, y1 }));
   const [from, to] = inkSpan(columns, core.x0 - box.x0, core.x1 - box.x0);
-  const own = inkedStretches(columns.slice(from, to), (y1 - y0) * 0.45)
-    .map((stretch) => stretch.map((at) => at + from))
-    .filter(
-      ([left, right]) =>
-        right > core.x0 - box.x0 - marginOf(core) && left < core.x1 - box.x0 + marginOf(core),
-    );
+  // Past the detected part, a stroke that runs out of the box is a rule and not a letter.
+  const [start, end] = [core.x0 - box.x0 - marginOf(core), core.x1 - box.x0 + marginOf(core) / 2];
+  const outside = profiles(ink).columns.map((count, x) => count - columns[x]);
+  const kept = columns.map((count, x) =>
+    x < from || x >= to || ((x < start || x > end) && outside[x] > 3) ? 0 : count,
+  );
+  const own = inkedStretches(kept, (y1 - y0) * 0.8).filter(
+    ([left, right]) => right > start && left < end,
+  );
   if (!own.length) return [];
   const [x0, x1] = [own[0][0], own.at(-1)[1]];
 
@@ -56,7 +59,7 @@ function cutOut(picture, { box, core }, usual) {
     return words.map(([left, right]) => {
       const tight = { ...line, x0: x0 + left, x1: x0 + right };
       const cut = crop(ink, grow(tight, height(tight) / 20, ink));
-      return { ...move(tight, box), ink: cut, colour, stroke: strokeWidth(cut) };
+      return { ...move(tight, box), ink: cut, colour, paper, stroke: strokeWidth(cut) };
     });
   });
 }

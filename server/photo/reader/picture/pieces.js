@@ -40,7 +40,12 @@ function cutAtWalls(core, { x0, y0, x1, y1 }, rules) {
       Math.min(y1, ...level.filter(({ near }) => near >= core.y1).map(({ near }) => near)),
     ),
   };
-  const cuts = crossings(box, rules.upright, height(box) * 0.45);
+  // Letters above one another can line up like a wall, so one inside the text must be longer.
+  const within = ({ at }) => at > core.x0 - 2 && at < core.x1 + 2;
+  const cuts = [
+    ...crossings(box, rules.upright, height(box) * 0.45).filter((wall) => !within(wall)),
+    ...crossings(box, rules.upright, height(box)).filter(within),
+  ].sort((a, b) => a.at - b.at);
   return neighbours([{ far: x0 - 1 }, ...cuts, { near: x1 }])
     .map(([left, right]) => [
       Math.max(x0, Math.ceil(left.far) + 1),
@@ -60,7 +65,7 @@ export function findPieces(picture, cores, rules) {
   return cores.flatMap((core, index) => {
     const box = boxes[index];
     if (height(box) < width(box) * 1.8) {
-      const long = width(core) > height(core) * 2;
+      const long = width(core) > height(core) * 1.5;
       return cutAtWalls(core, long ? lengthened(box, boxes, picture.width) : box, rules);
     }
     return cutAtWalls(transpose(core), transpose(box), turned).map((piece) => ({

@@ -1,9 +1,11 @@
 import { shared, transpose } from '../geometry.js';
+import { FILL_STEP } from '../walls.js';
 import { median, sum } from '../numbers.js';
 import { cv, transform } from './cv.js';
 
 const SHORTEST = 22;
 const FAINTEST = 6;
+const ECHO_REACH = Array.from({ length: 21 }, (_, index) => index - 10);
 
 /** How sharply the colour changes from just above each pixel to just below it. */
 function steps(picture) {
@@ -30,31 +32,46 @@ function partsColours({ data, width, height }, x, y) {
   return [0, 1, 2].some((channel) => Math.abs(data[above + channel] - data[below + channel]) > 10);
 }
 
+/** JPEG leaves faint echoes all along a strong edge, which are not edges themselves. */
+function isEcho(change, width, { at, from, to }) {
+  let [samples, echoes] = [0, 0];
+  for (let x = from; x < to; x += 5, samples++) {
+    const loud = change[at * width + x] * 4;
+    echoes += ECHO_REACH.some((offset) => change[(at + offset) * width + x] > loud);
+  }
+  return echoes > samples * 0.85;
+}
+
 function levelEdges(picture) {
   const { width, height } = picture;
   const change = steps(picture);
   const noise = median(Array.from({ length: 5000 }, (_, i) => change[(i * 7919) % change.length]));
   const threshold = Math.max(FAINTEST, noise * 3);
-  const rules = [];
+  const edges = [];
   for (let at = 0; at < height; at++) {
     for (let from = 0, to = 0; from < width; from = ++to) {
       while (to < width && change[at * width + to] >= threshold) to++;
-      if (to - from < SHORTEST) continue;
-      rules.push({ at, from, to, fill: partsColours(picture, (from + to) >> 1, at) });
+      if (to - from < SHORTEST || isEcho(change, width, { at, from, to })) continue;
+      const fills = [];
+      for (let x = from + 4; x < to; x += FILL_STEP)
+        if (partsColours(picture, x, at)) fills.push(x);
+      edges.push({ at, from, to, fills });
     }
   }
-  return rules;
+  return edges;
 }
 
 /**
  * Every straight stretch of a ruled line or of a coloured block's edge, one for each row or column
  * of pixels: `level` ones at a height `at`, and `upright` ones at a distance `at` from the left.
- * `fill` tells a block's edge from a mere line.
+ * `fills` are the places along it where it parts two colours, and is not a mere line.
  */
 export const findEdges = (picture) => ({
   level: levelEdges(picture),
   upright: levelEdges(transform(picture, (source, target) => cv.transpose(source, target))),
 });
+
+const partsFill = ({ from, to, fills }) => fills.length * FILL_STEP > (to - from) * 0.6;
 
 function reachesBeyond({ at, from, to }, boxes) {
   const here = boxes.filter((box) => box.y0 <= at && at < box.y1);
@@ -68,7 +85,7 @@ function reachesBeyond({ at, from, to }, boxes) {
  */
 export function withoutLetters({ level, upright }, loose, tight = loose) {
   const clear = (edges, around, close) =>
-    edges.filter((edge) => reachesBeyond(edge, edge.fill ? close : around));
+    edges.filter((edge) => reachesBeyond(edge, partsFill(edge) ? close : around));
   return {
     level: clear(level, loose, tight),
     upright: clear(upright, loose.map(transpose), tight.map(transpose)),

@@ -1,7 +1,7 @@
 import { around, height, width } from '../geometry.js';
 import { inReadingOrder } from '../layout/reading.js';
 import { best, mean } from '../numbers.js';
-import { isRoom, isTeacher } from './details.js';
+import { isRoom, isTeacher, isVacant } from './details.js';
 import { isSubject } from './subjects.js';
 import { timesIn } from './times.js';
 
@@ -51,7 +51,8 @@ function carriesOn(lines, next, rest, box) {
     return 1;
   const lone = next.text.length === 1 && EAST_ASIAN.test(next.text);
   const full = fullness(line, next, box);
-  if (lone) return full > 0.7 || title.length === 1 || looksAlike(line, next) ? 1 : 0;
+  if (lone && isSubject(title)) return full > 0.95 && height(next) > height(line) * 0.85 ? 0.7 : 0;
+  if (lone) return full > 0.7 || title.length === 1 ? 1 : looksAlike(line, next) * 0.6;
   if (title.endsWith('&') || next.text.startsWith('&')) return 1;
   if (!looksAlike(line, next)) return 0;
   if (/[&/・-]$|\b(and|of|to|for|the)$/i.test(title) || FOLLOWS_ON.test(next.text)) return 1;
@@ -75,12 +76,23 @@ const isWriting = ({ text, sure, stray }) =>
   !/^[一ーニ二三xX]$/.test(text) &&
   sure > (stray ? 0.9 : text.length > 1 ? 0 : 0.6);
 
-/** A small line above a large one is a code or a label, not the title. */
+/** A number, a room or a small line above a large one is not the title. */
 function titleStart(lines) {
-  const [first, second] = lines;
-  const minor =
-    second && height(first) < height(second) * 0.72 && first.stroke < second.stroke * 0.9;
-  return minor && !isSubject(first.text) ? 1 : 0;
+  const isMinor = (line, next) => {
+    const scale = height(line) / height(next);
+    const code =
+      !/\p{L}/u.test(line.text) ||
+      (/^[A-Z\d-]{5,}$/.test(line.text) &&
+        /\d{3}/.test(line.text) &&
+        EAST_ASIAN.test(next.text) &&
+        !isRoom(next.text) &&
+        !isTeacher(next.text));
+    const small =
+      scale < 0.6 || (scale < 0.75 && (line.stroke < next.stroke * 0.9 || isRoom(line.text)));
+    const speck = line.sure < 0.7 && isSubject(next.text) && next.sure > line.sure;
+    return code || (!isSubject(line.text) && /\p{L}/u.test(next.text) && (small || speck));
+  };
+  return lines.findIndex((line, index) => !lines[index + 1] || !isMinor(line, lines[index + 1]));
 }
 
 /**
@@ -95,7 +107,7 @@ export function readCell(parts, box) {
       times.length ? { ...line, text: rest.replace(/^\W+/, ''), others: [] } : line,
     )
     .filter(({ text }) => /[\p{L}\d]/u.test(text));
-  if (!lines.some(({ text }) => /\p{L}/u.test(text))) return null;
+  if (lines.every(({ text }) => !/\p{L}/u.test(text) || isVacant(text))) return null;
 
   const rest = lines.slice(titleStart(lines));
   const title = [rest.shift()];
@@ -105,7 +117,7 @@ export function readCell(parts, box) {
     if (odds.at(-1) < 0.5) break;
     title.push(rest.shift());
   }
-  const details = rest
+  const details = [...rest, ...lines.slice(0, titleStart(lines))]
     .flatMap(({ text }) => text.split(/\s?[·•|]\s?/))
     .map((text) => text.replace(/^\((.*)\)$/, '$1'));
   const rooms = details.filter(isRoom);
@@ -119,7 +131,7 @@ export function readCell(parts, box) {
     unclear: odds.some((likely) => likely > 0.35 && likely < 0.72),
     location,
     locationSure: mean(
-      rest.filter(({ text }) => location && text.includes(location)).map(({ sure }) => sure),
+      lines.filter(({ text }) => location && text.includes(location)).map(({ sure }) => sure),
     ),
     times: timed.flatMap(({ times }) => times),
     raw: all.map(({ text }) => text).join('\n'),

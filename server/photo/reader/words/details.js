@@ -17,3 +17,9 @@ const TEACHER = [
 
 export const isRoom = (text) => ROOM.some((pattern) => pattern.test(text));
 export const isTeacher = (text) => TEACHER.some((pattern) => pattern.test(text));
+
+/** What is printed in a slot that holds no lesson. */
+export const isVacant = (text) =>
+  /^(未登録|未設定|未定|空き(コマ)?|なし|登録|追加|공강|없음|free|nil|none|n\/a|empty|no class(es)?|x+)$/i.test(
+    text,
+  );

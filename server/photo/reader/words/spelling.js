@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { groupBy, subjectKey } from '#core';
 import { best, sum } from '../numbers.js';
 import { mend } from './mend.js';
-import { isSubject, LEVEL, SUBJECTS } from './subjects.js';
+import { isSubject, knownShare, LEVEL, SUBJECTS } from './subjects.js';
 
 const HANGUL = /[가-힣]/;
 // Decomposed, a Hangul syllable differs from its look-alike by one letter, not by all of itself.
@@ -13,13 +13,23 @@ const endingOf = (title) =>
     .match(/\d+|(?<=[^a-z])[a-z]$|i+$/g)
     ?.join();
 
-/** The known subject that an unknown title most likely is, judged by its other readings too. */
-function knownSubject({ title, others, sure }) {
+/** The spelling with more known words, among a title's other readings or one stroke away. */
+function likelierSpelling({ title, others, sure }) {
   const level = title.match(LEVEL)?.[0] ?? '';
   const stem = title.slice(0, title.length - level.length);
-  const seen = sure < 0.96 && others.find((other) => isSubject(other) && apart(other, title) <= 2);
-  if (seen) return seen;
+  const alike = others.filter(
+    (other) =>
+      apart(other, title) <= 2 &&
+      Math.abs(other.length - title.length) < 2 &&
+      endingOf(other) === endingOf(title),
+  );
+  const seen = best(
+    alike.filter((other) => subjectKey(other).length >= subjectKey(title).length || sure < 0.8),
+    knownShare,
+  );
+  if (seen && sure < 0.985 && knownShare(seen) > knownShare(title)) return seen;
   if (sure > (HANGUL.test(stem) ? 0.9 : 0.8) || /^[ -~]*$/.test(stem)) return null;
+  if (knownShare(title) > 0) return null;
   const near = SUBJECTS.filter((known) => known.length === stem.length && apart(known, stem) === 1);
   return near.length === 1 ? near[0] + level : null;
 }
@@ -30,7 +40,7 @@ function yieldsTo(cell, rival) {
   const size = lettersOf(rival).length;
   // "Programming" and "Programming Lab" are two subjects, however unsure either is.
   if (subjectKey(cell.title).startsWith(subjectKey(rival)) && cell.sure > 0.6) return false;
-  if (endingOf(cell.title) !== endingOf(rival) && cell.sure > 0.8) return false;
+  if (endingOf(cell.title) !== endingOf(rival) && cell.sure > 0.6) return false;
   if (cell.others.some((other) => subjectKey(other) === subjectKey(rival))) return gap <= size / 2;
   if (cell.sure < 0.75) return gap <= Math.max(1, size * 0.35) && size > 2;
 
@@ -45,17 +55,30 @@ function yieldsTo(cell, rival) {
 export function agreeOnTitles(cells) {
   const mended = cells.map((cell) => {
     const title = mend(cell);
-    return { ...cell, title: (!isSubject(title) && knownSubject({ ...cell, title })) || title };
+    return { ...cell, title: (!isSubject(title) && likelierSpelling({ ...cell, title })) || title };
   });
   const spellings = [...groupBy(mended, ({ title }) => subjectKey(title)).values()].map((group) => {
     const { title, sure } = best(group, (cell) => cell.sure + cell.title.split(' ').length / 10);
     const known = isSubject(title);
+    const mentions = mended.filter(({ others }) =>
+      others.some((other) => subjectKey(other) === subjectKey(title)),
+    ).length;
     return {
       title,
       sure,
       known,
       group,
-      weight: sum(group.map((cell) => cell.sure ** 3)) + (known ? 3 : 0),
+      dissent: group.filter(({ others }) =>
+        others.some(
+          (other) =>
+            other.length === subjectKey(title).length && subjectKey(other) !== subjectKey(title),
+        ),
+      ).length,
+      weight:
+        sum(group.map((cell) => cell.sure ** 3)) +
+        mentions * 0.3 +
+        knownShare(title) * 2 +
+        Number(known),
     };
   });
   return mended.map((cell) => {
@@ -69,12 +92,25 @@ export function agreeOnTitles(cells) {
     );
     const winner =
       best(rivals, (rival) => rival.weight / (1 + apart(cell.title, rival.title)) ** 3) ?? own;
-    const enough = winner.known ? 0.5 : winner.group.length > 1 ? 0.85 : 0.92;
+    const familiar = winner.known || knownShare(winner.title) > 0.85;
+    const agreed = winner.group.length > 1 && winner.group.length > winner.dissent;
+    const enough = familiar ? 0.6 : agreed ? 0.93 : 0.975;
+    // Of two spellings that are nearly the same, one is probably wrong.
+    const twin =
+      !familiar &&
+      spellings.some(
+        (other) =>
+          other !== winner &&
+          other.weight > winner.weight &&
+          apart(other.title, winner.title) === 1 &&
+          winner.title.length > 1 &&
+          !agreed,
+      );
     const guessed = winner !== own && !winner.known && cell.sure < 0.5;
     return {
       ...cell,
       title: winner.title,
-      doubted: winner.sure < enough || guessed || winner.title.length < 2,
+      doubted: winner.sure < enough || guessed || twin || winner.title.length < 2,
     };
   });
 }

@@ -1,0 +1,45 @@
+import { crop } from '../picture/cv.js';
+import { inkedStretches, profiles } from '../picture/ink.js';
+
+const NUMERALS = ['Ⅰ', 'Ⅱ', 'Ⅲ'];
+
+/**
+ * Many subjects end in Ⅰ, Ⅱ or Ⅲ, which Tesseract does not know. They are told by their shape:
+ * even upright bars that stand apart. Gives the numeral's `text` and the `ink` before it.
+ */
+export function trailingNumeral(ink) {
+  const size = ink.height;
+  const columns = (from, to) => {
+    const [y0, y1] = [from, to].map((share) => Math.round(share * size));
+    return profiles(crop(ink, { x0: 0, x1: ink.width, y0, y1 })).columns.map((n) => n / (y1 - y0));
+  };
+  const glyphs = inkedStretches(columns(0, 1), size * 0.2);
+  const bars = [];
+  const middle = columns(0.27, 0.73);
+  for (const [from, to] of inkedStretches(middle).reverse()) {
+    const solid = middle.slice(from, to).filter((share) => share > 0.9).length;
+    const near = !bars.length || bars[0][0] - to < size * 0.4;
+    if (!near || !solid || to - from > Math.min(solid + 2, size * 0.25)) break;
+    bars.unshift([from, to]);
+  }
+  // The bar of a Hangul vowel just before the numeral belongs to its own syllable.
+  const start = glyphs.find(([from]) =>
+    bars.some(([bar]) => bar >= from && bar - from < size * 0.22),
+  )?.[0];
+  const own = bars.filter(([from]) => from >= start);
+  if (!own.length || own.length > NUMERALS.length || start < size * 1.5) return null;
+
+  const end = glyphs.findLast(([from]) => from < start)[1];
+  // A "1" has its flag on one side only.
+  const top = inkedStretches(
+    columns(0, 0.3).map((share, x) => (x >= start ? share : 0)),
+    size,
+  )[0];
+  const lopsided =
+    !top || Math.abs(own[0][0] - top[0] - (top[1] - own.at(-1)[1])) > Math.max(1, size * 0.07);
+  if (lopsided || (own.length === 1 && start - end < size * 0.27)) return null;
+  return {
+    text: NUMERALS[own.length - 1],
+    ink: crop(ink, { x0: 0, y0: 0, x1: end + 1, y1: size }),
+  };
+}
