@@ -1,4 +1,4 @@
-import { StyleSheet, Text } from 'react-native';
+import { Lines } from './blockParts';
 import { fitText } from './fitText';
 
 const SIDEWAYS_BELOW_WIDTH = 24;
@@ -20,31 +20,19 @@ export default function BlockText({ title, details, color, width, height, larges
     width: height,
     maxWidth: height,
     transformOrigin: 'left top',
-    transform: [{ translateX: Math.max(width, type.lineHeight) }, { rotate: '90deg' }],
+    transform: `translateX(${Math.max(width, type.lineHeight)}px) rotate(90deg)`,
   };
 
   return (
     <>
-      <Text
-        allowFontScaling={false}
-        numberOfLines={room - detailLines}
-        style={[styles.title, { color, ...type, ...turned }]}
-      >
+      <Lines count={room - detailLines} style={{ color, fontWeight: '700', ...type, ...turned }}>
         {title}
-      </Text>
+      </Lines>
       {detailLines > 0 ? (
-        <Text
-          allowFontScaling={false}
-          numberOfLines={detailLines}
-          style={{ color, ...fitText(details, detailArea).type }}
-        >
+        <Lines count={detailLines} style={{ color, ...fitText(details, detailArea).type }}>
           {details}
-        </Text>
+        </Lines>
       ) : null}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  title: { fontWeight: '700' },
-});

@@ -1,10 +1,10 @@
 import { textColorOn } from '@weekly-timetable/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { memo } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { i18n } from '../../util/i18n';
 import { formatDayAndTimes, formatTimes } from '../../util/time/format';
+import { Frame, Mark } from './blockParts';
 import BlockText from './BlockText';
 
 const OVERLAP_RED = '#D50000';
@@ -22,7 +22,6 @@ const describe = (event, overlaps) =>
     .filter(Boolean)
     .join(', ');
 
-/** Built from bare primitives and not the kit, because a week draws hundreds at once. */
 function EventBlock({ event, overlaps, selected, top, height, left, width, textScale, onPress }) {
   const { colors } = useTheme();
   const ink = textColorOn(event.color);
@@ -40,14 +39,13 @@ function EventBlock({ event, overlaps, selected, top, height, left, width, textS
     paddingRight: padding,
     backgroundColor: event.color,
   };
-  const ring = selected && [styles.selected, { outlineColor: colors.onBackground }];
+  const ring = selected && { ...styles.selected, outlineColor: colors.onBackground };
   return (
-    <Pressable
-      role="button"
-      aria-label={describe(event, overlaps)}
+    <Frame
+      label={describe(event, overlaps)}
       testID="event-block"
       onPress={() => onPress?.(event)}
-      style={({ pressed }) => [styles.block, frame, ring, pressed && styles.pressed]}
+      style={{ ...styles.block, ...frame, ...ring }}
     >
       <BlockText
         title={event.title}
@@ -58,16 +56,16 @@ function EventBlock({ event, overlaps, selected, top, height, left, width, textS
         largest={(isRoomy ? 14 : 12) * textScale}
       />
       {event.reminderMode === 'off' ? <BellOff size={11} color={ink} style={styles.bell} /> : null}
-      {overlaps ? <View testID="overlap-marker" style={styles.edge} /> : null}
-    </Pressable>
+      {overlaps ? <Mark testID="overlap-marker" style={styles.edge} /> : null}
+    </Frame>
   );
 }
 
 export default memo(EventBlock);
 
-const styles = StyleSheet.create({
+// Plain objects, which both a phone and a browser's own elements accept.
+const styles = {
   block: { position: 'absolute', paddingTop: 2, borderRadius: 6, overflow: 'hidden' },
-  pressed: { opacity: 0.6 },
   selected: { outlineWidth: 3, outlineStyle: 'solid', zIndex: 1 },
   bell: { position: 'absolute', right: 2, bottom: 2 },
   // The white rule and the slanted ends keep the marker distinct on a red block and without colour.
@@ -78,10 +76,12 @@ const styles = StyleSheet.create({
     left: 0,
     width: EDGE + 1,
     backgroundColor: '#FFFFFF',
+    borderStyle: 'solid',
+    borderWidth: 0,
+    borderColor: 'transparent',
     borderLeftWidth: EDGE,
     borderLeftColor: OVERLAP_RED,
     borderTopWidth: 2 * EDGE,
     borderBottomWidth: 2 * EDGE,
-    borderColor: 'transparent',
   },
-});
+};
