@@ -102,3 +102,12 @@ test('leaving with unsaved changes asks first', async () => {
   expect(screen.queryByDisplayValue('Algebra')).toBeNull();
   expect(eventsIn(store)[0].title).toBe('Maths');
 });
+
+test('the Bulk editor can give every day the colour that it shows', async () => {
+  const { store } = await renderApp(week(maths(1), { ...maths(3), color: '#000000' }));
+  await press(/^Maths, Monday/);
+  await press('Open in Bulk editor');
+  await press('Blue', 'radio');
+  await press('Save');
+  expect(eventsIn(store).map((event) => event.color)).toEqual(['#2F66D0', '#2F66D0']);
+});

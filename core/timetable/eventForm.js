@@ -45,11 +45,19 @@ const cleanFields = (form) => ({
  * The change that saving a form makes. The day chips stand for the `edited` events. `followers`
  * are the rest of a series, for "All days": they take the changed details, but a new time only if
  * they shared the old one, since a school subject meets at different hours on different days.
+ * Fields named in `forced` count as changed.
  */
-export function changeFromForm({ form, initial, edited, followers = [] }, newId) {
+export function changeFromForm({ form, initial, edited, followers = [], forced = [] }, newId) {
   const fields = cleanFields(form);
-  const details = pick(fields, DETAILS.filter((keys) => differ(fields, initial, keys)).flat());
-  const times = haveSameTimes(fields, initial) ? {} : pick(fields, TIMES);
+  const changedIn = (groups) =>
+    pick(
+      fields,
+      groups
+        .filter((keys) => differ(fields, initial, keys) || keys.some((key) => forced.includes(key)))
+        .flat(),
+    );
+  const details = changedIn(DETAILS);
+  const times = changedIn([TIMES]);
   const seriesId = form.seriesId ?? newId();
 
   const kept = edited.filter((event) => form.days.includes(event.day));

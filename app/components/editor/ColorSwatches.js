@@ -1,6 +1,6 @@
-import { SUBJECT_COLORS, textColorOn } from '@weekly-timetable/core';
+import { PRESET_COLORS, SUBJECT_COLORS, textColorOn } from '@weekly-timetable/core';
 import Check from 'lucide-react-native/icons/check';
-import { memo } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, TOUCH_SIZE } from '../../context/theme';
@@ -9,10 +9,15 @@ import Tappable from '../ui/Tappable';
 
 function ColorSwatches({ value, onChange }) {
   const { t } = useTranslation();
+  // A file or a code can bring any colour, which stays on offer beside the presets.
+  const [opened] = useState(value);
+  const colors = PRESET_COLORS.includes(opened)
+    ? SUBJECT_COLORS
+    : { ...SUBJECT_COLORS, imported: opened };
   return (
     <Field label={t('fields.color')}>
       <View role="radiogroup" aria-label={t('fields.color')} style={styles.swatches}>
-        {Object.entries(SUBJECT_COLORS).map(([name, color]) => (
+        {Object.entries(colors).map(([name, color]) => (
           <Tappable
             key={name}
             role="radio"
@@ -38,6 +43,7 @@ const styles = StyleSheet.create({
   swatch: {
     flexGrow: 1,
     flexBasis: '14%',
+    maxWidth: '16%',
     minWidth: TOUCH_SIZE,
     height: TOUCH_SIZE,
     alignItems: 'center',

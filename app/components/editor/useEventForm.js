@@ -34,8 +34,10 @@ export function useEventForm(timetable, edited, blank) {
 
   const update = useCallback((fields) => setChanges((earlier) => withFields(earlier, fields)), []);
 
+  // The form shows the first of several events, so choosing its value again is a change to the rest.
+  const forced = edited.length > 1 ? Object.keys(changes) : [];
   const toChange = (newId, overrides) =>
-    changeFromForm({ form, initial, edited, ...overrides }, newId);
+    changeFromForm({ form, initial, edited, forced, ...overrides }, newId);
 
   // The timetable as it would be after saving, for the overlap warning and the list of days.
   let previewIds = 0;
