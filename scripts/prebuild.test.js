@@ -74,6 +74,14 @@ test('both widgets are in the iOS extension, which shares a group with the app',
   assert.match(release.read(`${IOS}.xcodeproj/project.pbxproj`), /planner\.widgets"/);
 });
 
+test('iOS marks the widgets’ preferences as not for backups, before any JavaScript runs', () => {
+  assert.equal(release.info.ExpoWidgetsAppGroupIdentifier, GROUP);
+  assert.match(
+    release.read(`${IOS}/AppDelegate.swift`),
+    /didFinishLaunching.*ExpoWidgetsAppGroupIdentifier.*isExcludedFromBackup = true.*startReactNative/s,
+  );
+});
+
 test('both widgets are on Android, refresh every half hour and have translated names', async () => {
   const receivers = release.application.receiver.map(({ $ }) => $['android:name']);
   assert.deepEqual(receivers, ['.widget.NextEventWidget', '.widget.TodayWidget']);

@@ -30,6 +30,7 @@ const androidWidget = (size) => ({
 });
 
 exports.widgetPlugins = (appId) => [
+  './config/withPrivateAppGroup',
   [
     'expo-widgets',
     {
