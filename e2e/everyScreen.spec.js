@@ -71,7 +71,7 @@ function smallControls() {
 
 /** Runs in the page. Doubles text as a phone would, and returns what then leaves the screen. */
 function textLostWhenDoubled() {
-  const keepsItsSize = '[aria-hidden=true], [role=img], .block, h1';
+  const keepsItsSize = '[aria-hidden=true], [role=img], .block';
   const texts = [...document.querySelectorAll('[dir=auto], input, textarea')].filter(
     (node) => node.checkVisibility() && !node.closest(keepsItsSize),
   );

@@ -43,9 +43,10 @@
         overflow: hidden;
         overflow-wrap: anywhere;
       }
-      /* Korean wraps between words. */
-      :lang(ko) {
+      /* Korean wraps between words, unless one word is wider than the line. */
+      :root :lang(ko) {
         word-break: keep-all;
+        overflow-wrap: anywhere;
       }
       @media (prefers-color-scheme: dark) {
         body {
