@@ -10,6 +10,7 @@ import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import ReminderObstacle from '../components/reminders/ReminderObstacle';
+import AccountRows from '../components/settings/AccountRows';
 import SettingChoice from '../components/settings/SettingChoice';
 import { useCommitEdit } from '../components/timetables/useCommitEdit';
 import { useTimetableFiles } from '../components/timetables/useTimetableFiles';
@@ -92,6 +93,7 @@ export default function SettingsScreen() {
           value={purchased && t('settings.purchased')}
           onPress={() => navigation.navigate('Paywall')}
         />
+        <AccountRows />
       </Section>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { isWeekend, shownDays } from '@weekly-timetable/core';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import PendingSyncBadge from '../components/family/PendingSyncBadge';
 import ReminderNotices from '../components/reminders/ReminderNotices';
 import ResumeDraftNotice from '../components/review/ResumeDraftNotice';
 import NoTimetable from '../components/timetables/NoTimetable';
@@ -65,6 +66,7 @@ export default function WeekScreen() {
             onPressSlot={addAtSlot}
           />
           {timetable.events.length === 0 ? <EmptyWeek ways={ways} /> : null}
+          <PendingSyncBadge floating />
           <AddButton label={t('week.add')} onPress={openAddMenu} />
         </>
       ) : (

@@ -5,6 +5,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Layers from 'lucide-react-native/icons/layers';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
 import AppFrame from '../components/shell/AppFrame';
 import BackButton from '../components/shell/BackButton';
 import DrawerMenu from '../components/shell/DrawerMenu';
@@ -13,14 +14,19 @@ import ShareWeekButton from '../components/week/ShareWeekButton';
 import TimetableSwitcher from '../components/week/TimetableSwitcher';
 import BothFreeScreen from './BothFreeScreen';
 import BulkEditorScreen from './BulkEditorScreen';
+import CreateGroupScreen from './CreateGroupScreen';
+import DeleteAccountScreen from './DeleteAccountScreen';
 import EventEditorScreen from './EventEditorScreen';
+import FamilyScreen from './FamilyScreen';
 import ImportPreviewScreen from './ImportPreviewScreen';
+import InviteScreen from './InviteScreen';
 import PaywallScreen from './PaywallScreen';
 import PhotoImportScreen from './PhotoImportScreen';
 import RemindersScreen from './RemindersScreen';
 import ScanScreen from './ScanScreen';
 import SettingsScreen from './SettingsScreen';
 import ShareScreen from './ShareScreen';
+import SignInScreen from './SignInScreen';
 import TimetableEditorScreen from './TimetableEditorScreen';
 import TimetablesScreen from './TimetablesScreen';
 import WeekScreen from './WeekScreen';
@@ -37,6 +43,7 @@ const MENU = [
   { route: 'Week', icon: CalendarDays, labelKey: 'week.title' },
   { route: 'Timetables', icon: Layers, labelKey: 'timetables.title' },
   { route: 'Reminders', icon: Bell, labelKey: 'menu.reminders' },
+  { route: 'Family', icon: Users, labelKey: 'family.title' },
   { route: 'Widgets', icon: LayoutGrid, labelKey: 'widgets.title' },
   { route: 'Settings', icon: Settings, labelKey: 'settings.title' },
 ];
@@ -56,6 +63,7 @@ const Home = createDrawerNavigator({
     },
     Timetables: TimetablesScreen,
     Reminders: RemindersScreen,
+    Family: FamilyScreen,
     Widgets: WidgetsScreen,
     Settings: SettingsScreen,
   },
@@ -79,5 +87,9 @@ export const RootStack = createNativeStackNavigator({
     Scan: ScanScreen,
     BothFree: BothFreeScreen,
     Paywall: PaywallScreen,
+    SignIn: SignInScreen,
+    DeleteAccount: DeleteAccountScreen,
+    CreateGroup: CreateGroupScreen,
+    Invite: InviteScreen,
   },
 });

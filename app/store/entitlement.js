@@ -13,9 +13,14 @@ const slice = createSlice({
   initialState: schema.parse({}),
   reducers: {
     unlocked: (entitlement, { payload }) => ({ ...entitlement, ...payload, purchased: true }),
+    purchaseVerified: {
+      prepare: (purchaseId) => ({ payload: { purchaseId, verifiedAt: new Date().toISOString() } }),
+      reducer: (_, { payload }) => ({ ...payload, purchased: true }),
+    },
   },
 });
 
+export const { purchaseVerified } = slice.actions;
 export const selectPurchased = (state) => state.entitlement.purchased;
 
 /** `how` is 'purchase' or 'restore'. Resolves to whether it unlocked; a failure changes nothing. */

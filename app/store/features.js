@@ -1,5 +1,7 @@
+import account from './account/slice';
 import draft from './draft';
 import entitlement from './entitlement';
+import family from './family';
 import photo from './photo';
 import reminders from './reminders';
 import settings from './settings';
@@ -19,6 +21,8 @@ export const FEATURES = [
   entitlement,
   storageStatus,
   toast,
+  account,
+  family,
   draft,
   photo,
   reminders,

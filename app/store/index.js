@@ -1,13 +1,15 @@
 import { configureStore } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
 import { i18n } from '../util/i18n';
 import { deviceStorage } from '../util/storage';
 import { FEATURES } from './features';
 import { rootReducer } from './rootReducer';
+import { countStat, statsListener } from './stats';
 import { createPersistence } from './storage/persistence';
 import { commitEdit, freshTimetable } from './timetables';
 
 /** A store with the stored data loaded and every listener running. */
-export async function openStore(storage = deviceStorage) {
+export async function openStore(storage = deviceStorage, listeners = []) {
   const services = {};
   const store = configureStore({
     reducer: rootReducer,
@@ -17,7 +19,7 @@ export async function openStore(storage = deviceStorage) {
         thunk: { extraArgument: services },
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(listeners),
   });
   const persistence = createPersistence(store, storage, FEATURES);
   services.persistence = persistence;
@@ -30,7 +32,13 @@ export async function openStore(storage = deviceStorage) {
   return { ...store, saved: persistence.flush, close: () => stops.forEach((stop) => stop?.()) };
 }
 
+async function openAppStore() {
+  const store = await openStore(deviceStorage, [statsListener]);
+  if (AppState.currentState !== 'background') store.dispatch(countStat('app_opened'));
+  return store;
+}
+
 let opening;
 
 /** The one store of this process, which the screens and background tasks share. */
-export const getAppStore = () => (opening ??= openStore());
+export const getAppStore = () => (opening ??= openAppStore());

@@ -1,7 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { FEATURES } from './features';
 import { recordsLoaded, withRecords } from './storage/records';
-import { selectTimetable, timetablesEdited } from './timetables';
+import { replacesTimetables, selectTimetable } from './timetables';
 
 const combined = combineSlices(...FEATURES.flatMap(({ slice }) => slice ?? []));
 
@@ -21,5 +21,5 @@ export function rootReducer(state, action) {
   const next = recordsLoaded.match(action)
     ? withRecords(state, action.payload)
     : combined(state, action);
-  return withActiveTimetable(next, timetablesEdited.match(action) && action.payload.activate);
+  return withActiveTimetable(next, replacesTimetables(action) && action.payload.activate);
 }

@@ -1,16 +1,20 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { applyEdit, createTimetable, timetablesLeft } from '@weekly-timetable/core';
 import { newId } from '../util/newId';
 
 /** An edit that the user made on this device: `{ timetables, activate? }`. */
 export const timetablesEdited = createAction('timetables/edited');
 
+/** The same, for what came from the family's server. */
+export const timetablesSynced = createAction('timetables/synced');
+export const replacesTimetables = isAnyOf(timetablesEdited, timetablesSynced);
+
 const slice = createSlice({
   name: 'timetables',
   initialState: [],
   reducers: {},
   extraReducers: (builder) =>
-    builder.addCase(timetablesEdited, (_, { payload }) => payload.timetables),
+    builder.addMatcher(replacesTimetables, (_, { payload }) => payload.timetables),
 });
 
 export const selectTimetables = slice.selectSlice;

@@ -1,7 +1,8 @@
 export * from './credentials.js';
 export * from './invite.js';
+export * from './membership.js';
 export * from './merge.js';
 export * from './protocol.js';
-export { localCopyOf, rebaseReplica, startReplica } from './replica.js';
+export { rebaseReplica, startReplica } from './replica.js';
 export * from './session.js';
 export * from './stats.js';

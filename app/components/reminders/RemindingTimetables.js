@@ -4,6 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { selectReminderSettings, switchTimetable } from '../../store/reminders';
 import { joinParts } from '../../store/reminders/wording';
 import { selectTimetables } from '../../store/timetables';
+import { describeLastSync } from '../family/describeLastSync';
 import Section from '../ui/Section';
 import SwitchRow from '../ui/SwitchRow';
 
@@ -12,6 +13,7 @@ export default function RemindingTimetables() {
   const dispatch = useDispatch();
   const timetables = useSelector(selectTimetables);
   const settings = useSelector(selectReminderSettings);
+  const isLive = useSelector((state) => state.account.isLive);
   if (!timetables.length) return null;
 
   return (
@@ -24,6 +26,7 @@ export default function RemindingTimetables() {
             timetable.id === settings.activeTimetableId && t('timetables.active'),
             timetable.familyGroupId && t('timetables.shared'),
             t('timetables.events', { count: timetable.events.length }),
+            timetable.sync && describeLastSync(timetable, isLive),
           )}
           value={timetableReminds(timetable, settings)}
           onChange={(isOn) => dispatch(switchTimetable(timetable, isOn))}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/theme';
+import FamilyOpener from '../family/FamilyOpener';
 import PendingPhotoOpener from '../photo/PendingPhotoOpener';
 import ReminderOpener from '../reminders/ReminderOpener';
 import ShareLinkOpener from '../share/ShareLinkOpener';
@@ -24,6 +25,7 @@ export default function AppFrame({ children }) {
         <Toast />
         {canNavigate ? (
           <>
+            <FamilyOpener />
             <ShareLinkOpener />
             <ReminderOpener />
             <PendingPhotoOpener />

@@ -2,11 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { LIMITS, cleanText, countCharacters, cutText } from '@weekly-timetable/core';
 import Copy from 'lucide-react-native/icons/copy';
 import FileUp from 'lucide-react-native/icons/file-up';
+import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import { useChoose } from '../../context/choices';
+import { selectSharedTimetable } from '../../store/family/selectors';
 import { freshTimetable } from '../../store/timetables';
+import { useLeaveGroup } from '../family/useConfirm';
 import { useCommitEdit } from './useCommitEdit';
 import { useTimetableFiles } from './useTimetableFiles';
 
@@ -18,6 +22,8 @@ export function useTimetableMenu(timetable) {
   const commit = useCommitEdit();
   const { exportFile } = useTimetableFiles();
   const { id, name, events } = timetable;
+  const isShared = useSelector((state) => selectSharedTimetable(state)?.id === id);
+  const leaving = useLeaveGroup();
 
   function duplicate() {
     const room = LIMITS.name - countCharacters(t('timetables.copyName', { name: '' }));
@@ -40,7 +46,9 @@ export function useTimetableMenu(timetable) {
     { label: t('timetables.rename'), icon: Pencil, value: edit },
     { label: t('timetables.duplicate'), icon: Copy, value: duplicate },
     { label: t('timetables.export'), icon: FileUp, value: () => exportFile([timetable]) },
-    { label: t('actions.delete'), icon: Trash, danger: true, value: remove },
+    isShared
+      ? { label: leaving.label, icon: LogOut, danger: true, value: leaving.onPress }
+      : { label: t('actions.delete'), icon: Trash, danger: true, value: remove },
   ];
   return async () => (await choose({ title: name, options }))?.();
 }

@@ -6,10 +6,12 @@ import { postPhoto } from '../../util/http/postPhoto';
 import { i18n } from '../../util/i18n';
 import { newId } from '../../util/newId';
 import { getInterruptedPicture, getPicture } from '../../util/picture';
+import { withToken } from '../account/asUser';
+import { accountHeard, selectUid } from '../account/slice';
 import { selectPurchased } from '../entitlement';
 
 const schema = z.object({
-  /** Made for the first read, and sent with nothing but photos. */
+  /** Made for the first read, and sent only with photos and at sign-in. */
   installId: z.string().nullable().default(null),
   /** The server's count, as last heard. */
   used: z.int().nonnegative().default(0),
@@ -21,6 +23,8 @@ const slice = createSlice({
   name: 'photo',
   initialState: schema.parse({}),
   reducers: { changed: (photo, { payload }) => ({ ...photo, ...payload }) },
+  extraReducers: (builder) =>
+    builder.addCase(accountHeard, (photo, { payload }) => void (photo.used = payload.photoReads)),
 });
 const { changed } = slice.actions;
 
@@ -59,8 +63,10 @@ export const readPhoto = (upload) => async (dispatch, getState) => {
   const { installId } = getState().photo;
   const { purchased, limit } = selectPhotoUsage(getState());
   const receipt = purchased ? await billing.getReceipt() : null;
+  const post = (headers) =>
+    postPhoto({ ...upload, headers, installId, receipt, lang: i18n.language });
   try {
-    const { rows, used } = await postPhoto({ ...upload, installId, receipt, lang: i18n.language });
+    const { rows, used } = await (selectUid(getState()) ? dispatch(withToken(post)) : post());
     dispatch(changed({ used }));
     return rows;
   } catch (error) {

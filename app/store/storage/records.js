@@ -3,6 +3,7 @@ import {
   CodedError,
   byCreation,
   pick,
+  rebaseReplica,
   rebaseTimetable,
   timetableSchema,
 } from '@weekly-timetable/core';
@@ -13,9 +14,14 @@ const TIMETABLE = 'timetable/';
 
 const timetableKind = {
   schema: z
-    .looseObject({ id: z.string(), events: z.array(z.looseObject({ id: z.string() })) })
+    .looseObject({
+      id: z.string(),
+      events: z.array(z.looseObject({ id: z.string() })),
+      sync: z.looseObject({ revision: z.int(), outbox: z.array(z.looseObject({})) }).optional(),
+    })
     .refine((timetable) => timetableSchema.safeParse(timetable).success),
-  rebase: rebaseTimetable,
+  rebase: (base, mine, theirs) =>
+    (mine.sync || theirs.sync ? rebaseReplica : rebaseTimetable)(base, mine, theirs),
 };
 
 function rebaseKeys(base, mine, theirs) {

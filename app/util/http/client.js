@@ -24,6 +24,7 @@ export const http = axios.create({
 });
 
 http.interceptors.response.use(
-  (response) => response.data,
+  // A Wi-Fi sign-in page answers every request with a 200 of its own, which is not JSON.
+  ({ data }) => (typeof data === 'object' ? data : Promise.reject(new CodedError('offline'))),
   (error) => Promise.reject(asCodedError(error)),
 );

@@ -1,4 +1,3 @@
-import { CodedError } from '@weekly-timetable/core';
 import { asFormFile } from '../picture/devicePictures';
 import { http } from './client';
 
@@ -6,20 +5,18 @@ import { http } from './client';
 const TIMEOUT_MS = 120_000;
 
 /** Resolves to `{ rows, used, limit }`. Sending again with the same `key` is not counted again. */
-export async function postPhoto({ photo, key, installId, lang, receipt, signal }) {
+export async function postPhoto({ photo, key, installId, lang, receipt, headers, signal }) {
   const form = new FormData();
   form.append('lang', lang);
   if (receipt) form.append('receipt', receipt);
   form.append('image', await asFormFile(photo));
-  const reply = await http.post('/import/photo', form, {
+  return http.post('/import/photo', form, {
     headers: {
+      ...headers,
       'X-Install-Id': installId,
       'Idempotency-Key': key,
     },
     timeout: TIMEOUT_MS,
     signal,
   });
-  // A Wi-Fi sign-in page answers every request with a 200 of its own.
-  if (!Array.isArray(reply?.rows)) throw new CodedError('offline');
-  return reply;
 }

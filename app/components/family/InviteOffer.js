@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { encodeInviteLink } from '@weekly-timetable/core';
+import Users from 'lucide-react-native/icons/users';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { selectAccount } from '../../store/account/slice';
+import { joinGroup } from '../../store/family/membership';
+import { openInApp } from '../../util/installedApp/openInApp';
+import { APP_LINK_BASE } from '../../util/server';
+import Button from '../ui/Button';
+import EmptyState from '../ui/EmptyState';
+import Notice from '../ui/Notice';
+import { useAction } from './useAction';
+import { useOpenSharedTimetable } from './useOpenSharedTimetable';
+
+export default function InviteOffer({ invite }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openTimetable = useOpenSharedTimetable();
+  const { run, isBusy, error } = useAction();
+  const { user, group } = useSelector(selectAccount);
+  const waitsForSignIn = useRef(false);
+  const hasJoined = group?.inviteCode === invite.inviteCode && !isBusy;
+
+  function join() {
+    waitsForSignIn.current = !user;
+    if (user) run(joinGroup(invite.inviteCode), openTimetable);
+    else navigation.navigate('SignIn');
+  }
+
+  // Someone who pressed Join and then signed in need not press it again.
+  const carryOn = useEffectEvent(() => waitsForSignIn.current && user && join());
+  useEffect(() => navigation.addListener('focus', () => carryOn()), [navigation]);
+
+  return (
+    <EmptyState
+      icon={Users}
+      title={invite.name || t('family.invite.unnamed')}
+      message={t(hasJoined ? 'family.invite.alreadyJoined' : 'family.invite.offer')}
+    >
+      {error ? <Notice tone="error" message={error} /> : null}
+      {hasJoined ? (
+        <Button label={t('family.invite.open')} onPress={openTimetable} />
+      ) : (
+        <Button label={t('family.invite.join')} busy={isBusy} onPress={join} />
+      )}
+      {openInApp ? (
+        <Button
+          kind="plain"
+          label={t('share.openInApp')}
+          onPress={() => openInApp(encodeInviteLink(invite, { baseUrl: APP_LINK_BASE }))}
+        />
+      ) : null}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,19 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useTranslation } from 'react-i18next';
+import Button from '../ui/Button';
+import EmptyState from '../ui/EmptyState';
+import Text from '../ui/Text';
+import CopyButton from './CopyButton';
+
+export default function RecoveryCode({ code, onDone }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon={KeyRound} title={t('family.code.title')} message={t('family.code.message')}>
+      <Text selectable bold center testID="recovery-code">
+        {code}
+      </Text>
+      <CopyButton kind="secondary" label={t('family.code.copy')} text={code} />
+      <Button label={t('family.code.saved')} onPress={onDone} />
+    </EmptyState>
+  );
+}

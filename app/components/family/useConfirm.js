@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { useChoose } from '../../context/choices';
+import { leaveGroup } from '../../store/family/membership';
+import { selectGroup, selectIsOwner } from '../../store/family/selectors';
+import { useShowError } from '../shell/useShowError';
+
+/** `confirm(key, thunk, values)` asks in the words under `family.<key>`, and then runs the thunk. */
+export function useConfirm() {
+  const { t } = useTranslation();
+  const choose = useChoose();
+  const dispatch = useDispatch();
+  const showError = useShowError('family');
+
+  return async (key, thunk, values) => {
+    const isConfirmed = await choose({
+      title: t(`family.${key}.title`, values),
+      message: t(`family.${key}.message`, values),
+      options: [{ value: true, label: t(`family.${key}.action`), danger: true }],
+      cancelLabel: t('actions.cancel'),
+    });
+    if (isConfirmed) await dispatch(thunk).catch(showError);
+  };
+}
+
+/** The `{ label, onPress }` for leaving the group, which for its owner is deleting it. */
+export function useLeaveGroup() {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const group = useSelector(selectGroup);
+  const key = useSelector(selectIsOwner) ? 'deleteGroup' : 'leave';
+  return {
+    label: t(`family.${key}.action`),
+    onPress: () => confirm(key, leaveGroup(group), { name: group.name }),
+  };
+}

@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { timetableFieldSchemas } from '@weekly-timetable/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { useAction } from '../components/family/useAction';
+import NoTimetable from '../components/timetables/NoTimetable';
+import Button from '../components/ui/Button';
+import ChipChoice from '../components/ui/ChipChoice';
+import Notice from '../components/ui/Notice';
+import Screen from '../components/ui/Screen';
+import TextField from '../components/ui/TextField';
+import { createGroup } from '../store/family/membership';
+import { selectActiveTimetable, selectTimetable, selectTimetables } from '../store/timetables';
+import { describeProblem } from '../util/i18n/describeError';
+
+export default function CreateGroupScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { run, isBusy, error } = useAction();
+  const [typed, setTyped] = useState(t('family.create.defaultName'));
+  const [chosenId, setChosenId] = useState(null);
+  const timetables = useSelector(selectTimetables);
+  const timetable = useSelector(
+    (state) => selectTimetable(state, chosenId) ?? selectActiveTimetable(state),
+  );
+  const { data: name, error: problem } = timetableFieldSchemas.name.safeParse(typed);
+  const title = t('family.create.action');
+  const create = () =>
+    run(createGroup(name, timetable), () => navigation.popTo('Home', { screen: 'Family' }));
+
+  if (!timetable) {
+    return (
+      <Screen title={title}>
+        <NoTimetable />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={title}
+      footer={
+        <>
+          {error ? <Notice tone="error" message={error} /> : null}
+          <Button label={title} busy={isBusy} disabled={!name} onPress={create} />
+        </>
+      }
+    >
+      <TextField
+        label={t('family.create.name')}
+        error={describeProblem('name', problem?.issues[0].message)}
+        value={typed}
+        onChangeText={setTyped}
+      />
+      <ChipChoice
+        label={t('family.create.timetable')}
+        hint={t('family.create.hint')}
+        options={timetables.map(({ id, name: label }) => ({ value: id, label }))}
+        value={timetable.id}
+        onChange={setChosenId}
+      />
+    </Screen>
+  );
+}

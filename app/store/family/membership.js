@@ -1,0 +1,93 @@
+import { followGroup } from '@weekly-timetable/core';
+import { billing } from '../../util/billing';
+import { i18n } from '../../util/i18n';
+import { newId } from '../../util/newId';
+import { asUser } from '../account/asUser';
+import { accountHeard, groupHeard, selectUid } from '../account/slice';
+import { purchaseVerified, selectPurchased } from '../entitlement';
+import { settingsChanged } from '../settings';
+import { selectTimetable, timetablesSynced } from '../timetables';
+import { toastShown } from '../toast';
+import { selectGroup, selectSharedTimetable } from './selectors';
+
+/** One at a time, or an answer from before a group was made could arrive after it and undo it. */
+const inTurn = (task) => (dispatch, getState, services) => {
+  const run = () => task(dispatch, getState);
+  return (services.groupCalls = (services.groupCalls ?? Promise.resolve()).then(run, run));
+};
+
+/** Brings the device in line with the group that the server says the user is in, or with none. */
+const takeGroup = (group) => async (dispatch, getState) => {
+  const lacksTimetable = group && !selectSharedTimetable(getState(), group);
+  const snapshot =
+    lacksTimetable && (await dispatch(asUser('get', `/groups/${group.id}/timetable`)));
+  const state = getState();
+  const membership = { uid: selectUid(state), group, snapshot };
+  const { timetables, copyIds } = followGroup(state.timetables, membership, {
+    newId,
+    now: new Date(),
+  });
+  const [copiedId] = Object.keys(copyIds);
+  if (snapshot || copiedId) {
+    const activeId = state.settings.activeTimetableId;
+    dispatch(timetablesSynced({ timetables, activate: copyIds[activeId] }));
+  }
+  dispatch(groupHeard(group));
+  if (copiedId) {
+    const { name } = selectTimetable(state, copiedId);
+    dispatch(toastShown({ message: i18n.t('family.copyKept', { name }) }));
+  }
+};
+
+const verifyPurchase = () => async (dispatch) => {
+  const receipt = await billing.getReceipt();
+  const verdict = await dispatch(asUser('post', '/entitlement/verify', { receipt }));
+  if (verdict.purchased) dispatch(purchaseVerified(verdict.purchaseId));
+};
+
+/** Learns the purchase, the photo count and the group. A failure waits for the next occasion. */
+export const refreshAccount = () => (dispatch, getState) =>
+  dispatch(
+    inTurn(async () => {
+      const account = await dispatch(asUser('get', '/auth/account'));
+      dispatch(accountHeard(account));
+      if (account.purchased) dispatch(purchaseVerified(account.purchaseId));
+      await dispatch(takeGroup(account.group));
+      if (!account.purchased && selectPurchased(getState())) await dispatch(verifyPurchase());
+    }),
+  ).catch(() => {});
+
+/** Makes a call that answers with the group. */
+const groupCall = (call) => inTurn(async (dispatch) => dispatch(takeGroup(await dispatch(call))));
+
+/** Makes a call after which the user is in no group. */
+export const leaveBehind = (call) =>
+  inTurn(async (dispatch) => {
+    await dispatch(call);
+    await dispatch(takeGroup(null));
+  });
+
+export const showSharedTimetable = () => (dispatch, getState) =>
+  dispatch(settingsChanged({ activeTimetableId: selectGroup(getState()).timetableId }));
+
+export const createGroup = (name, timetable) => async (dispatch) => {
+  await dispatch(verifyPurchase());
+  await dispatch(groupCall(asUser('post', '/groups', { name, timetable })));
+};
+
+export const joinGroup = (inviteCode) => groupCall(asUser('post', '/groups/join', { inviteCode }));
+
+export const regenerateInvite = ({ id }) =>
+  groupCall(asUser('post', `/groups/${id}/regenerate`, {}));
+
+export const removeMember = ({ id }, uid) =>
+  groupCall(asUser('delete', `/groups/${id}/members/${uid}`));
+
+/** For the owner, this deletes the group. */
+export const leaveGroup =
+  ({ id, ownerUid }) =>
+  (dispatch, getState) => {
+    const uid = selectUid(getState());
+    const path = uid === ownerUid ? `/groups/${id}` : `/groups/${id}/members/${uid}`;
+    return dispatch(leaveBehind(asUser('delete', path)));
+  };

@@ -1,0 +1,12 @@
+import { isReplicaOf } from '@weekly-timetable/core';
+import { selectUid } from '../account/slice';
+
+export const selectGroup = (state) => state.account.group;
+export const selectIsOwner = (state) => state.account.group?.ownerUid === selectUid(state);
+
+/** The timetable of the signed-in user's group. */
+export const selectSharedTimetable = (state, group = selectGroup(state)) =>
+  state.timetables.find((timetable) => isReplicaOf(timetable, selectUid(state), group));
+
+export const selectPendingEdits = (state) =>
+  state.timetables.reduce((sum, { sync }) => sum + (sync?.outbox.length ?? 0), 0);

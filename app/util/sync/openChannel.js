@@ -1,0 +1,47 @@
+import { GROUP_CHANGED, SYNC_MESSAGES } from '@weekly-timetable/core';
+import { io } from 'socket.io-client';
+import { onNetworkChange } from '../network/onNetworkChange';
+import { serverSettings } from '../server';
+import { tokenStore } from '../token';
+
+const ACK_TIMEOUT_MS = 10_000;
+const TURNED_AWAY_MS = 5000;
+
+/** The socket to our server. `onDoubt` means that the session or the group may have changed. */
+export function openChannel({ onConnection, onNews, onDoubt }) {
+  const socket = io(serverSettings.url, {
+    transports: ['websocket'],
+    forceNew: true,
+    auth: (answer) => tokenStore.read().then((token) => answer({ token })),
+  });
+  let retryTimer;
+
+  // socket.io reconnects by itself, except when it was the server that ended or refused it.
+  function retryIfTurnedAway() {
+    if (socket.active) return;
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(() => socket.connect(), TURNED_AWAY_MS);
+    onDoubt();
+  }
+
+  socket.on('connect', () => onConnection(true));
+  socket.on('connect_error', retryIfTurnedAway);
+  socket.on('disconnect', (reason) => {
+    onConnection(false);
+    if (reason === 'io server disconnect') retryIfTurnedAway();
+  });
+  socket.on(GROUP_CHANGED, onDoubt);
+  for (const type of Object.keys(SYNC_MESSAGES))
+    socket.on(type, (news) => onNews({ ...news, type }));
+  // A socket on a network that has gone would take most of a minute to notice.
+  const stopWatching = onNetworkChange(() => socket.disconnect().connect());
+
+  return {
+    send: ({ type, ...message }) => socket.timeout(ACK_TIMEOUT_MS).emitWithAck(type, message),
+    close() {
+      stopWatching();
+      clearTimeout(retryTimer);
+      socket.disconnect();
+    },
+  };
+}
