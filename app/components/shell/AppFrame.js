@@ -6,6 +6,7 @@ import FamilyOpener from '../family/FamilyOpener';
 import PendingPhotoOpener from '../photo/PendingPhotoOpener';
 import ReminderOpener from '../reminders/ReminderOpener';
 import ShareLinkOpener from '../share/ShareLinkOpener';
+import WidgetOpener from '../widgets/WidgetOpener';
 import ChoicesProvider from './ChoicesProvider';
 import StorageNotices from './StorageNotices';
 import Toast from './Toast';
@@ -29,6 +30,7 @@ export default function AppFrame({ children }) {
             <ShareLinkOpener />
             <ReminderOpener />
             <PendingPhotoOpener />
+            <WidgetOpener />
           </>
         ) : null}
       </ChoicesProvider>

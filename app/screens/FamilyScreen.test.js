@@ -1,0 +1,114 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+import { io } from 'socket.io-client';
+import { commitEdit, freshTimetable, selectActiveTimetable } from '../store/timetables';
+import { press, renderApp } from '../testing/renderApp';
+import { http } from '../util/http/client';
+import { tokenStore } from '../util/token';
+
+// The browser tests use the real server. These cover the phone's side, and a refusal on demand.
+jest.mock('socket.io-client', () => ({ io: jest.fn() }));
+
+const ME = { uid: 'me', username: 'gran' };
+const events = [{ title: 'Maths', day: 1, startMin: 540, endMin: 600 }];
+const SHARED = { ...freshTimetable({ name: 'Mina', events }), familyGroupId: 'kims', revision: 0 };
+const [MATHS] = SHARED.events;
+const GROUP = {
+  id: 'kims',
+  name: 'The Kims',
+  ownerUid: 'mum',
+  inviteCode: 'a'.repeat(22),
+  timetableId: SHARED.id,
+  members: [{ uid: 'mum', username: 'mum' }, ME],
+};
+
+let replies;
+let socket;
+
+async function answer({ url, headers }) {
+  const isAllowed = url === '/auth/signin' || headers.Authorization === 'Bearer secret';
+  if (isAllowed && replies[url]) return { status: 200, data: replies[url] };
+  const response = { status: 401, data: { error: 'unauthorized' } };
+  throw new AxiosError('', undefined, undefined, undefined, response);
+}
+
+beforeEach(() => {
+  replies = {
+    '/auth/signin': { token: 'secret', uid: ME.uid },
+    '/auth/account': { ...ME, purchased: false, photoReads: 3, group: GROUP },
+    '/groups/kims/timetable': SHARED,
+  };
+  http.defaults.adapter = jest.fn(answer);
+  const listeners = {};
+  socket = {
+    on: (name, listener) => (listeners[name] = listener),
+    receive: (name, message) => act(async () => listeners[name](message)),
+    timeout: () => socket,
+    emitWithAck: jest.fn(),
+    disconnect: jest.fn(),
+  };
+  io.mockReset().mockReturnValue(socket);
+});
+
+async function signedInMember() {
+  const { store, navigate } = await renderApp();
+  await navigate('Home', { screen: 'Family' });
+  await press('Sign in');
+  fireEvent.changeText(screen.getByLabelText('Username'), ME.username);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');
+  await press('Sign in');
+  await press(/Mina/);
+  return { store, shown: () => selectActiveTimetable(store.getState()) };
+}
+
+test('a token that outlived a reinstall is not used', async () => {
+  await tokenStore.write('secret');
+  const { navigate } = await renderApp();
+  await navigate('Home', { screen: 'Family' });
+  expect(screen.getByText(/your timetables stay on this device/)).toBeVisible();
+  expect(http.defaults.adapter).not.toHaveBeenCalled();
+  expect(io).not.toHaveBeenCalled();
+});
+
+test('signing in brings the group’s timetable and the photo count, and edits arrive', async () => {
+  const { store } = await signedInMember();
+  expect(await tokenStore.read()).toBe('secret');
+  expect(store.getState().photo.used).toBe(3);
+  await socket.receive('connect');
+  await socket.receive('event:upsert', {
+    groupId: 'kims',
+    revision: 1,
+    event: { ...MATHS, title: 'Algebra' },
+  });
+  expect(await screen.findByRole('button', { name: /Algebra/ })).toBeOnTheScreen();
+});
+
+test('a refused edit is reported and undone, and the next one is still sent', async () => {
+  const { store, shown } = await signedInMember();
+  for (const fields of [{ note: 'Refused' }, { location: 'Hall' }]) {
+    const changes = { [SHARED.id]: { update: [{ id: MATHS.id, ...fields }] } };
+    await act(async () => void store.dispatch(commitEdit({ changes })));
+  }
+  expect(screen.getAllByText('Pending sync')).not.toHaveLength(0);
+
+  const event = { ...MATHS, location: 'Hall' };
+  replies['/groups/kims/timetable'] = { ...SHARED, revision: 1, events: [event] };
+  socket.emitWithAck
+    .mockResolvedValueOnce({ ok: false, error: 'timetableTooLarge' })
+    .mockResolvedValueOnce({ ok: true, revision: 1, event });
+  await socket.receive('connect');
+  expect(await screen.findByText(/“Maths” was not shared.*timetable is full/)).toBeOnTheScreen();
+  await waitFor(() => expect(shown().events).toEqual([event]));
+  expect(socket.emitWithAck).toHaveBeenCalledTimes(2);
+  expect(screen.queryByText('Pending sync')).toBeNull();
+});
+
+test('a 401 leads to sign-in, closes the socket and leaves the timetables alone', async () => {
+  const { store } = await signedInMember();
+  const { timetables } = store.getState();
+  replies = {};
+  await socket.receive('group:changed');
+  expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
+  expect(socket.disconnect).toHaveBeenCalled();
+  expect(store.getState().timetables).toBe(timetables);
+});
