@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { timetableFieldSchemas } from '@weekly-timetable/core';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useAction } from '../components/family/useAction';
 import NoTimetable from '../components/timetables/NoTimetable';
 import Button from '../components/ui/Button';
-import ChipChoice from '../components/ui/ChipChoice';
+import Field from '../components/ui/Field';
+import ListRow from '../components/ui/ListRow';
 import Notice from '../components/ui/Notice';
 import Screen from '../components/ui/Screen';
 import TextField from '../components/ui/TextField';
@@ -52,13 +56,21 @@ export default function CreateGroupScreen() {
         value={typed}
         onChangeText={setTyped}
       />
-      <ChipChoice
-        label={t('family.create.timetable')}
-        hint={t('family.create.hint')}
-        options={timetables.map(({ id, name: label }) => ({ value: id, label }))}
-        value={timetable.id}
-        onChange={setChosenId}
-      />
+      <Field label={t('family.create.timetable')} hint={t('family.create.hint')}>
+        <View role="radiogroup" aria-label={t('family.create.timetable')}>
+          {timetables.map(({ id, name: label }) => (
+            <ListRow
+              key={id}
+              role="radio"
+              aria-checked={id === timetable.id}
+              icon={id === timetable.id ? CircleCheck : Circle}
+              color={id === timetable.id ? 'primary' : 'onBackground'}
+              label={label}
+              onPress={() => setChosenId(id)}
+            />
+          ))}
+        </View>
+      </Field>
     </Screen>
   );
 }

@@ -8,6 +8,8 @@ export const countStat = (event) => (dispatch, getState) => {
 
 function statOf(action, before, after) {
   if (timetablesEdited.match(action)) {
+    // With no timetable before it, this is most often the one that a first launch makes.
+    if (before.timetables.length === 0) return;
     const isNew = after.timetables.length > before.timetables.length;
     return isNew ? 'timetable_created' : 'timetable_edited';
   }

@@ -8,6 +8,7 @@ export function useOpenSharedTimetable() {
   const dispatch = useDispatch();
   return () => {
     dispatch(showSharedTimetable());
-    showWeek(navigation);
+    // Family is inside the drawer, and `showWeek` needs the stack around that.
+    showWeek(navigation.getParent() ?? navigation);
   };
 }
