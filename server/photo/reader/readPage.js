@@ -29,10 +29,10 @@ async function findTurn(lines) {
   const slender = ({ ink }) => Math.max(ink.width / ink.height, ink.height / ink.width);
   const inks = (sideways ? tall : wide)
     .toSorted((a, b) => Math.abs(slender(a) - 4) - Math.abs(slender(b) - 4))
-    .slice(0, 6)
+    .slice(0, sideways ? 10 : 6)
     .map(({ ink }) => ink);
   const turns = [{ quarters: 0, count: await legibility(sideways ? inks.map(unstacked) : inks) }];
-  if (!sideways && turns[0].count >= inks.length * 2.5) return 0;
+  if (!sideways && turns[0].count >= inks.length * 2) return 0;
   for (const quarters of sideways ? [1, 3] : [2]) {
     const count = await legibility(inks.map((ink) => turn(ink, quarters)));
     turns.push({ quarters, count: count * 0.8 - 1 });

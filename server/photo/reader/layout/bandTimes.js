@@ -1,3 +1,5 @@
+import { distance } from 'fastest-levenshtein';
+import { toClockText } from '#core';
 import { median } from '../numbers.js';
 import { endAfter, risingMinutes } from './clock.js';
 
@@ -35,6 +37,21 @@ export function withTimes(bands) {
     if (ranged && pause === 0) [start, end] = [start ?? ends[index - 1] ?? null, end ?? next];
     if (ranged && lengths.length && (start ?? end) !== null) {
       [start, end] = [start ?? end - median(lengths), end ?? start + median(lengths)];
+    }
+    // Where lessons are nearly all of one length, an end that is one digit off was misread.
+    const expected = start + median(lengths);
+    const regular =
+      lengths.filter((length) => length === median(lengths)).length >=
+      Math.max(3, lengths.length - 1);
+    if (
+      regular &&
+      end &&
+      end !== next &&
+      band.sure < 0.97 &&
+      distance(toClockText(end), toClockText(expected)) === 1
+    ) {
+      end = expected;
+      missing.push('end');
     }
     const odd = (minute, other) =>
       minute !== null && minute !== other && (band.sure < 0.6 || minute % 5 > 0);

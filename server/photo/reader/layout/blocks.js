@@ -31,7 +31,8 @@ function throughLines(cell, cells, page, ruler) {
   const index = block.findIndex((parts) => parts.includes(cell));
   if (index < 0) return [cell];
   if (block[index][0] !== cell) return [];
-  const [y0, y1] = [index ? cell.y0 : top.far, block[index + 1]?.[0].y0 ?? bottom.near];
+  const close = around(cell.lines).y0 - top.far < Math.min(...cell.lines.map(height)) * 1.5;
+  const [y0, y1] = [index || !close ? cell.y0 : top.far, block[index + 1]?.[0].y0 ?? bottom.near];
   return [{ ...cell, y0, y1, lines: block[index].flatMap(({ lines }) => lines) }];
 }
 

@@ -53,7 +53,7 @@ function skips(headings, day) {
   return size < Math.min(...gaps.map((gap) => gap.size)) * 1.4;
 }
 
-function lanesOf(headings, page) {
+export function lanesOf(headings, page) {
   const strip = around(headings);
   const inHeader = wallsAlong(page.rules.upright, strip.y0, strip.y1, 0.7);
   const below = wallsAlong(

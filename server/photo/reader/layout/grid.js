@@ -10,6 +10,7 @@ import { findDayAxis } from './dayAxis.js';
 import { upright } from './reading.js';
 import { findRuler } from './ruler.js';
 import { commonWalls, placeInBands, unnumberedBands } from './slots.js';
+import { guessDayAxis } from './unreadDays.js';
 
 const transposed = (page) => ({
   width: page.height,
@@ -119,7 +120,7 @@ function lanesOf(cell, lanes, cells) {
  */
 export function gridEntries(page) {
   const views = [page, transposed(page)]
-    .map((view) => ({ view, axis: findDayAxis(view) }))
+    .map((view) => ({ view, axis: findDayAxis(view) ?? guessDayAxis(view) }))
     .filter(({ axis }) => axis)
     .sort((a, b) => b.axis.score - a.axis.score);
   for (const { view, axis } of views) {

@@ -90,7 +90,8 @@ function rowsOf(lesson) {
  * A break is worth a row only where it has a day's own cell and a time. One that runs across the
  * week may also be spelt out with a letter under each day.
  */
-function isFiller({ title, days, when }, lessons) {
+function isFiller({ title, days, when, sure }, lessons) {
+  if (days.length > 3 && sure < 0.8) return true;
   const alongside = lessons.filter(
     (other) => other.when.start === when.start && other.when.period?.[0] === when.period?.[0],
   );

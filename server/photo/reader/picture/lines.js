@@ -20,10 +20,14 @@ const inkSpan = (profile, from, to) => [
 
 /** Two lines set closely can be detected as one; a blank band between like halves parts them. */
 function stackedLines(rows, columns, usual) {
-  const bands = inkedStretches(rows);
+  const floor = Math.max(...rows) * 0.1;
+  const bands = inkedStretches(rows.map((count) => count > floor)).filter(
+    ([from, to]) => to - from > 2,
+  );
   const tallest = Math.max(...bands.map(([from, to]) => to - from));
-  const alike = bands.every(([from, to]) => to - from > Math.max(usual, tallest) * 0.7);
-  return bands.length > 1 && alike && columns > tallest * 3 ? bands : [[0, rows.length]];
+  const alike = bands.every(([from, to]) => to - from > Math.max(SMALLEST - 1, tallest * 0.65));
+  const large = rows.length > usual * 1.45 || tallest > usual * 0.75;
+  return bands.length > 1 && alike && large && columns > tallest * 3 ? bands : [[0, rows.length]];
 }
 
 const move = (box, { x0, y0 }) => ({

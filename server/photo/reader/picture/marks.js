@@ -3,7 +3,7 @@ import { median } from '../numbers.js';
 import { cv, patches, transform } from './cv.js';
 
 const CONTRAST = 28;
-const MOST_MARKS = 40;
+const MOST_MARKS = 28;
 
 /**
  * The detector often overlooks a character that stands alone, such as a period's number or a day.

@@ -1,7 +1,7 @@
 import { around, height, width } from '../geometry.js';
 import { inReadingOrder } from '../layout/reading.js';
 import { best, mean } from '../numbers.js';
-import { isRoom, isTeacher, isVacant } from './details.js';
+import { isKind, isRoom, isTeacher, isVacant } from './details.js';
 import { isSubject } from './subjects.js';
 import { timesIn } from './times.js';
 
@@ -51,13 +51,14 @@ function carriesOn(lines, next, rest, box) {
     return 1;
   const lone = next.text.length === 1 && EAST_ASIAN.test(next.text);
   const full = fullness(line, next, box);
-  if (lone && isSubject(title)) return full > 0.95 && height(next) > height(line) * 0.85 ? 0.7 : 0;
+  if (lone && /\p{sc=Han}/u.test(next.text) && height(next) < height(line) * 0.84) return 0;
+  if (lone && isSubject(title)) return full > 0.95 ? 0.7 : 0;
   if (lone) return full > 0.7 || title.length === 1 ? 1 : looksAlike(line, next) * 0.6;
   if (title.endsWith('&') || next.text.startsWith('&')) return 1;
   if (!looksAlike(line, next)) return 0;
   if (/[&/・-]$|\b(and|of|to|for|the)$/i.test(title) || FOLLOWS_ON.test(next.text)) return 1;
   if (/^\d\d$/.test(next.text) && /^[A-Z\W\d]+$/.test(title) && full > 0.85) return 0.8;
-  if (isRoom(next.text)) return 0;
+  if (isRoom(next.text) || isKind(next.text)) return 0;
   const native = EAST_ASIAN.test(title);
   if (native && isSubject(title) && !isSubject(next.text))
     return full > 1 && next.text.length > 3 ? 0.4 : 0;
@@ -82,6 +83,7 @@ function titleStart(lines) {
     const scale = height(line) / height(next);
     const code =
       !/\p{L}/u.test(line.text) ||
+      (/^\d/.test(line.text) && /[AP]M/.test(line.text)) ||
       (/^[A-Z\d-]{5,}$/.test(line.text) &&
         /\d{3}/.test(line.text) &&
         EAST_ASIAN.test(next.text) &&
@@ -90,7 +92,10 @@ function titleStart(lines) {
     const small =
       scale < 0.6 || (scale < 0.75 && (line.stroke < next.stroke * 0.9 || isRoom(line.text)));
     const speck = line.sure < 0.7 && isSubject(next.text) && next.sure > line.sure;
-    return code || (!isSubject(line.text) && /\p{L}/u.test(next.text) && (small || speck));
+    return (
+      code ||
+      ((!isSubject(line.text) || isRoom(line.text)) && /\p{L}/u.test(next.text) && (small || speck))
+    );
   };
   return lines.findIndex((line, index) => !lines[index + 1] || !isMinor(line, lines[index + 1]));
 }
@@ -106,7 +111,9 @@ export function readCell(parts, box) {
     .map(({ line, rest, times }) =>
       times.length ? { ...line, text: rest.replace(/^\W+/, ''), others: [] } : line,
     )
-    .filter(({ text }) => /[\p{L}\d]/u.test(text));
+    .filter(({ text }, index) =>
+      (timed[index].times.length ? /\p{L}{2}/u : /[\p{L}\d]/u).test(text),
+    );
   if (lines.every(({ text }) => !/\p{L}/u.test(text) || isVacant(text))) return null;
 
   const rest = lines.slice(titleStart(lines));

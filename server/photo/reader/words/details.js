@@ -23,3 +23,9 @@ export const isVacant = (text) =>
   /^(未登録|未設定|未定|空き(コマ)?|なし|登録|追加|공강|없음|free|nil|none|n\/a|empty|no class(es)?|x+)$/i.test(
     text,
   );
+
+/** The kind of a meeting or its credits, as course systems print them under the title. */
+export const isKind = (text) =>
+  /^(lec|tut|rec|sec|sem|dis|lecture|tutorial|section|weeks?)(?![a-z])|^(対面|遠隔|必修|選択|前期|後期|전필|전선|교필|교선)$|\d(単位|학점|분반)/i.test(
+    text,
+  );

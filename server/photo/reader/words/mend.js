@@ -4,7 +4,7 @@ import { isSubject, SUBJECTS } from './subjects.js';
 
 const ENGLISH = SUBJECTS.filter((word) => /^\w{5,}$/.test(word));
 const KATAKANA = SUBJECTS.filter((word) => /^[ァ-ー]{4,}$/.test(word));
-const KANJI = SUBJECTS.filter((word) => /^\p{sc=Han}+$/u.test(word));
+const SYLLABIC = SUBJECTS.filter((word) => /^[가-힣\p{sc=Han}]{2,}$/u.test(word));
 
 /** Shapes that OCR cannot tell apart, though their neighbours can. */
 const withoutLookalikes = (title) =>
@@ -13,6 +13,14 @@ const withoutLookalikes = (title) =>
     .replace(/^[^\p{L}\d([【]+|[\s.,:;'"|_-]+$/gu, '')
     .replace(/(?<=[ァ-ヶ])[一-](?=[ァ-ヶ]|$)/g, 'ー')
     .replace(/(?<=フ)エ/g, 'ェ')
+    .replace(/エ(?=[学作業芸])|(?<=図)エ/g, '工')
+    .replace(/カ(?=学)/g, '力')
+    .replace(
+      /(?<=[ァ-ー])[力口夕二卜工](?=[ァ-ー])/g,
+      (kanji) => 'カロタニトエ'['力口夕二卜工'.indexOf(kanji)],
+    )
+    .replace(/(?<=[A-Z])[ノ/]+(?=[A-Z])/g, '/')
+    .replace(/(?<=\p{sc=Han}|[가-힣])8$/u, 'B')
     .replace(/(?<=\s|\p{sc=Han}|[가-힣])(?:[Il|]{2,3}|[l|])$/u, (numeral) =>
       'I'.repeat(numeral.length),
     )
@@ -26,33 +34,40 @@ function nearestWord(word, list) {
   return /[a-z]/.test(word) ? near[0] : near[0].toUpperCase();
 }
 
-/** Replaces a kanji that was hard to see by the one that makes a known word with its neighbours. */
-function withKnownKanji(title, weak, others) {
-  const wordsAt = (text, at, fits) =>
-    KANJI.flatMap((word) =>
-      [...word].flatMap((kanji, offset) => {
-        const before = at >= offset && text.startsWith(word.slice(0, offset), at - offset);
-        const whole = before && text.startsWith(word.slice(offset + 1), at + 1);
-        return whole && fits(kanji) ? [{ word, kanji, from: at - offset }] : [];
-      }),
-    );
-  const isInWord = (at) => wordsAt(title, at, (kanji) => kanji === title[at]).length > 0;
-  return title.replace(/\p{sc=Han}/gu, (own, at) => {
-    if (!weak.includes(own) || isInWord(at)) return own;
-    const free = wordsAt(title, at, () => true).filter(({ word, from }) =>
-      [...word].every((_, offset) => !isInWord(from + offset)),
-    );
-    const seen = best(free, ({ kanji }) => others.filter((other) => other.includes(kanji)).length);
-    const supported = others.some((other) => other.includes(seen?.kanji));
-    return supported || free.length === 1 ? seen.kanji : own;
+/** The known words that would cover position `at` of a title, given the right character there. */
+const wordsAt = (title, at) =>
+  SYLLABIC.flatMap((word) =>
+    [...word].flatMap((character, offset) => {
+      const before = at >= offset && title.startsWith(word.slice(0, offset), at - offset);
+      const whole = before && title.startsWith(word.slice(offset + 1), at + 1);
+      return whole ? [{ word, character, from: at - offset }] : [];
+    }),
+  );
+
+/** Replaces a character that was hard to see by the one that makes a known word with its neighbours. */
+function withKnownWords(title, weak, others) {
+  const isInWord = (at) => wordsAt(title, at).some(({ character }) => character === title[at]);
+  const mentions = ({ character }) => others.filter((other) => other.includes(character)).length;
+  return title.replace(/[가-힣\p{sc=Han}]/gu, (own, at) => {
+    if (isInWord(at) || /[論学法史론학법사]/.test(own)) return own;
+    const hangul = /[가-힣]/.test(own);
+    const fitting = wordsAt(title, at)
+      .filter(({ word, from }) => [...word].every((_, offset) => !isInWord(from + offset)))
+      .filter(
+        ({ character }) =>
+          !hangul || distance(character.normalize('NFD'), own.normalize('NFD')) === 1,
+      )
+      .filter(({ word }) => weak.includes(own) || (hangul && word.length > 2));
+    const likeliest = best(fitting, mentions);
+    return likeliest && (fitting.length === 1 || mentions(likeliest)) ? likeliest.character : own;
   });
 }
 
 /** Mends the usual misreadings in a title; `weak` holds the characters that were hard to see. */
 export function mend({ title, sure, weak, others }) {
   const tidy = withoutLookalikes(title) || title;
-  if (sure > 0.95 || isSubject(tidy)) return tidy;
-  return withKnownKanji(tidy, weak, others)
+  if (sure > 0.985 || isSubject(tidy)) return tidy;
+  return withKnownWords(tidy, weak, others)
     .replace(/[A-Za-z]{5,}/g, (word) => (sure < 0.85 ? nearestWord(word, ENGLISH) : word))
-    .replace(/[ァ-ー]{4,}/g, (word) => nearestWord(word, KATAKANA));
+    .replace(/[ァ-ー]{4,}/g, (word) => (sure < 0.95 ? nearestWord(word, KATAKANA) : word));
 }

@@ -2,115 +2,93 @@ import { distance } from 'fastest-levenshtein';
 import { groupBy, subjectKey } from '#core';
 import { best, sum } from '../numbers.js';
 import { mend } from './mend.js';
-import { isSubject, knownShare, LEVEL, SUBJECTS } from './subjects.js';
+import { isSubject, knownShare } from './subjects.js';
 
-const HANGUL = /[가-힣]/;
 // Decomposed, a Hangul syllable differs from its look-alike by one letter, not by all of itself.
 const lettersOf = (title) => subjectKey(title).normalize('NFD');
 const apart = (a, b) => distance(lettersOf(a), lettersOf(b));
-const endingOf = (title) =>
+const same = (a, b) => subjectKey(a) === subjectKey(b);
+/** What tells "Maths 1" from "Maths 2" and "영어A" from "영어B". */
+const levelOf = (title) =>
   subjectKey(title)
     .match(/\d+|(?<=[^a-z])[a-z]$|i+$/g)
     ?.join();
 
-/** The spelling with more known words, among a title's other readings or one stroke away. */
-function likelierSpelling({ title, others, sure }) {
-  const level = title.match(LEVEL)?.[0] ?? '';
-  const stem = title.slice(0, title.length - level.length);
-  const alike = others.filter(
+/** Of a title's close readings, the one with the most known words. */
+function likeliestReading({ title, others, sure }) {
+  const close = others.filter(
     (other) =>
+      other.length === subjectKey(title).length &&
       apart(other, title) <= 2 &&
-      Math.abs(other.length - title.length) < 2 &&
-      endingOf(other) === endingOf(title),
+      levelOf(other) === levelOf(title),
   );
-  const seen = best(
-    alike.filter((other) => subjectKey(other).length >= subjectKey(title).length || sure < 0.8),
-    knownShare,
-  );
-  if (seen && sure < 0.985 && knownShare(seen) > knownShare(title)) return seen;
-  if (sure > (HANGUL.test(stem) ? 0.9 : 0.8) || /^[ -~]*$/.test(stem)) return null;
-  if (knownShare(title) > 0) return null;
-  const near = SUBJECTS.filter((known) => known.length === stem.length && apart(known, stem) === 1);
-  return near.length === 1 ? near[0] + level : null;
+  return sure < 0.985 ? best([title, ...close], knownShare) : title;
 }
 
 /** Whether a cell's title is more likely a misreading of `rival`, which other cells agree on. */
-function yieldsTo(cell, rival) {
-  const gap = apart(cell.title, rival);
+function yieldsTo({ title, others, sure }, rival) {
+  const gap = apart(title, rival);
   const size = lettersOf(rival).length;
-  // "Programming" and "Programming Lab" are two subjects, however unsure either is.
-  if (subjectKey(cell.title).startsWith(subjectKey(rival)) && cell.sure > 0.6) return false;
-  if (endingOf(cell.title) !== endingOf(rival) && cell.sure > 0.6) return false;
-  if (cell.others.some((other) => subjectKey(other) === subjectKey(rival))) return gap <= size / 2;
-  if (cell.sure < 0.75) return gap <= Math.max(1, size * 0.35) && size > 2;
+  // "Programming" and "Programming Lab" are two subjects, unless one is barely legible.
+  const distinct =
+    subjectKey(title).startsWith(subjectKey(rival)) || levelOf(title) !== levelOf(rival);
+  const longer =
+    Math.abs(subjectKey(title).length - subjectKey(rival).length) > 1 && /\P{ASCII}/u.test(title);
+  if ((distinct || longer) && sure > (longer ? 0.3 : 0.6)) return false;
+  if (others.some((other) => same(other, rival))) return gap <= size / 2;
+  if (sure < 0.75) return gap <= Math.max(1, size * 0.35) && size > 2;
+  if (/[가-힣]/.test(rival) && isSubject(rival)) return gap === 1;
+  return sure < 0.93 && gap <= Math.max(1, size * 0.15) && size > 2;
+}
 
-  if (HANGUL.test(rival) && isSubject(rival)) return gap === 1;
-  return cell.sure < 0.93 && gap <= Math.max(1, size * 0.15) && size > 2;
+/** A spelling, with the cells that have it and the `weight` of all that speaks for it. */
+function spellingOf(group, cells) {
+  const { title } = best(group, (cell) => cell.sure + cell.title.split(' ').length / 10);
+  const sure = Math.max(...group.map((cell) => cell.sure));
+  const mentions = cells.filter(({ others }) => others.some((other) => same(other, title))).length;
+  const votes = sum(group.map((cell) => cell.sure ** 3)) + mentions * 0.3;
+  const share = knownShare(title);
+  const weight = votes + share * 2 + Number(isSubject(title));
+  return { title, sure, group, weight, familiar: share > 0.85 };
+}
+
+function isDoubtful(spelling, spellings) {
+  const { title, sure, group, weight, familiar } = spelling;
+  if (title.length < 2) return true;
+  if (familiar) return sure < 0.6;
+  const disputed = group.filter(({ others }) =>
+    others.some((other) => !same(other, title) && apart(other, title) <= 2),
+  );
+  const agreed = group.length > 1 && disputed.length <= group.length / 2;
+  const nearTwin = spellings.some(
+    (other) => other.weight > weight && apart(other.title, title) === 1,
+  );
+  const amongKnown = spellings.filter((other) => other.familiar).length > spellings.length * 0.6;
+  if (group.length < 3 && (nearTwin || (amongKnown && /\P{ASCII}/u.test(title)))) return true;
+  return sure < (agreed ? 0.93 : 0.975);
 }
 
 /**
  * Subjects repeat, so cells vote on their spelling, helped by the list of common subjects. Gives
  * each cell its `title` and whether that is still `doubted`.
  */
-export function agreeOnTitles(cells) {
-  const mended = cells.map((cell) => {
-    const title = mend(cell);
-    return { ...cell, title: (!isSubject(title) && likelierSpelling({ ...cell, title })) || title };
-  });
-  const spellings = [...groupBy(mended, ({ title }) => subjectKey(title)).values()].map((group) => {
-    const { title, sure } = best(group, (cell) => cell.sure + cell.title.split(' ').length / 10);
-    const known = isSubject(title);
-    const mentions = mended.filter(({ others }) =>
-      others.some((other) => subjectKey(other) === subjectKey(title)),
-    ).length;
-    return {
-      title,
-      sure,
-      known,
-      group,
-      dissent: group.filter(({ others }) =>
-        others.some(
-          (other) =>
-            other.length === subjectKey(title).length && subjectKey(other) !== subjectKey(title),
-        ),
-      ).length,
-      weight:
-        sum(group.map((cell) => cell.sure ** 3)) +
-        mentions * 0.3 +
-        knownShare(title) * 2 +
-        Number(known),
-    };
-  });
-  return mended.map((cell) => {
+export function agreeOnTitles(read) {
+  const cells = read.map((cell) => ({
+    ...cell,
+    title: mend({ ...cell, title: likeliestReading(cell) }),
+  }));
+  const groups = [...groupBy(cells, ({ title }) => subjectKey(title)).values()];
+  const spellings = groups.map((group) => spellingOf(group, cells));
+  return cells.map((cell) => {
     const own = spellings.find(({ group }) => group.includes(cell));
-    const settled = own.known && cell.sure > 0.8;
+    const settled = isSubject(own.title) && cell.sure > 0.8;
+    const sure = Math.max(cell.sure, own.sure - 0.1);
     const rivals = spellings.filter(
-      (rival) =>
-        !settled &&
-        rival.weight > own.weight &&
-        yieldsTo({ ...cell, sure: Math.max(cell.sure, own.sure - 0.1) }, rival.title),
+      (rival) => !settled && rival.weight > own.weight && yieldsTo({ ...cell, sure }, rival.title),
     );
     const winner =
-      best(rivals, (rival) => rival.weight / (1 + apart(cell.title, rival.title)) ** 3) ?? own;
-    const familiar = winner.known || knownShare(winner.title) > 0.85;
-    const agreed = winner.group.length > 1 && winner.group.length > winner.dissent;
-    const enough = familiar ? 0.6 : agreed ? 0.93 : 0.975;
-    // Of two spellings that are nearly the same, one is probably wrong.
-    const twin =
-      !familiar &&
-      spellings.some(
-        (other) =>
-          other !== winner &&
-          other.weight > winner.weight &&
-          apart(other.title, winner.title) === 1 &&
-          winner.title.length > 1 &&
-          !agreed,
-      );
-    const guessed = winner !== own && !winner.known && cell.sure < 0.5;
-    return {
-      ...cell,
-      title: winner.title,
-      doubted: winner.sure < enough || guessed || twin || winner.title.length < 2,
-    };
+      best(rivals, ({ title, weight }) => weight / (1 + apart(cell.title, title)) ** 3) ?? own;
+    const guessed = winner !== own && !winner.familiar && cell.sure < 0.5;
+    return { ...cell, title: winner.title, doubted: guessed || isDoubtful(winner, spellings) };
   });
 }

@@ -41,7 +41,7 @@ export const SUBJECTS = [ENGLISH, KOREAN, JAPANESE].flatMap((list) => list.split
 const KEYS = new Set(SUBJECTS.map(subjectKey));
 
 /** A subject may carry its level: "수학2", "数学Ⅱ", "영어A". */
-export const LEVEL = /(?<=\P{ASCII})\s?[\dA-CIⅠ-Ⅳ]+$|\s\d$/u;
+const LEVEL = /(?<=\P{ASCII})\s?[\dA-CIⅠ-Ⅳ]+$|\s\d$/u;
 
 export const isSubject = (title) => KEYS.has(subjectKey(title.replace(LEVEL, '')));
 
