@@ -68,10 +68,43 @@ test('Next problem walks errors and then doubts, and lunch is left out in plain 
   await button(page, 'Done, next problem').click();
   await expect(field(page, 'Title')).toHaveValue('');
   await button(page, 'Leave out').click();
-  await expect(sheet(page)).toContainText('The title was hard to read');
-  await button(page, 'Looks right').click();
+  await expect(sheet(page)).toContainText('These were hard to read');
+  await expect(field(page, 'Title: Maths')).toHaveValue('Maths');
+  await button(page, 'All correct').click();
   await button(page, 'Save').click();
   await expect(page.getByText('2 added, 2 skipped')).toBeVisible();
+});
+
+test('Save shows the doubts first, where titles are typed over and rows edited or left out', async ({
+  page,
+}) => {
+  const [maths, english, science, history, art] = schoolRows();
+  await previewRows(page, [
+    art,
+    { ...maths, title: 'Wattis', doubts: ['title'] },
+    { ...english, title: 'Room plan', doubts: ['title'] },
+    { ...science, end: '11:00', doubts: ['end'] },
+    { ...history, doubts: ['title'] },
+  ]);
+  await expect(rows(page).getByRole('checkbox').first()).toHaveAccessibleName('All of Wattis');
+  await button(page, 'Save').click();
+  await expect(sheet(page).getByTestId('cutout')).toHaveCount(4);
+  await field(page, 'Title: Wattis').fill('');
+  await expect(button(page, 'All correct, save')).toBeDisabled();
+  await field(page, 'Title: Wattis').fill('Maths');
+  await page.getByRole('checkbox', { name: 'Keep Room plan' }).click();
+  await sheet(page).getByText('The end is a guess').click();
+  await field(page, 'End').fill('1135');
+  await button(page, 'Done').click();
+
+  await expect(field(page, 'Title: History')).toBeVisible();
+  await button(page, 'Close').click();
+  await expect(summary(page)).toHaveText('3 ready · 1 to check · 1 unchecked');
+  await button(page, 'Save').click();
+  await button(page, 'All correct, save').click();
+  await expect(page.getByText('4 added, 1 skipped')).toBeVisible();
+  await expect(blocks(page)).toHaveText(['Maths', 'Science', 'History', 'Art']);
+  await expect(page.getByRole('button', { name: /^Science, Monday 10:50–11:35/ })).toBeAttached();
 });
 
 test('a choice in the week or the photo is followed by the other two', async ({ page }) => {
@@ -210,5 +243,9 @@ for (const colorScheme of ['light', 'dark']) {
       expect(await violations()).toEqual([]);
       await button(page, 'Close').click();
     }
+    await button(page, 'Next problem').click();
+    await button(page, 'Leave out').click();
+    await button(page, 'All correct').waitFor();
+    expect(await violations()).toEqual([]);
   });
 }

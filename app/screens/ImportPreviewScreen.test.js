@@ -36,12 +36,12 @@ function manipulate() {
   return context;
 }
 
-async function preview(window) {
+async function preview(window, rows = ROWS) {
   files = [];
   ImageManipulator.manipulate.mockImplementation(manipulate);
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1, ...window } });
   const { store, navigate } = await renderApp();
-  await act(async () => store.dispatch(addPhotoRows({ rows: ROWS, photo })));
+  await act(async () => store.dispatch(addPhotoRows({ rows, photo })));
   await navigate('ImportPreview');
   await screen.findAllByTestId('cutout', { includeHiddenElements: true });
   return store;
@@ -51,8 +51,8 @@ test('each row shows its own part of the photo, and no file is left behind', asy
   await preview();
   const cutouts = screen.getAllByTestId('cutout', { includeHiddenElements: true });
   expect(cutouts.map(({ props }) => props.source.uri.split(',')[1])).toEqual([
-    '0-0-200-80',
     '200-0-200-80',
+    '0-0-200-80',
   ]);
   expect(files.map(({ exists }) => exists)).toEqual([false, false]);
 });
@@ -76,4 +76,15 @@ test('a tablet shows the photo and the week beside the rows', async () => {
   expect(screen.getByRole('img', { name: /^Your photo/ })).toBeOnTheScreen();
   await press(/^Maths, Monday/);
   expect(screen.getByTestId('marked-box')).toBeOnTheScreen();
+});
+
+test('Save shows a doubted title under the cut-out of its words, to be typed over', async () => {
+  const doubted = { ...ROWS[0], title: 'Wattis', doubts: ['title'], textBox: [0, 0, 0.1, 0.05] };
+  const store = await preview({}, [doubted]);
+  await press('Save');
+  fireEvent.changeText(await screen.findByLabelText('Title: Wattis'), 'Maths');
+  const cutout = screen.getAllByTestId('cutout', { includeHiddenElements: true }).at(-1);
+  expect(cutout.props.source.uri).toMatch(/,0-0-100-40$/);
+  await press('All correct, save');
+  expect(selectActiveTimetable(store.getState()).events).toMatchObject([{ title: 'Maths' }]);
 });

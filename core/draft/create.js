@@ -98,6 +98,7 @@ export function appendPhotoRows(draft, { rows, photoId, knownEvents = [] }) {
         photoId,
         raw: row.raw ?? '',
         box: row.box ?? null,
+        textBox: row.textBox ?? null,
         error: row.error ?? null,
         doubts: (row.doubts ?? []).map((field) => READER_FIELDS[field] ?? field),
       },

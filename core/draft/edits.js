@@ -43,7 +43,8 @@ function setting(row, fields) {
 /** In a photo a renamed row takes its new subject's colour; a subject renamed whole keeps its own. */
 function colorAfterRename(draft, ids, title) {
   const renamed = draft.rows.find(({ id }) => id === ids[0]);
-  const rest = draft.rows.filter(({ id }) => !ids.includes(id));
+  const chosen = new Set(ids);
+  const rest = draft.rows.filter(({ id }) => !chosen.has(id));
   const keys = [renamed.title, title].map(subjectKey);
   const meetsOthers = rest.some((row) => keys.includes(subjectKey(row.title)));
   return meetsOthers ? subjectColors(rest)(title) : renamed.color;
@@ -77,6 +78,15 @@ function correct(draft, { id, fields, seenDoubts = [], wholeSubject, wholePeriod
   return next;
 }
 
+/** What the check of all doubts hands back: the titles typed over, and the doubts that were shown. */
+function confirm(draft, { renames, seen }) {
+  const settled = changeRows(draft, Object.keys(seen), (row) => settling(row, seen[row.id]));
+  return renames.reduce(
+    (next, { ids, title }) => setFields(next, { ids, fields: { title } }),
+    settled,
+  );
+}
+
 function addRow(draft, { timetable, fields }) {
   const colorOf = subjectColors(draft.rows.filter((row) => row.timetable === timetable));
   return appendRows(draft, [{ ...fields, timetable, color: colorOf(fields.title ?? '') }]);
@@ -86,6 +96,7 @@ const EDITS = {
   setFields,
   settle,
   correct,
+  confirm,
   addRow,
   addPhoto: appendPhotoRows,
   check: (draft, { ids, checked }) => changeRows(draft, ids, () => ({ checked })),

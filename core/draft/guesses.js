@@ -1,6 +1,6 @@
 import { groupBy } from '../collections.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
-import { isPlaced } from './problems.js';
+import { isPlaced, overlapFinder } from './problems.js';
 
 const commonest = (values) =>
   [...groupBy(values, (value) => value).values()].sort((a, b) => b.length - a.length)[0]?.[0];
@@ -13,12 +13,21 @@ export function likelyLengths(rows) {
   return step > 60 ? [step - 10, step - 15, step] : [step - 10, step - 5, step];
 }
 
-/** Times for a row added in the hour from `minute`: those of that period on other days, if any. */
-export function slotAt(rows, minute) {
-  const nearby = rows
-    .filter((row) => isPlaced(row) && row.startMin >= minute - 15 && row.startMin < minute + 60)
-    .map(({ startMin, endMin }) => `${startMin} ${endMin}`);
-  const usual = commonest(nearby)?.split(' ').map(Number);
+/** Times for a row added in the hour from `minute`: those of a period, if any, and best one free on `day`. */
+export function slotAt(rows, day, minute) {
+  const placed = rows.filter(isPlaced);
+  const takenBy = overlapFinder(placed);
+  const nearby = placed.filter((row) => row.startMin >= minute - 15 && row.startMin < minute + 60);
+  const free = nearby.filter((row) => !takenBy({ ...row, day }).length);
+  const periods = (free.length ? free : nearby).map((row) => `${row.startMin} ${row.endMin}`);
+  const usual = commonest(periods)?.split(' ').map(Number);
   const [startMin, endMin] = usual ?? [minute, Math.min(minute + 60, MINUTES_PER_DAY)];
   return { startMin, endMin };
+}
+
+/** Where "Add row" starts: right after the last row added by hand, as missed lessons come in runs. */
+export function nextSlot(rows) {
+  const last = rows.findLast((row) => !row.reading && row.series === undefined && isPlaced(row));
+  const fits = last && last.endMin < MINUTES_PER_DAY;
+  return fits ? { day: last.day, startMin: last.endMin } : { day: 1, startMin: 540 };
 }

@@ -5,7 +5,7 @@ import { NEW_INSTALL, edited, entriesOf, photoDraft, read } from '../testing/dra
 import { toClockText } from '../timetable/week.js';
 import { BELL_PATTERNS, bellTimes, fitsInDay } from './bells.js';
 import { findDoubles } from './doubles.js';
-import { nextProblem, reviewDraft } from './review.js';
+import { doubtedSubjects, nextProblem, reviewDraft } from './review.js';
 import { planSave } from './save.js';
 
 const times = ({ rows }) => rows.map((r) => `${toClockText(r.startMin)}-${toClockText(r.endMin)}`);
@@ -128,6 +128,13 @@ test('near-equal spellings offer to merge; different classes do not', () => {
     ['Biology', 'Zoology'],
   ];
   for (const [usual, odd] of different) assert.ok(!offered(usual, odd), odd);
+  const codes = [
+    ['SDP', 'IDP'],
+    ['PSA LAB', 'PSS LAB'],
+    ['CS1101S', 'CS1102S'],
+  ];
+  for (const [usual, odd] of codes) assert.ok(!offered(usual, odd, ['title']), odd);
+  assert.ok(offered('BIO', 'B1O'));
 });
 
 test('a double period joins, with both boxes, but not across lunch', () => {
@@ -148,4 +155,29 @@ test('what a second photo shows again starts unchecked', () => {
     entriesOf(draft).map(({ state }) => state),
     ['ready', 'skipped', 'ready'],
   );
+});
+
+test('doubted subjects come first and stay there, and one step renames and settles them', () => {
+  const draft = photoDraft([
+    read('Art', 1, '09:00', '10:00'),
+    read('Wattis', 2, '09:00', '10:00', { doubts: ['title'] }),
+    read('Wattis', 3, '09:00', '10:00'),
+    read('Drama', 4, '09:00', '10:00', { doubts: ['end'] }),
+  ]);
+  const doubted = (from) =>
+    doubtedSubjects(reviewDraft(draft, NEW_INSTALL), from).map((s) => s.ids);
+  assert.deepEqual(doubted(), [['row-1'], ['row-3']]);
+  assert.deepEqual(doubted('row-3'), [['row-3'], ['row-1']]);
+
+  const confirmed = edited(draft, {
+    type: 'confirm',
+    renames: [{ ids: ['row-1', 'row-2'], title: 'Maths' }],
+    seen: { 'row-1': ['title'], 'row-3': ['endMin'] },
+  });
+  const { subjects, counts } = reviewDraft(confirmed, NEW_INSTALL);
+  assert.deepEqual(
+    subjects.map(({ title }) => title),
+    ['Maths', 'Drama', 'Art'],
+  );
+  assert.equal(counts.ready, 4);
 });

@@ -39,6 +39,7 @@ const anyEdit = fc.oneof(
   edit('setFields', { fields }),
   edit('correct', { fields, wholeSubject: flag, wholePeriod: flag }),
   edit('settle', { doubts: fc.constant(['title', 'night']) }),
+  edit('confirm', { title, seen: fc.constant({ 'row-0': ['title'] }) }),
   edit('addRow', { fields, timetable: fc.constant(0) }),
   edit('addPhoto', { rows: readRows, photoId: fc.constant('photo-2') }),
   edit('shiftDays', { days: fc.constantFrom(-1, 1) }),
@@ -55,6 +56,7 @@ const aimed = ({ seed, ...rest }, { rows }) => ({
   ...rest,
   id: rows[seed % rows.length].id,
   ids: rows.filter((_, at) => (seed >> (at % 30)) & 1).map(({ id }) => id),
+  renames: [{ ids: [rows[seed % rows.length].id], title: rest.title }],
   runs: findDoubles(rows),
 });
 

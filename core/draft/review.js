@@ -37,6 +37,16 @@ function stateOf({ checked, errors, doubts }) {
   return doubts.length ? 'check' : 'ready';
 }
 
+/**
+ * Where a subject is listed: unreadable, then doubted, then plain, then already there. It goes by
+ * the reading and not by the state, so that a row stays under the finger when it is put right.
+ */
+function rankOf(entries) {
+  if (entries.every(({ kind }) => kind === 'same')) return 3;
+  if (entries.some(({ row }) => row.reading?.error || !row.title)) return 0;
+  return entries.some(({ row, spelling }) => spelling || row.reading?.doubts.length) ? 1 : 2;
+}
+
 /** Each row's tick, and what it is to the target: `same`, `changed`, `repeat` or nothing. */
 function decideRows(rows, { pairs, isUpdate }) {
   const repeats = findRepeats(rows);
@@ -99,11 +109,9 @@ export function reviewDraft(draft, device) {
       return { ...entry, placed, clashes, overlaps, spelling, doubts, state };
     });
     const asks = entries.some(({ checked, doubts }) => checked && doubts.includes('spelling'));
-    return { ...subject, entries, spelling: asks ? spelling : undefined };
+    return { ...subject, entries, rank: rankOf(entries), spelling: asks ? spelling : undefined };
   });
-  // In an updated code the news is a few rows among many that are already there.
-  const isOld = (subject) => subject.entries.every(({ kind }) => kind === 'same');
-  subjects.sort((a, b) => isOld(a) - isOld(b));
+  subjects.sort((a, b) => a.rank - b.rank);
 
   const entries = subjects.flatMap((subject) => subject.entries);
   const counts = { ready: 0, check: 0, fix: 0, waiting: 0, skipped: 0 };
@@ -121,6 +129,19 @@ export function reviewDraft(draft, device) {
     blocker: findBlocker(entries, destination, existing),
     needsPurchase: newTimetables > device.timetablesLeft,
   };
+}
+
+/**
+ * The subjects with a doubt about what was read from a photo, each with those rows' `ids`.
+ * They start at the subject of the row `fromId` and go round, so that a check can be carried on.
+ */
+export function doubtedSubjects({ subjects }, fromId) {
+  const holdsRow = ({ entries }) => entries.some(({ row }) => row.id === fromId);
+  const at = Math.max(0, subjects.findIndex(holdsRow));
+  return [...subjects.slice(at), ...subjects.slice(0, at)].flatMap(({ key, entries }) => {
+    const doubted = entries.filter(({ row, state }) => row.reading && state === 'check');
+    return doubted.length ? [{ key, ids: doubted.map(({ row }) => row.id) }] : [];
+  });
 }
 
 /** The next row to look at after `afterId`, errors before doubts, going round at the end. */

@@ -18,6 +18,10 @@ const LOOK_ALIKE = /rn|[01i|5力工一]/g;
 // "English 1" and "English 2", or "Junior A" and "Junior B", are different classes.
 const LEVEL = /(\d+|(?<![A-Za-z])([A-Z]|[IVX]+))\)?$/;
 
+// Codes are one step from each other by design: IDP and SDP, PSA LAB and PSS LAB, CS101 and CS102.
+const INITIALS = /^[A-Z\d&]{1,4}(?![\p{L}\d])/u;
+const NUMBER = /\d{2,}/;
+
 function describe({ title, rows }) {
   // Decomposed, so that one wrong stroke in a Hangul syllable counts for less than a wrong word.
   const shape = subjectKey(title)
@@ -28,6 +32,7 @@ function describe({ title, rows }) {
   return {
     title,
     shape,
+    codes: [INITIALS, NUMBER].map((code) => plain.match(code)?.[0]),
     level: plain.match(LEVEL)?.[1],
     stem: subjectKey(plain.replace(LEVEL, '')),
     count: rows.length,
@@ -36,9 +41,10 @@ function describe({ title, rows }) {
 }
 
 function slipsAllowed(odd, usual) {
+  if (odd.codes.some((code, at) => code && usual.codes[at] && code !== usual.codes[at])) return 0;
   if (odd.shape.length >= 10) return 2;
   if (countCharacters(odd.title) >= 4 && odd.shape.length >= 5) return 1;
-  // Short names are one step from each other by nature (과학 and 화학, PSA and PSS).
+  // Short names are one step from each other by nature (과학 and 화학).
   const isStray = odd.count === 1 && usual.count >= 2;
   return isStray && odd.doubted && odd.shape.length >= 2 ? 1 : 0;
 }

@@ -1,4 +1,4 @@
-import { slotAt } from '@weekly-timetable/core';
+import { nextSlot, slotAt } from '@weekly-timetable/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -11,14 +11,20 @@ import { useRowForm } from './useRowForm';
 const NO_OFFERS = { subject: 0, period: 0 };
 
 /** Adds a lesson that the source missed. Closed with a title typed, it is added as far as it goes. */
-export default function AddRowSheet({ draft, timetable, day = 1, minute = 540, onClose }) {
+export default function AddRowSheet({ draft, timetable, slot, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const [entry] = useState(() => ({
-    row: { title: '', location: '', day, period: null, ...slotAt(draft.rows, minute) },
-    errors: [],
-    doubts: [],
-  }));
+  const [entry] = useState(() => {
+    const { day, startMin } = slot ?? nextSlot(draft.rows);
+    const row = {
+      title: '',
+      location: '',
+      day,
+      period: null,
+      ...slotAt(draft.rows, day, startMin),
+    };
+    return { row, errors: [], doubts: [] };
+  });
   const form = useRowForm(draft, entry);
 
   const finish = () => {

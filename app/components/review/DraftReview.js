@@ -28,7 +28,7 @@ export default function DraftReview({ draft, review }) {
   const footer = view.selecting ? (
     <SelectionBar view={view} />
   ) : (
-    <SaveBar draft={draft} review={review} onChooseTarget={() => view.open({ type: 'target' })} />
+    <SaveBar draft={draft} review={review} onOpen={view.open} />
   );
   const hasProblem = !view.selecting && Boolean(nextProblem(review));
 

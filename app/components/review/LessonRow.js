@@ -15,6 +15,7 @@ import RowNotes from './RowNotes';
 import { joinParts, notesOf, titleOf, whenOf } from './wording';
 
 const FILLS = { check: 'warningTint', fix: 'errorTint' };
+const ASKED_ABOVE = ['needsBells', 'needsLength', 'spelling'];
 
 /** While `selecting`, a tap marks the row for a move, and its tick gives way to a circle. */
 function LessonRow({ entry, isMarked, selecting, isNew, onPress }) {
@@ -23,11 +24,10 @@ function LessonRow({ entry, isMarked, selecting, isNew, onPress }) {
   const dispatch = useDispatch();
   const { row, checked, kind, replaces, state } = entry;
   const edit = (type, input) => dispatch(draftEdited({ type, ids: [row.id], ...input }));
-  const notes = notesOf(entry, { withRaw: state in FILLS });
+  const notes = notesOf(entry, { withRaw: state === 'fix', said: ASKED_ABOVE });
   const name = `${titleOf(row)}, ${whenOf(row, 'long')}`;
   const extras = [row.location, isNew && t('review.note.new')];
-  const repeatsRaw = state in FILLS && row.reading?.raw === row.title;
-  const detail = joinParts(row.reading && !repeatsRaw && row.title, ...extras);
+  const detail = joinParts(...extras);
   const spoken = [
     selecting ? name : t('review.row.edit', { name }),
     ...extras,
@@ -64,7 +64,7 @@ function LessonRow({ entry, isMarked, selecting, isNew, onPress }) {
               style={styles.mark}
             />
           ) : null}
-          {row.reading ? <PhotoCutout reading={row.reading} width={76} height={48} /> : null}
+          {row.reading ? <PhotoCutout reading={row.reading} width={88} height={44} /> : null}
           <View style={styles.words}>
             <Text color={checked ? 'onBackground' : 'muted'}>{whenOf(row)}</Text>
             {detail ? (
@@ -93,7 +93,7 @@ export default memo(LessonRow);
 
 const styles = StyleSheet.create({
   row: {
-    marginLeft: 12,
+    marginLeft: 8,
     marginVertical: 1,
     paddingRight: 8,
     borderRadius: RADIUS,
@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   line: { flexDirection: 'row', alignItems: 'center' },
-  main: { flex: 1, minHeight: TOUCH_SIZE, gap: 10, paddingVertical: 3 },
+  main: { flex: 1, minHeight: TOUCH_SIZE, gap: 10, paddingVertical: 1 },
   mark: { marginLeft: 10, flexShrink: 0 },
   words: { flex: 1, gap: 1 },
   replace: { minHeight: TOUCH_SIZE, marginLeft: TOUCH_SIZE },

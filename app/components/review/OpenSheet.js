@@ -1,4 +1,5 @@
 import { eventFieldSchemas } from '@weekly-timetable/core';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { draftEdited } from '../../store/draft';
@@ -7,6 +8,7 @@ import ColorSwatches from '../editor/ColorSwatches';
 import AddRowSheet from './AddRowSheet';
 import AnswerSheet from './AnswerSheet';
 import BellSheet from './BellSheet';
+import DoubtsSheet from './DoubtsSheet';
 import RowSheet from './RowSheet';
 import TargetSheet from './TargetSheet';
 import { TYPED } from './useTypedFields';
@@ -15,8 +17,10 @@ import { TYPED } from './useTypedFields';
 export default function OpenSheet({ draft, review, view }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { type, ids, slot } = view.sheet;
-  const shared = { draft, review, onClose: () => view.open(null) };
+  const { type, ids, slot, saves, fromId, back = null } = view.sheet;
+  const shared = { draft, review, onClose: () => view.open(back) };
+  // iOS shows one sheet at a time, so the last is taken away before the next is put up.
+  const isChanging = useDeferredValue(type) !== type;
   const setFields = (fields) => dispatch(draftEdited({ type: 'setFields', ids, fields }));
   const eventField = (field) => ({
     label: t(`fields.${field}`),
@@ -29,15 +33,17 @@ export default function OpenSheet({ draft, review, view }) {
   });
   const entry = ids && review.entries.find(({ row }) => row.id === ids[0]);
   // Which timetables of a backup fit can change in another tab, under an open sheet.
-  if (ids && !entry) return null;
+  if (isChanging || (ids && !entry)) return null;
 
   switch (type) {
     case 'row':
-      return <RowSheet {...shared} entry={entry} onNext={view.showNextProblem} />;
-    case 'add':
+      return <RowSheet {...shared} entry={entry} onNext={back ? null : view.showNextProblem} />;
+    case 'doubts':
       return (
-        <AddRowSheet {...shared} timetable={view.shown} day={slot?.day} minute={slot?.startMin} />
+        <DoubtsSheet {...shared} saves={saves} fromId={fromId} onEditRow={view.editThenReturn} />
       );
+    case 'add':
+      return <AddRowSheet {...shared} timetable={view.shown} slot={slot} />;
     case 'bells':
       return <BellSheet {...shared} />;
     case 'target':

@@ -8,10 +8,12 @@ import { useCutout } from '../../util/cutouts/useCutout';
 export default function PhotoCutout({ reading, width, height }) {
   const { colors } = useTheme();
   const photo = useSelector((state) => selectDraftPhotos(state)[reading?.photoId]);
-  const uri = useCutout(photo, reading?.box);
-  if (!photo || !reading.box) return null;
+  // The words alone where they are known: in a whole three-hour block they are too small to read.
+  const box = reading?.textBox ?? reading?.box;
+  const uri = useCutout(photo, box);
+  if (!photo || !box) return null;
 
-  const cell = { width: reading.box[2] * photo.width, height: reading.box[3] * photo.height };
+  const cell = { width: box[2] * photo.width, height: box[3] * photo.height };
   const scale = Math.min(width / cell.width, height / cell.height);
   const look = {
     width: cell.width * scale,

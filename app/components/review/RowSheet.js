@@ -17,7 +17,7 @@ export default function RowSheet({ draft, review, entry, onNext, onClose }) {
   const form = useRowForm(draft, entry);
   const hasChanges = Object.keys(form.fields).length > 0;
   const isProblem = state === 'fix' || state === 'check';
-  const goesOn = isProblem && Boolean(nextProblem(review, row.id));
+  const goesOn = isProblem && Boolean(onNext && nextProblem(review, row.id));
 
   const keep = (seenDoubts) => {
     if (!hasChanges && !seenDoubts.length) return;

@@ -1,16 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
+import { doubtedSubjects } from '@weekly-timetable/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { RADIUS, useTheme } from '../../context/theme';
-import { saveDraft, selectDevice } from '../../store/draft';
-import { showWeek } from '../shell/showWeek';
-import { useShowError } from '../shell/useShowError';
+import { selectDevice } from '../../store/draft';
 import Button from '../ui/Button';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
+import { useSave } from './useSave';
 
 function reasonKey({ blocker, entries, needsPurchase }) {
   const isAllThere = entries.length > 0 && entries.every(({ kind }) => kind === 'same');
@@ -19,24 +18,16 @@ function reasonKey({ blocker, entries, needsPurchase }) {
 }
 
 /** Where the import goes, beside Save, with the reason whenever Save cannot simply go ahead. */
-export default function SaveBar({ draft, review, onChooseTarget }) {
+export default function SaveBar({ draft, review, onOpen }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const navigation = useNavigation();
-  const dispatch = useDispatch();
-  const showError = useShowError();
+  const save = useSave();
   const { active } = useSelector(selectDevice);
   const { target, included, canChoose, needsPurchase, blocker } = review;
 
-  function save() {
-    if (needsPurchase) return navigation.navigate('Paywall');
-    try {
-      dispatch(saveDraft());
-      showWeek(navigation);
-    } catch (error) {
-      showError(error);
-    }
-  }
+  // Doubts do not block Save, but none is saved without having been shown.
+  const showDoubtsOrSave = () =>
+    doubtedSubjects(review).length ? onOpen({ type: 'doubts', saves: true }) : save();
 
   const isOne = included.length === 1;
   const heading = t(isOne && target === 'new' ? 'review.target.asNew' : 'review.target.into');
@@ -52,7 +43,7 @@ export default function SaveBar({ draft, review, onChooseTarget }) {
       ) : null}
       <View style={styles.bar}>
         <Target
-          onPress={onChooseTarget}
+          onPress={() => onOpen({ type: 'target' })}
           style={[styles.target, { backgroundColor: colors.surface }]}
         >
           <View style={styles.words}>
@@ -69,7 +60,7 @@ export default function SaveBar({ draft, review, onChooseTarget }) {
           label={t('actions.save')}
           icon={needsPurchase ? Lock : undefined}
           disabled={Boolean(blocker)}
-          onPress={save}
+          onPress={showDoubtsOrSave}
           style={styles.save}
         />
       </View>

@@ -9,12 +9,7 @@ import Checkbox from '../ui/Checkbox';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
 import Question from './Question';
-import { titleOf } from './wording';
-
-function tickOf(entries) {
-  const ticked = entries.filter(({ checked }) => checked).length;
-  return ticked === entries.length || (ticked > 0 && 'mixed');
-}
+import { tickOf, titleOf } from './wording';
 
 function SubjectHeader({ subject, selecting, onPress }) {
   const { t } = useTranslation();

@@ -4,13 +4,20 @@ import { useStore } from 'react-redux';
 import { selectReview } from '../../store/draft';
 
 function toggled(selection, ids) {
-  const hasAll = ids.every((id) => selection.includes(id));
-  return hasAll
-    ? selection.filter((id) => !ids.includes(id))
-    : [...new Set([...selection, ...ids])];
+  const next = new Set([...selection, ...ids]);
+  if (next.size === selection.length) for (const id of ids) next.delete(id);
+  return [...next];
 }
 
 const editing = (id) => ({ focusId: id, sheet: { type: 'row', ids: [id] } });
+
+/** Errors are fixed one by one, but doubts about a photo are quicker to judge all together. */
+function showing(problem) {
+  if (!problem) return { sheet: null };
+  const { row, state } = problem;
+  if (state === 'check' && row.reading) return { sheet: { type: 'doubts' } };
+  return { wanted: row.timetable, ...editing(row.id) };
+}
 
 /** What the rows, the week and the photo share, so that a choice in one shows in the others. */
 export function useReviewView(review) {
@@ -38,6 +45,12 @@ export function useReviewView(review) {
       show: (index) => set({ wanted: index }),
       setSelection: (ids) => set({ selection: ids }),
       toggle: press,
+      editThenReturn: (id) =>
+        setState((now) => ({
+          ...now,
+          focusId: id,
+          sheet: { ...editing(id).sheet, back: { ...now.sheet, fromId: id } },
+        })),
       pressRow: (id) => press([id], () => editing(id)),
       // The first tap on a block or a box finds its row; the second edits it.
       pick: (id) => press([id], (now) => (now.focusId === id ? editing(id) : { focusId: id })),
@@ -52,11 +65,8 @@ export function useReviewView(review) {
   // Read from the store, because the edit just made may have cleared other rows' problems too.
   const showNextProblem = useCallback(
     (afterId) => {
-      const row = nextProblem(selectReview(store.getState()), afterId)?.row;
-      setState((now) => ({
-        ...now,
-        ...(row ? { wanted: row.timetable, ...editing(row.id) } : { sheet: null }),
-      }));
+      const changes = showing(nextProblem(selectReview(store.getState()), afterId));
+      setState((now) => ({ ...now, ...changes }));
     },
     [store],
   );

@@ -1,10 +1,4 @@
-import {
-  EVENT_FIELDS,
-  LIMITS,
-  cutText,
-  isBreakTitle,
-  isSharedQuestion,
-} from '@weekly-timetable/core';
+import { LIMITS, cutText, isBreakTitle, isSharedQuestion } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { formatDay, formatDayAndTimes, formatTime, formatTimes } from '../../util/time/format';
 
@@ -25,6 +19,8 @@ function timesOf({ startMin, endMin, period }) {
 export const whenOf = (row, length) =>
   `${row.day === null ? i18n.t('review.row.noDay') : formatDay(row.day, length)} ${timesOf(row)}`;
 
+export const startOf = ({ day, startMin }) => `${formatDay(day)} ${formatTime(startMin)}`;
+
 const nameEvent = (event) => event && `${titleOf(event)} (${formatDayAndTimes(event)})`;
 
 function comparisonNote({ kind, event, replaces, row, checked }) {
@@ -40,33 +36,46 @@ const rawOf = ({ reading }) =>
   reading?.raw &&
   i18n.t('review.row.raw', { raw: cutText(reading.raw.replace(/\s+/g, ' '), LONGEST_RAW) });
 
-/** Several unsure fields share one line, so that a poor photo does not bury its rows in warnings. */
-function wordDoubts(doubts, values) {
-  const unsure = doubts.filter((doubt) => EVENT_FIELDS.includes(doubt));
-  const word = (doubt) => i18n.t(`review.doubt.${doubt}`, values);
-  if (unsure.length < 2) return doubts.map(word);
-  const fields = joinParts(...unsure.map((field) => i18n.t(`fields.${field}`)));
-  return [
-    i18n.t('review.doubt.several', { fields }),
-    ...doubts.filter((doubt) => !unsure.includes(doubt)).map(word),
-  ];
-}
+// Doubts that come together are said together, so that a poor photo does not bury its rows.
+const SAID_TOGETHER = [
+  ['words', ['title', 'location']],
+  ['place', ['day', 'startMin', 'endMin']],
+  ['place', ['day', 'startMin']],
+  ['place', ['day', 'endMin']],
+  ['times', ['startMin', 'endMin']],
+];
 
-/** Everything there is to say about a row, worst first: `[{ tone, text }]`. */
-export function notesOf(entry, { withRaw }) {
+const shortened = (doubts) =>
+  SAID_TOGETHER.reduce(
+    (left, [name, parts]) =>
+      parts.every((part) => left.includes(part))
+        ? [name, ...left.filter((doubt) => !parts.includes(doubt))]
+        : left,
+    doubts,
+  );
+
+/**
+ * What there is to say about a row, worst first: `[{ tone, text }]`. `said` names the errors and
+ * doubts that are already put in words near the row.
+ */
+export function notesOf(entry, { withRaw, said = [] }) {
   const { errors, doubts, clashes, overlaps, spelling, checked } = entry;
+  const unsaid = (codes) => codes.filter((code) => !said.includes(code));
   const values = {
     limit: LIMITS.title,
     spelling,
     clash: nameEvent(clashes[0]),
-    overlap: nameEvent(overlaps[0]),
+    overlap: overlaps[0] && titleOf(overlaps[0]),
   };
   const notes = [
-    ...errors.map((code) => ({
+    ...unsaid(errors).map((code) => ({
       tone: checked && !isSharedQuestion(code) ? 'error' : 'muted',
       text: i18n.t([`review.error.${code}`, 'problems.invalid'], values),
     })),
-    ...wordDoubts(checked ? doubts : [], values).map((text) => ({ tone: 'warning', text })),
+    ...shortened(checked ? unsaid(doubts) : []).map((doubt) => ({
+      tone: 'warning',
+      text: i18n.t(`review.doubt.${doubt}`, values),
+    })),
     {
       tone: 'muted',
       text:
@@ -78,6 +87,16 @@ export function notesOf(entry, { withRaw }) {
     { tone: 'muted', text: withRaw && rawOf(entry.row) },
   ];
   return notes.filter(({ text }) => text);
+}
+
+export const TITLE_DOUBTS = ['title', 'spelling'];
+
+export const hasOnlyTitleDoubts = ({ doubts }) =>
+  doubts.every((doubt) => TITLE_DOUBTS.includes(doubt));
+
+export function tickOf(entries) {
+  const ticked = entries.filter(({ checked }) => checked).length;
+  return ticked === entries.length || (ticked > 0 && 'mixed');
 }
 
 export const STATE_TONES = {

@@ -1,0 +1,50 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_SIZE } from '../../context/theme';
+import Tappable from '../ui/Tappable';
+import Text from '../ui/Text';
+import PhotoCutout from './PhotoCutout';
+import RowNotes from './RowNotes';
+import { TITLE_DOUBTS, hasOnlyTitleDoubts, notesOf, startOf, titleOf, whenOf } from './wording';
+
+/** A cut-out to tap. Where only its title is in doubt it is a tile, and three share a line. */
+function DoubtedRow({ entry, isAlone, onPress }) {
+  const { t } = useTranslation();
+  const { row, checked, doubts } = entry;
+  const notes = notesOf(entry, { said: TITLE_DOUBTS });
+  const isTile = !isAlone && hasOnlyTitleDoubts(entry);
+  const spoken = [
+    t('review.row.edit', { name: `${titleOf(row)}, ${whenOf(row, 'long')}` }),
+    ...notesOf(entry, { withRaw: true }).map(({ text }) => text),
+  ];
+
+  return (
+    <Tappable
+      aria-label={spoken.join('. ')}
+      onPress={() => onPress(row.id)}
+      style={[styles.row, isTile ? styles.tile : styles.line]}
+    >
+      <PhotoCutout reading={row.reading} width={isAlone ? 140 : 104} height={isAlone ? 60 : 48} />
+      <View style={!isTile && styles.words}>
+        <Text
+          size={isTile ? 'caption' : 'small'}
+          color={checked && !isTile ? 'onBackground' : 'muted'}
+        >
+          {isTile ? startOf(row) : whenOf(row)}
+        </Text>
+        {doubts.includes('location') ? <Text size="small">{row.location}</Text> : null}
+        <RowNotes notes={notes} />
+      </View>
+    </Tappable>
+  );
+}
+
+export default memo(DoubtedRow);
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_SIZE, alignItems: 'center' },
+  tile: { minWidth: 104, justifyContent: 'center' },
+  line: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+  words: { flexGrow: 1, flexBasis: 140 },
+});

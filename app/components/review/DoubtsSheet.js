@@ -1,0 +1,102 @@
+import { doubtedSubjects, eventFieldSchemas } from '@weekly-timetable/core';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { draftEdited } from '../../store/draft';
+import Button from '../ui/Button';
+import Sheet from '../ui/Sheet';
+import Text from '../ui/Text';
+import DoubtedSubject from './DoubtedSubject';
+import { useSave } from './useSave';
+import { TYPED, useTypedFields } from './useTypedFields';
+
+const titleProblem = (title) => eventFieldSchemas.title.safeParse(title).error?.issues[0].message;
+
+/** The subjects in doubt when the sheet opened, so that none vanishes as it is unchecked. */
+function useDoubtedSubjects(review, fromId) {
+  const [doubted] = useState(() => doubtedSubjects(review, fromId));
+  return useMemo(
+    () =>
+      doubted.flatMap(({ key, ids }) => {
+        const subject = review.subjects.find((each) => each.key === key);
+        const shown = subject?.entries.filter(({ row }) => ids.includes(row.id));
+        return shown?.length ? [{ ...subject, shown }] : [];
+      }),
+    [doubted, review],
+  );
+}
+
+/** Every doubt about a photo on one sheet. Closing it keeps the titles typed and settles nothing. */
+export default function DoubtsSheet({ review, saves, fromId, onEditRow, onClose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const save = useSave();
+  const subjects = useDoubtedSubjects(review, fromId);
+  const typed = useTypedFields(Object.fromEntries(subjects.map(({ key }) => [key, TYPED.text])));
+  const problemOf = ({ key, shown }) =>
+    key in typed.changes &&
+    shown.some(({ checked }) => checked) &&
+    titleProblem(typed.changes[key]);
+
+  function keep(seen) {
+    const renames = subjects.flatMap(({ key, title, entries }) => {
+      const next = typed.changes[key] ?? title;
+      if (next === title || titleProblem(next)) return [];
+      return [{ ids: entries.map(({ row }) => row.id), title: next }];
+    });
+    if (renames.length || Object.keys(seen).length) {
+      dispatch(draftEdited({ type: 'confirm', renames, seen }));
+    }
+  }
+  function accept() {
+    const entries = subjects.flatMap(({ shown }) => shown).filter(({ checked }) => checked);
+    keep(Object.fromEntries(entries.map(({ row, doubts }) => [row.id, doubts])));
+    onClose();
+    if (saves) save();
+  }
+  function close() {
+    keep({});
+    onClose();
+  }
+
+  // One callback for good, so that a keystroke redraws only the subject typed in.
+  const keepLatest = useRef(keep);
+  useLayoutEffect(() => {
+    keepLatest.current = keep;
+  });
+  const editRow = useCallback(
+    (id) => {
+      keepLatest.current({});
+      onEditRow(id);
+    },
+    [onEditRow],
+  );
+
+  const isBlocked = subjects.some(problemOf) || (saves && Boolean(review.blocker));
+  return (
+    <Sheet
+      title={t('review.doubts.title')}
+      onClose={close}
+      footer={
+        <Button
+          label={t(saves ? 'review.doubts.save' : 'review.doubts.right')}
+          disabled={isBlocked}
+          onPress={accept}
+        />
+      }
+    >
+      <Text size="small" color="muted">
+        {t(subjects.length ? 'review.doubts.help' : 'review.doubts.none')}
+      </Text>
+      {subjects.map((subject) => (
+        <DoubtedSubject
+          key={subject.key}
+          subject={subject}
+          problem={problemOf(subject)}
+          onEditRow={editRow}
+          {...typed.inputFor(subject.key, subject.title)}
+        />
+      ))}
+    </Sheet>
+  );
+}
