@@ -94,28 +94,27 @@ async function openGroup(db, { uid, tokenHash }, wantedId) {
 }
 
 /**
- * Stores one edit, or throws a refusal and stores nothing. The `result` has a `revision` only if it
- * is news: not for a repeated `opId`, nor for an edit to a deleted event.
+ * Stores one edit in the transaction `db`, or throws a refusal. The `result` has a `revision` only if
+ * it is news: not for a repeated `opId`, nor for an edit to a deleted event.
  */
-export const applyOp = (database, session, type, message) =>
-  database.transaction().execute(async (db) => {
-    const { uid } = session;
-    const { group, listeners } = await openGroup(db, session, message.groupId);
-    const isNew = await db
-      .insertInto('appliedOps')
-      .values({
-        groupId: group.id,
-        uid,
-        opId: message.opId,
-        expiresAt: daysFromNow(OP_MEMORY_DAYS),
-      })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('opId')
-      .executeTakeFirst();
-    const result = await HANDLERS[type]({ db, group, uid, isRepeat: !isNew }, message);
-    if (!isNew || result.deleted) return { result };
+export async function applyOp(db, session, type, message) {
+  const { uid } = session;
+  const { group, listeners } = await openGroup(db, session, message.groupId);
+  const isNew = await db
+    .insertInto('appliedOps')
+    .values({
+      groupId: group.id,
+      uid,
+      opId: message.opId,
+      expiresAt: daysFromNow(OP_MEMORY_DAYS),
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('opId')
+    .executeTakeFirst();
+  const result = await HANDLERS[type]({ db, group, uid, isRepeat: !isNew }, message);
+  if (!isNew || result.deleted) return { result };
 
-    const revision = group.revision + 1;
-    await db.updateTable('familyGroups').set({ revision }).where('id', '=', group.id).execute();
-    return { result: { ...result, groupId: group.id, revision }, listeners };
-  });
+  const revision = group.revision + 1;
+  await db.updateTable('familyGroups').set({ revision }).where('id', '=', group.id).execute();
+  return { result: { ...result, groupId: group.id, revision }, listeners };
+}

@@ -2,6 +2,7 @@ import fastq from 'fastq';
 import { Server } from 'socket.io';
 import { GROUP_CHANGED, SYNC_MESSAGES } from '#core';
 import { findSession } from '../accounts/sessions.js';
+import { batchedTransactions } from '../database/batchedTransactions.js';
 import { sweepDaily } from '../database/expiry.js';
 import { Refusal, asRefusal, checked } from '../http/errors.js';
 import { applyOp } from './applyOp.js';
@@ -16,13 +17,13 @@ const MOST_WAITING = 500;
 const sessionRoom = (tokenHash) => `session:${tokenHash}`;
 const accountRoom = (uid) => `account:${uid}`;
 
-function serve(socket, { io, db, log }) {
+function serve(socket, { io, transact, log }) {
   const { session } = socket;
   socket.join([sessionRoom(session.tokenHash), accountRoom(session.uid)]);
 
   const inOrder = fastq.promise(async ({ type, payload }) => {
     const message = checked(SYNC_MESSAGES[type], payload);
-    const { result, listeners } = await applyOp(db, session, type, message);
+    const { result, listeners } = await transact((db) => applyOp(db, session, type, message));
     if (listeners) io.to(listeners.map(sessionRoom)).emit(type, result);
     return { ok: true, ...result };
   }, 1);
@@ -52,6 +53,10 @@ export async function openSockets(server) {
     maxHttpBufferSize: MESSAGE_BYTES,
   });
   const leave = settings.databaseUrl && (await joinServers(io, settings.databaseUrl, log));
+  // PostgreSQL commits side by side, and there a batch would hold many groups' locks at once.
+  const transact = settings.databaseUrl
+    ? (task) => db.transaction().execute(task)
+    : batchedTransactions(db);
   await sweepDaily(server, 'appliedOps');
 
   io.use((socket, next) =>
@@ -63,7 +68,7 @@ export async function openSockets(server) {
       (error) => next(new Error(asRefusal(error, log).code)),
     ),
   );
-  io.on('connection', (socket) => serve(socket, { io, db, log }));
+  io.on('connection', (socket) => serve(socket, { io, transact, log }));
 
   // Not `io.close()`, which would also close the HTTP server under Fastify.
   server.addHook('preClose', async () => void io.engine.close());

@@ -1,0 +1,40 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql } from 'kysely';
+
+async function underSavepoint(transaction, task) {
+  await sql`savepoint task`.execute(transaction);
+  const [outcome] = await Promise.allSettled([task(transaction)]);
+  if (outcome.status === 'rejected') await sql`rollback to task`.execute(transaction);
+  await sql`release task`.execute(transaction);
+  return outcome;
+}
+
+/**
+ * `transact(task)` is a transaction that shares its commit with the others asked for in the same
+ * turn of the event loop. SQLite waits for the disk at each commit, and on a slow one a commit for
+ * every edit falls behind. A task that throws is rolled back alone; none settles before the commit.
+ */
+export function batchedTransactions(db) {
+  let open = null;
+
+  function openBatch() {
+    const tasks = [];
+    const outcomes = nextTurn().then(() => {
+      open = null;
+      return db.transaction().execute(async (transaction) => {
+        const done = [];
+        for (const task of tasks) done.push(await underSavepoint(transaction, task));
+        return done;
+      });
+    });
+    return { tasks, outcomes };
+  }
+
+  return async function transact(task) {
+    open ??= openBatch();
+    const place = open.tasks.push(task) - 1;
+    const { status, value, reason } = (await open.outcomes)[place];
+    if (status === 'rejected') throw reason;
+    return value;
+  };
+}
