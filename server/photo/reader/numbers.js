@@ -41,3 +41,6 @@ export const interpolate = (points) => (x) => {
   const [[x0, y0], [x1, y1]] = [points[index - 1], points[index]];
   return y0 + ((x - x0) * (y1 - y0)) / (x1 - x0);
 };
+
+export const colourGap = (a, b) =>
+  Math.max(...a.map((value, channel) => Math.abs(value - b[channel])));

@@ -1,8 +1,7 @@
 import { around, height, midY, width } from '../geometry.js';
-import { runsOf } from '../numbers.js';
+import { colourGap, runsOf } from '../numbers.js';
 import { wallsAcross } from '../walls.js';
 
-const colourGap = (a, b) => Math.max(...a.map((value, channel) => Math.abs(value - b[channel])));
 const isTinted = (colour) => Math.max(...colour) - Math.min(...colour) > 12;
 
 /** The hour lines may show through a block, which then reaches on to where its colour ends. */
@@ -77,7 +76,11 @@ export function placeOnRuler(cells, ruler, page) {
         start % 15 > 0 && start % 10 > 0 && 'start',
         (end - start < 25 || end - start > 300) && 'end',
       ];
-      return { ...cell, when: { start, end, period: null, doubts: doubts.filter(Boolean) } };
+      return {
+        ...cell,
+        open: cell.lane,
+        when: { start, end, period: null, doubts: doubts.filter(Boolean) },
+      };
     })
     .filter(({ when }) => when.end > when.start);
 }

@@ -1,4 +1,5 @@
 import { cutText, isBreakTitle, LIMITS, MINUTES_PER_DAY, subjectKey, toClockText } from '#core';
+import { grow } from '../geometry.js';
 import { readCell } from '../words/cellText.js';
 import { agreeOnTitles } from '../words/spelling.js';
 import { spanOf } from './clock.js';
@@ -62,7 +63,7 @@ const clockText = (minute) =>
     ? null
     : toClockText(minute % MINUTES_PER_DAY);
 
-function rowsOf(lesson) {
+function rowsOf(lesson, page) {
   const { when, days, location } = lesson;
   const start = clockText(when.start);
   const timeless = start === null && (when.unreadable || !when.period);
@@ -82,6 +83,7 @@ function rowsOf(lesson) {
     period: when.period,
     raw: lesson.raw,
     box: lesson.box,
+    textBox: grow(lesson.textBox, lesson.lineHeight / 3, page),
     doubts: [...new Set(doubts.filter(Boolean))],
   }));
 }
@@ -91,7 +93,7 @@ function rowsOf(lesson) {
  * week may also be spelt out with a letter under each day.
  */
 function isFiller({ title, days, when, sure }, lessons) {
-  if (days.length > 3 && sure < 0.8) return true;
+  if (days.length > 3 && (sure < 0.8 || when.doubts.length > 0)) return true;
   const alongside = lessons.filter(
     (other) => other.when.start === when.start && other.when.period?.[0] === when.period?.[0],
   );
@@ -109,7 +111,7 @@ export function rowsOfPage(page) {
     usable(grid) >= Math.min(4, usable(list)) && usable(grid) * 2 >= usable(list) ? grid : list;
   return agreeOnTitles(lessons)
     .filter((lesson) => !isFiller(lesson, lessons))
-    .flatMap(rowsOf)
+    .flatMap((lesson) => rowsOf(lesson, page))
     .sort(
       (a, b) =>
         a.day - b.day ||

@@ -1,65 +1,15 @@
 import { around, height, midX, midY, sharedX } from '../geometry.js';
-import { best, median, neighbours, runsOf, sum } from '../numbers.js';
-import { dayOfHeading, daysIn } from '../words/days.js';
+import { best, median, neighbours, sum } from '../numbers.js';
+import { daysIn } from '../words/days.js';
 import { isRoom } from '../words/details.js';
 import { timesIn } from '../words/times.js';
-import { spanOf } from './clock.js';
 import { inReadingOrder } from './reading.js';
+import { isDays, isSchedule, meetingsIn, withPeriodsJoined } from './schedule.js';
 import { hasWallBetween, wallsAlong } from '../walls.js';
 
 const TITLE_HEADING =
   /^(course|class|subject|module|unit)?\s?(title|name)$|^(subject|activity)$|과목\s?명|강[의좌]명|^교?과목$|(科目|授業|講義)名|^(授業)?科目$/i;
 const ROOM_HEADING = /^(class)?(room|location|venue|where)|강의실$|^장소|教室|^場所/i;
-const DAY_LETTERS = '월화수목금토月火水木金土';
-// One entry may hold several meetings: "Mon 10:00-11:15, Wed 13:00-14:15", "월3,4 수5".
-const NEXT_MEETING = new RegExp(
-  `(?<=(?:\\d|[ap]m|[)\\]]|교시|限)[\\s,;/]*)(?=[${DAY_LETTERS}]|\\b(?:mon|tue|wed|thu|fri|sat|sun))`,
-  'i',
-);
-const PERIODS = new RegExp(
-  `[${DAY_LETTERS}](?:요일|曜日?)?[\\s(/]*(\\d\\d?(?:\\s?[,~・-]\\s?\\d\\d?)*)(?![\\d:])`,
-);
-
-function whenOf(text) {
-  const { times } = timesIn(text);
-  if (times.length) return { ...spanOf(times), period: null, doubts: [] };
-  const numbers = text.match(PERIODS)?.[1].match(/\d+/g).map(Number);
-  const sound = numbers && numbers[0] <= numbers.at(-1) && numbers.at(-1) <= 16;
-  return sound
-    ? { start: null, end: null, period: [numbers[0], numbers.at(-1)], doubts: [] }
-    : null;
-}
-
-const isSchedule = ({ text }) => Boolean(whenOf(text));
-const isDays = (line) =>
-  daysIn(line.text).length > 0 &&
-  /^[^\d]{1,16}$/.test(line.text) &&
-  (dayOfHeading(line) || daysIn(line.text).length > 1);
-
-/** Where the list has a column of periods, a day and the number beside it are one schedule. */
-function withPeriodsJoined(row, page) {
-  const listed = page.lines.some(({ text }) => /^(時限|講時|교시)$/.test(text));
-  const isPeriod = ({ text }) =>
-    /^\d([,~・-]\d)*(限|교시)$/.test(text) || (listed && /^\d([,~・-]\d)*$/.test(text));
-  return runsOf(row, (a, b) => isDays(a) && isPeriod(b)).map((parts) => ({
-    ...parts[0],
-    ...around(parts),
-    text: parts.map(({ text }) => text).join(''),
-  }));
-}
-
-/** The meetings that one row of a list names, each `{ days, when }`. */
-function meetingsIn(row) {
-  const lines = row.filter((line) => isSchedule(line) || isDays(line));
-  const days = lines.filter((line) => !isSchedule(line)).flatMap(({ text }) => daysIn(text));
-  return lines
-    .filter(isSchedule)
-    .map(({ text }) => text.normalize('NFKC'))
-    .join(' ')
-    .split(NEXT_MEETING)
-    .map((text) => ({ days: daysIn(text).length ? daysIn(text) : days, when: whenOf(text) }))
-    .filter(({ when }) => when);
-}
 
 const wordiness = ({ text }) =>
   (text.match(/\p{L}/gu) ?? []).length * (/\d{3}/.test(text) ? 0.2 : 1);
@@ -105,8 +55,8 @@ export function listEntries(page) {
   let heading = [];
   const records = rows.flatMap((row) => {
     const meetings = meetingsIn(row);
-    const named = row.find(isDays);
-    if (named && row.indexOf(named) === 0) heading = daysIn(named.text);
+    const named = row.filter(isDays);
+    if (named.length === 1 && named[0] === row[0]) heading = daysIn(row[0].text);
     const dated = meetings.map((meeting) => ({
       ...meeting,
       days: meeting.days.length ? meeting.days : heading,

@@ -1,4 +1,5 @@
 import { crop, resize } from '../picture/cv.js';
+import { profiles } from '../picture/ink.js';
 
 const WIDEST = 1600;
 
@@ -32,4 +33,17 @@ export function unstacked(ink) {
     }
   }
   return { data, width, height };
+}
+
+/** Closes up widely spaced characters, as in "国　語": Tesseract imagines others between them. */
+export function closedUp(ink) {
+  const widest = Math.ceil(ink.height * 0.45);
+  let blank = 0;
+  const kept = profiles(ink).columns.flatMap((count, x) =>
+    (blank = count ? 0 : blank + 1) > widest ? [] : [x],
+  );
+  const data = new Uint8Array(kept.length * ink.height).map(
+    (_, pixel) => ink.data[Math.floor(pixel / kept.length) * ink.width + kept[pixel % kept.length]],
+  );
+  return { data, width: kept.length, height: ink.height };
 }

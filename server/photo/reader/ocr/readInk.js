@@ -45,11 +45,8 @@ export function isAllLatin(reading, ink, least = 0.85) {
 
 async function readLatin(ink, effort) {
   const looks = [await paddle(ink)];
-  // Narrow letters crowd the model, which then drops some and is none the less sure.
-  const crowded = looks[0].length > (ink.width / ink.height) * 1.9;
   for (const look of PADDLE_LOOKS) {
-    const enough = crowded && looks.length === 1 ? 0.95 : 0.8;
-    if (looks.every((reading) => sureOf(reading) < enough) && effort.spend(ink))
+    if (looks.every((reading) => sureOf(reading) < 0.85) && effort.spend(ink))
       looks.push(await readWithPaddle(ink, look));
   }
   return [withSpaces(consensus(looks), ink), ...looks];

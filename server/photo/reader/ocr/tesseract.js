@@ -1,13 +1,14 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { createWorker, OEM, PSM } from 'tesseract.js';
-import { framed } from './frame.js';
+import { closedUp, framed } from './frame.js';
 
-const MODELS = { ko: 'kor', ja: 'jpn' };
+const MODELS = { en: 'eng', ko: 'kor', ja: 'jpn' };
 const require = createRequire(import.meta.url);
 const engines = {};
 
-async function start(model) {
+export async function startTesseract(lang) {
+  const model = MODELS[lang];
   const langPath = join(dirname(require.resolve(`@tesseract.js-data/${model}`)), '4.0.0_best_int');
   // Left alone, the Japanese model also loads its vertical twin, which the package lacks.
   const config = { tessedit_load_sublangs: '' };
@@ -25,7 +26,7 @@ async function start(model) {
   return engine;
 }
 
-const engineFor = (lang) => (engines[lang] ??= start(MODELS[lang]));
+const engineFor = (lang) => (engines[lang] ??= startTesseract(lang));
 
 // Specks at the edge of a strip come back as punctuation.
 const SPECK = /['"`_.,、。・^|\\「」『』《》‘’“”-]/;
@@ -33,7 +34,7 @@ const SPECK = /['"`_.,、。・^|\\「」『』《》‘’“”-]/;
 /** Reads Korean or Japanese as characters, each with how `sure` the model is. */
 export async function readWithTesseract(ink, lang, { raw, letters = 32, stretch } = {}) {
   const height = Math.round(letters * 1.4);
-  const image = framed(ink, { height, letters, margin: 12, stretch });
+  const image = framed(closedUp(ink), { height, letters, margin: 12, stretch });
   const greymap = Buffer.concat([Buffer.from(`P5 ${image.width} ${height} 255\n`), image.data]);
   const engine = await engineFor(lang);
   const options = { tessedit_pageseg_mode: raw ? PSM.RAW_LINE : PSM.SINGLE_LINE };

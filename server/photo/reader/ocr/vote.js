@@ -5,6 +5,7 @@ import { asKanji } from './kanji.js';
 
 export const NATIVE = /[가-힣ぁ-ゖァ-ヺー\p{sc=Han}]/u;
 export const LATIN = /[!-~Ⅱ-Ⅳ·•—]/;
+const NUMERAL_LOOKALIKE = /[則皿山中田エ工]/;
 const KANJI = /\p{sc=Han}/u;
 
 export const textOf = (reading) =>
@@ -73,6 +74,13 @@ export function withKanjiFrom(reading, paddle) {
 
 /** Tesseract makes scrawl of Latin letters among Korean or Japanese; PaddleOCR's take its place. */
 export function withLatinFrom(reading, paddle) {
+  const numeral = paddle.at(-1);
+  if (/[Ⅱ-Ⅳ]/.test(numeral?.text) && numeral.place > 0.6) {
+    const stem = reading.findLastIndex(
+      ({ text }) => NATIVE.test(text) && !NUMERAL_LOOKALIKE.test(text),
+    );
+    if (stem >= 0) return [...reading.slice(0, stem + 1), numeral];
+  }
   const isLatin = ({ text }) => LATIN.test(text);
   const reach = 1 / Math.max(2, reading.length);
   const parted = (a, b) =>

@@ -1,7 +1,7 @@
 // What else a cell holds besides the subject.
 
 const ROOM = [
-  /^(room|rm|hall|bldg|building|block|studio|venue|online|zoom|e-?learning)\b/i,
+  /^(room|rm|hall|bldg|building|block|studio|venue|online|zoom|e-?learning)(?![a-z])/i,
   /\b(auditorium|theat(re|er)|hall|building|bldg|room|campus)\b|^lab\.?\s?\w?\d/i,
   /^@|^[A-Z][A-Z\d]{0,5}[- ]?\d{2,4}[A-Z]?$|^[A-Z\d]{1,6}([-./][A-Z]{0,3}\d{1,4}[A-Z]?)+$|^[A-Z]{0,2}\d{3,}|^[A-Z]\d$/,
   /\d\s?(호|号|室)|[가-힣\p{sc=Han}][A-Z]?[\s-]?\d{3}|教室|講義室|[館棟]\s?[A-Z]?\d|[관동]\s?[A-Z]?\d/u,

@@ -6,6 +6,14 @@ const ENGLISH = SUBJECTS.filter((word) => /^\w{5,}$/.test(word));
 const KATAKANA = SUBJECTS.filter((word) => /^[ァ-ー]{4,}$/.test(word));
 const SYLLABIC = SUBJECTS.filter((word) => /^[가-힣\p{sc=Han}]{2,}$/u.test(word));
 
+const stemless = (word) => word.toLowerCase().replaceAll('l', 'i');
+
+/** In small print "i" and "l" are the same stroke, whatever the model says. */
+function withTrueStems(word) {
+  const known = ENGLISH.find((other) => stemless(other) === stemless(word));
+  return known && /[a-z]/.test(word) ? word[0] + known.slice(1) : word;
+}
+
 /** Shapes that OCR cannot tell apart, though their neighbours can. */
 const withoutLookalikes = (title) =>
   title
@@ -21,6 +29,8 @@ const withoutLookalikes = (title) =>
     )
     .replace(/(?<=[A-Z])[ノ/]+(?=[A-Z])/g, '/')
     .replace(/(?<=\p{sc=Han}|[가-힣])8$/u, 'B')
+    .replace(/(?<=[a-z]{3})[!I][Il!]{1,2}$/, (numeral) => ` ${'I'.repeat(numeral.length)}`)
+    .replace(/[A-Za-z]{5,}/g, withTrueStems)
     .replace(/(?<=\s|\p{sc=Han}|[가-힣])(?:[Il|]{2,3}|[l|])$/u, (numeral) =>
       'I'.repeat(numeral.length),
     )
@@ -68,6 +78,6 @@ export function mend({ title, sure, weak, others }) {
   const tidy = withoutLookalikes(title) || title;
   if (sure > 0.985 || isSubject(tidy)) return tidy;
   return withKnownWords(tidy, weak, others)
-    .replace(/[A-Za-z]{5,}/g, (word) => (sure < 0.85 ? nearestWord(word, ENGLISH) : word))
+    .replace(/[A-Za-z]{5,}/g, (word) => (sure < 0.92 ? nearestWord(word, ENGLISH) : word))
     .replace(/[ァ-ー]{4,}/g, (word) => (sure < 0.95 ? nearestWord(word, KATAKANA) : word));
 }

@@ -55,7 +55,11 @@ function spellingOf(group, cells) {
 function isDoubtful(spelling, spellings) {
   const { title, sure, group, weight, familiar } = spelling;
   if (title.length < 2) return true;
-  if (familiar) return sure < 0.6;
+  // "算数4" among many of "算数" has more likely picked up a speck than a level.
+  const speck =
+    group.length === 1 &&
+    spellings.some((other) => other.group.length > 2 && same(other.title, title.slice(0, -1)));
+  if (familiar) return sure < 0.6 || speck;
   const disputed = group.filter(({ others }) =>
     others.some((other) => !same(other, title) && apart(other, title) <= 2),
   );

@@ -7,7 +7,12 @@ Humanities, Italian, Japanese, Korean, Language, Latin, Library, Literacy, Liter
 Mathematics, Maths, Music, Numeracy, Philosophy, Phonics, Physics, Politics, Programming, Project,
 Psychology, Reading, Registration, Religion, Science, Seminar, Skills, Sociology, Spanish, Spelling,
 Sport, Sports, Statistics, Studies, Swimming, Technology, Tutorial, Workshop, Writing, Lab, Lecture,
-Laboratory, Education, Physical, Computer, Social, Introduction, Principles, Management, Systems`;
+Laboratory, Education, Physical, Computer, Social, Introduction, Principles, Management, Systems,
+Advanced, Algorithms, Analysis, Anatomy, Applied, Architecture, Artificial, Circuits, Communication,
+Database, Development, Differential, Digital, Discrete, Electrical, Electronics, Environmental,
+Equations, Ethics, Finance, Foundations, Fundamentals, Information, Intelligence, Learning, Linear,
+Logic, Machine, Marketing, Mechanics, Methods, Networks, Operating, Organic, Practical, Probability,
+Religious, Research, Security, Software, Structures, Technical, Theory, Training, Pilates, Yoga`;
 
 const KOREAN = `국어 수학 영어 과학 사회 역사 도덕 체육 음악 미술 기술 가정 기가 정보 한문 진로 창체 자율
 동아리 봉사 보건 실과 통합 안전 독서 문학 화법 작문 언어 매체 화작 언매 미적분 미적 기하 확통 물리 화학 생물

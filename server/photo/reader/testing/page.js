@@ -1,0 +1,74 @@
+// Pages as OCR would hand them over, for testing the later stages without it.
+import { transpose } from '../geometry.js';
+import { FILL_STEP } from '../walls.js';
+
+export const CELL = { width: 160, height: 90 };
+const LEFT = 100;
+const TOP = 60;
+
+/** A line of text centred on a point. */
+export function lineAt(text, x, y, { size = 16, ...rest } = {}) {
+  const half =
+    [...text].reduce((total, letter) => total + (letter > '~' ? 1 : 0.55), 0) * (size / 2);
+  const tall = /[^ -~]|[gjpqy(]/.test(text) ? 0.93 : 0.74;
+  return {
+    ...{ x0: x - half, x1: x + half, y0: y - (size * tall) / 2, y1: y + (size * tall) / 2 },
+    ...{ text, sure: 0.99, weak: '', others: [], stroke: size / 9 },
+    ...{ colour: [0, 0, 0], paper: [255, 255, 255], ...rest },
+  };
+}
+
+/** Lines stacked round a point; each is a text, or `[text, looks]`. */
+export const stackAt = (texts, x, y) =>
+  texts.map((entry, index) => {
+    const [text, looks] = [entry].flat();
+    return lineAt(text, x, y + (index - (texts.length - 1) / 2) * 21, looks);
+  });
+
+export const emptyPage = () => ({
+  width: 1600,
+  height: 1600,
+  lines: [],
+  rules: { level: [], upright: [] },
+});
+
+export function outline(page, box, filled = false) {
+  const sides = ({ x0, y0, x1, y1 }) =>
+    [y0, y1].map((at) => {
+      const length = filled ? (x1 - x0) / FILL_STEP : 0;
+      return { at, from: x0, to: x1, fills: Array.from({ length }, (_, i) => x0 + i * FILL_STEP) };
+    });
+  page.rules.level.push(...sides(box));
+  page.rules.upright.push(...sides(transpose(box)));
+}
+
+/**
+ * A table from its rows. A cell is its lines parted by "/", or an array of them; "^" and "<" merge
+ * it with the cell above or to the left.
+ */
+export function tablePage(rows, { ruled = true } = {}) {
+  const page = emptyPage();
+  const reach = (cells, mark) => 1 + [...cells, ''].findIndex((cell) => cell !== mark);
+  rows.forEach((cells, row) =>
+    cells.forEach((cell, column) => {
+      if (cell === '^' || cell === '<') return;
+      const [x0, y0] = [LEFT + column * CELL.width, TOP + row * CELL.height];
+      const x1 = x0 + CELL.width * reach(cells.slice(column + 1), '<');
+      const y1 =
+        y0 +
+        CELL.height *
+          reach(
+            rows.slice(row + 1).map((below) => below[column]),
+            '^',
+          );
+      if (ruled) outline(page, { x0, y0, x1, y1 });
+      const texts = Array.isArray(cell) ? cell : cell.split('/').filter(Boolean);
+      page.lines.push(...stackAt(texts, (x0 + x1) / 2, (y0 + y1) / 2));
+    }),
+  );
+  return page;
+}
+
+/** A row in short: "1 09:00-09:50 Maths", or "1 p1-2 Maths" without times. */
+export const brief = ({ day, start, end, period, title }) =>
+  `${day} ${start ? `${start}-${end ?? ''}` : `p${period?.join('-')}`} ${title}`;

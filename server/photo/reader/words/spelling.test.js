@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { agreeOnTitles } from './spelling.js';
+
+const cell = (title, sure = 0.99, rest) => ({ title, sure, weak: '', others: [], ...rest });
+const titles = (...cells) => agreeOnTitles(cells).map(({ title }) => title);
+
+test('cells vote an unsure spelling down', () => {
+  assert.deepEqual(titles(cell('DBMS'), cell('DBMS'), cell('D8MS', 0.5)), Array(3).fill('DBMS'));
+  assert.deepEqual(titles(cell('제육', 0.95), cell('체육')), ['체육', '체육']);
+});
+
+test('subjects that really differ by a little stay apart', () => {
+  for (const [common, rare] of [
+    ['영어A', '영어B'],
+    ['Maths 1', 'Maths 2'],
+    ['PSA', 'PSS'],
+    ['국어', '국사'],
+    ['都市計画', '都市計画演習'],
+  ]) {
+    assert.equal(titles(cell(common), cell(common), cell(common), cell(rare, 0.96)).at(-1), rare);
+  }
+});
+
+test('known words mend what was hard to see', () => {
+  assert.deepEqual(
+    titles(
+      cell('Sclence'),
+      cell('日本国患法', 0.6, { weak: '患', others: ['日本国憲法'] }),
+      cell('(프로그래밍'),
+      cell('電気エ学'),
+    ),
+    ['Science', '日本国憲法', 'C프로그래밍', '電気工学'],
+  );
+});
+
+test('an unsure title is doubted, unless another cell surely reads the same', () => {
+  const doubts = (...cells) => agreeOnTitles(cells).map(({ doubted }) => doubted);
+  assert.deepEqual(doubts(cell('Zumba', 0.8), cell('Karate')), [true, false]);
+  assert.deepEqual(doubts(cell('Zumba', 0.8), cell('Zumba')), [false, false]);
+});
