@@ -1,7 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { readFileSync } from 'node:fs';
 import { encodeShareLink } from '#core';
-import { blocks, button, choose, openApp, openFromMenu, sample } from './support/app.js';
+import { blocks, button, choose, field, openApp, openFromMenu, sample } from './support/app.js';
+import { PASSWORD, newName } from './support/family.js';
 import { choosePicture } from './support/photo.js';
 import { expect, test } from './support/test.js';
 
@@ -25,6 +26,12 @@ async function tour(page, t, look) {
   const menu = (key) => openFromMenu(page, t(key), t('menu.open'));
   const add = (key) => tap('week.add').then(() => choose(page, t(key)));
   const back = () => tap('actions.back');
+  async function signUp() {
+    await field(page, t('family.fields.username')).fill(newName('tour'));
+    await field(page, t('family.fields.password')).fill(PASSWORD);
+    await tap('family.signup.action');
+    await button(page, t('family.code.saved')).waitFor();
+  }
   const steps = {
     'Import preview': () =>
       openApp(page, { url: friendsLink, timetables: [school] }).then(() =>
@@ -46,9 +53,20 @@ async function tour(page, t, look) {
     Timetables: () => page.getByRole('link', { name: t('timetables.title'), exact: true }).click(),
     'Timetable editor': () => tap('timetables.create'),
     Reminders: () => back().then(() => menu('menu.reminders')),
-    Widgets: () => menu('widgets.title'),
     Settings: () => menu('settings.title'),
     Paywall: () => tap('paywall.title'),
+    'Family, signed out': () => tap('paywall.purchase').then(() => menu('family.title')),
+    'Sign in': () => tap('family.signin.action'),
+    'Recovery code': () => tap('family.signup.link').then(signUp),
+    'Family, no group': () => tap('family.code.saved'),
+    'Create group': () => tap('family.create.action'),
+    'Family, in a group': () =>
+      tap('family.create.action').then(() => page.getByTestId('invite-link').waitFor()),
+    Invite: async () =>
+      page
+        .goto(await page.getByTestId('invite-link').textContent())
+        .then(() => button(page, t('actions.back')).waitFor()),
+    Widgets: () => back().then(() => menu('widgets.title')),
   };
   for (const [name, open] of Object.entries(steps)) {
     await open();

@@ -54,6 +54,10 @@ export async function createServer(settings, parts = {}) {
   server.decorateRequest('session', null);
   server.setErrorHandler(sendError);
   allowEmptyJson(server);
+  // iOS would otherwise keep replies on disk and answer from them. The web build sets its own.
+  server.addHook('onSend', async (_, reply) => {
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+  });
 
   await server.register(helmet, securityHeaders(settings));
   // A route opts in with `config.rateLimit`.

@@ -1,4 +1,5 @@
 import { CodedError } from '../errors.js';
+import { linkTo } from '../links.js';
 import { checkExport } from '../timetable/exportFile.js';
 import { LIMITS } from '../timetable/schema.js';
 import { byWeekOrder } from '../timetable/week.js';
@@ -8,9 +9,7 @@ import { slimExport } from './slim.js';
 /** `<baseUrl>/s#<payload>`. Browsers never send what follows "#", so no server sees the data. */
 export function encodeShareLink(timetable, { baseUrl, withNotes = false }) {
   const payload = packPayload(JSON.stringify(slimExport(timetable, withNotes)));
-  // The base is an address or a bare scheme, with or without its closing slashes.
-  const base = baseUrl.replace(/\/+$/, '');
-  return `${base}${base.endsWith(':') ? '//' : '/'}s#${payload}`;
+  return linkTo(baseUrl, `s#${payload}`);
 }
 
 const PERCENT_ESCAPE = /%(?:25)*([0-7][0-9a-f])/gi;

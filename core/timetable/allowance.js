@@ -1,4 +1,4 @@
-export const FREE_TIMETABLES = 2;
+const FREE_TIMETABLES = 2;
 
 /** How many more timetables fit. One joined through a family group is free. */
 export function timetablesLeft(timetables, purchased) {

@@ -8,12 +8,12 @@ const labelOf = (text) =>
   typeof text === 'string' && text.trim() ? cutText(text.trim(), LIMITS.title) : undefined;
 
 /** What a person needs to find a bad field: its timetable, and its event's title and day. */
-function describeIssue({ path, message }, data) {
+function describeIssue(path, problem, data) {
   const timetable = data.timetables?.[path[1]];
   const event = path[2] === 'events' ? timetable.events?.[path[3]] : undefined;
   return {
     path,
-    problem: message,
+    problem,
     field: path.findLast((step) => typeof step === 'string'),
     timetableName: labelOf(timetable?.name),
     eventNumber: path.length > 3 ? path[3] + 1 : undefined,
@@ -28,9 +28,17 @@ export function checkExport(data) {
     const isNewer = /^timetable-v([2-9]|[1-9]\d+)$/.test(labelOf(data?.format));
     throw new CodedError(isNewer ? 'newerFormat' : 'unknownFormat', { path: ['format'] });
   }
-  const result = exportSchema.safeParse(data);
-  if (result.error) throw new CodedError('badField', describeIssue(result.error.issues[0], data));
-  return { timetables: result.data.timetables };
+  const check = (schema, value, place) => {
+    const { error, data: checked } = schema.safeParse(value);
+    if (!error) return checked;
+    const [{ path, message }] = error.issues;
+    throw new CodedError('badField', describeIssue([...place, ...path], message, data));
+  };
+  // One at a time, since listing every fault of a huge file would take seconds.
+  const timetables = check(exportSchema, data, []).timetables.map((timetable, index) =>
+    check(timetableSchema, timetable, ['timetables', index]),
+  );
+  return { timetables };
 }
 
 const isTooLarge = (text) =>
@@ -61,6 +69,7 @@ export function writeExport(timetables, now) {
     timetables: exported,
   });
   // A backup that cannot be imported again is worse than a refusal.
-  if (isTooLarge(text)) throw new CodedError('exportTooLarge');
+  if (isTooLarge(text) || timetables.length > LIMITS.timetablesPerFile)
+    throw new CodedError('exportTooLarge');
   return text;
 }

@@ -80,6 +80,16 @@ for (const [what, text, expected] of [
   ['an event that is not one', fileOf([null]), { code: 'badField', eventNumber: 1 }],
   ['hours out of order', fileOf([], { startHour: 9, endHour: 9 }), { field: 'endHour' }],
   ['too many events', fileOf(Array(LIMITS.events + 1).fill(0)), { problem: 'tooManyEvents' }],
+  [
+    'a flood of accents',
+    fileOf([], { name: `a${'\u0301\u0316'.repeat(1e6)}` }),
+    { problem: 'tooLong' },
+  ],
+  [
+    'too many timetables',
+    `{"format":"timetable-v1","timetables":[${'{},'.repeat(1000)}{}]}`,
+    { problem: 'tooManyTimetables' },
+  ],
   ['over 5 MB of UTF-8', `"${'한'.repeat(LIMITS.fileBytes / 2)}"`, { code: 'fileTooLarge' }],
 ]) {
   test(`${what} is refused with its reason`, () => assert.throws(() => readExport(text), expected));

@@ -12,6 +12,7 @@ export const LIMITS = {
   note: 300,
   reminderMin: MINUTES_PER_DAY,
   events: 2000,
+  timetablesPerFile: 1000,
   fileBytes: 5 * 1024 * 1024,
 };
 
@@ -29,10 +30,15 @@ export const TIMETABLE_DEFAULTS = { startHour: 8, endHour: 18, hideWeekend: fals
 const INVALID = 'invalid';
 const missingOrInvalid = { error: ({ input }) => (input == null ? 'required' : INVALID) };
 
+// Composing never shrinks text this much, and takes quadratic time on a long run of accents.
+const MOST_UNITS_PER_CHARACTER = 8;
+const cleanIfItMayFit = (limit) => (value) =>
+  value.trim().length > limit * MOST_UNITS_PER_CHARACTER ? value : cleanText(value);
+
 const text = (limit, { required = false } = {}) =>
   z
     .string(missingOrInvalid)
-    .overwrite(cleanText)
+    .overwrite(cleanIfItMayFit(limit))
     .refine((value) => !required || value !== '', 'required')
     .refine((value) => value.length <= limit || countCharacters(value) <= limit, 'tooLong');
 
@@ -125,9 +131,12 @@ export const timetableSchema = z
   )
   .check(endsAfterStart('startHour', 'endHour'));
 
+/** The file around its timetables, which are checked one by one. */
 export const exportSchema = z.object({
   exportedAt: instantSchema.optional(),
-  timetables: z.array(timetableSchema, missingOrInvalid),
+  timetables: z
+    .array(z.unknown(), missingOrInvalid)
+    .max(LIMITS.timetablesPerFile, 'tooManyTimetables'),
 });
 
 /** `{ field: problem code }` for a form; empty when `value` is valid. */

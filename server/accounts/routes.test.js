@@ -143,3 +143,11 @@ test('photo counts merge once at sign-in, and no change of account gives fresh r
   assert.deepEqual([used, limit], [5, 50]);
   assert.equal((await photoSender(url)({ headers: { authorization: 'Bearer old' } })).status, 401);
 });
+
+test('no reply of the API may be cached', async (t) => {
+  const { url } = await startTestServer(t);
+  const { token } = await caller(url)('POST /auth/signup', MINA);
+  const headers = { authorization: `Bearer ${token}` };
+  const reply = await fetch(`${url}/auth/account`, { headers });
+  assert.deepEqual([reply.status, reply.headers.get('cache-control')], [200, 'no-store']);
+});
