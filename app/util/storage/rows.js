@@ -1,0 +1,1 @@
+export { default as rows } from '@react-native-async-storage/async-storage';
