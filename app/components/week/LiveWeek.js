@@ -8,6 +8,7 @@ import { ADD_BUTTON_CLEARANCE } from '../ui/AddButton';
 import { useLayoutSize } from '../ui/useLayoutSize';
 import DayHeaders from './DayHeaders';
 import WeekBody from './WeekBody';
+import { useFollowTimeZone } from './useFollowTimeZone';
 import { useWeekScale } from './useWeekScale';
 
 const HOUR_HEIGHT = 60;
@@ -15,6 +16,7 @@ const HOUR_HEIGHT = 60;
 /** The home screen's grid: it fills the screen, follows the clock, and opens one day on a tap. */
 export default function LiveWeek({ timetable, days, onPressEvent, onPressSlot }) {
   const now = useNow();
+  useFollowTimeZone();
   const { fontScale } = useWindowDimensions();
   const [size, onLayout] = useLayoutSize();
   const [tappedDay, setTappedDay] = useState(null);

@@ -1,0 +1,4 @@
+// A browser's Date follows the system's time zone by itself.
+export const isClockInOldZone = () => false;
+
+export async function restartClock() {}
