@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
@@ -22,7 +22,7 @@ jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(),
 }));
 jest.mock('expo-image-manipulator', () => ({
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
   ImageManipulator: { manipulate: jest.fn() },
 }));
 
@@ -98,9 +98,13 @@ test('a photo is cropped, turned and read, and leaves no file behind', async () 
     ];
     fireGestureHandler(getByGestureTestId('crop-top-left'), [drag[0], ...drag]);
   });
-  fireEvent(screen.getByRole('slider', { name: 'Right edge of the crop' }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'decrement' },
-  });
+  fireEvent(
+    screen.getByRole('adjustable', { name: 'Right edge of the crop' }),
+    'accessibilityAction',
+    {
+      nativeEvent: { actionName: 'decrement' },
+    },
+  );
   await press('Rotate');
   answer({ rows: ROWS, used: 1, limit: 5 });
   await press('Read timetable');
@@ -111,6 +115,32 @@ test('a photo is cropped, turned and read, and leaves no file behind', async () 
   expect(sent()[0]).toMatchObject({ lang: 'en', 'X-Install-Id': store.getState().photo.installId });
   expect(store.getState().photo.used).toBe(1);
   expect(cached.map((file) => file.exists)).toEqual([false, false, false]);
+});
+
+test.each([
+  ['drawing stays a PNG, whose clear ground would turn black', 1000, 'png'],
+  ['photograph becomes a JPEG', 4_000_000, 'jpeg'],
+])('a PNG %s', async (_, bytes, format) => {
+  const file = new File(Paths.cache, 'picked.png');
+  file.create();
+  file.write(new Uint8Array(bytes));
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: [{ uri: file.uri }] });
+  await open();
+  await press('Choose a picture');
+  answer({ rows: ROWS, used: 1, limit: 5 });
+  await press('Read timetable');
+  expect(await screen.findAllByText(/Pottery/)).not.toHaveLength(0);
+  expect(sent()[0].image.type).toBe(`image/${format}`);
+  expect(sent()[0].image.uri).toMatch(`data:image/${format};`);
+});
+
+test('a copy that a killed app left in the cache goes at the next launch', async () => {
+  const folder = new Directory(Paths.cache, 'ImagePicker');
+  folder.create();
+  const copy = new File(folder, 'left.jpeg');
+  copy.create();
+  await open();
+  expect(copy.exists).toBe(false);
 });
 
 test('a retry keeps its key, and a changed picture gets a new one', async () => {

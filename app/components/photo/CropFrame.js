@@ -53,7 +53,8 @@ export default function CropFrame({ crop, size, locked, onChange }) {
     return {
       accessible: true,
       tabIndex: 0,
-      role: 'slider',
+      // iOS gives `role: 'slider'` no trait, so VoiceOver could not move it.
+      accessibilityRole: 'adjustable',
       'aria-label': t(`photo.edges.${side}`),
       'aria-valuemin': 0,
       'aria-valuemax': 100,

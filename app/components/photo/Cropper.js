@@ -23,6 +23,7 @@ export default function Cropper({ picture, edits: { crop, turns }, locked, onCro
         source={{ uri: picture.uri }}
         style={{
           position: 'absolute',
+          backgroundColor: 'white',
           width: picture.width * scale,
           height: picture.height * scale,
           transform: [{ rotate: `${turns * 90}deg` }],

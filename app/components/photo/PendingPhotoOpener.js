@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { resumePicking } from '../../store/photo';
+import { discardOldCopies } from '../../util/picture';
 import { useShowError } from '../shell/useShowError';
 
 /** Android may end the app while the camera is open. This carries on with the photo at launch. */
@@ -13,7 +14,10 @@ export default function PendingPhotoOpener() {
   useEffect(() => {
     dispatch(resumePicking())
       .then((params) => params && navigation.navigate('PhotoImport', params))
-      .catch(showError);
+      .catch(showError)
+      .then(discardOldCopies)
+      // They are only in the cache, and the next launch tries again.
+      .catch(() => {});
   }, [dispatch, navigation, showError]);
 
   return null;

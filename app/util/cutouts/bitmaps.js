@@ -1,15 +1,12 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { discardCopy } from '../picture/devicePictures';
+import { ImageManipulator } from 'expo-image-manipulator';
+import { encode, formatFor } from '../picture/devicePictures';
 
-export const openBitmap = (uri) => ImageManipulator.manipulate(uri).renderAsync();
+export const openBitmap = async (uri) => ({
+  whole: await ImageManipulator.manipulate(uri).renderAsync(),
+  format: formatFor(uri),
+});
 
-export async function cutBitmap(bitmap, { source, size }) {
-  const part = await ImageManipulator.manipulate(bitmap).crop(source).resize(size).renderAsync();
-  const { uri, base64 } = await part.saveAsync({
-    format: SaveFormat.JPEG,
-    compress: 0.85,
-    base64: true,
-  });
-  discardCopy(uri);
-  return `data:image/jpeg;base64,${base64}`;
+export async function cutBitmap({ whole, format }, { source, size }) {
+  const part = await ImageManipulator.manipulate(whole).crop(source).resize(size).renderAsync();
+  return (await encode(part, format, 0.85)).uri;
 }

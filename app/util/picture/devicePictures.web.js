@@ -2,10 +2,13 @@ import { planCut, turnSize } from '@weekly-timetable/core';
 
 export const discardCopy = (uri) => URL.revokeObjectURL(uri);
 
+/** A browser's picker copies nothing. */
+export function discardOldCopies() {}
+
 export const asFormFile = async ({ uri }) => (await fetch(uri)).blob();
 
 // Not expo-image-manipulator, which in a browser resamples in JavaScript and blackens transparency.
-export async function renderJpeg(uri, { quality, turns = 0, ...edits }) {
+export async function redraw(uri, { quality, turns = 0, ...edits }) {
   const original = Object.assign(new Image(), { src: uri });
   await original.decode();
   const { source, size } = planCut(original, { turns, ...edits });

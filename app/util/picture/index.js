@@ -1,8 +1,10 @@
 import { CodedError } from '@weekly-timetable/core';
 import * as ImagePicker from 'expo-image-picker';
-import { discardCopy, renderJpeg } from './devicePictures';
+import { discardCopy, redraw } from './devicePictures';
 
-// A picture is `{ uri, width, height }`, where the uri is a `data:` JPEG. It lives only in memory,
+export { discardOldCopies } from './devicePictures';
+
+// A picture is `{ uri, width, height }`, with a `data:` address. It lives only in memory,
 // and being drawn afresh it carries no location or other metadata, whatever format it came in.
 
 /** Roomy, so that a tight crop still has legible letters. */
@@ -16,7 +18,7 @@ const unusable = () => Promise.reject(new CodedError('notAnImage'));
 async function takeOver(result) {
   if (!result?.assets) return null;
   const [{ uri }] = result.assets;
-  return renderJpeg(uri, FOR_CROPPING)
+  return redraw(uri, FOR_CROPPING)
     .catch(unusable)
     .finally(() => discardCopy(uri));
 }
@@ -41,4 +43,4 @@ export const getInterruptedPicture = async () =>
   takeOver(await ImagePicker.getPendingResultAsync());
 
 export const cutPicture = ({ uri }, { crop, turns }) =>
-  renderJpeg(uri, { crop, turns, ...FOR_READING }).catch(unusable);
+  redraw(uri, { crop, turns, ...FOR_READING }).catch(unusable);
