@@ -20,21 +20,19 @@ export default function ListRow({
   return (
     <Box style={[styles.row, style]} {...rest}>
       {Icon ? <Icon size={22} color={colors[color]} /> : null}
-      <View style={styles.words}>
-        <Text color={color} bold={bold}>
-          {label}
-        </Text>
-        {detail ? (
-          <Text size="small" color="muted">
-            {detail}
+      <View style={styles.texts}>
+        <View style={styles.words}>
+          <Text color={color} bold={bold}>
+            {label}
           </Text>
-        ) : null}
+          {detail ? (
+            <Text size="small" color="muted">
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {value ? <Text color="muted">{value}</Text> : null}
       </View>
-      {value ? (
-        <Text color="muted" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {children}
     </Box>
   );
@@ -42,6 +40,14 @@ export default function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: FIELD_HEIGHT, flexDirection: 'row', alignItems: 'center', gap: 14 },
-  words: { flex: 1, gap: 2, paddingVertical: 8 },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  // The value goes under the label when the two do not fit on a line.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 14,
+    paddingVertical: 8,
+  },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
 });

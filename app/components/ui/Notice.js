@@ -26,10 +26,12 @@ export default function Notice({ tone = 'info', icon, message, action, style }) 
       style={[styles.notice, { backgroundColor: colors[fill] }, style]}
     >
       <Icon size={20} color={colors[ink]} />
-      <Text size="small" style={styles.message}>
-        {message}
-      </Text>
-      {action ? <Button kind="plain" compact style={styles.action} {...action} /> : null}
+      <View style={styles.words}>
+        <Text size="small" style={styles.message}>
+          {message}
+        </Text>
+        {action ? <Button kind="plain" compact style={styles.action} {...action} /> : null}
+      </View>
     </View>
   );
 }
@@ -43,6 +45,14 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: RADIUS,
   },
-  message: { flex: 1, paddingVertical: 10 },
-  action: { maxWidth: '40%', marginRight: -8 },
+  // The action goes under a message that it would squeeze.
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  message: { flexGrow: 1, flexBasis: 150, paddingVertical: 10 },
+  action: { maxWidth: '100%', marginRight: -8 },
 });
