@@ -7,6 +7,7 @@ import Button from '../ui/Button';
 import ListRow from '../ui/ListRow';
 import Sheet from '../ui/Sheet';
 import Text from '../ui/Text';
+import { useCloseOnNavigation } from './useCloseOnNavigation';
 
 /** Shows the sheet behind `useChoose`. */
 export default function ChoicesProvider({ children }) {
@@ -24,6 +25,7 @@ export default function ChoicesProvider({ children }) {
   // iOS cannot present a picker or a share sheet until this sheet has gone, so the answer waits.
   const answer = (value) =>
     Platform.OS === 'ios' ? setQuestion({ ...question, isOpen: false, value }) : finish(value);
+  useCloseOnNavigation(question?.isOpen, () => answer());
 
   return (
     <ChoicesContext.Provider value={choose}>

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { GAP, RADIUS, TOUCH_SIZE, useTheme } from '../../context/theme';
@@ -26,8 +26,8 @@ function Toast() {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    // An error stays until it has been read and closed.
-    if (toast.isError) return;
+    // An error stays until it has been read and closed, and a keyboard would cover it.
+    if (toast.isError) return Keyboard.dismiss();
     const timer = setTimeout(
       () => dispatch(toastDismissed()),
       SHOWN_MS[toast.undo ? 'undo' : 'plain'],

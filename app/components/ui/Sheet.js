@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -13,6 +14,8 @@ export default function Sheet({ visible = true, title, footer, onClose, onDismis
   const { colors } = useTheme();
   const keepFocusInView = useKeepFocusInView();
   const { top, bottom } = useSafeAreaInsets();
+  // iOS would leave it above a screen that a link or a reminder has opened.
+  const isFocused = useIsFocused();
   return (
     <Modal
       transparent
@@ -20,12 +23,14 @@ export default function Sheet({ visible = true, title, footer, onClose, onDismis
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
-      visible={visible}
+      visible={visible && isFocused}
       onRequestClose={onClose}
       onDismiss={onDismiss}
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        onAccessibilityEscape={onClose}
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
       >
         <Pressable

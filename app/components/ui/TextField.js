@@ -4,13 +4,14 @@ import Field from './Field';
 import { useInputStyle } from './useInputStyle';
 
 export default function TextField({ label, error, hint, style, inputStyle, ...rest }) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const box = useInputStyle(error);
   return (
     <Field label={label} error={error} hint={hint} style={style}>
       <TextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.muted}
         style={[box, rest.multiline && styles.multiline, inputStyle]}
         {...rest}
