@@ -7,7 +7,7 @@ export const median = (values) => quantile(values, 0.5);
 /** The first item with the highest score, or `undefined` when there is none. */
 export function best(items, scoreOf) {
   const scores = items.map(scoreOf);
-  return items[scores.indexOf(Math.max(...scores))];
+  return items[scores.reduce((top, score, index) => (score > scores[top] ? index : top), 0)];
 }
 
 /** `[a, b, c]` gives `[[a, b], [b, c]]`. */

@@ -90,7 +90,7 @@ function numbered(bands, { top, spots }) {
     const y = placeOf(period);
     const nearest = (list) =>
       best(
-        list.filter((item) => Math.abs(item.y - y) < pitch * 0.45),
+        list.filter((item) => Math.abs(item.y - y) < pitch * 0.55),
         (item) => -Math.abs(item.y - y),
       );
     const timed = nearest(
@@ -134,7 +134,10 @@ export function findBands(page, axis, gutter, laneWalls) {
   const bands = groupLabels(labels, ruled || !counted ? walls : [])
     .map((group) => bandOf(group, gutter))
     .sort((a, b) => a.y - b.y);
+  const isFree = (line) =>
+    bands.every((band) => band.period === null || Math.abs(band.y - midY(line)) > band.reach + 4);
   const spots = gutter
+    .filter(isFree)
     .filter((line) => line.x1 > x0 && line.x0 < x1 && !isBreakTitle(line.text))
     .filter(
       ({ text, sure }) =>

@@ -93,7 +93,7 @@ function rowsOf(lesson, page) {
  * week may also be spelt out with a letter under each day.
  */
 function isFiller({ title, days, when, sure }, lessons) {
-  if (days.length > 3 && (sure < 0.8 || when.doubts.length > 0)) return true;
+  if (days.length > 3 && (sure < 0.8 || when.doubts.length > 0 || when.unreadable)) return true;
   const alongside = lessons.filter(
     (other) => other.when.start === when.start && other.when.period?.[0] === when.period?.[0],
   );

@@ -68,7 +68,7 @@ function placeCell(cell, bands, ruled) {
 function gapBetween(cell, bands) {
   const before = bands.findLast((band) => band.y < midY(cell));
   const after = bands.find((band) => band.y > midY(cell));
-  if (!before || !after || before.start === null) return null;
+  if (!before || !after) return null;
   const open = before.end !== null && after.start > before.end;
   return open
     ? { start: before.end, end: after.start, period: null, doubts: ['start', 'end'] }

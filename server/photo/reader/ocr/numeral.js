@@ -1,7 +1,18 @@
+import { neighbours } from '../numbers.js';
 import { crop } from '../picture/cv.js';
 import { inkedStretches, profiles } from '../picture/ink.js';
 
 const NUMERALS = ['Ⅰ', 'Ⅱ', 'Ⅲ'];
+
+/** Serif type draws the cross strokes of 日 so finely that only its two sides count as ink. */
+function isBridged(ink, from, to) {
+  const rows = Array.from(
+    { length: Math.ceil(ink.height * 0.4) },
+    (_, y) => y + Math.floor(ink.height * 0.3),
+  );
+  const faintest = (y) => Math.min(...ink.data.subarray(y * ink.width + from, y * ink.width + to));
+  return to - from > ink.height * 0.2 && rows.some((y) => faintest(y) > 30);
+}
 
 /**
  * Many subjects end in Ⅰ, Ⅱ or Ⅲ, which Tesseract does not know. They are told by their shape:
@@ -37,6 +48,8 @@ export function trailingNumeral(ink) {
   )[0];
   const lopsided =
     !top || Math.abs(own[0][0] - top[0] - (top[1] - own.at(-1)[1])) > Math.max(1, size * 0.07);
+  const gaps = neighbours([[0, end], ...own]).map(([[, from], [to]]) => [from, to]);
+  if (gaps.some(([from, to]) => isBridged(ink, from, to))) return null;
   if (lopsided || (own.length === 1 && start - end < size * 0.27)) return null;
   return {
     text: NUMERALS[own.length - 1],

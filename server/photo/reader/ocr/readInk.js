@@ -79,7 +79,12 @@ export async function readInk(ink, script, effort) {
   if (script === 'en') return readLatin(ink, effort);
   const numeral = trailingNumeral(ink);
   const stems = numeral && (await readInk(numeral.ink, script, effort));
-  if (stems && NATIVE.test(stems[0].at(-1)?.text) && stems[0].length > 1) {
+  if (
+    stems &&
+    NATIVE.test(stems[0].at(-1)?.text) &&
+    stems[0].length > 1 &&
+    stems[0].at(-1).text !== '曜'
+  ) {
     return stems.map((stem) => [...stem, { text: numeral.text, sure: 0.97 }]);
   }
 

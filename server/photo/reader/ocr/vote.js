@@ -47,7 +47,7 @@ export function consensus(readings) {
     const weigh = (group) => sum(group.map(({ sure }) => sure ** 4));
     const winners = best(votes, weigh);
     const surest = best(winners, ({ sure }) => sure);
-    const share = weigh(winners) / sum(votes.map(weigh));
+    const share = weigh(winners) / sum(votes.map(weigh)) || 0;
     return { ...surest, sure: surest.sure * (0.7 + 0.3 * share) };
   });
 }

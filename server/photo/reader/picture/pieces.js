@@ -1,4 +1,4 @@
-import { grow, height, sharedY, transpose, width } from '../geometry.js';
+import { grow, height, sharedX, sharedY, transpose, width } from '../geometry.js';
 import { wallsAlong } from '../walls.js';
 import { neighbours } from '../numbers.js';
 
@@ -35,9 +35,17 @@ function cutAtWalls(core, { x0, y0, x1, y1 }, rules) {
   const box = {
     x0,
     x1,
-    y0: Math.ceil(Math.max(y0, ...level.filter(({ far }) => far < core.y0).map(({ far }) => far))),
+    y0: Math.ceil(
+      Math.max(
+        y0,
+        ...level.filter(({ near }) => near < core.y0).map(({ far }) => Math.min(far, core.y0)),
+      ),
+    ),
     y1: Math.floor(
-      Math.min(y1, ...level.filter(({ near }) => near >= core.y1).map(({ near }) => near)),
+      Math.min(
+        y1,
+        ...level.filter(({ far }) => far >= core.y1).map(({ near }) => Math.max(near, core.y1)),
+      ),
     ),
   };
   // Letters above one another can line up like a wall, so one inside the text must be longer.
@@ -58,9 +66,24 @@ function cutAtWalls(core, { x0, y0, x1, y1 }, rules) {
     .filter((piece) => width(piece.core) >= 3 && width(piece.box) >= SMALLEST);
 }
 
+/** A margin stops halfway to the line above or below. */
+function boxOf(core, cores, picture) {
+  const box = grow(core, marginOf(core), picture);
+  const stacked = cores.filter(
+    (other) => sharedX(other, core) > Math.min(width(other), width(core)) / 2,
+  );
+  const above = stacked.filter(({ y1 }) => y1 <= core.y0).map(({ y1 }) => (y1 + core.y0) >> 1);
+  const below = stacked.filter(({ y0 }) => y0 >= core.y1).map(({ y0 }) => (y0 + core.y1 + 1) >> 1);
+  return {
+    ...box,
+    y0: Math.max(box.y0, ...above.map((y) => y - 1)),
+    y1: Math.min(box.y1, ...below.map((y) => y + 1)),
+  };
+}
+
 /** For each detected `core`, or part of one, the `box` within one cell where its writing must be. */
 export function findPieces(picture, cores, rules) {
-  const boxes = cores.map((core) => grow(core, marginOf(core), picture));
+  const boxes = cores.map((core) => boxOf(core, cores, picture));
   const turned = { level: rules.upright, upright: rules.level };
   return cores.flatMap((core, index) => {
     const box = boxes[index];

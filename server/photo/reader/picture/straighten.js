@@ -6,15 +6,20 @@ const STEEPEST = 0.6;
 const SAME_SLOPE = 0.012;
 const LEVEL_ENOUGH = 0.004;
 
-function straightEdges(picture) {
+/** With `smeared`, each line of text and each dashed rule counts as one shape with straight edges. */
+function straightEdges(picture, smeared) {
   const scale = SEARCH_SIDE / Math.max(picture.width, picture.height);
   const [width, height] = [picture.width, picture.height].map((side) => Math.ceil(side * scale));
   return withMats((keep) => {
-    const [edges, found] = [keep(), keep()];
-    cv.GaussianBlur(keep(toMat(resize(picture, width, height))), edges, new cv.Size(3, 3), 0);
-    const thin = keep();
-    cv.Canny(edges, thin, 20, 50);
-    cv.HoughLinesP(thin, found, 1, Math.PI / 720, 70, SEARCH_SIDE / 9, 3);
+    const [soft, edges, found] = [keep(), keep(), keep()];
+    cv.GaussianBlur(keep(toMat(resize(picture, width, height))), soft, new cv.Size(3, 3), 0);
+    cv.Canny(soft, edges, 20, 50);
+    if (smeared) {
+      cv.morphologyEx(edges, soft, cv.MORPH_CLOSE, keep(cv.Mat.ones(7, 9, cv.CV_8U)));
+      cv.Canny(soft, edges, 20, 50);
+    }
+    const [votes, gap] = smeared ? [45, 12] : [70, 3];
+    cv.HoughLinesP(edges, found, 1, Math.PI / 720, votes, SEARCH_SIDE / 9, gap);
     return Array.from({ length: found.data32S.length / 4 }, (_, index) =>
       Array.from(found.data32S.subarray(index * 4, index * 4 + 4), (value) => value / scale),
     );
@@ -35,7 +40,7 @@ function fitSlopes(lines) {
  * Parallel lines seen in perspective fan out: their slope changes steadily with where they cross
  * the picture's middle. Finds the fan that most of the near-level edges agree on.
  */
-function findFan(edges, middle) {
+function findFan(edges, middle, fewest) {
   const lines = edges
     .map(([x0, y0, x1, y1]) => {
       const slope = (y1 - y0) / (x1 - x0);
@@ -50,18 +55,20 @@ function findFan(edges, middle) {
     seeds.slice(index).map((b) => agreeing(fitSlopes([a, b]))),
   );
   const group = best(groups, (members) => sum(members.map((line) => line.length)));
-  return group?.length >= 3 ? fitSlopes(group) : null;
+  return group?.length >= fewest ? fitSlopes(group) : null;
 }
 
 /** The corners, clockwise from top left, of a true rectangle about as large as the picture. */
 function findCorners(picture) {
   const { width, height } = picture;
-  const edges = straightEdges(picture);
-  const level = findFan(edges, width / 2);
-  const upright = findFan(
-    edges.map(([x0, y0, x1, y1]) => [y0, x0, y1, x1]),
-    height / 2,
-  );
+  const swapped = (edges) => edges.map(([x0, y0, x1, y1]) => [y0, x0, y1, x1]);
+  const sharp = straightEdges(picture, false);
+  let [level, upright] = [findFan(sharp, width / 2, 5), findFan(swapped(sharp), height / 2, 5)];
+  if (!level || !upright) {
+    const all = [...sharp, ...straightEdges(picture, true)];
+    level ??= findFan(all, width / 2, 3);
+    upright ??= findFan(swapped(all), height / 2, 4);
+  }
   const across = level ?? (() => -(upright?.(width / 2) ?? 0));
   const down = upright ?? (() => -across(height / 2));
   const slopes = [across(0), across(height), down(0), down(width)].map(Math.abs);

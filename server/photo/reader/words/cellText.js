@@ -39,7 +39,9 @@ function titleStart(lines) {
     const speck = line.sure < 0.7 && isSubject(next.text) && next.sure > line.sure;
     return (
       code ||
-      ((!isSubject(line.text) || isRoom(line.text)) && /\p{L}/u.test(next.text) && (small || speck))
+      ((!isSubject(line.text) || isRoom(line.text)) &&
+        /\p{L}/u.test(next.text) &&
+        ((small && next.sure > line.sure - 0.1) || speck))
     );
   };
   return lines.findIndex((line, index) => !lines[index + 1] || !isMinor(line, lines[index + 1]));

@@ -11,7 +11,10 @@ function exactDay(text) {
   // "18日" is a date, not Sunday.
   if (!word || /^\d+\s*[日일]$/.test(text)) return null;
   const bilingual = word.match(/^([^a-z]+)([a-z]{3,})$/);
-  return parseDay(word) ?? (bilingual && (parseDay(bilingual[2]) ?? parseDay(bilingual[1])));
+  return (
+    parseDay(word.replace(/(?<=^.[曜요]).$/u, (last) => (/[가-힣]/.test(last) ? '일' : ''))) ??
+    (bilingual && (parseDay(bilingual[2]) ?? parseDay(bilingual[1])))
+  );
 }
 
 function misspeltDay(text, sure) {

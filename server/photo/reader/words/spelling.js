@@ -31,7 +31,7 @@ function yieldsTo({ title, others, sure }, rival) {
   const size = lettersOf(rival).length;
   // "Programming" and "Programming Lab" are two subjects, unless one is barely legible.
   const distinct =
-    subjectKey(title).startsWith(subjectKey(rival)) || levelOf(title) !== levelOf(rival);
+    subjectKey(title).includes(subjectKey(rival)) || levelOf(title) !== levelOf(rival);
   const longer =
     Math.abs(subjectKey(title).length - subjectKey(rival).length) > 1 && /\P{ASCII}/u.test(title);
   if ((distinct || longer) && sure > (longer ? 0.3 : 0.6)) return false;

@@ -10,7 +10,7 @@ const TIME = new RegExp(
 );
 const TO = '\\s?(?:[-–—~〜]|to)\\s?';
 const PERIOD =
-  /^(?:제|第)?\s?(\d\d?)\s?(?:교시|[교고]\S?|時限目?|時間目|校時|講時|限目?|コマ|st|nd|rd|th)|^(?:period|lesson|slot|hour|lecture|session|class|block|per|pd|p|l)[\s.-]*(\d\d?)(?!\d)/;
+  /^(?:제|第)?\s?(\d\d?)[\s.,]?(?:교시|[교고]\S?|時限目?|時間目|校時|講時|限目?|コマ|st|nd|rd|th)|^(?:period|lesson|slot|hour|lecture|session|class|block|per|pd|p|l)[\s.-]*(\d\d?)(?!\d)/;
 const ROMAN = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x'];
 
 const tidy = (text) =>

@@ -21,11 +21,12 @@ function typeSize(line) {
 
 function looksAlike(a, b) {
   const eastAsian = EAST_ASIAN.test(a.text + b.text);
-  // Kanji have finer strokes than kana, and one character alone may be short.
+  // Kanji and kana differ in the weight of their strokes, and one character alone may be short.
   const [weight, size] = [eastAsian ? 0.74 : 0.8, b.text.length > 1 ? 0.83 : 0.66];
   return (
     colourGap(a.colour, b.colour) < 60 &&
-    ratio(a.stroke, b.stroke) > weight &&
+    b.stroke > a.stroke * weight &&
+    b.stroke < a.stroke * (eastAsian ? 1.55 : 1.25) &&
     ratio(typeSize(a), typeSize(b)) > size
   );
 }
