@@ -23,3 +23,18 @@ export function queueEdit(before, after, { newId, now }) {
   const outbox = [...sync.outbox, ...ops.map((op) => ({ ...op, opId: newId() }))];
   return { ...after, sync: { ...sync, outbox } };
 }
+
+const MOST_IN_FLIGHT = 100;
+
+/**
+ * The first edits of an outbox that can be sent without waiting for each other. They are of one
+ * kind and for different events, so if one fails and is sent again after the rest, nothing differs.
+ */
+export function nextBatch(outbox) {
+  const first = outbox.slice(0, MOST_IN_FLIGHT);
+  const targets = first.map(({ event }) => event?.id);
+  const end = first.findIndex(
+    ({ type }, index) => type !== first[0].type || targets.indexOf(targets[index]) < index,
+  );
+  return end < 0 ? first : first.slice(0, end);
+}

@@ -51,31 +51,36 @@ export function takeSnapshot(timetable, { revision, ...snapshot }, now) {
 export const startReplica = (snapshot, { uid, newId, now }) =>
   takeSnapshot({ events: [], sync: { uid, outbox: [], copyId: newId() } }, snapshot, now);
 
-function withNews(timetable, { type, event, timetable: fields }) {
-  if (type === TIMETABLE_UPDATE) return { ...timetable, ...fields };
-  const events = new Map(timetable.events.map((each) => [each.id, each]));
-  if (type === EVENT_DELETE) events.delete(event.id);
-  else events.set(event.id, event);
-  return { ...timetable, events: [...events.values()] };
+function withNews(timetable, newsList) {
+  const events = new Map(timetable.events.map((event) => [event.id, event]));
+  const fields = {};
+  for (const { type, event, timetable: changed } of newsList) {
+    if (type === TIMETABLE_UPDATE) Object.assign(fields, changed);
+    else if (type === EVENT_DELETE) events.delete(event.id);
+    else events.set(event.id, event);
+  }
+  return { ...timetable, ...fields, events: [...events.values()] };
 }
 
-/** `news` is a broadcast and its `type`. The caller has checked that none was missed before it. */
-export function takeNews(timetable, news, now) {
-  const { clock, outbox } = timetable.sync;
-  const heard = withSync(withNews(timetable, news), {
-    revision: news.revision,
-    clock: Math.max(clock, stampOf(news)),
+const clockAfter = ({ sync }, messages) =>
+  messages.reduce((clock, message) => Math.max(clock, stampOf(message)), sync.clock);
+
+/** Takes broadcasts, each with its `type`. The caller has checked that none was missed. */
+export function takeNews(timetable, newsList, now) {
+  const heard = withSync(withNews(timetable, newsList), {
+    revision: newsList.at(-1).revision,
+    clock: clockAfter(timetable, newsList),
     syncedAt: now.toISOString(),
   });
-  return withOutbox(heard, outbox);
+  return withOutbox(heard, timetable.sync.outbox);
 }
 
-/** Takes an answered edit out of the outbox. */
-export const settleOp = (timetable, { opId }, reply) =>
-  withSync(timetable, {
-    outbox: timetable.sync.outbox.filter((op) => op.opId !== opId),
-    clock: Math.max(timetable.sync.clock, stampOf(reply)),
-  });
+/** Takes answered edits out of the outbox. Each reply carries its `op`. */
+export function settleOps(timetable, replies) {
+  const answered = new Set(replies.map(({ op }) => op.opId));
+  const outbox = timetable.sync.outbox.filter(({ opId }) => !answered.has(opId));
+  return withSync(timetable, { outbox, clock: clockAfter(timetable, replies) });
+}
 
 /** Joins two tabs' copies: the one further ahead, and every edit that neither has seen answered. */
 export function rebaseReplica(base, mine, theirs) {

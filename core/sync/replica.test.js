@@ -4,7 +4,7 @@ import { countingIds } from '../testing/arbitraries.js';
 import { createTimetable } from '../timetable/create.js';
 import { applyEdit } from '../timetable/edit.js';
 import { writeExport } from '../timetable/exportFile.js';
-import { localCopyOf, rebaseReplica, settleOp, startReplica, takeNews } from './replica.js';
+import { localCopyOf, rebaseReplica, settleOps, startReplica, takeNews } from './replica.js';
 
 const context = { uid: 'me', newId: countingIds(), now: new Date('2027-01-04T08:00:00Z') };
 const events = ['Maths', 'Art'].map((title) => ({ title, day: 1, startMin: 540, endMin: 600 }));
@@ -44,16 +44,16 @@ test('undoing a delete adds a new event, and discarding the timetable deletes no
 
 test('a waiting edit stays on top of what others change, but not of what they delete', () => {
   const edited = rename(SHARED, maths, 'Algebra');
-  const [both] = takeNews(edited, news({ ...maths, location: 'Hall' }), context.now).events;
+  const [both] = takeNews(edited, [news({ ...maths, location: 'Hall' })], context.now).events;
   assert.deepEqual([both.title, both.location], ['Algebra', 'Hall']);
-  const gone = takeNews(edited, { ...news(maths), type: 'event:delete' }, context.now);
+  const gone = takeNews(edited, [{ ...news(maths), type: 'event:delete' }], context.now);
   assert.deepEqual(titles(gone), ['Art']);
 });
 
 test('two tabs keep both their edits, and an answered one does not come back', () => {
   const base = rename(SHARED, maths, 'Algebra');
   const [op] = base.sync.outbox;
-  const answered = takeNews(settleOp(base, op, {}), news(base.events[0]), context.now);
+  const answered = takeNews(settleOps(base, [{ op }]), [news(base.events[0])], context.now);
   const one = change(answered, { fields: { name: 'Spring' } });
   const other = rename(base, art, 'Music');
   for (const joined of [rebaseReplica(base, one, other), rebaseReplica(base, other, one)]) {

@@ -1,9 +1,13 @@
 import { CodedError } from '../errors.js';
+import { nextBatch } from './outbox.js';
 import { FINAL_REFUSALS } from './protocol.js';
-import { settleOp, takeNews, takeSnapshot } from './replica.js';
+import { settleOps, takeNews, takeSnapshot } from './replica.js';
 
 const FIRST_RETRY_MS = 500;
 const LAST_RETRY_MS = 30_000;
+
+const runsOnFrom = (first, messages) =>
+  messages.every(({ revision }, index) => revision === first + index);
 
 /**
  * Keeps one device's copy of a shared timetable in step with the server: it sends the outbox in
@@ -19,24 +23,34 @@ export function createSyncSession(device, server) {
   /** Broadcasts that arrive during a fetch, and may be newer than its reply. */
   let held = null;
 
-  function hear(news) {
+  function hear(newsList) {
+    if (held) return void held.push(...newsList);
     const timetable = device.read();
-    if (held) held.push(news);
-    else if (!timetable || news.revision <= timetable.sync.revision) return;
-    else if (news.revision > timetable.sync.revision + 1) refetch();
-    else device.write(takeNews(timetable, news, device.now()));
+    if (!timetable) return;
+    const { revision } = timetable.sync;
+    const unheard = newsList.filter((news) => news.revision > revision);
+    if (!runsOnFrom(revision + 1, unheard)) refetch();
+    else if (unheard.length) device.write(takeNews(timetable, unheard, device.now()));
   }
 
-  async function send(op) {
-    const reply = await server.send(op);
-    if (!reply.ok && !FINAL_REFUSALS.includes(reply.error)) throw new CodedError(reply.error);
-    if (!device.read()) return;
-    const settled = settleOp(device.read(), op, reply);
-    // The broadcast of this edit may have come first. A repeat or a refusal has no revision.
-    const follows = [0, 1].includes(reply.revision - settled.sync.revision);
+  function settle(replies) {
+    const settled = settleOps(device.read(), replies);
+    const { revision } = settled.sync;
+    // Their broadcasts may have come first. A repeat or a refusal has no revision.
+    const [first, last] = [replies[0].revision, replies.at(-1).revision];
+    const follows = runsOnFrom(first, replies) && first <= revision + 1 && last >= revision;
     isBehind ||= !follows;
-    device.write(follows ? takeNews(settled, { ...reply, type: op.type }, device.now()) : settled);
-    if (!reply.ok) device.onRefused(op, reply.error);
+    device.write(follows ? takeNews(settled, replies, device.now()) : settled);
+    for (const { ok, op, error } of replies) if (!ok) device.onRefused(op, error);
+  }
+
+  async function send(ops) {
+    const outcomes = await Promise.allSettled(ops.map((op) => server.send(op)));
+    const replies = outcomes
+      .map(({ value }, index) => ({ ...value, op: ops[index], type: ops[index].type }))
+      .filter(({ ok, error }) => ok || FINAL_REFUSALS.includes(error));
+    if (replies.length && device.read()) settle(replies);
+    if (replies.length < ops.length) throw new CodedError('unanswered');
   }
 
   async function fetchWhole() {
@@ -51,18 +65,18 @@ export function createSyncSession(device, server) {
     } finally {
       const waiting = held;
       held = null;
-      waiting.forEach(hear);
+      hear(waiting);
     }
   }
 
-  const nextOp = () => device.read().sync.outbox[0];
-  const hasWork = () => isOnline && device.read() && (isBehind || nextOp());
+  const outbox = () => device.read().sync.outbox;
+  const hasWork = () => isOnline && device.read() && (isBehind || outbox().length > 0);
 
   async function work() {
     let delay = FIRST_RETRY_MS;
     while (hasWork()) {
       try {
-        await (nextOp() ? send(nextOp()) : fetchWhole());
+        await (outbox().length ? send(nextBatch(outbox())) : fetchWhole());
         delay = FIRST_RETRY_MS;
       } catch {
         if (isOnline) await device.pause(delay);

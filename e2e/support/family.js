@@ -36,38 +36,43 @@ export async function confirm(page, name) {
 const lesson = (title, day) => ({ title, day, startMin: 540, endMin: 600 });
 const MINA = { name: 'Mina', events: [lesson('Maths', 1), lesson('Art', 2)] };
 
-/** `family` is two browsers on Week: an owner who bought and shared, and a member who joined. */
+/** Leaves both pages on Week: `owner` has bought and shared, and `member` has joined. */
+export async function startFamily(owner, member) {
+  const names = { owner: newName('mum'), member: newName('gran') };
+  await openApp(owner, { timetables: [MINA] });
+  await openFromMenu(owner, 'Family');
+  await button(owner, 'Sign in').click();
+  await signUp(owner, names.owner);
+  await button(owner, 'Create group').click();
+  await button(owner, 'Buy').click();
+  await button(owner, 'Create group').click();
+  await field(owner, 'Group name').fill('The Kims');
+  await button(owner, 'Create group').click();
+  await owner.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(owner, 'Copy invite link').click();
+  await expect(shown(owner, 'Copied')).toBeVisible();
+  const link = await owner.evaluate(() => navigator.clipboard.readText());
+
+  await member.goto(link);
+  await expect(shown(member, 'The Kims')).toBeVisible();
+  await member.reload();
+  await button(member, 'Join').click();
+  await signUp(member, names.member);
+  await expect(block(member, 'Maths')).toBeVisible();
+  await expect(shown(owner, names.member)).toBeVisible();
+  await openFromMenu(owner, 'Week');
+
+  return { names, link };
+}
+
+/** `family` is two browsers in one group. */
 export const test = base.extend({
   async family({ page: owner, browser, baseURL }, provide) {
-    const names = { owner: newName('mum'), member: newName('gran') };
-    await openApp(owner, { timetables: [MINA] });
-    await openFromMenu(owner, 'Family');
-    await button(owner, 'Sign in').click();
-    await signUp(owner, names.owner);
-    await button(owner, 'Create group').click();
-    await button(owner, 'Buy').click();
-    await button(owner, 'Create group').click();
-    await field(owner, 'Group name').fill('The Kims');
-    await button(owner, 'Create group').click();
-    await owner.context().grantPermissions(['clipboard-read', 'clipboard-write']);
-    await button(owner, 'Copy invite link').click();
-    await expect(shown(owner, 'Copied')).toBeVisible();
-    const link = await owner.evaluate(() => navigator.clipboard.readText());
-
     const context = await browser.newContext({ ...PHONE, baseURL });
     const member = await context.newPage();
     const errors = [];
     member.on('pageerror', (error) => errors.push(error.message));
-    await member.goto(link);
-    await expect(shown(member, 'The Kims')).toBeVisible();
-    await member.reload();
-    await button(member, 'Join').click();
-    await signUp(member, names.member);
-    await expect(block(member, 'Maths')).toBeVisible();
-    await expect(shown(owner, names.member)).toBeVisible();
-    await openFromMenu(owner, 'Week');
-
-    await provide({ owner, member, names, link });
+    await provide({ owner, member, ...(await startFamily(owner, member)) });
     await context.close();
     expect(errors).toEqual([]);
   },

@@ -10,7 +10,7 @@ import { joinServers } from './joinServers.js';
 
 /** A valid edit is under 3 kB. A message over this ends its connection. */
 const MESSAGE_BYTES = 64 * 1024;
-/** The app sends one edit at a time. */
+/** The app has at most 100 edits in flight. */
 const MOST_WAITING = 500;
 
 // Edits go to the sessions that the database names, so no room has to follow a group's members.

@@ -63,7 +63,7 @@ export function simulatedDevice(world, { uid, token }, snapshot, clockError) {
     for (const type of Object.keys(SYNC_MESSAGES)) {
       socket.on(type, (news) => {
         const times = fault() ? 0 : 1 + Number(fault());
-        for (let time = 0; time < times; time++) session.hear({ ...news, type });
+        for (let time = 0; time < times; time++) session.hear([{ ...news, type }]);
       });
     }
     socket.on('disconnect', () => session.setOnline(false));

@@ -49,7 +49,7 @@ export function startSync(store, groupId) {
     { send, fetchTimetable: () => dispatch(asUser('get', `/groups/${groupId}/timetable`)) },
   );
   const channel = openChannel({
-    onNews: (news) => news.groupId === groupId && session.hear(news),
+    onNews: (newsList) => session.hear(newsList.filter((news) => news.groupId === groupId)),
     onDoubt: checkAccount,
     onConnection(isConnected) {
       session.setOnline(isConnected);

@@ -5,6 +5,7 @@ import { serverSettings } from '../server';
 import { tokenStore } from '../token';
 
 const ACK_TIMEOUT_MS = 10_000;
+const GATHER_MS = 30;
 const TURNED_AWAY_MS = 5000;
 
 /** The socket to our server. `onDoubt` means that the session or the group may have changed. */
@@ -15,6 +16,12 @@ export function openChannel({ onConnection, onNews, onDoubt }) {
     auth: (answer) => tokenStore.read().then((token) => answer({ token })),
   });
   let retryTimer;
+
+  // An import arrives as one broadcast an event, and the week is redrawn once for all in a burst.
+  const gathered = [];
+  function gather(news) {
+    if (gathered.push(news) === 1) setTimeout(() => onNews(gathered.splice(0)), GATHER_MS);
+  }
 
   // socket.io reconnects by itself, except when it was the server that ended or refused it.
   function retryIfTurnedAway() {
@@ -32,7 +39,7 @@ export function openChannel({ onConnection, onNews, onDoubt }) {
   });
   socket.on(GROUP_CHANGED, onDoubt);
   for (const type of Object.keys(SYNC_MESSAGES))
-    socket.on(type, (news) => onNews({ ...news, type }));
+    socket.on(type, (news) => gather({ ...news, type }));
   // A socket on a network that has gone would take most of a minute to notice.
   const stopWatching = onNetworkChange(() => socket.disconnect().connect());
 
