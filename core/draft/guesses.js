@@ -1,6 +1,7 @@
 import { groupBy } from '../collections.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
-import { isPlaced, overlapFinder } from './problems.js';
+import { overlapFinder } from './overlaps.js';
+import { isPlaced } from './problems.js';
 
 const commonest = (values) =>
   [...groupBy(values, (value) => value).values()].sort((a, b) => b.length - a.length)[0]?.[0];
@@ -18,7 +19,7 @@ export function slotAt(rows, day, minute) {
   const placed = rows.filter(isPlaced);
   const takenBy = overlapFinder(placed);
   const nearby = placed.filter((row) => row.startMin >= minute - 15 && row.startMin < minute + 60);
-  const free = nearby.filter((row) => !takenBy({ ...row, day }).length);
+  const free = nearby.filter((row) => !takenBy({ ...row, day }));
   const periods = (free.length ? free : nearby).map((row) => `${row.startMin} ${row.endMin}`);
   const usual = commonest(periods)?.split(' ').map(Number);
   const [startMin, endMin] = usual ?? [minute, Math.min(minute + 60, MINUTES_PER_DAY)];

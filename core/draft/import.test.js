@@ -66,7 +66,7 @@ test("a friend's timetable is new by default, and moves nothing when added to on
   assert.equal(reviewDraft(draft, device).target, 'new');
   const [maths, pe] = entriesOf(edited(draft, { type: 'setTarget', target: 'active' }), device);
   assert.deepEqual([maths.kind, maths.replaces], ['changed', false]);
-  assert.deepEqual([pe.doubts, pe.clashes[0].title], [['clash'], 'Art']);
+  assert.deepEqual([pe.doubts, pe.clash.title], [['clash'], 'Art']);
 });
 
 test('a backup leaves out deleted timetables, and starts with as many as fit', () => {

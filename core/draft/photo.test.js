@@ -181,3 +181,12 @@ test('doubted subjects come first and stay there, and one step renames and settl
   );
   assert.equal(counts.ready, 4);
 });
+
+test('an edit leaves the other subjects as the very objects that they were', () => {
+  const draft = photoDraft([read('Art', 1, '09:00', '10:00'), read('PE', 2, '09:00', '10:00')]);
+  const before = reviewDraft(draft, NEW_INSTALL).subjects;
+  const unchecked = edited(draft, { type: 'check', ids: ['row-1'], checked: false });
+  const after = reviewDraft(unchecked, NEW_INSTALL).subjects;
+  assert.equal(after[0], before[0]);
+  assert.equal(after[1].entries[0].state, 'skipped');
+});

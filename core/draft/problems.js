@@ -1,5 +1,3 @@
-import { groupBy } from '../collections.js';
-import { eventsOverlap } from '../timetable/overlap.js';
 import { eventSchema, fieldProblems } from '../timetable/schema.js';
 import { needsBells, needsLength } from './bells.js';
 import { afternoonTimes } from './moves.js';
@@ -27,19 +25,13 @@ export const isSharedQuestion = (code) => code === 'needsBells' || code === 'nee
 
 export const isPlaced = (row) => rowErrors(row).every((code) => /^(title|location)\./.test(code));
 
-/** Finds, for any row, those of `events` that share its time. */
-export function overlapFinder(events) {
-  const byDay = groupBy(events, ({ day }) => day);
-  return (row) => byDay.get(row.day)?.filter((e) => e !== row && eventsOverlap(e, row)) ?? [];
-}
-
 /** What to ask about a row, leaving out whatever the person has already answered. */
-export function rowDoubts(row, { isMisspelt, overlaps, clashes }) {
+export function rowDoubts(row, { spelling, overlap, clash }) {
   return [
     ...(row.reading?.doubts ?? []),
     row.reading && afternoonTimes(row) && 'night',
-    isMisspelt && 'spelling',
-    overlaps && 'overlap',
-    clashes && 'clash',
+    spelling && 'spelling',
+    overlap && 'overlap',
+    clash && 'clash',
   ].filter((doubt) => doubt && !row.settled.includes(doubt));
 }

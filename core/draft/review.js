@@ -4,7 +4,9 @@ import { LIMITS } from '../timetable/schema.js';
 import { byWeekOrder } from '../timetable/week.js';
 import { slotKey } from './compare.js';
 import { chooseDestination } from './destination.js';
-import { isPlaced, isSharedQuestion, overlapFinder, rowDoubts, rowErrors } from './problems.js';
+import { overlapFinder } from './overlaps.js';
+import { isPlaced, isSharedQuestion, rowDoubts, rowErrors } from './problems.js';
+import { reuse } from './reuse.js';
 import { likelySpellings } from './spellings.js';
 
 const byPlace = (a, b) => byWeekOrder(a, b) || (a.period?.[0] ?? 0) - (b.period?.[0] ?? 0);
@@ -90,26 +92,23 @@ export function reviewDraft(draft, device) {
   const existing = target === 'active' ? device.active.events : [];
   const replaced = new Set(checked.filter(({ replaces }) => replaces).map(({ event }) => event));
   const staying = existing.filter((event) => !replaced.has(event));
-  const clashesOf = overlapFinder(staying);
-  const overlapsOf = overlapFinder(isPhoto ? checked.map(({ row }) => row).filter(isPlaced) : []);
+  const clashOf = overlapFinder(staying);
+  const overlapOf = overlapFinder(isPhoto ? checked.map(({ row }) => row).filter(isPlaced) : []);
 
   const decisions = new Map(decided.map((entry) => [entry.row, entry]));
   const subjects = groupSubjects(rows, isPhoto).map(({ rows: same, spelling, ...subject }) => {
     const entries = same.map((row) => {
       const entry = decisions.get(row);
       const placed = isPlaced(row);
-      const clashes = placed && entry.kind !== 'same' ? clashesOf(row) : [];
-      const overlaps = placed ? overlapsOf(row) : [];
-      const doubts = rowDoubts(row, {
-        isMisspelt: spelling,
-        overlaps: overlaps.length,
-        clashes: clashes.length,
-      });
+      const clash = placed && entry.kind !== 'same' ? clashOf(row) : undefined;
+      const overlap = placed ? overlapOf(row) : undefined;
+      const doubts = rowDoubts(row, { spelling, overlap, clash });
       const state = stateOf({ ...entry, doubts });
-      return { ...entry, placed, clashes, overlaps, spelling, doubts, state };
+      return reuse(row, { ...entry, placed, clash, overlap, spelling, doubts, state });
     });
     const asks = entries.some(({ checked, doubts }) => checked && doubts.includes('spelling'));
-    return { ...subject, entries, rank: rankOf(entries), spelling: asks ? spelling : undefined };
+    const rank = rankOf(entries);
+    return reuse(entries[0], { ...subject, entries, rank, spelling: asks ? spelling : undefined });
   });
   subjects.sort((a, b) => a.rank - b.rank);
 

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '../../context/theme';
@@ -9,7 +8,7 @@ import RowNotes from './RowNotes';
 import { TITLE_DOUBTS, hasOnlyTitleDoubts, notesOf, startOf, titleOf, whenOf } from './wording';
 
 /** A cut-out to tap. Where only its title is in doubt it is a tile, and three share a line. */
-function DoubtedRow({ entry, isAlone, onPress }) {
+export default function DoubtedRow({ entry, isAlone, onPress }) {
   const { t } = useTranslation();
   const { row, checked, doubts } = entry;
   const notes = notesOf(entry, { said: TITLE_DOUBTS });
@@ -39,8 +38,6 @@ function DoubtedRow({ entry, isAlone, onPress }) {
     </Tappable>
   );
 }
-
-export default memo(DoubtedRow);
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_SIZE, alignItems: 'center' },

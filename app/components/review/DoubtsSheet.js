@@ -1,5 +1,5 @@
 import { doubtedSubjects, eventFieldSchemas } from '@weekly-timetable/core';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { draftEdited } from '../../store/draft';
@@ -8,7 +8,6 @@ import Sheet from '../ui/Sheet';
 import Text from '../ui/Text';
 import DoubtedSubject from './DoubtedSubject';
 import { useSave } from './useSave';
-import { TYPED, useTypedFields } from './useTypedFields';
 
 const titleProblem = (title) => eventFieldSchemas.title.safeParse(title).error?.issues[0].message;
 
@@ -32,16 +31,20 @@ export default function DoubtsSheet({ review, saves, fromId, onEditRow, onClose 
   const dispatch = useDispatch();
   const save = useSave();
   const subjects = useDoubtedSubjects(review, fromId);
-  const typed = useTypedFields(Object.fromEntries(subjects.map(({ key }) => [key, TYPED.text])));
-  const problemOf = ({ key, shown }) =>
-    key in typed.changes &&
-    shown.some(({ checked }) => checked) &&
-    titleProblem(typed.changes[key]);
+  // Each subject holds its own text, so a keystroke redraws the sheet only to block its button.
+  const titles = useRef({});
+  const [problems, setProblems] = useState({});
+  const noteTitle = useCallback((key, title) => {
+    titles.current[key] = title;
+    const problem = titleProblem(title);
+    setProblems((now) => (now[key] === problem ? now : { ...now, [key]: problem }));
+  }, []);
+  const problemOf = ({ key, shown }) => shown.some(({ checked }) => checked) && problems[key];
 
-  function keep(seen) {
+  function keep(seen = {}) {
     const renames = subjects.flatMap(({ key, title, entries }) => {
-      const next = typed.changes[key] ?? title;
-      if (next === title || titleProblem(next)) return [];
+      const next = titles.current[key] ?? title;
+      if (next === title || problems[key]) return [];
       return [{ ids: entries.map(({ row }) => row.id), title: next }];
     });
     if (renames.length || Object.keys(seen).length) {
@@ -55,22 +58,13 @@ export default function DoubtsSheet({ review, saves, fromId, onEditRow, onClose 
     if (saves) save();
   }
   function close() {
-    keep({});
+    keep();
     onClose();
   }
-
-  // One callback for good, so that a keystroke redraws only the subject typed in.
-  const keepLatest = useRef(keep);
-  useLayoutEffect(() => {
-    keepLatest.current = keep;
-  });
-  const editRow = useCallback(
-    (id) => {
-      keepLatest.current({});
-      onEditRow(id);
-    },
-    [onEditRow],
-  );
+  function editRow(id) {
+    keep();
+    onEditRow(id);
+  }
 
   const isBlocked = subjects.some(problemOf) || (saves && Boolean(review.blocker));
   return (
@@ -94,7 +88,7 @@ export default function DoubtsSheet({ review, saves, fromId, onEditRow, onClose 
           subject={subject}
           problem={problemOf(subject)}
           onEditRow={editRow}
-          {...typed.inputFor(subject.key, subject.title)}
+          onTitle={noteTitle}
         />
       ))}
     </Sheet>

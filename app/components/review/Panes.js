@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -12,6 +12,8 @@ import WeekPane from './WeekPane';
 
 // Below this many lines' worth of screen, a pane would leave no room for the rows.
 const ROOMY_HEIGHT = 560;
+// More blocks than this cannot be told apart on a phone, and take most of the time to draw.
+const MOST_BLOCKS = 500;
 
 /** The week and the photo: both at once beside the rows on a tablet, one above them on a phone. */
 export default function Panes({ draftId, isWide, staying, onAdd, ...linked }) {
@@ -23,10 +25,13 @@ export default function Panes({ draftId, isWide, staying, onAdd, ...linked }) {
   );
   const [size, onLayout] = useLayoutSize();
   const [chosen, setChosen] = useState(null);
+  // The week follows an edit a moment after the rows, so that a tick never waits for its blocks.
+  const { entries } = linked;
+  const drawn = useDeferredValue(useMemo(() => ({ entries, staying }), [entries, staying]));
 
   const paneHeight = Math.round(isWide ? size.height / (photos.length ? 2 : 1) : height * 0.33);
   const week = (
-    <WeekPane staying={staying} onAdd={onAdd} width={size.width} height={paneHeight} {...linked} />
+    <WeekPane {...linked} {...drawn} onAdd={onAdd} width={size.width} height={paneHeight} />
   );
   const photo = photos.length ? <PhotoPane photos={photos} {...linked} /> : null;
   if (isWide) {
@@ -39,9 +44,11 @@ export default function Panes({ draftId, isWide, staying, onAdd, ...linked }) {
   }
 
   const panes = { week, ...(photo && { photo }), list: null };
-  const hasWeek = linked.entries.some(({ placed }) => placed);
+  const hasWeek = entries.some(({ placed }) => placed);
   const usual = hasWeek || !photo ? 'week' : 'photo';
-  const shown = chosen ?? (height / fontScale < ROOMY_HEIGHT ? 'list' : usual);
+  const isCrowded =
+    height / fontScale < ROOMY_HEIGHT || entries.length + staying.length > MOST_BLOCKS;
+  const shown = chosen ?? (isCrowded ? 'list' : usual);
   return (
     <View onLayout={onLayout} style={[styles.above, { borderColor: colors.border }]}>
       <View role="tablist" style={styles.tabs}>

@@ -31,5 +31,5 @@ export default function PhotoCutout({ reading, width, height }) {
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center' },
-  cell: { borderRadius: 6, borderWidth: StyleSheet.hairlineWidth },
+  cell: { borderRadius: 6, borderWidth: StyleSheet.hairlineWidth, backgroundColor: 'white' },
 });

@@ -77,7 +77,7 @@ export default function ReviewList({ draft, review, view, header, footer }) {
       renderItem={({ item }) => <View onLayout={measure(item.key)}>{contentOf(item)}</View>}
       initialNumToRender={7}
       maxToRenderPerBatch={6}
-      windowSize={15}
+      windowSize={9}
       getItemLayout={getItemLayout}
       ListHeaderComponent={<View onLayout={measure(HEADER_KEY)}>{header}</View>}
       ListFooterComponent={isOpening ? null : footer}

@@ -17,6 +17,7 @@ import { useWeekScale } from '../week/useWeekScale';
 
 const HOUR_HEIGHT = 28;
 const MARGIN = 8;
+const MOST_BLOCKS_AT_ONCE = 60;
 const DAYBREAK = 7 * 60;
 const SCHOOL_HOURS = { startHour: 9, endHour: 15 };
 
@@ -61,16 +62,15 @@ function WeekPane({ entries, staying, markedIds, onPick, onAdd, width, height })
     if (markedIds.length === 1) reveal(markedIds[0]);
   }, [markedIds]);
 
-  // The blocks out of sight are drawn just after the first paint, so a long draft opens as fast.
-  const isOpening = useDeferredValue(false, true);
-  const isInSight = ({ startMin }) => scale.offsetOf(startMin) < openingY + bodyHeight;
+  // A full week's blocks are drawn just after the first paint, so a long draft opens as fast.
+  const isOpening = useDeferredValue(false, true) && events.length > MOST_BLOCKS_AT_ONCE;
 
   return (
     <View testID="preview-week" style={styles.pane}>
       <DayHeaders days={days} />
       <ScrollView ref={scroller} tabIndex={0}>
         <WeekBody
-          events={isOpening ? events.filter(isInSight) : events}
+          events={isOpening ? [] : events}
           days={days}
           hours={hours}
           scale={scale}

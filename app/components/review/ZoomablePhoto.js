@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  picture: { pointerEvents: 'none' },
+  picture: { pointerEvents: 'none', backgroundColor: 'white' },
   box: { position: 'absolute', borderWidth: 1, borderRadius: 2 },
   marked: {
     zIndex: 1,

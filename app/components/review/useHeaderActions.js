@@ -28,6 +28,8 @@ export function useHeaderActions(tools) {
     navigation.setOptions({
       // Three buttons would run into a centred title on a phone.
       headerTitleAlign: canUndo || canRedo ? 'left' : 'center',
+      // From iOS 26 a swipe anywhere goes back, which a drag on the photo would set off.
+      fullScreenGestureEnabled: false,
       headerRight: () => <HeaderActions canUndo={canUndo} canRedo={canRedo} onMore={showTools} />,
     });
   }, [navigation, choose, t, canUndo, canRedo]);

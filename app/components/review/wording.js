@@ -59,13 +59,13 @@ const shortened = (doubts) =>
  * doubts that are already put in words near the row.
  */
 export function notesOf(entry, { withRaw, said = [] }) {
-  const { errors, doubts, clashes, overlaps, spelling, checked } = entry;
+  const { errors, doubts, clash, overlap, spelling, checked } = entry;
   const unsaid = (codes) => codes.filter((code) => !said.includes(code));
   const values = {
     limit: LIMITS.title,
     spelling,
-    clash: nameEvent(clashes[0]),
-    overlap: overlaps[0] && titleOf(overlaps[0]),
+    clash: nameEvent(clash),
+    overlap: overlap && titleOf(overlap),
   };
   const notes = [
     ...unsaid(errors).map((code) => ({
@@ -78,10 +78,7 @@ export function notesOf(entry, { withRaw, said = [] }) {
     })),
     {
       tone: 'muted',
-      text:
-        clashes.length &&
-        !(checked && doubts.includes('clash')) &&
-        i18n.t('review.doubt.clash', values),
+      text: clash && !(checked && doubts.includes('clash')) && i18n.t('review.doubt.clash', values),
     },
     { tone: 'muted', text: comparisonNote(entry) },
     { tone: 'muted', text: withRaw && rawOf(entry.row) },
