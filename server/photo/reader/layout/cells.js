@@ -5,7 +5,7 @@ import { wallAfter, wallBefore, wallsAcross, wallsAlong } from '../walls.js';
 
 /** A line drawn inside a card, such as one under its title, reaches neither of the card's sides. */
 function isInsideCard(wall, left, right) {
-  if (!left || !right || wall.fill) return false;
+  if (wall.fill) return false;
   const loose = wall.rules.every(({ from, to }) => from > left.far + 2 && to < right.near - 2);
   const passes = (side, inner) =>
     side.rules.some(
@@ -23,7 +23,10 @@ function cellAround(line, lane, { rules }) {
     x1: Math.min(lane.x1, right?.near ?? Infinity),
   };
   const { x0, x1 } = width(own) > width(lane) * 0.28 ? own : lane;
-  const walls = wallsAcross(rules.level, x0, x1).filter((wall) => !isInsideCard(wall, left, right));
+  const carded = left?.far > lane.x0 - 8 && right?.near < lane.x1 + 8;
+  const walls = wallsAcross(rules.level, x0, x1).filter(
+    (wall) => !carded || !isInsideCard(wall, left, right),
+  );
   const [above, below] = [wallBefore(walls, midY(line)), wallAfter(walls, midY(line))];
   return {
     x0,

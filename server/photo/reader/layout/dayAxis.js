@@ -27,7 +27,7 @@ function withUnreadDays(headings, page) {
   const isUnread = (line, day) =>
     day <= 5 ||
     (Math.abs(line.text.length - headings[0].text.length) <= 1 &&
-      line.sure < 0.95 &&
+      (line.sure < 0.95 || line.text.length === 1) &&
       Math.abs(width(line) / width(headings.at(-1)) - 1) < 0.3);
   const all = [];
   for (let day = Math.min(1, first); day <= (first ? 7 : 6); day++) {

@@ -132,6 +132,7 @@ export function gridEntries(page) {
       return {
         lines: cell.lines.map(upright),
         under: cell.under?.map(upright),
+        beside: cell.beside,
         box: view.transposed ? transpose({ x0, y0, x1, y1 }) : { x0, y0, x1, y1 },
         days: lanes.map(({ day }) => day),
         when: cell.when,

@@ -1,6 +1,7 @@
 import { cutText, isBreakTitle, LIMITS, MINUTES_PER_DAY, subjectKey, toClockText } from '#core';
 import { grow } from '../geometry.js';
-import { readCell } from '../words/cellText.js';
+import { floatingTexts, readCell } from '../words/cellText.js';
+import { isRoom, isTeacher } from '../words/details.js';
 import { agreeOnTitles } from '../words/spelling.js';
 import { spanOf } from './clock.js';
 import { gridEntries } from './grid.js';
@@ -25,7 +26,7 @@ function withDetailsJoined(cells) {
   const titles = new Set(cells.filter(({ under, when }) => !under && when).map(stem));
   const isDetail = (cell) =>
     cell.under &&
-    !titles.has(stem(cell)) &&
+    (cell.beside ? isRoom(cell.title) || isTeacher(cell.title) : !titles.has(stem(cell))) &&
     !cell.times.length &&
     cells.some((other) => heads(other, cell));
   const heads = (cell, detail) => cell.lines[0] === detail.under?.[0];
@@ -43,9 +44,10 @@ function withDetailsJoined(cells) {
 }
 
 function lessonsOf(entries) {
+  const floating = floatingTexts(entries.map(({ lines }) => lines));
   const cells = entries.flatMap(({ location, ...entry }) => {
     const { listed } = entry;
-    const cell = readCell(entry.lines, entry.box);
+    const cell = readCell(entry.lines, entry.box, floating);
     if (!cell) return [];
     const fromList = listed && { times: [], raw: listed.map(({ text }) => text).join(' ') };
     return [{ ...entry, ...cell, ...fromList, ...(location && { location, locationSure: 1 }) }];

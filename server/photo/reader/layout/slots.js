@@ -1,6 +1,6 @@
 import { groupBy, isBreakTitle } from '#core';
-import { around, height, midY, shared, sharedY, width } from '../geometry.js';
-import { best, median, neighbours, runsOf } from '../numbers.js';
+import { around, height, midY, shared, sharedX, sharedY, width } from '../geometry.js';
+import { median, neighbours, runsOf } from '../numbers.js';
 import { withExtents } from './bands.js';
 import { inReadingOrder } from './reading.js';
 import { hasWallBetween, wallsAcross } from '../walls.js';
@@ -75,15 +75,25 @@ function gapBetween(cell, bands) {
     : { start: null, end: null, period: null, doubts: [], unreadable: true };
 }
 
+/** A long block may start or end halfway through a band, and its edge then tells the minute. */
+function minuteInside(y, bands) {
+  const band = bands.find(({ y0, y1, end }) => y > y0 && y < y1 && end);
+  const share = band && (y - band.y0) / height(band);
+  if (!(share > 0.22 && share < 0.78) || (band.end - band.start) % 30) return null;
+  return band.start + Math.round((share * (band.end - band.start)) / 15) * 15;
+}
+
 function timesOf({ bands: own, ...cell }, bands) {
   if (!own.length) return gapBetween(cell, bands);
   const [first, last] = [own[0], own.at(-1)];
   const periods = own.map(({ period }) => period).filter((period) => period !== null);
   const step = median(neighbours(bands).map(([a, b]) => b.start - a.start));
+  const long = height(cell) > height(first) * 1.2;
+  const [start, end] = [cell.y0, cell.y1].map((y) => (long ? minuteInside(y, bands) : null));
   const stretched = own.length > 1 && last.start !== null ? last.start + step : null;
   return {
-    start: first.start,
-    end: first.start === null ? null : (last.end ?? stretched),
+    start: start ?? first.start,
+    end: first.start === null ? null : (end ?? last.end ?? stretched),
     period: periods.length ? [periods[0], periods.at(-1)] : null,
     doubts: [
       ...first.doubts.filter((d) => d === 'start'),
@@ -102,19 +112,13 @@ export function placeInBands(cells, bands, page, axis) {
   const ruled = borders.filter(Boolean).length >= borders.length * 0.3;
   const placed = cells.flatMap((cell) => placeCell(cell, bands, ruled));
   return placed.map((cell) => {
-    // A second cell in the same band, under the first, holds its teacher or topic.
-    const above = placed.filter(
-      (other) =>
-        cell.bands.length &&
-        other.lane === cell.lane &&
-        other.bands.at(-1) === cell.bands[0] &&
-        (page.transposed ? other.x1 <= cell.x0 + 4 : other.y1 <= cell.y0 + 4) &&
-        other !== cell,
+    // A second cell in the same slot holds the first one's teacher, room or topic.
+    const slot = placed.filter(
+      (other) => other.lane === cell.lane && cell.bands.includes(other.bands.at(-1)),
     );
-    return {
-      ...cell,
-      when: timesOf(cell, bands),
-      under: best(above, (other) => -other.y0 - other.x0)?.lines,
-    };
+    const first = inReadingOrder(slot.flatMap(({ lines }) => lines))[0]?.[0];
+    const head = slot.find((other) => other !== cell && other.lines.includes(first));
+    const beside = head && (page.transposed ? sharedX(head, cell) : sharedY(head, cell)) > 4;
+    return { ...cell, when: timesOf(cell, bands), under: head?.lines, beside };
   });
 }

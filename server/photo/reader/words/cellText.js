@@ -1,7 +1,9 @@
+import { distance } from 'fastest-levenshtein';
+import { groupBy } from '#core';
 import { around, height, width } from '../geometry.js';
 import { inReadingOrder } from '../layout/reading.js';
-import { best, mean } from '../numbers.js';
-import { isRoom, isTeacher, isVacant } from './details.js';
+import { best, mean, neighbours } from '../numbers.js';
+import { isRoom, isTeacher, isVacant, splitDetail } from './details.js';
 import { isSubject } from './subjects.js';
 import { timesIn } from './times.js';
 import { carriesOn, EAST_ASIAN, join } from './wrapping.js';
@@ -47,11 +49,20 @@ function titleStart(lines) {
   return lines.findIndex((line, index) => !lines[index + 1] || !isMinor(line, lines[index + 1]));
 }
 
+/** The texts found under more than one other: a teacher's name goes with many subjects. */
+export function floatingTexts(cells) {
+  const pairs = cells.flatMap((lines) => neighbours(inReadingOrder(lines).flat()));
+  const under = groupBy(pairs, ([, below]) => below.text);
+  const varies = (list) =>
+    list.some(([{ text }]) => distance(text, list[0][0].text) > text.length / 2);
+  return new Set([...under.keys()].filter((text) => varies(under.get(text))));
+}
+
 /**
  * Sorts a cell's lines into the title, with wrapped lines rejoined, the room and any printed times.
  * `unclear` says that the title might have more or fewer lines. Gives `null` for an empty cell.
  */
-export function readCell(parts, box) {
+export function readCell(parts, box, floating = new Set()) {
   const all = inReadingOrder(parts.filter(isWriting)).map(asOneLine);
   const timed = all.map((line) => ({ line, ...timesIn(line.text) }));
   const lines = timed
@@ -67,19 +78,22 @@ export function readCell(parts, box) {
   const title = [rest.shift()];
   const odds = [];
   while (rest.length) {
-    odds.push(carriesOn(title, rest[0], rest.slice(1), box));
+    odds.push(carriesOn(title, rest[0], rest.slice(1), { box, floating }));
     if (odds.at(-1) < 0.5) break;
     title.push(rest.shift());
   }
   const details = [...rest, ...lines.slice(0, titleStart(lines))]
     .flatMap(({ text }) => text.split(/\s?[·•|]\s?/))
     .map((text) => text.replace(/^\((.*)\)$/, '$1'));
-  const rooms = details.filter(isRoom);
-  const location = rooms[0] ?? '';
+
   const withLine = (index, text) => join(title.map((line, i) => (i === index ? text : line.text)));
+  const [name, ...inline] = splitDetail(withLine());
+  const location = [...inline, ...details].find(isRoom) ?? '';
   return {
-    title: withLine(),
-    others: title.flatMap((line, index) => line.others.map((text) => withLine(index, text))),
+    title: name,
+    others: title.flatMap((line, index) =>
+      line.others.map((text) => splitDetail(withLine(index, text))[0]),
+    ),
     sure: Math.min(...title.map(({ sure }) => sure)),
     weak: title.map(({ weak }) => weak).join(''),
     unclear: odds.some((likely) => likely > 0.35 && likely < 0.65),

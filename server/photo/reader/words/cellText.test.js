@@ -24,6 +24,9 @@ test('wrapped lines are rejoined, with a space only between Latin words', () => 
 
 test('teachers, rooms and codes in the same type are not part of the title', () => {
   assert.deepEqual(read(['Geography', 'Mr Evans', 'Room 12']), ['Geography', 'Room 12']);
+  assert.deepEqual(read(['Maths (Mr Evans)'], 200), ['Maths', '']);
+  assert.deepEqual(read(['수학/302호']), ['수학', '302호']);
+  assert.deepEqual(read(['운영체제(CE)']), ['운영체제(CE)', '']);
   assert.deepEqual(read(['회계원리', '김민수', '302호'], 80), ['회계원리', '302호']);
   assert.deepEqual(read(['58589', '確率統計', '2.0単位', '201教室']), ['確率統計', '201教室']);
   assert.deepEqual(

@@ -1,5 +1,7 @@
 // What else a cell holds besides the subject.
 
+import { isSubject } from './subjects.js';
+
 const ROOM = [
   /^(room|rm|hall|bldg|building|block|studio|venue|online|zoom|e-?learning)(?![a-z])/i,
   /\b(auditorium|theat(re|er)|hall|building|bldg|room|campus)\b|^lab\.?\s?\w?\d/i,
@@ -29,3 +31,11 @@ export const isKind = (text) =>
   /^(lec|tut|rec|sec|sem|dis|lecture|tutorial|section|weeks?)(?![a-z])|^(対面|遠隔|必修|選択|前期|後期|전필|전선|교필|교선)$|\d(単位|학점|분반)/i.test(
     text,
   );
+
+/** Parts "Maths (Mr Evans)" or "수학/302호" into the title and the detail printed on its line. */
+export function splitDetail(text) {
+  const [, title, detail] =
+    text.match(/^(.*?\p{L}.*?)\s?(?:[([/@,]|\s[-–]\s|\s(?=Room\b))\s?([^()[\]]{3,})[)\]]?$/u) ?? [];
+  const named = detail && (isRoom(detail) || isTeacher(detail)) && !isSubject(detail);
+  return named && !/^[A-Z]+[- ]?\d+$/.test(title) ? [title, detail] : [text];
+}

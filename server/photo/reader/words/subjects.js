@@ -46,7 +46,7 @@ export const SUBJECTS = [ENGLISH, KOREAN, JAPANESE].flatMap((list) => list.split
 const KEYS = new Set(SUBJECTS.map(subjectKey));
 
 /** A subject may carry its level: "수학2", "数学Ⅱ", "영어A". */
-const LEVEL = /(?<=\P{ASCII})\s?[\dA-CIⅠ-Ⅳ]+$|\s\d$/u;
+const LEVEL = /(?<=\P{ASCII})\s?(\d|[A-C]|(I{1,3}|[Ⅰ-Ⅳ])[A-C]?)$|\s\d$/u;
 
 export const isSubject = (title) => KEYS.has(subjectKey(title.replace(LEVEL, '')));
 

@@ -1,7 +1,7 @@
 import { height, width } from '../geometry.js';
 import { colourGap } from '../numbers.js';
 import { isKind, isRoom, isTeacher } from './details.js';
-import { isSubject } from './subjects.js';
+import { isSubject, knownShare } from './subjects.js';
 
 export const EAST_ASIAN = /[가-힣ぁ-ヿ\p{sc=Han}]/u;
 const LEADS_ON = /([&/,:+・-]|\b(and|of|to|in|for|the|with|on)|및|[와과의とのる])$/i;
@@ -40,7 +40,7 @@ function fullness(line, next, box) {
 }
 
 /** How likely it is, from 0 to 1, that the title in `lines` carries on in `next`. */
-export function carriesOn(lines, next, rest, box) {
+export function carriesOn(lines, next, rest, { box, floating }) {
   const line = lines.at(-1);
   const title = join(lines.map(({ text }) => text));
   if (next.y0 - line.y1 > Math.max(typeSize(line), typeSize(next)) * 1.15) return 0;
@@ -66,6 +66,12 @@ export function carriesOn(lines, next, rest, box) {
     return next.text.length === 2 && title.length > 3 && full > 1 ? 0.6 : 0;
   if (/^\(.*\)$/.test(next.text)) return setApart ? 0.8 : 0.3;
   if (!native && isSubject(title) && /^[A-Z]{2,4}\d?$/.test(next.text)) return 0;
+  const name =
+    /^\p{sc=Han}{3,5}$/u.test(next.text) &&
+    isSubject(title.slice(-2)) &&
+    !/[論学法史]$/.test(next.text);
+  if ((name || floating.has(next.text)) && knownShare(next.text) < 0.5)
+    return full > 1.1 ? 0.4 : 0.2;
   if (full > 0.92) return setApart || LEADS_ON.test(title) ? 1 : 0.75;
   if (setApart || isSubject(next.text)) return 0.7;
   return full > 0.75 ? 0.45 : 0.1;
