@@ -79,8 +79,8 @@ function gapBetween(cell, bands) {
 function minuteInside(y, bands) {
   const band = bands.find(({ y0, y1, end }) => y > y0 && y < y1 && end);
   const share = band && (y - band.y0) / height(band);
-  if (!(share > 0.22 && share < 0.78) || (band.end - band.start) % 30) return null;
-  return band.start + Math.round((share * (band.end - band.start)) / 15) * 15;
+  const halfway = Math.abs(share - 0.5) < 0.12 && (band.end - band.start) % 30 === 0;
+  return halfway ? (band.start + band.end) / 2 : null;
 }
 
 function timesOf({ bands: own, ...cell }, bands) {

@@ -19,7 +19,7 @@ export function toMat({ data, width, height }) {
   return mat;
 }
 
-export const fromMat = (mat) => ({ data: mat.data.slice(), width: mat.cols, height: mat.rows });
+const fromMat = (mat) => ({ data: mat.data.slice(), width: mat.cols, height: mat.rows });
 
 /** Gives the image that `operation(source, target, keep)` writes. */
 export const transform = (image, operation) =>

@@ -2,7 +2,7 @@
 import { transpose } from '../geometry.js';
 import { FILL_STEP } from '../walls.js';
 
-export const CELL = { width: 160, height: 90 };
+const CELL = { width: 160, height: 90 };
 const LEFT = 100;
 const TOP = 60;
 

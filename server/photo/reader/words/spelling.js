@@ -92,7 +92,7 @@ export function agreeOnTitles(read) {
     );
     const winner =
       best(rivals, ({ title, weight }) => weight / (1 + apart(cell.title, title)) ** 3) ?? own;
-    const guessed = winner !== own && !winner.familiar && cell.sure < 0.5;
+    const guessed = !winner.familiar && apart(cell.title, winner.title) > (cell.sure < 0.5 ? 0 : 1);
     return { ...cell, title: winner.title, doubted: guessed || isDoubtful(winner, spellings) };
   });
 }
