@@ -46,3 +46,9 @@ test('a user’s text stays text inside a message', () => {
     `Nothing was imported. ${place}: {{place}}`,
   );
 });
+
+test.each(['ko', 'ja'])('a count of one is worded in %s, not in English', (lng) => {
+  expect(i18n.t('week.hidden', { lng, count: 1 })).toBe(
+    i18n.t('week.hidden', { lng, count: 2 }).replace('2', '1'),
+  );
+});

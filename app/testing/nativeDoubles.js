@@ -31,3 +31,14 @@ jest.mock('react-native/Libraries/Modal/Modal', () => {
 // The preset reports version 1000, which sends libraries down paths that no phone takes.
 const [major, minor] = require('react-native/package.json').version.split('.').map(Number);
 Object.assign(require('react-native').Platform.constants.reactNativeVersion, { major, minor });
+
+// What Node has and Hermes lacks.
+for (const name of [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+])
+  delete Intl[name];

@@ -3,6 +3,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import locales from '../../locales';
 import { announceLanguage } from './announceLanguage';
+import './pluralRules';
 
 export const LANGUAGES = Object.keys(locales);
 
