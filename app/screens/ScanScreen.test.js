@@ -3,7 +3,7 @@ import { encodeShareLink } from '@weekly-timetable/core';
 import { camera, scanFromURLAsync } from 'expo-camera';
 import { getStringAsync } from 'expo-clipboard';
 import { deleted } from 'expo-file-system';
-import * as ExpoLinking from 'expo-linking';
+import { tapLink } from 'expo-linking';
 import { AppState, Linking } from 'react-native';
 import { selectDraft } from '../store/draft';
 import { press, renderApp } from '../testing/renderApp';
@@ -32,10 +32,6 @@ jest.mock('expo-file-system', () => {
   }
   return { deleted, File };
 });
-jest.mock('expo-linking', () => ({
-  getInitialURL: jest.fn(async () => null),
-  addEventListener: jest.fn(() => ({ remove() {} })),
-}));
 
 const UNASKED = { status: 'undetermined', granted: false, canAskAgain: true };
 const DENIED = { ...UNASKED, status: 'denied' };
@@ -115,10 +111,8 @@ test('when iOS refuses the clipboard, the link can be pasted into a field', asyn
 });
 
 test('a link opens Import preview from cold and from warm, and a bad one says why', async () => {
-  const arrives = (url) =>
-    act(async () => ExpoLinking.addEventListener.mock.calls.forEach(([, hear]) => hear({ url })));
-  ExpoLinking.addEventListener.mockClear();
-  ExpoLinking.getInitialURL.mockResolvedValue(linkTo('Cold'));
+  const arrives = (url) => act(async () => tapLink(url));
+  tapLink(linkTo('Cold'));
   const { store } = await renderApp();
   expect(await screen.findByRole('button', { name: 'When are we both free?' })).toBeOnTheScreen();
   expect(screen.queryByText('Open in the app')).toBeNull();
@@ -130,4 +124,12 @@ test('a link opens Import preview from cold and from warm, and a bad one says wh
   await arrives('https://timetable.example/s');
   expect(screen.getByText(/damaged or cut short/)).toBeOnTheScreen();
   expect(draftName(store)).toBe('Warm');
+});
+
+test('a link opens once, and not again when Android rebuilds the screens', async () => {
+  tapLink(linkTo('Cold'));
+  await renderApp();
+  screen.unmount();
+  await renderApp();
+  expect(screen.queryByText('When are we both free?')).toBeNull();
 });

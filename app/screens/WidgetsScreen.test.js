@@ -1,12 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
-import * as Linking from 'expo-linking';
+import { tapLink } from 'expo-linking';
 import { Platform } from 'react-native';
 import { renderApp } from '../testing/renderApp';
-
-jest.mock('expo-linking', () => ({
-  getInitialURL: async () => null,
-  addEventListener: jest.fn(() => ({ remove() {} })),
-}));
 
 test('the preview says how to add a widget here, and a tap on a real one opens Week', async () => {
   const { navigate } = await renderApp();
@@ -15,10 +10,12 @@ test('the preview says how to add a widget here, and a tap on a real one opens W
   expect(screen.getByText(Platform.OS === 'ios' ? /tap Edit/ : /tap Widgets/)).toBeVisible();
 
   await navigate('Paywall');
-  await act(async () => {
-    for (const [, listener] of Linking.addEventListener.mock.calls) {
-      listener({ url: 'weeklytimetable://week' });
-    }
-  });
+  await act(async () => tapLink('weeklytimetable://week'));
   expect(await screen.findByRole('button', { name: 'Add to the week' })).toBeVisible();
+});
+
+test('a tap on a widget can start the app', async () => {
+  tapLink('weeklytimetable://week');
+  await renderApp();
+  expect(screen.getByRole('button', { name: 'Add to the week' })).toBeVisible();
 });
