@@ -19,7 +19,7 @@ function HourLines({ hours: { startHour, endHour }, scale }) {
           style={[styles.line, { top: scale.offsetOf(hour * 60), borderColor: colors.border }]}
         >
           <Text center color="muted" allowFontScaling={false} style={styles.label}>
-            {formatHour(hour)}
+            {formatHour(hour, startHour)}
           </Text>
         </View>
       ))}
@@ -32,5 +32,5 @@ export default memo(HourLines);
 const styles = StyleSheet.create({
   lines: { borderBottomWidth: StyleSheet.hairlineWidth },
   line: { position: 'absolute', left: 0, right: 0, borderTopWidth: StyleSheet.hairlineWidth },
-  label: { width: HOUR_GUTTER, paddingTop: 2, fontSize: 10 },
+  label: { width: HOUR_GUTTER, paddingTop: 2, fontSize: 10, lineHeight: 12 },
 });

@@ -36,7 +36,11 @@ export function formatTime(minute) {
   return formatOnPlainWeek(1, minute, is24Hour ? 'time24' : 'time12');
 }
 
-export const formatHour = (hour) => formatOnPlainWeek(1, hour * 60, is24Hour ? 'hour24' : 'hour12');
+/** One of a run of hours. Korean and Japanese name the half of the day only where it is news. */
+export function formatHour(hour, firstHour) {
+  const twelveHour = hour === firstHour || hour % 12 === 0 ? 'hour12' : 'hour12Plain';
+  return formatOnPlainWeek(1, hour * 60, is24Hour ? 'hour24' : twelveHour);
+}
 
 export const formatTimes = ({ startMin, endMin }) =>
   `${formatTime(startMin)}–${formatTime(endMin)}`;

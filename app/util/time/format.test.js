@@ -1,6 +1,6 @@
 import { getCalendars } from 'expo-localization';
 import { applyLanguage } from '../i18n';
-import { formatDayAndTimes, refreshClockHabit } from './format';
+import { formatDayAndTimes, formatHour, refreshClockHabit } from './format';
 
 test.each([
   ['en', true, 'Sun 13:05–24:00'],
@@ -12,4 +12,12 @@ test.each([
   refreshClockHabit();
   applyLanguage(language);
   expect(formatDayAndTimes({ day: 7, startMin: 785, endMin: 1440 })).toBe(expected);
+});
+
+test('a run of Korean hours names the half of the day at its start and at noon', () => {
+  getCalendars.mockReturnValue([{ uses24hourClock: false }]);
+  refreshClockHabit();
+  applyLanguage('ko');
+  const labels = [10, 11, 12, 13].map((hour) => formatHour(hour, 10));
+  expect(labels).toEqual(['오전\n10시', '11시', '오후\n12시', '1시']);
 });
