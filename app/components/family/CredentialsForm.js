@@ -60,6 +60,7 @@ export default function CredentialsForm({ way, submit, onDone }) {
             value={typed[field]}
             onChangeText={(text) => setTyped((before) => ({ ...before, [field]: text }))}
             returnKeyType={next ? 'next' : 'go'}
+            submitBehavior={next ? 'submit' : 'blurAndSubmit'}
             onSubmitEditing={next ? () => inputs.current[next].focus() : send}
           />
         );

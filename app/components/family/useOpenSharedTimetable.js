@@ -8,7 +8,6 @@ export function useOpenSharedTimetable() {
   const dispatch = useDispatch();
   return () => {
     dispatch(showSharedTimetable());
-    // Family is inside the drawer, and `showWeek` needs the stack around that.
-    showWeek(navigation.getParent() ?? navigation);
+    showWeek(navigation);
   };
 }

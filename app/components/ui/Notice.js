@@ -2,10 +2,12 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { RADIUS, TOUCH_SIZE, useTheme } from '../../context/theme';
 import Button from './Button';
 import Text from './Text';
+
+const LEAST_MESSAGE_WIDTH = 150;
 
 const TONES = {
   info: { icon: Info, ink: 'muted', fill: 'surface' },
@@ -17,6 +19,7 @@ const TONES = {
 /** A message in the flow of a screen. `action` is `{ label, onPress }`. */
 export default function Notice({ tone = 'info', icon, message, action, style }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { ink, fill } = TONES[tone];
   const Icon = icon ?? TONES[tone].icon;
   return (
@@ -27,7 +30,7 @@ export default function Notice({ tone = 'info', icon, message, action, style }) 
     >
       <Icon size={20} color={colors[ink]} />
       <View style={styles.words}>
-        <Text size="small" style={styles.message}>
+        <Text size="small" style={[styles.message, { flexBasis: LEAST_MESSAGE_WIDTH * fontScale }]}>
           {message}
         </Text>
         {action ? <Button kind="plain" compact style={styles.action} {...action} /> : null}
@@ -53,6 +56,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  message: { flexGrow: 1, flexBasis: 150, paddingVertical: 10 },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: 10 },
   action: { maxWidth: '100%', marginRight: -8 },
 });

@@ -1,6 +1,4 @@
-export const APP_SCHEME = 'weeklytimetable';
-
 /** Links with this base open the installed app and nothing else. */
-export const APP_LINK_BASE = `${APP_SCHEME}://`;
+export const APP_LINK_BASE = 'weeklytimetable://';
 
 export { serverSettings } from './serverSettings';
