@@ -4,7 +4,8 @@ import { StackActions } from '@react-navigation/native';
 export function showWeek(navigation) {
   // Only a screen inside the drawer has a parent.
   const stack = navigation.getParent() ?? navigation;
-  const { routes, index } = stack.getState();
+  // There is no state yet when a tap on a widget starts the app.
+  const { routes, index } = stack.getState() ?? {};
   // Naming the screen redraws the whole drawer twice, which Save should not wait for.
   const isWeekBelow = index > 0 && !routes[0].state?.index;
   stack.dispatch(
