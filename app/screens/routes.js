@@ -35,7 +35,7 @@ import WidgetsScreen from './WidgetsScreen';
 const HEADER = {
   title: '',
   headerTitleAlign: 'center',
-  headerTitleStyle: { fontWeight: '700', fontSize: 18 },
+  headerTitleStyle: { fontFamily: 'System', fontWeight: '700', fontSize: 18 },
   headerShadowVisible: false,
 };
 

@@ -1,6 +1,5 @@
 import { CodedError } from '../errors.js';
 import { queueEdit } from '../sync/outbox.js';
-import { utf8Length } from '../text.js';
 import { timetablesLeft } from './allowance.js';
 import { applyChange, reverseChange } from './change.js';
 import { createTimetable } from './create.js';
@@ -11,10 +10,6 @@ import { LIMITS, timetableSchema } from './schema.js';
  *   { create?: Timetable[], changes?: { [timetable id]: change }, discard?: id[], activate?: id }
  */
 
-// Android cannot read back a stored value of 2 MB. Few events cannot get there, whatever they hold.
-const STORED_BYTES = 1_900_000;
-const EVENTS_THAT_ALWAYS_FIT = 500;
-
 function checkStorable(timetable, eventsBefore) {
   if (timetable.events.length > LIMITS.events) throw new CodedError('tooManyEvents');
   const unchanged = new Set(eventsBefore);
@@ -23,10 +18,6 @@ function checkStorable(timetable, eventsBefore) {
     throw new CodedError('invalidEdit');
   }
   const rows = timetable.events.length + (timetable.sync?.outbox.length ?? 0);
-  const mayBeLarge = events.length > 0 && rows > EVENTS_THAT_ALWAYS_FIT;
-  if (mayBeLarge && utf8Length(JSON.stringify(timetable)) > STORED_BYTES) {
-    throw new CodedError('timetableTooLarge');
-  }
 }
 
 /** Returns the edited timetables and the edit that undoes this one, or throws and changes nothing. */

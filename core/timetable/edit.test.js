@@ -69,16 +69,15 @@ test('any change is undone exactly, and untouched events keep their identity', (
 
 test('an edit that could not be stored and read again is refused', () => {
   const timetable = make('A', [MATHS]);
-  const many = (count, fields) =>
+  const many = (count) =>
     make(
       'B',
-      Array.from({ length: count }, () => ({ ...MATHS, ...fields })),
+      Array.from({ length: count }, () => ({ ...MATHS })),
     ).events;
   for (const [refused, code] of [
     [{ update: [{ id: timetable.events[0].id, endMin: 500 }] }, 'invalidEdit'],
     [{ fields: { name: '' } }, 'invalidEdit'],
     [{ add: many(LIMITS.events) }, 'tooManyEvents'],
-    [{ add: many(LIMITS.events - 1, { note: '한'.repeat(300) }) }, 'timetableTooLarge'],
   ]) {
     assert.throws(() => change(timetable, refused), { code });
   }

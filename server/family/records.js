@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { EVENT_FIELDS, LIMITS, TIMETABLE_FIELDS, latestStamp, mergeFields, pick } from '#core';
 import { Refusal } from '../http/errors.js';
 
-/** Every member's phone keeps the whole timetable, with its outbox, in one value under 2 MB. */
+/** Every member fetches the whole timetable on each connection, and rewrites it on each edit. */
 const MOST_BYTES = 1_500_000;
 
 export const NO_RECORD = { values: {}, stamps: {} };
