@@ -24,7 +24,7 @@ export default function DoubtedRow({ entry, isAlone, onPress }) {
       onPress={() => onPress(row.id)}
       style={[styles.row, isTile ? styles.tile : styles.line]}
     >
-      <PhotoCutout reading={row.reading} width={isAlone ? 140 : 104} height={isAlone ? 60 : 48} />
+      <PhotoCutout reading={row.reading} width={isAlone ? 150 : 104} height={TOUCH_SIZE} />
       <View style={!isTile && styles.words}>
         <Text
           size={isTile ? 'caption' : 'small'}

@@ -5,7 +5,10 @@ import { draftEdited, selectLastBells } from '../../store/draft';
 import { formatTime } from '../../util/time/format';
 import Question from './Question';
 
-/** What the photo left open for the whole timetable: bell times, lesson length, am or pm. */
+// Fewer than this are as quickly unchecked one by one.
+const MANY_ERRORS = 3;
+
+/** What the photo left open for many rows: bell times, lesson length, am or pm, stray marks. */
 export default function SharedQuestions({ entries, onOpen }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -17,6 +20,9 @@ export default function SharedQuestions({ entries, onOpen }) {
       .map(({ row }) => row);
   const openEnded = rowsWith('needsLength');
   const ids = rowsWith('night').map(({ id }) => id);
+  const unreadable = entries
+    .filter(({ row, state }) => row.reading && state === 'fix')
+    .map(({ row }) => row.id);
 
   const reuseBells = lastBells && {
     label: t('review.ask.bellsAgain', {
@@ -56,6 +62,17 @@ export default function SharedQuestions({ entries, onOpen }) {
           answers={[
             { label: t('review.ask.nightYes'), onPress: edit('toAfternoon', { ids }) },
             { label: t('review.ask.nightNo'), onPress: edit('settle', { ids, doubts: ['night'] }) },
+          ]}
+        />
+      ) : null}
+      {unreadable.length >= MANY_ERRORS ? (
+        <Question
+          message={t('review.ask.unreadable', { number: unreadable.length })}
+          answers={[
+            {
+              label: t('review.ask.unreadableOut'),
+              onPress: edit('check', { ids: unreadable, checked: false }),
+            },
           ]}
         />
       ) : null}
