@@ -24,7 +24,12 @@ export default function DoubtedRow({ entry, isAlone, onPress }) {
       onPress={() => onPress(row.id)}
       style={[styles.row, isTile ? styles.tile : styles.line]}
     >
-      <PhotoCutout reading={row.reading} width={isAlone ? 150 : 104} height={TOUCH_SIZE} />
+      <PhotoCutout
+        reading={row.reading}
+        width={isAlone ? 150 : 104}
+        height={TOUCH_SIZE}
+        style={styles.cutout}
+      />
       <View style={!isTile && styles.words}>
         <Text
           size={isTile ? 'caption' : 'small'}
@@ -40,8 +45,15 @@ export default function DoubtedRow({ entry, isAlone, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_SIZE, alignItems: 'center' },
+  row: { minHeight: TOUCH_SIZE },
+  cutout: { alignItems: 'flex-start' },
   tile: { minWidth: 104, justifyContent: 'center' },
-  line: { width: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+  line: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+  },
   words: { flexGrow: 1, flexBasis: 140 },
 });

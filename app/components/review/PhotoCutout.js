@@ -5,7 +5,7 @@ import { selectDraftPhotos } from '../../store/draft';
 import { useCutout } from '../../util/cutouts/useCutout';
 
 /** The part of the photo that a row was read from. Nothing, once the photo is gone. */
-export default function PhotoCutout({ reading, width, height }) {
+export default function PhotoCutout({ reading, width, height, style }) {
   const { colors } = useTheme();
   const photo = useSelector((state) => selectDraftPhotos(state)[reading?.photoId]);
   // The words alone where they are known: in a whole three-hour block they are too small to read.
@@ -21,7 +21,7 @@ export default function PhotoCutout({ reading, width, height }) {
     borderColor: colors.border,
   };
   return (
-    <View aria-hidden style={[styles.frame, { width, height }]}>
+    <View aria-hidden style={[styles.frame, { width, height }, style]}>
       {uri ? (
         <Image testID="cutout" source={{ uri }} fadeDuration={0} style={[styles.cell, look]} />
       ) : null}
