@@ -62,3 +62,11 @@ export async function previewRows(page, rows) {
   await readPhoto(page, await sheetPicture().png().toBuffer());
   await page.getByTestId('preview-rows').waitFor();
 }
+
+/** `schoolRows` with `changes` made to some of them. */
+export const changing = (isChanged, changes) =>
+  schoolRows().map((row) => (isChanged(row) ? { ...row, ...changes } : row));
+
+export const rowList = (page) => page.getByTestId('preview-rows');
+export const summary = (page) => page.getByRole('status').filter({ hasText: 'ready' });
+export const sheet = (page) => page.getByRole('dialog');
