@@ -74,6 +74,7 @@ function splitAtTimes(cell) {
 function placeCells(page, axis) {
   const gutter = findGutter(page, axis);
   const walls = commonWalls(page, axis);
+  // A date under a day's name is still in the heading's own cell.
   const cells = findCells(page, axis).filter(
     (cell) => !(cell.y0 < axis.middle && cell.y1 < axis.top + 90 && walls.length > 2),
   );

@@ -76,6 +76,20 @@ test('periods without times get no invented times, and a lost number is restored
   assert.ok(rows.every(({ start, end, error }) => start === null && end === null && !error));
 });
 
+test('subjects of one character are kept, but not a break spelt out across the week', () => {
+  const heading = ['', '月', '火', '水'];
+  assert.equal(read([heading, ['1', '国', '数', '英'], ['2', '理', '社', '国']]).length, 6);
+  const full = (time) => [time, '国語', '数学', '英語'];
+  const rows = read([
+    heading,
+    full('10:00'),
+    full('11:00'),
+    ['12:10', '昼', '休', 'み'],
+    full('13:00'),
+  ]);
+  assert.deepEqual([...new Set(rows.map(({ start }) => start))], ['10:00', '11:00', '13:00']);
+});
+
 test('rows without headings count from 1, past the lunch', () => {
   const full = (title) => Array(3).fill(title);
   const rows = read([

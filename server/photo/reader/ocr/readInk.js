@@ -52,63 +52,66 @@ async function readLatin(ink, effort) {
   return [withSpaces(consensus(looks), ink), ...looks];
 }
 
+/** Puts right the Latin letters and digits in a Korean or Japanese reading. */
 async function withLatin(reading, seen, ink) {
   const merged = withLatinFrom(reading, seen);
   const part = latinPart(merged, ink);
-  if (
-    !part ||
-    (sureOf(part.own) > 0.97 && /^[\d\W]+$/.test(lettersOf(part.own)) && part.own.length > 2)
-  )
-    return merged;
+  if (!part) return merged;
+  const { before, own, after } = part;
+  if (sureOf(own) > 0.97 && /^[\d\W]{3,}$/.test(lettersOf(own))) return merged;
+
   const alone = await readWithPaddle(part.ink);
-  const better =
-    isAllLatin(alone, part.ink, 0.6) &&
-    sureOf(alone) > sureOf(part.own) - 0.25 &&
-    alone.length >= part.own.length - (sureOf(part.own) < 0.8);
+  const complete = alone.length >= own.length - (sureOf(own) < 0.8 ? 1 : 0);
+  const better = complete && isAllLatin(alone, part.ink, 0.6) && sureOf(alone) > sureOf(own) - 0.25;
   if (!better) return merged;
-  return [
-    ...part.before,
-    { ...alone[0], spaced: part.own[0].spaced },
-    ...alone.slice(1),
-    ...part.after,
-  ];
+  return [...before, { ...alone[0], spaced: own[0].spaced }, ...alone.slice(1), ...after];
+}
+
+/** The readings of a subject that ends in a Roman numeral, or `null` for any other line. */
+async function readNumbered(ink, script, effort) {
+  const numeral = trailingNumeral(ink);
+  if (!numeral) return null;
+  const stems = await readInk(numeral.ink, script, effort);
+  const last = stems[0].at(-1)?.text;
+  if (stems[0].length < 2 || !NATIVE.test(last) || last === '曜') return null;
+  return stems.map((stem) => [...stem, { text: numeral.text, sure: 0.97 }]);
+}
+
+/** Tesseract's first look and, until two sure ones agree, others at different sizes. */
+async function lookAgain(first, ink, script, effort) {
+  const looks = [first];
+  for (const look of TESSERACT_LOOKS) {
+    if (!effort.spend(ink, 0.4)) break;
+    looks.push(await readWithTesseract(ink, script, look));
+    const agreed = looks.every((reading) => lettersOf(reading) === lettersOf(first));
+    if (agreed && looks.some((reading) => sureOf(reading) > 0.9)) break;
+  }
+  return looks;
 }
 
 /** Gives the readings of one line, the best first. Each second look must be paid from `effort`. */
 export async function readInk(ink, script, effort) {
   if (script === 'en') return readLatin(ink, effort);
-  const numeral = trailingNumeral(ink);
-  const stems = numeral && (await readInk(numeral.ink, script, effort));
-  if (
-    stems &&
-    NATIVE.test(stems[0].at(-1)?.text) &&
-    stems[0].length > 1 &&
-    stems[0].at(-1).text !== '曜'
-  ) {
-    return stems.map((stem) => [...stem, { text: numeral.text, sure: 0.97 }]);
-  }
+  const numbered = await readNumbered(ink, script, effort);
+  if (numbered) return numbered;
 
-  const looks = [await readWithTesseract(ink, script)];
-  const native = looks[0].every(({ text }) => NATIVE.test(text));
-  const fills = looks[0].length > ink.width / ink.height - 0.9;
-  if (native && fills && sureOf(looks[0]) > CERTAIN) return looks;
+  const first = await readWithTesseract(ink, script);
+  const fills = first.length > ink.width / ink.height - 0.9;
+  if (fills && sureOf(first) > CERTAIN && first.every(({ text }) => NATIVE.test(text)))
+    return [first];
 
   const seen = await paddle(ink);
-  const nativeSeen = looks[0].some(({ text, sure }) => NATIVE.test(text) && sure > 0.93);
-  if (isAllLatin(seen, ink) && !nativeSeen) return readLatin(ink, effort);
+  const hasNative = first.some(({ text, sure }) => NATIVE.test(text) && sure > 0.93);
+  if (isAllLatin(seen, ink) && !hasNative) return readLatin(ink, effort);
 
-  for (const look of TESSERACT_LOOKS) {
-    if (!effort.spend(ink, 0.4)) break;
-    looks.push(await readWithTesseract(ink, script, look));
-    const agreed = looks.every((reading) => lettersOf(reading) === lettersOf(looks[0]));
-    if (agreed && looks.some((reading) => sureOf(reading) > 0.9)) break;
-  }
+  const looks = await lookAgain(first, ink, script, effort);
   const voted = withPlaces(consensus(looks));
   const kanji = seen.map((character) => ({
     ...character,
     text: asKanji(character.text) ?? character.text,
   }));
   const merged = await withLatin(script === 'ja' ? withKanjiFrom(voted, seen) : voted, seen, ink);
+  // A line of nothing but kanji and Latin letters is one that PaddleOCR can read by itself.
   const whole = kanji.length >= merged.length && kanji.length > ink.width / ink.height - 0.7;
   const plain =
     whole && kanji.every(({ text }) => LATIN.test(text) || (script === 'ja' && asKanji(text)));

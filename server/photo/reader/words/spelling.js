@@ -54,7 +54,13 @@ function spellingOf(group, cells) {
 
 function isDoubtful(spelling, spellings) {
   const { title, sure, group, weight, familiar } = spelling;
-  if (title.length < 2) return true;
+  // Some timetables shorten every subject to one character; in any other, that is a fragment.
+  if (title.length < 2)
+    return (
+      sure < 0.9 ||
+      group.length < 2 ||
+      spellings.filter((other) => other.title.length < 2).length < 4
+    );
   // "算数4" among many of "算数" has more likely picked up a speck than a level.
   const speck =
     group.length === 1 &&
