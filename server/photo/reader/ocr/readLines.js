@@ -8,7 +8,7 @@ import { lettersOf, meanSure, NATIVE, sureOf, textOf } from './vote.js';
 
 const SAMPLE_SIZE = 8;
 // In characters. A blurred picture is unsure of every line, and must not take three times as long.
-const SECOND_LOOKS = 330;
+const SECOND_LOOKS = 260;
 
 const effortOf = (left) => ({
   spend: (ink, rate = 1) => (left -= (1 + ink.width / ink.height) * rate) >= 0,

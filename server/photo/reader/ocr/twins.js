@@ -1,28 +1,31 @@
+import { best } from '../numbers.js';
 import { resize } from '../picture/cv.js';
 
 const THUMB_HEIGHT = 10;
-const SAME_SHADE = 85;
+// The most that any part of two lines may differ, out of 255. Digits are the easiest to confuse.
+const TOLERANCE = { words: 95, digits: 55 };
 
-function looksSame(a, b) {
-  if (Math.abs(a.width - b.width) > 2 || Math.abs(a.height - b.height) > 1) return false;
+function difference(a, b) {
+  if (Math.abs(a.width - b.width) > 2 || Math.abs(a.height - b.height) > 1) return Infinity;
   const width = Math.ceil((a.width / a.height) * THUMB_HEIGHT);
   const [one, other] = [a, b].map((ink) => resize(ink, width, THUMB_HEIGHT).data);
-  return one.every((shade, pixel) => Math.abs(shade - other[pixel]) < SAME_SHADE);
+  return one.reduce((most, shade, pixel) => Math.max(most, Math.abs(shade - other[pixel])), 0);
 }
 
-/**
- * Subjects repeat, so a line that looks just like an earlier one takes over its reading. Unsure
- * readings are not passed on, nor ones with digits, which differ too little from each other.
- */
+/** Subjects repeat, so a line that looks just like an earlier one takes over its reading, if sure. */
 export function sharingReadings(read) {
-  const originals = [];
-  return async (ink) => {
-    const twin = originals.find((original) => looksSame(original.ink, ink));
-    if (!twin) {
-      originals.push({ ink, reading: read(ink) });
-      return originals.at(-1).reading;
-    }
+  const earlier = [];
+  async function readOrShare(ink) {
+    const twin = best(earlier, (other) => -difference(other.ink, ink));
+    const apart = twin ? difference(twin.ink, ink) : Infinity;
+    if (apart >= TOLERANCE.words) return read(ink);
     const reading = await twin.reading;
-    return reading.sure > 0.95 && !/\d/.test(reading.text) ? reading : read(ink);
+    const alike = apart < TOLERANCE.digits || !/\d/.test(reading.text);
+    return alike && reading.sure > 0.95 ? reading : read(ink);
+  }
+  return (ink) => {
+    const reading = readOrShare(ink);
+    earlier.push({ ink, reading });
+    return reading;
   };
 }
