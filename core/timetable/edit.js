@@ -17,7 +17,6 @@ function checkStorable(timetable, eventsBefore) {
   if (!timetableSchema.safeParse({ ...timetable, events }).success) {
     throw new CodedError('invalidEdit');
   }
-  const rows = timetable.events.length + (timetable.sync?.outbox.length ?? 0);
 }
 
 /** Returns the edited timetables and the edit that undoes this one, or throws and changes nothing. */
