@@ -68,7 +68,9 @@ function placeCell(cell, bands, ruled) {
 function gapBetween(cell, bands) {
   const before = bands.findLast((band) => band.y < midY(cell));
   const after = bands.find((band) => band.y > midY(cell));
-  if (!before || !after) return null;
+  // The grain of a thick line between two rows can be taken for writing.
+  const sliver = height(cell) < height(after ?? cell) * 0.25;
+  if (!before || !after || sliver || cell.lines.every(({ sure }) => sure < 0.5)) return null;
   const open = before.end !== null && after.start > before.end;
   return open
     ? { start: before.end, end: after.start, period: null, doubts: ['start', 'end'] }

@@ -1,14 +1,15 @@
 import { best } from '../numbers.js';
 import { resize } from '../picture/cv.js';
 
-const THUMB_HEIGHT = 10;
+const THUMB_SIDE = 12;
 // The most that any part of two lines may differ, out of 255. Digits are the easiest to confuse.
-const TOLERANCE = { words: 95, digits: 55 };
+const TOLERANCE = { words: 90, digits: 55 };
 
 function difference(a, b) {
   if (Math.abs(a.width - b.width) > 2 || Math.abs(a.height - b.height) > 1) return Infinity;
-  const width = Math.ceil((a.width / a.height) * THUMB_HEIGHT);
-  const [one, other] = [a, b].map((ink) => resize(ink, width, THUMB_HEIGHT).data);
+  const scale = THUMB_SIDE / Math.min(a.width, a.height);
+  const size = [a.width, a.height].map((side) => Math.ceil(side * scale));
+  const [one, other] = [a, b].map((ink) => resize(ink, ...size).data);
   return one.reduce((most, shade, pixel) => Math.max(most, Math.abs(shade - other[pixel])), 0);
 }
 
