@@ -20,7 +20,7 @@ const CONFIG_FILES = ['app.config.js', 'package.json', 'assets', 'config', 'loca
 const MAIN = 'android/app/src/main';
 const IOS = 'ios/WeeklyTimetable';
 const GROUP = 'group.app.weeklytimetable.planner';
-const WIDGETS = { NextEventWidget: 'systemSmall', TodayWidget: 'systemMedium' };
+const WIDGETS = { NextEventWidget: 'systemSmall', RestOfDayWidget: 'systemMedium' };
 
 const folders = [];
 after(() => Promise.all(folders.map((folder) => rm(folder, { recursive: true }))));
@@ -84,7 +84,7 @@ test('iOS marks the widgets’ preferences as not for backups, before any JavaSc
 
 test('both widgets are on Android, refresh every half hour and have translated names', async () => {
   const receivers = release.application.receiver.map(({ $ }) => $['android:name']);
-  assert.deepEqual(receivers, ['.widget.NextEventWidget', '.widget.TodayWidget']);
+  assert.deepEqual(receivers, ['.widget.NextEventWidget', '.widget.RestOfDayWidget']);
   for (const { $, 'meta-data': meta } of release.application.receiver) {
     const provider = await release.resource(meta[0].$['android:resource'].slice(1));
     const settings = provider['appwidget-provider'].$;

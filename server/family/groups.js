@@ -13,7 +13,7 @@ export const notMember = () => new Refusal(403, 'notMember', 'You are not in thi
 const inAnotherGroup = () => new Refusal(409, 'inAnotherGroup', 'You are already in a group.');
 const inviteExpired = () => new Refusal(404, 'inviteExpired', 'This invite has expired.');
 
-/** The spec's FamilyGroup, with the members' names, or null. */
+/** The group as the API gives it, with the members' names, or null. */
 export async function groupOfMember(db, uid) {
   const rows = await db
     .selectFrom('members as me')

@@ -1,7 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
-import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   askPermission,
@@ -9,8 +8,8 @@ import {
   selectReminders,
   selectShouldAsk,
 } from '../../store/reminders';
-import IconButton from '../ui/IconButton';
 import Notice from '../ui/Notice';
+import WeekPrompt from '../week/WeekPrompt';
 
 /** Above the week: the reason for the permission prompt, or word that scheduling has failed. */
 export default function ReminderNotices() {
@@ -24,29 +23,21 @@ export default function ReminderNotices() {
   }
   if (!shouldAsk) return null;
   return (
-    <View style={styles.ask}>
-      <Notice
-        icon={Bell}
-        message={t('reminders.permission.why')}
-        action={{
-          label: t('reminders.permission.allowShort'),
-          onPress: () => dispatch(askPermission()),
-        }}
-        style={styles.why}
-      />
-      <IconButton
-        icon={X}
-        size={20}
-        color="muted"
-        label={t('reminders.permission.notNow')}
-        onPress={() => dispatch(remindersChanged({ prompt: 'answered' }))}
-      />
-    </View>
+    <WeekPrompt
+      icon={Bell}
+      message={t('reminders.permission.why')}
+      action={{
+        label: t('reminders.permission.allowShort'),
+        onPress: () => dispatch(askPermission()),
+      }}
+      decline={{
+        label: t('reminders.permission.notNow'),
+        onPress: () => dispatch(remindersChanged({ prompt: 'answered' })),
+      }}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   failed: { marginHorizontal: 8, marginBottom: 8 },
-  ask: { flexDirection: 'row', alignItems: 'center', marginLeft: 8, marginBottom: 8 },
-  why: { flex: 1 },
 });

@@ -5,7 +5,7 @@ const person = z.object({ uid: z.string(), username: z.string() });
 
 const schema = z.object({
   user: person.nullable().default(null),
-  /** The spec's FamilyGroup, as last heard. */
+  /** The account's family group, as last heard. */
   group: z
     .looseObject({ id: z.string(), name: z.string(), members: z.array(person) })
     .nullable()
