@@ -1,3 +1,4 @@
+import { afterPaint } from '../util/afterPaint';
 import { http } from '../util/http/client';
 import { timetablesEdited } from './timetables';
 
@@ -25,6 +26,6 @@ export const statsListener = (store) => (next) => (action) => {
   const before = store.getState();
   const result = next(action);
   const event = statOf(action, before, store.getState());
-  if (event) store.dispatch(countStat(event));
+  if (event) afterPaint(() => store.dispatch(countStat(event)));
   return result;
 };

@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -12,7 +13,7 @@ import Notice from '../ui/Notice';
 import WeekPrompt from '../week/WeekPrompt';
 
 /** Above the week: the reason for the permission prompt, or word that scheduling has failed. */
-export default function ReminderNotices() {
+function ReminderNotices() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const shouldAsk = useSelector(selectShouldAsk);
@@ -37,6 +38,8 @@ export default function ReminderNotices() {
     />
   );
 }
+
+export default memo(ReminderNotices);
 
 const styles = StyleSheet.create({
   failed: { marginHorizontal: 8, marginBottom: 8 },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import FileClock from 'lucide-react-native/icons/file-clock';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectWaitingDraft } from '../../store/draft';
@@ -7,7 +8,7 @@ import WeekPrompt from '../week/WeekPrompt';
 import { useDiscard } from './useDiscard';
 
 /** On Week, the way back to an import that was left unsaved. */
-export default function ResumeDraftNotice() {
+function ResumeDraftNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const discard = useDiscard();
@@ -26,3 +27,5 @@ export default function ResumeDraftNotice() {
     />
   );
 }
+
+export default memo(ResumeDraftNotice);

@@ -2,7 +2,6 @@ import { textColorOn } from '@weekly-timetable/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { memo } from 'react';
 import { useTheme } from '../../context/theme';
-import { i18n } from '../../util/i18n';
 import { formatDayAndTimes, formatTimes } from '../../util/time/format';
 import { Frame, Mark } from './blockParts';
 import BlockText from './BlockText';
@@ -11,18 +10,29 @@ const OVERLAP_RED = '#D50000';
 const EDGE = 4;
 const ROOMY_WIDTH = 96;
 
-const describe = (event, overlaps) =>
+const describe = (event, overlaps, words) =>
   [
     event.title,
     formatDayAndTimes(event, 'long'),
     event.location,
-    overlaps && i18n.t('week.overlaps'),
-    event.reminderMode === 'off' && i18n.t('week.reminderOff'),
+    overlaps && words.overlaps,
+    event.reminderMode === 'off' && words.reminderOff,
   ]
     .filter(Boolean)
     .join(', ');
 
-function EventBlock({ event, overlaps, selected, top, height, left, width, textScale, onPress }) {
+function EventBlock({
+  event,
+  overlaps,
+  selected,
+  top,
+  height,
+  left,
+  width,
+  textScale,
+  words,
+  onPress,
+}) {
   const { colors } = useTheme();
   const ink = textColorOn(event.color);
   const isRoomy = width >= ROOMY_WIDTH;
@@ -42,7 +52,7 @@ function EventBlock({ event, overlaps, selected, top, height, left, width, textS
   const ring = selected && { ...styles.selected, outlineColor: colors.onBackground };
   return (
     <Frame
-      label={describe(event, overlaps)}
+      label={describe(event, overlaps, words)}
       testID="event-block"
       onPress={() => onPress?.(event)}
       style={{ ...styles.block, ...frame, ...ring }}

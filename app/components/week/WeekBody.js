@@ -1,4 +1,5 @@
 import { byWeekOrder, dayOfDate, groupBy, minuteOfDate } from '@weekly-timetable/core';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import DayColumn from './DayColumn';
@@ -16,14 +17,18 @@ export default function WeekBody({
   textScale = 1,
   ...handlers
 }) {
-  const { i18n } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const words = useMemo(
+    () => ({ overlaps: t('week.overlaps'), reminderOff: t('week.reminderOff') }),
+    [t],
+  );
   const eventsByDay = groupBy([...events].sort(byWeekOrder), (event) => event.day);
   const dayWidth = (width - HOUR_GUTTER) / days.length;
   const minute = now && minuteOfDate(now);
   const showsNow = now && minute >= hours.startHour * 60 && minute < hours.endHour * 60;
 
   return (
-    // The key redraws the memoised blocks, whose labels are in the language.
+    // The key redraws the memoised hours, whose labels are in the language.
     <View key={i18n.language} style={[styles.body, { height: scale.height }]}>
       <HourLines hours={hours} scale={scale} />
       {days.map((day) => (
@@ -34,6 +39,7 @@ export default function WeekBody({
           width={dayWidth}
           scale={scale}
           textScale={textScale}
+          words={words}
           {...handlers}
         />
       ))}

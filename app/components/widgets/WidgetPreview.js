@@ -1,11 +1,11 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { useTheme } from '../../context/theme';
-import { ROW_HEIGHT, WIDGET_COLORS, WIDGET_PADDING, WIDGET_RADIUS } from '../../util/widgets/look';
+import { ROW_HEIGHT, WIDGET_PALETTES, WIDGET_PADDING, WIDGET_RADIUS } from '../../util/widgets/look';
 
 /** A likeness of the `small` or `medium` widget, from the same `face` that the real one draws. */
 export default function WidgetPreview({ size, face }) {
   const { isDark, colors } = useTheme();
-  const { ground, text, muted } = WIDGET_COLORS[isDark ? 'dark' : 'light'];
+  const { ground, text, muted } = WIDGET_PALETTES[isDark ? 'dark' : 'light'];
   const { heading, more, event, rows = [], message } = face;
   const line = (words, style, numberOfLines = 1) =>
     words ? (

@@ -2,7 +2,7 @@ import { fitWidget, widgetsAt } from '@weekly-timetable/core';
 import { PixelRatio } from 'react-native';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 import AndroidWidget from './AndroidWidget';
-import { ROW_HEIGHT, WIDGET_COLORS, WIDGET_PADDING } from './look';
+import { ROW_HEIGHT, WIDGET_PALETTES, WIDGET_PADDING } from './look';
 import NAMES from './names.json';
 import { readSnapshot, writeSnapshot } from './snapshotFile';
 
@@ -15,7 +15,7 @@ function draw(snapshot, { widgetName, height }) {
   const rowCount = Math.max(1, lines - 1);
   const face = fitWidget(widgetName === NAMES.small ? small : medium, snapshot, rowCount);
   const inColors = (colors) => <AndroidWidget {...{ face, colors, rowHeight }} />;
-  return { light: inColors(WIDGET_COLORS.light), dark: inColors(WIDGET_COLORS.dark) };
+  return { light: inColors(WIDGET_PALETTES.light), dark: inColors(WIDGET_PALETTES.dark) };
 }
 
 export async function publishSnapshot(snapshot) {

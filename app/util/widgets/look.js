@@ -1,5 +1,5 @@
 // Widgets sit among other apps' widgets, so they take the system's neutral colours.
-export const WIDGET_COLORS = {
+export const WIDGET_PALETTES = {
   light: { ground: '#FFFFFF', text: '#000000', muted: '#5F5F66' },
   dark: { ground: '#1C1C1E', text: '#FFFFFF', muted: '#AEAEB4' },
 };
