@@ -12,6 +12,7 @@ import DrawerMenu from '../components/shell/DrawerMenu';
 import MenuButton from '../components/shell/MenuButton';
 import ShareWeekButton from '../components/week/ShareWeekButton';
 import TimetableSwitcher from '../components/week/TimetableSwitcher';
+import { i18n } from '../util/i18n';
 import BothFreeScreen from './BothFreeScreen';
 import BulkEditorScreen from './BulkEditorScreen';
 import CreateGroupScreen from './CreateGroupScreen';
@@ -83,7 +84,8 @@ export const RootStack = createNativeStackNavigator({
     TimetableEditor: TimetableEditorScreen,
     ImportPreview: ImportPreviewScreen,
     PhotoImport: PhotoImportScreen,
-    Share: ShareScreen,
+    // Titled here, since a screen that sets its own title is drawn a second time before it shows.
+    Share: { screen: ShareScreen, options: () => ({ title: i18n.t('share.title') }) },
     Scan: ScanScreen,
     BothFree: BothFreeScreen,
     Paywall: PaywallScreen,

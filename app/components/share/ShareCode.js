@@ -10,7 +10,8 @@ export default function ShareCode({ code: { link, level, modules }, size }) {
   const { t } = useTranslation();
   // Given plain text, the encoder searches for runs of digits, which base64 does not have.
   const segments = useMemo(() => [{ data: link, mode: 'byte' }], [link]);
-  const drawnSize = (size * modules) / (modules + 2 * QUIET_MODULES);
+  // Eighths of a point keep the thousands of numbers in the path short.
+  const drawnSize = (modules * Math.floor((8 * size) / (modules + 2 * QUIET_MODULES))) / 8;
   return (
     <View
       accessible

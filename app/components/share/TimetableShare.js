@@ -25,10 +25,7 @@ export default function TimetableShare({ timetable }) {
   const obstacle = (!count && 'noneChosen') || (!code && 'tooLarge');
 
   return (
-    <Screen
-      title={t('share.title')}
-      footer={hasControls && count ? <SendButton copy={copy} code={code} /> : null}
-    >
+    <Screen footer={hasControls && count ? <SendButton copy={copy} code={code} /> : null}>
       {obstacle ? (
         <EmptyState
           icon={QrCode}

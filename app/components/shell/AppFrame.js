@@ -11,6 +11,17 @@ import ChoicesProvider from './ChoicesProvider';
 import StorageNotices from './StorageNotices';
 import Toast from './Toast';
 
+// One element for good, so that opening or closing a screen does not run them again.
+const OPENERS = (
+  <>
+    <FamilyOpener />
+    <ShareLinkOpener />
+    <ReminderOpener />
+    <PendingPhotoOpener />
+    <WidgetOpener />
+  </>
+);
+
 /** What surrounds every screen, including the parts that open one when asked from outside. */
 export default function AppFrame({ children }) {
   const { colors } = useTheme();
@@ -24,15 +35,7 @@ export default function AppFrame({ children }) {
         {children}
         <StorageNotices />
         <Toast />
-        {canNavigate ? (
-          <>
-            <FamilyOpener />
-            <ShareLinkOpener />
-            <ReminderOpener />
-            <PendingPhotoOpener />
-            <WidgetOpener />
-          </>
-        ) : null}
+        {canNavigate ? OPENERS : null}
       </ChoicesProvider>
     </View>
   );

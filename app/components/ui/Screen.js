@@ -16,7 +16,9 @@ export default function Screen({ title, footer, fill, children }) {
   const keepFocusInView = useKeepFocusInView();
   const { left, right, bottom } = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useLayoutEffect(() => {
+    if (title) navigation.setOptions({ title });
+  }, [navigation, title]);
 
   return (
     <KeyboardAvoidingView

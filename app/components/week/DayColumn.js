@@ -1,11 +1,13 @@
 import { layoutDay } from '@weekly-timetable/core';
+import { memo } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { useTheme } from '../../context/theme';
 import EventBlock from './EventBlock';
 
 const BLOCK_GAP = 1.5;
 
-export default function DayColumn({
+function DayColumn({
   day,
   events,
   width,
@@ -40,9 +42,8 @@ export default function DayColumn({
         const event = events[index];
         const top = scale.offsetOf(event.startMin);
         return (
-          // Keyed by position, so that switching timetables reuses the blocks already drawn.
           <EventBlock
-            key={index}
+            key={id}
             event={event}
             overlaps={overlaps}
             selected={selectedIds?.includes(id)}
@@ -58,6 +59,13 @@ export default function DayColumn({
     </View>
   );
 }
+
+// Each edit sorts the events into new lists, most of them with the same contents.
+const isSame = (before, after) =>
+  shallowEqual(before.events, after.events) &&
+  shallowEqual({ ...before, events: null }, { ...after, events: null });
+
+export default memo(DayColumn, isSame);
 
 const styles = StyleSheet.create({
   column: { borderLeftWidth: StyleSheet.hairlineWidth },

@@ -8,7 +8,6 @@ import { ADD_BUTTON_CLEARANCE } from '../ui/AddButton';
 import { useLayoutSize } from '../ui/useLayoutSize';
 import DayHeaders from './DayHeaders';
 import WeekBody from './WeekBody';
-import { useFollowTimeZone } from './useFollowTimeZone';
 import { useWeekScale } from './useWeekScale';
 
 const HOUR_HEIGHT = 60;
@@ -16,7 +15,6 @@ const HOUR_HEIGHT = 60;
 /** The home screen's grid: it fills the screen, follows the clock, and opens one day on a tap. */
 export default function LiveWeek({ timetable, days, onPressEvent, onPressSlot }) {
   const now = useNow();
-  useFollowTimeZone();
   const { fontScale } = useWindowDimensions();
   const [size, onLayout] = useLayoutSize();
   const [tappedDay, setTappedDay] = useState(null);
@@ -44,23 +42,23 @@ export default function LiveWeek({ timetable, days, onPressEvent, onPressSlot })
       : scale.offsetOf(timetable.startHour * 60);
     scroller.current.scrollTo({ y: Math.max(0, y), animated: false });
   });
-  useEffect(() => scrollToNow(), [timetable.id, size.width]);
+  useEffect(() => scrollToNow(), [size.width]);
 
-  const swipe = (direction, step) =>
-    Gesture.Fling()
-      .direction(direction)
-      .enabled(openDay !== null)
-      .runOnJS(true)
-      .onEnd(() => setTappedDay(days.at((days.indexOf(openDay) + step) % days.length)));
+  const swipes = useMemo(() => {
+    const swipe = (direction, step) =>
+      Gesture.Fling()
+        .direction(direction)
+        .enabled(openDay !== null)
+        .runOnJS(true)
+        .onEnd(() => setTappedDay(days.at((days.indexOf(openDay) + step) % days.length)));
+    return Gesture.Race(swipe(Directions.LEFT, 1), swipe(Directions.RIGHT, -1));
+  }, [days, openDay]);
 
   return (
     <View style={styles.fill}>
       <DayHeaders days={days} today={dayOfDate(now)} openDay={openDay} onPressDay={toggleDay} />
       <ScrollView ref={scroller} onLayout={onLayout} contentContainerStyle={styles.content}>
-        <GestureDetector
-          touchAction="pan-y"
-          gesture={Gesture.Race(swipe(Directions.LEFT, 1), swipe(Directions.RIGHT, -1))}
-        >
+        <GestureDetector touchAction="pan-y" gesture={swipes}>
           <View collapsable={false}>
             <WeekBody
               events={events}

@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Layers from 'lucide-react-native/icons/layers';
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { useChoose } from '../../context/choices';
 import { TOUCH_SIZE, useTheme } from '../../context/theme';
 import { settingsChanged } from '../../store/settings';
+import { switcherToggled } from '../../store/switcher';
 import { selectActiveTimetable } from '../../store/timetables';
+import { afterPaint } from '../../util/afterPaint';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
 
@@ -22,10 +24,13 @@ function TimetableSwitcher() {
   const navigation = useNavigation();
   const choose = useChoose();
   const store = useStore();
+  const closing = useRef();
   const name = useSelector((state) => selectActiveTimetable(state)?.name) ?? t('week.title');
 
   async function open() {
     const { timetables, settings } = store.getState();
+    clearTimeout(closing.current);
+    store.dispatch(switcherToggled(true));
     const action = await choose({
       title: t('week.switch'),
       options: [
@@ -38,6 +43,7 @@ function TimetableSwitcher() {
       ],
     });
     action?.();
+    closing.current = afterPaint(() => store.dispatch(switcherToggled(false)));
   }
 
   return (

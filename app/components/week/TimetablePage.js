@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { isWeekend, shownDays } from '@weekly-timetable/core';
+import { memo, useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import Button from '../ui/Button';
+import LiveWeek from './LiveWeek';
+
+/** One timetable on Week: its grid, under a line for any events that a hidden weekend has. */
+function TimetablePage({ timetable }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const firstDay = useSelector((state) => state.settings.firstDay);
+  const [wantsWeekend, setWantsWeekend] = useState(false);
+
+  const { id: timetableId, events, hideWeekend } = timetable;
+  const hiddenCount = hideWeekend ? events.filter(({ day }) => isWeekend(day)).length : 0;
+  const isPeeking = hiddenCount > 0 && wantsWeekend;
+  const hidesWeekend = hideWeekend && !isPeeking;
+  const days = useMemo(() => shownDays(firstDay, hidesWeekend), [firstDay, hidesWeekend]);
+
+  const editEvent = useCallback(
+    (event) => navigation.navigate('EventEditor', { timetableId, eventId: event.id }),
+    [navigation, timetableId],
+  );
+  const addAtSlot = useCallback(
+    (slot) => navigation.navigate('EventEditor', { timetableId, ...slot }),
+    [navigation, timetableId],
+  );
+
+  return (
+    <>
+      {hiddenCount > 0 ? (
+        <Button
+          kind="plain"
+          compact
+          label={isPeeking ? t('week.hideWeekend') : t('week.hidden', { count: hiddenCount })}
+          onPress={() => setWantsWeekend(!isPeeking)}
+        />
+      ) : null}
+      <LiveWeek
+        timetable={timetable}
+        days={days}
+        onPressEvent={editEvent}
+        onPressSlot={addAtSlot}
+      />
+    </>
+  );
+}
+
+export default memo(TimetablePage);
