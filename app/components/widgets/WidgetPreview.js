@@ -1,6 +1,11 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { useTheme } from '../../context/theme';
-import { ROW_HEIGHT, WIDGET_PALETTES, WIDGET_PADDING, WIDGET_RADIUS } from '../../util/widgets/look';
+import {
+  ROW_HEIGHT,
+  WIDGET_PALETTES,
+  WIDGET_PADDING,
+  WIDGET_RADIUS,
+} from '../../util/widgets/look';
 
 /** A likeness of the `small` or `medium` widget, from the same `face` that the real one draws. */
 export default function WidgetPreview({ size, face }) {
