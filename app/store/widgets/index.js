@@ -1,6 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { widgetsAt } from '@weekly-timetable/core';
-import { afterPaint } from '../../util/afterPaint';
 import { onForeground } from '../../util/onForeground';
 import { publishSnapshot } from '../../util/widgets/homeScreen';
 import { selectActiveTimetable } from '../timetables';
@@ -31,14 +30,10 @@ function start(store) {
       () => report(true),
     );
   }
-  function publishSoon() {
-    clearTimeout(timer);
-    timer = afterPaint(publish);
-  }
 
   publish();
   const stops = [
-    watch(store, (state) => [selectActiveTimetable(state), state.settings.language], publishSoon),
+    watch(store, (state) => [selectActiveTimetable(state), state.settings.language], publish),
     // The time zone, the system's language or its clock habit may have changed meanwhile.
     onForeground(publish),
     () => clearTimeout(timer),
