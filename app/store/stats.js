@@ -1,4 +1,3 @@
-import { afterPaint } from '../util/afterPaint';
 import { http } from '../util/http/client';
 import { timetablesEdited } from './timetables';
 
@@ -26,6 +25,6 @@ export const statsListener = (store) => (next) => (action) => {
   const before = store.getState();
   const result = next(action);
   const event = statOf(action, before, store.getState());
-  if (event) afterPaint(() => store.dispatch(countStat(event)));
+  if (event) store.dispatch(countStat(event));
   return result;
 };
