@@ -1,5 +1,6 @@
 import levels from 'qrcode/lib/core/error-correction-level.js';
 import versions from 'qrcode/lib/core/version.js';
+import { utf8Length } from '../text.js';
 
 const MOST_BYTES = 2500;
 const STRONGEST_FIRST = ['H', 'Q', 'M', 'L'];
@@ -15,7 +16,7 @@ export const QR_MASK = 2;
  * denser; `null` when the link is too large for a code.
  */
 export function planQrCode(link) {
-  const bytes = new TextEncoder().encode(link).length;
+  const bytes = utf8Length(link);
   if (bytes > MOST_BYTES) return null;
   for (let version = 1; ; version++) {
     const level = STRONGEST_FIRST.find(
