@@ -1,27 +1,38 @@
+import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { availableParallelism } from 'node:os';
-import { Worker } from 'node:worker_threads';
 import { decode } from './decode.js';
 
 const CORES_PER_WORKER = 2;
 const MOST_WORKERS = 2;
+// A worker's own output might quote the picture's text.
+const FORK_OPTIONS = {
+  execArgv: [],
+  serialization: 'advanced',
+  stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+};
 
 /**
- * Reads timetable pictures in worker threads, which start on first use. Callers keep to
- * `concurrency` reads at once. A worker that fails or is aborted is ended and never used again.
+ * Reads timetable pictures in workers, which start on first use. Callers keep to `concurrency`
+ * reads at once. A worker that fails or is aborted is ended and never used again. Workers are
+ * processes, because ending a thread that is inside ONNX Runtime would abort the whole server.
  */
 export function createOcrReader({ script = new URL('./worker.js', import.meta.url) } = {}) {
   const workers = new Set();
   const idle = new Set();
 
+  function end(worker) {
+    [workers, idle].forEach((set) => set.delete(worker));
+    worker.kill('SIGKILL');
+  }
+
   function start() {
-    const worker = new Worker(script, { execArgv: [] });
-    const forget = () => [workers, idle].forEach((set) => set.delete(worker));
+    const worker = fork(script, FORK_OPTIONS);
     workers.add(worker);
-    return worker.on('error', forget).on('exit', () => {
-      forget();
-      worker.emit('error', new Error('The photo reader stopped'));
-    });
+    return worker
+      .on('error', () => end(worker))
+      .on('message', ({ error }) => error && worker.emit('error', error))
+      .on('exit', () => worker.emit('error', new Error('The photo reader stopped')));
   }
 
   async function read(image, { lang, signal } = {}) {
@@ -30,14 +41,12 @@ export function createOcrReader({ script = new URL('./worker.js', import.meta.ur
     const [worker = start()] = idle;
     idle.delete(worker);
     try {
-      worker.ref();
-      worker.postMessage({ picture, lang });
-      const [rows] = await once(worker, 'message', { signal });
-      worker.unref();
+      worker.send({ picture, lang });
+      const [{ rows }] = await once(worker, 'message', { signal });
       idle.add(worker);
       return rows;
     } catch (error) {
-      await worker.terminate();
+      end(worker);
       throw error;
     }
   }
@@ -46,6 +55,6 @@ export function createOcrReader({ script = new URL('./worker.js', import.meta.ur
   return {
     concurrency: Math.max(1, Math.min(MOST_WORKERS, affordable)),
     read,
-    close: async () => void (await Promise.all([...workers].map((worker) => worker.terminate()))),
+    close: async () => workers.forEach(end),
   };
 }

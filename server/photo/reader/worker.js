@@ -1,7 +1,11 @@
 import { on } from 'node:events';
-import { parentPort } from 'node:worker_threads';
-import { readPicture } from './readPicture.js';
 
-for await (const [{ picture, lang }] of on(parentPort, 'message')) {
-  parentPort.postMessage(await readPicture(picture, lang));
+process.on('disconnect', () => process.exit());
+process.on('uncaughtException', (error) => process.send({ error }));
+
+// Imported only now, so that a model that fails to load is reported too.
+const { readPicture } = await import('./readPicture.js');
+
+for await (const [{ picture, lang }] of on(process, 'message')) {
+  process.send({ rows: await readPicture(picture, lang) });
 }
