@@ -3,7 +3,7 @@ import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { runExpo } from './expo.js';
-import { ROOT, whenStale } from './freshness.js';
+import { DEPENDENCY_FILES, ROOT, whenStale } from './freshness.js';
 
 const OUTPUT = 'dist/web';
 const NOT_SOURCE = /^app.(android|ios|\.expo)|node_modules|testing|\.test\.js$/;
@@ -33,5 +33,5 @@ async function build() {
 if (!process.env.SKIP_WEB_BUILD) {
   const files = [...(await filesUnder('app')), ...(await filesUnder('core'))];
   const sources = files.filter((file) => !NOT_SOURCE.test(file)).sort();
-  await whenStale('dist/.web-built', ['package-lock.json', ...sources], build);
+  await whenStale('dist/.web-built', [...DEPENDENCY_FILES, ...sources], build);
 }

@@ -1,8 +1,14 @@
 import { createHash } from 'node:crypto';
-import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 export const ROOT = join(import.meta.dirname, '..');
+
+/** The files that decide what is in node_modules. */
+export const DEPENDENCY_FILES = [
+  'package-lock.json',
+  ...readdirSync(join(ROOT, 'patches')).map((name) => `patches/${name}`),
+];
 
 /** Runs `work` unless it already ran on files with this very content. */
 export async function whenStale(stampFile, inputs, work) {
