@@ -5,7 +5,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { shareAsync } from 'expo-sharing';
 import { createHash } from 'node:crypto';
 import { AppState, Platform } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import ShareCode from '../components/share/ShareCode';
 import { press, renderApp } from '../testing/renderApp';
 import * as deviceFiles from '../util/files/deviceFiles';
 
@@ -26,7 +26,7 @@ jest.mock('expo-brightness', () => {
 
 const lesson = (title, day, note = '') => ({ title, day, note, startMin: 540, endMin: 600 });
 const LESSONS = [lesson('Maths', 1, 'Ask about my mark'), lesson('Maths', 2), lesson('Therapy', 3)];
-const shownLink = () => screen.UNSAFE_getByType(QRCode).props.value[0].data;
+const shownLink = () => screen.UNSAFE_getByType(ShareCode).props.code.link;
 const sent = (field) => decodeShareLink(shownLink()).events.map((event) => event[field]);
 
 async function openShare(events = LESSONS) {

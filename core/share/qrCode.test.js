@@ -2,23 +2,23 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import QRCode from 'qrcode';
 import { encodeShareLink } from './link.js';
-import { planQrCode } from './qrCode.js';
+import { makeQrCode } from './qrCode.js';
 import { BASE, sampleWeek, unusualWeek } from './testing/weeks.js';
 
-const planFor = (timetable) => planQrCode(encodeShareLink(timetable, BASE));
+const codeFor = (timetable) => makeQrCode(encodeShareLink(timetable, BASE));
 
 test('the samples stay within their QR versions', () => {
   const most = { 'school-en-35': 14, 'university-ja-15': 13, 'school-ko-60': 19 };
   for (const [name, version] of Object.entries(most)) {
-    assert.ok(planFor(sampleWeek(name)).version <= version, name);
+    assert.ok(codeFor(sampleWeek(name)).version <= version, name);
   }
 });
 
 test('weeks that the dictionary does not know stay small, and 200 events fit', () => {
   for (const language of ['en', 'ko', 'ja']) {
-    assert.ok(planFor(unusualWeek(language, 35, 1)).version <= 18);
-    assert.ok(planFor(unusualWeek(language, 60, 1)).version <= 22);
-    assert.notEqual(planFor(unusualWeek(language, 200, 1)), null);
+    assert.ok(codeFor(unusualWeek(language, 35, 1)).version <= 18);
+    assert.ok(codeFor(unusualWeek(language, 60, 1)).version <= 22);
+    assert.notEqual(codeFor(unusualWeek(language, 200, 1)), null);
   }
 });
 
@@ -28,7 +28,8 @@ test('the level is the highest that does not make the code denser', () => {
   for (const length of [7, 11, 14, 17, 60, 84, 122, 134, 135, 437, 2500]) {
     const text = 'x'.repeat(length);
     const draw = (errorCorrectionLevel) => QRCode.create(text, { errorCorrectionLevel }).modules;
-    const { level, modules } = planQrCode(text);
+    const { level, matrix } = makeQrCode(text);
+    const modules = matrix.length;
     levelsSeen.add(level);
     assert.equal(modules, draw('L').size);
     assert.equal(modules, draw(level).size);
@@ -38,5 +39,5 @@ test('the level is the highest that does not make the code denser', () => {
 });
 
 test('over 2,500 bytes there is no code', () => {
-  assert.equal(planQrCode('x'.repeat(2501)), null);
+  assert.equal(makeQrCode('x'.repeat(2501)), null);
 });

@@ -7,14 +7,14 @@ import ListRow from '../ui/ListRow';
 import SwitchRow from '../ui/SwitchRow';
 import SubjectsSheet from './SubjectsSheet';
 
-export default function ShareOptions({ subjects, setLeftOut, hasNotes, withNotes, setWithNotes }) {
+export default function ShareOptions({ subjects, hasNotes, choices, onChange }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isChoosing, setChoosing] = useState(false);
   const chosen = subjects.filter(({ included }) => included).length;
 
   function finishChoosing(leftOut) {
-    setLeftOut(leftOut);
+    onChange({ ...choices, leftOut });
     setChoosing(false);
   }
 
@@ -30,9 +30,9 @@ export default function ShareOptions({ subjects, setLeftOut, hasNotes, withNotes
       {hasNotes ? (
         <SwitchRow
           label={t('share.includeNotes')}
-          detail={t(withNotes ? 'share.notesSent' : 'share.notesPrivate')}
-          value={withNotes}
-          onChange={setWithNotes}
+          detail={t(choices.withNotes ? 'share.notesSent' : 'share.notesPrivate')}
+          value={choices.withNotes}
+          onChange={(withNotes) => onChange({ ...choices, withNotes })}
         />
       ) : null}
       {isChoosing ? <SubjectsSheet subjects={subjects} onDone={finishChoosing} /> : null}

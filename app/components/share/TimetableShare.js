@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import { useDeferredValue } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { serverSettings } from '../../util/server';
@@ -12,11 +12,12 @@ import BrightCode from './BrightCode';
 import CodeActions from './CodeActions';
 import SendButton from './SendButton';
 import ShareOptions from './ShareOptions';
-import { useSharedCopy } from './useSharedCopy';
+import { FIRST_CHOICES, prepareCopy } from './prepareCopy';
 
 export default function TimetableShare({ timetable }) {
   const { t } = useTranslation();
-  const { copy, code, ...options } = useSharedCopy(timetable);
+  const [choices, setChoices] = useState(FIRST_CHOICES);
+  const { copy, code, subjects, hasNotes } = prepareCopy(timetable, choices);
   // A link or reminder can open a screen above this one, which must end the brightness and sheets.
   const isFocused = useIsFocused();
   // The controls wait one frame, so that the code is on the screen sooner.
@@ -43,7 +44,14 @@ export default function TimetableShare({ timetable }) {
         </Text>
       </View>
       {obstacle || serverSettings.publicUrl ? null : <Notice message={t('share.needsApp')} />}
-      {hasControls ? <ShareOptions {...options} /> : null}
+      {hasControls ? (
+        <ShareOptions
+          subjects={subjects}
+          hasNotes={hasNotes}
+          choices={choices}
+          onChange={setChoices}
+        />
+      ) : null}
       {hasControls && !obstacle ? <CodeActions code={code} /> : null}
     </Screen>
   );

@@ -3,21 +3,26 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { selectActiveTimetable } from '../../store/timetables';
+import { usePreparedCode } from '../share/usePreparedCode';
 import IconButton from '../ui/IconButton';
 
 function ShareWeekButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const timetableId = useSelector((state) => state.settings.activeTimetableId);
+  const store = useStore();
   const hasEvents = useSelector((state) => selectActiveTimetable(state)?.events.length > 0);
+  usePreparedCode();
   if (!hasEvents) return null;
+
+  const open = () =>
+    navigation.navigate('Share', { timetableId: selectActiveTimetable(store.getState()).id });
   return (
     <IconButton
       icon={QrCode}
       label={t('timetables.shareQr')}
-      onPress={() => navigation.navigate('Share', { timetableId })}
+      onPress={open}
       style={styles.button}
     />
   );

@@ -1,0 +1,25 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { encodeShareLink, groupBy, makeQrCode, subjectKey } from '@weekly-timetable/core';
+import { APP_LINK_BASE, serverSettings } from '../../util/server';
+
+export const FIRST_CHOICES = { leftOut: [], withNotes: false };
+
+const subjectOf = (event) => subjectKey(event.title);
+
+/** What `choices` send of `timetable`, and its code if one holds it. Kept while both are in use. */
+export const prepareCopy = weakMapMemoize((timetable, { leftOut, withNotes }) => {
+  const chosen = timetable.events.filter((event) => !leftOut.includes(subjectOf(event)));
+  // Notes come off here, so that the picture and the file leave them out too.
+  const events = withNotes ? chosen : chosen.map((event) => ({ ...event, note: '' }));
+  const copy = { ...timetable, events };
+  const baseUrl = serverSettings.publicUrl ?? APP_LINK_BASE;
+  const code = makeQrCode(encodeShareLink(copy, { baseUrl, withNotes }));
+  const subjects = [...groupBy(timetable.events, subjectOf)].map(([key, lessons]) => ({
+    key,
+    title: lessons[0].title,
+    color: lessons[0].color,
+    count: lessons.length,
+    included: !leftOut.includes(key),
+  }));
+  return { copy, code, subjects, hasNotes: chosen.some((event) => event.note) };
+});
