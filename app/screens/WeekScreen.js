@@ -16,9 +16,9 @@ import { selectActiveTimetable } from '../store/timetables';
 export default function WeekScreen() {
   const { t } = useTranslation();
   const choose = useChoose();
-  const timetableId = useSelector((state) => state.settings.activeTimetableId);
+  const hasTimetable = useSelector((state) => Boolean(selectActiveTimetable(state)));
   const isEmpty = useSelector((state) => !selectActiveTimetable(state)?.events.length);
-  const ways = useWaysToAdd(timetableId);
+  const ways = useWaysToAdd();
   useFollowTimeZone();
 
   async function openAddMenu() {
@@ -30,7 +30,7 @@ export default function WeekScreen() {
     <Screen title={t('week.title')} fill>
       <ResumeDraftNotice />
       <ReminderNotices />
-      {timetableId ? (
+      {hasTimetable ? (
         <>
           <TimetablePages />
           {isEmpty ? <EmptyWeek ways={ways} /> : null}

@@ -1,4 +1,15 @@
-const PAINT_MS = 150;
+import { AppState } from 'react-native';
 
-/** Puts off work that the user should not wait for. A timer, as frames stop in the background. */
-export const afterPaint = (work) => setTimeout(work, PAINT_MS);
+/**
+ * Resolves once the next frame is drawn, for work that the user should not have to wait for. An
+ * app that is not in front draws no frames, so it waits for none.
+ */
+export async function afterPaint() {
+  if (AppState.currentState !== 'active') return;
+  let leaving;
+  await new Promise((resolve) => {
+    leaving = AppState.addEventListener('change', resolve);
+    requestAnimationFrame(() => setTimeout(resolve));
+  });
+  leaving.remove();
+}

@@ -9,6 +9,8 @@ import BlockText from './BlockText';
 const OVERLAP_RED = '#D50000';
 const EDGE = 4;
 const ROOMY_WIDTH = 96;
+// Nothing legible fits below this, even on its side. The day's own view has the room.
+const LEAST_TEXT_WIDTH = 3;
 
 const describe = (event, overlaps, words) =>
   [
@@ -38,6 +40,7 @@ function EventBlock({
   const isRoomy = width >= ROOMY_WIDTH;
   const padding = isRoomy ? 6 : 2;
   const inset = overlaps ? EDGE + 1 : 0;
+  const textWidth = width - 2 * padding - inset;
   const details = [isRoomy && formatTimes(event), event.location].filter(Boolean).join(' · ');
 
   const frame = {
@@ -57,14 +60,16 @@ function EventBlock({
       onPress={() => onPress?.(event)}
       style={{ ...styles.block, ...frame, ...ring }}
     >
-      <BlockText
-        title={event.title}
-        details={details}
-        color={ink}
-        width={width - 2 * padding - inset}
-        height={height - 4}
-        largest={(isRoomy ? 14 : 12) * textScale}
-      />
+      {textWidth >= LEAST_TEXT_WIDTH ? (
+        <BlockText
+          title={event.title}
+          details={details}
+          color={ink}
+          width={textWidth}
+          height={height - 4}
+          largest={(isRoomy ? 14 : 12) * textScale}
+        />
+      ) : null}
       {event.reminderMode === 'off' ? <BellOff size={11} color={ink} style={styles.bell} /> : null}
       {overlaps ? <Mark testID="overlap-marker" style={styles.edge} /> : null}
     </Frame>

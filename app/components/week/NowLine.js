@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/theme';
 
 /** Faint across the week, and bold over today's column if that is shown. */
-export default function NowLine({ top, left, todayLeft, todayWidth }) {
+function NowLine({ top, left, todayLeft, todayWidth }) {
   const { colors } = useTheme();
   const ink = { backgroundColor: colors.primary };
   return (
@@ -17,6 +18,8 @@ export default function NowLine({ top, left, todayLeft, todayWidth }) {
     </View>
   );
 }
+
+export default memo(NowLine);
 
 const styles = StyleSheet.create({
   now: {

@@ -1,12 +1,14 @@
 import { useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useTheme } from '../../context/theme';
 import { selectDrawnAhead } from '../../store/switcher';
 import { selectActiveTimetable } from '../../store/timetables';
 import TimetablePage from './TimetablePage';
 
 /** The active timetable, and behind it those that may be switched to next. */
 export default function TimetablePages() {
+  const { colors } = useTheme();
   const active = useSelector(selectActiveTimetable);
   const ahead = useDeferredValue(useSelector(selectDrawnAhead));
   const pages = ahead.includes(active)
@@ -18,7 +20,11 @@ export default function TimetablePages() {
         <View
           key={timetable.id}
           aria-hidden={timetable !== active}
-          style={[StyleSheet.absoluteFill, timetable !== active && styles.unseen]}
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: colors.background },
+            timetable !== active && styles.behind,
+          ]}
         >
           <TimetablePage timetable={timetable} />
         </View>
@@ -29,5 +35,6 @@ export default function TimetablePages() {
 
 const styles = StyleSheet.create({
   pages: { flex: 1 },
-  unseen: { opacity: 0, zIndex: -1 },
+  // Covered rather than transparent, so that it is painted ahead too.
+  behind: { zIndex: -1 },
 });

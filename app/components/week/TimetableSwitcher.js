@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Layers from 'lucide-react-native/icons/layers';
-import { memo, useRef } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
@@ -24,12 +24,10 @@ function TimetableSwitcher() {
   const navigation = useNavigation();
   const choose = useChoose();
   const store = useStore();
-  const closing = useRef();
   const name = useSelector((state) => selectActiveTimetable(state)?.name) ?? t('week.title');
 
   async function open() {
     const { timetables, settings } = store.getState();
-    clearTimeout(closing.current);
     store.dispatch(switcherToggled(true));
     const action = await choose({
       title: t('week.switch'),
@@ -43,7 +41,8 @@ function TimetableSwitcher() {
       ],
     });
     action?.();
-    closing.current = afterPaint(() => store.dispatch(switcherToggled(false)));
+    await afterPaint();
+    store.dispatch(switcherToggled(false));
   }
 
   return (

@@ -5,6 +5,7 @@ import {
   toNotifierRequest,
 } from '@weekly-timetable/core';
 import { getCalendars } from 'expo-localization';
+import { afterPaint } from '../../util/afterPaint';
 import { i18n } from '../../util/i18n';
 import { notifier } from '../../util/notifier';
 import { onForeground } from '../../util/onForeground';
@@ -87,7 +88,7 @@ export function startScheduling(store) {
   const timer = setInterval(runIfStale, CHECK_MS);
   const stops = [
     () => clearInterval(timer),
-    watch(store, selectWhatMatters, run),
+    watch(store, selectWhatMatters, () => afterPaint().then(run)),
     onForeground(run),
     notifier.listen({
       onResponse: (response) => store.dispatch(answerReminder(response)),

@@ -68,6 +68,19 @@ describe('faults that other apps have shipped', () => {
     expect(timesUntil('2027-10-28T00:00')).toEqual(['2027-10-27T08:50']);
   });
 
+  test('an edit is scheduled even if the app is left before it draws another frame', async () => {
+    const { edit, eventId } = await open([lesson('Art', 4, '16:00')]);
+    const { currentState } = AppState;
+    const frames = jest.spyOn(globalThis, 'requestAnimationFrame').mockImplementation(() => {});
+    AppState.currentState = 'active';
+    edit({ update: [{ id: eventId, startMin: 900 }] });
+    AppState.currentState = currentState;
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background'));
+    await settled();
+    frames.mockRestore();
+    expect(timesUntil('2027-10-29T00:00')).toEqual(['2027-10-28T14:50']);
+  });
+
   test('a moved event rings only at its new time, for two system calls', async () => {
     const { edit, eventId } = await open([lesson('Art', 4, '16:00')]);
     phone.intercept = jest.fn((call) => call());

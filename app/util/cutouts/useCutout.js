@@ -1,5 +1,6 @@
 import { planCut } from '@weekly-timetable/core';
 import { useEffect, useState } from 'react';
+import { afterPaint } from '../afterPaint';
 import { cutBitmap, openBitmap } from './bitmaps';
 
 const MAX_PIXELS = 80_000;
@@ -7,8 +8,6 @@ const MAX_PIXELS = 80_000;
 // Showing the whole photo behind each row's window would decode megapixels once per row. Instead
 // it is decoded once, and the bitmap and its cut-outs go when the draft lets the photo go.
 const opened = new WeakMap();
-
-const afterPaint = () => new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 function cutOut(photo, box) {
   if (!opened.has(photo))
