@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { readFileSync } from 'node:fs';
 import { encodeShareLink } from '#core';
 import { blocks, button, choose, field, openApp, openFromMenu, sample } from './support/app.js';
+import { accessFaults } from './support/axe.js';
 import { PASSWORD, newName } from './support/family.js';
 import { choosePicture } from './support/photo.js';
 import { expect, test } from './support/test.js';
@@ -122,11 +122,7 @@ for (const [locale, colorScheme, width] of [
     }) => {
       test.slow();
       await tour(page, wordsIn(locale.slice(0, 2)), async (name) => {
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        const serious = violations
-          .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-          .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
-        expect.soft(serious, name).toEqual([]);
+        expect.soft(await accessFaults(page), name).toEqual([]);
         expect.soft(await page.evaluate(smallControls), name).toEqual([]);
         await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
         expect.soft(await page.evaluate(textLostWhenDoubled), name).toEqual([]);

@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
-import { EVENT_FIELDS, LIMITS, pick } from '#core';
+import { LIMITS } from '#core';
 import {
   blocks,
   button,
   choose,
+  lessonsOf,
   openApp,
   openFromMenu,
   pickFile,
@@ -13,8 +14,6 @@ import {
 } from './support/app.js';
 import { expect, test } from './support/test.js';
 
-const fieldsOf = ({ events }) =>
-  events.map((event) => JSON.stringify(pick(event, EVENT_FIELDS))).sort();
 const idsOf = ({ id, events }) => [id, ...events.flatMap((event) => [event.id, event.seriesId])];
 const fileOf = (content) => ({
   name: 'week.json',
@@ -52,7 +51,7 @@ test('acceptance 7: export, delete and import gives the same events with new ids
   await expect(blocks(page)).toHaveCount(5);
   const [after] = await storedTimetables(page);
   expect(after.name).toBe('Term');
-  expect(fieldsOf(after)).toEqual(fieldsOf(before));
+  expect(lessonsOf(after)).toEqual(lessonsOf(before));
   expect(idsOf(after).filter((id) => idsOf(before).includes(id))).toEqual([]);
 });
 
@@ -76,7 +75,7 @@ for (const name of ['edges', 'school-en-35', 'school-ko-60', 'university-ja-15']
       fileOf(`\ufeff${text.replaceAll('\n', '\r\n')}`),
       expected.events.length,
     );
-    expect((await storedTimetables(page)).map(fieldsOf)).toEqual([fieldsOf(expected)]);
+    expect((await storedTimetables(page)).map(lessonsOf)).toEqual([lessonsOf(expected)]);
   });
 }
 

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import AxeBuilder from '@axe-core/playwright';
 import sharp from 'sharp';
 import { createServer, listen } from '../server/createServer.js';
 import { createSampleReader } from '../server/photo/sampleReader.js';
 import { readSettings } from '../server/settings.js';
 import { photoSender, readerThat } from '../server/testing/photos.js';
 import { blocks, button, field, openApp, openFromAddMenu } from './support/app.js';
+import { accessFaults } from './support/axe.js';
 import { choosePicture, readPhoto, timetablePicture } from './support/photo.js';
 import { expect, test as base } from './support/test.js';
 
@@ -206,14 +206,10 @@ test('"Reading…" shows the uses left, and Cancel stops the read uncounted', as
 });
 
 test('axe finds nothing wrong with picking or cropping', async ({ page }) => {
-  async function expectAccessible() {
-    const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-    expect(violations).toEqual([]);
-  }
   await openPhotoImport(page);
   await expect(page.getByRole('dialog')).toBeHidden();
-  await expectAccessible();
+  expect(await accessFaults(page)).toEqual([]);
   await choosePicture(page);
   await page.getByRole('slider').first().waitFor();
-  await expectAccessible();
+  expect(await accessFaults(page)).toEqual([]);
 });

@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { lesson } from '../core/reminders/testing/builders.js';
 import { addEvent, blocks, button, field, openApp, openFromMenu } from './support/app.js';
+import { accessFaults } from './support/axe.js';
 import { expect, test } from './support/test.js';
 
 test.use({ permissions: ['notifications'] });
@@ -101,8 +101,7 @@ test('the test reminder rings, and a pause takes only a day to come', async ({ p
   await field(page, 'Reminders return on').fill('2027-02-01');
   await expect(page.getByText('Paused until Mon 1 Feb')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Tuesday 2 February' })).toBeVisible();
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(violations).toEqual([]);
+  expect(await accessFaults(page)).toEqual([]);
 });
 
 test('blocked notifications are said to be off', async ({ page, context }) => {

@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
-import { EVENT_FIELDS, pick } from '#core';
 import {
   blocks,
   button,
   field,
+  lessonsOf,
   openApp,
   openFromMenu,
   pickFile,
@@ -14,8 +14,6 @@ import {
 import { expect, test } from './support/test.js';
 
 const school = sample('school-en-35');
-const lessons = ({ events }) =>
-  events.map((event) => JSON.stringify(pick(event, EVENT_FIELDS))).sort();
 const lesson = (title, day = 1) => ({ title, day, startMin: 540, endMin: 600 });
 const named = (name, extra) => ({ name, events: [lesson(`${name} class`)], ...extra });
 const names = async (page) => (await storedTimetables(page)).map(({ name }) => name);
@@ -37,8 +35,8 @@ test('a first import fills the empty timetable, and Undo gives back the draft', 
   await button(page, 'Save').click();
   await expect(page.getByText('35 added', { exact: true })).toBeVisible();
   await expect
-    .poll(async () => (await storedTimetables(page)).map(lessons))
-    .toEqual([lessons(school)]);
+    .poll(async () => (await storedTimetables(page)).map(lessonsOf))
+    .toEqual([lessonsOf(school)]);
 
   await button(page, 'Undo').click();
   await expect.poll(() => names(page)).toEqual(['My timetable']);

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import {
   blocks,
   button,
@@ -10,6 +9,7 @@ import {
   samplePath,
   storedTimetables,
 } from './support/app.js';
+import { accessFaults } from './support/axe.js';
 import { readPhoto } from './support/photo.js';
 import {
   answerReadWith,
@@ -183,17 +183,15 @@ for (const colorScheme of ['light', 'dark']) {
       { ...second, title: '' },
       { ...third, ...noTimes },
     ]);
-    const violations = async () =>
-      (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations;
-    expect(await violations()).toEqual([]);
+    expect(await accessFaults(page)).toEqual([]);
     for (const opener of ['Set bell times', 'Next problem']) {
       await button(page, opener).click();
-      expect(await violations()).toEqual([]);
+      expect(await accessFaults(page)).toEqual([]);
       await button(page, 'Close').click();
     }
     await button(page, 'Next problem').click();
     await button(page, 'Leave out').click();
     await button(page, 'All correct').waitFor();
-    expect(await violations()).toEqual([]);
+    expect(await accessFaults(page)).toEqual([]);
   });
 }

@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
 import QRCode from 'qrcode';
 import sharp from 'sharp';
 import { decodeShareLink, encodeShareLink } from '#core';
@@ -12,6 +11,7 @@ import {
   sample,
   storedTimetables,
 } from './support/app.js';
+import { accessFaults } from './support/axe.js';
 import { pickPicture, shareCode, test } from './support/share.js';
 import { expect } from './support/test.js';
 
@@ -185,18 +185,16 @@ test('two weeks are compared at the free limit, and nothing is saved', async ({
 test('Share, its full screen and Scan pass the accessibility rules in the dark', async ({
   page,
 }) => {
-  const violations = async () =>
-    (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations;
   await page.emulateMedia({ colorScheme: 'dark' });
   await showCode(page, sample('school-ko-60'));
   await expect(shareCode(page)).toHaveCSS('background-color', 'rgb(255, 255, 255)');
-  expect(await violations()).toEqual([]);
+  expect(await accessFaults(page)).toEqual([]);
   await button(page, 'Full screen').click();
   await expect(shareCode(page.getByRole('dialog'))).toBeVisible();
-  expect(await violations()).toEqual([]);
+  expect(await accessFaults(page)).toEqual([]);
   await button(page, 'Close').click();
   await button(page, 'Back').click();
   await openFromAddMenu(page, 'Scan QR code');
   await expect(button(page, 'Use the camera')).toBeVisible();
-  expect(await violations()).toEqual([]);
+  expect(await accessFaults(page)).toEqual([]);
 });

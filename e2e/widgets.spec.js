@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { lesson } from '../core/reminders/testing/builders.js';
 import { addEvent, openApp, openFromMenu } from './support/app.js';
+import { accessFaults } from './support/axe.js';
 import { expect, test } from './support/test.js';
 
 const monday = [9, 10, 11, 12, 13, 14].map((hour) => lesson(`Class ${hour}`, 1, `${hour}:00`));
@@ -17,6 +17,5 @@ test('the preview follows an edit, and turns from Sunday into Monday', async ({ 
   await page.clock.fastForward('11:00');
   await expect(small).toHaveText(/^Next7:00.*Swim$/);
   await expect(medium).toHaveText(/^Monday\+3 more\s7:00.*Swim.*Class 11$/);
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(violations).toEqual([]);
+  expect(await accessFaults(page)).toEqual([]);
 });
