@@ -1,5 +1,5 @@
-import { dayOfDate, minuteOfDate } from '@weekly-timetable/core';
-import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { dayOfDate } from '@weekly-timetable/core';
+import { useCallback, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Directions, Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
@@ -9,8 +9,18 @@ import { useLayoutSize } from '../ui/useLayoutSize';
 import DayHeaders from './DayHeaders';
 import WeekBody from './WeekBody';
 import { useWeekScale } from './useWeekScale';
+import { useWeekScroll } from './useWeekScroll';
 
-const HOUR_HEIGHT = 60;
+const HOUR_HEIGHT = { usual: 60, least: 26 };
+const AMPLE_BLOCK = 120;
+
+/** A week of long shifts has shorter hours, so that more of its day is on the screen. */
+function hourHeightFor(events) {
+  const lengths = events.map(({ startMin, endMin }) => endMin - startMin).sort((a, b) => a - b);
+  const typicalHours = (lengths[lengths.length >> 1] ?? 60) / 60;
+  const ample = Math.floor(AMPLE_BLOCK / typicalHours);
+  return Math.min(HOUR_HEIGHT.usual, Math.max(HOUR_HEIGHT.least, ample));
+}
 
 /** The home screen's grid: it fills the screen, follows the clock, and opens one day on a tap. */
 export default function LiveWeek({ timetable, days, onPressEvent, onPressSlot }) {
@@ -29,20 +39,18 @@ export default function LiveWeek({ timetable, days, onPressEvent, onPressSlot })
     [timetable.events, days, ownReminders],
   );
   const { hours, scale } = useWeekScale(timetable, events, {
-    hourHeight: HOUR_HEIGHT * Math.max(1, fontScale),
+    hourHeight: hourHeightFor(events) * Math.max(1, fontScale),
     heightToFill: size.height - ADD_BUTTON_CLEARANCE,
   });
 
-  const scroller = useRef(null);
-  const scrollToNow = useEffectEvent(() => {
-    const minute = minuteOfDate(now);
-    const isDuringHours = minute >= hours.startHour * 60 && minute < hours.endHour * 60;
-    const y = isDuringHours
-      ? scale.offsetOf(minute) - size.height / 2
-      : scale.offsetOf(timetable.startHour * 60);
-    scroller.current.scrollTo({ y: Math.max(0, y), animated: false });
+  const scrolling = useWeekScroll({
+    events,
+    hours,
+    scale,
+    size,
+    now,
+    firstHour: timetable.startHour,
   });
-  useEffect(() => scrollToNow(), [size.width]);
 
   const swipes = useMemo(() => {
     const swipe = (direction, step) =>
@@ -57,7 +65,7 @@ export default function LiveWeek({ timetable, days, onPressEvent, onPressSlot })
   return (
     <View style={styles.fill}>
       <DayHeaders days={days} today={dayOfDate(now)} openDay={openDay} onPressDay={toggleDay} />
-      <ScrollView ref={scroller} onLayout={onLayout} contentContainerStyle={styles.content}>
+      <ScrollView {...scrolling} onLayout={onLayout} contentContainerStyle={styles.content}>
         <GestureDetector touchAction="pan-y" gesture={swipes}>
           <View collapsable={false}>
             <WeekBody
