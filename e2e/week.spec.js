@@ -103,6 +103,31 @@ test('a tap on an empty slot opens the editor at that day and hour', async ({ pa
   await expect(field(page, 'Start')).toHaveValue('12:00');
 });
 
+test('an event saved for the evening is scrolled into view', async ({ page }) => {
+  await page.clock.setFixedTime('2027-01-06T08:00');
+  await openApp(page, { timetables: [sample('school-en-35')] });
+  await addEvent(page, { title: 'Choir', days: ['Monday'], start: '22:00', end: '23:00' });
+  await expect(blocks(page).filter({ hasText: 'Choir' })).toBeInViewport({ ratio: 1 });
+});
+
+test('a night shift is saved in one tap, and a week of shifts fits the screen', async ({
+  page,
+}) => {
+  await openApp(page);
+  await addEvent(page, { title: 'Early', days: ['Tuesday'], start: '06:00', end: '14:00' });
+  await openFromAddMenu(page, 'New event');
+  await fillEvent(page, { title: 'Night', days: ['Sunday'], start: '22:00', end: '06:00' });
+  await expect(button(page, 'Save')).toBeDisabled();
+  await button(page, 'Save overnight').click();
+  for (const name of [
+    'Night, Monday 0:00–6:00, reminder off',
+    'Early, Tuesday 6:00–14:00',
+    'Night, Sunday 22:00–24:00',
+  ]) {
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('the awkward sample fits 360 points, and each of its blocks can be tapped', async ({
   page,
   server,

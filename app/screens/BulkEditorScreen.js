@@ -57,6 +57,7 @@ export default function BulkEditorScreen({ route }) {
         timetable={timetable}
         edited={series}
         editor={editor}
+        onSave={finish}
         timesNotice={timesDiffer && t('editor.timesDiffer')}
       />
       {problems.startMin || problems.endMin ? null : <SeriesDays {...preview} />}

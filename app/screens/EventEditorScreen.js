@@ -61,7 +61,7 @@ export default function EventEditorScreen({ route }) {
       title={t(eventId ? 'editor.editTitle' : 'week.newEvent')}
       footer={<Button label={t('actions.save')} disabled={!editor.canSave} onPress={save} />}
     >
-      <EventFields timetable={timetable} edited={edited} editor={editor} />
+      <EventFields timetable={timetable} edited={edited} editor={editor} onSave={finish} />
       {event ? (
         <>
           <Button

@@ -7,6 +7,7 @@ export * from './edit.js';
 export * from './eventForm.js';
 export * from './exportFile.js';
 export * from './overlap.js';
+export * from './overnight.js';
 export * from './schema.js';
 export * from './timeScale.js';
 export * from './week.js';

@@ -6,11 +6,12 @@ import TextField from '../ui/TextField';
 import ColorSwatches from './ColorSwatches';
 import DayChips from './DayChips';
 import OverlapWarning from './OverlapWarning';
+import OvernightOffer from './OvernightOffer';
 import SubjectSuggestions from './SubjectSuggestions';
 import TimeRange from './TimeRange';
 
 /** Every field of an event, for both editors. `editor` comes from `useEventForm`. */
-export default function EventFields({ timetable, edited, editor, timesNotice }) {
+export default function EventFields({ timetable, edited, editor, timesNotice, onSave }) {
   const { t } = useTranslation();
   const { form, update, problems, preview, changedFields } = editor;
   const textField = (field) => ({
@@ -33,6 +34,7 @@ export default function EventFields({ timetable, edited, editor, timesNotice }) 
       ) : null}
       <DayChips days={form.days} error={describeProblem('days', problems.days)} onChange={update} />
       <TimeRange form={form} problems={problems} onChange={update} />
+      {isNew ? <OvernightOffer form={form} onSave={onSave} /> : null}
       {timesNotice ? <Notice message={timesNotice} /> : null}
       {problems.startMin || problems.endMin ? null : <OverlapWarning {...preview} />}
       <TextField {...textField('location')} placeholder={t('editor.optional')} />

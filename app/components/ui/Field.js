@@ -34,5 +34,5 @@ export default function Field({ label, error, hint, style, children }) {
 const styles = StyleSheet.create({
   field: { gap: 6 },
   error: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  words: { flexShrink: 1 },
+  words: { flex: 1 },
 });
