@@ -31,8 +31,11 @@ async function findTurn(lines) {
     .toSorted((a, b) => Math.abs(slender(a) - 4) - Math.abs(slender(b) - 4))
     .slice(0, sideways ? 10 : 6)
     .map(({ ink }) => ink);
-  const turns = [{ quarters: 0, count: await legibility(sideways ? inks.map(unstacked) : inks) }];
-  if (!sideways && turns[0].count >= inks.length * 2) return 0;
+  const enough = sideways ? Infinity : inks.length * 2;
+  const turns = [
+    { quarters: 0, count: await legibility(sideways ? inks.map(unstacked) : inks, enough) },
+  ];
+  if (turns[0].count >= enough) return 0;
   for (const quarters of sideways ? [1, 3] : [2]) {
     const count = await legibility(inks.map((ink) => turn(ink, quarters)));
     turns.push({ quarters, count: count * 0.8 - 1 });

@@ -1,3 +1,5 @@
+import { isAllLatin, leavesNothingOut } from './coverage.js';
+import { paddle, tesseract } from './firstLook.js';
 import { asKanji } from './kanji.js';
 import { latinPart } from './latinPart.js';
 import { trailingNumeral } from './numeral.js';
@@ -8,7 +10,6 @@ import {
   consensus,
   LATIN,
   lettersOf,
-  meanSure,
   NATIVE,
   sureOf,
   withKanjiFrom,
@@ -26,22 +27,6 @@ const TESSERACT_LOOKS = [
   { letters: 40, raw: true },
   { letters: 30, stretch: 1.2 },
 ];
-
-const paddleReadings = new WeakMap();
-
-/** PaddleOCR's first look at some ink, which is taken only once. */
-export function paddle(ink) {
-  if (!paddleReadings.has(ink)) paddleReadings.set(ink, readWithPaddle(ink));
-  return paddleReadings.get(ink);
-}
-
-/** PaddleOCR passes over Hangul and kana in silence, so a full reading must also fill the line. */
-export function isAllLatin(reading, ink, least = 0.85) {
-  const places = [0, ...reading.map(({ place }) => place), 1];
-  const gaps = places.slice(1).map((place, i) => ((place - places[i]) * ink.width) / ink.height);
-  const filled = Math.max(gaps[0], gaps.at(-1)) < 0.9 && Math.max(...gaps) < 1.8;
-  return filled && meanSure(reading) > least && reading.every(({ text }) => LATIN.test(text));
-}
 
 async function readLatin(ink, effort) {
   const looks = [await paddle(ink)];
@@ -83,8 +68,8 @@ async function lookAgain(first, ink, script, effort) {
   for (const look of TESSERACT_LOOKS) {
     if (!effort.spend(ink, 0.4)) break;
     looks.push(await readWithTesseract(ink, script, look));
-    const agreed = looks.every((reading) => lettersOf(reading) === lettersOf(first));
-    if (agreed && looks.some((reading) => sureOf(reading) > 0.9)) break;
+    const alike = looks.filter((reading) => lettersOf(reading) === lettersOf(looks.at(-1)));
+    if (alike.length > 1 && alike.some((reading) => sureOf(reading) > 0.9)) break;
   }
   return looks;
 }
@@ -95,26 +80,29 @@ export async function readInk(ink, script, effort) {
   const numbered = await readNumbered(ink, script, effort);
   if (numbered) return numbered;
 
-  const first = await readWithTesseract(ink, script);
+  const seen = await paddle(ink);
+  const kanji = seen.map((character) => ({
+    ...character,
+    text: asKanji(character.text) ?? character.text,
+  }));
+  // A line of nothing but kanji and Latin letters is one that PaddleOCR can read by itself.
+  const plain = kanji.every(({ text }) => LATIN.test(text) || (script === 'ja' && asKanji(text)));
+  if (plain && sureOf(seen) > CERTAIN && leavesNothingOut(seen, ink)) {
+    return isAllLatin(seen, ink) ? readLatin(ink, effort) : [kanji];
+  }
+
+  const first = await tesseract[script](ink);
   const fills = first.length > ink.width / ink.height - 0.9;
   if (fills && sureOf(first) > CERTAIN && first.every(({ text }) => NATIVE.test(text)))
     return [first];
 
-  const seen = await paddle(ink);
   const hasNative = first.some(({ text, sure }) => NATIVE.test(text) && sure > 0.93);
   if (isAllLatin(seen, ink) && !hasNative) return readLatin(ink, effort);
 
   const looks = await lookAgain(first, ink, script, effort);
   const voted = withPlaces(consensus(looks));
-  const kanji = seen.map((character) => ({
-    ...character,
-    text: asKanji(character.text) ?? character.text,
-  }));
   const merged = await withLatin(script === 'ja' ? withKanjiFrom(voted, seen) : voted, seen, ink);
-  // A line of nothing but kanji and Latin letters is one that PaddleOCR can read by itself.
   const whole = kanji.length >= merged.length && kanji.length > ink.width / ink.height - 0.7;
-  const plain =
-    whole && kanji.every(({ text }) => LATIN.test(text) || (script === 'ja' && asKanji(text)));
-  const paddleWins = plain && sureOf(kanji) > Math.min(0.9, sureOf(merged) + 0.05);
+  const paddleWins = whole && plain && sureOf(kanji) > Math.min(0.9, sureOf(merged) + 0.05);
   return paddleWins ? [kanji, merged, ...looks] : [merged, ...looks, kanji];
 }

@@ -1,14 +1,15 @@
 import { best, median, sum } from '../numbers.js';
 import { turn } from '../picture/cv.js';
+import { isAllLatin } from './coverage.js';
+import { paddle, tesseract } from './firstLook.js';
 import { unstacked } from './frame.js';
-import { isAllLatin, paddle, readInk } from './readInk.js';
-import { readWithTesseract } from './tesseract.js';
-import { sharingReadings } from './twins.js';
+import { readInk } from './readInk.js';
+import { sharingReadings, withoutTwins } from './twins.js';
 import { lettersOf, meanSure, NATIVE, sureOf, textOf } from './vote.js';
 
 const SAMPLE_SIZE = 8;
 // In characters. A blurred picture is unsure of every line, and must not take three times as long.
-const SECOND_LOOKS = 260;
+const SECOND_LOOKS = 150;
 
 const effortOf = (left) => ({
   spend: (ink, rate = 1) => (left -= (1 + ink.width / ink.height) * rate) >= 0,
@@ -20,18 +21,24 @@ const clarity = (reading, script) =>
 
 /** Which script besides Latin the picture uses, if any. The user's language is only tried first. */
 async function findScript(lines, hint) {
+  const scripts = hint === 'ja' ? ['ja', 'ko'] : ['ko', 'ja'];
+  const wide = withoutTwins(
+    lines.filter(({ ink, stray }) => !stray && ink.width > ink.height * 0.7),
+  );
   const sample = [];
-  const wide = lines.filter(({ ink, stray }) => !stray && ink.width > ink.height * 0.7);
   // Shuffled by place, so that the sample is not all from the heading.
   for (const { ink } of wide.toSorted(
     (a, b) => ((a.x0 * 7 + a.y0) % 31) - ((b.x0 * 7 + b.y0) % 31),
   )) {
-    if (sample.length < SAMPLE_SIZE && !isAllLatin(await paddle(ink), ink)) sample.push(ink);
+    if (sample.length === SAMPLE_SIZE || isAllLatin(await paddle(ink), ink)) continue;
+    sample.push(ink);
+    // Tesseract has threads of its own, and so starts while the sample is still gathered.
+    tesseract[scripts[0]](ink);
   }
   const room = sum(sample.map((ink) => ink.width / ink.height));
   const found = [];
-  for (const script of hint === 'ja' ? ['ja', 'ko'] : ['ko', 'ja']) {
-    const readings = await Promise.all(sample.map((ink) => readWithTesseract(ink, script)));
+  for (const script of scripts) {
+    const readings = await Promise.all(sample.map(tesseract[script]));
     const count = sum(readings.map((reading) => clarity(reading, NATIVE)));
     if (count > room * 0.65) return script;
     found.push({ script, count: script === hint ? count * 1.5 + 2 : count });
@@ -85,12 +92,13 @@ export async function readLines(lines, hint) {
   return Promise.all(lines.map(async ({ ink, ...line }) => ({ ...line, ...(await read(ink)) })));
 }
 
-/** How many characters of these inks can be made out, to tell which way up they belong. */
-export async function legibility(inks) {
-  let count = 0;
-  for (const ink of inks) {
-    const [korean, other] = await Promise.all([readWithTesseract(ink, 'ko'), paddle(ink)]);
-    count += Math.max(clarity(korean, NATIVE), clarity(other, /[\p{L}\d]/u));
-  }
-  return count;
+/**
+ * How many characters of these inks can be made out, to tell which way up they belong. Korean is
+ * tried only if there are not `enough` without it.
+ */
+export async function legibility(inks, enough = Infinity) {
+  const plain = (await Promise.all(inks.map(paddle))).map((seen) => clarity(seen, /[\p{L}\d]/u));
+  if (sum(plain) >= enough) return sum(plain);
+  const korean = await Promise.all(inks.map(tesseract.ko));
+  return sum(korean.map((seen, index) => Math.max(clarity(seen, NATIVE), plain[index])));
 }

@@ -1,11 +1,13 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import { createWorker, OEM, PSM } from 'tesseract.js';
+import { createScheduler, createWorker, OEM, PSM } from 'tesseract.js';
 import { closedUp, framed } from './frame.js';
 
 const MODELS = { en: 'eng', ko: 'kor', ja: 'jpn' };
+const LONG_QUEUE = 10;
 const require = createRequire(import.meta.url);
-const engines = {};
+const teams = {};
+let waiting = 0;
 
 export async function startTesseract(lang) {
   const model = MODELS[lang];
@@ -19,6 +21,7 @@ export async function startTesseract(lang) {
     config,
   );
   await engine.setParameters({
+    tessedit_pageseg_mode: PSM.SINGLE_LINE,
     user_defined_dpi: '300',
     tessedit_do_invert: '0',
     preserve_interword_spaces: '1',
@@ -26,7 +29,24 @@ export async function startTesseract(lang) {
   return engine;
 }
 
-const engineFor = (lang) => (engines[lang] ??= startTesseract(lang));
+function startTeam(lang) {
+  const scheduler = createScheduler();
+  const addEngine = async () => scheduler.addWorker(await startTesseract(lang));
+  return { scheduler, addEngine, first: addEngine() };
+}
+
+/** An engine has one thread and is slow to load, so a second joins it once lines pile up. */
+async function recognise(lang, greymap, options) {
+  const team = (teams[lang] ??= startTeam(lang));
+  if (++waiting > LONG_QUEUE) team.second ??= team.addEngine();
+  await team.first;
+  const output = { text: true, blocks: true };
+  const { data } = await team.scheduler.addJob('recognize', greymap, options, output);
+  waiting--;
+  return data;
+}
+
+export const isTesseractBusy = () => waiting > 0;
 
 // Specks at the edge of a strip come back as punctuation.
 const SPECK = /['"`_.,、。・^|\\「」『』《》‘’“”-]/;
@@ -36,9 +56,9 @@ export async function readWithTesseract(ink, lang, { raw, letters = 32, stretch 
   const height = Math.round(letters * 1.4);
   const image = framed(closedUp(ink), { height, letters, margin: 12, stretch });
   const greymap = Buffer.concat([Buffer.from(`P5 ${image.width} ${height} 255\n`), image.data]);
-  const engine = await engineFor(lang);
-  const options = { tessedit_pageseg_mode: raw ? PSM.RAW_LINE : PSM.SINGLE_LINE };
-  const { data } = await engine.recognize(greymap, options, { text: true, blocks: true });
+  // Any option makes Tesseract save and restore all its settings, so the usual look passes none.
+  const options = raw ? { tessedit_pageseg_mode: PSM.RAW_LINE } : {};
+  const data = await recognise(lang, greymap, options);
   // Its "words" are cut far too often; only the plain text shows where the spaces are.
   const spaced = [...data.text.matchAll(/( *)\S/gu)].map(([, spaces]) => Boolean(spaces));
   const characters = (data.blocks ?? [])

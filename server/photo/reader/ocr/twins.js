@@ -13,6 +13,12 @@ function difference(a, b) {
   return one.reduce((most, shade, pixel) => Math.max(most, Math.abs(shade - other[pixel])), 0);
 }
 
+/** The lines that look like no earlier one. */
+export const withoutTwins = (lines) =>
+  lines.filter(({ ink }, index) =>
+    lines.slice(0, index).every((other) => difference(other.ink, ink) >= TOLERANCE.words),
+  );
+
 /** Subjects repeat, so a line that looks just like an earlier one takes over its reading, if sure. */
 export function sharingReadings(read) {
   const earlier = [];

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { sharingReadings } from './twins.js';
+import { sharingReadings, withoutTwins } from './twins.js';
 
 /** Blank ink with one square of writing, about a stroke thick. */
 function inkWith(width, height, x0, y0) {
@@ -23,4 +23,9 @@ test('equal lines are read once, unless the reading is unsure', async () => {
 test('lines that differ by one stroke are each read, whether level or stacked', async () => {
   assert.equal(await countReads([inkWith(90, 30, 10, 10), inkWith(90, 30, 15, 10)], 0.99), 2);
   assert.equal(await countReads([inkWith(30, 90, 10, 10), inkWith(30, 90, 10, 15)], 0.99), 2);
+});
+
+test('of equal lines only the first is kept as a sample', () => {
+  const lines = [10, 40, 10].map((x0) => ({ ink: inkWith(90, 30, x0, 10) }));
+  assert.deepEqual(withoutTwins(lines), lines.slice(0, 2));
 });

@@ -8,6 +8,8 @@ export const LATIN = /[!-~Ⅱ-Ⅳ·•—]/;
 const NUMERAL_LOOKALIKE = /[則皿山中田エ工]/;
 const KANJI = /\p{sc=Han}/u;
 
+export const isLatin = ({ text }) => LATIN.test(text);
+
 export const textOf = (reading) =>
   reading.map(({ text, spaced }, index) => (spaced && index ? ` ${text}` : text)).join('');
 export const lettersOf = (reading) => reading.map(({ text }) => text).join('');
@@ -20,9 +22,12 @@ export function sureOf(reading) {
 
 export const meanSure = (reading) => mean(reading.map(({ sure }) => sure));
 
+/** About how wide a character is, in line heights. */
+export const widthOf = ({ text }) => (NATIVE.test(text) ? 1 : 0.6);
+
 /** Tesseract's own positions are unreliable, but these scripts set every character equally wide. */
 export function withPlaces(reading) {
-  const widths = reading.map(({ text }) => (NATIVE.test(text) ? 1 : 0.6));
+  const widths = reading.map(widthOf);
   return reading.map((character, index) => ({
     ...character,
     place: (sum(widths.slice(0, index)) + widths[index] / 2) / sum(widths),
@@ -81,7 +86,6 @@ export function withLatinFrom(reading, paddle) {
     );
     if (stem >= 0) return [...reading.slice(0, stem + 1), numeral];
   }
-  const isLatin = ({ text }) => LATIN.test(text);
   const reach = 1 / Math.max(2, reading.length);
   const parted = (a, b) =>
     reading.some(
