@@ -41,6 +41,21 @@ test('an end of 00:00 is saved as the end of the day', async () => {
   expect(screen.getByRole('button', { name: /^Late shift, .*24:00$/ })).toBeOnTheScreen();
 });
 
+test('reminder minutes are whole minutes, in digits of either width', async () => {
+  const { store } = await renderApp();
+  await press('Add');
+  type('Title', 'Piano');
+  await press('Custom', 'radio');
+  for (const text of ['1:30', '1.5', '-5', '1h']) {
+    type('Minutes before', text);
+    expect(screen.getByLabelText('Minutes before')).toHaveDisplayValue(text);
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  }
+  type('Minutes before', '９０ ');
+  await press('Save');
+  expect(eventsIn(store)).toMatchObject([{ reminderMin: 90 }]);
+});
+
 test('a tap on an empty slot fills in its day and hour', async () => {
   await renderApp(week(maths(1)));
   const slots = screen.getByTestId('day-slots-4', { includeHiddenElements: true });

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -13,17 +14,21 @@ export default function ReminderField({ timetable, edited, form, error, onChange
   const { t } = useTranslation();
   const defaultMin = useSelector((state) => state.settings.defaultReminderMin);
   const outcome = useReminderOutcome(timetable, edited, form);
+  const [typed, setTyped] = useState(null);
   const isCustom = form.reminderMode === 'custom';
   const hint = error ? undefined : outcome.words;
 
   function setMode(reminderMode) {
     if (reminderMode === form.reminderMode) return;
+    setTyped(null);
     onChange({ reminderMode, reminderMin: reminderMode === 'custom' ? defaultMin : null });
   }
 
   function setMinutes(text) {
-    const digits = text.normalize('NFKC').replace(/\D/g, '');
-    onChange({ reminderMin: digits ? Number(digits.slice(0, 5)) : null });
+    setTyped(text);
+    // Dropping the other characters would turn "1:30" into 130 minutes.
+    const digits = text.normalize('NFKC').trim();
+    onChange({ reminderMin: /^\d+$/.test(digits) ? Number(digits) : null });
   }
 
   return (
@@ -42,7 +47,8 @@ export default function ReminderField({ timetable, edited, form, error, onChange
         <TextField
           label={t('fields.reminderMin')}
           inputMode="numeric"
-          value={String(form.reminderMin ?? '')}
+          maxLength={8}
+          value={typed ?? String(form.reminderMin ?? '')}
           error={error}
           hint={hint}
           onChangeText={setMinutes}
