@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import * as menus from '../components/timetables/useTimetableMenu';
 import * as fitting from '../components/week/fitText';
 import { commitEdit } from '../store/timetables';
 import { press, renderApp } from '../testing/renderApp';
@@ -39,6 +40,19 @@ test('changing one event redraws no other block', async () => {
   const update = [{ id: stored[0].id, title: 'Algebra' }];
   await act(async () => store.dispatch(commitEdit({ changes: { [id]: { update } } })));
   expect(drawn.mock.calls.map(([title]) => title)).toEqual(['Algebra', '9:00–10:00']);
+});
+
+test('a screen that was left is not redrawn by an edit, and shows it on return', async () => {
+  const { store, navigate } = await renderApp({ timetables: [{ name: 'Term', events }] });
+  await navigate('Home', { screen: 'Timetables' });
+  await navigate('Home', { screen: 'Week' });
+  const drawn = jest.spyOn(menus, 'useTimetableMenu');
+  const { id, events: stored } = store.getState().timetables[0];
+  const remove = [stored[0].id];
+  await act(async () => store.dispatch(commitEdit({ changes: { [id]: { remove } } })));
+  expect(drawn).not.toHaveBeenCalled();
+  await navigate('Home', { screen: 'Timetables' });
+  expect(screen.getByRole('radio')).toHaveTextContent(/2 events/);
 });
 
 test('Settings changes the language of every screen at once', async () => {

@@ -10,6 +10,7 @@ import AppFrame from '../components/shell/AppFrame';
 import BackButton from '../components/shell/BackButton';
 import DrawerMenu from '../components/shell/DrawerMenu';
 import MenuButton from '../components/shell/MenuButton';
+import RestWhenLeft from '../components/shell/RestWhenLeft';
 import ShareWeekButton from '../components/week/ShareWeekButton';
 import TimetableSwitcher from '../components/week/TimetableSwitcher';
 import { i18n } from '../util/i18n';
@@ -57,9 +58,14 @@ const Home = createDrawerNavigator({
     drawerStyle: { width: 290 },
     headerLeft: () => <MenuButton onPress={navigation.openDrawer} />,
   }),
+  screenLayout: ({ route, children }) => (
+    <RestWhenLeft routeKey={route.key}>{children}</RestWhenLeft>
+  ),
   screens: {
     Week: {
       screen: WeekScreen,
+      // It never rests, since waking would scroll it back to the present time.
+      layout: ({ children }) => children,
       options: { headerTitle: () => <TimetableSwitcher />, headerRight: () => <ShareWeekButton /> },
     },
     Timetables: TimetablesScreen,
