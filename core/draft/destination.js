@@ -1,5 +1,6 @@
 import { looksLikeUpdate, pairWithEvents } from './compare.js';
 import { isPlaced } from './problems.js';
+import { findRepeats } from './repeats.js';
 
 /**
  * Where a draft goes. `device` is `{ active, timetablesLeft, activeIsStarter }`, the starter being
@@ -16,7 +17,11 @@ export function chooseDestination(draft, { active, timetablesLeft, activeIsStart
     return { included, room, target, canChoose: false, pairs: new Map(), isUpdate: false };
   }
 
-  const rows = draft.rows.filter((row) => row.timetable === included[0] && isPlaced(row));
+  // A repeat would pass for a move of some other lesson of its subject.
+  const repeats = findRepeats(draft.rows);
+  const rows = draft.rows.filter(
+    (row) => row.timetable === included[0] && isPlaced(row) && !repeats.has(row),
+  );
   const pairs = pairWithEvents(rows, active.events);
   const hasSameName = draft.timetables[included[0]].name === active.name;
   const isUpdate = looksLikeUpdate(pairs, rows.length, hasSameName);

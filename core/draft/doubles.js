@@ -8,7 +8,9 @@ const LONGEST_PAUSE = 15;
 
 /** Runs of rows that are one subject, in one room, back to back. */
 export function findDoubles(rows) {
-  const timed = rows.filter((row) => row.day !== null && row.startMin !== null && fitsInDay(row));
+  const timed = rows.filter(
+    (row) => row.title && row.day !== null && row.startMin !== null && fitsInDay(row),
+  );
   const lessons = groupBy(timed, (row) =>
     JSON.stringify([row.timetable, row.day, subjectKey(row.title), row.location]),
   );

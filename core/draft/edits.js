@@ -4,6 +4,7 @@ import { withBells, withLessonLength } from './bells.js';
 import { appendPhotoRows, appendRows, subjectColors } from './create.js';
 import { withDoublesJoined } from './doubles.js';
 import { afternoonTimes, canShiftTimes, shiftedDay, shiftedTimes } from './moves.js';
+import { keepingRepeats } from './repeats.js';
 
 const TIME_FIELDS = ['startMin', 'endMin'];
 
@@ -122,4 +123,4 @@ const EDITS = {
 };
 
 /** An edit is plain data: its `type` names one of the functions above, the rest is its input. */
-export const editDraft = (draft, edit) => EDITS[edit.type](draft, edit);
+export const editDraft = (draft, edit) => keepingRepeats(draft, EDITS[edit.type](draft, edit));

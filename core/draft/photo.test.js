@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { countingIds } from '../testing/arbitraries.js';
-import { NEW_INSTALL, edited, entriesOf, photoDraft, read } from '../testing/drafts.js';
+import { NEW_INSTALL, deviceWith, edited, entriesOf, photoDraft, read } from '../testing/drafts.js';
 import { toClockText } from '../timetable/week.js';
 import { BELL_PATTERNS, bellTimes, fitsInDay } from './bells.js';
 import { findDoubles } from './doubles.js';
@@ -148,6 +148,11 @@ test('a double period joins, with both boxes, but not across lunch', () => {
   assert.deepEqual(joined.rows[0].reading.box, [0.25, 0.25, 0.25, 0.25]);
 });
 
+test('two cells with no title are not a double period', () => {
+  const { rows } = photoDraft([read('', 1, '09:00', '09:45'), read('', 1, '09:55', '10:40')]);
+  assert.deepEqual(findDoubles(rows), []);
+});
+
 test('what a second photo shows again starts unchecked', () => {
   const rows = [read('Art', 1, '09:00', '10:00'), read('Art', 2, '09:00', '10:00')];
   const draft = edited(photoDraft([rows[0]]), { type: 'addPhoto', rows, photoId: 'photo-2' });
@@ -155,6 +160,40 @@ test('what a second photo shows again starts unchecked', () => {
     entriesOf(draft).map(({ state }) => state),
     ['ready', 'skipped', 'ready'],
   );
+});
+
+test('a repeat stays unchecked when the lesson that it repeats is corrected', () => {
+  const rows = [read('Art', 1, '01:00', '01:45'), read('Art', 1, '01:50', '02:35')];
+  const draft = edited(photoDraft(rows), { type: 'addPhoto', rows, photoId: 'photo-2' });
+  const kindsAfter = (edit) => entriesOf(edited(draft, edit)).map(({ kind }) => kind);
+  for (const edit of [
+    { type: 'toAfternoon', ids: ['row-0', 'row-1'] },
+    { type: 'joinDoubles', runs: [['row-0', 'row-1']] },
+    { type: 'correct', id: 'row-0', fields: { day: 2 } },
+  ]) {
+    assert.deepEqual(kindsAfter(edit).slice(-2), ['repeat', 'repeat'], edit.type);
+  }
+  const ownCorrection = { type: 'correct', id: 'row-2', fields: { day: 2 } };
+  assert.deepEqual(kindsAfter(ownCorrection).slice(-2), [null, 'repeat']);
+});
+
+test('a repeat never replaces an event that neither photo shows', () => {
+  const art = (day) => read('Art', day, '09:00', '10:00');
+  const events = [1, 2, 3, 4, 5].map((day) => ({ title: 'Art', day, startMin: 540, endMin: 600 }));
+  const secondPhoto = { type: 'addPhoto', rows: [3, 4].map(art), photoId: 'photo-2' };
+  const draft = edited(photoDraft([1, 2, 3].map(art)), secondPhoto);
+  assert.deepEqual(
+    entriesOf(draft, deviceWith({ name: 'Mine', events })).map(({ kind }) => kind),
+    ['same', 'same', 'same', 'repeat', 'same'],
+  );
+});
+
+test('a lesson added to a photo as 1:30 is asked about before Save', () => {
+  const fields = { title: 'Art', day: 1, startMin: 90, endMin: 140 };
+  const draft = edited(photoDraft([]), { type: 'addRow', timetable: 0, fields });
+  assert.deepEqual(entriesOf(draft)[0].doubts, ['night']);
+  assert.equal(doubtedSubjects(reviewDraft(draft, NEW_INSTALL)).length, 1);
+  assert.deepEqual(entriesOf({ ...draft, source: 'file' })[0].doubts, []);
 });
 
 test('doubted subjects come first and stay there, and one step renames and settles them', () => {

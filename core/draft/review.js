@@ -6,20 +6,11 @@ import { slotKey } from './compare.js';
 import { chooseDestination } from './destination.js';
 import { overlapFinder } from './overlaps.js';
 import { isPlaced, isSharedQuestion, rowDoubts, rowErrors } from './problems.js';
+import { findRepeats } from './repeats.js';
 import { reuse } from './reuse.js';
 import { likelySpellings } from './spellings.js';
 
 const byPlace = (a, b) => byWeekOrder(a, b) || (a.period?.[0] ?? 0) - (b.period?.[0] ?? 0);
-
-/** Rows that a second photo shows again. */
-function findRepeats(rows) {
-  const read = rows.filter(({ reading }) => reading);
-  const keyOf = (row) => `${row.startMin ?? row.period} ${slotKey(row)}`;
-  const repeats = [...groupBy(read, keyOf).values()].flatMap((same) =>
-    same.filter(({ reading }) => reading.photoId !== same[0].reading.photoId),
-  );
-  return new Set(repeats);
-}
 
 function groupSubjects(rows, findsMisreadings) {
   const groups = groupBy(rows, (row) => `${row.timetable} ${subjectKey(row.title)}`);
@@ -102,7 +93,7 @@ export function reviewDraft(draft, device) {
       const placed = isPlaced(row);
       const clash = placed && entry.kind !== 'same' ? clashOf(row) : undefined;
       const overlap = placed ? overlapOf(row) : undefined;
-      const doubts = rowDoubts(row, { spelling, overlap, clash });
+      const doubts = rowDoubts(row, { isPhoto, spelling, overlap, clash });
       const state = stateOf({ ...entry, doubts });
       return reuse(row, { ...entry, placed, clash, overlap, spelling, doubts, state });
     });
@@ -138,7 +129,9 @@ export function doubtedSubjects({ subjects }, fromId) {
   const holdsRow = ({ entries }) => entries.some(({ row }) => row.id === fromId);
   const at = Math.max(0, subjects.findIndex(holdsRow));
   return [...subjects.slice(at), ...subjects.slice(0, at)].flatMap(({ key, entries }) => {
-    const doubted = entries.filter(({ row, state }) => row.reading && state === 'check');
+    const doubted = entries.filter(
+      ({ row, state, doubts }) => state === 'check' && (row.reading || doubts.includes('night')),
+    );
     return doubted.length ? [{ key, ids: doubted.map(({ row }) => row.id) }] : [];
   });
 }
