@@ -88,3 +88,32 @@ test('Save shows a doubted title under the cut-out of its words, to be typed ove
   await press('All correct, save');
   expect(selectActiveTimetable(store.getState()).events).toMatchObject([{ title: 'Maths' }]);
 });
+
+test('correcting a row’s title does not accept its night-time hours', async () => {
+  const store = await preview({}, [{ ...ROWS[0], title: '', start: '01:30', end: '02:20' }]);
+  await press('Next problem');
+  fireEvent.changeText(await screen.findByLabelText('Title'), 'Maths');
+  await press('Done');
+  await press('Move to the afternoon');
+  await press('Save');
+  expect(selectActiveTimetable(store.getState()).events).toMatchObject([{ startMin: 810 }]);
+});
+
+test('an unchecked row keeps the doubts that its editor did not show', async () => {
+  await preview({}, [{ ...ROWS[0], title: 'Lunch', doubts: ['day'] }]);
+  await press(/^Edit Lunch/);
+  await press('Done');
+  fireEvent.press(screen.getByRole('checkbox', { name: 'All of Lunch' }));
+  expect(screen.getByText('The day is a guess')).toBeOnTheScreen();
+});
+
+test('a length typed in hours is refused, and not taken for minutes', async () => {
+  await preview({}, [{ ...ROWS[0], start: null, end: null, period: [5, 5] }]);
+  await press('Set bell times');
+  const accepts = (text) => {
+    fireEvent.changeText(screen.getByLabelText('Lunch (min)'), text);
+    return !screen.queryByText('From 0 to 240');
+  };
+  expect(['1h', '1 hour', '1시간', '１時間', '1時間半'].filter(accepts)).toEqual([]);
+  expect([' 60 ', '60 Mins', '60분', '６０分'].every(accepts)).toBe(true);
+});

@@ -13,10 +13,11 @@ import { useRowForm } from './useRowForm';
 export default function RowSheet({ draft, review, entry, onNext, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { row, doubts, state } = entry;
+  const { row, doubts, state, checked } = entry;
   const form = useRowForm(draft, entry);
   const hasChanges = Object.keys(form.fields).length > 0;
   const isProblem = state === 'fix' || state === 'check';
+  const verdict = state === 'check' && !hasChanges ? 'right' : 'done';
   const goesOn = isProblem && Boolean(onNext && nextProblem(review, row.id));
 
   const keep = (seenDoubts) => {
@@ -26,8 +27,10 @@ export default function RowSheet({ draft, review, entry, onNext, onClose }) {
     );
   };
   const moveOn = () => (goesOn ? onNext(row.id) : onClose());
+  // An unchecked row shows no doubts, and a correction does not say that 1:30 at night was meant.
+  const isAnswered = (doubt) => checked && !(doubt === 'night' && verdict === 'done');
   const accept = () => {
-    keep(doubts);
+    keep(doubts.filter(isAnswered));
     moveOn();
   };
   const leaveOut = () => {
@@ -40,7 +43,6 @@ export default function RowSheet({ draft, review, entry, onNext, onClose }) {
     onClose();
   };
 
-  const verdict = state === 'check' && !hasChanges ? 'right' : 'done';
   return (
     <Sheet
       title={t('review.sheet.edit')}

@@ -2,9 +2,12 @@ import { asEndMinute, cleanText, parseDay, parseTime } from '@weekly-timetable/c
 import { useCallback, useState } from 'react';
 import { formatDay, formatTime } from '../../util/time/format';
 
+// Only these units, so that "1 hour" is never taken for one minute.
+const WHOLE_NUMBER = /^(\d+) ?(m|mins?|minutes?|분|分|교시|時?限目?|時間目)?\.?$/i;
+
 const whole = (least, most) => ({
   read: (text) => {
-    const number = Number(text.normalize('NFKC').match(/^\s*(\d+)\D*$/)?.[1]);
+    const number = Number(text.normalize('NFKC').trim().match(WHOLE_NUMBER)?.[1]);
     return number >= least && number <= most ? number : null;
   },
   show: String,
