@@ -17,6 +17,7 @@ export default function FamilyScreen() {
   const dispatch = useDispatch();
   const { user, group } = useSelector(selectAccount);
   const purchased = useSelector(selectPurchased);
+  const nextStep = purchased ? 'family.canCreate' : 'family.noGroup';
   const opens = (route) => ({ onPress: () => navigation.navigate(route) });
   useFocusEffect(useCallback(() => void dispatch(refreshAccount()), [dispatch]));
 
@@ -28,7 +29,7 @@ export default function FamilyScreen() {
         <EmptyState
           icon={Users}
           title={t('family.headline')}
-          message={t(user ? 'family.noGroup' : 'family.signedOut')}
+          message={t(user ? nextStep : 'family.signedOut')}
         >
           {user ? (
             <>

@@ -50,13 +50,18 @@ beforeEach(() => {
   io.mockReset().mockReturnValue(socket);
 });
 
-async function signedInMember() {
+async function signIn() {
   const { store, navigate } = await renderApp();
   await navigate('Home', { screen: 'Family' });
   await press('Sign in');
   fireEvent.changeText(screen.getByLabelText('Username'), ME.username);
   fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');
   await press('Sign in');
+  return store;
+}
+
+async function signedInMember() {
+  const store = await signIn();
   await press(/Mina/);
   return { store, shown: () => selectActiveTimetable(store.getState()) };
 }
@@ -111,4 +116,32 @@ test('a 401 leads to sign-in, closes the socket and leaves the timetables alone'
   expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
   expect(socket.disconnect).toHaveBeenCalled();
   expect(store.getState().timetables).toBe(timetables);
+});
+
+test('a refused sign-in is not shown again on another form', async () => {
+  const { navigate } = await renderApp();
+  await navigate('SignIn');
+  http.defaults.adapter = async () => {
+    const response = { status: 401, data: { error: 'wrongPassword' } };
+    throw new AxiosError('', undefined, undefined, undefined, response);
+  };
+  fireEvent.changeText(screen.getByLabelText('Username'), ME.username);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'short');
+  await press('Sign in');
+  expect(await screen.findByText(/password is wrong/)).toBeOnTheScreen();
+  await press('Create an account');
+  await press('Create account');
+  expect(screen.queryByText(/password is wrong/)).toBeNull();
+});
+
+test('a buyer with no group is not told to make the purchase', async () => {
+  replies['/auth/account'] = {
+    ...ME,
+    purchased: true,
+    purchaseId: 'paid',
+    photoReads: 0,
+    group: null,
+  };
+  await signIn();
+  expect(await screen.findByText(/^Create a group and invite/)).toBeOnTheScreen();
 });

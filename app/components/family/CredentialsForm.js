@@ -21,6 +21,7 @@ export default function CredentialsForm({ way, submit, onDone }) {
   const { run, isBusy, error } = useAction();
   const [typed, setTyped] = useState({ username: '', recoveryCode: '', password: '' });
   const [triedWay, setTriedWay] = useState(null);
+  const [sentWay, setSentWay] = useState(null);
   const inputs = useRef({});
   const schema = ACCOUNT_FORMS[way];
   const fields = Object.keys(schema.shape);
@@ -30,7 +31,9 @@ export default function CredentialsForm({ way, submit, onDone }) {
   function send() {
     setTriedWay(way);
     const { data } = schema.safeParse(typed);
-    if (data) run(submit(data), onDone);
+    if (!data) return;
+    setSentWay(way);
+    run(submit(data), onDone);
   }
 
   function wordsFor(field) {
@@ -65,7 +68,7 @@ export default function CredentialsForm({ way, submit, onDone }) {
           />
         );
       })}
-      {error && triedWay === way ? <Notice tone="error" message={error} /> : null}
+      {error && sentWay === way ? <Notice tone="error" message={error} /> : null}
       <Button label={t(`family.${way}.action`)} busy={isBusy} onPress={send} />
     </>
   );
