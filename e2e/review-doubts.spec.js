@@ -20,7 +20,7 @@ test('Next problem walks errors and then doubts, and lunch is left out in plain 
   await button(page, 'Done, next problem').click();
   await expect(field(page, 'Title')).toHaveValue('');
   await button(page, 'Leave out').click();
-  await expect(sheet(page)).toContainText('These were hard to read');
+  await expect(sheet(page)).toContainText('These may be wrong');
   await expect(field(page, 'Title: Maths')).toHaveValue('Maths');
   await button(page, 'All correct').click();
   await button(page, 'Save').click();

@@ -7,6 +7,9 @@ import Button from '../ui/Button';
 import Text from '../ui/Text';
 import { STATE_TONES } from './wording';
 
+// A line breaks between two counts, not between a number and its words.
+const unbroken = (text) => text.replaceAll(' ', '\u00a0');
+
 /** "31 ready · 3 to check · 1 to fix", with the way to the next problem while there is one. */
 export default function Summary({ counts, onNextProblem }) {
   const { t } = useTranslation();
@@ -28,7 +31,7 @@ export default function Summary({ counts, onNextProblem }) {
               bold={state !== 'skipped'}
               color={counts[state] ? STATE_TONES[state] : 'muted'}
             >
-              {t(`review.count.${state}`, { number: counts[state] })}
+              {unbroken(t(`review.count.${state}`, { number: counts[state] }))}
             </Text>
           </Fragment>
         ))}
