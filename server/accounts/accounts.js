@@ -24,21 +24,35 @@ export async function signUp(db, { username, password }) {
   return { token: await startSession(db, uid), uid, recoveryCode };
 }
 
-/** The account's uid, or a refusal with `status` that does not say which half was wrong. */
-export async function checkPassword(db, { username, password }, status) {
+/**
+ * Runs `task(transaction, uid)` for the holder of the password, or refuses with `status` and does
+ * not say which half was wrong.
+ */
+export async function withPassword(db, { username, password }, status, task) {
+  const wrong = () => new Refusal(status, 'wrongPassword', 'The username or password is wrong.');
   const account = await db
     .selectFrom('accounts')
     .select(['uid', 'passwordHash'])
     .where(...named(username))
     .executeTakeFirst();
-  if (await passwordMatches(password, account?.passwordHash)) return account.uid;
-  throw new Refusal(status, 'wrongPassword', 'The username or password is wrong.');
+  if (!(await passwordMatches(password, account?.passwordHash))) throw wrong();
+  // The check is slow, so the account may have been recovered or deleted since. This locks it too.
+  return db.transaction().execute(async (transaction) => {
+    const { uid } = await transaction
+      .updateTable('accounts')
+      .set({ passwordHash: account.passwordHash })
+      .where((where) => where.and(account))
+      .returning('uid')
+      .executeTakeFirstOrThrow(wrong);
+    return task(transaction, uid);
+  });
 }
 
-export async function signIn(db, credentials) {
-  const uid = await checkPassword(db, credentials, 401);
-  return { token: await startSession(db, uid), uid };
-}
+export const signIn = (db, credentials) =>
+  withPassword(db, credentials, 401, async (transaction, uid) => ({
+    token: await startSession(transaction, uid),
+    uid,
+  }));
 
 /** Spends the recovery code on a new password and a new code, and ends every session. */
 export async function recover(db, { username, password, recoveryCode: spent }) {

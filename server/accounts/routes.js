@@ -10,8 +10,16 @@ import {
   mergeReads,
   readsUsed,
 } from '../photo/owners.js';
-import { checkPassword, recover, signIn, signUp, usernameKey } from './accounts.js';
+import { recover, signIn, signUp, usernameKey, withPassword } from './accounts.js';
 import { signedIn } from './sessions.js';
+
+/** Its sessions, its membership and a group that it owns all go with its row. Gives its last group. */
+async function deleteAccount(transaction, uid) {
+  const group = await groupOfMember(transaction, uid);
+  await transaction.deleteFrom('accounts').where('uid', '=', uid).execute();
+  await forgetAccountReads(transaction, uid);
+  return group;
+}
 
 export default async function accountRoutes(server) {
   const { db, sockets } = server;
@@ -51,17 +59,11 @@ export default async function accountRoutes(server) {
     return { uid, username, purchased: purchaseId !== null, purchaseId, photoReads, group };
   });
 
-  // The account's sessions, its membership and a group that it owns all go with its row.
   server.delete('/auth/account', { onRequest: signedIn }, async ({ session, body }, reply) => {
     const { uid, username } = session;
     const { password } = checked(ACCOUNT_FORMS.delete, body);
-    const check = () => checkPassword(db, { username, password }, 403);
-    await guess(reply, `signin ${usernameKey(username)}`, check);
-    const group = await groupOfMember(db, uid);
-    await db.transaction().execute(async (transaction) => {
-      await transaction.deleteFrom('accounts').where('uid', '=', uid).execute();
-      await forgetAccountReads(transaction, uid);
-    });
+    const remove = () => withPassword(db, { username, password }, 403, deleteAccount);
+    const group = await guess(reply, `signin ${usernameKey(username)}`, remove);
     sockets.cutAccounts(group?.ownerUid === uid ? group.memberUids : [uid]);
     if (group) sockets.groupChanged(group);
     return {};

@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { addPerson, caller, connect, nextMessage } from '../testing/people.js';
 import { photoSender, repeat } from '../testing/photos.js';
+import { startRacingServer } from '../testing/startRacingServer.js';
 import { startTestServer } from '../testing/startTestServer.js';
+import { signIn } from './accounts.js';
 
 const MINA = { username: '미나Kim', password: 'correct horse' };
 const receipt = 'local-test-receipt';
@@ -74,6 +76,21 @@ test('a recovery code works once, sets the password and ends other sessions', as
   assert.deepEqual(outcome(await call('POST /auth/recover', form)), [401, 'wrongRecoveryCode']);
   assert.equal((await call('POST /auth/signin', MINA)).status, 401);
   assert.equal((await call('POST /auth/signin', fresh)).status, 200);
+});
+
+test('a password that is replaced or deleted while it is being checked opens nothing', async (t) => {
+  const { url, interrupted } = await startRacingServer(t);
+  const { recoveryCode } = await caller(url)('POST /auth/signup', MINA);
+  const fresh = { ...MINA, password: 'a new password' };
+  const refused = { statusCode: 401, code: 'wrongPassword' };
+  let token;
+
+  const recovering = interrupted(async () => {
+    ({ token } = await caller(url)('POST /auth/recover', { ...fresh, recoveryCode }));
+  });
+  await assert.rejects(signIn(recovering, MINA), refused);
+  const deleting = interrupted(() => caller(url, token)('DELETE /auth/account', fresh));
+  await assert.rejects(signIn(deleting, fresh), refused);
 });
 
 test('deleting an account takes its password, and takes its group along', async (t) => {
