@@ -2,7 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addFamily, addPerson, lesson, nextMessage, sendEdit } from '../testing/people.js';
 import { repeat } from '../testing/photos.js';
+import { startRacingServer } from '../testing/startRacingServer.js';
 import { startTestServer } from '../testing/startTestServer.js';
+import { readTimetable } from './readTimetable.js';
 
 const outcome = ({ status, error }) => [status, error];
 const join = (person, { inviteCode }) => person.call('POST /groups/join', { inviteCode });
@@ -63,4 +65,13 @@ test('a socket opened before joining hears edits, until the group is deleted wit
   await owner.call(`DELETE /groups/${group.id}`);
   await cut;
   assert.deepEqual(await running.server.db.selectFrom('sharedEvents').selectAll().execute(), []);
+});
+
+test('a group that is deleted while it is being read is refused, and not given as empty', async (t) => {
+  const running = await startRacingServer(t);
+  const { db } = running.server;
+  const { group, owner } = await addFamily(running);
+  const deleting = running.interrupted(() => owner.call(`DELETE /groups/${group.id}`));
+  await assert.rejects(readTimetable(deleting, group.id), { code: 'notMember' });
+  await assert.rejects(readTimetable(db, group.id), { code: 'notMember' });
 });

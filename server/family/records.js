@@ -57,28 +57,3 @@ export function firstRecords(timetable, { groupId, uid }) {
   const fields = pick(timetable, ['updatedAt', ...TIMETABLE_FIELDS]);
   return { record: mergeEdit(NO_RECORD, fields, uid), eventRows };
 }
-
-/** The revision is read first, so the events are at least that new. */
-export async function readTimetable(db, groupId) {
-  const group = await db
-    .selectFrom('familyGroups')
-    .selectAll()
-    .where('id', '=', groupId)
-    .executeTakeFirstOrThrow();
-  const rows = await db
-    .selectFrom('sharedEvents')
-    .select(['id', 'record'])
-    .where('groupId', '=', groupId)
-    .where('record', 'is not', null)
-    .orderBy('id')
-    .execute();
-  return {
-    id: group.timetableId,
-    ...fieldsOf(JSON.parse(group.timetable)),
-    familyGroupId: groupId,
-    createdAt: group.createdAt,
-    deleted: false,
-    revision: group.revision,
-    events: rows.map(({ id, record }) => eventOf(id, JSON.parse(record), group)),
-  };
-}

@@ -11,7 +11,7 @@ import {
   notMember,
   regenerateInvite,
 } from './groups.js';
-import { readTimetable } from './records.js';
+import { readTimetable } from './readTimetable.js';
 
 function hasUsableIds({ id, events }) {
   const ids = [id, ...events.map((event) => event.id)].filter((each) => each !== undefined);
