@@ -11,6 +11,7 @@ import { rateLimited } from './http/guesses.js';
 import { BODY_LIMIT, allowEmptyJson } from './http/jsonBody.js';
 import { loggerOptions } from './http/logger.js';
 import { securityHeaders } from './http/securityHeaders.js';
+import { cutConnectionsOnClose } from './http/shutdown.js';
 import linkRoutes from './links/routes.js';
 import photoRoutes from './photo/routes.js';
 import purchaseRoutes from './purchase/routes.js';
@@ -29,7 +30,6 @@ const FEATURES = [
 ];
 
 const UPLOAD_TIMEOUT_MS = 120_000;
-const SHUTDOWN_GRACE_MS = 3000;
 
 /**
  * The whole server, not yet listening. Features find `settings`, `db` and `sockets` on the instance.
@@ -46,10 +46,7 @@ export async function createServer(settings, parts = {}) {
   server.decorate('settings', settings);
   server.decorate('db', await openDatabase(settings, server.log));
   server.addHook('onClose', () => server.db.destroy());
-  // A browser may hold a connection open for minutes, and would keep the process alive with it.
-  server.addHook('preClose', async () => {
-    setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
-  });
+  cutConnectionsOnClose(server);
   server.decorate('sockets', await openSockets(server));
   server.decorateRequest('session', null);
   server.setErrorHandler(sendError);
