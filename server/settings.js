@@ -32,6 +32,10 @@ const origin = z
   .refine((url) => url.href === `${url.origin}/`)
   .transform((url) => url.origin);
 
+const proxy = z
+  .union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()])
+  .refine((range) => !range.endsWith('/0'));
+
 /** Each description finishes the sentence "NAME must be …", in errors and in `--help`. */
 const ENVIRONMENT = z.object({
   PORT: z.coerce
@@ -63,9 +67,9 @@ const ENVIRONMENT = z.object({
     .default('ocr')
     .describe('ocr, or sample for fixed rows; default ocr'),
   RATE_LIMITS: onOrOff.default(true).describe('on or off; default on'),
-  TRUST_PROXY: listOf(
-    z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]),
-  ).describe('the addresses of your proxies (loopback, an IP or a CIDR range), comma-separated'),
+  TRUST_PROXY: listOf(proxy).describe(
+    'the addresses of your proxies (loopback, an IP or a CIDR range other than /0), comma-separated',
+  ),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'])
     .default('warn')

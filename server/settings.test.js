@@ -44,7 +44,7 @@ test('a bad setting is named, and its value is not repeated', () => {
     TEST_PURCHASES: ['yes'],
     PHOTO_READER: ['magic'],
     RATE_LIMITS: ['false'],
-    TRUST_PROXY: ['true', '10.0.0.0/99'],
+    TRUST_PROXY: ['true', '10.0.0.0/99', '0.0.0.0/0', '::/0'],
     IOS_APP_IDS: ['org.school'],
     ANDROID_CERT_SHA256: ['12:34'],
   };
