@@ -3,6 +3,7 @@ import {
   customHasMinutes,
   endsAfterStart,
   eventFieldSchemas,
+  idSchema,
   instantSchema,
   timetableFieldSchemas,
 } from '../timetable/schema.js';
@@ -22,7 +23,7 @@ const message = (shape) =>
 /** What a device may send. The server broadcasts each result under the same name. */
 export const SYNC_MESSAGES = {
   [EVENT_UPSERT]: message({
-    event: someOf({ ...eventFieldSchemas, seriesId: syncIdSchema })
+    event: someOf({ ...eventFieldSchemas, seriesId: idSchema })
       .extend({ id: syncIdSchema })
       .check(endsAfterStart('startMin', 'endMin'), customHasMinutes),
   }),

@@ -76,7 +76,7 @@ const withDefaults = (schemas, defaults) =>
     ]),
   );
 
-const id = z.string(INVALID).max(64, INVALID);
+export const idSchema = z.string(INVALID).max(64, INVALID);
 // Databases and scripts write a space for the "T", and an offset without its colon.
 export const instantSchema = z
   .string(INVALID)
@@ -100,12 +100,12 @@ export const customHasMinutes = z.refine((event) => event.reminderMin !== null, 
 export const eventSchema = z
   .object(
     {
-      id: id.optional(),
-      timetableId: id.optional(),
-      seriesId: z.union([id, z.int()], INVALID).optional(),
+      id: idSchema.optional(),
+      timetableId: idSchema.optional(),
+      seriesId: z.union([idSchema, z.int()], INVALID).optional(),
       ...withDefaults(eventFieldSchemas, EVENT_DEFAULTS),
       updatedAt: instantSchema.optional(),
-      updatedBy: id.nullable().default(null),
+      updatedBy: idSchema.nullable().default(null),
     },
     INVALID,
   )
@@ -119,9 +119,9 @@ const eventList = z
 export const timetableSchema = z
   .object(
     {
-      id: id.optional(),
+      id: idSchema.optional(),
       ...withDefaults(timetableFieldSchemas, TIMETABLE_DEFAULTS),
-      familyGroupId: id.nullable().default(null),
+      familyGroupId: idSchema.nullable().default(null),
       createdAt: instantSchema.optional(),
       updatedAt: instantSchema.optional(),
       deleted: z.boolean(INVALID).default(false),

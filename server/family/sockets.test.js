@@ -68,6 +68,13 @@ test('a bad message is refused and changes nothing, and a huge one ends the conn
   assert.deepEqual(await read(), before);
 });
 
+test('any series that the group was created with can take another day', async (t) => {
+  const seriesId = '수학 1';
+  const { one, upsert } = await connectedFamily(t, [lesson('maths', { seriesId })]);
+  const { event } = await upsert(one, lesson('friday', { seriesId, day: 5 }));
+  assert.equal(event?.seriesId, seriesId);
+});
+
 test('a full timetable takes no more until one is deleted', async (t) => {
   const events = Array.from({ length: 2000 }, (_, index) => lesson(`event-${index}`));
   const { one, upsert } = await connectedFamily(t, events);
