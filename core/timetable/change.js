@@ -8,6 +8,7 @@ import { EVENT_FIELDS, TIMETABLE_FIELDS } from './schema.js';
  */
 
 export const SERIES_AND_FIELDS = ['seriesId', ...EVENT_FIELDS];
+const HOURS = ['startHour', 'endHour'];
 
 function differingFields(before, after, keys) {
   const changed = keys.filter((key) => key in after && before[key] !== after[key]);
@@ -57,12 +58,14 @@ export function reverseChange(before, after, newId) {
 
 /**
  * Puts what changed from `base` to `mine` on top of `theirs`. An event that both changed is taken
- * whole from `mine`, since one side's start and the other's end might not fit together.
+ * whole from `mine`, since one side's start and the other's end might not fit together. So is
+ * the pair of hours.
  */
 export function rebaseTimetable(base, mine, theirs) {
   const change = diffTimetables(base, mine);
   const updated = new Set(change.update.map(({ id }) => id));
   const update = mine.events.filter(({ id }) => updated.has(id));
-  const fields = change.fields && pick(mine, TIMETABLE_FIELDS);
+  const hours = differingFields(base, mine, HOURS) && pick(mine, HOURS);
+  const fields = { ...change.fields, ...hours };
   return applyChange(theirs, { ...change, fields, update }, { updatedAt: mine.updatedAt });
 }

@@ -6,7 +6,7 @@ import { SEEDED, anyEvent, anyTimetable, countingIds } from '../testing/arbitrar
 import { diffTimetables, rebaseTimetable } from './change.js';
 import { createTimetable } from './create.js';
 import { applyEdit } from './edit.js';
-import { EVENT_FIELDS, LIMITS } from './schema.js';
+import { EVENT_FIELDS, LIMITS, TIMETABLE_FIELDS } from './schema.js';
 
 const context = { purchased: false, newId: countingIds(), now: new Date('2027-01-06') };
 const MATHS = { title: 'Maths', day: 1, startMin: 540, endMin: 600 };
@@ -97,4 +97,18 @@ test('rebasing keeps both sides’ work, and never mixes two times', () => {
       ['Art', 540, 600],
     ],
   );
+});
+
+test('rebasing keeps the other side’s rename, and never mixes two sets of hours', () => {
+  const base = make('A');
+  const rebased = (mine, theirs) =>
+    pick(rebaseTimetable(base, { ...base, ...mine }, { ...base, ...theirs }), TIMETABLE_FIELDS);
+  assert.deepEqual(rebased({ hideWeekend: true }, { name: 'B', endHour: 10 }), {
+    name: 'B',
+    startHour: 8,
+    endHour: 10,
+    hideWeekend: true,
+  });
+  const { startHour, endHour } = rebased({ startHour: 12 }, { endHour: 10 });
+  assert.deepEqual([startHour, endHour], [12, 18]);
 });
