@@ -8,3 +8,4 @@ export * from './reminders/index.js';
 export * from './share/index.js';
 export * from './sync/index.js';
 export * from './timetable/index.js';
+export * from './widget/index.js';

@@ -1,4 +1,3 @@
-export * from '../widget/index.js';
 export * from './allowance.js';
 export * from './change.js';
 export * from './colors.js';
