@@ -14,7 +14,9 @@ export function encodeInviteLink({ inviteCode, name }, { baseUrl }) {
   return linkTo(baseUrl, `join#code=${inviteCode}&name=${escaped}`);
 }
 
-const LINK = /join\/?(?:\?[^#\s]{0,500})?(?:#|%23)code=([\w-]{22})(?:&name=([^\s&.!'()"<>]*))?/;
+// The longest name escapes to 480 characters. Composing a far longer run of accents takes seconds.
+const LINK =
+  /join\/?(?:\?[^#\s]{0,500})?(?:#|%23)code=([\w-]{22})(?:&name=([^\s&.!'()"<>]{0,480}))?/;
 const BARE_CODE = /^([\w-]{22})$/;
 
 function readName(escaped = '') {

@@ -26,3 +26,12 @@ test('a code with a cut-off name or no link still joins, and other text is refus
     assert.throws(() => decodeInviteLink(text), { code: 'notInviteLink' });
   }
 });
+
+test('the longest name is read whole, and nothing past it', () => {
+  const name = '🎻'.repeat(40);
+  const link = encodeInviteLink({ inviteCode, name }, { baseUrl: 'https://a.example' });
+  assert.deepEqual(decodeInviteLink(`${link}${'%CC%81%CC%A3'.repeat(1000)}%E`), {
+    inviteCode,
+    name,
+  });
+});
