@@ -20,6 +20,9 @@ const postgres = async (url, log) => new PostgresDialect({ pool: await openPool(
 async function migrate(db) {
   const provider = { getMigrations: async () => MIGRATIONS };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  // Kysely calls such a database corrupted, which might lead someone to delete it.
+  const [, unknown] = /previously executed migration (\S+) is missing/.exec(error?.message) ?? [];
+  if (unknown) throw new Error(`it is from a newer release (${unknown}), and was left as it is.`);
   if (error) throw error;
 }
 

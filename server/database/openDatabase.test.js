@@ -44,6 +44,6 @@ test('a database from a newer release is refused', async (t) => {
   const newer = `${FIRST_RELEASE} insert into kysely_migration values ('999-later', '2099-01-01');`;
   await assert.rejects(
     startTestServer(t, { env: { DATA_DIR: dataFolderWith(t, newer) } }),
-    /Cannot open the database.*999-later/,
+    /Cannot open the database.*newer release.*999-later/,
   );
 });
