@@ -55,6 +55,7 @@ export function withTimes(bands) {
     }
     const odd = (minute, other) =>
       minute !== null && minute !== other && (band.sure < 0.6 || minute % 5 > 0);
+    if (band.times.length > 2) missing.push('start', 'end');
     const doubts = [...missing, odd(start, ends[index - 1]) && 'start', odd(end, next) && 'end'];
     const sound = start !== null && (end === null || end > start);
     return sound

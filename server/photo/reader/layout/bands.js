@@ -2,10 +2,10 @@ import { groupBy, isBreakTitle } from '#core';
 import { around, height, midY, sharedY } from '../geometry.js';
 import { best, interpolate, longestChain, median, neighbours, runsOf } from '../numbers.js';
 import { readHeading } from '../words/times.js';
+import { says } from './gutter.js';
 import { inReadingOrder } from './reading.js';
 import { wallAfter, wallBefore, wallsAlong } from '../walls.js';
 
-const says = ({ times, period }) => times.length > 0 || period !== null;
 const timeCount = (labels) => labels.flatMap(({ times }) => times).length;
 
 /** Without lines between them, headings part where a period recurs or the times are complete. */

@@ -41,13 +41,19 @@ function splitAtTitles(cell) {
   const [first] = lines;
   const size = Math.min(width(first), height(first));
   const padding = first.y0 - cell.y0;
-  const starts = (a, b) =>
+  const afterGap = (a, b) => b.y0 - a.y1 > size * 2;
+  // A block may be full to its edge, but then the next title is bold and a little further off.
+  const inBold = (a, b, group) =>
+    group.length > 1 &&
+    b.stroke > a.stroke * 1.2 &&
+    midY(b) - midY(a) > (midY(a) - midY(group.at(-2))) * 1.15;
+  const starts = (a, b, group) =>
     padding < size * 1.2 &&
-    b.y0 - a.y1 > size * 2 &&
+    (afterGap(a, b) || inBold(a, b, group)) &&
     cell.y1 - b.y1 > size * 2 &&
     !b.stray &&
     Math.abs(b.stroke / first.stroke - 1) < 0.15;
-  const groups = runsOf(lines, (a, b) => !starts(a, b));
+  const groups = runsOf(lines, (...pair) => !starts(...pair));
   const tops = [...groups.map(([top]) => top.y0 - padding), cell.y1];
   return groups.map((group, i) => ({ ...cell, y0: tops[i], y1: tops[i + 1], lines: group }));
 }
@@ -72,10 +78,7 @@ export function placeOnRuler(cells, ruler, page) {
       const [start, end] = [cell.y0 - 1, cell.y1 + 1].map((y) =>
         roundMinute(ruler.minuteAt(y), slack),
       );
-      const doubts = [
-        start % 15 > 0 && start % 10 > 0 && 'start',
-        (end - start < 25 || end - start > 300) && 'end',
-      ];
+      const doubts = [start % 15 > 0 && 'start', (end - start < 25 || end - start > 300) && 'end'];
       return {
         ...cell,
         open: cell.lane,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { brief, emptyPage, lineAt, outline, stackAt } from '../testing/page.js';
+import { placeOnRuler } from './blocks.js';
 import { rowsOfPage } from './index.js';
 
 const yOf = (hour) => 100 + (hour - 9) * 120;
@@ -48,4 +49,36 @@ test('hour lines that show through a block do not end it', () => {
 test('times printed in a block win over its edges', () => {
   const blocks = [{ day: 2, from: 14, to: 15.5, texts: ['Ethics', '2:05 - 3:20pm'] }];
   assert.deepEqual(calendar(String, 14, blocks).map(brief), ['2 14:05-15:20 Ethics']);
+});
+
+test('hours may be shortened to "9a", "Noon" and "1p"', () => {
+  const short = (hour) => (hour === 12 ? 'Noon' : hour < 12 ? `${hour}a` : `${hour - 12}p`);
+  assert.deepEqual(calendar(short, 0, BLOCKS).map(brief), EXPECTED);
+});
+
+test('a bold title starts a new block where two of one colour touch', () => {
+  const texts = (title, y) => stackAt([[title, { stroke: 2.6 }], 'Room 12', 'Mr Evans'], 100, y);
+  const lane = { x0: 0, x1: 200 };
+  const lines = [...texts('Physics', 135), ...texts('Drama', 205)];
+  const cell = { ...lane, y0: 100, y1: 240, lane, open: lane, lines };
+  const ruler = {
+    minuteAt: (y) => 540 + ((y - 100) * 60) / 70,
+    step: 60,
+    pitch: 70,
+    top: 0,
+    bottom: 900,
+  };
+  assert.deepEqual(
+    placeOnRuler([cell], ruler).map(({ when }) => [when.start, when.end]),
+    [
+      [540, 600],
+      [600, 660],
+    ],
+  );
+});
+
+test('a bar of times heads the block under it', () => {
+  const bar = { day: 1, from: 9.5, to: 9.75, texts: ['9:30 - 10:45'] };
+  const rows = calendar((hour) => `${hour}:00`, 0, [bar, { ...BLOCKS[0], from: 9.75 }, BLOCKS[1]]);
+  assert.deepEqual(rows.map(brief), EXPECTED);
 });

@@ -1,7 +1,8 @@
 import { groupBy } from '#core';
 import { height, midX, midY, shared, width } from '../geometry.js';
-import { best } from '../numbers.js';
+import { best, runsOf } from '../numbers.js';
 import { wallAfter, wallBefore, wallsAcross, wallsAlong } from '../walls.js';
+import { isOnlyTimes } from '../words/times.js';
 
 /** A line drawn inside a card, such as one under its title, reaches neither of the card's sides. */
 function isInsideCard(wall, left, right) {
@@ -40,6 +41,19 @@ function cellAround(line, lane, { rules }) {
 const holds = (cell, line) =>
   midX(line) > cell.x0 && midX(line) < cell.x1 && midY(line) > cell.y0 && midY(line) < cell.y1;
 
+/** A bar that holds only a lesson's times is the head of the card below it. */
+function withTimeBarsJoined(cells) {
+  const isBar = ({ lines: [line, ...rest], ...box }) =>
+    !rest.length && isOnlyTimes(line.text) && height(box) < height(line) * 3;
+  const heads = (bar, cell, run) =>
+    run.length === 1 && isBar(bar) && Math.abs(cell.y0 - bar.y1) < height(bar) / 2;
+  return runsOf(cells, heads).map((run) => ({
+    ...run.at(-1),
+    y0: run[0].y0,
+    lines: run.flatMap(({ lines }) => lines),
+  }));
+}
+
 /**
  * Gathers the lines under the day headings into cells, top to bottom in each lane. A cell's `open`
  * stretch is how far it reaches sideways before a wall, which for a merged one is past its lane.
@@ -61,6 +75,6 @@ export function findCells(page, { lanes, top }) {
         cells.push({ ...cellAround(line, lane, page), lane, lines: [line] });
       }
     }
-    return cells.sort((a, b) => a.y0 - b.y0 || a.x0 - b.x0);
+    return withTimeBarsJoined(cells.sort((a, b) => a.y0 - b.y0 || a.x0 - b.x0));
   });
 }

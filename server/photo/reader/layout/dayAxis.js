@@ -6,10 +6,10 @@ import { wallsAlong } from '../walls.js';
 
 const inLine = (a, b) => sharedY(a, b) > Math.min(height(a), height(b)) * 0.3;
 
-/** Days in order and about evenly spaced. A Sunday that comes first counts as day 0. */
+/** Days in order and about evenly spaced. A weekend that comes first counts as days -1 and 0. */
 function orderedDays(row) {
   const options = row.flatMap((heading) =>
-    heading.day === 7 ? [{ ...heading, day: 0 }, heading] : [heading],
+    heading.day >= 6 ? [heading, { ...heading, day: heading.day - 7 }] : [heading],
   );
   const chain = longestChain(options, (a, b) => a.day < b.day && a.x1 <= b.x0 + 2);
   const pitches = neighbours(chain).map(([a, b]) => (midX(b) - midX(a)) / (b.day - a.day));
@@ -30,7 +30,7 @@ function withUnreadDays(headings, page) {
       (line.sure < 0.95 || line.text.length === 1) &&
       Math.abs(width(line) / width(headings.at(-1)) - 1) < 0.3);
   const all = [];
-  for (let day = Math.min(1, first); day <= (first ? 7 : 6); day++) {
+  for (let day = Math.min(1, first); day <= Math.min(1, first) + 6; day++) {
     const read = headings.find((heading) => heading.day === day);
     const line = linesNear(day).find((near) => inLine(near, strip) && isUnread(near, day));
     const x = placeOf(day);
@@ -75,23 +75,26 @@ export function lanesOf(headings, page) {
     ...inner,
     border(headings.at(-1).x1, right + pitch * 0.6, Math.max(right, headings.at(-1).x1)),
   ];
-  return neighbours(borders).map(([x0, x1], index) => ({ x0, x1, day: headings[index].day || 7 }));
+  return neighbours(borders).map(([x0, x1], index) => ({
+    x0,
+    x1,
+    day: ((headings[index].day + 6) % 7) + 1,
+  }));
 }
 
 /**
  * The likeliest row of day headings: the `lanes` below it, one for each day, the `top` of those,
- * and a `score` by which to compare it with the other way round.
+ * a `score` by which to compare it with the other way round, and whether it is `jumbled` with days
+ * that repeat or are out of order.
  */
 export function findDayAxis(page) {
   const named = page.lines
     .map((line) => ({ ...line, day: dayOfHeading(line) }))
     .filter(({ day }) => day)
     .sort((a, b) => a.x0 - b.x0);
-  const rows = named.map((seed) =>
-    orderedDays(
-      named.filter((other) => other === seed || (inLine(seed, other) && sharedX(seed, other) < 0)),
-    ),
-  );
+  const rowOf = (seed) =>
+    named.filter((other) => other === seed || (inLine(seed, other) && sharedX(seed, other) < 0));
+  const rows = named.map((seed) => orderedDays(rowOf(seed)));
   // A lone letter is weak evidence; of two tables, the larger is the one meant.
   const scoreOf = (row) =>
     sum(row.map(({ text }) => (/^[a-z]$/i.test(text) ? 0.7 : 1))) +
@@ -108,5 +111,6 @@ export function findDayAxis(page) {
     middle: median(found.map(midY)),
     score: scoreOf(found),
     guessed: found.length * 2 < headings.length,
+    jumbled: named.filter((other) => inLine(found[0], other)).length > found.length * 1.25,
   };
 }

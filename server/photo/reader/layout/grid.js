@@ -1,12 +1,14 @@
 import { isBreakTitle } from '#core';
-import { around, height, midX, midY, shared, sharedX, transpose, width } from '../geometry.js';
-import { median, runsOf, sum } from '../numbers.js';
-import { readHeading, timesIn } from '../words/times.js';
+import { around, height, midX, midY, shared, transpose, width } from '../geometry.js';
+import { runsOf } from '../numbers.js';
+import { timesIn } from '../words/times.js';
+import { withoutBadges } from './badges.js';
 import { findBands } from './bands.js';
 import { withTimes } from './bandTimes.js';
 import { placeOnRuler } from './blocks.js';
 import { findCells } from './cells.js';
 import { findDayAxis } from './dayAxis.js';
+import { findGutter } from './gutter.js';
 import { upright } from './reading.js';
 import { findRuler } from './ruler.js';
 import { commonWalls, placeInBands, unnumberedBands } from './slots.js';
@@ -19,39 +21,6 @@ const transposed = (page) => ({
   lines: page.lines.map((line) => ({ ...line, ...transpose(line), original: line })),
   transposed: true,
 });
-
-function readLabel(line) {
-  const headings = [line.text, ...line.others].map(readHeading);
-  const saying = ({ times, period }) => times.length || period !== null;
-  const trusted = line.sure > 0.9 && line.text.length > 1 ? headings.slice(0, 1) : headings;
-  const heading = trusted.find(saying) ?? headings[0];
-  const alike = trusted.filter(({ times }) => times.length === heading.times.length);
-  const times = heading.times.map((time, index) => ({
-    ...time,
-    also: alike.map((other) => other.times[index]),
-  }));
-  // An icon or a speck is easily taken for a digit.
-  const period = heading.bare && line.sure < 0.6 ? null : heading.period;
-  return { ...line, ...heading, times, period, bare: heading.bare && period !== null };
-}
-
-/** The headings of the time axis, which stand before the first day, or else after the last. */
-function findGutter(page, { lanes, middle }) {
-  const reach = Math.max(median(lanes.map(width)) * 2.2, 150);
-  const beside = (from, to) =>
-    page.lines
-      .filter((line) => midX(line) > from && midX(line) < to && midY(line) > middle)
-      .map(readLabel);
-  const before = beside(lanes[0].x0 - reach, lanes[0].x0);
-  const useful = before.some(({ times, period }) => times.length || period !== null);
-  const labels = useful ? before : beside(lanes.at(-1).x1, lanes.at(-1).x1 + reach / 2);
-  // Headings stand in columns; a number in a menu beside the table does not.
-  const saying = labels.filter(({ times, period }) => times.length || period !== null);
-  const peers = (label) =>
-    sum(saying.filter((other) => sharedX(label, other) > -4).map(({ sure }) => sure ** 2));
-  const most = Math.max(...saying.map(peers));
-  return labels.filter((label) => peers(label) > most * 0.3);
-}
 
 /** With no time axis at all, each lesson must print its own time; one starts at each such line. */
 function splitAtTimes(cell) {
@@ -125,7 +94,7 @@ export function gridEntries(page) {
     .filter(({ axis }) => axis)
     .sort((a, b) => b.axis.score - a.axis.score);
   for (const { view, axis } of views) {
-    const cells = placeCells(view, axis);
+    const cells = placeCells(withoutBadges(view, axis), axis);
     const entries = cells.map((cell) => {
       const lanes = lanesOf(cell, axis.lanes, cells);
       const { y0, y1 } = Number.isFinite(height(cell)) ? cell : around(cell.lines);
@@ -138,6 +107,7 @@ export function gridEntries(page) {
         days: lanes.map(({ day }) => day),
         when: cell.when,
         dayDoubted: axis.guessed,
+        listLike: view.transposed && axis.jumbled,
       };
     });
     if (entries.length) return entries;

@@ -50,8 +50,9 @@ const inWeekOrder = (a, b) =>
 export function rowsOfPage(page) {
   const [grid, list] = [gridEntries, listEntries].map((find) => lessonsOf(find(page)));
   // A grid with times in its cells also reads as a list, and a list's column of days as a poor grid.
-  const isGrid = usable(grid) >= Math.max(Math.min(4, usable(list)), usable(list) / 2);
-  const lessons = isGrid ? grid : list;
+  const fits = usable(grid) >= Math.max(Math.min(4, usable(list)), usable(list) / 2);
+  const isList = !fits || (grid[0]?.listLike && usable(list) >= 3);
+  const lessons = isList ? list : grid;
   return agreeOnTitles(lessons)
     .filter((lesson) => !isFiller(lesson, lessons))
     .flatMap((lesson) => rowsOf(lesson, page))

@@ -1,8 +1,9 @@
 import { around, height, midX, midY, sharedX } from '../geometry.js';
 import { best, median, neighbours, sum } from '../numbers.js';
-import { daysIn } from '../words/days.js';
+import { daysIn, withoutDays } from '../words/days.js';
 import { isRoom } from '../words/details.js';
 import { timesIn } from '../words/times.js';
+import { dayFinder, withEndsJoined } from './agenda.js';
 import { inReadingOrder } from './reading.js';
 import { isDays, isSchedule, meetingsIn, withPeriodsJoined } from './schedule.js';
 import { hasWallBetween, wallsAlong } from '../walls.js';
@@ -50,20 +51,18 @@ function gather(page, records, lines) {
 
 /** Reads a page as a list of courses, each with its days and times, or under a day's heading. */
 export function listEntries(page) {
-  const rows = inReadingOrder(page.lines).map((row) => withPeriodsJoined(row, page));
+  const rows = inReadingOrder(withEndsJoined(page.lines)).map((row) =>
+    withPeriodsJoined(row, page),
+  );
   const lines = rows.flat().filter(({ stray }) => !stray);
-  let heading = [];
+  const daysAt = dayFinder(rows, page.rules);
   const records = rows.flatMap((row) => {
-    const meetings = meetingsIn(row);
-    const named = row.filter(isDays);
-    if (named.length === 1 && named[0] === row[0]) heading = daysIn(row[0].text);
-    const dated = meetings.map((meeting) => ({
-      ...meeting,
-      days: meeting.days.length ? meeting.days : heading,
+    const box = around(row.filter(isSchedule));
+    const meetings = meetingsIn(row).map(({ days, when }) => ({
+      days: days.length ? days : daysAt(box),
+      when,
     }));
-    return dated.length
-      ? [{ meetings: dated, row, box: around(row.filter(isSchedule)), others: [] }]
-      : [];
+    return meetings.length ? [{ meetings, row, box, others: [] }] : [];
   });
   const dated = records.filter(({ meetings }) => meetings.some(({ days }) => days.length));
   if (dated.length < Math.max(2, records.length / 2)) return [];
@@ -81,12 +80,14 @@ export function listEntries(page) {
   return table.flatMap((record, index) => {
     const inColumn = (from, column) =>
       from.others.filter((line) => column && sharedX(line, column) > 0);
-    const inline = record.row.filter(
-      (line) =>
-        isSchedule(line) &&
-        !daysIn(line.text).length &&
-        wordiness({ text: timesIn(line.text).rest }) > 2,
-    );
+    const inline = record.row
+      .filter(isSchedule)
+      .map((line) => ({
+        ...line,
+        text: withoutDays(line.text),
+        dated: daysIn(line.text).length > 0,
+      }))
+      .filter(({ text }) => wordiness({ text: timesIn(text).rest }) > 2);
     // A second meeting is often printed on a line of its own under the first.
     const titled = table
       .slice(Math.max(0, index - 2), index + 3)
@@ -99,7 +100,8 @@ export function listEntries(page) {
             -Math.abs(midY(around(inColumn(other, titles))) - midY(record.box)) -
             (other.box.y0 > record.box.y0) * height(record.box),
         );
-    const own = inline.length ? inline : owner ? inColumn(owner, titles) : [];
+    // Words beside a day and a time are the room, unless the course has no other title.
+    const own = owner && inline.every(({ dated }) => dated) ? inColumn(owner, titles) : inline;
     const room =
       inColumn(record, rooms)[0] ??
       record.others.find(

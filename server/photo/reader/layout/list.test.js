@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { brief, emptyPage, lineAt } from '../testing/page.js';
+import { brief, emptyPage, lineAt, stackAt, tablePage } from '../testing/page.js';
 import { rowsOfPage } from './index.js';
 
 const read = (rows) =>
@@ -71,4 +71,81 @@ test('a course with a time and no day is an error row', () => {
     ['Music', 'Fri 9:00-10:00'],
   ]);
   assert.equal(rows.find(({ title }) => title === 'Drama').error, 'unreadableDay');
+});
+
+test('a column of days that repeat or are out of order is a list, not a grid', () => {
+  const rows = read([
+    ['曜日・時限', '授業科目名', '教員', '教室'],
+    ['月曜2限', '熱力学', '三浦誠', 'A301'],
+    ['火曜5限', '有機化学', '森健太', 'A301'],
+    ['水曜4限', '民法', '三浦誠', 'A302'],
+    ['火曜1限', '統計学', '森健太', 'A303'],
+  ]);
+  assert.deepEqual(rows.map(brief), [
+    '1 p2-2 熱力学',
+    '2 p1-1 統計学',
+    '2 p5-5 有機化学',
+    '3 p4-4 民法',
+  ]);
+});
+
+test('periods that follow on are one lesson, and days may be spelt out in full', () => {
+  assert.deepEqual(
+    read([
+      ['자료구조', '화5,화6'],
+      ['채플', '금2,금4'],
+    ]).map(brief),
+    ['2 p5-6 자료구조', '5 p2-2 채플', '5 p4-4 채플'],
+  );
+  assert.deepEqual(
+    read([
+      ['Ethics', 'Tuesday, Thursday', '10:00', '11:15'],
+      ['Latin', 'Friday', '09:30', '10:45'],
+    ]).map(brief),
+    ['2 10:00-11:15 Ethics', '4 10:00-11:15 Ethics', '5 09:30-10:45 Latin'],
+  );
+});
+
+test('a day in a merged cell names the lessons beside it, also those above its middle', () => {
+  const lessons = ['9:00-10:00', '10:00-11:00', '11:00-12:00'];
+  const day = (name, titles) =>
+    titles.map((title, index) => [index ? '^' : name, lessons[index], title]);
+  const rows = rowsOfPage(
+    tablePage([
+      ...day('Monday', ['Art', 'Latin', 'Music']),
+      ...day('Tuesday', ['Drama', 'Maths', 'Yoga']),
+    ]),
+  );
+  assert.deepEqual(
+    rows.map(({ day, title }) => `${day} ${title}`),
+    ['1 Art', '1 Latin', '1 Music', '2 Drama', '2 Maths', '2 Yoga'],
+  );
+});
+
+test('an agenda may date its headings, and print each end under its start', () => {
+  const lesson = (start, end, title, y) => [
+    ...stackAt([start, end], 40, y),
+    ...stackAt([title, 'Room 4'], 160, y),
+  ];
+  const lines = [
+    lineAt('Monday, 9 September', 100, 20),
+    ...lesson('09:00', '10:30', 'Latin', 80),
+    ...lesson('12:00', '13:30', 'Drama', 150),
+    lineAt('Tuesday, 10 September', 100, 220),
+    ...lesson('11:00', '12:00', 'Music', 280),
+  ];
+  assert.deepEqual(rowsOfPage({ ...emptyPage(), lines }).map(brief), [
+    '1 09:00-10:30 Latin',
+    '1 12:00-13:30 Drama',
+    '2 11:00-12:00 Music',
+  ]);
+});
+
+test('a title may share its line with the days and times', () => {
+  const rows = read([['Game Design - Mon/Wed 1:00-2:15 PM'], ['Art & Craft - Fri 9:00-10:15 AM']]);
+  assert.deepEqual(rows.map(brief), [
+    '1 13:00-14:15 Game Design',
+    '3 13:00-14:15 Game Design',
+    '5 09:00-10:15 Art & Craft',
+  ]);
 });

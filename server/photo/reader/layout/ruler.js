@@ -1,4 +1,4 @@
-import { midY } from '../geometry.js';
+import { around, height, midY, sharedX, sharedY } from '../geometry.js';
 import { best, interpolate, median, neighbours } from '../numbers.js';
 import { HALF_DAY } from './clock.js';
 import { wallsAcross, wallsAlong } from '../walls.js';
@@ -16,13 +16,20 @@ function onScaleOf(a, b, marks) {
   });
 }
 
+/** A period's number just above its time is part of the same heading. */
+const isStacked = (number, label) =>
+  label.times.length > 0 &&
+  sharedX(number, label) > 0 &&
+  sharedY(number, label) > -height(number) &&
+  number.y0 < label.y0;
+
 function evenMarks(labels) {
   const timed = labels.filter(({ times }) => times.length === 1);
   const hours = labels.filter(({ bare, period }) => bare && period <= 24);
   const marks = (timed.length >= 3 ? timed : hours)
     .map((label) => ({
       label,
-      y: midY(label),
+      y: midY(around([label, ...hours.filter((number) => isStacked(number, label))])),
       ...(label.times[0] ?? { minute: label.period * 60 }),
     }))
     .sort((a, b) => a.y - b.y);

@@ -28,8 +28,8 @@ function whenOf(text) {
 export const isSchedule = ({ text }) => Boolean(whenOf(text));
 export const isDays = (line) =>
   daysIn(line.text).length > 0 &&
-  /^[^\d]{1,16}$/.test(line.text) &&
-  (dayOfHeading(line) || daysIn(line.text).length > 1);
+  !isSchedule(line) &&
+  (dayOfHeading(line) || (/^\D{1,32}$/.test(line.text) && daysIn(line.text).length > 1));
 
 /** Where the list has a column of periods, a day and the number beside it are one schedule. */
 export function withPeriodsJoined(row, page) {
@@ -43,15 +43,30 @@ export function withPeriodsJoined(row, page) {
   }));
 }
 
+/** "화5,화6" is one lesson of two periods. */
+function withRunsJoined(meetings) {
+  const followsOn = (a, b) =>
+    `${a.days}` === `${b.days}` && a.when.period?.[1] + 1 === b.when.period?.[0];
+  return runsOf(meetings, followsOn).map(([first, ...rest]) =>
+    rest.length
+      ? {
+          ...first,
+          when: { ...first.when, period: [first.when.period[0], rest.at(-1).when.period[1]] },
+        }
+      : first,
+  );
+}
+
 /** The meetings that one row of a list names, each `{ days, when }`. */
 export function meetingsIn(row) {
   const lines = row.filter((line) => isSchedule(line) || isDays(line));
   const days = lines.filter((line) => !isSchedule(line)).flatMap(({ text }) => daysIn(text));
-  return lines
+  const meetings = lines
     .filter(isSchedule)
     .map(({ text }) => text.normalize('NFKC'))
     .join(' ')
     .split(NEXT_MEETING)
     .map((text) => ({ days: daysIn(text).length ? daysIn(text) : days, when: whenOf(text) }))
     .filter(({ when }) => when);
+  return withRunsJoined(meetings);
 }

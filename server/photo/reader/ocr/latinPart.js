@@ -29,3 +29,17 @@ export function latinPart(reading, ink) {
   if (!(x1 - x0 > 2)) return null;
   return { before, own: foreign[0], after, ink: crop(ink, { x0, x1, y0: 0, y1: ink.height }) };
 }
+
+/** The ink of a narrow last character, if a closely set Korean or Japanese reading ends before it. */
+export function unreadTail(reading, ink) {
+  const glyphs = inkedStretches(profiles(ink).columns);
+  if (reading.length < 2 || glyphs.length < 2 || !reading.every(isNative)) return null;
+  const [from, to] = glyphs.at(-1);
+  const pitch = from / reading.length;
+  const close = neighbours(glyphs.slice(0, -1)).every(
+    ([[, end], [start]]) => start - end < ink.height * 0.4,
+  );
+  const narrow = to - from > pitch * 0.4 && to - from < pitch * 0.9;
+  if (!close || !narrow || pitch < ink.height * 0.78) return null;
+  return crop(ink, { x0: from - 1, x1: ink.width, y0: 0, y1: ink.height });
+}

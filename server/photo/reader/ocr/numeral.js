@@ -1,6 +1,7 @@
 import { neighbours } from '../numbers.js';
 import { crop } from '../picture/cv.js';
 import { inkedStretches, profiles } from '../picture/ink.js';
+import { lettersOf, textOf } from './vote.js';
 
 const NUMERALS = ['Ⅰ', 'Ⅱ', 'Ⅲ'];
 
@@ -56,3 +57,25 @@ export function trailingNumeral(ink) {
     ink: crop(ink, { x0: 0, y0: 0, x1: end + 1, y1: size }),
   };
 }
+
+/** PaddleOCR makes "1" or "!" of the numeral in "Chemistry I", and miscounts its bars. */
+export function withBars(reading, ink) {
+  const bars = textOf(reading)
+    .match(/(?<=[A-Za-z][ -])[Il1!| ]+$/)?.[0]
+    .replaceAll(' ', '');
+  const numeral = bars && trailingNumeral(ink);
+  if (!numeral) return reading;
+  const own = reading.at(-bars.length);
+  if (own.text === '1' && own.sure > 0.97) return reading;
+  const read = [...numeral.text.normalize('NFKC')].map((text, index) => ({
+    text,
+    sure: 0.97,
+    spaced: own.spaced && !index,
+  }));
+  return [...reading.slice(0, -bars.length), ...read];
+}
+
+/** Whether PaddleOCR has `seen` a bar set close after the last kanji of a reading. */
+export const endsInBar = (reading, seen) =>
+  /^\p{sc=Han}[|!lI]$/u.test(lettersOf(seen.slice(-2))) &&
+  seen.at(-2).text === reading.at(-1)?.text;

@@ -1,8 +1,8 @@
 import { isAllLatin, leavesNothingOut } from './coverage.js';
 import { paddle, tesseract } from './firstLook.js';
 import { asKanji } from './kanji.js';
-import { latinPart } from './latinPart.js';
-import { trailingNumeral } from './numeral.js';
+import { latinPart, unreadTail } from './latinPart.js';
+import { endsInBar, trailingNumeral, withBars } from './numeral.js';
 import { readWithPaddle } from './paddle.js';
 import { withSpaces } from './spaces.js';
 import { readWithTesseract } from './tesseract.js';
@@ -34,7 +34,7 @@ async function readLatin(ink, effort) {
     if (looks.every((reading) => sureOf(reading) < 0.85) && effort.spend(ink))
       looks.push(await readWithPaddle(ink, look));
   }
-  return [withSpaces(consensus(looks), ink), ...looks];
+  return [withBars(withSpaces(consensus(looks), ink), ink), ...looks];
 }
 
 /** Puts right the Latin letters and digits in a Korean or Japanese reading. */
@@ -50,6 +50,14 @@ async function withLatin(reading, seen, ink) {
   const better = complete && isAllLatin(alone, part.ink, 0.6) && sureOf(alone) > sureOf(own) - 0.25;
   if (!better) return merged;
   return [...before, { ...alone[0], spaced: own[0].spaced }, ...alone.slice(1), ...after];
+}
+
+/** Both engines can pass over the level that ends "영어A" or "数学I". */
+async function withLevel(reading, seen, ink) {
+  if (endsInBar(reading, seen)) return [...reading, { text: 'Ⅰ', sure: 0.9 }];
+  const tail = unreadTail(reading, ink);
+  const alone = tail ? await readWithPaddle(tail) : [];
+  return /^[A-E]$/.test(lettersOf(alone)) && sureOf(alone) > 0.8 ? [...reading, ...alone] : reading;
 }
 
 /** The readings of a subject that ends in a Roman numeral, or `null` for any other line. */
@@ -94,15 +102,19 @@ export async function readInk(ink, script, effort) {
   const first = await tesseract[script](ink);
   const fills = first.length > ink.width / ink.height - 0.9;
   if (fills && sureOf(first) > CERTAIN && first.every(({ text }) => NATIVE.test(text)))
-    return [first];
+    return [await withLevel(first, kanji, ink)];
 
+  // Tesseract sees syllables in Latin words, but among digits one is likely a day or a building.
   const hasNative = first.some(({ text, sure }) => NATIVE.test(text) && sure > 0.93);
-  if (isAllLatin(seen, ink) && !hasNative) return readLatin(ink, effort);
+  const isWord = /^\D{5,}$/.test(lettersOf(seen));
+  if (isAllLatin(seen, ink) && (isWord || !hasNative)) return readLatin(ink, effort);
 
   const looks = await lookAgain(first, ink, script, effort);
   const voted = withPlaces(consensus(looks));
   const merged = await withLatin(script === 'ja' ? withKanjiFrom(voted, seen) : voted, seen, ink);
   const whole = kanji.length >= merged.length && kanji.length > ink.width / ink.height - 0.7;
   const paddleWins = whole && plain && sureOf(kanji) > Math.min(0.9, sureOf(merged) + 0.05);
-  return paddleWins ? [kanji, merged, ...looks] : [merged, ...looks, kanji];
+  return paddleWins
+    ? [kanji, merged, ...looks]
+    : [await withLevel(merged, kanji, ink), ...looks, kanji];
 }

@@ -77,7 +77,12 @@ const holds = (box, x, y) => x > box.x0 && x < box.x1 && y > box.y0 && y < box.y
 export function cutLines(picture, cores, rules) {
   const usual = median(cores.map((core) => height(core) + marginOf(core)));
   const lines = findPieces(picture, cores, rules)
-    .flatMap((piece) => cutOut(picture, piece, usual))
+    .flatMap(({ box, core }) => {
+      const cut = cutOut(picture, { box, core }, usual);
+      // A box that spills over a coloured badge takes the whole badge for ink.
+      const close = grow(core, marginOf(core) / 2, picture);
+      return cut.some(isBlot) ? cutOut(picture, { box: close, core }, usual) : cut;
+    })
     .filter((line) => !isBlot(line));
   const largestAt = (line) =>
     best(

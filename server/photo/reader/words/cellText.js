@@ -3,16 +3,19 @@ import { groupBy } from '#core';
 import { around, height, width } from '../geometry.js';
 import { inReadingOrder } from '../layout/reading.js';
 import { best, mean, neighbours } from '../numbers.js';
-import { isRoom, isTeacher, isVacant, splitDetail } from './details.js';
-import { isSubject } from './subjects.js';
+import { isRoom, isVacant, splitDetail, withoutLabel } from './details.js';
 import { timesIn } from './times.js';
-import { carriesOn, EAST_ASIAN, join } from './wrapping.js';
+import { hasRival, titleStart } from './titleLine.js';
+import { carriesOn, join } from './wrapping.js';
+
+/** A numeral that wraps to a line of its own reads as "1", but is too thin to have a flag. */
+const textOf = (line) => (line.text === '1' && width(line) < height(line) * 0.25 ? 'I' : line.text);
 
 function asOneLine(parts) {
   return {
     ...best(parts, width),
     ...around(parts),
-    text: join(parts.map(({ text }) => text)),
+    text: withoutLabel(join(parts.map(textOf))),
     sure: Math.min(...parts.map(({ sure }) => sure)),
     weak: parts.map(({ weak }) => weak).join(''),
     others: parts.length > 1 ? [] : parts[0].others,
@@ -23,31 +26,6 @@ const isWriting = ({ text, sure, stray }) =>
   /[\p{L}\d]/u.test(text) &&
   !/^[一ーニ二三xX]$/.test(text) &&
   sure > (stray ? 0.9 : text.length > 1 ? 0 : 0.6);
-
-/** A number, a room or a small line above a large one is not the title. */
-function titleStart(lines) {
-  const isMinor = (line, next) => {
-    const scale = height(line) / height(next);
-    const code =
-      !/\p{L}/u.test(line.text) ||
-      (/^\d/.test(line.text) && /[AP]M/.test(line.text)) ||
-      (/^[A-Z\d-]{5,}$/.test(line.text) &&
-        /\d{3}/.test(line.text) &&
-        EAST_ASIAN.test(next.text) &&
-        !isRoom(next.text) &&
-        !isTeacher(next.text));
-    const small =
-      scale < 0.6 || (scale < 0.75 && (line.stroke < next.stroke * 0.9 || isRoom(line.text)));
-    const speck = line.sure < 0.7 && isSubject(next.text) && next.sure > line.sure;
-    return (
-      code ||
-      ((!isSubject(line.text) || isRoom(line.text)) &&
-        /\p{L}/u.test(next.text) &&
-        ((small && next.sure > line.sure - 0.1) || speck))
-    );
-  };
-  return lines.findIndex((line, index) => !lines[index + 1] || !isMinor(line, lines[index + 1]));
-}
 
 /** The texts found under more than one other: a teacher's name goes with many subjects. */
 export function floatingTexts(cells) {
@@ -60,7 +38,7 @@ export function floatingTexts(cells) {
 
 /**
  * Sorts a cell's lines into the title, with wrapped lines rejoined, the room and any printed times.
- * `unclear` says that the title might have more or fewer lines. Gives `null` for an empty cell.
+ * `unclear` says that the title might have other lines. Gives `null` for an empty cell.
  */
 export function readCell(parts, box, floating = new Set()) {
   const all = inReadingOrder(parts.filter(isWriting)).map(asOneLine);
@@ -96,7 +74,8 @@ export function readCell(parts, box, floating = new Set()) {
     ),
     sure: Math.min(...title.map(({ sure }) => sure)),
     weak: title.map(({ weak }) => weak).join(''),
-    unclear: odds.some((likely) => likely > 0.35 && likely < 0.65),
+    unclear:
+      odds.some((likely) => likely > 0.35 && likely < 0.65) || hasRival(name, title[0], rest),
     location,
     locationSure: mean(
       lines.filter(({ text }) => location && text.includes(location)).map(({ sure }) => sure),

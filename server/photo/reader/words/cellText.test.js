@@ -41,3 +41,32 @@ test('teachers, rooms and codes in the same type are not part of the title', () 
 test('a dash, a number or a word for "free" is an empty cell', () => {
   for (const text of ['-', '12', 'Free', '공강', '未登録']) assert.equal(read([text]), null, text);
 });
+
+test('tags, labels, furigana and a code above a bold name are passed over', () => {
+  for (const [texts, title] of [
+    [['[전선]', '유체역학', 'CSE3996-01'], '유체역학'],
+    [['Subject: Latin', 'Teacher: A. Khan'], 'Latin'],
+    [[['おんがく', { size: 9 }], '音楽'], '音楽'],
+    [['CS465', ['Data Mining', { stroke: 2.6 }]], 'Data Mining'],
+    [['Seminar', ['Game Design', { stroke: 2.6 }]], 'Game Design'],
+    [['MA102 (L101)'], 'MA102'],
+  ]) {
+    assert.equal(read(texts, 200)[0], title);
+  }
+});
+
+test('a level that wraps to a line of its own stays in the title', () => {
+  assert.equal(read(['中国語初級', ['1', { size: 19 }]], 90)[0], '中国語初級1');
+  assert.equal(read(['線形代数学', ['1', { x0: 44, x1: 46 }]], 90)[0], '線形代数学I');
+});
+
+test('a title is unclear when another line looks more like one', () => {
+  const isUnclear = (texts) => readCell(stackAt(texts, 200, 60), { x0: 0, x1: 400 }).unclear;
+  assert.deepEqual(
+    [
+      ['CS465', 'Linear Algebra'],
+      ['CS465', 'Room 4'],
+    ].map(isUnclear),
+    [true, false],
+  );
+});

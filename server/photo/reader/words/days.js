@@ -56,3 +56,10 @@ export function daysIn(text) {
   const spans = /(?:day|mon|tue|wed|[월화수月火水])\s*(?:[-–~]|to)\s*\p{L}/iu.test(text);
   return spans && days.length === 2 && days[1] - days[0] > 2 ? range(...days) : [...new Set(days)];
 }
+
+/** A list entry's text without the days that it names in words. */
+export const withoutDays = (text) =>
+  text
+    .replace(ENGLISH_DAY, '')
+    .replace(EAST_ASIAN_DAYS, '')
+    .replace(/[\s/,&·–-]{2,}(?=\d|$)/g, ' ');

@@ -12,7 +12,7 @@ const ROOM = [
 
 const TEACHER = [
   /^(mr|mrs|ms|miss|dr|prof|professor|sir|mx|teacher|instructor|coach)\b|^(Mrs?|Ms|Dr|Prof)\.?[A-Z]|^[A-Z]\.\s?[A-Z][a-z]+|^[A-Z][a-z]+, [A-Z]\.?$/i,
-  /(선생님?|교수님?|강사|쌤|[가-힣]\s?T|先生|教授|講師)$/,
+  /(선생님?|교수님?|강사|쌤|[가-힣]\s?T|先生|教授|講師)$|^(担当|教員|담당|교수|강사)\S{0,2}\s?:/,
   /^[김이박최정강조윤장임한오서신권황안송류홍전고문손양배백허남노하곽성차주우구민유나진엄채원천방공현함변염여추도소석선설마길][가-힣]{1,2}(?<![론학법사어술와과의터링])[*]?$/,
   /^(佐藤|鈴木|高橋|田中|伊藤|渡辺|山本|中村|小林|加藤|吉田|山田|佐々木|山口|松本|井上|木村|斎藤|清水|山崎|池田|橋本|阿部|石川|山下|中島|石井|小川|前田|岡田|長谷川|藤田|後藤|近藤|村上|遠藤|青木|坂本)/,
 ];
@@ -37,5 +37,11 @@ export function splitDetail(text) {
   const [, title, detail] =
     text.match(/^(.*?\p{L}.*?)\s?(?:[([/@,]|\s[-–]\s|\s(?=Room\b))\s?([^()[\]]{3,})[)\]]?$/u) ?? [];
   const named = detail && (isRoom(detail) || isTeacher(detail)) && !isSubject(detail);
-  return named && !/^[A-Z]+[- ]?\d+$/.test(title) ? [title, detail] : [text];
+  // "CS101/CS102" names two courses, though the second could be a room.
+  const twoCodes = /^[A-Z]+[- ]?\d+$/.test(title) && !/[([@]/.test(text);
+  return named && !twoCodes ? [title, detail] : [text];
 }
+
+/** Drops the label from "Subject: Maths". */
+export const withoutLabel = (text) =>
+  text.replace(/^((subject|course|class|module|title|과목명?|科目名?)\s?:\s?|subject\s)(?=.)/i, '');

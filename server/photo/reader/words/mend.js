@@ -10,6 +10,8 @@ const stemless = (word) => word.toLowerCase().replaceAll('l', 'i');
 
 /** In small print "i" and "l" are the same stroke, whatever the model says. */
 function withTrueStems(word) {
+  const [, stem, bars] = word.match(/^(.*?)([Il]*)$/);
+  if (bars && ENGLISH.includes(stem)) return `${stem} ${'I'.repeat(bars.length)}`;
   const known = ENGLISH.find((other) => stemless(other) === stemless(word));
   return known && /[a-z]/.test(word) ? word[0] + known.slice(1) : word;
 }
@@ -18,7 +20,14 @@ function withTrueStems(word) {
 const withoutLookalikes = (title) =>
   title
     .replace(/^\((?![^(]*\))/, 'C')
+    .replace(/(?<=\p{sc=Han}|[가-힣])\s?[|!]\s?$/u, 'I')
+    .replace(/^\[(?!.*\])|(?<!\[.*)\]$/, '')
     .replace(/^[^\p{L}\d([【]+|[\s.,:;'"|_-]+$/gu, '')
+    .replace(/(?<=[가-힣])[.ㆍ](?=[가-힣])/g, '·')
+    .replace(/(?<=[ぁ-ヿ\p{sc=Han}])\.(?=[ぁ-ヿ\p{sc=Han}])/gu, '・')
+    .replace(/(?<=[学語習験])[則皿]$/, 'Ⅱ')
+    .replace(/(?<=Ⅲ)I$/, '')
+    .replace(/(?<=図)[HI]$/, '工')
     .replace(/(?<=[ァ-ヶ])[一-](?=[ァ-ヶ]|$)/g, 'ー')
     .replace(/(?<=フ)エ/g, 'ェ')
     .replace(/エ(?=[学作業芸])|(?<=図)エ/g, '工')
@@ -34,7 +43,7 @@ const withoutLookalikes = (title) =>
     .replace(/(?<=\s|\p{sc=Han}|[가-힣])(?:[Il|]{2,3}|[l|])$/u, (numeral) =>
       'I'.repeat(numeral.length),
     )
-    .replace(/(?<=[A-Z]{2})0(?=\d{4})|(?<=[A-Z])0(?=[A-Z]{2})/g, 'O')
+    .replace(/(?<=[A-Z]{2})0(?=\d{4})|(?<=^|[A-Z])0(?=[A-Z]{2})/g, 'O')
     .replace(/\(\s/g, '(')
     .replace(/[ㄱ-ㅣ]/g, '');
 

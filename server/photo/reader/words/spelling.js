@@ -4,6 +4,9 @@ import { best, sum } from '../numbers.js';
 import { mend } from './mend.js';
 import { isSubject, knownShare } from './subjects.js';
 
+// What OCR makes of a character that it does not know.
+const SCRAWL = /[!^|"`_=<>%{}\\]|一(?!般)|^[^(]*\)|\([^)]*$/;
+
 // Decomposed, a Hangul syllable differs from its look-alike by one letter, not by all of itself.
 const lettersOf = (title) => subjectKey(title).normalize('NFD');
 const apart = (a, b) => distance(lettersOf(a), lettersOf(b));
@@ -65,6 +68,7 @@ function isDoubtful(spelling, spellings) {
   const speck =
     group.length === 1 &&
     spellings.some((other) => other.group.length > 2 && same(other.title, title.slice(0, -1)));
+  if (SCRAWL.test(title)) return true;
   if (familiar) return sure < 0.6 || speck;
   const disputed = group.filter(({ others }) =>
     others.some((other) => !same(other, title) && apart(other, title) <= 2),

@@ -39,3 +39,21 @@ test('an unsure title is doubted, unless another cell surely reads the same', ()
   assert.deepEqual(doubts(cell('Zumba', 0.8), cell('Karate')), [true, false]);
   assert.deepEqual(doubts(cell('Zumba', 0.8), cell('Zumba')), [false, false]);
 });
+
+test('numerals, dots and zeros are put right by their neighbours', () => {
+  for (const [read, title] of [
+    ['화학|', '화학I'],
+    ['Physicsll', 'Physics II'],
+    ['微分積分学則', '微分積分学Ⅱ'],
+    ['健康.スポーツ', '健康・スポーツ'],
+    ['기술ㆍ가정', '기술·가정'],
+    ['영어]', '영어'],
+    ['0OAD', 'OOAD'],
+  ]) {
+    assert.deepEqual(titles(cell(read)), [title]);
+  }
+});
+
+test('scrawl is doubted, however surely it was read', () => {
+  assert.ok(agreeOnTitles([cell('과학^'), cell('과학^')]).every(({ doubted }) => doubted));
+});

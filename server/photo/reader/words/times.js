@@ -10,7 +10,9 @@ const TIME = new RegExp(
 );
 const TO = '\\s?(?:[-–—~〜]|to)\\s?';
 const PERIOD =
-  /^(?:제|第)?\s?(\d\d?)[\s.,]?(?:교시|[교고]\S?|時限目?|時間目|校時|講時|限目?|コマ|st|nd|rd|th)|^(?:period|lesson|slot|hour|lecture|session|class|block|per|pd|p|l)[\s.-]*(\d\d?)(?!\d)/;
+  /^(?:제|第)?\s?(\d\d?)[\s.,]?(?:교시|[교고]\S?|時限目?|時間[目日]|校時|講時|限目?|コマ|st|nd|rd|th)|^(?:period|lesson|slot|hour|lecture|session|class|block|per|pd|p|l)[\s.-]*(\d\d?)(?!\d)/;
+// Left in, "1-2限" would read as one o'clock to two.
+const DOUBLE_PERIOD = /^\d\d?\s?[-~・,.]\s?\d\d?\s?(?:교시|時限|講時|校時|限)/;
 const ROMAN = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x'];
 
 const tidy = (text) =>
@@ -55,9 +57,17 @@ export function timesIn(text) {
   return { times, rest: times.length ? plain.replace(printed, ' ').trim() : text };
 }
 
+export function isOnlyTimes(text) {
+  const { times, rest } = timesIn(text);
+  return times.length > 0 && !/[\p{L}\d]/u.test(rest);
+}
+
 /** What a heading on the time axis says: its `times`, its `period`, and if that is a `bare` number. */
 export function readHeading(text) {
-  const plain = tidy(text).trim();
+  // Calendars shorten their hours to "9a", "Noon" and "1p"; "1A" is half of a period.
+  const plain = tidy(text.replace(/(?<=\d[ap])$/, 'm').replace(/^noon$/i, '12pm'))
+    .replace(DOUBLE_PERIOD, '')
+    .trim();
   const named = plain.match(PERIOD);
   const numbered = plain.match(/^\(?(\d\d?)\)?\.?$|^(\d\d?)(?:\s?\(|\s)(?=\d\d?[:.]\d\d)/);
   const period = named ?? numbered;

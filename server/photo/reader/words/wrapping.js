@@ -51,7 +51,9 @@ export function carriesOn(lines, next, rest, { box, floating }) {
   if (lone && /\p{sc=Han}/u.test(next.text) && height(next) < height(line) * 0.84) return 0;
   if (lone && isSubject(title)) return full > 0.95 ? 0.7 : 0;
   if (lone) return full > 0.7 || title.length === 1 ? 1 : looksAlike(line, next) * 0.6;
-  if (title.endsWith('&') || next.text.startsWith('&')) return 1;
+  if (/^[1-4]$/.test(next.text) && EAST_ASIAN.test(title) && full > 0.95)
+    return looksAlike(line, next) ? 0.7 : 0.4;
+  if (title.endsWith('&') || /^&|^I$/.test(next.text)) return 1;
   const shouted =
     /^[A-Z\W]{4,}$/.test(title) && /[a-z]{3}/.test(next.text) && !isSubject(next.text);
   if (!looksAlike(line, next) || shouted) return 0;
@@ -59,6 +61,7 @@ export function carriesOn(lines, next, rest, { box, floating }) {
   if (/^\d\d$/.test(next.text) && /^[A-Z\W\d]+$/.test(title) && full > 0.85) return 0.8;
   if (isRoom(next.text) || isKind(next.text)) return 0;
   const native = EAST_ASIAN.test(title);
+  if (native && /^[A-Z]{2,}\d{3}/.test(next.text)) return 0;
   if (native && isSubject(title) && !isSubject(next.text))
     return full > 1 && next.text.length > 3 ? 0.4 : 0;
   const setApart = rest.some((other) => !looksAlike(line, other));
