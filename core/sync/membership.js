@@ -20,18 +20,18 @@ function hasMoreThan(snapshot, timetable) {
  * copy, and so does one that the snapshot replaces if it holds something that the server does not.
  * `copyIds` maps old ids to those of their copies.
  */
-export function followGroup(before, { uid, group, snapshot }, { newId, now }) {
+export function followGroup(before, { uid, group, snapshot }, context) {
   const isNew = snapshot && !before.some((timetable) => isReplicaOf(timetable, uid, group));
   const copyIds = {};
   const timetables = before.flatMap((timetable) => {
     const isReplaced = isNew && timetable.id === snapshot.id;
     if (isReplaced && !hasMoreThan(snapshot, timetable)) return [];
     if (!isReplaced && (!timetable.sync || isReplicaOf(timetable, uid, group))) return [timetable];
-    const copy = localCopyOf(timetable, { newId, now });
+    const copy = localCopyOf(timetable, context);
     copyIds[timetable.id] = copy.id;
     // Another tab may have made the copy already.
     return before.some(({ id }) => id === copy.id) ? [] : [copy];
   });
-  if (isNew) timetables.push(startReplica(snapshot, { uid, newId, now }));
+  if (isNew) timetables.push(startReplica(snapshot, { uid, ...context }));
   return { timetables: timetables.sort(byCreation), copyIds };
 }

@@ -94,9 +94,13 @@ export function rebaseReplica(base, mine, theirs) {
   return withOutbox(theirs.sync.revision > mine.sync.revision ? theirs : mine, outbox);
 }
 
-/** What stays on the device when the group is gone: everything shown, under new ids. */
-export function localCopyOf(timetable, { newId, now }) {
-  const copy = createTimetable(timetable, { newId, now });
+/**
+ * What stays on the device when the group is gone: everything shown, in the same order under new
+ * ids. The device's own reminders (`overrides`, by event id) become those of the events.
+ */
+export function localCopyOf(timetable, { newId, now, overrides = {} }) {
+  const shown = timetable.events.map((event) => ({ ...event, ...overrides[event.id] }));
+  const copy = createTimetable({ ...timetable, events: shown }, { newId, now });
   const id = timetable.sync?.copyId ?? copy.id;
   const events = copy.events.map((event) => ({ ...event, timetableId: id }));
   return { ...copy, id, createdAt: timetable.createdAt, events };

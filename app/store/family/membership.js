@@ -5,6 +5,7 @@ import { newId } from '../../util/newId';
 import { asUser } from '../account/asUser';
 import { accountHeard, groupHeard, selectUid } from '../account/slice';
 import { purchaseVerified, selectPurchased } from '../entitlement';
+import { timetableReplaced } from '../reminders/slice';
 import { settingsChanged } from '../settings';
 import { selectTimetable, timetablesSynced } from '../timetables';
 import { toastShown } from '../toast';
@@ -26,11 +27,18 @@ const takeGroup = (group) => async (dispatch, getState) => {
   const { timetables, copyIds } = followGroup(state.timetables, membership, {
     newId,
     now: new Date(),
+    overrides: state.reminders.overrides,
   });
   const [copiedId] = Object.keys(copyIds);
   if (snapshot || copiedId) {
     const activeId = state.settings.activeTimetableId;
     dispatch(timetablesSynced({ timetables, activate: copyIds[activeId] }));
+  }
+  for (const [originalId, copyId] of Object.entries(copyIds)) {
+    // A copy that another tab made has had its turn there.
+    if (selectTimetable(state, copyId)) continue;
+    const original = selectTimetable(state, originalId);
+    dispatch(timetableReplaced({ original, copy: selectTimetable(getState(), copyId) }));
   }
   dispatch(groupHeard(group));
   if (copiedId) {

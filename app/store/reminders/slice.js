@@ -66,6 +66,17 @@ export const slice = createSlice({
       else state.snoozes.push({ at, eventIds });
     },
 
+    /** `copy` has replaced `original`, with the same events in the same order under new ids. */
+    timetableReplaced(state, { payload: { original, copy } }) {
+      const newIds = new Map(original.events.map(({ id }, index) => [id, copy.events[index].id]));
+      const follow = (id) => newIds.get(id) ?? id;
+      for (const skip of state.skips) skip.eventId = follow(skip.eventId);
+      for (const snooze of state.snoozes) snooze.eventIds = snooze.eventIds.map(follow);
+      if (original.id in state.timetableSwitches) {
+        state.timetableSwitches[copy.id] = state.timetableSwitches[original.id];
+      }
+    },
+
     pastForgotten(state, { payload: { now, today } }) {
       dropWhere(state.skips, (skip) => skip.date < today);
       dropWhere(state.snoozes, (snooze) => snooze.at <= now);
@@ -82,5 +93,6 @@ export const {
   reminderSkipped,
   skipUndone,
   reminderSnoozed,
+  timetableReplaced,
   pastForgotten,
 } = slice.actions;
