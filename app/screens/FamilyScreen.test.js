@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { io } from 'socket.io-client';
+import { reminderOverridden, reminderSkipped } from '../store/reminders/slice';
 import { commitEdit, freshTimetable, selectActiveTimetable } from '../store/timetables';
 import { press, renderApp } from '../testing/renderApp';
 import { http } from '../util/http/client';
@@ -106,6 +107,38 @@ test('a refused edit is reported and undone, and the next one is still sent', as
   await waitFor(() => expect(shown().events).toEqual([event]));
   expect(socket.emitWithAck).toHaveBeenCalledTimes(2);
   expect(screen.queryByText('Pending sync')).toBeNull();
+});
+
+test('the copy kept by a removed member keeps this device’s reminder and skip', async () => {
+  const { store, shown } = await signedInMember();
+  const reminder = { reminderMode: 'custom', reminderMin: 45 };
+  await act(async () => {
+    store.dispatch(reminderOverridden({ eventIds: [MATHS.id], reminder }));
+    store.dispatch(reminderSkipped({ eventId: MATHS.id, date: '2999-01-07' }));
+  });
+  replies['/auth/account'].group = null;
+  await socket.receive('group:changed');
+  await waitFor(() => expect(shown().familyGroupId).toBeNull());
+  expect(shown().events).toMatchObject([reminder]);
+  expect(store.getState().reminders.skips).toEqual([
+    { eventId: shown().events[0].id, date: '2999-01-07' },
+  ]);
+});
+
+test('the recovery code is not left by Back without a question', async () => {
+  replies['/auth/signup'] = { token: 'secret', uid: ME.uid, recoveryCode: 'ABCD-EFGH' };
+  http.defaults.adapter = async ({ url }) => ({ status: 200, data: replies[url] });
+  const { navigate } = await renderApp();
+  await navigate('SignIn');
+  await press('Create an account');
+  fireEvent.changeText(screen.getByLabelText('Username'), ME.username);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');
+  await press('Create account');
+  await press('Back');
+  await press('Show the code again');
+  expect(screen.getByText('ABCD-EFGH')).toBeOnTheScreen();
+  await press('I have saved it');
+  expect(screen.queryByText('ABCD-EFGH')).toBeNull();
 });
 
 test('a 401 leads to sign-in, closes the socket and leaves the timetables alone', async () => {

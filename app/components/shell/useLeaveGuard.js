@@ -4,8 +4,11 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChoose } from '../../context/choices';
 
-/** Asks before a screen with unsaved changes is left. Call what it returns once they are saved. */
-export function useLeaveGuard(hasChanges) {
+/**
+ * Asks before a screen with unsaved changes is left, in the words under the key `words`. Call what
+ * it returns once they are saved.
+ */
+export function useLeaveGuard(hasChanges, words = 'leave') {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const choose = useChoose();
@@ -15,9 +18,9 @@ export function useLeaveGuard(hasChanges) {
     const mayLeave =
       isSaved.current ||
       (await choose({
-        title: t('leave.title'),
-        options: [{ value: true, label: t('leave.discard'), icon: Trash, danger: true }],
-        cancelLabel: t('leave.stay'),
+        title: t(`${words}.title`),
+        options: [{ value: true, label: t(`${words}.discard`), icon: Trash, danger: true }],
+        cancelLabel: t(`${words}.stay`),
       }));
     if (mayLeave) navigation.dispatch(data.action);
   });
