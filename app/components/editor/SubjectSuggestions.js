@@ -1,6 +1,7 @@
 import { pick, suggestSubjects } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { joinParts } from '../../util/joinParts';
 import Chip from '../ui/Chip';
 
 const MOST_SHOWN = 12;
@@ -22,7 +23,7 @@ export default function SubjectSuggestions({ events, form, onPick }) {
       contentContainerStyle={styles.chips}
     >
       {subjects.map((subject) => {
-        const label = [subject.title, subject.location].filter(Boolean).join(' · ');
+        const label = joinParts(subject.title, subject.location);
         return (
           <Chip
             key={subject.id}

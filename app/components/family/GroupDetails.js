@@ -8,7 +8,7 @@ import { useSelector } from 'react-redux';
 import { selectAccount } from '../../store/account/slice';
 import { regenerateInvite, removeMember } from '../../store/family/membership';
 import { selectIsOwner, selectSharedTimetable } from '../../store/family/selectors';
-import { joinParts } from '../../store/reminders/wording';
+import { joinParts } from '../../util/joinParts';
 import { APP_LINK_BASE, serverSettings } from '../../util/server';
 import Button from '../ui/Button';
 import IconButton from '../ui/IconButton';

@@ -10,7 +10,7 @@ import {
   selectRemindingTimetables,
   skipUndone,
 } from '../../store/reminders';
-import { joinParts } from '../../store/reminders/wording';
+import { joinParts } from '../../util/joinParts';
 import { formatDate, formatDay, formatTime } from '../../util/time/format';
 import Button from '../ui/Button';
 import ListRow from '../ui/ListRow';

@@ -6,13 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { RADIUS, TOUCH_SIZE, useTheme } from '../../context/theme';
 import { draftEdited } from '../../store/draft';
+import { joinParts } from '../../util/joinParts';
 import Checkbox from '../ui/Checkbox';
 import SwitchRow from '../ui/SwitchRow';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
 import PhotoCutout from './PhotoCutout';
 import RowNotes from './RowNotes';
-import { joinParts, notesOf, titleOf, whenOf } from './wording';
+import { notesOf, titleOf, whenOf } from './wording';
 
 const FILLS = { check: 'warningTint', fix: 'errorTint' };
 const ASKED_ABOVE = ['needsBells', 'needsLength', 'spelling'];

@@ -1,10 +1,9 @@
 import { LIMITS, cutText, isBreakTitle, isSharedQuestion } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
+import { joinParts } from '../../util/joinParts';
 import { formatDay, formatDayAndTimes, formatTime, formatTimes } from '../../util/time/format';
 
 const LONGEST_RAW = 160;
-
-export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
 
 export const titleOf = ({ title }) => title || i18n.t('review.row.noTitle');
 

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { GAP, RADIUS, useTheme } from '../../context/theme';
 import { settingsChanged } from '../../store/settings';
+import { joinParts } from '../../util/joinParts';
 import IconButton from '../ui/IconButton';
 import ListRow from '../ui/ListRow';
 import { useTimetableMenu } from './useTimetableMenu';
@@ -34,7 +35,7 @@ export default function TimetableRow({ timetable, isActive }) {
         icon={isActive ? CircleCheck : Circle}
         color={isActive ? 'primary' : 'onBackground'}
         label={name}
-        detail={facts.filter(Boolean).join(' · ')}
+        detail={joinParts(...facts)}
         onPress={() => dispatch(settingsChanged({ activeTimetableId: id }))}
         style={styles.main}
       />

@@ -2,6 +2,7 @@ import { textColorOn } from '@weekly-timetable/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { memo } from 'react';
 import { useTheme } from '../../context/theme';
+import { joinParts } from '../../util/joinParts';
 import { formatDayAndTimes, formatTimes } from '../../util/time/format';
 import { Frame, Mark } from './blockParts';
 import BlockText from './BlockText';
@@ -41,7 +42,7 @@ function EventBlock({
   const padding = isRoomy ? 6 : 2;
   const inset = overlaps ? EDGE + 1 : 0;
   const textWidth = width - 2 * padding - inset;
-  const details = [isRoomy && formatTimes(event), event.location].filter(Boolean).join(' · ');
+  const details = joinParts(isRoomy && formatTimes(event), event.location);
 
   const frame = {
     top,

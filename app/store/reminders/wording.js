@@ -1,4 +1,5 @@
 import { i18n } from '../../util/i18n';
+import { joinParts } from '../../util/joinParts';
 import { formatTime, formatTimes } from '../../util/time/format';
 
 // What an expanded notification has room for.
@@ -6,8 +7,6 @@ const LISTED_ITEMS = 4;
 const HOUR = 60;
 
 const t = i18n.getFixedT(null, null, 'reminders');
-
-export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
 
 function formatDuration(total) {
   const [hours, minutes] = [Math.floor(total / HOUR), total % HOUR];
