@@ -3,7 +3,7 @@ import { groupBy } from '#core';
 import { around, height, width } from '../geometry.js';
 import { inReadingOrder } from '../layout/reading.js';
 import { best, mean, neighbours } from '../numbers.js';
-import { isRoom, isVacant, splitDetail, withoutLabel } from './details.js';
+import { isRoom, isVacant, splitDetail, unbracketed, withoutLabel } from './details.js';
 import { timesIn } from './times.js';
 import { hasRival, titleStart } from './titleLine.js';
 import { carriesOn, join } from './wrapping.js';
@@ -62,7 +62,7 @@ export function readCell(parts, box, floating = new Set()) {
   }
   const details = [...rest, ...lines.slice(0, titleStart(lines))]
     .flatMap(({ text }) => text.split(/\s?[·•|]\s?/))
-    .map((text) => text.replace(/^\((.*)\)$/, '$1'));
+    .map(unbracketed);
 
   const withLine = (index, text) => join(title.map((line, i) => (i === index ? text : line.text)));
   const [name, ...inline] = splitDetail(withLine());

@@ -44,6 +44,7 @@ const withoutLookalikes = (title) =>
       'I'.repeat(numeral.length),
     )
     .replace(/(?<=[A-Z]{2})0(?=\d{4})|(?<=^|[A-Z])0(?=[A-Z]{2})/g, 'O')
+    .replace(/\bAl\b(?![ -][A-Z])/, 'AI')
     .replace(/\(\s/g, '(')
     .replace(/[ㄱ-ㅣ]/g, '');
 

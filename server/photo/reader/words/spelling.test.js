@@ -48,6 +48,7 @@ test('numerals, dots and zeros are put right by their neighbours', () => {
     ['健康.スポーツ', '健康・スポーツ'],
     ['기술ㆍ가정', '기술·가정'],
     ['영어]', '영어'],
+    ['Ethics in Al', 'Ethics in AI'],
     ['0OAD', 'OOAD'],
   ]) {
     assert.deepEqual(titles(cell(read)), [title]);

@@ -9,8 +9,13 @@ const TIME = new RegExp(
   'g',
 );
 const TO = '\\s?(?:[-–—~〜]|to)\\s?';
+// "1400-1515", but not the years "2020-2025".
+const WITHOUT_COLONS = /\b(0[6-9]|1\d)([0-5][05])\s?[-–~]\s?([01]\d|2[0-3])([0-5][05])\b/g;
 const PERIOD =
   /^(?:제|第)?\s?(\d\d?)[\s.,]?(?:교시|[교고]\S?|時限目?|時間[目日]|校時|講時|限目?|コマ|st|nd|rd|th)|^(?:period|lesson|slot|hour|lecture|session|class|block|per|pd|p|l)[\s.-]*(\d\d?)(?!\d)/;
+// The space in "1 08:00" is easily lost.
+const NUMBERED =
+  /^[#(]?(\d\d?)\)?\.?$|^#?(\d\d?)(?:(?:\s?\(|\s)(?=\d\d?[:.]\d\d)|(?=[012]\d:\d\d))/;
 // Left in, "1-2限" would read as one o'clock to two.
 const DOUBLE_PERIOD = /^\d\d?\s?[-~・,.]\s?\d\d?\s?(?:교시|時限|講時|校時|限)/;
 const ROMAN = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x'];
@@ -26,6 +31,7 @@ const tidy = (text) =>
 /** In a heading nothing but a time is expected, so colons may be lost and hours may stand bare. */
 const withColons = (text) =>
   text
+    .replace(/(?<=\d)h(?=\d\d)/g, ':')
     .replace(/(?<=\d)s|s(?=\d)/g, '5')
     .replace(/(?<![\d:.])([2-9])1([0-5][05])(?=\s?[ap]m)/g, '$1:$2')
     .replace(/(?<![\d:.])([01]?\d|2[0-3])([0-5][05])(?![\d:.])/g, '$1:$2')
@@ -46,7 +52,7 @@ function findTimes(text) {
  * half of the day it means.
  */
 export function timesIn(text) {
-  const plain = text.normalize('NFKC');
+  const plain = text.normalize('NFKC').replace(WITHOUT_COLONS, '$1:$2-$3:$4');
   const times = findTimes(
     tidy(plain).replace(new RegExp(`(?<![\\d:.])(\\d\\d?)(?=${TO}[\\d:]+\\s?[ap]m)`), '$1:00'),
   );
@@ -69,7 +75,7 @@ export function readHeading(text) {
     .replace(DOUBLE_PERIOD, '')
     .trim();
   const named = plain.match(PERIOD);
-  const numbered = plain.match(/^\(?(\d\d?)\)?\.?$|^(\d\d?)(?:\s?\(|\s)(?=\d\d?[:.]\d\d)/);
+  const numbered = plain.match(NUMBERED);
   const period = named ?? numbered;
   const times = findTimes(withColons(period ? plain.slice(period[0].length) : plain));
   const roman = ROMAN.indexOf(plain.replace(/[l|]/g, 'i')) + 1;

@@ -19,6 +19,8 @@ test('headings give their period and times, also as OCR garbles them', () => {
     ['0800', null, '08:00'],
     ['2120 PM', null, '14:20'],
     ['10:0010:5O', null, '10:00 10:50'],
+    ['#108:00-08:45', 1, '08:00 08:45'],
+    ['8h15 - 9h05', null, '08:15 09:05'],
     ['Lunch', null, ''],
   ]) {
     const heading = readHeading(text);
@@ -30,4 +32,11 @@ test('in a lesson, times are lifted out and room numbers are left alone', () => 
   const { times, rest } = timesIn('Yoga 9 - 10:30am');
   assert.deepEqual([clocks(times), rest], ['09:00 10:30', 'Yoga']);
   assert.deepEqual(timesIn('SSPA 1100'), { times: [], rest: 'SSPA 1100' });
+});
+
+test('a range may lack its colons, unless it is one of years', () => {
+  assert.deepEqual(
+    ['1400-1515', '2020-2025'].map((text) => clocks(timesIn(text).times)),
+    ['14:00 15:15', ''],
+  );
 });

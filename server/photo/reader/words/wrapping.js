@@ -1,6 +1,6 @@
 import { height, width } from '../geometry.js';
 import { colourGap } from '../numbers.js';
-import { isKind, isRoom, isTeacher } from './details.js';
+import { isKind, isRoom, isTeacher, splitDetail, unbracketed } from './details.js';
 import { isSubject, knownShare } from './subjects.js';
 
 export const EAST_ASIAN = /[가-힣ぁ-ヿ\p{sc=Han}]/u;
@@ -51,9 +51,10 @@ export function carriesOn(lines, next, rest, { box, floating }) {
   if (lone && /\p{sc=Han}/u.test(next.text) && height(next) < height(line) * 0.84) return 0;
   if (lone && isSubject(title)) return full > 0.95 ? 0.7 : 0;
   if (lone) return full > 0.7 || title.length === 1 ? 1 : looksAlike(line, next) * 0.6;
+  if (next.text === 'I' && EAST_ASIAN.test(title)) return 1;
   if (/^[1-4]$/.test(next.text) && EAST_ASIAN.test(title) && full > 0.95)
     return looksAlike(line, next) ? 0.7 : 0.4;
-  if (title.endsWith('&') || /^&|^I$/.test(next.text)) return 1;
+  if (title.endsWith('&') || next.text.startsWith('&')) return 1;
   const shouted =
     /^[A-Z\W]{4,}$/.test(title) && /[a-z]{3}/.test(next.text) && !isSubject(next.text);
   if (!looksAlike(line, next) || shouted) return 0;
@@ -65,7 +66,8 @@ export function carriesOn(lines, next, rest, { box, floating }) {
   if (native && isSubject(title) && !isSubject(next.text))
     return full > 1 && next.text.length > 3 ? 0.4 : 0;
   const setApart = rest.some((other) => !looksAlike(line, other));
-  if (isTeacher(next.text) && !isSubject(next.text))
+  const [person] = splitDetail(unbracketed(next.text));
+  if (isTeacher(person) && !isSubject(person))
     return next.text.length === 2 && title.length > 3 && full > 1 ? 0.6 : 0;
   if (/^\(.*\)$/.test(next.text)) return setApart ? 0.8 : 0.3;
   if (!native && isSubject(title) && /^[A-Z]{2,4}\d?$/.test(next.text)) return 0;
