@@ -30,7 +30,8 @@ async function findScript(lines, hint) {
   for (const { ink } of wide.toSorted(
     (a, b) => ((a.x0 * 7 + a.y0) % 31) - ((b.x0 * 7 + b.y0) % 31),
   )) {
-    if (sample.length === SAMPLE_SIZE || isAllLatin(await paddle(ink), ink)) continue;
+    // Blurred Latin is unsure too, and tells nothing about the other scripts.
+    if (sample.length === SAMPLE_SIZE || isAllLatin(await paddle(ink), ink, 0.6)) continue;
     sample.push(ink);
     // Tesseract has threads of its own, and so starts while the sample is still gathered.
     tesseract[scripts[0]](ink);
