@@ -4,6 +4,7 @@ import { agreeOnTitles } from '../words/spelling.js';
 import { gridEntries } from './grid.js';
 import { isFiller, lessonsOf } from './lessons.js';
 import { listEntries } from './list.js';
+import { withImplausibleDoubted } from './plausibility.js';
 
 const MOST_ROWS = 200;
 
@@ -33,7 +34,7 @@ function rowsOf(lesson, page) {
     raw: lesson.raw,
     box: lesson.box,
     textBox: grow(lesson.textBox, lesson.lineHeight / 3, page),
-    doubts: [...new Set(doubts.filter(Boolean))],
+    doubts: doubts.filter(Boolean),
   }));
 }
 
@@ -53,9 +54,10 @@ export function rowsOfPage(page) {
   const fits = usable(grid) >= Math.max(Math.min(4, usable(list)), usable(list) / 2);
   const isList = !fits || (grid[0]?.listLike && usable(list) >= 3);
   const lessons = isList ? list : grid;
-  return agreeOnTitles(lessons)
+  const rows = agreeOnTitles(lessons)
     .filter((lesson) => !isFiller(lesson, lessons))
     .flatMap((lesson) => rowsOf(lesson, page))
     .sort(inWeekOrder)
     .slice(0, MOST_ROWS);
+  return withImplausibleDoubted(rows);
 }

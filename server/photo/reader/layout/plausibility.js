@@ -1,0 +1,54 @@
+import { asEndMinute, groupBy, parseTime } from '#core';
+import { median } from '../numbers.js';
+import { isTeacher } from '../words/details.js';
+import { isSubject } from '../words/subjects.js';
+
+const USUAL_MINUTES = { least: 15, most: 200 };
+const LABEL_MARKS = /[:[\]【】^*_=|]/;
+const ENOUGH_TO_JUDGE = 9;
+const SUSPECT_SHARE = { teachers: 0.25, doubted: 0.35, oneTitle: 0.4 };
+
+const minutesOf = ({ start, end }) => end && asEndMinute(parseTime(end)) - parseTime(start);
+
+function isOddLength(minutes, typical) {
+  if (!minutes) return false;
+  return minutes < USUAL_MINUTES.least || minutes > Math.max(USUAL_MINUTES.most, typical * 1.5);
+}
+
+function clash(a, b) {
+  if (a === b || a.day !== b.day) return false;
+  if (a.end && b.end) return a.start < b.end && b.start < a.end;
+  return Boolean(a.period) && String(a.period) === String(b.period);
+}
+
+/** The titles that the page as a whole casts doubt on. A school subject speaks for itself. */
+function suspectTitles(rows) {
+  const byTitle = groupBy(rows, ({ title }) => title);
+  const unknown = [...byTitle.keys()].filter((title) => !isSubject(title));
+  const shareOf = (holds) => rows.filter(holds).length / rows.length;
+  const isMisread =
+    shareOf(({ title }) => unknown.includes(title) && isTeacher(title)) >= SUSPECT_SHARE.teachers ||
+    shareOf(({ doubts }) => doubts.includes('title')) >= SUSPECT_SHARE.doubted;
+  const isEverywhere = (title) =>
+    rows.length >= ENOUGH_TO_JUDGE &&
+    byTitle.get(title).length / rows.length > SUSPECT_SHARE.oneTitle;
+  return unknown.filter((title) => isMisread || isEverywhere(title) || LABEL_MARKS.test(title));
+}
+
+/**
+ * A layout that was misunderstood gives clearly read rows that make no sense as a week: teachers or
+ * labels for titles, two lessons at once, a lesson all afternoon. These are doubted too.
+ */
+export function withImplausibleDoubted(rows) {
+  const suspects = suspectTitles(rows);
+  const typical = median(rows.map(minutesOf).filter(Boolean));
+  return rows.map((row) => {
+    const doubts = [
+      ...row.doubts,
+      suspects.includes(row.title) && 'title',
+      rows.some((other) => clash(row, other)) && 'start',
+      isOddLength(minutesOf(row), typical) && 'end',
+    ];
+    return { ...row, doubts: [...new Set(doubts.filter(Boolean))] };
+  });
+}
