@@ -2,7 +2,7 @@ import fastq from 'fastq';
 import { Refusal } from '../http/errors.js';
 import { notAnImage } from './upload.js';
 
-/** Generous, because the first read also loads the models, and a timeout unloads them. */
+/** Generous, because a new worker also loads the models, and a timeout unloads them. */
 const READ_TIMEOUT_MS = 60_000;
 const WAITING_PER_READER = 8;
 
@@ -36,6 +36,5 @@ export function createReadQueue(reader, { log, timeoutMs = READ_TIMEOUT_MS }) {
       }
       return queue.push(job);
     },
-    close: () => reader.close(),
   };
 }

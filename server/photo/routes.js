@@ -50,13 +50,11 @@ function whileConnected(reply) {
 export default async function photoRoutes(server, { photoReader, photoTimeoutMs }) {
   const { db, settings, log } = server;
 
-  // The OCR models take much memory, so they are loaded for the first picture and not before.
-  let queue;
-  async function openQueue() {
-    const reader = photoReader ?? (await READERS[settings.photoReader]());
-    return createReadQueue(reader, { log, timeoutMs: photoTimeoutMs });
-  }
-  server.addHook('onClose', async () => (await queue)?.close());
+  const reader = photoReader ?? (await READERS[settings.photoReader]());
+  const queue = createReadQueue(reader, { log, timeoutMs: photoTimeoutMs });
+  // Loading the models takes seconds, which the first picture should not wait for.
+  server.addHook('onListen', async () => reader.warmUp?.());
+  server.addHook('onClose', () => reader.close());
 
   await server.register(multipart);
 
@@ -76,8 +74,7 @@ export default async function photoRoutes(server, { photoReader, photoTimeoutMs 
     };
     await checkQuota(db, claim);
 
-    queue ??= openQueue();
-    const rows = await (await queue).read({ image, lang, signal });
+    const rows = await queue.read({ image, lang, signal });
     if (rows.length === 0) {
       throw new Refusal(422, 'noTimetable', 'No timetable was found in the picture.');
     }

@@ -13,7 +13,7 @@ const FORK_OPTIONS = {
 };
 
 /**
- * Reads timetable pictures in workers, which start on first use. Callers keep to `concurrency`
+ * Reads timetable pictures in workers, which start on first use or on `warmUp`. Callers keep to `concurrency`
  * reads at once. A worker that fails or is aborted is ended and never used again. Workers are
  * processes, because ending a thread that is inside ONNX Runtime would abort the whole server.
  */
@@ -55,6 +55,7 @@ export function createOcrReader({ script = new URL('./worker.js', import.meta.ur
   return {
     concurrency: Math.max(1, Math.min(MOST_WORKERS, affordable)),
     read,
+    warmUp: () => void idle.add(start()),
     close: async () => workers.forEach(end),
   };
 }

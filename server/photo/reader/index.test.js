@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { createOcrReader } from './index.js';
@@ -19,6 +20,17 @@ test('a worker is kept from one read to the next, also past a file that is no pi
   const first = await reader.read(image);
   await assert.rejects(reader.read(Buffer.from('not a picture')), { code: 'notAnImage' });
   assert.deepEqual(await reader.read(image), first);
+});
+
+test('a worker that was started ahead takes the first read', async (t) => {
+  const reader = unreliableReader(t);
+  const started = [];
+  const note = ({ process: worker }) => started.push(worker);
+  subscribe('child_process', note);
+  t.after(() => unsubscribe('child_process', note));
+  reader.warmUp();
+  assert.equal(started.length, 1);
+  assert.deepEqual(await reader.read(image), [started[0].pid]);
 });
 
 for (const lang of ['throw', 'exit', 'hang']) {
