@@ -20,8 +20,9 @@ export default function TimetableShare({ timetable }) {
   const { copy, code, subjects, hasNotes } = prepareCopy(timetable, choices);
   // A link or reminder can open a screen above this one, which must end the brightness and sheets.
   const isFocused = useIsFocused();
-  // The controls wait one frame, so that the code is on the screen sooner.
-  const hasControls = useDeferredValue(true, false) && isFocused;
+  // All else waits one frame, so that the code is on the screen sooner.
+  const hasRest = useDeferredValue(true, false);
+  const hasControls = hasRest && isFocused;
   const count = copy.events.length;
   const obstacle = (!count && 'noneChosen') || (!code && 'tooLarge');
 
@@ -35,15 +36,19 @@ export default function TimetableShare({ timetable }) {
         />
       ) : null}
       {isFocused && !obstacle ? <BrightCode code={code} /> : null}
-      <View style={styles.words}>
-        <Text role="heading" size="heading" center>
-          {timetable.name}
-        </Text>
-        <Text size="small" color="muted" center>
-          {t('share.contents', { count })}
-        </Text>
-      </View>
-      {obstacle || serverSettings.publicUrl ? null : <Notice message={t('share.needsApp')} />}
+      {hasRest ? (
+        <View style={styles.words}>
+          <Text role="heading" size="heading" center>
+            {timetable.name}
+          </Text>
+          <Text size="small" color="muted" center>
+            {t('share.contents', { count })}
+          </Text>
+        </View>
+      ) : null}
+      {!hasRest || obstacle || serverSettings.publicUrl ? null : (
+        <Notice message={t('share.needsApp')} />
+      )}
       {hasControls ? (
         <ShareOptions
           subjects={subjects}
