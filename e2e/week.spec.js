@@ -103,6 +103,18 @@ test('a tap on an empty slot opens the editor at that day and hour', async ({ pa
   await expect(field(page, 'Start')).toHaveValue('12:00');
 });
 
+test('the keyboard cannot reach Week below an editor, and can once it is saved', async ({
+  page,
+}) => {
+  await openApp(page, { timetables: [sample('school-en-35')] });
+  const block = page.getByTestId('event-block').first();
+  const takesFocus = () => block.evaluate((node) => (node.focus(), node.matches(':focus')));
+  await block.click();
+  await expect.poll(takesFocus).toBe(false);
+  await button(page, 'Save').click();
+  await expect.poll(takesFocus).toBe(true);
+});
+
 test('an event saved for the evening is scrolled into view', async ({ page }) => {
   await page.clock.setFixedTime('2027-01-06T08:00');
   await openApp(page, { timetables: [sample('school-en-35')] });

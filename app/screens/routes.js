@@ -41,6 +41,9 @@ const HEADER = {
   headerShadowVisible: false,
 };
 
+// From our patch of the stack: in a browser Week stays painted below, so Save need not paint it anew.
+const OVER_WEEK = { keepsScreenBelow: true };
+
 const MENU = [
   { route: 'Week', icon: CalendarDays, labelKey: 'week.title' },
   { route: 'Timetables', icon: Layers, labelKey: 'timetables.title' },
@@ -85,8 +88,12 @@ export const RootStack = createNativeStackNavigator({
   screens: {
     Home: { screen: Home, linking: '', options: { headerShown: false } },
     // An id for each event, so that a reminder tapped during an edit opens its own editor.
-    EventEditor: { screen: EventEditorScreen, getId: ({ params }) => params.eventId ?? 'new' },
-    BulkEditor: BulkEditorScreen,
+    EventEditor: {
+      screen: EventEditorScreen,
+      options: OVER_WEEK,
+      getId: ({ params }) => params.eventId ?? 'new',
+    },
+    BulkEditor: { screen: BulkEditorScreen, options: OVER_WEEK },
     TimetableEditor: TimetableEditorScreen,
     ImportPreview: ImportPreviewScreen,
     PhotoImport: PhotoImportScreen,
