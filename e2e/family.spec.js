@@ -7,6 +7,7 @@ import {
   field,
   openApp,
   openFromMenu,
+  shown,
   storedTimetables,
 } from './support/app.js';
 import {
@@ -15,7 +16,6 @@ import {
   confirm,
   editEvent,
   newName,
-  shown,
   signUp,
   submitCredentials,
   test,

@@ -5,7 +5,7 @@ import { createServer, listen } from '../server/createServer.js';
 import { createSampleReader } from '../server/photo/sampleReader.js';
 import { readSettings } from '../server/settings.js';
 import { photoSender, readerThat } from '../server/testing/photos.js';
-import { blocks, button, field, openApp, openFromAddMenu } from './support/app.js';
+import { blocks, button, field, openApp, openFromAddMenu, shown } from './support/app.js';
 import { accessFaults } from './support/axe.js';
 import { choosePicture, readPhoto, timetablePicture } from './support/photo.js';
 import { expect, test as base } from './support/test.js';
@@ -30,8 +30,8 @@ const test = base.extend({
   },
 });
 
-const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
-const expectPreview = (page) => expect(shown(page, 'Sample Science')).toBeVisible();
+const firstShown = (page, text) => shown(page, text).first();
+const expectPreview = (page) => expect(firstShown(page, 'Sample Science')).toBeVisible();
 
 async function openPhotoImport(page, slices) {
   await openApp(page, { timetables: [{ name: 'School', events: [] }], ...slices });
@@ -56,20 +56,20 @@ test('acceptance 9: the fifth read succeeds, and the next attempt opens the Payw
   baseURL,
 }) => {
   await openPhotoImport(page, { photo: await installThatUsed(baseURL, 4) });
-  await expect(shown(page, '4/5 photo reads used · 1 left')).toBeVisible();
+  await expect(firstShown(page, '4/5 photo reads used · 1 left')).toBeVisible();
   await readPhoto(page);
   await expectPreview(page);
-  await expect(shown(page, '5/5 photo reads used · 0 left')).toBeVisible();
+  await expect(firstShown(page, '5/5 photo reads used · 0 left')).toBeVisible();
 
   await page.reload();
   await openFromAddMenu(page, 'Import from photo');
   await expect(button(page, 'Buy')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(shown(page, '5/5 photo reads used · 0 left')).toBeVisible();
+  await expect(firstShown(page, '5/5 photo reads used · 0 left')).toBeVisible();
 
   await button(page, 'Unlock 50 photo reads').click();
   await button(page, 'Buy').click();
-  await expect(shown(page, '5/50 photo reads used · 45 left')).toBeVisible();
+  await expect(firstShown(page, '5/50 photo reads used · 45 left')).toBeVisible();
 });
 
 test('when only the server knows of the limit, the picture waits out the Paywall', async ({
@@ -90,7 +90,7 @@ test('a buyer with no reads left sees "Limit reached" and can type instead', asy
   const photo = await installThatUsed(baseURL, 50, { receipt: 'local-test-receipt' });
   await openPhotoImport(page, { entitlement: BUYER, photo: { ...photo, used: 49 } });
   await readPhoto(page);
-  await expect(shown(page, 'Limit reached')).toBeVisible();
+  await expect(firstShown(page, 'Limit reached')).toBeVisible();
   await button(page, 'Type it in instead').click();
   await field(page, 'Title').fill('Piano');
   await button(page, 'Save').click();
@@ -193,8 +193,8 @@ test('"Reading…" shows the uses left, and Cancel stops the read uncounted', as
   reader.next.push(({ signal }) => (stopped = once(signal, 'abort')));
   await openPhotoImport(page);
   await readPhoto(page);
-  await expect(shown(page, 'Reading…')).toBeVisible();
-  await expect(shown(page, '0/5 photo reads used · 5 left')).toBeVisible();
+  await expect(firstShown(page, 'Reading…')).toBeVisible();
+  await expect(firstShown(page, '0/5 photo reads used · 5 left')).toBeVisible();
   await expect.poll(() => reader.images.length).toBe(1);
   await button(page, 'Cancel').click();
   await stopped;

@@ -1,5 +1,5 @@
 import { lesson } from '../core/reminders/testing/builders.js';
-import { addEvent, blocks, button, field, openApp, openFromMenu } from './support/app.js';
+import { addEvent, blocks, button, field, openApp, openFromMenu, shown } from './support/app.js';
 import { accessFaults } from './support/axe.js';
 import { expect, test } from './support/test.js';
 
@@ -7,7 +7,6 @@ test.use({ permissions: ['notifications'] });
 
 const term = { name: 'Term', events: [{ ...lesson('Maths', 2, '14:00'), location: 'M12' }] };
 const nextReminders = (page) => page.getByTestId('next-reminder');
-const shownText = (page, text) => page.getByText(text).filter({ visible: true });
 
 /** Opens the app at a time of January 2027, and records the browser's real notifications. */
 async function openAt(page, dayAndTime, stored) {
@@ -109,5 +108,5 @@ test('blocked notifications are said to be off', async ({ page, context }) => {
   await context.grantPermissions([]);
   await openAt(page, '05T09:00', { timetables: [term] });
   await blocks(page).click();
-  await expect(shownText(page, 'Notifications off in system settings')).toBeVisible();
+  await expect(shown(page, 'Notifications off in system settings')).toBeVisible();
 });

@@ -48,6 +48,7 @@ export const lessonsOf = ({ events }) =>
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const field = (page, label) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const shown = (page, text) => page.getByText(text).filter({ visible: true });
 // Week stays painted below an editor, where only its aria-hidden says that it is covered.
 export const blocks = (page) =>
   page.locator('[data-testid=event-block]:not([aria-hidden=true] *)').filter({ visible: true });

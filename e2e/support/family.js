@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { blocks, button, field, fillEvent, openApp, openFromMenu } from './app.js';
+import { blocks, button, field, fillEvent, openApp, openFromMenu, shown } from './app.js';
 import { PHONE } from './chromium.js';
 import { test as base, expect } from './test.js';
 
 export const PASSWORD = 'correct horse';
 export const newName = (role) => `${role}-${randomUUID().slice(0, 6)}`;
-export const shown = (page, text) => page.getByText(text).filter({ visible: true });
 export const block = (page, title) => blocks(page).filter({ hasText: title });
 
 export async function submitCredentials(page, action, username, password = PASSWORD) {
