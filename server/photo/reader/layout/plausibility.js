@@ -6,7 +6,7 @@ import { isSubject } from '../words/subjects.js';
 const USUAL_MINUTES = { least: 15, most: 200 };
 const LABEL_MARKS = /[:[\]【】^*_=|]/;
 const ENOUGH_TO_JUDGE = 9;
-const SUSPECT_SHARE = { teachers: 0.25, doubted: 0.35, oneTitle: 0.4 };
+const SUSPECT_SHARE = { teachers: 0.25, oneTitle: 0.4 };
 
 const minutesOf = ({ start, end }) => end && asEndMinute(parseTime(end)) - parseTime(start);
 
@@ -25,10 +25,8 @@ function clash(a, b) {
 function suspectTitles(rows) {
   const byTitle = groupBy(rows, ({ title }) => title);
   const unknown = [...byTitle.keys()].filter((title) => !isSubject(title));
-  const shareOf = (holds) => rows.filter(holds).length / rows.length;
-  const isMisread =
-    shareOf(({ title }) => unknown.includes(title) && isTeacher(title)) >= SUSPECT_SHARE.teachers ||
-    shareOf(({ doubts }) => doubts.includes('title')) >= SUSPECT_SHARE.doubted;
+  const teachers = rows.filter(({ title }) => unknown.includes(title) && isTeacher(title));
+  const isMisread = teachers.length / rows.length >= SUSPECT_SHARE.teachers;
   const isEverywhere = (title) =>
     rows.length >= ENOUGH_TO_JUDGE &&
     byTitle.get(title).length / rows.length > SUSPECT_SHARE.oneTitle;
