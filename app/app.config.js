@@ -13,7 +13,7 @@ const photosPermission = TEXTS.en.ios.NSPhotoLibraryUsageDescription;
 module.exports = {
   name: 'Weekly Timetable',
   slug: 'weekly-timetable',
-  version: '0.1.0',
+  version: '0.1.1',
   scheme: 'weeklytimetable',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
