@@ -13,9 +13,9 @@ const FORK_OPTIONS = {
 };
 
 /**
- * Reads timetable pictures in workers, which start on first use or on `warmUp`. Callers keep to `concurrency`
- * reads at once. A worker that fails or is aborted is ended and never used again. Workers are
- * processes, because ending a thread that is inside ONNX Runtime would abort the whole server.
+ * Reads timetable pictures in workers, which start on first use or on `warmUp`. Callers keep to
+ * `concurrency` reads at once. A worker that fails or is aborted is ended and never used again.
+ * Workers are processes, because ending a thread inside ONNX Runtime would abort the whole server.
  */
 export function createOcrReader({ script = new URL('./worker.js', import.meta.url) } = {}) {
   const workers = new Set();

@@ -1,4 +1,4 @@
-import { asEndMinute, groupBy, parseTime } from '#core';
+import { asEndMinute, eventsOverlap, groupBy, parseTime } from '#core';
 import { median } from '../numbers.js';
 import { isTeacher } from '../words/details.js';
 import { isSubject } from '../words/subjects.js';
@@ -8,7 +8,12 @@ const LABEL_MARKS = /[:[\]【】^*_=|]/;
 const ENOUGH_TO_JUDGE = 9;
 const SUSPECT_SHARE = { teachers: 0.25, oneTitle: 0.4 };
 
-const minutesOf = ({ start, end }) => end && asEndMinute(parseTime(end)) - parseTime(start);
+/** A row's place as an event has it. Without an end it has no `minutes`. */
+function placeOf({ day, period, start, end }) {
+  if (!end) return { day, period };
+  const [startMin, endMin] = [parseTime(start), asEndMinute(parseTime(end))];
+  return { day, period, startMin, endMin, minutes: endMin - startMin };
+}
 
 function isOddLength(minutes, typical) {
   if (!minutes) return false;
@@ -17,7 +22,7 @@ function isOddLength(minutes, typical) {
 
 function clash(a, b) {
   if (a === b || a.day !== b.day) return false;
-  if (a.end && b.end) return a.start < b.end && b.start < a.end;
+  if (a.endMin && b.endMin) return eventsOverlap(a, b);
   return Boolean(a.period) && String(a.period) === String(b.period);
 }
 
@@ -39,13 +44,15 @@ function suspectTitles(rows) {
  */
 export function withImplausibleDoubted(rows) {
   const suspects = suspectTitles(rows);
-  const typical = median(rows.map(minutesOf).filter(Boolean));
-  return rows.map((row) => {
+  const places = rows.map(placeOf);
+  const typical = median(places.map(({ minutes }) => minutes).filter(Boolean));
+  return rows.map((row, index) => {
+    const place = places[index];
     const doubts = [
       ...row.doubts,
       suspects.includes(row.title) && 'title',
-      rows.some((other) => clash(row, other)) && 'start',
-      isOddLength(minutesOf(row), typical) && 'end',
+      places.some((other) => clash(place, other)) && 'start',
+      isOddLength(place.minutes, typical) && 'end',
     ];
     return { ...row, doubts: [...new Set(doubts.filter(Boolean))] };
   });

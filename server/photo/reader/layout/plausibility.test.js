@@ -27,6 +27,14 @@ test('two lessons at once are doubted, with times or with periods', () => {
   assert.deepEqual(doubtsOf(untimed), ['start', 'start', '']);
 });
 
+test('a lesson that ends at midnight can clash too', () => {
+  const late = [
+    row('Maths', 0, { start: '22:00', end: '00:00' }),
+    row('Art', 0, { start: '23:00', end: '23:50' }),
+  ];
+  assert.deepEqual(doubtsOf(late), ['start', 'start']);
+});
+
 test('a lesson far longer than the rest is doubted', () => {
   assert.deepEqual(doubtsOf([...week('Maths', 'Art'), row('PE', 2, { end: '15:00' })]), [
     '',
