@@ -37,18 +37,18 @@ export default function TimetableShare({ timetable }) {
       ) : null}
       {isFocused && !obstacle ? <BrightCode code={code} /> : null}
       {hasRest ? (
-        <View style={styles.words}>
-          <Text role="heading" size="heading" center>
-            {timetable.name}
-          </Text>
-          <Text size="small" color="muted" center>
-            {t('share.contents', { count })}
-          </Text>
-        </View>
+        <>
+          <View style={styles.words}>
+            <Text role="heading" size="heading" center>
+              {timetable.name}
+            </Text>
+            <Text size="small" color="muted" center>
+              {t('share.contents', { count })}
+            </Text>
+          </View>
+          {obstacle || serverSettings.publicUrl ? null : <Notice message={t('share.needsApp')} />}
+        </>
       ) : null}
-      {!hasRest || obstacle || serverSettings.publicUrl ? null : (
-        <Notice message={t('share.needsApp')} />
-      )}
       {hasControls ? (
         <ShareOptions
           subjects={subjects}
