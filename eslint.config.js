@@ -4,12 +4,30 @@ import prettier from 'eslint-config-prettier/flat';
 import globals from 'globals';
 
 const APP_LAYERS = ['screens', 'components', 'context', 'store', 'util'];
+// A folder of components imports only those after it.
+const COMPONENT_FOLDERS = [
+  'shell',
+  'review',
+  'share',
+  'photo',
+  'settings',
+  'timetables',
+  'editor',
+  'today',
+  'reminders',
+  'family',
+  'widgets',
+  'week',
+  'common',
+  'ui',
+];
 const TESTS = ['**/*.test.js', '**/testing/**'];
 
 const zone = (target, from) => ({ target: `./${target}`, from: `./${from}` });
-const downwardOnly = APP_LAYERS.flatMap((layer, depth) =>
-  APP_LAYERS.slice(0, depth).map((above) => zone(`app/${layer}`, `app/${above}`)),
-);
+const downwardOnly = (parent, folders) =>
+  folders.flatMap((folder, depth) =>
+    folders.slice(0, depth).map((above) => zone(`${parent}/${folder}`, `${parent}/${above}`)),
+  );
 
 export default defineConfig([
   globalIgnores(['dist', 'test-results', 'app/.expo', 'app/android', 'app/ios']),
@@ -40,7 +58,8 @@ export default defineConfig([
             zone('core', 'server'),
             zone('app', 'server'),
             zone('server', 'app'),
-            ...downwardOnly,
+            ...downwardOnly('app', APP_LAYERS),
+            ...downwardOnly('app/components', COMPONENT_FOLDERS),
           ],
         },
       ],

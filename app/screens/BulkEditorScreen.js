@@ -8,7 +8,7 @@ import SeriesDays from '../components/editor/SeriesDays';
 import { useEditorActions } from '../components/editor/useEditorActions';
 import { useEventForm } from '../components/editor/useEventForm';
 import { useOpenedTimetable } from '../components/editor/useOpenedTimetable';
-import { useCommitEdit } from '../components/timetables/useCommitEdit';
+import { useCommitEdit } from '../components/common/useCommitEdit';
 import Button from '../components/ui/Button';
 import Screen from '../components/ui/Screen';
 import { useChoose } from '../context/choices';

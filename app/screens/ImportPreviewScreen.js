@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useNavigation } from '@react-navigation/native';
 import DraftReview from '../components/review/DraftReview';
-import { showWeek } from '../components/shell/showWeek';
+import { showWeek } from '../components/common/showWeek';
 import Button from '../components/ui/Button';
 import EmptyState from '../components/ui/EmptyState';
 import Screen from '../components/ui/Screen';

@@ -12,7 +12,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import ReminderObstacle from '../components/reminders/ReminderObstacle';
 import AccountRows from '../components/settings/AccountRows';
 import SettingChoice from '../components/settings/SettingChoice';
-import { useCommitEdit } from '../components/timetables/useCommitEdit';
+import { useCommitEdit } from '../components/common/useCommitEdit';
 import { useTimetableFiles } from '../components/timetables/useTimetableFiles';
 import ListRow from '../components/ui/ListRow';
 import Screen from '../components/ui/Screen';

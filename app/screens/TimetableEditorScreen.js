@@ -10,9 +10,9 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { useLeaveGuard } from '../components/shell/useLeaveGuard';
+import { useLeaveGuard } from '../components/common/useLeaveGuard';
 import HourStepper from '../components/timetables/HourStepper';
-import { useCommitEdit } from '../components/timetables/useCommitEdit';
+import { useCommitEdit } from '../components/common/useCommitEdit';
 import Button from '../components/ui/Button';
 import Screen from '../components/ui/Screen';
 import SwitchRow from '../components/ui/SwitchRow';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useChoose } from '../../context/choices';
-import { showWeek } from '../shell/showWeek';
-import { useCommitEdit } from '../timetables/useCommitEdit';
+import { showWeek } from '../common/showWeek';
+import { useCommitEdit } from '../common/useCommitEdit';
 
 /** How both editors end: by saving a change or deleting events, and returning to Week. */
 export function useEditorActions(timetable, editor) {

@@ -7,7 +7,7 @@ import {
   subjectKey,
 } from '@weekly-timetable/core';
 import { useCallback, useState } from 'react';
-import { useLeaveGuard } from '../shell/useLeaveGuard';
+import { useLeaveGuard } from '../common/useLeaveGuard';
 
 function withFields({ seriesId, ...changes }, fields) {
   // Typing over a suggested subject means another subject, which is not part of its series.

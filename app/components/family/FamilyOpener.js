@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { inviteHeld, selectAccount } from '../../store/account/slice';
 import { onIncomingLink } from '../../util/links/incomingLinks';
-import { useShowError } from '../shell/useShowError';
+import { useShowError } from '../common/useShowError';
 
 const INVITE_PATH = /^[^?#]*\/join\/?($|[?#]|%23)/;
 

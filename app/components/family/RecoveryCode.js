@@ -1,6 +1,6 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
-import { useLeaveGuard } from '../shell/useLeaveGuard';
+import { useLeaveGuard } from '../common/useLeaveGuard';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
 import Text from '../ui/Text';

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useChoose } from '../../context/choices';
 import { leaveGroup } from '../../store/family/membership';
 import { selectGroup, selectIsOwner } from '../../store/family/selectors';
-import { useShowError } from '../shell/useShowError';
+import { useShowError } from '../common/useShowError';
 
 /** `confirm(key, thunk, values)` asks in the words under `family.<key>`, and then runs the thunk. */
 export function useConfirm() {

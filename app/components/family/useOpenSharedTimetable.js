@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { showSharedTimetable } from '../../store/family/membership';
-import { showWeek } from '../shell/showWeek';
+import { showWeek } from '../common/showWeek';
 
 export function useOpenSharedTimetable() {
   const navigation = useNavigation();

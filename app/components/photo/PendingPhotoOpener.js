@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { resumePicking } from '../../store/photo';
 import { discardOldCopies } from '../../util/picture';
-import { useShowError } from '../shell/useShowError';
+import { useShowError } from '../common/useShowError';
 
 /** Android may end the app while the camera is open. This carries on with the photo at launch. */
 export default function PendingPhotoOpener() {

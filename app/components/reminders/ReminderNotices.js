@@ -10,7 +10,7 @@ import {
   selectShouldAsk,
 } from '../../store/reminders';
 import Notice from '../ui/Notice';
-import WeekPrompt from '../week/WeekPrompt';
+import WeekPrompt from '../common/WeekPrompt';
 
 /** Above the week: the reason for the permission prompt, or word that scheduling has failed. */
 function ReminderNotices() {

@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectWaitingDraft } from '../../store/draft';
-import WeekPrompt from '../week/WeekPrompt';
+import WeekPrompt from '../common/WeekPrompt';
 import { useDiscard } from './useDiscard';
 
 /** On Week, the way back to an import that was left unsaved. */

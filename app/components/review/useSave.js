@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'react-redux';
 import { saveDraft, selectReview } from '../../store/draft';
-import { showWeek } from '../shell/showWeek';
-import { useShowError } from '../shell/useShowError';
+import { showWeek } from '../common/showWeek';
+import { useShowError } from '../common/useShowError';
 
 /** Saves the draft as it stands and shows the week, or else the Paywall or the error. */
 export function useSave() {

@@ -7,7 +7,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { signOut } from '../../store/account/actions';
 import { selectPendingEdits } from '../../store/family/selectors';
 import { useConfirm } from '../family/useConfirm';
-import { useShowError } from '../shell/useShowError';
+import { useShowError } from '../common/useShowError';
 import ListRow from '../ui/ListRow';
 
 export default function AccountRows() {

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { toastShown } from '../../store/toast';
-import { useShowError } from '../shell/useShowError';
+import { useShowError } from '../common/useShowError';
 import ButtonRow from './ButtonRow';
 import ProjectorView from './ProjectorView';
 

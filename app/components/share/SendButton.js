@@ -4,7 +4,7 @@ import ImageIcon from 'lucide-react-native/icons/image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { handOverPicture } from '../../util/files/deviceFiles';
-import { useShowError } from '../shell/useShowError';
+import { useShowError } from '../common/useShowError';
 import { useTimetableFiles } from '../timetables/useTimetableFiles';
 import Button from '../ui/Button';
 import WeekPicture from './WeekPicture';

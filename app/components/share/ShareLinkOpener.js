@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDispatch } from 'react-redux';
 import { openSharedTimetable } from '../../store/share/openSharedTimetable';
 import { onIncomingLink } from '../../util/links/incomingLinks';
-import { useShowError } from '../shell/useShowError';
+import { useShowError } from '../common/useShowError';
 
 // Also with nothing after it: some apps drop a link's "#" part, or write the "#" as "%23".
 const SHARE_PATH = /^[^?#]*\/s\/?($|[?#]|%23)/;

@@ -7,7 +7,7 @@ import Button from '../ui/Button';
 import ListRow from '../ui/ListRow';
 import Sheet from '../ui/Sheet';
 import Text from '../ui/Text';
-import { useCloseOnNavigation } from './useCloseOnNavigation';
+import { useCloseOnNavigation } from '../common/useCloseOnNavigation';
 
 /** Shows the sheet behind `useChoose`. */
 export default function ChoicesProvider({ children }) {

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { saveNow, selectStorageStatus, setAsideDamaged } from '../../store/storage/status';
 import Notice from '../ui/Notice';
-import { useShowError } from './useShowError';
+import { useShowError } from '../common/useShowError';
 
 /** Stays under every screen for as long as something is unsaved or could not be read. */
 function StorageNotices() {

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { GAP, RADIUS, TOUCH_SIZE, useTheme } from '../../context/theme';
 import { selectToast, toastDismissed } from '../../store/toast';
-import { useCommitEdit } from '../timetables/useCommitEdit';
+import { useCommitEdit } from '../common/useCommitEdit';
 import { ADD_BUTTON_CLEARANCE } from '../ui/AddButton';
 import IconButton from '../ui/IconButton';
 import Tappable from '../ui/Tappable';

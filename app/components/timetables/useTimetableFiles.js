@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { openDraft } from '../../store/draft';
 import { pickExportFile, shareExportFile } from '../../util/files';
-import { useShowError } from '../shell/useShowError';
+import { useShowError } from '../common/useShowError';
 
 /** Export and import of JSON files. Failures are shown to the user. */
 export function useTimetableFiles() {

@@ -11,7 +11,7 @@ import { useChoose } from '../../context/choices';
 import { selectSharedTimetable } from '../../store/family/selectors';
 import { freshTimetable } from '../../store/timetables';
 import { useLeaveGroup } from '../family/useConfirm';
-import { useCommitEdit } from './useCommitEdit';
+import { useCommitEdit } from '../common/useCommitEdit';
 import { useTimetableFiles } from './useTimetableFiles';
 
 /** Returns the function that opens a timetable's menu and carries out the choice. */

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { selectActiveTimetable } from '../../store/timetables';
-import { usePreparedCode } from '../share/usePreparedCode';
 import IconButton from '../ui/IconButton';
 
 function ShareWeekButton() {
@@ -13,7 +12,6 @@ function ShareWeekButton() {
   const navigation = useNavigation();
   const store = useStore();
   const hasEvents = useSelector((state) => selectActiveTimetable(state)?.events.length > 0);
-  usePreparedCode();
   if (!hasEvents) return null;
 
   const open = () =>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { onIncomingLink } from '../../util/links/incomingLinks';
 import { WEEK_LINK } from '../../util/widgets/link';
-import { showWeek } from '../shell/showWeek';
+import { showWeek } from '../common/showWeek';
 
 /** Shows Week when a widget is tapped, wherever the app was left. */
 export default function WidgetOpener() {

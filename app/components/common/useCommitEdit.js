@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
 import { commitEdit } from '../../store/timetables';
 import { toastShown } from '../../store/toast';
-import { useShowError } from '../shell/useShowError';
+import { useShowError } from './useShowError';
 
 /**
  * `commit(edit, message?)` returns whether the edit was made. A message is shown with Undo. At the
