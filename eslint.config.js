@@ -7,7 +7,7 @@ const APP_LAYERS = ['screens', 'components', 'context', 'store', 'util'];
 // A folder of components imports only those after it.
 const COMPONENT_FOLDERS = [
   'shell',
-  'review',
+  'draft',
   'share',
   'photo',
   'settings',

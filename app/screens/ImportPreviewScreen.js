@@ -3,19 +3,19 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useNavigation } from '@react-navigation/native';
-import DraftReview from '../components/review/DraftReview';
+import DraftPreview from '../components/draft/DraftPreview';
 import { showWeek } from '../components/common/showWeek';
 import Button from '../components/ui/Button';
 import EmptyState from '../components/ui/EmptyState';
 import Screen from '../components/ui/Screen';
-import { draftClosed, resumeDraft, selectDraft, selectReview } from '../store/draft';
+import { draftClosed, resumeDraft, selectDraft, selectPreview } from '../store/draft';
 
 export default function ImportPreviewScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const draft = useSelector(selectDraft);
-  const review = useSelector(selectReview);
+  const preview = useSelector(selectPreview);
 
   useEffect(() => {
     dispatch(resumeDraft());
@@ -26,17 +26,18 @@ export default function ImportPreviewScreen() {
     showWeek(navigation);
   }
 
-  if (draft?.timetables.length) return <DraftReview key={draft.id} draft={draft} review={review} />;
+  if (draft?.timetables.length)
+    return <DraftPreview key={draft.id} draft={draft} preview={preview} />;
   // With no draft the screen is on its way out, after Save or Discard.
   return (
-    <Screen title={t('review.title')}>
+    <Screen title={t('draft.title')}>
       {draft ? (
         <EmptyState
           icon={FileQuestion}
-          title={t('review.empty.title')}
-          message={t('review.empty.message')}
+          title={t('draft.empty.title')}
+          message={t('draft.empty.message')}
         >
-          <Button label={t('review.empty.back')} onPress={leave} />
+          <Button label={t('draft.empty.back')} onPress={leave} />
         </EmptyState>
       ) : null}
     </Screen>

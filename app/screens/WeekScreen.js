@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import PendingSyncBadge from '../components/family/PendingSyncBadge';
 import ReminderNotices from '../components/reminders/ReminderNotices';
-import ResumeDraftNotice from '../components/review/ResumeDraftNotice';
+import ResumeDraftNotice from '../components/draft/ResumeDraftNotice';
 import NoTimetable from '../components/timetables/NoTimetable';
 import AddButton from '../components/ui/AddButton';
 import Screen from '../components/ui/Screen';

@@ -76,7 +76,7 @@ describe.each(LOOKS)('on %s', (_, timetable, settings, [width, height, fontScale
     const { visit, dispatch } = await open();
     await dispatch(addPhotoRows({ rows: ROWS, photo: PHOTO }));
     await visit('ImportPreview');
-    for (const opener of [/美術/, i18n.t('review.tools.addRow'), i18n.t('review.tools.bells')]) {
+    for (const opener of [/美術/, i18n.t('draft.tools.addRow'), i18n.t('draft.tools.bells')]) {
       await press(opener);
       await press(i18n.t('actions.close'));
     }

@@ -1,21 +1,21 @@
-import { editDraft } from './edits.js';
+import { correctDraft } from './corrections.js';
 
 // Drafts share their unchanged rows, so a long history is cheap and needs no limit.
 export const startHistory = (draft) => ({ past: [], draft, future: [] });
 
-export const recordEdit = ({ past, draft }, edit) => ({
+export const addCorrection = ({ past, draft }, edit) => ({
   past: [...past, draft],
-  draft: editDraft(draft, edit),
+  draft: correctDraft(draft, edit),
   future: [],
 });
 
-export function undoEdit(history) {
+export function undoCorrection(history) {
   const { past, draft, future } = history;
   if (!past.length) return history;
   return { past: past.slice(0, -1), draft: past.at(-1), future: [draft, ...future] };
 }
 
-export function redoEdit(history) {
+export function redoCorrection(history) {
   const { past, draft, future } = history;
   if (!future.length) return history;
   return { past: [...past, draft], draft: future[0], future: future.slice(1) };

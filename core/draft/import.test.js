@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { countingIds } from '../testing/arbitraries.js';
 import { NEW_INSTALL, deviceWith, edited, entriesOf, sampleTimetable } from '../testing/drafts.js';
 import { createDraft } from './create.js';
-import { reviewDraft } from './review.js';
+import { previewDraft } from './preview.js';
 import { planSave } from './save.js';
 
 const school = sampleTimetable('school-en-35');
@@ -28,10 +28,10 @@ test('a new install fills its empty timetable, under new ids and with series kep
 });
 
 test('the same events again are already there, and unchecked', () => {
-  const review = reviewDraft(draftOf(school), deviceWith(school));
-  assert.equal(review.target, 'active');
-  assert.equal(review.blocker, 'nothingChecked');
-  assert.ok(review.entries.every(({ kind, checked }) => kind === 'same' && !checked));
+  const preview = previewDraft(draftOf(school), deviceWith(school));
+  assert.equal(preview.target, 'active');
+  assert.equal(preview.blocker, 'nothingChecked');
+  assert.ok(preview.entries.every(({ kind, checked }) => kind === 'same' && !checked));
 });
 
 test('an updated code replaces what moved, with no clash between two swapped lessons', () => {
@@ -44,7 +44,7 @@ test('an updated code replaces what moved, with no clash between two swapped les
   ];
   const draft = draftOf({ ...school, events: [...events, ...rest] });
   const device = deviceWith(school);
-  assert.deepEqual(reviewDraft(draft, device).counts, {
+  assert.deepEqual(previewDraft(draft, device).counts, {
     ready: 3,
     check: 0,
     fix: 0,
@@ -63,7 +63,7 @@ test("a friend's timetable is new by default, and moves nothing when added to on
     events: [lesson('Maths', 1, 540), lesson('Art', 2, 540)],
   });
   const draft = draftOf({ name: 'Hers', events: [lesson('Maths', 3, 540), lesson('PE', 2, 570)] });
-  assert.equal(reviewDraft(draft, device).target, 'new');
+  assert.equal(previewDraft(draft, device).target, 'new');
   const [maths, pe] = entriesOf(edited(draft, { type: 'setTarget', target: 'active' }), device);
   assert.deepEqual([maths.kind, maths.replaces], ['changed', false]);
   assert.deepEqual([pe.doubts, pe.clash.title], [['clash'], 'Art']);
@@ -76,8 +76,11 @@ test('a backup leaves out deleted timetables, and starts with as many as fit', (
   assert.deepEqual([plan.change.fields.name, ...plan.create.map(({ name }) => name)], ['A', 'B']);
 
   const all = edited(draft, { type: 'setTimetable', index: 2, fields: { included: true } });
-  assert.equal(reviewDraft(all, NEW_INSTALL).needsPurchase, true);
-  assert.equal(reviewDraft(draft, { ...NEW_INSTALL, timetablesLeft: Infinity }).included.length, 3);
+  assert.equal(previewDraft(all, NEW_INSTALL).needsPurchase, true);
+  assert.equal(
+    previewDraft(draft, { ...NEW_INSTALL, timetablesLeft: Infinity }).included.length,
+    3,
+  );
 });
 
 test('an import that would pass 2,000 events in a timetable is blocked', () => {
@@ -85,7 +88,7 @@ test('an import that would pass 2,000 events in a timetable is blocked', () => {
   const device = deviceWith({ name: 'Full', events: many('Old', 1999) });
   const blockerFor = (count) => {
     const draft = draftOf({ name: 'More', events: many('New', count) });
-    return reviewDraft({ ...draft, target: 'active' }, device).blocker;
+    return previewDraft({ ...draft, target: 'active' }, device).blocker;
   };
   assert.deepEqual([blockerFor(1), blockerFor(2)], [null, 'tooManyEvents']);
 });

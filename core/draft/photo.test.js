@@ -5,7 +5,7 @@ import { NEW_INSTALL, deviceWith, edited, entriesOf, photoDraft, read } from '..
 import { toClockText } from '../timetable/week.js';
 import { BELL_PATTERNS, bellTimes, fitsInDay } from './bells.js';
 import { findDoubles } from './doubles.js';
-import { doubtedSubjects, nextProblem, reviewDraft } from './review.js';
+import { doubtedSubjects, nextProblem, previewDraft } from './preview.js';
 import { planSave } from './save.js';
 
 const times = ({ rows }) => rows.map((r) => `${toClockText(r.startMin)}-${toClockText(r.endMin)}`);
@@ -20,10 +20,10 @@ test('errors block Save until fixed or unchecked, doubts only ask, and lunch sta
     read('x'.repeat(61), 3, '09:00', '10:00', { error: 'unreadableDay' }),
     read('Lunch', 1, '12:00', '13:00'),
   ]);
-  const review = reviewDraft(draft, NEW_INSTALL);
-  assert.deepEqual(review.counts, { ready: 1, check: 1, fix: 2, waiting: 0, skipped: 1 });
+  const preview = previewDraft(draft, NEW_INSTALL);
+  assert.deepEqual(preview.counts, { ready: 1, check: 1, fix: 2, waiting: 0, skipped: 1 });
   assert.deepEqual(entriesOf(draft)[3].errors, ['title.tooLong', 'day.required']);
-  assert.equal(nextProblem(review).row.title, 'Music');
+  assert.equal(nextProblem(preview).row.title, 'Music');
   assert.throws(() => planSave(draft, NEW_INSTALL, countingIds()), { code: 'errors' });
 
   const fixed = edited(
@@ -96,7 +96,7 @@ test('a correction can reach its whole subject and period, and the subjects beco
     wholePeriod: true,
   });
   assert.deepEqual(times(fixed), ['09:00-09:50', '11:00-12:00', '09:00-09:50']);
-  assert.equal(reviewDraft(fixed, NEW_INSTALL).counts.ready, 3);
+  assert.equal(previewDraft(fixed, NEW_INSTALL).counts.ready, 3);
   const { add } = planSave(fixed, NEW_INSTALL, countingIds()).change;
   assert.equal(new Set(add.map((e) => `${e.title} ${e.color} ${e.seriesId}`)).size, 1);
 
@@ -192,7 +192,7 @@ test('a lesson added to a photo as 1:30 is asked about before Save', () => {
   const fields = { title: 'Art', day: 1, startMin: 90, endMin: 140 };
   const draft = edited(photoDraft([]), { type: 'addRow', timetable: 0, fields });
   assert.deepEqual(entriesOf(draft)[0].doubts, ['night']);
-  assert.equal(doubtedSubjects(reviewDraft(draft, NEW_INSTALL)).length, 1);
+  assert.equal(doubtedSubjects(previewDraft(draft, NEW_INSTALL)).length, 1);
   assert.deepEqual(entriesOf({ ...draft, source: 'file' })[0].doubts, []);
 });
 
@@ -204,7 +204,7 @@ test('doubted subjects come first and stay there, and one step renames and settl
     read('Drama', 4, '09:00', '10:00', { doubts: ['end'] }),
   ]);
   const doubted = (from) =>
-    doubtedSubjects(reviewDraft(draft, NEW_INSTALL), from).map((s) => s.ids);
+    doubtedSubjects(previewDraft(draft, NEW_INSTALL), from).map((s) => s.ids);
   assert.deepEqual(doubted(), [['row-1'], ['row-3']]);
   assert.deepEqual(doubted('row-3'), [['row-3'], ['row-1']]);
 
@@ -213,7 +213,7 @@ test('doubted subjects come first and stay there, and one step renames and settl
     renames: [{ ids: ['row-1', 'row-2'], title: 'Maths' }],
     seen: { 'row-1': ['title'], 'row-3': ['endMin'] },
   });
-  const { subjects, counts } = reviewDraft(confirmed, NEW_INSTALL);
+  const { subjects, counts } = previewDraft(confirmed, NEW_INSTALL);
   assert.deepEqual(
     subjects.map(({ title }) => title),
     ['Maths', 'Drama', 'Art'],
@@ -223,9 +223,9 @@ test('doubted subjects come first and stay there, and one step renames and settl
 
 test('an edit leaves the other subjects as the very objects that they were', () => {
   const draft = photoDraft([read('Art', 1, '09:00', '10:00'), read('PE', 2, '09:00', '10:00')]);
-  const before = reviewDraft(draft, NEW_INSTALL).subjects;
+  const before = previewDraft(draft, NEW_INSTALL).subjects;
   const unchecked = edited(draft, { type: 'check', ids: ['row-1'], checked: false });
-  const after = reviewDraft(unchecked, NEW_INSTALL).subjects;
+  const after = previewDraft(unchecked, NEW_INSTALL).subjects;
   assert.equal(after[0], before[0]);
   assert.equal(after[1].entries[0].state, 'skipped');
 });

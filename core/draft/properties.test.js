@@ -10,8 +10,8 @@ import { toClockText } from '../timetable/week.js';
 import { BELL_PATTERNS } from './bells.js';
 import { createDraft } from './create.js';
 import { findDoubles } from './doubles.js';
-import { recordEdit, redoEdit, startHistory, undoEdit } from './history.js';
-import { reviewDraft } from './review.js';
+import { addCorrection, redoCorrection, startHistory, undoCorrection } from './history.js';
+import { previewDraft } from './preview.js';
 import { planSave } from './save.js';
 
 const title = fc.constantFrom('Maths', 'Math5', 'English', '수학', 'Lunch', '', 'x'.repeat(61));
@@ -70,7 +70,7 @@ const anyCase = fc.oneof(
 const anyEdits = fc.array(anyEdit, { maxLength: 15 });
 const run = (draft, edits) =>
   edits.reduce(
-    (history, next) => recordEdit(history, aimed(next, history.draft)),
+    (history, next) => addCorrection(history, aimed(next, history.draft)),
     startHistory(draft),
   );
 const lessons = (events, keys) => events.map((event) => JSON.stringify(pick(event, keys))).sort();
@@ -79,14 +79,14 @@ test('after any edits, Save writes exactly the checked rows, and all are valid',
   const property = fc.property(anyCase, anyEdits, ([first, own], edits) => {
     const device = deviceWith(own);
     let history = run(first, edits);
-    const broken = reviewDraft(history.draft, device).entries.filter(
+    const broken = previewDraft(history.draft, device).entries.filter(
       (e) => e.checked && e.errors.length,
     );
     if (broken.length) assert.throws(() => planSave(history.draft, device, countingIds()));
     const ids = broken.map(({ row }) => row.id);
-    history = recordEdit(history, { type: 'check', ids, checked: false });
+    history = addCorrection(history, { type: 'check', ids, checked: false });
 
-    const { entries, staying, blocker } = reviewDraft(history.draft, device);
+    const { entries, staying, blocker } = previewDraft(history.draft, device);
     const checked = entries.filter((entry) => entry.checked);
     if (!checked.length) return assert.equal(blocker, 'nothingChecked');
     const { change, create } = planSave(history.draft, device, countingIds());
@@ -110,9 +110,9 @@ test('undoing everything gives back the first draft, and redoing it the last', (
   const property = fc.property(anyCase, anyEdits, ([first], edits) => {
     const untouched = JSON.stringify(first);
     const last = run(first, edits);
-    const undone = edits.reduce(undoEdit, last);
+    const undone = edits.reduce(undoCorrection, last);
     assert.equal(JSON.stringify(undone.draft), untouched);
-    assert.deepEqual(edits.reduce(redoEdit, undone), last);
+    assert.deepEqual(edits.reduce(redoCorrection, undone), last);
   });
   fc.assert(property, SEEDED);
 });

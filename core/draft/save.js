@@ -3,7 +3,7 @@ import { CodedError } from '../errors.js';
 import { subjectKey } from '../text.js';
 import { copyEvents } from '../timetable/create.js';
 import { EVENT_FIELDS, TIMETABLE_FIELDS, eventSchema } from '../timetable/schema.js';
-import { reviewDraft } from './review.js';
+import { previewDraft } from './preview.js';
 
 function toEvent(row, source) {
   const subject = `subject ${subjectKey(row.title)}`;
@@ -24,7 +24,7 @@ const toUpdate = ({ row, event }) => ({
  * Throws, and so writes nothing, while anything blocks it.
  */
 export function planSave(draft, device, newId) {
-  const { blocker, entries, included, target, counts } = reviewDraft(draft, device);
+  const { blocker, entries, included, target, counts } = previewDraft(draft, device);
   if (blocker) throw new CodedError(blocker);
   const checked = entries.filter((entry) => entry.checked);
   const update = checked.filter(({ replaces }) => replaces).map(toUpdate);

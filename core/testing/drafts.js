@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { appendPhotoRows, createDraft } from '../draft/create.js';
-import { editDraft } from '../draft/edits.js';
-import { reviewDraft } from '../draft/review.js';
+import { correctDraft } from '../draft/corrections.js';
+import { previewDraft } from '../draft/preview.js';
 import { createTimetable } from '../timetable/create.js';
 import { readExport } from '../timetable/exportFile.js';
 import { countingIds } from './arbitraries.js';
@@ -28,9 +28,9 @@ export const photoDraft = (rows) =>
     photoId: 'photo-1',
   });
 
-export const edited = (draft, ...edits) => edits.reduce(editDraft, draft);
+export const edited = (draft, ...edits) => edits.reduce(correctDraft, draft);
 
 export const entriesOf = (draft, device = NEW_INSTALL) => {
-  const byId = new Map(reviewDraft(draft, device).entries.map((entry) => [entry.row.id, entry]));
+  const byId = new Map(previewDraft(draft, device).entries.map((entry) => [entry.row.id, entry]));
   return draft.rows.map(({ id }) => byId.get(id));
 };

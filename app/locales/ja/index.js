@@ -4,7 +4,7 @@ import family from './family.json';
 import paywall from './paywall.json';
 import photo from './photo.json';
 import reminders from './reminders.json';
-import review from './review.json';
+import draft from './draft.json';
 import settings from './settings.json';
 import share from './share.json';
 import timetables from './timetables.json';
@@ -19,7 +19,7 @@ export default {
     paywall,
     photo,
     reminders,
-    review,
+    draft,
     settings,
     share,
     timetables,

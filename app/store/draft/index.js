@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { appendPhotoRows, createDraft, planSave, reviewDraft } from '@weekly-timetable/core';
+import { appendPhotoRows, createDraft, planSave, previewDraft } from '@weekly-timetable/core';
 import { LANGUAGES, i18n } from '../../util/i18n';
 import { newId } from '../../util/newId';
 import {
@@ -13,7 +13,7 @@ import { storedSchema } from './schema';
 import { slice } from './slice';
 
 const { draftOpened, photoHeld } = slice.actions;
-export const { draftEdited, draftUndone, draftRedone, draftClosed } = slice.actions;
+export const { draftCorrected, draftUndone, draftRedone, draftClosed } = slice.actions;
 
 export const selectDraftHistory = (state) => state.draft.history;
 export const selectDraft = (state) => state.draft.history?.draft;
@@ -35,9 +35,9 @@ export const selectDevice = createSelector(
   }),
 );
 
-export const selectReview = createSelector(
+export const selectPreview = createSelector(
   [selectDraft, selectDevice],
-  (draft, device) => draft && reviewDraft(draft, device),
+  (draft, device) => draft && previewDraft(draft, device),
 );
 
 /** `source` is 'file' or 'qr'; `timetables` are as `readExport` gives them. */
@@ -53,9 +53,9 @@ export const addPhotoRows =
     const reading = { rows, photoId: newId(), knownEvents };
     if (join && selectWaitingDraft(getState())?.source === 'photo') {
       dispatch(resumeDraft());
-      dispatch(draftEdited({ type: 'addPhoto', ...reading }));
+      dispatch(draftCorrected({ type: 'addPhoto', ...reading }));
     } else {
-      const timetables = [{ name: i18n.t('review.photoName') }];
+      const timetables = [{ name: i18n.t('draft.photoName') }];
       const empty = createDraft({ source: 'photo', timetables });
       dispatch(draftOpened({ ...appendPhotoRows(empty, reading), id: newId() }));
     }
@@ -71,8 +71,8 @@ export const resumeDraft = () => (dispatch, getState) => {
 const describeSave = (plan) =>
   ['added', 'replaced', 'skipped']
     .filter((outcome) => plan[outcome] || (outcome === 'added' && !plan.replaced))
-    .map((outcome) => i18n.t(`review.saved.${outcome}`, { number: plan[outcome] }))
-    .join(i18n.t('review.saved.separator'));
+    .map((outcome) => i18n.t(`draft.saved.${outcome}`, { number: plan[outcome] }))
+    .join(i18n.t('draft.saved.separator'));
 
 /** Saves the open draft whole, or throws a coded error and changes nothing. */
 export const saveDraft = () => (dispatch, getState) => {

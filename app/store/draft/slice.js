@@ -1,5 +1,10 @@
 import { createSlice, original } from '@reduxjs/toolkit';
-import { recordEdit, redoEdit, startHistory, undoEdit } from '@weekly-timetable/core';
+import {
+  addCorrection,
+  redoCorrection,
+  startHistory,
+  undoCorrection,
+} from '@weekly-timetable/core';
 import { storedSchema } from './schema';
 
 // A larger file could outgrow a stored value on Android, and it can simply be opened again.
@@ -16,7 +21,7 @@ function withOpen(state, history) {
 
 function withEdit(state, edit) {
   const bells = edit.type === 'setBells' ? edit.bells : state.bells;
-  return withOpen({ ...state, bells }, recordEdit(state.history, edit));
+  return withOpen({ ...state, bells }, addCorrection(state.history, edit));
 }
 
 function withoutDraft(state, id) {
@@ -40,9 +45,9 @@ export const slice = createSlice({
   initialState: { ...storedSchema.parse({}), history: null, photos: {} },
   reducers: {
     draftOpened: plain((state, draft) => withOpen(state, startHistory(draft))),
-    draftEdited: plain(withEdit),
-    draftUndone: plain((state) => withOpen(state, undoEdit(state.history))),
-    draftRedone: plain((state) => withOpen(state, redoEdit(state.history))),
+    draftCorrected: plain(withEdit),
+    draftUndone: plain((state) => withOpen(state, undoCorrection(state.history))),
+    draftRedone: plain((state) => withOpen(state, redoCorrection(state.history))),
     draftClosed: plain(withoutDraft),
     photoHeld: plain((state, photo) => ({
       ...state,

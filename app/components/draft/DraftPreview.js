@@ -1,0 +1,74 @@
+import { nextProblem } from '@weekly-timetable/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useTheme } from '../../context/theme';
+import Screen from '../ui/Screen';
+import ListIntro from './list/ListIntro';
+import OpenSheet from './sheets/OpenSheet';
+import Panes from './panes/Panes';
+import RowList from './list/RowList';
+import SaveBar from './SaveBar';
+import SelectionBar from './SelectionBar';
+import Summary from './Summary';
+import ToolList from './list/ToolList';
+import { useHeaderActions } from './useHeaderActions';
+import { useDraftView } from './useDraftView';
+import { useTools } from './useTools';
+
+const TABLET_WIDTH = 720;
+
+export default function DraftPreview({ draft, preview }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isWide = useWindowDimensions().width >= TABLET_WIDTH;
+  const view = useDraftView(preview);
+  const tools = useTools(draft, view);
+  useHeaderActions(tools);
+
+  const footer = view.selecting ? (
+    <SelectionBar view={view} />
+  ) : (
+    <SaveBar draft={draft} preview={preview} onOpen={view.open} />
+  );
+  const hasProblem = !view.selecting && Boolean(nextProblem(preview));
+
+  return (
+    <Screen title={t('draft.title')} fill footer={footer}>
+      <View style={[styles.body, isWide && styles.sideBySide, { borderColor: colors.border }]}>
+        <Panes
+          draftId={draft.id}
+          isWide={isWide}
+          entries={view.entries}
+          staying={preview.staying}
+          markedIds={view.markedIds}
+          onPick={view.pick}
+          onAdd={view.shown === undefined ? undefined : view.addAt}
+        />
+        <View style={styles.fill}>
+          <Summary
+            counts={preview.counts}
+            onNextProblem={hasProblem && (() => view.showNextProblem())}
+          />
+          <RowList
+            draft={draft}
+            preview={preview}
+            view={view}
+            header={<ListIntro draft={draft} preview={preview} view={view} />}
+            footer={
+              view.selecting ? null : (
+                <ToolList tools={tools} showsReads={draft.source === 'photo'} />
+              )
+            }
+          />
+        </View>
+      </View>
+      {view.sheet ? <OpenSheet draft={draft} preview={preview} view={view} /> : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  body: { flex: 1, borderBottomWidth: StyleSheet.hairlineWidth },
+  sideBySide: { flexDirection: 'row' },
+});

@@ -1,0 +1,64 @@
+import { DAYS } from '@weekly-timetable/core';
+import { useReducer } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { describeProblem } from '../../../util/i18n/describeError';
+import { formatDay, formatTime } from '../../../util/time/format';
+import Chip from '../../ui/Chip';
+import FieldRow from './FieldRow';
+import TypedField from './TypedField';
+
+/** Day, start and end, typed in any way that `parseDay` and `parseTime` know. */
+export default function WhenFields({ row, typed, problems, asksDay }) {
+  const { t } = useTranslation();
+  const [hasTouchedDay, touchDay] = useReducer(() => true, false);
+
+  const field = (name, show, example) => {
+    const value = name in typed.changes ? typed.changes[name] : row[name];
+    const text = typed.texts[name];
+    const problem = problems[name];
+    const understood = text && value !== null && show(value);
+    return {
+      label: t(`fields.${name}`),
+      error:
+        problem === 'required'
+          ? t('draft.field.example', { example })
+          : describeProblem(name, problem),
+      hint: understood && understood !== text ? `= ${understood}` : undefined,
+      inputStyle: styles.input,
+      autoCapitalize: 'none',
+      ...typed.inputFor(name, row[name]),
+    };
+  };
+
+  return (
+    <>
+      <FieldRow>
+        <TypedField {...field('day', formatDay, formatDay(1))} onFocus={touchDay} />
+        <TypedField {...field('startMin', formatTime, '9:30')} />
+        <TypedField {...field('endMin', formatTime, '14:20')} />
+      </FieldRow>
+      {asksDay || hasTouchedDay ? (
+        <View role="radiogroup" aria-label={t('fields.days')} style={styles.days}>
+          {DAYS.map((day) => (
+            <Chip
+              key={day}
+              role="radio"
+              label={formatDay(day)}
+              aria-label={formatDay(day, 'long')}
+              selected={day === (typed.changes.day ?? row.day)}
+              onPress={() => typed.type('day', formatDay(day))}
+              style={styles.day}
+            />
+          ))}
+        </View>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { paddingHorizontal: 10 },
+  days: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
+  day: { flexGrow: 1, paddingHorizontal: 4 },
+});

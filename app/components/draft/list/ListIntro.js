@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectDraftPhotos } from '../../../store/draft';
+import ReceivedCodeActions from '../../share/ReceivedCodeActions';
+import Notice from '../../ui/Notice';
+import SharedQuestions from './SharedQuestions';
+
+/** Unchecked rows count too: the friend is busy then, whether or not they are saved. */
+const asReceived = ({ timetables: [settings] }, entries) => ({
+  ...settings,
+  events: entries.filter(({ placed }) => placed).map(({ row }) => row),
+});
+
+/** What comes before the rows. For a clean read it is nothing. */
+export default function ListIntro({ draft, preview, view }) {
+  const { t } = useTranslation();
+  const photos = useSelector(selectDraftPhotos);
+  const count = draft.timetables.length;
+  const lostPhoto = draft.rows.some(({ reading }) => reading && !photos[reading.photoId]);
+
+  return (
+    <View style={styles.intro}>
+      {draft.source === 'qr' ? (
+        <ReceivedCodeActions timetable={asReceived(draft, view.entries)} link={draft.link} />
+      ) : null}
+      {count > 1 && count > preview.room ? (
+        <Notice
+          message={t('draft.backup.room', { number: count, room: preview.room })}
+          style={styles.room}
+        />
+      ) : null}
+      <SharedQuestions entries={view.entries} onOpen={view.open} />
+      {lostPhoto ? <Notice message={t('draft.photo.gone')} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { gap: 8 },
+  room: { marginBottom: 8 },
+});

@@ -1,0 +1,81 @@
+import { likelyLengths } from '@weekly-timetable/core';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+import { draftCorrected, selectLastBells } from '../../../store/draft';
+import { formatTime } from '../../../util/time/format';
+import Question from './Question';
+
+// Fewer than this are as quickly unchecked one by one.
+const MANY_ERRORS = 3;
+
+/** What the photo left open for many rows: bell times, lesson length, am or pm, stray marks. */
+export default function SharedQuestions({ entries, onOpen }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const lastBells = useSelector(selectLastBells);
+  const edit = (type, input) => () => dispatch(draftCorrected({ type, ...input }));
+  const rowsWith = (code) =>
+    entries
+      .filter(({ checked, errors, doubts }) => checked && [...errors, ...doubts].includes(code))
+      .map(({ row }) => row);
+  const openEnded = rowsWith('needsLength');
+  const ids = rowsWith('night').map(({ id }) => id);
+  const unreadable = entries
+    .filter(({ row, state }) => row.reading && state === 'fix')
+    .map(({ row }) => row.id);
+
+  const reuseBells = lastBells && {
+    label: t('draft.ask.bellsAgain', {
+      start: formatTime(lastBells.firstStart),
+      minutes: lastBells.lessonMin,
+    }),
+    onPress: edit('setBells', { bells: lastBells }),
+  };
+  const setBells = { label: t('draft.ask.bellsSet'), onPress: () => onOpen({ type: 'bells' }) };
+
+  return (
+    <>
+      {rowsWith('needsBells').length ? (
+        <Question
+          title={t('draft.ask.bellsTitle')}
+          message={t('draft.ask.bells')}
+          answers={reuseBells ? [reuseBells, setBells] : [setBells]}
+        />
+      ) : null}
+      {openEnded.length ? (
+        <Question
+          title={t('draft.ask.lengthTitle')}
+          message={t('draft.ask.length')}
+          answers={[
+            ...likelyLengths(openEnded).map((minutes) => ({
+              label: t('draft.minutes', { minutes }),
+              onPress: edit('setLength', { minutes }),
+            })),
+            { label: t('draft.ask.lengthOther'), onPress: () => onOpen({ type: 'length' }) },
+          ]}
+        />
+      ) : null}
+      {ids.length ? (
+        <Question
+          title={t('draft.ask.nightTitle')}
+          message={t('draft.ask.night', { count: ids.length })}
+          answers={[
+            { label: t('draft.ask.nightYes'), onPress: edit('toAfternoon', { ids }) },
+            { label: t('draft.ask.nightNo'), onPress: edit('settle', { ids, doubts: ['night'] }) },
+          ]}
+        />
+      ) : null}
+      {unreadable.length >= MANY_ERRORS ? (
+        <Question
+          message={t('draft.ask.unreadable', { number: unreadable.length })}
+          answers={[
+            {
+              label: t('draft.ask.unreadableOut'),
+              onPress: edit('check', { ids: unreadable, checked: false }),
+            },
+          ]}
+        />
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useSelector } from 'react-redux';
+import { GAP, TOUCH_SIZE, useTheme } from '../../../context/theme';
+import { selectDraftPhotos } from '../../../store/draft';
+import Tappable from '../../ui/Tappable';
+import Text from '../../ui/Text';
+import { useLayoutSize } from '../../ui/useLayoutSize';
+import PhotoPane from './PhotoPane';
+import WeekPane from './WeekPane';
+
+// Below this many lines' worth of screen, a pane would leave no room for the rows.
+const ROOMY_HEIGHT = 560;
+// More blocks than this cannot be told apart on a phone, and take most of the time to draw.
+const MOST_BLOCKS = 500;
+
+/** The week and the photo: both at once beside the rows on a tablet, one above them on a phone. */
+export default function Panes({ draftId, isWide, staying, onAdd, ...linked }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const photos = Object.values(useSelector(selectDraftPhotos)).filter(
+    (photo) => photo.draftId === draftId,
+  );
+  const [size, onLayout] = useLayoutSize();
+  const [chosen, setChosen] = useState(null);
+  // The week follows an edit a moment after the rows, so that a tick never waits for its blocks.
+  const { entries } = linked;
+  const drawn = useDeferredValue(useMemo(() => ({ entries, staying }), [entries, staying]));
+
+  const paneHeight = Math.round(isWide ? size.height / (photos.length ? 2 : 1) : height * 0.33);
+  const week = (
+    <WeekPane {...linked} {...drawn} onAdd={onAdd} width={size.width} height={paneHeight} />
+  );
+  const photo = photos.length ? <PhotoPane photos={photos} {...linked} /> : null;
+  if (isWide) {
+    return (
+      <View onLayout={onLayout} style={[styles.beside, { borderColor: colors.border }]}>
+        {photo}
+        {week}
+      </View>
+    );
+  }
+
+  const panes = { week, ...(photo && { photo }), list: null };
+  const hasWeek = entries.some(({ placed }) => placed);
+  const usual = hasWeek || !photo ? 'week' : 'photo';
+  const isCrowded =
+    height / fontScale < ROOMY_HEIGHT || entries.length + staying.length > MOST_BLOCKS;
+  const shown = chosen ?? (isCrowded ? 'list' : usual);
+  return (
+    <View onLayout={onLayout} style={[styles.above, { borderColor: colors.border }]}>
+      <View role="tablist" style={styles.tabs}>
+        {Object.keys(panes).map((name) => (
+          <Tappable
+            key={name}
+            role="tab"
+            aria-selected={name === shown}
+            onPress={() => setChosen(name)}
+            style={[styles.tab, name === shown && { borderColor: colors.primary }]}
+          >
+            <Text size="small" bold center color={name === shown ? 'primary' : 'muted'}>
+              {t(`draft.pane.${name}`)}
+            </Text>
+          </Tappable>
+        ))}
+      </View>
+      {panes[shown] ? <View style={{ height: paneHeight }}>{panes[shown]}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  beside: { flex: 1.2, borderRightWidth: StyleSheet.hairlineWidth },
+  above: { borderBottomWidth: StyleSheet.hairlineWidth },
+  tabs: { flexDirection: 'row', paddingHorizontal: GAP },
+  tab: {
+    flex: 1,
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+});

@@ -1,0 +1,127 @@
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { PALETTES } from '../../../context/palettes';
+import { TOUCH_SIZE, useTheme } from '../../../context/theme';
+import IconButton from '../../ui/IconButton';
+import { useLayoutSize } from '../../ui/useLayoutSize';
+import { usePanZoom } from './usePanZoom';
+import { STATE_TONES } from '../wording';
+
+const BORDERS = {
+  ready: 'solid',
+  check: 'dashed',
+  fix: 'solid',
+  waiting: 'solid',
+  skipped: 'dotted',
+};
+
+const contains = ([left, top, width, height], x, y) =>
+  x >= left && x <= left + width && y >= top && y <= top + height;
+
+/** One photo, with a box round each of `entries`. */
+export default function ZoomablePhoto({ photo, entries, markedIds, onPick }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [{ width, height }, onLayout] = useLayoutSize();
+  const fit = Math.min(width / photo.width, height / photo.height);
+  const picture = { width: photo.width * fit, height: photo.height * fit };
+  const zoomer = usePanZoom(picture, { width, height }, (x, y) => {
+    const tapped = entries.find(({ row }) => contains(row.reading.box, x, y));
+    if (tapped) onPick(tapped.row.id);
+  });
+
+  const reveal = useEffectEvent((id) => {
+    const entry = entries.find(({ row }) => row.id === id);
+    if (entry) zoomer.show(entry.row.reading.box);
+  });
+  useEffect(() => {
+    if (markedIds.length === 1) reveal(markedIds[0]);
+  }, [markedIds, width, height]);
+
+  function boxOf({ row, state }) {
+    const [x, y, w, h] = row.reading.box;
+    const isMarked = markedIds.includes(row.id);
+    // Photos are mostly of white paper, whatever the app's theme.
+    const ink = PALETTES.light[STATE_TONES[state]];
+    const look = {
+      left: x * picture.width,
+      top: y * picture.height,
+      width: w * picture.width,
+      height: h * picture.height,
+      borderColor: ink,
+      borderStyle: BORDERS[state],
+      backgroundColor: state === 'fix' || state === 'check' ? `${ink}33` : undefined,
+    };
+    return (
+      <View
+        key={row.id}
+        testID={isMarked ? 'marked-box' : 'photo-box'}
+        style={[styles.box, look, isMarked && styles.marked]}
+      />
+    );
+  }
+
+  return (
+    <View style={[styles.frame, { backgroundColor: colors.surface }]}>
+      <GestureDetector gesture={zoomer.gesture}>
+        <View
+          collapsable={false}
+          accessible
+          role="img"
+          aria-label={t('draft.photo.label')}
+          onLayout={onLayout}
+          style={styles.stage}
+        >
+          <Animated.View style={[styles.picture, picture, zoomer.style]}>
+            <Image source={{ uri: photo.uri }} resizeMethod="scale" style={picture} />
+            {entries.map(boxOf)}
+          </Animated.View>
+        </View>
+      </GestureDetector>
+      <View style={styles.buttons}>
+        <IconButton
+          icon={ZoomIn}
+          label={t('draft.photo.zoomIn')}
+          onPress={() => zoomer.zoomBy(2)}
+          size={20}
+        />
+        <IconButton
+          icon={ZoomOut}
+          label={t('draft.photo.zoomOut')}
+          onPress={() => zoomer.zoomBy(0.5)}
+          size={20}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  // It stops short of the buttons, so that they never cover a lesson.
+  stage: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    right: TOUCH_SIZE,
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  picture: { pointerEvents: 'none', backgroundColor: 'white' },
+  box: { position: 'absolute', borderWidth: 1, borderRadius: 2 },
+  marked: {
+    zIndex: 1,
+    borderColor: '#FFFFFF',
+    outlineWidth: 2,
+    outlineStyle: 'solid',
+    outlineColor: '#000000',
+  },
+  buttons: { position: 'absolute', right: 0, bottom: 0 },
+});

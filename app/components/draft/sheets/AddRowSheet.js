@@ -1,0 +1,45 @@
+import { nextSlot, slotAt } from '@weekly-timetable/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { draftCorrected } from '../../../store/draft';
+import Button from '../../ui/Button';
+import Sheet from '../../ui/Sheet';
+import RowFields from '../fields/RowFields';
+import { useRowForm } from '../fields/useRowForm';
+
+const NO_OFFERS = { subject: 0, period: 0 };
+
+/** Adds a lesson that the source missed. Closed with a title typed, it is added as far as it goes. */
+export default function AddRowSheet({ draft, timetable, slot, onClose }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const [entry] = useState(() => {
+    const { day, startMin } = slot ?? nextSlot(draft.rows);
+    const row = {
+      title: '',
+      location: '',
+      day,
+      period: null,
+      ...slotAt(draft.rows, day, startMin),
+    };
+    return { row, errors: [], doubts: [] };
+  });
+  const form = useRowForm(draft, entry);
+
+  const finish = () => {
+    const fields = { ...entry.row, ...form.typed.changes };
+    if (fields.title) dispatch(draftCorrected({ type: 'addRow', timetable, fields }));
+    onClose();
+  };
+
+  return (
+    <Sheet
+      title={t('draft.tools.addRow')}
+      onClose={finish}
+      footer={<Button label={t('draft.sheet.add')} disabled={!form.isValid} onPress={finish} />}
+    >
+      <RowFields entry={entry} form={{ ...form, offers: NO_OFFERS }} />
+    </Sheet>
+  );
+}

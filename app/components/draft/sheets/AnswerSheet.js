@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../../ui/Button';
+import Sheet from '../../ui/Sheet';
+import TypedField from '../fields/TypedField';
+import { useTypedFields } from '../fields/useTypedFields';
+
+/** Asks for one typed value. `problemOf(value)` puts what is wrong with it in words. */
+export default function AnswerSheet({
+  title,
+  label,
+  hint,
+  kind,
+  value = null,
+  problemOf,
+  onAnswer,
+  onClose,
+  children,
+}) {
+  const { t } = useTranslation();
+  const typed = useTypedFields({ answer: kind });
+  const { answer = value } = typed.changes;
+  const error = 'answer' in typed.changes && problemOf(answer);
+  const finish = () => {
+    if (!error && answer !== value) onAnswer(answer);
+    onClose();
+  };
+
+  return (
+    <Sheet
+      title={title}
+      onClose={finish}
+      footer={<Button label={t('actions.done')} disabled={Boolean(error)} onPress={finish} />}
+    >
+      <TypedField
+        label={label}
+        hint={hint}
+        error={error}
+        returnKeyType="done"
+        onSubmitEditing={error ? undefined : finish}
+        {...typed.inputFor('answer', value)}
+      />
+      {children}
+    </Sheet>
+  );
+}

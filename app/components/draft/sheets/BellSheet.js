@@ -1,0 +1,123 @@
+import { BELL_PATTERNS, bellPeriods, bellTimes, fitsInDay } from '@weekly-timetable/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { draftCorrected, selectLastBells } from '../../../store/draft';
+import Button from '../../ui/Button';
+import Chip from '../../ui/Chip';
+import Sheet from '../../ui/Sheet';
+import Text from '../../ui/Text';
+import BellPeriod from './BellPeriod';
+import FieldRow from '../fields/FieldRow';
+import TypedField from '../fields/TypedField';
+import { TYPED, useTypedFields } from '../fields/useTypedFields';
+
+const DAY_KINDS = {
+  firstStart: TYPED.start,
+  lessonMin: TYPED.length,
+  breakMin: TYPED.pause,
+  lunchAfter: TYPED.period,
+  lunchMin: TYPED.pause,
+};
+
+/** A pattern with what was typed over it. A period's own fields are named like `3 startMin`. */
+function withTyped(pattern, changes) {
+  const bells = { ...pattern, adjusted: { ...pattern.adjusted } };
+  for (const [name, value] of Object.entries(changes)) {
+    const [period, field] = name.split(' ');
+    if (value === null) continue;
+    if (field) bells.adjusted[period] = { ...bells.adjusted[period], [field]: value };
+    else bells[name] = value;
+  }
+  return bells;
+}
+
+export default function BellSheet({ draft, onClose }) {
+  const { t, i18n } = useTranslation();
+  const dispatch = useDispatch();
+  const last = useSelector(selectLastBells);
+  const patterns = { ...(last && { last }), ...BELL_PATTERNS };
+  const isNear = (name) => name === 'last' || name.startsWith(i18n.language);
+  const names = Object.keys(patterns).sort((a, b) => isNear(b) - isNear(a));
+  const [chosen, setChosen] = useState(names[0]);
+
+  const [first, final] = bellPeriods(draft.rows);
+  const periods = Array.from({ length: final - first + 1 }, (_, index) => first + index);
+  const periodKinds = periods.flatMap((period) => [
+    [`${period} startMin`, TYPED.start],
+    [`${period} endMin`, TYPED.end],
+  ]);
+  const typed = useTypedFields({ ...DAY_KINDS, ...Object.fromEntries(periodKinds) });
+  const bells = withTyped(patterns[chosen], typed.changes);
+  const times = bellTimes(bells, final);
+  const typedValues = Object.values(typed.changes);
+  const isValid =
+    !typedValues.includes(null) && periods.every((period) => fitsInDay(times[period]));
+
+  const choose = (name) => {
+    setChosen(name);
+    typed.clear();
+  };
+  const apply = () => {
+    dispatch(draftCorrected({ type: 'setBells', bells }));
+    onClose();
+  };
+  const field = (name) => {
+    const { range } = DAY_KINDS[name];
+    const help = range
+      ? t('draft.field.range', range)
+      : t('draft.field.example', { example: '8:50' });
+    return {
+      label: t(`draft.bells.${name}`),
+      error: typed.changes[name] === null && help,
+      ...typed.inputFor(name, bells[name]),
+    };
+  };
+
+  return (
+    <Sheet
+      title={t('draft.bells.title')}
+      onClose={typedValues.length && isValid ? apply : onClose}
+      footer={<Button label={t('draft.bells.apply')} disabled={!isValid} onPress={apply} />}
+    >
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={t('draft.bells.patterns')}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.patterns}
+      >
+        {names.map((name) => (
+          <Chip
+            key={name}
+            role="radio"
+            label={t(`draft.bells.pattern.${name}`)}
+            selected={name === chosen}
+            onPress={() => choose(name)}
+          />
+        ))}
+      </ScrollView>
+      <FieldRow>
+        <TypedField {...field('firstStart')} />
+        <TypedField {...field('lessonMin')} />
+        <TypedField {...field('breakMin')} />
+      </FieldRow>
+      <FieldRow>
+        <TypedField {...field('lunchAfter')} />
+        <TypedField {...field('lunchMin')} />
+      </FieldRow>
+      <Text size="small" color="muted">
+        {t('draft.bells.adjust')}
+      </Text>
+      {periods.map((period) => (
+        <BellPeriod key={period} period={period} times={times[period]} typed={typed} />
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  patterns: { gap: 8 },
+});

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_SIZE } from '../../../context/theme';
+import Tappable from '../../ui/Tappable';
+import Text from '../../ui/Text';
+import PhotoCutout from '../PhotoCutout';
+import RowNotes from '../RowNotes';
+import { TITLE_DOUBTS, hasOnlyTitleDoubts, notesOf, startOf, titleOf, whenOf } from '../wording';
+
+/** A cut-out to tap. Where only its title is in doubt it is a tile, and three share a line. */
+export default function DoubtedRow({ entry, isAlone, onPress }) {
+  const { t } = useTranslation();
+  const { row, checked, doubts } = entry;
+  const notes = notesOf(entry, { said: TITLE_DOUBTS });
+  const isTile = !isAlone && hasOnlyTitleDoubts(entry);
+  const spoken = [
+    t('draft.row.edit', { name: `${titleOf(row)}, ${whenOf(row, 'long')}` }),
+    ...notesOf(entry, { withRaw: true }).map(({ text }) => text),
+  ];
+
+  return (
+    <Tappable
+      aria-label={spoken.join('. ')}
+      onPress={() => onPress(row.id)}
+      style={[styles.row, isTile ? styles.tile : styles.line]}
+    >
+      <PhotoCutout
+        reading={row.reading}
+        width={isAlone ? 150 : 104}
+        height={TOUCH_SIZE}
+        style={styles.cutout}
+      />
+      <View style={!isTile && styles.words}>
+        <Text
+          size={isTile ? 'caption' : 'small'}
+          color={checked && !isTile ? 'onBackground' : 'muted'}
+        >
+          {isTile ? startOf(row) : whenOf(row)}
+        </Text>
+        {doubts.includes('location') ? <Text size="small">{row.location}</Text> : null}
+        <RowNotes notes={notes} />
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: TOUCH_SIZE },
+  cutout: { alignItems: 'flex-start' },
+  tile: { minWidth: 104, justifyContent: 'center' },
+  line: {
+    width: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+  },
+  words: { flexGrow: 1, flexBasis: 140 },
+});

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { bellPeriods, findDoubles } from '@weekly-timetable/core';
+import Bell from 'lucide-react-native/icons/bell';
+import Camera from 'lucide-react-native/icons/camera';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Merge from 'lucide-react-native/icons/merge';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { draftCorrected } from '../../store/draft';
+import { useDiscard } from './useDiscard';
+
+/** The tools that apply to this draft, each `{ label, icon, onPress }`. */
+export function useTools(draft, view) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const discard = useDiscard();
+  const isPhoto = draft.source === 'photo';
+  const runs = isPhoto
+    ? findDoubles(view.entries.filter(({ checked }) => checked).map(({ row }) => row))
+    : [];
+  const tool = (name, icon, onPress) => ({
+    label: t(`draft.tools.${name}`, { count: runs.length }),
+    icon,
+    onPress,
+  });
+
+  return [
+    view.shown !== undefined && tool('addRow', Plus, () => view.open({ type: 'add' })),
+    isPhoto && tool('addPhoto', Camera, () => navigation.navigate('PhotoImport', { join: true })),
+    view.entries.length > 1 && tool('select', ListChecks, () => view.setSelection([])),
+    runs.length > 0 &&
+      tool('joinDoubles', Merge, () => dispatch(draftCorrected({ type: 'joinDoubles', runs }))),
+    bellPeriods(draft.rows) && tool('bells', Bell, () => view.open({ type: 'bells' })),
+    tool('discard', Trash, async () => (await discard(draft)) && navigation.goBack()),
+  ].filter(Boolean);
+}

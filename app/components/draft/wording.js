@@ -1,0 +1,104 @@
+import { LIMITS, cutText, isBreakTitle, isSharedQuestion } from '@weekly-timetable/core';
+import { i18n } from '../../util/i18n';
+import { joinParts } from '../../util/joinParts';
+import { formatDay, formatDayAndTimes, formatTime, formatTimes } from '../../util/time/format';
+
+const LONGEST_RAW = 160;
+
+export const titleOf = ({ title }) => title || i18n.t('draft.row.noTitle');
+
+function timesOf({ startMin, endMin, period }) {
+  if (startMin !== null && endMin !== null) return formatTimes({ startMin, endMin });
+  if (startMin !== null) return `${formatTime(startMin)}–?`;
+  if (!period) return i18n.t('draft.row.noTime');
+  return i18n.t('draft.row.period', { period: [...new Set(period)].join('–') });
+}
+
+/** A row's day and times, as far as they are known. */
+export const whenOf = (row, length) =>
+  `${row.day === null ? i18n.t('draft.row.noDay') : formatDay(row.day, length)} ${timesOf(row)}`;
+
+export const startOf = ({ day, startMin }) => `${formatDay(day)} ${formatTime(startMin)}`;
+
+const nameEvent = (event) => event && `${titleOf(event)} (${formatDayAndTimes(event)})`;
+
+function comparisonNote({ kind, event, replaces, row, checked }) {
+  if (kind === 'changed') {
+    const was = joinParts(formatDayAndTimes(event), event.location);
+    return i18n.t(checked && replaces ? 'draft.note.replaces' : 'draft.note.changed', { was });
+  }
+  if (kind) return i18n.t(`draft.note.${kind}`);
+  return !checked && row.reading && isBreakTitle(row.title) ? i18n.t('draft.note.break') : null;
+}
+
+const rawOf = ({ reading }) =>
+  reading?.raw &&
+  i18n.t('draft.row.raw', { raw: cutText(reading.raw.replace(/\s+/g, ' '), LONGEST_RAW) });
+
+// Doubts that come together are said together, so that a poor photo does not bury its rows.
+const SAID_TOGETHER = [
+  ['words', ['title', 'location']],
+  ['place', ['day', 'startMin', 'endMin']],
+  ['place', ['day', 'startMin']],
+  ['place', ['day', 'endMin']],
+  ['times', ['startMin', 'endMin']],
+];
+
+const shortened = (doubts) =>
+  SAID_TOGETHER.reduce(
+    (left, [name, parts]) =>
+      parts.every((part) => left.includes(part))
+        ? [name, ...left.filter((doubt) => !parts.includes(doubt))]
+        : left,
+    doubts,
+  );
+
+/**
+ * What there is to say about a row, worst first: `[{ tone, text }]`. `said` names the errors and
+ * doubts that are already put in words near the row.
+ */
+export function notesOf(entry, { withRaw, said = [] }) {
+  const { errors, doubts, clash, overlap, spelling, checked } = entry;
+  const unsaid = (codes) => codes.filter((code) => !said.includes(code));
+  const values = {
+    limit: LIMITS.title,
+    spelling,
+    clash: nameEvent(clash),
+    overlap: overlap && titleOf(overlap),
+  };
+  const notes = [
+    ...unsaid(errors).map((code) => ({
+      tone: checked && !isSharedQuestion(code) ? 'error' : 'muted',
+      text: i18n.t([`draft.error.${code}`, 'problems.invalid'], values),
+    })),
+    ...shortened(checked ? unsaid(doubts) : []).map((doubt) => ({
+      tone: 'warning',
+      text: i18n.t(`draft.doubt.${doubt}`, values),
+    })),
+    {
+      tone: 'muted',
+      text: clash && !(checked && doubts.includes('clash')) && i18n.t('draft.doubt.clash', values),
+    },
+    { tone: 'muted', text: comparisonNote(entry) },
+    { tone: 'muted', text: withRaw && rawOf(entry.row) },
+  ];
+  return notes.filter(({ text }) => text);
+}
+
+export const TITLE_DOUBTS = ['title', 'spelling'];
+
+export const hasOnlyTitleDoubts = ({ doubts }) =>
+  doubts.every((doubt) => TITLE_DOUBTS.includes(doubt));
+
+export function tickOf(entries) {
+  const ticked = entries.filter(({ checked }) => checked).length;
+  return ticked === entries.length || (ticked > 0 && 'mixed');
+}
+
+export const STATE_TONES = {
+  ready: 'success',
+  check: 'warning',
+  fix: 'error',
+  waiting: 'warning',
+  skipped: 'muted',
+};

@@ -1,0 +1,126 @@
+import { pick } from '../collections.js';
+import { subjectKey } from '../text.js';
+import { withBells, withLessonLength } from './bells.js';
+import { appendPhotoRows, appendRows, subjectColors } from './create.js';
+import { withDoublesJoined } from './doubles.js';
+import { afternoonTimes, canShiftTimes, shiftedDay, shiftedTimes } from './moves.js';
+import { keepingRepeats } from './repeats.js';
+
+const TIME_FIELDS = ['startMin', 'endMin'];
+
+const othersInTimetable = (draft, row) =>
+  draft.rows.filter((other) => other.id !== row.id && other.timetable === row.timetable);
+
+/** Rows with no title are not one subject: each was a different cell that could not be read. */
+export function othersOfSubject(draft, row) {
+  const key = subjectKey(row.title);
+  return othersInTimetable(draft, row).filter(({ title }) => key && subjectKey(title) === key);
+}
+
+export function othersOfPeriod(draft, row) {
+  if (row.startMin === null && row.period === null) return [];
+  const slotOf = ({ period, startMin, endMin }) => `${row.period && period} ${startMin} ${endMin}`;
+  return othersInTimetable(draft, row).filter((other) => slotOf(other) === slotOf(row));
+}
+
+function changeRows(draft, ids, changesOf) {
+  const chosen = new Set(ids);
+  const rows = draft.rows.map((row) => (chosen.has(row.id) ? { ...row, ...changesOf(row) } : row));
+  return { ...draft, rows };
+}
+
+const settling = (row, doubts) => ({ settled: [...new Set([...row.settled, ...doubts])] });
+
+/** A field that the person has set is no longer in doubt, and no longer follows the bells. */
+function setting(row, fields) {
+  const setsTime = TIME_FIELDS.some((field) => field in fields);
+  return {
+    ...fields,
+    ...settling(row, Object.keys(fields)),
+    timedByBells: row.timedByBells && !setsTime,
+  };
+}
+
+/** In a photo a renamed row takes its new subject's colour; a subject renamed whole keeps its own. */
+function colorAfterRename(draft, ids, title) {
+  const renamed = draft.rows.find(({ id }) => id === ids[0]);
+  const chosen = new Set(ids);
+  const rest = draft.rows.filter(({ id }) => !chosen.has(id));
+  const keys = [renamed.title, title].map(subjectKey);
+  const meetsOthers = rest.some((row) => keys.includes(subjectKey(row.title)));
+  return meetsOthers ? subjectColors(rest)(title) : renamed.color;
+}
+
+function setFields(draft, { ids, fields }) {
+  const recolors = draft.source === 'photo' && 'title' in fields && ids.length > 0;
+  const color = recolors && { color: colorAfterRename(draft, ids, fields.title) };
+  return changeRows(draft, ids, (row) => setting(row, { ...fields, ...color }));
+}
+
+const settle = (draft, { ids, doubts }) => changeRows(draft, ids, (row) => settling(row, doubts));
+
+/** What the row editor hands back: one step, however many rows it reaches. */
+function correct(draft, { id, fields, seenDoubts = [], wholeSubject, wholePeriod }) {
+  const row = draft.rows.find((candidate) => candidate.id === id);
+  const idsOf = (rows) => rows.map((other) => other.id);
+  const { title, ...rest } = fields;
+  let next = setFields(settle(draft, { ids: [id], doubts: seenDoubts }), {
+    ids: [id],
+    fields: rest,
+  });
+  if (title !== undefined) {
+    const ids = [id, ...(wholeSubject ? idsOf(othersOfSubject(draft, row)) : [])];
+    next = setFields(next, { ids, fields: { title } });
+  }
+  if (wholePeriod) {
+    const times = pick({ ...row, ...fields }, TIME_FIELDS);
+    next = setFields(next, { ids: idsOf(othersOfPeriod(draft, row)), fields: times });
+  }
+  return next;
+}
+
+/** What the check of all doubts hands back: the titles typed over, and the doubts that were shown. */
+function confirm(draft, { renames, seen }) {
+  const settled = changeRows(draft, Object.keys(seen), (row) => settling(row, seen[row.id]));
+  return renames.reduce(
+    (next, { ids, title }) => setFields(next, { ids, fields: { title } }),
+    settled,
+  );
+}
+
+function addRow(draft, { timetable, fields }) {
+  const colorOf = subjectColors(draft.rows.filter((row) => row.timetable === timetable));
+  return appendRows(draft, [{ ...fields, timetable, color: colorOf(fields.title ?? '') }]);
+}
+
+const EDITS = {
+  setFields,
+  settle,
+  correct,
+  confirm,
+  addRow,
+  addPhoto: appendPhotoRows,
+  check: (draft, { ids, checked }) => changeRows(draft, ids, () => ({ checked })),
+  replace: (draft, { ids, replace }) => changeRows(draft, ids, () => ({ replace })),
+  shiftDays: (draft, { ids, days }) =>
+    changeRows(draft, ids, (row) => setting(row, { day: shiftedDay(row.day, days) })),
+  shiftTimes: (draft, { ids, minutes }) =>
+    changeRows(
+      draft,
+      ids,
+      (row) => canShiftTimes(row, minutes) && setting(row, shiftedTimes(row, minutes)),
+    ),
+  toAfternoon: (draft, { ids }) =>
+    changeRows(draft, ids, (row) => setting(row, afternoonTimes(row) ?? {})),
+  setBells: (draft, { bells }) => ({ ...draft, rows: withBells(draft.rows, bells) }),
+  setLength: (draft, { minutes }) => ({ ...draft, rows: withLessonLength(draft.rows, minutes) }),
+  joinDoubles: (draft, { runs }) => ({ ...draft, rows: withDoublesJoined(draft.rows, runs) }),
+  setTarget: (draft, { target }) => ({ ...draft, target }),
+  setTimetable: (draft, { index, fields }) => ({
+    ...draft,
+    timetables: draft.timetables.map((each, at) => (at === index ? { ...each, ...fields } : each)),
+  }),
+};
+
+/** An edit is plain data: its `type` names one of the functions above, the rest is its input. */
+export const correctDraft = (draft, edit) => keepingRepeats(draft, EDITS[edit.type](draft, edit));

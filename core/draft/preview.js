@@ -1,0 +1,146 @@
+import { groupBy } from '../collections.js';
+import { subjectKey } from '../text.js';
+import { LIMITS } from '../timetable/schema.js';
+import { byWeekOrder } from '../timetable/week.js';
+import { slotKey } from './compare.js';
+import { chooseDestination } from './destination.js';
+import { overlapFinder } from './overlaps.js';
+import { isPlaced, isSharedQuestion, rowDoubts, rowErrors } from './problems.js';
+import { findRepeats } from './repeats.js';
+import { reuse } from './reuse.js';
+import { likelySpellings } from './spellings.js';
+
+const byPlace = (a, b) => byWeekOrder(a, b) || (a.period?.[0] ?? 0) - (b.period?.[0] ?? 0);
+
+function groupSubjects(rows, findsMisreadings) {
+  const groups = groupBy(rows, (row) => `${row.timetable} ${subjectKey(row.title)}`);
+  const subjects = [...groups].map(([key, same]) => ({
+    key,
+    title: same[0].title,
+    timetable: same[0].timetable,
+    rows: same.sort(byPlace),
+  }));
+  const spellings = findsMisreadings ? likelySpellings(subjects) : new Map();
+  return subjects.map((subject) => ({ ...subject, spelling: spellings.get(subject.title) }));
+}
+
+function stateOf({ checked, errors, doubts }) {
+  if (!checked) return 'skipped';
+  if (errors.length) return errors.every(isSharedQuestion) ? 'waiting' : 'fix';
+  return doubts.length ? 'check' : 'ready';
+}
+
+/**
+ * Where a subject is listed: unreadable, then doubted, then plain, then already there. It goes by
+ * the reading and not by the state, so that a row stays under the finger when it is put right.
+ */
+function rankOf(entries) {
+  if (entries.every(({ kind }) => kind === 'same')) return 3;
+  if (entries.some(({ row }) => row.reading?.error || !row.title)) return 0;
+  return entries.some(({ row, spelling }) => spelling || row.reading?.doubts.length) ? 1 : 2;
+}
+
+/** Each row's tick, and what it is to the target: `same`, `changed`, `repeat` or nothing. */
+function decideRows(rows, { pairs, isUpdate }) {
+  const repeats = findRepeats(rows);
+  return rows.map((row) => {
+    const { kind = repeats.has(row) ? 'repeat' : null, event } = pairs.get(row.id) ?? {};
+    const checked = row.checked ?? (kind !== 'same' && kind !== 'repeat');
+    const replaces =
+      kind === 'changed' && (row.replace ?? (isUpdate || slotKey(row) === slotKey(event)));
+    return { row, kind, event, checked, replaces, errors: rowErrors(row) };
+  });
+}
+
+function findBlocker(entries, { included, target }, existing) {
+  if (entries.some(({ state }) => state === 'fix')) return 'errors';
+  if (entries.some(({ state }) => state === 'waiting')) return 'needsTimes';
+  const checked = entries.filter((entry) => entry.checked);
+  // An empty timetable in a backup is still worth restoring.
+  if (!included.length || (included.length === 1 && entries.length && !checked.length)) {
+    return 'nothingChecked';
+  }
+  const added = groupBy(
+    checked.filter(({ replaces }) => !replaces),
+    ({ row }) => row.timetable,
+  );
+  const sizeOf = (index) =>
+    (added.get(index)?.length ?? 0) +
+    (target === 'active' && index === included[0] ? existing.length : 0);
+  return included.some((index) => sizeOf(index) > LIMITS.events) ? 'tooManyEvents' : null;
+}
+
+/** Everything that the preview shows and that Save acts on, for a draft on this `device`. */
+export function previewDraft(draft, device) {
+  const destination = chooseDestination(draft, device);
+  const { included, target, room, canChoose } = destination;
+  const isPhoto = draft.source === 'photo';
+  const includes = new Set(included);
+  const rows = draft.rows.filter(({ timetable }) => includes.has(timetable));
+  const decided = decideRows(rows, destination);
+  const checked = decided.filter((entry) => entry.checked);
+
+  const existing = target === 'active' ? device.active.events : [];
+  const replaced = new Set(checked.filter(({ replaces }) => replaces).map(({ event }) => event));
+  const staying = existing.filter((event) => !replaced.has(event));
+  const clashOf = overlapFinder(staying);
+  const overlapOf = overlapFinder(isPhoto ? checked.map(({ row }) => row).filter(isPlaced) : []);
+
+  const decisions = new Map(decided.map((entry) => [entry.row, entry]));
+  const subjects = groupSubjects(rows, isPhoto).map(({ rows: same, spelling, ...subject }) => {
+    const entries = same.map((row) => {
+      const entry = decisions.get(row);
+      const placed = isPlaced(row);
+      const clash = placed && entry.kind !== 'same' ? clashOf(row) : undefined;
+      const overlap = placed ? overlapOf(row) : undefined;
+      const doubts = rowDoubts(row, { isPhoto, spelling, overlap, clash });
+      const state = stateOf({ ...entry, doubts });
+      return reuse(row, { ...entry, placed, clash, overlap, spelling, doubts, state });
+    });
+    const asks = entries.some(({ checked, doubts }) => checked && doubts.includes('spelling'));
+    const rank = rankOf(entries);
+    return reuse(entries[0], { ...subject, entries, rank, spelling: asks ? spelling : undefined });
+  });
+  subjects.sort((a, b) => a.rank - b.rank);
+
+  const entries = subjects.flatMap((subject) => subject.entries);
+  const counts = { ready: 0, check: 0, fix: 0, waiting: 0, skipped: 0 };
+  for (const { state } of entries) counts[state]++;
+  const newTimetables = included.length - (target === 'active' ? 1 : 0);
+  return {
+    target,
+    canChoose,
+    included,
+    room,
+    subjects,
+    entries,
+    staying,
+    counts,
+    blocker: findBlocker(entries, destination, existing),
+    needsPurchase: newTimetables > device.timetablesLeft,
+  };
+}
+
+/**
+ * The subjects with a doubt about what was read from a photo, each with those rows' `ids`.
+ * They start at the subject of the row `fromId` and go round, so that a check can be carried on.
+ */
+export function doubtedSubjects({ subjects }, fromId) {
+  const holdsRow = ({ entries }) => entries.some(({ row }) => row.id === fromId);
+  const at = Math.max(0, subjects.findIndex(holdsRow));
+  return [...subjects.slice(at), ...subjects.slice(0, at)].flatMap(({ key, entries }) => {
+    const doubted = entries.filter(
+      ({ row, state, doubts }) => state === 'check' && (row.reading || doubts.includes('night')),
+    );
+    return doubted.length ? [{ key, ids: doubted.map(({ row }) => row.id) }] : [];
+  });
+}
+
+/** The next row to look at after `afterId`, errors before doubts, going round at the end. */
+export function nextProblem({ entries }, afterId) {
+  const at = entries.findIndex(({ row }) => row.id === afterId);
+  const others = [...entries.slice(at + 1), ...entries.slice(0, Math.max(at, 0))];
+  return (
+    others.find(({ state }) => state === 'fix') ?? others.find(({ state }) => state === 'check')
+  );
+}
