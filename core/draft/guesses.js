@@ -1,6 +1,6 @@
 import { groupBy } from '../collections.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
-import { overlapFinder } from './overlaps.js';
+import { overlapFinder } from '../timetable/overlap.js';
 import { isPlaced } from './problems.js';
 
 const commonest = (values) =>

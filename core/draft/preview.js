@@ -4,7 +4,7 @@ import { LIMITS } from '../timetable/schema.js';
 import { byWeekOrder } from '../timetable/week.js';
 import { slotKey } from './compare.js';
 import { chooseDestination } from './destination.js';
-import { overlapFinder } from './overlaps.js';
+import { overlapFinder } from '../timetable/overlap.js';
 import { isPlaced, isSharedQuestion, rowDoubts, rowErrors } from './problems.js';
 import { findRepeats } from './repeats.js';
 import { reuse } from './reuse.js';

@@ -1,10 +1,13 @@
 import { pick } from '../collections.js';
 import { EVENT_FIELDS, TIMETABLE_FIELDS } from './schema.js';
 
-/*
- * A change is the one way to edit a timetable:
- *   { fields?: { name … }, add?: Event[], update?: [{ id, …changed fields }], remove?: id[] }
- * Editing, importing, undoing, merging another tab's work and syncing all speak it.
+/**
+ * What one edit does to one timetable. Editors, imports, Undo and sync all use this shape.
+ * @typedef {object} Change
+ * @property {object} [fields] The timetable's own fields that change, such as `name`.
+ * @property {Event[]} [add]
+ * @property {object[]} [update] For each event, its `id` and the fields that change.
+ * @property {string[]} [remove] Event ids.
  */
 
 export const SERIES_AND_FIELDS = ['seriesId', ...EVENT_FIELDS];

@@ -5,9 +5,13 @@ import { applyChange, reverseChange } from './change.js';
 import { createTimetable } from './create.js';
 import { LIMITS, timetableSchema } from './schema.js';
 
-/*
- * An edit is everything that one action of the user does to their timetables, all or nothing:
- *   { create?: Timetable[], changes?: { [timetable id]: change }, discard?: id[], activate?: id }
+/**
+ * Everything that one action of the user does to their timetables, all or nothing.
+ * @typedef {object} Edit
+ * @property {Timetable[]} [create]
+ * @property {Object<string, Change>} [changes] By timetable id.
+ * @property {string[]} [discard] Timetable ids.
+ * @property {string} [activate] The id of the timetable to show afterwards.
  */
 
 function checkStorable(timetable, eventsBefore) {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { SEEDED, anyEvent } from '../testing/arbitraries.js';
-import { eventsOverlap, layoutDay } from './overlap.js';
+import { eventsOverlap, layoutDay, overlapFinder } from './overlap.js';
 
 const placesOf = (...spans) =>
   layoutDay(spans.map(([startMin, endMin], id) => ({ id, startMin, endMin })));
@@ -45,4 +45,19 @@ test('overlapping blocks never share a column, and a lone block has the full wid
     }),
     SEEDED,
   );
+});
+
+const anyLesson = fc
+  .tuple(fc.nat(1), fc.nat(20), fc.nat(5))
+  .map(([day, startMin, more]) => ({ day: day + 1, startMin, endMin: startMin + 1 + more }));
+
+test('an overlap is found exactly when comparing every pair finds one', () => {
+  const property = fc.property(fc.array(anyLesson), anyLesson, (events, outsider) => {
+    const overlapOf = overlapFinder(events);
+    for (const row of [...events, outsider]) {
+      const all = events.filter((event) => event !== row && eventsOverlap(event, row));
+      assert.ok(all.length ? all.includes(overlapOf(row)) : overlapOf(row) === undefined);
+    }
+  });
+  fc.assert(property, SEEDED);
 });

@@ -3,6 +3,33 @@ import { cleanText, countCharacters } from '../text.js';
 import { PRESET_COLORS } from './colors.js';
 import { MINUTES_PER_DAY } from './week.js';
 
+/**
+ * @typedef {object} Timetable
+ * @property {string} id
+ * @property {string} name
+ * @property {number} startHour The first hour of the grid, with `endHour` its last.
+ * @property {number} endHour
+ * @property {boolean} hideWeekend
+ * @property {string | null} familyGroupId Set while a family shares it.
+ * @property {Event[]} events
+ */
+
+/**
+ * One lesson on one weekday.
+ * @typedef {object} Event
+ * @property {string} id
+ * @property {string} seriesId Equal for the lessons of one subject.
+ * @property {string} title
+ * @property {string} location
+ * @property {string} note
+ * @property {string} color
+ * @property {number} day 1 is Monday and 7 is Sunday.
+ * @property {number} startMin Minutes after midnight on the wall clock, as is `endMin`.
+ * @property {number} endMin
+ * @property {'default' | 'off' | 'custom'} reminderMode
+ * @property {number | null} reminderMin Minutes of warning, for `custom`.
+ */
+
 export const EXPORT_FORMAT = 'timetable-v1';
 
 export const LIMITS = {
