@@ -3,6 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import ThemeProvider from './components/shell/ThemeProvider';
+import TapShield from './components/ui/TapShield';
 import Navigation from './screens/Navigation';
 
 export default function App({ store, navigationRef }) {
@@ -13,6 +14,7 @@ export default function App({ store, navigationRef }) {
           <ThemeProvider>
             <Navigation ref={navigationRef} />
           </ThemeProvider>
+          <TapShield />
         </GestureHandlerRootView>
       </SafeAreaProvider>
     </Provider>
@@ -20,5 +22,5 @@ export default function App({ store, navigationRef }) {
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1 },
+  root: { flex: 1, overflow: 'hidden' },
 });

@@ -15,6 +15,7 @@ export default function HourStepper({ label, value, least, most, error, onChange
     <Field label={label} error={error}>
       <View style={[box, styles.stepper]}>
         <IconButton
+          repeats
           icon={Minus}
           label={t('timetables.earlier', { field: label })}
           disabled={value <= least}
@@ -24,6 +25,7 @@ export default function HourStepper({ label, value, least, most, error, onChange
           {formatTime(value * 60)}
         </Text>
         <IconButton
+          repeats
           icon={Plus}
           label={t('timetables.later', { field: label })}
           disabled={value >= most}

@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, RADIUS, READABLE_WIDTH, useTheme } from '../../context/theme';
 import IconButton from './IconButton';
+import TapShield, { shielded } from './TapShield';
 import Text from './Text';
 import { useKeepFocusInView } from './useKeepFocusInView';
 
@@ -36,7 +37,7 @@ export default function Sheet({ visible = true, title, footer, onClose, onDismis
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={shielded(onClose)}
           style={[styles.outside, { minHeight: top + GAP }]}
         />
         <View
@@ -61,6 +62,7 @@ export default function Sheet({ visible = true, title, footer, onClose, onDismis
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }
