@@ -14,24 +14,38 @@ function hasMoreThan(snapshot, timetable) {
   return Boolean(fields) || add.length + update.length + remove.length > 0;
 }
 
+/** Old id to new, for the timetable and each event and series. A copy keeps the events' order. */
+function idsInCopy(original, copy) {
+  const ids = { [original.id]: copy.id };
+  for (const [index, { id, seriesId }] of original.events.entries()) {
+    ids[id] = copy.events[index]?.id;
+    ids[seriesId] = copy.events[index]?.seriesId;
+  }
+  return ids;
+}
+
 /**
  * The device's timetables once account `uid` is known to be in `group`, or in none. `snapshot` is
  * the group's timetable, where the device lacks it. Any other shared timetable becomes a local
  * copy, and so does one that the snapshot replaces if it holds something that the server does not.
- * `copyIds` maps old ids to those of their copies.
+ * `copies` lists each `{ original, copy }`, and `copyIds` maps every old id to the copy's.
  */
 export function followGroup(before, { uid, group, snapshot }, context) {
   const isNew = snapshot && !before.some((timetable) => isReplicaOf(timetable, uid, group));
-  const copyIds = {};
+  const copies = [];
   const timetables = before.flatMap((timetable) => {
     const isReplaced = isNew && timetable.id === snapshot.id;
     if (isReplaced && !hasMoreThan(snapshot, timetable)) return [];
     if (!isReplaced && (!timetable.sync || isReplicaOf(timetable, uid, group))) return [timetable];
-    const copy = localCopyOf(timetable, context);
-    copyIds[timetable.id] = copy.id;
-    // Another tab may have made the copy already.
-    return before.some(({ id }) => id === copy.id) ? [] : [copy];
+    const fromOtherTab = before.find(({ id }) => id === timetable.sync?.copyId);
+    const copy = fromOtherTab ?? localCopyOf(timetable, context);
+    copies.push({ original: timetable, copy });
+    return fromOtherTab ? [] : [copy];
   });
   if (isNew) timetables.push(startReplica(snapshot, { uid, ...context }));
-  return { timetables: timetables.sort(byCreation), copyIds };
+  const copyIds = Object.assign(
+    {},
+    ...copies.map(({ original, copy }) => idsInCopy(original, copy)),
+  );
+  return { timetables: timetables.sort(byCreation), copies, copyIds };
 }

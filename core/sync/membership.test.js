@@ -35,3 +35,15 @@ test('a copy is kept past the free limit, and only once', () => {
   assert.deepEqual(outline(left), ['Work local', 'Gym local', 'Mina local']);
   assert.deepEqual(follow([...left, joined.at(-1)], 'gran', { group: null }), left);
 });
+
+test('every id of a timetable that became a copy leads to the copy’s', () => {
+  const events = ['Maths', 'Art'].map((title) => ({ title, day: 1, startMin: 540, endMin: 600 }));
+  const snapshot = createTimetable({ name: 'Jun', events }, context);
+  const joined = follow([], 'gran', { ...KIMS, snapshot: { ...snapshot, familyGroupId: 'kims' } });
+  const { timetables, copyIds } = followGroup(joined, { uid: 'gran', group: null }, context);
+  const idsOf = ({ id, events }) => [id, ...events.flatMap((event) => [event.id, event.seriesId])];
+  assert.deepEqual(
+    idsOf(joined[0]).map((id) => copyIds[id]),
+    idsOf(timetables[0]),
+  );
+});

@@ -5,6 +5,7 @@ import { selectPurchased } from '../entitlement';
 import { watch } from '../watch';
 import { refreshAccount } from './membership';
 import { selectSharedTimetable } from './selectors';
+import { slice } from './slice';
 import { startSync } from './startSync';
 
 /** Signed out, this makes no call. The socket is open only for a member of a group. */
@@ -30,4 +31,4 @@ function start(store) {
   return () => stops.forEach((stop) => stop());
 }
 
-export default { start };
+export default { slice, start };

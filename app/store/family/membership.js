@@ -24,25 +24,22 @@ const takeGroup = (group) => async (dispatch, getState) => {
     lacksTimetable && (await dispatch(asUser('get', `/groups/${group.id}/timetable`)));
   const state = getState();
   const membership = { uid: selectUid(state), group, snapshot };
-  const { timetables, copyIds } = followGroup(state.timetables, membership, {
+  const { timetables, copies, copyIds } = followGroup(state.timetables, membership, {
     newId,
     now: new Date(),
     overrides: state.reminders.overrides,
   });
-  const [copiedId] = Object.keys(copyIds);
-  if (snapshot || copiedId) {
+  if (snapshot || copies.length) {
     const activeId = state.settings.activeTimetableId;
-    dispatch(timetablesSynced({ timetables, activate: copyIds[activeId] }));
+    dispatch(timetablesSynced({ timetables, copyIds, activate: copyIds[activeId] }));
   }
-  for (const [originalId, copyId] of Object.entries(copyIds)) {
-    // A copy that another tab made has had its turn there.
-    if (selectTimetable(state, copyId)) continue;
-    const original = selectTimetable(state, originalId);
-    dispatch(timetableReplaced({ original, copy: selectTimetable(getState(), copyId) }));
+  for (const { original, copy } of copies) {
+    // If another tab made the copy, it has moved the reminder settings too.
+    if (!selectTimetable(state, copy.id)) dispatch(timetableReplaced({ original, copy }));
   }
   dispatch(groupHeard(group));
-  if (copiedId) {
-    const { name } = selectTimetable(state, copiedId);
+  if (copies.length) {
+    const { name } = copies[0].original;
     dispatch(toastShown({ message: i18n.t('family.copyKept', { name }) }));
   }
 };

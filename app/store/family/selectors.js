@@ -10,3 +10,6 @@ export const selectSharedTimetable = (state, group = selectGroup(state)) =>
 
 export const selectPendingEdits = (state) =>
   state.timetables.reduce((sum, { sync }) => sum + (sync?.outbox.length ?? 0), 0);
+
+/** The id that a timetable, event or series has now, for a screen that was open when it was copied. */
+export const selectCurrentId = (state, id) => state.family.copyIds[id] ?? id;
