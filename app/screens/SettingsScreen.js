@@ -28,7 +28,7 @@ export default function SettingsScreen() {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const commit = useCommitEdit();
-  const { exportFile } = useTimetableFiles();
+  const { exportAll } = useTimetableFiles();
   const { analyticsOptOut } = useSelector(selectSettings);
   const timetables = useSelector(selectTimetables);
   const active = useSelector(selectActiveTimetable);
@@ -76,7 +76,7 @@ export default function SettingsScreen() {
           label={t('settings.exportAll')}
           detail={t('settings.exportAllHint')}
           disabled={timetables.length === 0}
-          onPress={() => exportFile(timetables)}
+          onPress={exportAll}
         />
         <SwitchRow
           icon={ChartColumn}

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { DEFAULT_REMINDER_CHOICES } from '@weekly-timetable/core';
 import * as z from 'zod';
 import { LANGUAGES, applyLanguage } from '../util/i18n';
 import { onForeground } from '../util/onForeground';
@@ -6,7 +7,7 @@ import { refreshClockHabit } from '../util/time/format';
 import { watch } from './watch';
 
 export const SETTING_CHOICES = {
-  defaultReminderMin: [0, 5, 10, 15, 30, 60],
+  defaultReminderMin: DEFAULT_REMINDER_CHOICES,
   language: ['system', ...LANGUAGES],
   firstDay: ['mon', 'sun'],
   theme: ['system', 'light', 'dark'],

@@ -34,14 +34,14 @@ export const freshTimetable = (source) => createTimetable(source, { newId, now: 
 
 /**
  * Applies an edit whole or throws a coded error, and returns the edit that undoes it. An edit's
- * `followUp` is an action to dispatch once it is made.
+ * `followUp` is an action, or a list of them, to dispatch once it is made.
  */
 export const commitEdit = (edit) => (dispatch, getState) => {
   const { timetables: before, settings, entitlement } = getState();
   const context = { purchased: entitlement.purchased, newId, now: new Date() };
   const { timetables, undo } = applyEdit(before, edit, context);
   dispatch(timetablesEdited({ timetables, activate: edit.activate }));
-  if (edit.followUp) dispatch(edit.followUp);
+  for (const action of [edit.followUp ?? []].flat()) dispatch(action);
 
   const wasActive = settings.activeTimetableId;
   if (edit.discard?.includes(wasActive)) return { ...undo, activate: undo.create[0].id };

@@ -5,7 +5,10 @@ const slice = createSlice({
   name: 'toast',
   initialState: null,
   reducers: {
-    /** `{ message, isError?, undo? }`, where `undo` is what `commitEdit` returned. */
+    /**
+     * `{ message, isError?, undo?, offer? }`. `undo` is what `commitEdit` returned, and `offer` is
+     * a second button, `{ label, edit }`.
+     */
     toastShown: (_, { payload }) => payload,
     toastDismissed: () => null,
   },

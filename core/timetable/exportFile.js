@@ -1,6 +1,7 @@
 import { pick } from '../collections.js';
 import { CodedError } from '../errors.js';
 import { cutText, utf8Length } from '../text.js';
+import { backupSettingsSchema } from './backupSettings.js';
 import { EXPORT_FORMAT, LIMITS, eventSchema, exportSchema, timetableSchema } from './schema.js';
 import { DAYS } from './week.js';
 
@@ -38,7 +39,9 @@ export function checkExport(data) {
   const timetables = check(exportSchema, data, []).timetables.map((timetable, index) =>
     check(timetableSchema, timetable, ['timetables', index]),
   );
-  return { timetables };
+  if (!data.reminderSettings) return { timetables };
+  const reminderSettings = check(backupSettingsSchema, data.reminderSettings, ['reminderSettings']);
+  return { timetables, reminderSettings };
 }
 
 const isTooLarge = (text) =>
@@ -57,8 +60,11 @@ export function readExport(text) {
   return checkExport(data);
 }
 
-/** Only the format's own fields are written, whatever else the device keeps on a timetable. */
-export function writeExport(timetables, now) {
+/**
+ * Only the format's own fields are written, whatever else the device keeps on a timetable.
+ * With the device's `reminderSettings` the file is a backup.
+ */
+export function writeExport(timetables, now, reminderSettings) {
   const exported = timetables.map((timetable) => ({
     ...pick(timetable, Object.keys(timetableSchema.shape)),
     events: timetable.events.map((event) => pick(event, Object.keys(eventSchema.shape))),
@@ -67,6 +73,7 @@ export function writeExport(timetables, now) {
     format: EXPORT_FORMAT,
     exportedAt: now.toISOString(),
     timetables: exported,
+    reminderSettings: backupSettingsSchema.optional().parse(reminderSettings),
   });
   // A backup that cannot be imported again is worse than a refusal.
   if (isTooLarge(text) || timetables.length > LIMITS.timetablesPerFile)

@@ -112,3 +112,19 @@ test('whatever a file holds, it is read or refused with a code', () => {
     SEEDED,
   );
 });
+
+test('a backup holds the lasting reminder settings, and a bad one rejects the file', () => {
+  const device = { defaultReminderMin: 30, summaryMin: 1200, pausedUntil: '2027-02-01' };
+  const text = writeExport([], new Date(0), device);
+  assert.deepEqual(readExport(text).reminderSettings, {
+    activeTimetableId: null,
+    defaultReminderMin: 30,
+    timetableSwitches: {},
+    overrides: {},
+    quietDuringEvents: false,
+    summaryMin: 1200,
+  });
+  assert.throws(() => readExport(text.replace(':30', ':7')), {
+    path: ['reminderSettings', 'defaultReminderMin'],
+  });
+});

@@ -1,4 +1,5 @@
 export * from './allowance.js';
+export * from './backupSettings.js';
 export * from './change.js';
 export * from './colors.js';
 export * from './create.js';

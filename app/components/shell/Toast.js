@@ -36,6 +36,8 @@ function Toast() {
   }, [toast, dispatch]);
 
   if (!toast) return null;
+  const undo = toast.undo && { label: t('actions.undo'), edit: toast.undo };
+  const buttons = [toast.offer, undo].filter(Boolean);
   return (
     <View style={[styles.place, { bottom: bottom + ADD_BUTTON_CLEARANCE }]}>
       <View
@@ -46,13 +48,13 @@ function Toast() {
         <Text size="small" color="onInverse" style={styles.message}>
           {toast.message}
         </Text>
-        {toast.undo ? (
-          <Tappable onPress={() => commit(toast.undo)} style={styles.undo}>
+        {buttons.map(({ label, edit }) => (
+          <Tappable key={label} onPress={() => commit(edit)} style={styles.button}>
             <Text size="small" bold color="onInverse">
-              {t('actions.undo')}
+              {label}
             </Text>
           </Tappable>
-        ) : null}
+        ))}
         <IconButton
           icon={X}
           size={18}
@@ -85,7 +87,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
   },
   message: { flex: 1, paddingVertical: 12 },
-  undo: {
+  button: {
     minHeight: TOUCH_SIZE,
     minWidth: TOUCH_SIZE,
     justifyContent: 'center',

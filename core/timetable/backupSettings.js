@@ -1,0 +1,34 @@
+import * as z from 'zod';
+import { customHasMinutes, eventFieldSchemas, idSchema } from './schema.js';
+import { MINUTES_PER_DAY } from './week.js';
+
+export const DEFAULT_REMINDER_CHOICES = [0, 5, 10, 15, 30, 60];
+
+const INVALID = 'invalid';
+const { reminderMode, reminderMin } = eventFieldSchemas;
+const byId = (schema) => z.record(idSchema, schema, INVALID).default({});
+
+/**
+ * A backup's `reminderSettings`: what, besides its events, decides when a device rings. The ids
+ * are those inside the same file. Pauses, skips and snoozes pass, so they are not kept.
+ */
+export const backupSettingsSchema = z.object(
+  {
+    activeTimetableId: idSchema.nullable().default(null),
+    defaultReminderMin: z.literal(DEFAULT_REMINDER_CHOICES, INVALID),
+    timetableSwitches: byId(z.boolean(INVALID)),
+    overrides: byId(
+      z
+        .object({ reminderMode, reminderMin: reminderMin.default(null) }, INVALID)
+        .check(customHasMinutes),
+    ),
+    quietDuringEvents: z.boolean(INVALID).default(false),
+    summaryMin: z
+      .int(INVALID)
+      .min(0, INVALID)
+      .lt(MINUTES_PER_DAY, INVALID)
+      .nullable()
+      .default(null),
+  },
+  INVALID,
+);
