@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useAction } from '../components/family/useAction';
+import { useServerCall } from '../components/family/useServerCall';
 import NoTimetable from '../components/timetables/NoTimetable';
 import Button from '../components/ui/Button';
 import Field from '../components/ui/Field';
@@ -21,7 +21,7 @@ import { describeProblem } from '../util/i18n/describeError';
 export default function CreateGroupScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { run, isBusy, error } = useAction();
+  const { run, isBusy, error } = useServerCall();
   const [typed, setTyped] = useState(t('family.create.defaultName'));
   const [chosenId, setChosenId] = useState(null);
   const timetables = useSelector(selectTimetables);

@@ -12,7 +12,7 @@ export default function DeleteAccountScreen() {
     <Screen title={t('family.delete.action')}>
       <Notice tone="warning" message={t('family.delete.message')} />
       <CredentialsForm
-        way="delete"
+        formName="delete"
         submit={deleteAccount}
         onDone={() => navigation.popTo('Home', { screen: 'Settings' })}
       />

@@ -4,7 +4,7 @@ import { Dimensions } from 'react-native';
 import edges from '../../fixtures/exports/edges.json';
 import school from '../../fixtures/exports/school-ko-60.json';
 import university from '../../fixtures/exports/university-ja-15.json';
-import { groupHeard, inviteHeld, signedIn } from '../store/account/slice';
+import { groupLoaded, inviteHeld, signedIn } from '../store/account/slice';
 import { addPhotoRows, openDraft } from '../store/draft';
 import { selectActiveTimetable } from '../store/timetables';
 import { phoneFaults } from '../testing/phoneFaults';
@@ -83,7 +83,7 @@ describe.each(LOOKS)('on %s', (_, timetable, settings, [width, height, fontScale
 
     await tokenStore.write('secret');
     await dispatch(signedIn(ME));
-    await dispatch(groupHeard(GROUP));
+    await dispatch(groupLoaded(GROUP));
     await visit('Family');
     expect(screen.getByText('gran')).toBeOnTheScreen();
     await visit('Settings');

@@ -20,7 +20,7 @@ function statOf(action, before, after) {
   // Actions that only load or mirror these values are not something that the user did.
   if (action.type === 'photo/changed' && after.photo.used > before.photo.used) return 'photo_read';
   if (action.type === 'entitlement/unlocked') return 'purchase_made';
-  if (action.type === 'account/groupHeard' && after.account.group && !before.account.group) {
+  if (action.type === 'account/groupLoaded' && after.account.group && !before.account.group) {
     return 'group_entered';
   }
 }

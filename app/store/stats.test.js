@@ -1,7 +1,7 @@
 import { STAT_EVENTS } from '@weekly-timetable/core';
 import { getAppStore } from '.';
 import { http } from '../util/http/client';
-import { groupHeard } from './account/slice';
+import { groupLoaded } from './account/slice';
 import { unlock } from './entitlement';
 import { readPhoto } from './photo';
 import { settingsChanged } from './settings';
@@ -18,7 +18,7 @@ test('each listed name is sent alone, failures are dropped, and opting out stops
   store.dispatch(rename('Secret'));
   await store.dispatch(readPhoto({}));
   await store.dispatch(unlock('purchase'));
-  store.dispatch(groupHeard({ id: 'kims', name: 'The Kims', members: [] }));
+  store.dispatch(groupLoaded({ id: 'kims', name: 'The Kims', members: [] }));
   store.dispatch(settingsChanged({ analyticsOptOut: true }));
   store.dispatch(rename('Unseen'));
   await store.saved();

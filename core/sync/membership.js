@@ -6,7 +6,7 @@ import { localCopyOf, startReplica } from './replica.js';
 export const isReplicaOf = ({ sync, familyGroupId }, uid, group) =>
   Boolean(sync) && sync.uid === uid && familyGroupId === group?.id;
 
-function hasMoreThan(snapshot, timetable) {
+function hasUnsharedChanges(snapshot, timetable) {
   if (timetable.sync) {
     return timetable.sync.outbox.length > 0 || timetable.familyGroupId !== snapshot.familyGroupId;
   }
@@ -35,7 +35,7 @@ export function followGroup(before, { uid, group, snapshot }, context) {
   const copies = [];
   const timetables = before.flatMap((timetable) => {
     const isReplaced = isNew && timetable.id === snapshot.id;
-    if (isReplaced && !hasMoreThan(snapshot, timetable)) return [];
+    if (isReplaced && !hasUnsharedChanges(snapshot, timetable)) return [];
     if (!isReplaced && (!timetable.sync || isReplicaOf(timetable, uid, group))) return [timetable];
     const fromOtherTab = before.find(({ id }) => id === timetable.sync?.copyId);
     const copy = fromOtherTab ?? localCopyOf(timetable, context);

@@ -9,8 +9,8 @@ const context = { newId: countingIds(), now: new Date('2027-01-04T08:00:00Z') };
 const [MINA, ...OWN] = ['Mina', 'Work', 'Gym'].map((name) => createTimetable({ name }, context));
 const KIMS = { group: { id: 'kims' }, snapshot: { ...MINA, familyGroupId: 'kims', revision: 0 } };
 
-const follow = (timetables, uid, news) =>
-  followGroup(timetables, { uid, ...news }, context).timetables;
+const follow = (timetables, uid, membership) =>
+  followGroup(timetables, { uid, ...membership }, context).timetables;
 const renamed = (timetables) =>
   applyEdit(timetables, { changes: { [MINA.id]: { fields: { name: 'Unsent' } } } }, context)
     .timetables;

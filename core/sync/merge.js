@@ -1,8 +1,9 @@
 import { MINUTES_PER_DAY } from '../timetable/week.js';
 
-/*
- * A record is `{ values, stamps }`: the fields of an event or of the timetable itself, and for each
- * the time, in milliseconds, of the edit that set it.
+/**
+ * @typedef {object} StampedFields The fields of an event, or of the timetable itself.
+ * @property {object} values
+ * @property {Object<string, number>} stamps When each field was last set, in milliseconds.
  */
 
 const SPANS = [
@@ -10,8 +11,8 @@ const SPANS = [
   { start: 'startHour', end: 'endHour', last: 24 },
 ];
 
-/** When one member's start passes another's end, the later edit stands and the length is kept. */
-function fitSpan({ values, stamps }, won, stamp, { start, end, last }) {
+/** When one member's start passes another's end, the later op stands and the length is kept. */
+function keepInOrder({ values, stamps }, won, stamp, { start, end, last }) {
   const merged = { ...values, ...won };
   if (!(merged[end] <= merged[start])) return {};
   const other = start in won ? end : start;
@@ -23,7 +24,7 @@ function fitSpan({ values, stamps }, won, stamp, { start, end, last }) {
 }
 
 /** A custom reminder keeps minutes that another member cleared. */
-function fitReminder({ values }, won, changes) {
+function keepCustomMinutes({ values }, won, changes) {
   const { reminderMode, reminderMin } = { ...values, ...won };
   if (reminderMode !== 'custom' || reminderMin !== null) return {};
   const minutes = changes.reminderMin ?? values.reminderMin;
@@ -32,20 +33,20 @@ function fitReminder({ values }, won, changes) {
 
 /**
  * The one merge, for the server and the app. For each field the later stamp wins, and of equal
- * stamps the later arrival. Valid changes to a valid record always give a valid record.
+ * stamps the later arrival. Valid changes to valid fields always give valid fields.
  */
-export function mergeFields(record, changes, stamp) {
-  const isNewer = ([field]) => !(record.stamps[field] > stamp);
+export function mergeFields(stamped, changes, stamp) {
+  const isNewer = ([field]) => !(stamped.stamps[field] > stamp);
   const won = Object.fromEntries(Object.entries(changes).filter(isNewer));
-  const fitted = SPANS.map((span) => fitSpan(record, won, stamp, span));
+  const fitted = SPANS.map((span) => keepInOrder(stamped, won, stamp, span));
   const values = Object.assign(
     {},
-    record.values,
+    stamped.values,
     won,
     ...fitted,
-    fitReminder(record, won, changes),
+    keepCustomMinutes(stamped, won, changes),
   );
-  const stamps = { ...record.stamps };
+  const stamps = { ...stamped.stamps };
   for (const field of Object.keys(won)) stamps[field] = stamp;
   return { values, stamps };
 }

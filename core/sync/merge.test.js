@@ -8,7 +8,7 @@ import { mergeFields } from './merge.js';
 
 const MATHS = { title: 'Maths', location: '', startMin: 540, endMin: 600 };
 const merged = (values, ...edits) =>
-  edits.reduce((record, [stamp, changes]) => mergeFields(record, changes, stamp), {
+  edits.reduce((stamped, [stamp, changes]) => mergeFields(stamped, changes, stamp), {
     values,
     stamps: {},
   }).values;

@@ -27,7 +27,7 @@ export function queueEdit(before, after, { newId, now }) {
 const MOST_IN_FLIGHT = 100;
 
 /**
- * The first edits of an outbox that can be sent without waiting for each other. They are of one
+ * The first ops of an outbox that can be sent without waiting for each other. They are of one
  * kind and for different events, so if one fails and is sent again after the rest, nothing differs.
  */
 export function nextBatch(outbox) {

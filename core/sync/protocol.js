@@ -8,6 +8,14 @@ import {
   timetableFieldSchemas,
 } from '../timetable/schema.js';
 
+/**
+ * @typedef {object} Op A queued sync message. It has `event` or `timetable`, by its type.
+ * @property {'event:upsert' | 'event:delete' | 'timetable:update'} type
+ * @property {string} opId The server applies each id once.
+ * @property {object} [event] `id`, `updatedAt` and the fields that changed.
+ * @property {object} [timetable] `updatedAt` and the fields that changed.
+ */
+
 export const EVENT_UPSERT = 'event:upsert';
 export const EVENT_DELETE = 'event:delete';
 export const TIMETABLE_UPDATE = 'timetable:update';
@@ -33,7 +41,7 @@ export const SYNC_MESSAGES = {
   }),
 };
 
-/** Sending such an edit again cannot help. After any other failure it stays in the outbox. */
+/** Sending such an op again cannot help. After any other failure it stays in the outbox. */
 export const FINAL_REFUSALS = ['badRequest', 'tooManyEvents', 'timetableTooLarge'];
 
 export const stampOf = ({ event, timetable }) => Date.parse((event ?? timetable)?.updatedAt) || 0;

@@ -4,14 +4,18 @@ import { TIMETABLE_FIELDS, eventSchema } from '../timetable/schema.js';
 import { mergeFields } from './merge.js';
 import { EVENT_DELETE, TIMETABLE_UPDATE, stampOf } from './protocol.js';
 
-/*
- * A device's copy of a shared timetable is the server's at `revision`, with the outbox laid over it:
- *   timetable.sync = { uid, revision, clock, outbox, syncedAt, copyId }
- * `clock` is the latest stamp heard from the server. `copyId` is the id that the timetable takes if
- * it becomes local, chosen in advance so that two tabs do not each keep a copy.
+/**
+ * @typedef {object} Sync A replica's `sync` field. A replica is a device's copy of a shared
+ *   timetable: the server's at `revision`, with the outbox applied on top.
+ * @property {string} uid The account that it syncs as.
+ * @property {number} revision
+ * @property {number} clock The latest stamp received from the server.
+ * @property {Op[]} outbox
+ * @property {string} syncedAt
+ * @property {string} copyId Its id if it becomes local, chosen ahead so that two tabs make one copy.
  */
 
-const laidOver = (values, { updatedAt, ...changes }) =>
+const withOpFields = (values, { updatedAt, ...changes }) =>
   mergeFields({ values, stamps: {} }, changes, 0).values;
 
 function withOutbox(timetable, outbox) {
@@ -19,10 +23,10 @@ function withOutbox(timetable, outbox) {
   let fields = pick(timetable, TIMETABLE_FIELDS);
   for (const op of outbox) {
     const id = op.event?.id;
-    if (op.type === TIMETABLE_UPDATE) fields = laidOver(fields, op.timetable);
+    if (op.type === TIMETABLE_UPDATE) fields = withOpFields(fields, op.timetable);
     else if (op.type === EVENT_DELETE) events.delete(id);
-    else if (events.has(id)) events.set(id, laidOver(events.get(id), op.event));
-    // Less than a whole event is an edit to one that somebody has deleted.
+    else if (events.has(id)) events.set(id, withOpFields(events.get(id), op.event));
+    // A partial event with no local copy was deleted by another member, so it is dropped.
     else if (eventSchema.safeParse(op.event).success) {
       events.set(id, { ...op.event, timetableId: timetable.id, updatedBy: timetable.sync.uid });
     }
@@ -41,7 +45,7 @@ function keepUnchanged(events, earlier) {
 }
 
 /** `snapshot` is the reply of `GET /groups/:id/timetable`. */
-export function takeSnapshot(timetable, { revision, ...snapshot }, now) {
+export function applySnapshot(timetable, { revision, ...snapshot }, now) {
   const events = keepUnchanged(snapshot.events, timetable.events);
   const clock = Math.max(...[snapshot, ...events].map((event) => stampOf({ event })));
   const sync = { ...timetable.sync, revision, clock, syncedAt: now.toISOString() };
@@ -49,12 +53,12 @@ export function takeSnapshot(timetable, { revision, ...snapshot }, now) {
 }
 
 export const startReplica = (snapshot, { uid, newId, now }) =>
-  takeSnapshot({ events: [], sync: { uid, outbox: [], copyId: newId() } }, snapshot, now);
+  applySnapshot({ events: [], sync: { uid, outbox: [], copyId: newId() } }, snapshot, now);
 
-function withNews(timetable, newsList) {
+function withBroadcasts(timetable, broadcasts) {
   const events = new Map(timetable.events.map((event) => [event.id, event]));
   const fields = {};
-  for (const { type, event, timetable: changed } of newsList) {
+  for (const { type, event, timetable: changed } of broadcasts) {
     if (type === TIMETABLE_UPDATE) Object.assign(fields, changed);
     else if (type === EVENT_DELETE) events.delete(event.id);
     else events.set(event.id, event);
@@ -65,24 +69,24 @@ function withNews(timetable, newsList) {
 const clockAfter = ({ sync }, messages) =>
   messages.reduce((clock, message) => Math.max(clock, stampOf(message)), sync.clock);
 
-/** Takes broadcasts, each with its `type`. The caller has checked that none was missed. */
-export function takeNews(timetable, newsList, now) {
-  const heard = withSync(withNews(timetable, newsList), {
-    revision: newsList.at(-1).revision,
-    clock: clockAfter(timetable, newsList),
+/** Each broadcast carries its `type`. The caller has checked that none was missed. */
+export function applyBroadcasts(timetable, broadcasts, now) {
+  const heard = withSync(withBroadcasts(timetable, broadcasts), {
+    revision: broadcasts.at(-1).revision,
+    clock: clockAfter(timetable, broadcasts),
     syncedAt: now.toISOString(),
   });
   return withOutbox(heard, timetable.sync.outbox);
 }
 
-/** Takes answered edits out of the outbox. Each reply carries its `op`. */
-export function settleOps(timetable, replies) {
+/** Each reply carries its `op`. */
+export function removeAnsweredOps(timetable, replies) {
   const answered = new Set(replies.map(({ op }) => op.opId));
   const outbox = timetable.sync.outbox.filter(({ opId }) => !answered.has(opId));
   return withSync(timetable, { outbox, clock: clockAfter(timetable, replies) });
 }
 
-/** Joins two tabs' copies: the one further ahead, and every edit that neither has seen answered. */
+/** Joins two tabs' copies: the one further ahead, and every op that neither has seen answered. */
 export function rebaseReplica(base, mine, theirs) {
   if (!mine.sync || !theirs.sync) return mine.sync ? mine : theirs;
   const idsIn = ({ sync }) => new Set(sync?.outbox.map(({ opId }) => opId));

@@ -4,7 +4,13 @@ import { countingIds } from '../testing/arbitraries.js';
 import { createTimetable } from '../timetable/create.js';
 import { applyEdit } from '../timetable/edit.js';
 import { writeExport } from '../timetable/exportFile.js';
-import { localCopyOf, rebaseReplica, settleOps, startReplica, takeNews } from './replica.js';
+import {
+  localCopyOf,
+  rebaseReplica,
+  removeAnsweredOps,
+  startReplica,
+  applyBroadcasts,
+} from './replica.js';
 
 const context = { uid: 'me', newId: countingIds(), now: new Date('2027-01-04T08:00:00Z') };
 const events = ['Maths', 'Art'].map((title) => ({ title, day: 1, startMin: 540, endMin: 600 }));
@@ -19,7 +25,7 @@ const change = (timetable, changes, now) =>
 const rename = (timetable, { id }, title, now) =>
   change(timetable, { update: [{ id, title }] }, now);
 const titles = (timetable) => timetable.events.map(({ title }) => title);
-const news = (event) => ({ type: 'event:upsert', revision: 1, event });
+const broadcast = (event) => ({ type: 'event:upsert', revision: 1, event });
 
 test('an edit queues only the changed fields, stamped after all that a slow clock has seen', () => {
   const slow = new Date('2020-01-01');
@@ -44,16 +50,28 @@ test('undoing a delete adds a new event, and discarding the timetable deletes no
 
 test('a waiting edit stays on top of what others change, but not of what they delete', () => {
   const edited = rename(SHARED, maths, 'Algebra');
-  const [both] = takeNews(edited, [news({ ...maths, location: 'Hall' })], context.now).events;
+  const [both] = applyBroadcasts(
+    edited,
+    [broadcast({ ...maths, location: 'Hall' })],
+    context.now,
+  ).events;
   assert.deepEqual([both.title, both.location], ['Algebra', 'Hall']);
-  const gone = takeNews(edited, [{ ...news(maths), type: 'event:delete' }], context.now);
+  const gone = applyBroadcasts(
+    edited,
+    [{ ...broadcast(maths), type: 'event:delete' }],
+    context.now,
+  );
   assert.deepEqual(titles(gone), ['Art']);
 });
 
 test('two tabs keep both their edits, and an answered one does not come back', () => {
   const base = rename(SHARED, maths, 'Algebra');
   const [op] = base.sync.outbox;
-  const answered = takeNews(settleOps(base, [{ op }]), [news(base.events[0])], context.now);
+  const answered = applyBroadcasts(
+    removeAnsweredOps(base, [{ op }]),
+    [broadcast(base.events[0])],
+    context.now,
+  );
   const one = change(answered, { fields: { name: 'Spring' } });
   const other = rename(base, art, 'Music');
   for (const joined of [rebaseReplica(base, one, other), rebaseReplica(base, other, one)]) {

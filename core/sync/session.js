@@ -1,12 +1,12 @@
 import { CodedError } from '../errors.js';
 import { nextBatch } from './outbox.js';
 import { FINAL_REFUSALS } from './protocol.js';
-import { settleOps, takeNews, takeSnapshot } from './replica.js';
+import { removeAnsweredOps, applyBroadcasts, applySnapshot } from './replica.js';
 
 const FIRST_RETRY_MS = 500;
 const LAST_RETRY_MS = 30_000;
 
-const runsOnFrom = (first, messages) =>
+const areConsecutiveFrom = (first, messages) =>
   messages.every(({ revision }, index) => revision === first + index);
 
 /**
@@ -21,26 +21,26 @@ export function createSyncSession(device, server) {
   let isBehind = true;
   let working = null;
   /** Broadcasts that arrive during a fetch, and may be newer than its reply. */
-  let held = null;
+  let duringFetch = null;
 
-  function hear(newsList) {
-    if (held) return void held.push(...newsList);
+  function receive(broadcasts) {
+    if (duringFetch) return void duringFetch.push(...broadcasts);
     const timetable = device.read();
     if (!timetable) return;
     const { revision } = timetable.sync;
-    const unheard = newsList.filter((news) => news.revision > revision);
-    if (!runsOnFrom(revision + 1, unheard)) refetch();
-    else if (unheard.length) device.write(takeNews(timetable, unheard, device.now()));
+    const unseen = broadcasts.filter((broadcast) => broadcast.revision > revision);
+    if (!areConsecutiveFrom(revision + 1, unseen)) refetch();
+    else if (unseen.length) device.write(applyBroadcasts(timetable, unseen, device.now()));
   }
 
   function settle(replies) {
-    const settled = settleOps(device.read(), replies);
+    const settled = removeAnsweredOps(device.read(), replies);
     const { revision } = settled.sync;
     // Their broadcasts may have come first. A repeat or a refusal has no revision.
     const [first, last] = [replies[0].revision, replies.at(-1).revision];
-    const follows = runsOnFrom(first, replies) && first <= revision + 1 && last >= revision;
+    const follows = areConsecutiveFrom(first, replies) && first <= revision + 1 && last >= revision;
     isBehind ||= !follows;
-    device.write(follows ? takeNews(settled, replies, device.now()) : settled);
+    device.write(follows ? applyBroadcasts(settled, replies, device.now()) : settled);
     for (const { ok, op, error } of replies) if (!ok) device.onRefused(op, error);
   }
 
@@ -53,19 +53,19 @@ export function createSyncSession(device, server) {
     if (replies.length < ops.length) throw new CodedError('unanswered');
   }
 
-  async function fetchWhole() {
+  async function fetchSnapshot() {
     isBehind = false;
-    held = [];
+    duringFetch = [];
     try {
       const snapshot = await server.fetchTimetable();
-      if (device.read()) device.write(takeSnapshot(device.read(), snapshot, device.now()));
+      if (device.read()) device.write(applySnapshot(device.read(), snapshot, device.now()));
     } catch (error) {
       isBehind = true;
       throw error;
     } finally {
-      const waiting = held;
-      held = null;
-      hear(waiting);
+      const waiting = duringFetch;
+      duringFetch = null;
+      receive(waiting);
     }
   }
 
@@ -76,7 +76,7 @@ export function createSyncSession(device, server) {
     let delay = FIRST_RETRY_MS;
     while (hasWork()) {
       try {
-        await (outbox().length ? send(nextBatch(outbox())) : fetchWhole());
+        await (outbox().length ? send(nextBatch(outbox())) : fetchSnapshot());
         delay = FIRST_RETRY_MS;
       } catch {
         if (isOnline) await device.pause(delay);
@@ -95,7 +95,7 @@ export function createSyncSession(device, server) {
   }
 
   return {
-    hear,
+    receive,
     flush,
     refetch,
     setOnline(isConnected) {

@@ -40,13 +40,13 @@ export default async function accountRoutes(server) {
   entrance('signin', signIn);
   entrance('recover', async (_, form) => {
     const session = await recover(db, form);
-    sockets.cutAccounts([session.uid]);
+    sockets.disconnectAccounts([session.uid]);
     return session;
   });
 
   server.post('/auth/signout', { onRequest: signedIn }, async ({ session: { tokenHash } }) => {
     await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
-    sockets.cutSession(tokenHash);
+    sockets.disconnectSession(tokenHash);
     return {};
   });
 
@@ -64,7 +64,7 @@ export default async function accountRoutes(server) {
     const { password } = checked(ACCOUNT_FORMS.delete, body);
     const remove = () => withPassword(db, { username, password }, 403, deleteAccount);
     const group = await guess(reply, `signin ${usernameKey(username)}`, remove);
-    sockets.cutAccounts(group?.ownerUid === uid ? group.memberUids : [uid]);
+    sockets.disconnectAccounts(group?.ownerUid === uid ? group.memberUids : [uid]);
     if (group) sockets.groupChanged(group);
     return {};
   });

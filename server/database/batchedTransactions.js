@@ -12,7 +12,7 @@ async function underSavepoint(transaction, task) {
 /**
  * `transact(task)` is a transaction that shares its commit with the others asked for in the same
  * turn of the event loop. SQLite waits for the disk at each commit, and on a slow one a commit for
- * every edit falls behind. A task that throws is rolled back alone; none settles before the commit.
+ * every op falls behind. A task that throws is rolled back alone; none settles before the commit.
  */
 export function batchedTransactions(db) {
   let open = null;

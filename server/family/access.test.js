@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addFamily, addPerson, caller, connect, nextMessage, sendEdit } from '../testing/people.js';
+import { addFamily, addPerson, caller, connect, nextMessage, sendOp } from '../testing/people.js';
 import { startTestServer } from '../testing/startTestServer.js';
 
 const ROUTES = [
@@ -83,10 +83,10 @@ test('an edit reaches no outsider, and an expired session neither hears nor send
   const expired = running.server.db.updateTable('sessions').set({ expiresAt: '2020-01-01' });
   await expired.where('uid', '=', members[0].uid).execute();
 
-  await sendEdit(await owner.connect(), 'event:upsert', EDITS['event:upsert']);
+  await sendOp(await owner.connect(), 'event:upsert', EDITS['event:upsert']);
   // Each answer comes after any broadcast to the same socket.
   const replies = await Promise.all(
-    sockets.map((socket) => sendEdit(socket, 'event:upsert', { id: 'new' })),
+    sockets.map((socket) => sendOp(socket, 'event:upsert', { id: 'new' })),
   );
   assert.deepEqual(
     replies.map(({ error }) => error),

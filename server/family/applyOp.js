@@ -4,14 +4,14 @@ import { daysFromNow } from '../database/expiry.js';
 import { checked } from '../http/errors.js';
 import { lockGroup, notMember } from './groups.js';
 import {
-  NO_RECORD,
+  NO_FIELDS,
   checkRoom,
   eventOf,
   eventRow,
   fieldsOf,
-  mergeEdit,
+  mergeOp,
   withDefaults,
-} from './records.js';
+} from './stampedFields.js';
 
 /** Long enough for a phone that lost the acknowledgement and then stayed in a drawer. */
 const OP_MEMORY_DAYS = 180;
@@ -44,13 +44,13 @@ async function upsertEvent({ db, group, uid, isRepeat }, { event }) {
   const known = stored && JSON.parse(stored.record);
   if (known && isRepeat) return { event: eventOf(id, known, group) };
 
-  const record = known
-    ? mergeEdit(known, event, uid)
-    : mergeEdit(NO_RECORD, withDefaults(checked(eventSchema, event)), uid);
-  const row = eventRow(group.id, id, record);
+  const stamped = known
+    ? mergeOp(known, event, uid)
+    : mergeOp(NO_FIELDS, withDefaults(checked(eventSchema, event)), uid);
+  const row = eventRow(group.id, id, stamped);
   await saveEvent(db, row);
   if (row.bytes > (stored?.bytes ?? 0)) checkRoom(await sizeOf(db, group.id));
-  return { event: eventOf(id, record, group) };
+  return { event: eventOf(id, stamped, group) };
 }
 
 async function deleteEvent({ db, group, isRepeat }, { event: { id, updatedAt } }) {
@@ -62,10 +62,10 @@ async function deleteEvent({ db, group, isRepeat }, { event: { id, updatedAt } }
 async function updateTimetable({ db, group, uid, isRepeat }, message) {
   const known = JSON.parse(group.timetable);
   if (isRepeat) return { timetable: fieldsOf(known) };
-  const record = mergeEdit(known, message.timetable, uid);
-  const timetable = JSON.stringify(record);
+  const stamped = mergeOp(known, message.timetable, uid);
+  const timetable = JSON.stringify(stamped);
   await db.updateTable('familyGroups').set({ timetable }).where('id', '=', group.id).execute();
-  return { timetable: fieldsOf(record) };
+  return { timetable: fieldsOf(stamped) };
 }
 
 const HANDLERS = {
@@ -74,7 +74,7 @@ const HANDLERS = {
   [TIMETABLE_UPDATE]: updateTimetable,
 };
 
-/** The sender's group, locked, and the sessions that may hear of its edits at this moment. */
+/** The sender's group, locked, and the sessions that may receive its broadcasts at this moment. */
 async function openGroup(db, { uid, tokenHash }, wantedId) {
   const mine = db.selectFrom('members').select('groupId').where('uid', '=', uid);
   const group = await lockGroup(db, 'id', mine);
@@ -94,8 +94,8 @@ async function openGroup(db, { uid, tokenHash }, wantedId) {
 }
 
 /**
- * Stores one edit in the transaction `db`, or throws a refusal. The `result` has a `revision` only if
- * it is news: not for a repeated `opId`, nor for an edit to a deleted event.
+ * Stores one op in the transaction `db`, or throws a refusal. The `result` has a `revision` only if
+ * it is to be broadcast: not for a repeated `opId`, nor for an op on a deleted event.
  */
 export async function applyOp(db, session, type, message) {
   const { uid } = session;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { MOST_MEMBERS, pick } from '#core';
 import { randomText } from '../accounts/secrets.js';
 import { Refusal } from '../http/errors.js';
-import { firstRecords } from './records.js';
+import { initialRows } from './stampedFields.js';
 
 const GROUP_FIELDS = ['id', 'ownerUid', 'name', 'inviteCode', 'timetableId'];
 
@@ -13,7 +13,18 @@ export const notMember = () => new Refusal(403, 'notMember', 'You are not in thi
 const inAnotherGroup = () => new Refusal(409, 'inAnotherGroup', 'You are already in a group.');
 const inviteExpired = () => new Refusal(404, 'inviteExpired', 'This invite has expired.');
 
-/** The group as the API gives it, with the members' names, or null. */
+/**
+ * @typedef {object} Group As the API gives it.
+ * @property {string} id
+ * @property {string} ownerUid
+ * @property {string} name
+ * @property {string} inviteCode
+ * @property {string} timetableId
+ * @property {string[]} memberUids
+ * @property {{ uid: string, username: string }[]} members
+ */
+
+/** The account's Group, or null. */
 export async function groupOfMember(db, uid) {
   const rows = await db
     .selectFrom('members as me')
@@ -30,7 +41,7 @@ export async function groupOfMember(db, uid) {
 }
 
 /**
- * The group's row, held until the transaction ends, so that its edits and its changes of members
+ * The group's row, held until the transaction ends, so that its ops and its changes of members
  * happen one at a time. An update that changes nothing is the lock that both databases have.
  */
 export const lockGroup = (transaction, column, value, missing = notMember) =>
@@ -55,7 +66,7 @@ const addMember = (transaction, groupId, uid) =>
 export function createGroup(db, ownerUid, { name, timetable }) {
   const id = randomUUID();
   const timetableId = timetable.id ?? randomUUID();
-  const { record, eventRows } = firstRecords(timetable, { groupId: id, uid: ownerUid });
+  const { stamped, eventRows } = initialRows(timetable, { groupId: id, uid: ownerUid });
   return db.transaction().execute(async (transaction) => {
     await insertOnce(transaction, 'familyGroups', {
       id,
@@ -63,7 +74,7 @@ export function createGroup(db, ownerUid, { name, timetable }) {
       name,
       timetableId,
       inviteCode: newInviteCode(),
-      timetable: JSON.stringify(record),
+      timetable: JSON.stringify(stamped),
       revision: 0,
       createdAt: timetable.createdAt ?? new Date().toISOString(),
     });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addFamily, addPerson, lesson, nextMessage, sendEdit } from '../testing/people.js';
+import { addFamily, addPerson, lesson, nextMessage, sendOp } from '../testing/people.js';
 import { repeat } from '../testing/photos.js';
 import { startRacingServer } from '../testing/startRacingServer.js';
 import { startTestServer } from '../testing/startTestServer.js';
@@ -58,7 +58,7 @@ test('a socket opened before joining hears edits, until the group is deleted wit
   const socket = await late.connect();
   await join(late, group);
   const heard = nextMessage(socket, 'event:upsert');
-  await sendEdit(await owner.connect(), 'event:upsert', { id: 'maths', title: 'Art' });
+  await sendOp(await owner.connect(), 'event:upsert', { id: 'maths', title: 'Art' });
   assert.equal((await heard).event.title, 'Art');
 
   const cut = nextMessage(socket, 'disconnect');

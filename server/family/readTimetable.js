@@ -1,5 +1,5 @@
 import { notMember } from './groups.js';
-import { eventOf, fieldsOf } from './records.js';
+import { eventOf, fieldsOf } from './stampedFields.js';
 
 /** The revision is read first, so the events are at least that new. */
 export async function readTimetable(db, groupId) {

@@ -84,7 +84,7 @@ export default async function familyRoutes(server) {
     }
     if (!group.memberUids.includes(uid)) throw notFound();
     await dropMember(db, group.id, uid, { isRemoved });
-    sockets.cutAccounts([uid]);
+    sockets.disconnectAccounts([uid]);
     announced(group);
     return isRemoved ? ownedGroup(request) : {};
   });
@@ -92,7 +92,7 @@ export default async function familyRoutes(server) {
   server.delete('/groups/:id', async (request) => {
     const { id, memberUids } = await ownedGroup(request);
     await db.deleteFrom('familyGroups').where('id', '=', id).execute();
-    sockets.cutAccounts(memberUids);
+    sockets.disconnectAccounts(memberUids);
     return {};
   });
 }

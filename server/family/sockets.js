@@ -8,12 +8,12 @@ import { Refusal, asRefusal, checked } from '../http/errors.js';
 import { applyOp } from './applyOp.js';
 import { joinServers } from './joinServers.js';
 
-/** A valid edit is under 3 kB. A message over this ends its connection. */
+/** A valid op is under 3 kB. A message over this ends its connection. */
 const MESSAGE_BYTES = 64 * 1024;
-/** The app has at most 100 edits in flight. */
+/** The app has at most 100 ops in flight. */
 const MOST_WAITING = 500;
 
-// Edits go to the sessions that the database names, so no room has to follow a group's members.
+// Broadcasts go to the sessions that the database names, so no room has to follow a group's members.
 const sessionRoom = (tokenHash) => `session:${tokenHash}`;
 const accountRoom = (uid) => `account:${uid}`;
 
@@ -30,7 +30,7 @@ function serve(socket, { io, transact, log }) {
 
   async function take(type, payload) {
     if (inOrder.length() < MOST_WAITING) return inOrder.push({ type, payload });
-    throw new Refusal(429, 'rateLimited', 'Wait for the earlier edits to be acknowledged.');
+    throw new Refusal(429, 'rateLimited', 'Wait for the earlier ops to be acknowledged.');
   }
 
   for (const type of Object.keys(SYNC_MESSAGES)) {
@@ -79,7 +79,7 @@ export async function openSockets(server) {
 
   return {
     groupChanged: ({ memberUids }) => io.to(memberUids.map(accountRoom)).emit(GROUP_CHANGED),
-    cutAccounts: (uids) => io.in(uids.map(accountRoom)).disconnectSockets(true),
-    cutSession: (tokenHash) => io.in(sessionRoom(tokenHash)).disconnectSockets(true),
+    disconnectAccounts: (uids) => io.in(uids.map(accountRoom)).disconnectSockets(true),
+    disconnectSession: (tokenHash) => io.in(sessionRoom(tokenHash)).disconnectSockets(true),
   };
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addFamily, lesson, nextMessage, sendEdit } from '../testing/people.js';
+import { addFamily, lesson, nextMessage, sendOp } from '../testing/people.js';
 import { startTestServer } from '../testing/startTestServer.js';
 
 const at = (time) => ({ updatedAt: `2025-01-06T${time}:00.000Z` });
@@ -9,7 +9,7 @@ async function connectedFamily(t, events = [lesson('maths', at('09:00'))]) {
   const running = await startTestServer(t);
   const family = await addFamily(running, { events });
   const [one, other] = await Promise.all([family.owner.connect(), family.members[0].connect()]);
-  const upsert = (socket, fields) => sendEdit(socket, 'event:upsert', { id: 'maths', ...fields });
+  const upsert = (socket, fields) => sendOp(socket, 'event:upsert', { id: 'maths', ...fields });
   return { ...family, running, one, other, upsert };
 }
 
@@ -22,7 +22,7 @@ test('each field keeps its latest edit from creation on, and the whole event is 
   assert.deepEqual([title, location, note, updatedBy], ['Algebra', 'Hall', '', owner.uid]);
 
   const heard = new Promise((resolve) =>
-    other.on('event:upsert', (news) => news.revision === 4 && resolve(news)),
+    other.on('event:upsert', (broadcast) => broadcast.revision === 4 && resolve(broadcast)),
   );
   await upsert(one, { day: 3 });
   assert.deepEqual([(await heard).event], (await read()).events);
@@ -40,7 +40,7 @@ test('a stamp from the future is clamped, and its repeat does not undo a later e
 
 test('a delete beats an edit, earlier or later', async (t) => {
   const { one, other, upsert, read } = await connectedFamily(t);
-  await sendEdit(other, 'event:delete', { id: 'maths', ...at('10:05') });
+  await sendOp(other, 'event:delete', { id: 'maths', ...at('10:05') });
   for (const edit of [{ title: 'Renamed', ...at('10:00') }, lesson('maths')]) {
     assert.deepEqual(await upsert(one, edit), { ok: true, deleted: true });
   }
@@ -79,7 +79,7 @@ test('a full timetable takes no more until one is deleted', async (t) => {
   const events = Array.from({ length: 2000 }, (_, index) => lesson(`event-${index}`));
   const { one, upsert } = await connectedFamily(t, events);
   assert.equal((await upsert(one, lesson('extra'))).error, 'tooManyEvents');
-  await sendEdit(one, 'event:delete', { id: 'event-0' });
+  await sendOp(one, 'event:delete', { id: 'event-0' });
   assert.equal((await upsert(one, lesson('extra'))).ok, true);
 });
 

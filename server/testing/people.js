@@ -47,7 +47,7 @@ export function connect(url, token) {
 export const nextMessage = async (socket, name) => (await once(socket, name))[0];
 
 /** Sends `fields` as one edit and gives its acknowledgement. `opId` and `updatedAt` are optional. */
-export function sendEdit(socket, type, { opId = randomUUID(), ...fields }) {
+export function sendOp(socket, type, { opId = randomUUID(), ...fields }) {
   const part = type.split(':')[0];
   const edit = { updatedAt: new Date().toISOString(), ...fields };
   return socket.emitWithAck(type, { opId, [part]: edit });

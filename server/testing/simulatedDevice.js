@@ -61,9 +61,9 @@ export function simulatedDevice(world, { uid, token }, snapshot, clockError) {
     );
     running = { socket, session };
     for (const type of Object.keys(SYNC_MESSAGES)) {
-      socket.on(type, (news) => {
+      socket.on(type, (broadcast) => {
         const times = fault() ? 0 : 1 + Number(fault());
-        for (let time = 0; time < times; time++) session.hear([{ ...news, type }]);
+        for (let time = 0; time < times; time++) session.receive([{ ...broadcast, type }]);
       });
     }
     socket.on('disconnect', () => session.setOnline(false));

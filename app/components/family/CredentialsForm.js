@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../ui/Button';
 import Notice from '../ui/Notice';
 import TextField from '../ui/TextField';
-import { useAction } from './useAction';
+import { useServerCall } from './useServerCall';
 
 const inputsFor = (isNewPassword) => ({
   username: { autoComplete: 'username' },
@@ -16,23 +16,23 @@ const inputsFor = (isNewPassword) => ({
 });
 
 /** The fields of one of `ACCOUNT_FORMS`. `submit(form)` gives the thunk that sends it. */
-export default function CredentialsForm({ way, submit, onDone }) {
+export default function CredentialsForm({ formName, submit, onDone }) {
   const { t } = useTranslation();
-  const { run, isBusy, error } = useAction();
+  const { run, isBusy, error } = useServerCall();
   const [typed, setTyped] = useState({ username: '', recoveryCode: '', password: '' });
-  const [triedWay, setTriedWay] = useState(null);
-  const [sentWay, setSentWay] = useState(null);
+  const [triedForm, setTriedForm] = useState(null);
+  const [sentForm, setSentForm] = useState(null);
   const inputs = useRef({});
-  const schema = ACCOUNT_FORMS[way];
+  const schema = ACCOUNT_FORMS[formName];
   const fields = Object.keys(schema.shape);
-  const problems = triedWay === way ? fieldProblems(schema, typed) : {};
-  const isNewPassword = ['signup', 'recover'].includes(way);
+  const problems = triedForm === formName ? fieldProblems(schema, typed) : {};
+  const isNewPassword = ['signup', 'recover'].includes(formName);
 
   function send() {
-    setTriedWay(way);
+    setTriedForm(formName);
     const { data } = schema.safeParse(typed);
     if (!data) return;
-    setSentWay(way);
+    setSentForm(formName);
     run(submit(data), onDone);
   }
 
@@ -41,7 +41,7 @@ export default function CredentialsForm({ way, submit, onDone }) {
     const describe = (problem) => problem && t(`family.problems.${problem}`, { least, most });
     return {
       label: t(
-        `family.fields.${way === 'recover' && field === 'password' ? 'newPassword' : field}`,
+        `family.fields.${formName === 'recover' && field === 'password' ? 'newPassword' : field}`,
       ),
       hint: field === 'password' && isNewPassword ? describe('tooShort') : undefined,
       error: describe(problems[field]),
@@ -68,8 +68,8 @@ export default function CredentialsForm({ way, submit, onDone }) {
           />
         );
       })}
-      {error && sentWay === way ? <Notice tone="error" message={error} /> : null}
-      <Button label={t(`family.${way}.action`)} busy={isBusy} onPress={send} />
+      {error && sentForm === formName ? <Notice tone="error" message={error} /> : null}
+      <Button label={t(`family.${formName}.action`)} busy={isBusy} onPress={send} />
     </>
   );
 }

@@ -11,14 +11,14 @@ import { APP_LINK_BASE } from '../../util/server';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
 import Notice from '../ui/Notice';
-import { useAction } from './useAction';
+import { useServerCall } from './useServerCall';
 import { useOpenSharedTimetable } from './useOpenSharedTimetable';
 
 export default function InviteOffer({ invite }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openTimetable = useOpenSharedTimetable();
-  const { run, isBusy, error } = useAction();
+  const { run, isBusy, error } = useServerCall();
   const { user, group } = useSelector(selectAccount);
   const waitsForSignIn = useRef(false);
   const hasJoined = group?.inviteCode === invite.inviteCode && !isBusy;

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { GAP, useTheme } from '../../context/theme';
-import { selectPendingEdits } from '../../store/family/selectors';
+import { selectUnsentOps } from '../../store/family/selectors';
 import Text from '../ui/Text';
 
 /** `floating` lays it over Week's grid, which then does not jump with every edit. */
 export default function PendingSyncBadge({ floating }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isPending = useSelector((state) => selectPendingEdits(state) > 0);
+  const isPending = useSelector((state) => selectUnsentOps(state) > 0);
   if (!isPending) return null;
 
   const paint = { backgroundColor: colors.warningTint, borderColor: colors.warning };

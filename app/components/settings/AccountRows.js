@@ -5,7 +5,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { signOut } from '../../store/account/actions';
-import { selectPendingEdits } from '../../store/family/selectors';
+import { selectUnsentOps } from '../../store/family/selectors';
 import { useConfirm } from '../family/useConfirm';
 import { useShowError } from '../common/useShowError';
 import ListRow from '../ui/ListRow';
@@ -17,7 +17,7 @@ export default function AccountRows() {
   const confirm = useConfirm();
   const showError = useShowError('family');
   const username = useSelector((state) => state.account.user?.username);
-  const isPending = useSelector((state) => selectPendingEdits(state) > 0);
+  const isPending = useSelector((state) => selectUnsentOps(state) > 0);
 
   if (!username) {
     const openSignIn = () => navigation.navigate('SignIn');

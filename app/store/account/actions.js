@@ -1,15 +1,15 @@
 import { http } from '../../util/http/client';
 import { tokenStore } from '../../util/token';
-import { leaveBehind, refreshAccount } from '../family/membership';
+import { callAndLeaveGroup, refreshAccount } from '../family/membership';
 import { asUser } from './asUser';
 import { signedIn, signedOut } from './slice';
 
-/** `way` is 'signin', 'signup' or 'recover'. Resolves to the new recovery code, if there is one. */
-export const enter = (way, form) => async (dispatch, getState) => {
+/** `formName` is 'signin', 'signup' or 'recover'. Resolves to the new recovery code, if there is one. */
+export const authenticate = (formName, form) => async (dispatch, getState) => {
   // The install's photo reads join the account's.
   const { installId } = getState().photo;
   const headers = installId ? { 'X-Install-Id': installId } : {};
-  const { token, uid, recoveryCode } = await http.post(`/auth/${way}`, form, { headers });
+  const { token, uid, recoveryCode } = await http.post(`/auth/${formName}`, form, { headers });
   await tokenStore.write(token);
   dispatch(signedIn({ uid, username: form.username }));
   await dispatch(refreshAccount());
@@ -28,7 +28,7 @@ export const signOut = () => async (dispatch) => {
 };
 
 export const deleteAccount = (form) => async (dispatch) => {
-  await dispatch(leaveBehind(asUser('delete', '/auth/account', form)));
+  await dispatch(callAndLeaveGroup(asUser('delete', '/auth/account', form)));
   dispatch(signedOut());
   await tokenStore.clear();
 };

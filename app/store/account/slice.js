@@ -5,7 +5,7 @@ const person = z.object({ uid: z.string(), username: z.string() });
 
 const schema = z.object({
   user: person.nullable().default(null),
-  /** The account's family group, as last heard. */
+  /** The account's family group, as last fetched. */
   group: z
     .looseObject({ id: z.string(), name: z.string(), members: z.array(person) })
     .nullable()
@@ -15,7 +15,7 @@ const schema = z.object({
 });
 
 /** The reply of `GET /auth/account`. Other slices take their part of it. */
-export const accountHeard = createAction('account/heard');
+export const accountLoaded = createAction('account/loaded');
 
 const slice = createSlice({
   name: 'account',
@@ -28,17 +28,17 @@ const slice = createSlice({
       hasExpired: false,
     }),
     signedOut: (account, { payload }) => ({ ...account, user: null, group: null, ...payload }),
-    groupHeard: (account, { payload }) => void (account.group = payload),
+    groupLoaded: (account, { payload }) => void (account.group = payload),
     inviteHeld: (account, { payload }) => void (account.invite = payload),
     connectionChanged: (account, { payload }) => void (account.isLive = payload),
   },
   extraReducers: (builder) =>
-    builder.addCase(accountHeard, (account, { payload: { uid, username } }) => {
+    builder.addCase(accountLoaded, (account, { payload: { uid, username } }) => {
       account.user = { uid, username };
     }),
 });
 
-export const { signedIn, signedOut, groupHeard, inviteHeld, connectionChanged } = slice.actions;
+export const { signedIn, signedOut, groupLoaded, inviteHeld, connectionChanged } = slice.actions;
 export const selectAccount = slice.selectSlice;
 export const selectUid = (state) => state.account.user?.uid;
 

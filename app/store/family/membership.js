@@ -3,7 +3,7 @@ import { billing } from '../../util/billing';
 import { i18n } from '../../util/i18n';
 import { newId } from '../../util/newId';
 import { asUser } from '../account/asUser';
-import { accountHeard, groupHeard, selectUid } from '../account/slice';
+import { accountLoaded, groupLoaded, selectUid } from '../account/slice';
 import { purchaseVerified, selectPurchased } from '../entitlement';
 import { timetableReplaced } from '../reminders/slice';
 import { settingsChanged } from '../settings';
@@ -18,7 +18,7 @@ const inTurn = (task) => (dispatch, getState, services) => {
 };
 
 /** Brings the device in line with the group that the server says the user is in, or with none. */
-const takeGroup = (group) => async (dispatch, getState) => {
+const applyGroup = (group) => async (dispatch, getState) => {
   const lacksTimetable = group && !selectSharedTimetable(getState(), group);
   const snapshot =
     lacksTimetable && (await dispatch(asUser('get', `/groups/${group.id}/timetable`)));
@@ -37,7 +37,7 @@ const takeGroup = (group) => async (dispatch, getState) => {
     // If another tab made the copy, it has moved the reminder settings too.
     if (!selectTimetable(state, copy.id)) dispatch(timetableReplaced({ original, copy }));
   }
-  dispatch(groupHeard(group));
+  dispatch(groupLoaded(group));
   if (copies.length) {
     const { name } = copies[0].original;
     dispatch(toastShown({ message: i18n.t('family.copyKept', { name }) }));
@@ -55,21 +55,21 @@ export const refreshAccount = () => (dispatch, getState) =>
   dispatch(
     inTurn(async () => {
       const account = await dispatch(asUser('get', '/auth/account'));
-      dispatch(accountHeard(account));
+      dispatch(accountLoaded(account));
       if (account.purchased) dispatch(purchaseVerified(account.purchaseId));
-      await dispatch(takeGroup(account.group));
+      await dispatch(applyGroup(account.group));
       if (!account.purchased && selectPurchased(getState())) await dispatch(verifyPurchase());
     }),
   ).catch(() => {});
 
 /** Makes a call that answers with the group. */
-const groupCall = (call) => inTurn(async (dispatch) => dispatch(takeGroup(await dispatch(call))));
+const groupCall = (call) => inTurn(async (dispatch) => dispatch(applyGroup(await dispatch(call))));
 
 /** Makes a call after which the user is in no group. */
-export const leaveBehind = (call) =>
+export const callAndLeaveGroup = (call) =>
   inTurn(async (dispatch) => {
     await dispatch(call);
-    await dispatch(takeGroup(null));
+    await dispatch(applyGroup(null));
   });
 
 export const showSharedTimetable = () => (dispatch, getState) =>
@@ -94,5 +94,5 @@ export const leaveGroup =
   (dispatch, getState) => {
     const uid = selectUid(getState());
     const path = uid === ownerUid ? `/groups/${id}` : `/groups/${id}/members/${uid}`;
-    return dispatch(leaveBehind(asUser('delete', path)));
+    return dispatch(callAndLeaveGroup(asUser('delete', path)));
   };

@@ -8,7 +8,7 @@ export const selectIsOwner = (state) => state.account.group?.ownerUid === select
 export const selectSharedTimetable = (state, group = selectGroup(state)) =>
   state.timetables.find((timetable) => isReplicaOf(timetable, selectUid(state), group));
 
-export const selectPendingEdits = (state) =>
+export const selectUnsentOps = (state) =>
   state.timetables.reduce((sum, { sync }) => sum + (sync?.outbox.length ?? 0), 0);
 
 /** The id that a timetable, event or series has now, for a screen that was open when it was copied. */

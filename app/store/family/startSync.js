@@ -49,8 +49,9 @@ export function startSync(store, groupId) {
     { send, fetchTimetable: () => dispatch(asUser('get', `/groups/${groupId}/timetable`)) },
   );
   const channel = openChannel({
-    onNews: (newsList) => session.hear(newsList.filter((news) => news.groupId === groupId)),
-    onDoubt: checkAccount,
+    onBroadcasts: (broadcasts) =>
+      session.receive(broadcasts.filter((broadcast) => broadcast.groupId === groupId)),
+    onAccountChange: checkAccount,
     onConnection(isConnected) {
       session.setOnline(isConnected);
       endPause?.();

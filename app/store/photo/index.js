@@ -7,7 +7,7 @@ import { i18n } from '../../util/i18n';
 import { newId } from '../../util/newId';
 import { getInterruptedPicture, getPicture } from '../../util/picture';
 import { withToken } from '../account/asUser';
-import { accountHeard, selectUid } from '../account/slice';
+import { accountLoaded, selectUid } from '../account/slice';
 import { selectPurchased } from '../entitlement';
 
 const schema = z.object({
@@ -24,7 +24,7 @@ const slice = createSlice({
   initialState: schema.parse({}),
   reducers: { changed: (photo, { payload }) => ({ ...photo, ...payload }) },
   extraReducers: (builder) =>
-    builder.addCase(accountHeard, (photo, { payload }) => void (photo.used = payload.photoReads)),
+    builder.addCase(accountLoaded, (photo, { payload }) => void (photo.used = payload.photoReads)),
 });
 const { changed } = slice.actions;
 

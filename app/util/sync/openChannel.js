@@ -6,10 +6,10 @@ import { tokenStore } from '../token';
 
 const ACK_TIMEOUT_MS = 10_000;
 const GATHER_MS = 30;
-const TURNED_AWAY_MS = 5000;
+const REFUSED_RETRY_MS = 5000;
 
-/** The socket to our server. `onDoubt` means that the session or the group may have changed. */
-export function openChannel({ onConnection, onNews, onDoubt }) {
+/** The socket to our server. `onAccountChange` is called when the session or the group may have changed. */
+export function openChannel({ onConnection, onBroadcasts, onAccountChange }) {
   const socket = io(serverSettings.url, {
     transports: ['websocket'],
     forceNew: true,
@@ -19,27 +19,28 @@ export function openChannel({ onConnection, onNews, onDoubt }) {
 
   // An import arrives as one broadcast an event, and the week is redrawn once for all in a burst.
   const gathered = [];
-  function gather(news) {
-    if (gathered.push(news) === 1) setTimeout(() => onNews(gathered.splice(0)), GATHER_MS);
+  function gather(broadcast) {
+    if (gathered.push(broadcast) === 1)
+      setTimeout(() => onBroadcasts(gathered.splice(0)), GATHER_MS);
   }
 
   // socket.io reconnects by itself, except when it was the server that ended or refused it.
-  function retryIfTurnedAway() {
+  function retryIfRefused() {
     if (socket.active) return;
     clearTimeout(retryTimer);
-    retryTimer = setTimeout(() => socket.connect(), TURNED_AWAY_MS);
-    onDoubt();
+    retryTimer = setTimeout(() => socket.connect(), REFUSED_RETRY_MS);
+    onAccountChange();
   }
 
   socket.on('connect', () => onConnection(true));
-  socket.on('connect_error', retryIfTurnedAway);
+  socket.on('connect_error', retryIfRefused);
   socket.on('disconnect', (reason) => {
     onConnection(false);
-    if (reason === 'io server disconnect') retryIfTurnedAway();
+    if (reason === 'io server disconnect') retryIfRefused();
   });
-  socket.on(GROUP_CHANGED, onDoubt);
+  socket.on(GROUP_CHANGED, onAccountChange);
   for (const type of Object.keys(SYNC_MESSAGES))
-    socket.on(type, (news) => gather({ ...news, type }));
+    socket.on(type, (broadcast) => gather({ ...broadcast, type }));
   // A socket on a network that has gone would take most of a minute to notice.
   const stopWatching = onNetworkChange(() => socket.disconnect().connect());
 

@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { describeError } from '../../util/i18n/describeError';
 
 /** `run(thunk, onDone)` makes one call to the server. `error` is its failure, in words. */
-export function useAction() {
+export function useServerCall() {
   const dispatch = useDispatch();
   const [{ isBusy, error }, setState] = useState({});
 
