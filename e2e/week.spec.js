@@ -115,6 +115,16 @@ test('the keyboard cannot reach Week below an editor, and can once it is saved',
   await expect.poll(takesFocus).toBe(true);
 });
 
+test('closing an editor puts the keyboard back on its block, each time', async ({ page }) => {
+  await openApp(page, { timetables: [sample('school-en-35')] });
+  const block = blocks(page).nth(3);
+  for (let round = 0; round < 2; round++) {
+    await block.press('Enter');
+    await button(page, 'Back').press('Enter');
+    await expect(block).toBeFocused();
+  }
+});
+
 test('an event saved for the evening is scrolled into view', async ({ page }) => {
   await page.clock.setFixedTime('2027-01-06T08:00');
   await openApp(page, { timetables: [sample('school-en-35')] });

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import * as menus from '../components/timetables/useTimetableMenu';
 import * as fitting from '../components/week/fitText';
 import { commitEdit } from '../store/timetables';
+import * as clocks from '../util/time/useNow';
 import { press, renderApp } from '../testing/renderApp';
 
 const lesson = (title, day, fields) => ({ title, day, startMin: 540, endMin: 600, ...fields });
@@ -53,6 +54,17 @@ test('a screen that was left is not redrawn by an edit, and shows it on return',
   expect(drawn).not.toHaveBeenCalled();
   await navigate('Home', { screen: 'Timetables' });
   expect(screen.getByRole('radio')).toHaveTextContent(/2 events/);
+});
+
+test('a screen that was left shows the present on return, not the time of leaving', async () => {
+  const clock = jest.spyOn(clocks, 'useNow');
+  const { navigate } = await renderApp({ timetables: [{ name: 'Term', events }] });
+  await navigate('Home', { screen: 'Widgets' });
+  await navigate('Home', { screen: 'Settings' });
+  const returnedAt = Date.now();
+  clock.mockClear();
+  await navigate('Home', { screen: 'Widgets' });
+  expect(clock.mock.results.some(({ value }) => value >= returnedAt)).toBe(true);
 });
 
 test('Settings changes the language of every screen at once', async () => {

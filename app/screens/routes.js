@@ -10,7 +10,7 @@ import AppFrame from '../components/shell/AppFrame';
 import BackButton from '../components/shell/BackButton';
 import DrawerMenu from '../components/shell/DrawerMenu';
 import MenuButton from '../components/shell/MenuButton';
-import RestWhenLeft from '../components/shell/RestWhenLeft';
+import OnlyWhileChosen from '../components/shell/OnlyWhileChosen';
 import ShareWeekButton from '../components/week/ShareWeekButton';
 import TimetableSwitcher from '../components/week/TimetableSwitcher';
 import { i18n } from '../util/i18n';
@@ -62,12 +62,12 @@ const Home = createDrawerNavigator({
     headerLeft: () => <MenuButton onPress={navigation.openDrawer} />,
   }),
   screenLayout: ({ route, children }) => (
-    <RestWhenLeft routeKey={route.key}>{children}</RestWhenLeft>
+    <OnlyWhileChosen routeKey={route.key}>{children}</OnlyWhileChosen>
   ),
   screens: {
     Week: {
       screen: WeekScreen,
-      // It never rests, since waking would scroll it back to the present time.
+      // Week stays, to keep the place that it was scrolled to.
       layout: ({ children }) => children,
       options: { headerTitle: () => <TimetableSwitcher />, headerRight: () => <ShareWeekButton /> },
     },

@@ -13,6 +13,7 @@ function DayColumn({
   width,
   scale,
   selectedIds,
+  focusedId,
   onPressSlot,
   onPressEvent,
   ...shared
@@ -47,6 +48,7 @@ function DayColumn({
             event={event}
             overlaps={overlaps}
             selected={selectedIds?.includes(id)}
+            takesFocus={id === focusedId}
             top={top + 1}
             height={scale.offsetOf(event.endMin) - top - 1}
             left={(column * width) / columns}

@@ -1,7 +1,8 @@
 import { textColorOn } from '@weekly-timetable/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTheme } from '../../context/theme';
+import { moveFocus } from '../../util/focus/moveFocus';
 import { joinParts } from '../../util/joinParts';
 import { formatDayAndTimes, formatTimes } from '../../util/time/format';
 import { Frame, Mark } from './blockParts';
@@ -28,6 +29,7 @@ function EventBlock({
   event,
   overlaps,
   selected,
+  takesFocus,
   top,
   height,
   left,
@@ -37,6 +39,10 @@ function EventBlock({
   onPress,
 }) {
   const { colors } = useTheme();
+  const view = useRef(null);
+  useEffect(() => {
+    if (takesFocus) moveFocus(view.current);
+  }, [takesFocus]);
   const ink = textColorOn(event.color);
   const isRoomy = width >= ROOMY_WIDTH;
   const padding = isRoomy ? 6 : 2;
@@ -56,6 +62,7 @@ function EventBlock({
   const ring = selected && { ...styles.selected, outlineColor: colors.onBackground };
   return (
     <Frame
+      ref={view}
       label={describe(event, overlaps, words)}
       testID="event-block"
       onPress={() => onPress?.(event)}

@@ -23,7 +23,7 @@ function hourHeightFor(events) {
 }
 
 /** The home screen's grid: it fills the screen, follows the clock, and opens one day on a tap. */
-export default function LiveWeek({ timetable, days, onPressEvent, onPressSlot }) {
+export default function LiveWeek({ timetable, days, focusedId, onPressEvent, onPressSlot }) {
   const now = useNow();
   const { fontScale } = useWindowDimensions();
   const [size, onLayout] = useLayoutSize();
@@ -75,6 +75,7 @@ export default function LiveWeek({ timetable, days, onPressEvent, onPressSlot })
               scale={scale}
               width={size.width}
               now={now}
+              focusedId={focusedId}
               textScale={fontScale}
               onPressEvent={onPressEvent}
               onPressSlot={onPressSlot}

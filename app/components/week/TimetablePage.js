@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../ui/Button';
 import LiveWeek from './LiveWeek';
+import { useReturnFocus } from './useReturnFocus';
 
 /** One timetable on Week: its grid, under a line for any events that a hidden weekend has. */
 function TimetablePage({ timetable }) {
@@ -12,6 +13,7 @@ function TimetablePage({ timetable }) {
   const navigation = useNavigation();
   const firstDay = useSelector((state) => state.settings.firstDay);
   const [wantsWeekend, setWantsWeekend] = useState(false);
+  const [focusedId, rememberOpened] = useReturnFocus();
 
   const { id: timetableId, events, hideWeekend } = timetable;
   const hiddenCount = hideWeekend ? events.filter(({ day }) => isWeekend(day)).length : 0;
@@ -20,8 +22,11 @@ function TimetablePage({ timetable }) {
   const days = useMemo(() => shownDays(firstDay, hidesWeekend), [firstDay, hidesWeekend]);
 
   const editEvent = useCallback(
-    (event) => navigation.navigate('EventEditor', { timetableId, eventId: event.id }),
-    [navigation, timetableId],
+    (event) => {
+      rememberOpened(event.id);
+      navigation.navigate('EventEditor', { timetableId, eventId: event.id });
+    },
+    [navigation, timetableId, rememberOpened],
   );
   const addAtSlot = useCallback(
     (slot) => navigation.navigate('EventEditor', { timetableId, ...slot }),
@@ -41,6 +46,7 @@ function TimetablePage({ timetable }) {
       <LiveWeek
         timetable={timetable}
         days={days}
+        focusedId={focusedId}
         onPressEvent={editEvent}
         onPressSlot={addAtSlot}
       />

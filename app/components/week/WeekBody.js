@@ -14,6 +14,7 @@ export default function WeekBody({
   scale,
   width,
   now,
+  focusedId,
   textScale = 1,
   ...handlers
 }) {
@@ -40,6 +41,7 @@ export default function WeekBody({
           scale={scale}
           textScale={textScale}
           words={words}
+          focusedId={eventsByDay.get(day)?.find(({ id }) => id === focusedId)?.id}
           {...handlers}
         />
       ))}

@@ -1,0 +1,1 @@
+export const moveFocus = (view) => view.focus({ preventScroll: true });
