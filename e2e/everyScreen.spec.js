@@ -82,14 +82,17 @@ function smallControls() {
   const controls =
     'button, input, textarea, [role=button], [role=link], [role=checkbox], [role=radio], [role=switch], [role=tab]';
   return [...document.querySelectorAll(controls)]
-    .filter((node) => node.checkVisibility() && !node.closest('[aria-hidden=true], .block'))
+    .filter(
+      (node) =>
+        node.checkVisibility() && !node.closest('[aria-hidden=true], [data-testid=event-block]'),
+    )
     .filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < 44)
     .map((node) => node.ariaLabel ?? node.textContent);
 }
 
 /** Runs in the page. Doubles text as a phone would, and returns what then leaves the screen. */
 function textLostWhenDoubled() {
-  const keepsItsSize = '[aria-hidden=true], [role=img], .block';
+  const keepsItsSize = '[aria-hidden=true], [role=img], [data-testid=event-block]';
   const texts = [...document.querySelectorAll('[dir=auto], input, textarea')].filter(
     (node) => node.checkVisibility() && !node.closest(keepsItsSize),
   );

@@ -20,29 +20,6 @@
       #root {
         display: flex;
       }
-      .block {
-        display: flex;
-        flex-direction: column;
-        padding: 0;
-        border: 0;
-        font-family:
-          -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
-        text-align: start;
-        cursor: pointer;
-        contain: strict;
-      }
-      .block:active {
-        opacity: 0.6;
-      }
-      .block > span {
-        display: -webkit-box;
-        -webkit-box-orient: vertical;
-        box-sizing: border-box;
-        flex: none;
-        max-width: 100%;
-        overflow: hidden;
-        overflow-wrap: anywhere;
-      }
       /* Korean wraps between words, unless one word is wider than the line. */
       :root :lang(ko) {
         word-break: keep-all;

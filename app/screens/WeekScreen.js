@@ -7,7 +7,7 @@ import NoTimetable from '../components/timetables/NoTimetable';
 import AddButton from '../components/ui/AddButton';
 import Screen from '../components/ui/Screen';
 import EmptyWeek from '../components/week/EmptyWeek';
-import TimetablePages from '../components/week/TimetablePages';
+import TimetablePage from '../components/week/TimetablePage';
 import { useFollowTimeZone } from '../components/week/useFollowTimeZone';
 import { useWaysToAdd } from '../components/week/useWaysToAdd';
 import { useChoose } from '../context/choices';
@@ -16,9 +16,8 @@ import { selectActiveTimetable } from '../store/timetables';
 export default function WeekScreen() {
   const { t } = useTranslation();
   const choose = useChoose();
-  const hasTimetable = useSelector((state) => Boolean(selectActiveTimetable(state)));
-  const isEmpty = useSelector((state) => !selectActiveTimetable(state)?.events.length);
-  const ways = useWaysToAdd();
+  const timetable = useSelector(selectActiveTimetable);
+  const ways = useWaysToAdd(timetable?.id);
   useFollowTimeZone();
 
   async function openAddMenu() {
@@ -30,10 +29,10 @@ export default function WeekScreen() {
     <Screen title={t('week.title')} fill>
       <ResumeDraftNotice />
       <ReminderNotices />
-      {hasTimetable ? (
+      {timetable ? (
         <>
-          <TimetablePages />
-          {isEmpty ? <EmptyWeek ways={ways} /> : null}
+          <TimetablePage key={timetable.id} timetable={timetable} />
+          {timetable.events.length === 0 ? <EmptyWeek ways={ways} /> : null}
           <PendingSyncBadge floating />
           <AddButton label={t('week.add')} onPress={openAddMenu} />
         </>

@@ -34,13 +34,15 @@ test('a tap on a day’s header shows only that day, and another the week again'
   expect(blockNames()).toHaveLength(3);
 });
 
-test('changing one event redraws no other block', async () => {
+test('saving one event redraws only its day', async () => {
   const { store } = await renderApp({ timetables: [{ name: 'Term', events }] });
+  const days = jest.spyOn(require('../../core/timetable/overlap'), 'layoutDay');
   const drawn = jest.spyOn(fitting, 'fitText');
   const { id, events: stored } = store.getState().timetables[0];
   const update = [{ id: stored[0].id, title: 'Algebra' }];
   await act(async () => store.dispatch(commitEdit({ changes: { [id]: { update } } })));
   expect(drawn.mock.calls.map(([title]) => title)).toEqual(['Algebra', '9:00–10:00']);
+  expect(days.mock.calls.map(([[{ day }]]) => day)).toEqual([1]);
 });
 
 test('a screen that was left is not redrawn by an edit, and shows it on return', async () => {

@@ -41,9 +41,6 @@ const HEADER = {
   headerShadowVisible: false,
 };
 
-// From our patch of the stack: in a browser Week stays painted below, so Save need not paint it anew.
-const OVER_WEEK = { keepsScreenBelow: true };
-
 const MENU = [
   { route: 'Week', icon: CalendarDays, labelKey: 'week.title' },
   { route: 'Timetables', icon: Layers, labelKey: 'timetables.title' },
@@ -90,10 +87,9 @@ export const RootStack = createNativeStackNavigator({
     // An id for each event, so that a reminder tapped during an edit opens its own editor.
     EventEditor: {
       screen: EventEditorScreen,
-      options: OVER_WEEK,
       getId: ({ params }) => params.eventId ?? 'new',
     },
-    BulkEditor: { screen: BulkEditorScreen, options: OVER_WEEK },
+    BulkEditor: BulkEditorScreen,
     TimetableEditor: TimetableEditorScreen,
     ImportPreview: ImportPreviewScreen,
     PhotoImport: PhotoImportScreen,

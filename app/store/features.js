@@ -6,7 +6,6 @@ import photo from './photo';
 import reminders from './reminders';
 import settings from './settings';
 import storageStatus from './storage/status';
-import switcher from './switcher';
 import timetables from './timetables';
 import toast from './toast';
 import widgets from './widgets';
@@ -22,7 +21,6 @@ export const FEATURES = [
   entitlement,
   storageStatus,
   toast,
-  switcher,
   account,
   family,
   draft,

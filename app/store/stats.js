@@ -1,13 +1,10 @@
-import { afterPaint } from '../util/afterPaint';
 import { http } from '../util/http/client';
 import { timetablesEdited } from './timetables';
 
 /** Sends a name from `STAT_EVENTS` and nothing else: no token and no id. A failure is dropped. */
 export const countStat = (event) => (dispatch, getState) => {
   if (getState().settings.analyticsOptOut) return;
-  afterPaint()
-    .then(() => http.post('/stats', { event }))
-    .catch(() => {});
+  http.post('/stats', { event }).catch(() => {});
 };
 
 function statOf(action, before, after) {

@@ -49,9 +49,7 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 export const field = (page, label) =>
   page.getByLabel(label, { exact: true }).filter({ visible: true });
 export const shown = (page, text) => page.getByText(text).filter({ visible: true });
-// Week stays painted below an editor, where only its aria-hidden says that it is covered.
-export const blocks = (page) =>
-  page.locator('[data-testid=event-block]:not([aria-hidden=true] *)').filter({ visible: true });
+export const blocks = (page) => page.getByTestId('event-block').filter({ visible: true });
 
 /** Picks an option of the sheet that is open. */
 export const choose = (page, name) =>

@@ -11,17 +11,6 @@ import ChoicesProvider from './ChoicesProvider';
 import StorageNotices from './StorageNotices';
 import Toast from './Toast';
 
-// One element for good, so that opening or closing a screen does not run them again.
-const OPENERS = (
-  <>
-    <FamilyOpener />
-    <ShareLinkOpener />
-    <ReminderOpener />
-    <PendingPhotoOpener />
-    <WidgetOpener />
-  </>
-);
-
 /** What surrounds every screen, including the parts that open one when asked from outside. */
 export default function AppFrame({ children }) {
   const { colors } = useTheme();
@@ -35,7 +24,15 @@ export default function AppFrame({ children }) {
         {children}
         <StorageNotices />
         <Toast />
-        {canNavigate ? OPENERS : null}
+        {canNavigate ? (
+          <>
+            <FamilyOpener />
+            <ShareLinkOpener />
+            <ReminderOpener />
+            <PendingPhotoOpener />
+            <WidgetOpener />
+          </>
+        ) : null}
       </ChoicesProvider>
     </View>
   );

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +7,7 @@ import Notice from '../ui/Notice';
 import { useShowError } from '../common/useShowError';
 
 /** Stays under every screen for as long as something is unsaved or could not be read. */
-function StorageNotices() {
+export default function StorageNotices() {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const dispatch = useDispatch();
@@ -34,8 +33,6 @@ function StorageNotices() {
     </View>
   );
 }
-
-export default memo(StorageNotices);
 
 const styles = StyleSheet.create({
   notices: { gap: 8, padding: 8 },

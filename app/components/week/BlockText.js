@@ -1,4 +1,4 @@
-import { Lines } from './blockParts';
+import { Text } from 'react-native';
 import { fitText } from './fitText';
 
 const SIDEWAYS_BELOW_WIDTH = 24;
@@ -25,13 +25,21 @@ export default function BlockText({ title, details, color, width, height, larges
 
   return (
     <>
-      <Lines count={room - detailLines} style={{ color, fontWeight: '700', ...type, ...turned }}>
+      <Text
+        allowFontScaling={false}
+        numberOfLines={room - detailLines}
+        style={{ color, fontWeight: '700', ...type, ...turned }}
+      >
         {title}
-      </Lines>
+      </Text>
       {detailLines > 0 ? (
-        <Lines count={detailLines} style={{ color, ...fitText(details, detailArea).type }}>
+        <Text
+          allowFontScaling={false}
+          numberOfLines={detailLines}
+          style={{ color, ...fitText(details, detailArea).type }}
+        >
           {details}
-        </Lines>
+        </Text>
       ) : null}
     </>
   );

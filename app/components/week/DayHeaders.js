@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE, useTheme } from '../../context/theme';
@@ -7,7 +6,7 @@ import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
 import { HOUR_GUTTER } from './HourLines';
 
-function DayHeaders({ days, today, openDay, onPressDay }) {
+export default function DayHeaders({ days, today, openDay, onPressDay }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const Header = onPressDay ? Tappable : View;
@@ -41,8 +40,6 @@ function DayHeaders({ days, today, openDay, onPressDay }) {
     </View>
   );
 }
-
-export default memo(DayHeaders);
 
 const styles = StyleSheet.create({
   headers: { flexDirection: 'row', paddingLeft: HOUR_GUTTER },

@@ -1,11 +1,12 @@
 import { textColorOn } from '@weekly-timetable/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { memo, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { moveFocus } from '../../util/focus/moveFocus';
 import { joinParts } from '../../util/joinParts';
 import { formatDayAndTimes, formatTimes } from '../../util/time/format';
-import { Frame, Mark } from './blockParts';
+import Tappable from '../ui/Tappable';
 import BlockText from './BlockText';
 
 const OVERLAP_RED = '#D50000';
@@ -61,12 +62,12 @@ function EventBlock({
   };
   const ring = selected && { ...styles.selected, outlineColor: colors.onBackground };
   return (
-    <Frame
+    <Tappable
       ref={view}
-      label={describe(event, overlaps, words)}
+      aria-label={describe(event, overlaps, words)}
       testID="event-block"
       onPress={() => onPress?.(event)}
-      style={{ ...styles.block, ...frame, ...ring }}
+      style={[styles.block, frame, ring]}
     >
       {textWidth >= LEAST_TEXT_WIDTH ? (
         <BlockText
@@ -79,15 +80,14 @@ function EventBlock({
         />
       ) : null}
       {event.reminderMode === 'off' ? <BellOff size={11} color={ink} style={styles.bell} /> : null}
-      {overlaps ? <Mark testID="overlap-marker" style={styles.edge} /> : null}
-    </Frame>
+      {overlaps ? <View testID="overlap-marker" style={styles.edge} /> : null}
+    </Tappable>
   );
 }
 
 export default memo(EventBlock);
 
-// Plain objects, which both a phone and a browser's own elements accept.
-const styles = {
+const styles = StyleSheet.create({
   block: { position: 'absolute', paddingTop: 2, borderRadius: 6, overflow: 'hidden' },
   selected: { outlineWidth: 3, outlineStyle: 'solid', zIndex: 1 },
   bell: { position: 'absolute', right: 2, bottom: 2 },
@@ -107,4 +107,4 @@ const styles = {
     borderTopWidth: 2 * EDGE,
     borderBottomWidth: 2 * EDGE,
   },
-};
+});

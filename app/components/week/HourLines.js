@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { formatHour } from '../../util/time/format';
@@ -6,7 +6,8 @@ import Text from '../ui/Text';
 
 export const HOUR_GUTTER = 32;
 
-function HourLines({ hours: { startHour, endHour }, scale }) {
+export default function HourLines({ hours: { startHour, endHour }, scale }) {
+  useTranslation();
   const { colors } = useTheme();
   return (
     <View
@@ -26,8 +27,6 @@ function HourLines({ hours: { startHour, endHour }, scale }) {
     </View>
   );
 }
-
-export default memo(HourLines);
 
 const styles = StyleSheet.create({
   lines: { borderBottomWidth: StyleSheet.hairlineWidth },

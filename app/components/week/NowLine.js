@@ -1,9 +1,8 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/theme';
 
 /** Faint across the week, and bold over today's column if that is shown. */
-function NowLine({ top, left, todayLeft, todayWidth }) {
+export default function NowLine({ top, left, todayLeft, todayWidth }) {
   const { colors } = useTheme();
   const ink = { backgroundColor: colors.primary };
   return (
@@ -18,8 +17,6 @@ function NowLine({ top, left, todayLeft, todayWidth }) {
     </View>
   );
 }
-
-export default memo(NowLine);
 
 const styles = StyleSheet.create({
   now: {

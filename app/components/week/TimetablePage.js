@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isWeekend, shownDays } from '@weekly-timetable/core';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import Button from '../ui/Button';
@@ -8,7 +8,7 @@ import LiveWeek from './LiveWeek';
 import { useReturnFocus } from './useReturnFocus';
 
 /** One timetable on Week: its grid, under a line for any events that a hidden weekend has. */
-function TimetablePage({ timetable }) {
+export default function TimetablePage({ timetable }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const firstDay = useSelector((state) => state.settings.firstDay);
@@ -53,5 +53,3 @@ function TimetablePage({ timetable }) {
     </>
   );
 }
-
-export default memo(TimetablePage);

@@ -1,23 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Layers from 'lucide-react-native/icons/layers';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 import { useChoose } from '../../context/choices';
 import { TOUCH_SIZE, useTheme } from '../../context/theme';
 import { settingsChanged } from '../../store/settings';
-import { switcherToggled } from '../../store/switcher';
 import { selectActiveTimetable } from '../../store/timetables';
-import { afterPaint } from '../../util/afterPaint';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
 
 const HEADER_BUTTONS_WIDTH = 130;
 
 /** Week's title: the active timetable's name, which drops down the others. */
-function TimetableSwitcher() {
+export default function TimetableSwitcher() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
@@ -28,7 +25,6 @@ function TimetableSwitcher() {
 
   async function open() {
     const { timetables, settings } = store.getState();
-    store.dispatch(switcherToggled(true));
     const action = await choose({
       title: t('week.switch'),
       options: [
@@ -41,8 +37,6 @@ function TimetableSwitcher() {
       ],
     });
     action?.();
-    await afterPaint();
-    store.dispatch(switcherToggled(false));
   }
 
   return (
@@ -58,8 +52,6 @@ function TimetableSwitcher() {
     </Tappable>
   );
 }
-
-export default memo(TimetableSwitcher);
 
 const styles = StyleSheet.create({
   switcher: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 4 },

@@ -18,7 +18,7 @@ export default function WeekBody({
   textScale = 1,
   ...handlers
 }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const words = useMemo(
     () => ({ overlaps: t('week.overlaps'), reminderOff: t('week.reminderOff') }),
     [t],
@@ -29,8 +29,7 @@ export default function WeekBody({
   const showsNow = now && minute >= hours.startHour * 60 && minute < hours.endHour * 60;
 
   return (
-    // The key redraws the memoised hours, whose labels are in the language.
-    <View key={i18n.language} style={[styles.body, { height: scale.height }]}>
+    <View style={[styles.body, { height: scale.height }]}>
       <HourLines hours={hours} scale={scale} />
       {days.map((day) => (
         <DayColumn
