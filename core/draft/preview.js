@@ -8,7 +8,7 @@ import { overlapFinder } from '../timetable/overlap.js';
 import { isPlaced, isSharedQuestion, rowDoubts, rowErrors } from './problems.js';
 import { findRepeats } from './repeats.js';
 import { reuse } from './reuse.js';
-import { likelySpellings } from './spellings.js';
+import { likelySpellings } from '../spelling/suggestions.js';
 
 const byPlace = (a, b) => byWeekOrder(a, b) || (a.period?.[0] ?? 0) - (b.period?.[0] ?? 0);
 

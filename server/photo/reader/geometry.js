@@ -1,4 +1,4 @@
-// A box is `{ x0, y0, x1, y1 }` in pixels, with the far edges outside it.
+/** @typedef {{ x0: number, y0: number, x1: number, y1: number }} Box In pixels; x1 and y1 lie just outside it. */
 
 export const width = (box) => box.x1 - box.x0;
 export const height = (box) => box.y1 - box.y0;

@@ -1,5 +1,5 @@
 import { grow, height, width } from './geometry.js';
-import { best, sum } from './numbers.js';
+import { best, sum } from '#core/numbers.js';
 import { unstacked } from './ocr/frame.js';
 import { detectText } from './ocr/paddle.js';
 import { legibility, readLines } from './ocr/readLines.js';

@@ -1,5 +1,5 @@
 import { shared } from './geometry.js';
-import { mean, runsOf, sum } from './numbers.js';
+import { mean, runsOf, sum } from '#core/numbers.js';
 
 /** How far apart a rule's `fills` are sampled. */
 export const FILL_STEP = 12;

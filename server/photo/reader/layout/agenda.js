@@ -30,7 +30,7 @@ export function dayFinder(rows, rules) {
   const headings = rows
     .filter((row) => isDays(row[0]) && row.filter(isDays).length === 1)
     .map(([line]) => {
-      const walls = wallsAlong(rules.level, line.x0, line.x1);
+      const walls = wallsAlong(rules.horizontal, line.x0, line.x1);
       const [top, bottom] = [wallBefore, wallAfter].map((find) => find(walls, midY(line))?.at);
       return { ...line, top, bottom };
     });

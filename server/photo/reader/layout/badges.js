@@ -11,8 +11,8 @@ function badgeAround(line, lane, rules) {
     const walls = wallsAlong(near, y0, y1, 0.9);
     return [wallBefore(walls, x0 + 2), wallAfter(walls, x1 - 2)];
   };
-  const [left, right] = sides(rules.upright, line);
-  const [top, bottom] = sides(rules.level, transpose(line));
+  const [left, right] = sides(rules.vertical, line);
+  const [top, bottom] = sides(rules.horizontal, transpose(line));
   if (![left, right, top, bottom].every((wall) => wall?.fill)) return null;
   const box = { x0: left.near, x1: right.far, y0: top.near, y1: bottom.far };
   const centred = Math.abs(midX(box) - midX(lane)) < width(lane) * 0.05;
@@ -37,9 +37,12 @@ export function withoutBadges(page, { lanes }) {
         .map((line) => badgeAround(line, lane, page.rules)),
     )
     .filter(Boolean);
-  const { level, upright } = page.rules;
+  const { horizontal, vertical } = page.rules;
   return {
     ...page,
-    rules: { level: outside(level, badges), upright: outside(upright, badges.map(transpose)) },
+    rules: {
+      horizontal: outside(horizontal, badges),
+      vertical: outside(vertical, badges.map(transpose)),
+    },
   };
 }

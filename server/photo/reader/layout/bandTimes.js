@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { toClockText } from '#core';
-import { median } from '../numbers.js';
+import { median } from '#core/numbers.js';
 import { endAfter, risingMinutes } from './clock.js';
 
 /**
@@ -47,14 +47,14 @@ export function withTimes(bands) {
       regular &&
       end &&
       end !== next &&
-      band.sure < 0.97 &&
+      band.confidence < 0.97 &&
       distance(toClockText(end), toClockText(expected)) === 1
     ) {
       end = expected;
       missing.push('end');
     }
     const odd = (minute, other) =>
-      minute !== null && minute !== other && (band.sure < 0.6 || minute % 5 > 0);
+      minute !== null && minute !== other && (band.confidence < 0.6 || minute % 5 > 0);
     if (band.times.length > 2) missing.push('start', 'end');
     const doubts = [...missing, odd(start, ends[index - 1]) && 'start', odd(end, next) && 'end'];
     const sound = start !== null && (end === null || end > start);

@@ -1,6 +1,6 @@
 import { groupBy, isBreakTitle } from '#core';
 import { around, height, midY, sharedY } from '../geometry.js';
-import { best, interpolate, longestChain, median, neighbours, runsOf } from '../numbers.js';
+import { best, interpolate, longestChain, median, neighbours, runsOf } from '#core/numbers.js';
 import { readHeading } from '../words/times.js';
 import { says } from './gutter.js';
 import { inReadingOrder } from './reading.js';
@@ -68,8 +68,12 @@ function bandOf(labels, all) {
         joined.times.some(({ fixed }, i) => fixed !== times[i].fixed))
         ? joined.times
         : times,
-    period: best(numbers, ({ bare, sure }) => sure - Number(bare))?.period ?? joined.period,
-    sure: Math.min(1, ...labels.filter((label) => label.times.length).map(({ sure }) => sure)),
+    period:
+      best(numbers, ({ bare, confidence }) => confidence - Number(bare))?.period ?? joined.period,
+    confidence: Math.min(
+      1,
+      ...labels.filter((label) => label.times.length).map(({ confidence }) => confidence),
+    ),
   };
 }
 
@@ -100,7 +104,7 @@ function numbered(bands, { top, spots }) {
     const beyond = period > read.at(-1).period;
     if (timed) timed.period = period;
     else if (beyond && (!spot || timeCount(result) >= read.length)) break;
-    else if (y > top) result.push({ y: spot?.y ?? y, text: '', times: [], period, sure: 1 });
+    else if (y > top) result.push({ y: spot?.y ?? y, text: '', times: [], period, confidence: 1 });
   }
   return result.sort((a, b) => a.y - b.y);
 }
@@ -127,7 +131,7 @@ export function findBands(page, axis, gutter, laneWalls) {
   const labels = gutter.filter(says).sort((a, b) => midY(a) - midY(b));
   if (labels.length < 2 && timeCount(labels) < 2) return [];
   const { x0, x1 } = around(labels);
-  const own = wallsAlong(page.rules.level, x0, x1);
+  const own = wallsAlong(page.rules.horizontal, x0, x1);
   const ruled = own.filter(({ at }) => at > axis.top).length > 2;
   const walls = ruled ? own : laneWalls;
   const counted = labels.filter(({ period }) => period !== null).length > 2;
@@ -140,8 +144,8 @@ export function findBands(page, axis, gutter, laneWalls) {
     .filter(isFree)
     .filter((line) => line.x1 > x0 && line.x0 < x1 && !isBreakTitle(line.text))
     .filter(
-      ({ text, sure }) =>
-        text.length <= 1 || (text.length <= 4 && (sure < 0.8 || /^\d/.test(text))),
+      ({ text, confidence }) =>
+        text.length <= 1 || (text.length <= 4 && (confidence < 0.8 || /^\d/.test(text))),
     )
     .map((line) => ({ y: midY(line) }));
   return withExtents(numbered(bands, { top: axis.top, spots }), walls);

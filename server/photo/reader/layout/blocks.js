@@ -1,5 +1,5 @@
 import { around, height, midY, width } from '../geometry.js';
-import { colourGap, runsOf } from '../numbers.js';
+import { colourGap, runsOf } from '#core/numbers.js';
 import { wallsAcross } from '../walls.js';
 
 const isTinted = (colour) => Math.max(...colour) - Math.min(...colour) > 12;
@@ -8,7 +8,7 @@ const isTinted = (colour) => Math.max(...colour) - Math.min(...colour) > 12;
 function throughLines(cell, cells, page, ruler) {
   const { paper } = cell.lines[0];
   if (!isTinted(paper) || colourGap(paper, ruler.paper) < 12) return [cell];
-  const walls = wallsAcross(page.rules.level, cell.x0, cell.x1);
+  const walls = wallsAcross(page.rules.horizontal, cell.x0, cell.x1);
   const top = walls.findLast((wall) => wall.fill && wall.near <= cell.y0 + 2);
   const bottom = walls.find((wall) => wall.fill && wall.far >= cell.y1 - 2);
   if (!top || !bottom) return [cell];

@@ -14,7 +14,7 @@ function calendar(label, offset, blocks, { translucent = false } = {}) {
     page.lines.push(lineAt(day, x0 + 100, 70));
     for (let hour = 9; hour <= 17; hour++) {
       const hidden = !translucent && own.some(({ from, to }) => from < hour && hour < to);
-      if (!hidden) page.rules.level.push({ at: yOf(hour), from: x0, to: x1, fills: [] });
+      if (!hidden) page.rules.horizontal.push({ at: yOf(hour), from: x0, to: x1, fills: [] });
       if (!lane) page.lines.push(lineAt(label(hour), 45, yOf(hour) + offset));
     }
     for (const { from, to, texts } of own) {

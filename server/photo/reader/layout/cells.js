@@ -1,6 +1,6 @@
 import { groupBy } from '#core';
 import { height, midX, midY, shared, width } from '../geometry.js';
-import { best, runsOf } from '../numbers.js';
+import { best, runsOf } from '#core/numbers.js';
 import { wallAfter, wallBefore, wallsAcross, wallsAlong } from '../walls.js';
 import { isOnlyTimes } from '../words/times.js';
 
@@ -17,7 +17,7 @@ function isInsideCard(wall, left, right) {
 
 /** The walls nearest to a line on all four sides, as a box; a missing side is the lane's or far off. */
 function cellAround(line, lane, { rules }) {
-  const sides = wallsAlong(rules.upright, line.y0, line.y1, 0.9);
+  const sides = wallsAlong(rules.vertical, line.y0, line.y1, 0.9);
   const [left, right] = [wallBefore(sides, line.x0 + 2), wallAfter(sides, line.x1 - 2)];
   const own = {
     x0: Math.max(lane.x0, left?.far ?? 0),
@@ -25,7 +25,7 @@ function cellAround(line, lane, { rules }) {
   };
   const { x0, x1 } = width(own) > width(lane) * 0.28 ? own : lane;
   const carded = left?.far > lane.x0 - 8 && right?.near < lane.x1 + 8;
-  const walls = wallsAcross(rules.level, x0, x1).filter(
+  const walls = wallsAcross(rules.horizontal, x0, x1).filter(
     (wall) => !carded || !isInsideCard(wall, left, right),
   );
   const [above, below] = [wallBefore(walls, midY(line)), wallAfter(walls, midY(line))];
@@ -71,7 +71,7 @@ export function findCells(page, { lanes, top }) {
     for (const line of lines.toSorted((a, b) => width(b) * height(b) - width(a) * height(a))) {
       const known = cells.find((cell) => holds(cell, line));
       if (known) known.lines.push(line);
-      else if (!line.stray || line.sure > 0.9) {
+      else if (!line.stray || line.confidence > 0.9) {
         cells.push({ ...cellAround(line, lane, page), lane, lines: [line] });
       }
     }

@@ -1,5 +1,5 @@
 import { MINUTES_PER_DAY } from '#core';
-import { longestChain } from '../numbers.js';
+import { longestChain } from '#core/numbers.js';
 
 export const HALF_DAY = MINUTES_PER_DAY / 2;
 const EARLIEST = 5.5 * 60;

@@ -1,6 +1,6 @@
 // Here and in the stages after, days run left to right; a page with days down comes transposed.
 import { around, height, midX, midY, sharedX, sharedY, width } from '../geometry.js';
-import { best, interpolate, longestChain, median, neighbours, sum } from '../numbers.js';
+import { best, interpolate, longestChain, median, neighbours, sum } from '#core/numbers.js';
 import { dayOfHeading } from '../words/days.js';
 import { wallsAlong } from '../walls.js';
 
@@ -27,7 +27,7 @@ function withUnreadDays(headings, page) {
   const isUnread = (line, day) =>
     day <= 5 ||
     (Math.abs(line.text.length - headings[0].text.length) <= 1 &&
-      (line.sure < 0.95 || line.text.length === 1) &&
+      (line.confidence < 0.95 || line.text.length === 1) &&
       Math.abs(width(line) / width(headings.at(-1)) - 1) < 0.3);
   const all = [];
   for (let day = Math.min(1, first); day <= Math.min(1, first) + 6; day++) {
@@ -55,9 +55,9 @@ function skips(headings, day) {
 
 export function lanesOf(headings, page) {
   const strip = around(headings);
-  const inHeader = wallsAlong(page.rules.upright, strip.y0, strip.y1, 0.7);
+  const inHeader = wallsAlong(page.rules.vertical, strip.y0, strip.y1, 0.7);
   const below = wallsAlong(
-    page.rules.upright,
+    page.rules.vertical,
     strip.y1,
     Math.min(page.height, strip.y1 + width(strip) / 2),
     0.5,

@@ -1,6 +1,6 @@
 import { isBreakTitle } from '#core';
 import { around, height, midX, midY, shared, transpose, width } from '../geometry.js';
-import { runsOf } from '../numbers.js';
+import { runsOf } from '#core/numbers.js';
 import { timesIn } from '../words/times.js';
 import { withoutBadges } from './badges.js';
 import { findBands } from './bands.js';
@@ -17,7 +17,7 @@ import { guessDayAxis } from './unreadDays.js';
 const transposed = (page) => ({
   width: page.height,
   height: page.width,
-  rules: { level: page.rules.upright, upright: page.rules.level },
+  rules: { horizontal: page.rules.vertical, vertical: page.rules.horizontal },
   lines: page.lines.map((line) => ({ ...line, ...transpose(line), original: line })),
   transposed: true,
 });

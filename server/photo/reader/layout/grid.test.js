@@ -106,7 +106,7 @@ test('where only starts are printed the end stays open, and an unreadable time i
   const rows = read([
     ['', 'Mon', 'Tue', 'Wed'],
     ['09:00', 'Yoga', '', ''],
-    [[['#%', { sure: 0.2 }]], 'Dance', '', ''],
+    [[['#%', { confidence: 0.2 }]], 'Dance', '', ''],
     ['11:30', '', 'Yoga', ''],
     ['18:00', '', '', 'Dance'],
   ]);
@@ -129,13 +129,13 @@ test('a time out of order is taken from its neighbours, and doubted', () => {
 });
 
 test('an unreadable day is known from the order, and a week may start on Sunday', () => {
-  const heading = ['', 'Sun 3', 'Mon 4', [['7ve', { sure: 0.3 }]], 'Wed 6', 'Thrusday'];
+  const heading = ['', 'Sun 3', 'Mon 4', [['7ve', { confidence: 0.3 }]], 'Wed 6', 'Thrusday'];
   const rows = read([heading, ['1', 'Art', '', 'Music', '', 'Drama'], ['2', '', '', '', '', '']]);
   assert.deepEqual(rows.map(brief), ['2 p1-1 Music', '4 p1-1 Drama', '7 p1-1 Art']);
 });
 
 test('when no day can be read the week is taken to start on Monday, with doubts', () => {
-  const heading = ['', ...[...'뭘하쑤옥굼'].map((text) => [[text, { sure: 0.5 }]])];
+  const heading = ['', ...[...'뭘하쑤옥굼'].map((text) => [[text, { confidence: 0.5 }]])];
   const rows = read([heading, ...[...'1234'].map((period) => [period, '', '국어', '', '', ''])]);
   assert.deepEqual(
     rows.map(({ day, doubts }) => [day, doubts]),

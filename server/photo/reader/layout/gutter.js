@@ -1,12 +1,12 @@
 import { midX, midY, sharedX, width } from '../geometry.js';
-import { median, sum } from '../numbers.js';
+import { median, sum } from '#core/numbers.js';
 import { readHeading } from '../words/times.js';
 
 export const says = ({ times, period }) => times.length > 0 || period !== null;
 
 function readLabel(line) {
   const headings = [line.text, ...line.others].map(readHeading);
-  const trusted = line.sure > 0.9 && line.text.length > 1 ? headings.slice(0, 1) : headings;
+  const trusted = line.confidence > 0.9 && line.text.length > 1 ? headings.slice(0, 1) : headings;
   const heading = trusted.find(says) ?? headings[0];
   const alike = trusted.filter(({ times }) => times.length === heading.times.length);
   const times = heading.times.map((time, index) => ({
@@ -14,7 +14,7 @@ function readLabel(line) {
     also: alike.map((other) => other.times[index]),
   }));
   // An icon or a speck is easily taken for a digit.
-  const period = heading.bare && line.sure < 0.6 ? null : heading.period;
+  const period = heading.bare && line.confidence < 0.6 ? null : heading.period;
   return { ...line, ...heading, times, period, bare: heading.bare && period !== null };
 }
 
@@ -39,7 +39,9 @@ export function findGutter(page, { lanes, middle }) {
   // Headings stand in columns; a number in a menu beside the table does not.
   const saying = labels.filter(says);
   const peers = (label) =>
-    sum(saying.filter((other) => sharedX(label, other) > -4).map(({ sure }) => sure ** 2));
+    sum(
+      saying.filter((other) => sharedX(label, other) > -4).map(({ confidence }) => confidence ** 2),
+    );
   const most = Math.max(...saying.map(peers));
   return labels.filter((label) => peers(label) > most * 0.3);
 }

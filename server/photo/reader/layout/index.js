@@ -1,6 +1,6 @@
 import { cutText, LIMITS, MINUTES_PER_DAY, toClockText } from '#core';
 import { grow } from '../geometry.js';
-import { agreeOnTitles } from '../words/spelling.js';
+import { agreeOnTitles } from '#core/spelling/vote.js';
 import { gridEntries } from './grid.js';
 import { isFiller, lessonsOf } from './lessons.js';
 import { listEntries } from './list.js';
@@ -19,7 +19,7 @@ function rowsOf(lesson, page) {
   const timeless = start === null && (when.unreadable || !when.period);
   const doubts = [
     (lesson.doubted || lesson.unclear) && 'title',
-    location && lesson.locationSure < 0.6 && 'location',
+    location && lesson.locationConfidence < 0.6 && 'location',
     (lesson.dayDoubted || (days.length > 1 && !lesson.listed)) && 'day',
     ...when.doubts,
   ];

@@ -29,11 +29,11 @@ function withDetailsJoined(cells) {
     .map((cell) => {
       const details = cells.filter((other) => heads(cell, other) && isDetail(other));
       if (!details.length) return cell;
-      const { location, locationSure, raw } = readCell(
+      const { location, locationConfidence, raw } = readCell(
         [cell, ...details].flatMap(({ lines }) => lines),
         cell.box,
       );
-      return { ...cell, location, locationSure, raw };
+      return { ...cell, location, locationConfidence, raw };
     });
 }
 
@@ -45,7 +45,9 @@ export function lessonsOf(entries) {
     const cell = readCell(entry.lines, entry.box, floating);
     if (!cell) return [];
     const fromList = listed && { times: [], raw: listed.map(({ text }) => text).join(' ') };
-    return [{ ...entry, ...cell, ...fromList, ...(location && { location, locationSure: 1 }) }];
+    return [
+      { ...entry, ...cell, ...fromList, ...(location && { location, locationConfidence: 1 }) },
+    ];
   });
   return withDetailsJoined(cells)
     .map((cell) => ({
@@ -59,8 +61,9 @@ export function lessonsOf(entries) {
  * A break is worth a row only where it has a day's own cell and a time. One that runs across the
  * week may also be spelt out with a letter under each day.
  */
-export function isFiller({ title, days, when, sure }, lessons) {
-  if (days.length > 3 && (sure < 0.8 || when.doubts.length > 0 || when.unreadable)) return true;
+export function isFiller({ title, days, when, confidence }, lessons) {
+  if (days.length > 3 && (confidence < 0.8 || when.doubts.length > 0 || when.unreadable))
+    return true;
   const alongside = lessons.filter(
     (other) => other.when.start === when.start && other.when.period?.[0] === when.period?.[0],
   );

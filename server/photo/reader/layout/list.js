@@ -1,5 +1,5 @@
 import { around, height, midX, midY, sharedX } from '../geometry.js';
-import { best, median, neighbours, sum } from '../numbers.js';
+import { best, median, neighbours, sum } from '#core/numbers.js';
 import { daysIn, withoutDays } from '../words/days.js';
 import { isRoom } from '../words/details.js';
 import { timesIn } from '../words/times.js';
@@ -37,7 +37,7 @@ function titleColumn(page, records) {
 /** Gives each line that is not a schedule to the record that it is printed with. */
 function gather(page, records, lines) {
   const { x0, x1 } = around(records.map(({ box }) => box));
-  const walls = wallsAlong(page.rules.level, x0, x1);
+  const walls = wallsAlong(page.rules.horizontal, x0, x1);
   const pitch = median(neighbours(records).map(([a, b]) => b.box.y0 - a.box.y0));
   const distance = (record, line) => Math.abs(midY(record.box) - midY(line));
   for (const line of lines) {

@@ -1,7 +1,7 @@
 import { asEndMinute, eventsOverlap, groupBy, parseTime } from '#core';
-import { median } from '../numbers.js';
+import { median } from '#core/numbers.js';
 import { isTeacher } from '../words/details.js';
-import { isSubject } from '../words/subjects.js';
+import { isSubject } from '#core/spelling/subjects.js';
 
 const USUAL_MINUTES = { least: 15, most: 200 };
 const LABEL_MARKS = /[:[\]【】^*_=|]/;

@@ -1,5 +1,5 @@
 import { height, midY, sharedY } from '../geometry.js';
-import { runsOf } from '../numbers.js';
+import { runsOf } from '#core/numbers.js';
 
 /** A line as it stands on the page, even where the layout has been transposed. */
 export const upright = (line) => line.original ?? line;

@@ -1,5 +1,5 @@
 import { around, height, midY, sharedX, sharedY } from '../geometry.js';
-import { best, interpolate, median, neighbours } from '../numbers.js';
+import { best, interpolate, median, neighbours } from '#core/numbers.js';
 import { HALF_DAY } from './clock.js';
 import { wallsAcross, wallsAlong } from '../walls.js';
 
@@ -84,8 +84,12 @@ export function findRuler(page, axis, labels) {
   if (first.label.bare && !wraps && topHour < EARLIEST_HOUR && first.label.period < 13) return null;
 
   const x0 = Math.min(...marks.map(({ label }) => label.x0));
-  const gutter = wallsAlong(page.rules.level, x0, Math.max(...marks.map(({ label }) => label.x1)));
-  const inLanes = axis.lanes.map((lane) => wallsAcross(page.rules.level, lane.x0, lane.x1));
+  const gutter = wallsAlong(
+    page.rules.horizontal,
+    x0,
+    Math.max(...marks.map(({ label }) => label.x1)),
+  );
+  const inLanes = axis.lanes.map((lane) => wallsAcross(page.rules.horizontal, lane.x0, lane.x1));
   const offset = labelOffset(marks, pitch, [[gutter], inLanes]);
   const anchor = marks.find(({ fixed }) => fixed);
   const dawn = (minute) => onClockFace(minute - EARLIEST_HOUR * 60 - 30) + EARLIEST_HOUR * 60 + 30;

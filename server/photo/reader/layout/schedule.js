@@ -1,6 +1,6 @@
 // The days and times in a course list.
 import { around } from '../geometry.js';
-import { runsOf } from '../numbers.js';
+import { runsOf } from '#core/numbers.js';
 import { dayOfHeading, daysIn } from '../words/days.js';
 import { timesIn } from '../words/times.js';
 import { spanOf } from './clock.js';

@@ -1,6 +1,6 @@
 import { groupBy, isBreakTitle } from '#core';
 import { around, height, midY, shared, sharedX, sharedY, width } from '../geometry.js';
-import { median, neighbours, runsOf } from '../numbers.js';
+import { median, neighbours, runsOf } from '#core/numbers.js';
 import { withExtents } from './bands.js';
 import { inReadingOrder } from './reading.js';
 import { hasWallBetween, wallsAcross } from '../walls.js';
@@ -13,7 +13,7 @@ const textOf = (lines) =>
 
 /** The walls that most lanes share, which are the lines between a table's rows. */
 export function commonWalls(page, { lanes }) {
-  const all = lanes.flatMap((lane) => wallsAcross(page.rules.level, lane.x0, lane.x1));
+  const all = lanes.flatMap((lane) => wallsAcross(page.rules.horizontal, lane.x0, lane.x1));
   return runsOf(
     all.sort((a, b) => a.at - b.at),
     (a, b) => b.at - a.at < 8,
@@ -70,7 +70,8 @@ function gapBetween(cell, bands) {
   const after = bands.find((band) => band.y > midY(cell));
   // The grain of a thick line between two rows can be taken for writing.
   const sliver = height(cell) < height(after ?? cell) * 0.25;
-  if (!before || !after || sliver || cell.lines.every(({ sure }) => sure < 0.5)) return null;
+  if (!before || !after || sliver || cell.lines.every(({ confidence }) => confidence < 0.5))
+    return null;
   const open = before.end !== null && after.start > before.end;
   return open
     ? { start: before.end, end: after.start, period: null, doubts: ['start', 'end'] }
@@ -107,7 +108,7 @@ function timesOf({ bands: own, ...cell }, bands) {
 
 /** Gives each cell of a table the times and periods of its bands, as `when`; `null` outside them. */
 export function placeInBands(cells, bands, page, axis) {
-  const laneWalls = axis.lanes.map((lane) => wallsAcross(page.rules.level, lane.x0, lane.x1));
+  const laneWalls = axis.lanes.map((lane) => wallsAcross(page.rules.horizontal, lane.x0, lane.x1));
   const borders = neighbours(bands).flatMap(([a, b]) =>
     laneWalls.map((walls) => hasWallBetween(walls, a.y, b.y)),
   );

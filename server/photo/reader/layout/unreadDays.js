@@ -1,5 +1,5 @@
 import { around, midX, midY, sharedY } from '../geometry.js';
-import { median, neighbours, runsOf } from '../numbers.js';
+import { median, neighbours, runsOf } from '#core/numbers.js';
 import { dayOfHeading } from '../words/days.js';
 import { readHeading } from '../words/times.js';
 import { lanesOf } from './dayAxis.js';
@@ -30,8 +30,10 @@ export function guessDayAxis(page) {
     const headings = row
       .filter((line) => slots.filter((slot) => slot.x1 < line.x0).length >= 4)
       .map((line, index) => ({ ...line, day: index + 1 }));
-    const dayLike = headings.filter((line) => line.sure < 0.9 || dayOfHeading(line) === line.day);
-    const short = headings.every(({ text, sure }) => text.length <= 3 || sure < 0.9);
+    const dayLike = headings.filter(
+      (line) => line.confidence < 0.9 || dayOfHeading(line) === line.day,
+    );
+    const short = headings.every(({ text, confidence }) => text.length <= 3 || confidence < 0.9);
     if (headings.length < 5 || headings.length > 7 || dayLike.length < 3 || !short) continue;
     const strip = around(headings);
     return {

@@ -1,6 +1,6 @@
 // Whether PaddleOCR's reading of a line accounts for all of its ink.
-import { neighbours, sum } from '../numbers.js';
-import { isLatin, lettersOf, meanSure, widthOf } from './vote.js';
+import { neighbours, sum } from '#core/numbers.js';
+import { isLatin, lettersOf, meanConfidence, widthOf } from './vote.js';
 
 /** The room at the `ends` of a reading and `between` its characters, at most, in line heights. */
 function gapsOf(reading, ink) {
@@ -12,7 +12,7 @@ function gapsOf(reading, ink) {
 /** PaddleOCR passes over Hangul and kana in silence, so a full reading must also fill the line. */
 export function isAllLatin(reading, ink, least = 0.85) {
   const { ends, between } = gapsOf(reading, ink);
-  return ends < 0.9 && between < 1.8 && meanSure(reading) > least && reading.every(isLatin);
+  return ends < 0.9 && between < 1.8 && meanConfidence(reading) > least && reading.every(isLatin);
 }
 
 /** Whether PaddleOCR's reading leaves no room at all for a character that it does not know. */

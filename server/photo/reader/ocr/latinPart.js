@@ -1,17 +1,17 @@
-import { best, neighbours, runsOf } from '../numbers.js';
+import { best, neighbours, runsOf } from '#core/numbers.js';
 import { crop } from '../picture/cv.js';
 import { inkedStretches, profiles } from '../picture/ink.js';
-import { NATIVE } from './vote.js';
+import { EAST_ASIAN } from './vote.js';
 
-const isNative = ({ text }) => NATIVE.test(text);
+const isEastAsian = ({ text }) => EAST_ASIAN.test(text);
 
 /**
  * Where a Korean or Japanese line has one stretch of something else, as in "영어B", finds that
  * stretch's `ink`, so that it can be read alone, and the characters `before` and `after` it.
  */
 export function latinPart(reading, ink) {
-  const runs = runsOf(reading, (a, b) => isNative(a) === isNative(b));
-  const foreign = runs.filter((run) => !isNative(run[0]));
+  const runs = runsOf(reading, (a, b) => isEastAsian(a) === isEastAsian(b));
+  const foreign = runs.filter((run) => !isEastAsian(run[0]));
   if (foreign.length !== 1 || runs.length === 1) return null;
   const from = reading.indexOf(foreign[0][0]);
   const [before, after] = [reading.slice(0, from), reading.slice(from + foreign[0].length)];
@@ -33,7 +33,7 @@ export function latinPart(reading, ink) {
 /** The ink of a narrow last character, if a closely set Korean or Japanese reading ends before it. */
 export function unreadTail(reading, ink) {
   const glyphs = inkedStretches(profiles(ink).columns);
-  if (reading.length < 2 || glyphs.length < 2 || !reading.every(isNative)) return null;
+  if (reading.length < 2 || glyphs.length < 2 || !reading.every(isEastAsian)) return null;
   const [from, to] = glyphs.at(-1);
   const pitch = from / reading.length;
   const close = neighbours(glyphs.slice(0, -1)).every(

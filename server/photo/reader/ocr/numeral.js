@@ -1,4 +1,4 @@
-import { neighbours } from '../numbers.js';
+import { neighbours } from '#core/numbers.js';
 import { crop } from '../picture/cv.js';
 import { inkedStretches, profiles } from '../picture/ink.js';
 import { lettersOf, textOf } from './vote.js';
@@ -66,10 +66,10 @@ export function withBars(reading, ink) {
   const numeral = bars && trailingNumeral(ink);
   if (!numeral) return reading;
   const own = reading.at(-bars.length);
-  if (own.text === '1' && own.sure > 0.97) return reading;
+  if (own.text === '1' && own.confidence > 0.97) return reading;
   const read = [...numeral.text.normalize('NFKC')].map((text, index) => ({
     text,
-    sure: 0.97,
+    confidence: 0.97,
     spaced: own.spaced && !index,
   }));
   return [...reading.slice(0, -bars.length), ...read];

@@ -18,7 +18,7 @@ function inkOf(...strokes) {
 const readingOf = (text) =>
   [...text.matchAll(/( ?)(\S)/g)].map(([, space, text]) => ({
     text,
-    sure: 0.8,
+    confidence: 0.8,
     spaced: Boolean(space),
   }));
 

@@ -78,7 +78,7 @@ function stretchFor(ink) {
 }
 
 /**
- * Reads Latin letters, digits and Chinese characters. Each comes with how `sure` the model is
+ * Reads Latin letters, digits and Chinese characters. Each comes with the model's `confidence`
  * and its `place` along the ink, from 0 to 1.
  */
 export async function readWithPaddle(ink, { letters = 30, stretch = stretchFor(ink) } = {}) {
@@ -92,12 +92,12 @@ export async function readWithPaddle(ink, { letters = 30, stretch = stretchFor(i
     let top = 0;
     for (let index = 1; index < classes; index++) if (odds[index] > odds[top]) top = index;
     // Doubt between "p" and "P" is no doubt about the letter.
-    const sure = odds[top] + (odds[OTHER_CASE[top]] ?? 0);
+    const confidence = odds[top] + (odds[OTHER_CASE[top]] ?? 0);
     if (top && top === previous) {
-      characters.at(-1).sure = Math.max(characters.at(-1).sure, sure);
+      characters.at(-1).confidence = Math.max(characters.at(-1).confidence, confidence);
     } else if (top) {
       const place = (((step + 0.5) * image.width) / steps - margin) / (image.width - 2 * margin);
-      characters.push({ text: ALPHABET[top], sure, place });
+      characters.push({ text: ALPHABET[top], confidence, place });
     }
     previous = top;
   }

@@ -1,23 +1,23 @@
-import { best, median, sum } from '../numbers.js';
+import { best, median, sum } from '#core/numbers.js';
 import { turn } from '../picture/cv.js';
 import { isAllLatin } from './coverage.js';
-import { paddle, tesseract } from './firstLook.js';
+import { paddle, tesseract } from './firstReading.js';
 import { unstacked } from './frame.js';
 import { readInk } from './readInk.js';
 import { sharingReadings, withoutTwins } from './twins.js';
-import { lettersOf, meanSure, NATIVE, sureOf, textOf } from './vote.js';
+import { lettersOf, meanConfidence, EAST_ASIAN, confidenceOf, textOf } from './vote.js';
 
 const SAMPLE_SIZE = 8;
 // In characters. A blurred picture is unsure of every line, and must not take three times as long.
-const SECOND_LOOKS = 150;
+const RETRY_BUDGET = 150;
 
-const effortOf = (left) => ({
+const budgetOf = (left) => ({
   spend: (ink, rate = 1) => (left -= (1 + ink.width / ink.height) * rate) >= 0,
 });
 
 /** About how many characters of a script a reading surely holds. */
 const clarity = (reading, script) =>
-  sum(reading.filter(({ text }) => script.test(text)).map(({ sure }) => sure ** 6));
+  sum(reading.filter(({ text }) => script.test(text)).map(({ confidence }) => confidence ** 6));
 
 /** Which script besides Latin the picture uses, if any. The user's language is only tried first. */
 async function findScript(lines, hint) {
@@ -40,7 +40,7 @@ async function findScript(lines, hint) {
   const found = [];
   for (const script of scripts) {
     const readings = await Promise.all(sample.map(tesseract[script]));
-    const count = sum(readings.map((reading) => clarity(reading, NATIVE)));
+    const count = sum(readings.map((reading) => clarity(reading, EAST_ASIAN)));
     if (count > room * 0.65) return script;
     found.push({ script, count: script === hint ? count * 1.5 + 2 : count });
   }
@@ -49,7 +49,7 @@ async function findScript(lines, hint) {
 }
 
 /** Tall writing is either stacked or turned on its side. */
-const posesOf = ({ ink, stray }, usualSize) =>
+const orientationsOf = ({ ink, stray }, usualSize) =>
   !stray &&
   ink.height > ink.width * 1.6 &&
   ink.height > usualSize * 1.6 &&
@@ -57,37 +57,40 @@ const posesOf = ({ ink, stray }, usualSize) =>
     ? [unstacked(ink), turn(ink, 1), turn(ink, 3)]
     : [ink];
 
-async function readLine({ ink, poses, stray }, script, allowance) {
-  // Second looks are not spent on specks, nor on lines too long to be a title or a heading.
-  const effort = stray || ink.width > ink.height * 18 ? effortOf(0) : allowance;
+async function readLine({ ink, orientations, stray }, script, allowance) {
+  // Second readings are not spent on specks, nor on lines too long to be a title or a heading.
+  const budget = stray || ink.width > ink.height * 18 ? budgetOf(0) : allowance;
   const tries = [];
-  for (const pose of poses) {
-    if (tries.every(([first]) => sureOf(first) < 0.85))
-      tries.push(await readInk(pose, script, effort));
+  for (const orientation of orientations) {
+    if (tries.every(([first]) => confidenceOf(first) < 0.85))
+      tries.push(await readInk(orientation, script, budget));
   }
-  const [reading, ...others] = best(tries, ([first]) => meanSure(first));
+  const [reading, ...others] = best(tries, ([first]) => meanConfidence(first));
   return {
     text: textOf(reading),
-    sure: sureOf(reading),
-    weak: lettersOf(reading.filter(({ sure }) => sure < 0.88)),
+    confidence: confidenceOf(reading),
+    weak: lettersOf(reading.filter(({ confidence }) => confidence < 0.88)),
     others: [...new Set(others.map(lettersOf))].filter(Boolean),
   };
 }
 
-/** Gives each line its `text`, how `sure` that is from 0 to 1, and the `others` it might be. */
+/** Gives each line its `text`, its `confidence` from 0 to 1, and the `others` that it might be. */
 export async function readLines(lines, hint) {
   const usualSize = median(lines.map(({ ink }) => Math.min(ink.width, ink.height)));
-  const posed = lines.map((line) => ({ ...line, poses: posesOf(line, usualSize) }));
+  const oriented = lines.map((line) => ({
+    ...line,
+    orientations: orientationsOf(line, usualSize),
+  }));
   const script = await findScript(
-    posed.map((line) => ({ ...line, ink: line.poses[0] })),
+    oriented.map((line) => ({ ...line, ink: line.orientations[0] })),
     hint,
   );
-  const effort = effortOf(SECOND_LOOKS);
+  const budget = budgetOf(RETRY_BUDGET);
   const read = sharingReadings((ink) =>
     readLine(
-      posed.find((line) => line.ink === ink),
+      oriented.find((line) => line.ink === ink),
       script,
-      effort,
+      budget,
     ),
   );
   return Promise.all(lines.map(async ({ ink, ...line }) => ({ ...line, ...(await read(ink)) })));
@@ -101,5 +104,5 @@ export async function legibility(inks, enough = Infinity) {
   const plain = (await Promise.all(inks.map(paddle))).map((seen) => clarity(seen, /[\p{L}\d]/u));
   if (sum(plain) >= enough) return sum(plain);
   const korean = await Promise.all(inks.map(tesseract.ko));
-  return sum(korean.map((seen, index) => Math.max(clarity(seen, NATIVE), plain[index])));
+  return sum(korean.map((seen, index) => Math.max(clarity(seen, EAST_ASIAN), plain[index])));
 }

@@ -1,4 +1,4 @@
-import { median, neighbours } from '../numbers.js';
+import { median, neighbours } from '#core/numbers.js';
 import { inkedStretches, profiles } from '../picture/ink.js';
 
 /** PaddleOCR often leaves out the spaces between words, but they show as wide gaps in the ink. */

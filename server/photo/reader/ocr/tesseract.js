@@ -6,7 +6,7 @@ import { closedUp, framed } from './frame.js';
 const MODELS = { en: 'eng', ko: 'kor', ja: 'jpn' };
 const LONG_QUEUE = 10;
 const require = createRequire(import.meta.url);
-const teams = {};
+const pools = {};
 let waiting = 0;
 
 export async function startTesseract(lang) {
@@ -29,7 +29,7 @@ export async function startTesseract(lang) {
   return engine;
 }
 
-function startTeam(lang) {
+function startPool(lang) {
   const scheduler = createScheduler();
   const addEngine = async () => scheduler.addWorker(await startTesseract(lang));
   return { scheduler, addEngine, first: addEngine() };
@@ -37,11 +37,11 @@ function startTeam(lang) {
 
 /** An engine has one thread and is slow to load, so a second joins it once lines pile up. */
 async function recognise(lang, greymap, options) {
-  const team = (teams[lang] ??= startTeam(lang));
-  if (++waiting > LONG_QUEUE) team.second ??= team.addEngine();
-  await team.first;
+  const pool = (pools[lang] ??= startPool(lang));
+  if (++waiting > LONG_QUEUE) pool.second ??= pool.addEngine();
+  await pool.first;
   const output = { text: true, blocks: true };
-  const { data } = await team.scheduler.addJob('recognize', greymap, options, output);
+  const { data } = await pool.scheduler.addJob('recognize', greymap, options, output);
   waiting--;
   return data;
 }
@@ -51,12 +51,12 @@ export const isTesseractBusy = () => waiting > 0;
 // Specks at the edge of a strip come back as punctuation.
 const SPECK = /['"`_.,、。・^|\\「」『』《》‘’“”-]/;
 
-/** Reads Korean or Japanese as characters, each with how `sure` the model is. */
+/** Reads Korean or Japanese as characters, each with the model's `confidence`. */
 export async function readWithTesseract(ink, lang, { raw, letters = 32, stretch } = {}) {
   const height = Math.round(letters * 1.4);
   const image = framed(closedUp(ink), { height, letters, margin: 12, stretch });
   const greymap = Buffer.concat([Buffer.from(`P5 ${image.width} ${height} 255\n`), image.data]);
-  // Any option makes Tesseract save and restore all its settings, so the usual look passes none.
+  // Any option makes Tesseract save and restore all its settings, so the usual attempt passes none.
   const options = raw ? { tessedit_pageseg_mode: PSM.RAW_LINE } : {};
   const data = await recognise(lang, greymap, options);
   // Its "words" are cut far too often; only the plain text shows where the spaces are.
@@ -68,7 +68,7 @@ export async function readWithTesseract(ink, lang, { raw, letters = 32, stretch 
     .flatMap((word) =>
       word.symbols.map(({ text, confidence }) => ({
         text,
-        sure: (confidence + Math.min(confidence, word.confidence + 8)) / 200,
+        confidence: (confidence + Math.min(confidence, word.confidence + 8)) / 200,
       })),
     )
     .map((character, index) => ({ ...character, spaced: lang === 'ko' && spaced[index] }));

@@ -1,4 +1,4 @@
-import { best } from '../numbers.js';
+import { best } from '#core/numbers.js';
 import { resize } from '../picture/cv.js';
 
 const THUMB_SIDE = 12;
@@ -28,7 +28,7 @@ export function sharingReadings(read) {
     if (apart >= TOLERANCE.words) return read(ink);
     const reading = await twin.reading;
     const alike = apart < TOLERANCE.digits || !/\d/.test(reading.text);
-    return alike && reading.sure > 0.95 ? reading : read(ink);
+    return alike && reading.confidence > 0.95 ? reading : read(ink);
   }
   return (ink) => {
     const reading = readOrShare(ink);

@@ -9,9 +9,9 @@ function inkWith(width, height, x0, y0) {
   return { data, width, height };
 }
 
-async function countReads(inks, sure) {
+async function countReads(inks, confidence) {
   let reads = 0;
-  await Promise.all(inks.map(sharingReadings(async () => (reads++, { text: 'Art', sure }))));
+  await Promise.all(inks.map(sharingReadings(async () => (reads++, { text: 'Art', confidence }))));
   return reads;
 }
 

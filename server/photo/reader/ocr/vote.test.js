@@ -1,9 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { consensus, lettersOf, sureOf, withKanjiFrom, withLatinFrom, withPlaces } from './vote.js';
+import {
+  consensus,
+  lettersOf,
+  confidenceOf,
+  withKanjiFrom,
+  withLatinFrom,
+  withPlaces,
+} from './vote.js';
 
-const reading = (text, sure = 0.9) =>
-  withPlaces([...text].map((letter) => ({ text: letter, sure })));
+const reading = (text, confidence = 0.9) =>
+  withPlaces([...text].map((letter) => ({ text: letter, confidence })));
 
 test('readings vote on each character, and disagreement makes the result less sure', () => {
   const voted = consensus([
@@ -13,7 +20,7 @@ test('readings vote on each character, and disagreement makes the result less su
     reading('체육', 0.5),
   ]);
   assert.equal(lettersOf(voted), '체육관');
-  assert.ok(sureOf(voted) < 0.9);
+  assert.ok(confidenceOf(voted) < 0.9);
 });
 
 test('a surer kanji from PaddleOCR wins, in its Japanese form', () => {
@@ -23,7 +30,7 @@ test('a surer kanji from PaddleOCR wins, in its Japanese form', () => {
   );
 });
 
-test('Latin letters from PaddleOCR replace the scrawl in their place', () => {
+test('Latin letters from PaddleOCR replace the garbled in their place', () => {
   const seen = reading('기초FPGA실', 0.99).slice(2, 6);
   assert.equal(lettersOf(withLatinFrom(reading('기초666&실', 0.7), seen)), '기초FPGA실');
 });

@@ -1,4 +1,4 @@
-import { median, quantile } from '../numbers.js';
+import { median, quantile } from '#core/numbers.js';
 import { crop } from './cv.js';
 
 const BRIGHTNESS = [0.3, 0.59, 0.11];

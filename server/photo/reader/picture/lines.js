@@ -1,5 +1,5 @@
 import { grow, height, midX, midY, width } from '../geometry.js';
-import { best, median, sum } from '../numbers.js';
+import { best, median, sum } from '#core/numbers.js';
 import { crop } from './cv.js';
 import { inkedStretches, liftInk, profiles, strokeWidth } from './ink.js';
 import { findPieces, marginOf, SMALLEST } from './pieces.js';

@@ -1,5 +1,5 @@
 import { grow, height, touches, width } from '../geometry.js';
-import { median } from '../numbers.js';
+import { median } from '#core/numbers.js';
 import { cv, patches, transform } from './cv.js';
 
 const CONTRAST = 28;
@@ -24,8 +24,8 @@ export function findMarks(picture, lines, rules) {
       }
     }
   };
-  erase(rules.level, 1, mask.width);
-  erase(rules.upright, mask.width, 1);
+  erase(rules.horizontal, 1, mask.width);
+  erase(rules.vertical, mask.width, 1);
   const joined = transform(mask, (source, target, keep) => {
     const reach = Math.ceil(size / 6) | 1;
     cv.morphologyEx(source, target, cv.MORPH_CLOSE, keep(cv.Mat.ones(reach, reach, cv.CV_8U)));

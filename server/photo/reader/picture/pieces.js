@@ -1,6 +1,6 @@
 import { grow, height, sharedX, sharedY, transpose, width } from '../geometry.js';
 import { wallsAlong } from '../walls.js';
-import { neighbours } from '../numbers.js';
+import { neighbours } from '#core/numbers.js';
 
 export const SMALLEST = 6;
 
@@ -29,30 +29,32 @@ function lengthened(box, others, limit) {
   };
 }
 
-/** Cuts a level line at the cell edges that cross it, and keeps its margins inside the cell. */
+/** Cuts a horizontal line at the cell edges that cross it, and keeps its margins inside the cell. */
 function cutAtWalls(core, { x0, y0, x1, y1 }, rules) {
-  const level = crossings(transpose({ ...core, y0, y1 }), rules.level, 4);
+  const horizontal = crossings(transpose({ ...core, y0, y1 }), rules.horizontal, 4);
   const box = {
     x0,
     x1,
     y0: Math.ceil(
       Math.max(
         y0,
-        ...level.filter(({ near }) => near < core.y0).map(({ far }) => Math.min(far, core.y0)),
+        ...horizontal.filter(({ near }) => near < core.y0).map(({ far }) => Math.min(far, core.y0)),
       ),
     ),
     y1: Math.floor(
       Math.min(
         y1,
-        ...level.filter(({ far }) => far >= core.y1).map(({ near }) => Math.max(near, core.y1)),
+        ...horizontal
+          .filter(({ far }) => far >= core.y1)
+          .map(({ near }) => Math.max(near, core.y1)),
       ),
     ),
   };
   // Letters above one another can line up like a wall, so one inside the text must be longer.
   const within = ({ at }) => at > core.x0 - 2 && at < core.x1 + 2;
   const cuts = [
-    ...crossings(box, rules.upright, height(box) * 0.45).filter((wall) => !within(wall)),
-    ...crossings(box, rules.upright, height(box)).filter(within),
+    ...crossings(box, rules.vertical, height(box) * 0.45).filter((wall) => !within(wall)),
+    ...crossings(box, rules.vertical, height(box)).filter(within),
   ].sort((a, b) => a.at - b.at);
   return neighbours([{ far: x0 - 1 }, ...cuts, { near: x1 }])
     .map(([left, right]) => [
@@ -84,7 +86,7 @@ function boxOf(core, cores, picture) {
 /** For each detected `core`, or part of one, the `box` within one cell where its writing must be. */
 export function findPieces(picture, cores, rules) {
   const boxes = cores.map((core) => boxOf(core, cores, picture));
-  const turned = { level: rules.upright, upright: rules.level };
+  const turned = { horizontal: rules.vertical, vertical: rules.horizontal };
   return cores.flatMap((core, index) => {
     const box = boxes[index];
     if (height(box) < width(box) * 1.8) {

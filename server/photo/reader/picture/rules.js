@@ -1,6 +1,6 @@
 import { shared, transpose } from '../geometry.js';
 import { FILL_STEP } from '../walls.js';
-import { median, sum } from '../numbers.js';
+import { median, sum } from '#core/numbers.js';
 import { cv, transform } from './cv.js';
 
 const SHORTEST = 22;
@@ -42,7 +42,7 @@ function isEcho(change, width, { at, from, to }) {
   return echoes > samples * 0.85;
 }
 
-function levelEdges(picture) {
+function horizontalEdges(picture) {
   const { width, height } = picture;
   const change = steps(picture);
   const noise = median(Array.from({ length: 5000 }, (_, i) => change[(i * 7919) % change.length]));
@@ -62,13 +62,17 @@ function levelEdges(picture) {
 }
 
 /**
- * Every straight stretch of a ruled line or of a coloured block's edge, one for each row or column
- * of pixels: `level` ones at a height `at`, and `upright` ones at a distance `at` from the left.
- * `fills` are the places along it where it parts two colours, and is not a mere line.
+ * @typedef {object} Rule A straight piece of a ruled line or of a coloured block's edge, one pixel thick.
+ * @property {number} at Its y if horizontal, or its x if vertical.
+ * @property {number} from
+ * @property {number} to
+ * @property {number[]} fills The places along it where the colours on its two sides differ.
  */
+
+/** @returns {{ horizontal: Rule[], vertical: Rule[] }} */
 export const findEdges = (picture) => ({
-  level: levelEdges(picture),
-  upright: levelEdges(transform(picture, (source, target) => cv.transpose(source, target))),
+  horizontal: horizontalEdges(picture),
+  vertical: horizontalEdges(transform(picture, (source, target) => cv.transpose(source, target))),
 });
 
 const partsFill = ({ from, to, fills }) => fills.length * FILL_STEP > (to - from) * 0.6;
@@ -83,11 +87,11 @@ function reachesBeyond({ at, from, to }, boxes) {
  * Letters have edges too, but theirs end where the text does; the rest are rules. A block's edge
  * may run close along its text, so it need only be clear of the `tight` boxes.
  */
-export function withoutLetters({ level, upright }, loose, tight = loose) {
+export function withoutLetters({ horizontal, vertical }, loose, tight = loose) {
   const clear = (edges, around, close) =>
     edges.filter((edge) => reachesBeyond(edge, partsFill(edge) ? close : around));
   return {
-    level: clear(level, loose, tight),
-    upright: clear(upright, loose.map(transpose), tight.map(transpose)),
+    horizontal: clear(horizontal, loose, tight),
+    vertical: clear(vertical, loose.map(transpose), tight.map(transpose)),
   };
 }

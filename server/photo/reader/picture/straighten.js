@@ -1,10 +1,10 @@
-import { best, sum } from '../numbers.js';
+import { best, sum } from '#core/numbers.js';
 import { cv, resize, toMat, transform, withMats } from './cv.js';
 
 const SEARCH_SIDE = 900;
 const STEEPEST = 0.6;
 const SAME_SLOPE = 0.012;
-const LEVEL_ENOUGH = 0.004;
+const STRAIGHT_ENOUGH = 0.004;
 
 /** With `smeared`, each line of text and each dashed rule counts as one shape with straight edges. */
 function straightEdges(picture, smeared) {
@@ -38,7 +38,7 @@ function fitSlopes(lines) {
 
 /**
  * Parallel lines seen in perspective fan out: their slope changes steadily with where they cross
- * the picture's middle. Finds the fan that most of the near-level edges agree on.
+ * the picture's middle. Finds the fan that most of the near-horizontal edges agree on.
  */
 function findFan(edges, middle, fewest) {
   const lines = edges
@@ -63,16 +63,19 @@ function findCorners(picture) {
   const { width, height } = picture;
   const swapped = (edges) => edges.map(([x0, y0, x1, y1]) => [y0, x0, y1, x1]);
   const sharp = straightEdges(picture, false);
-  let [level, upright] = [findFan(sharp, width / 2, 5), findFan(swapped(sharp), height / 2, 5)];
-  if (!level || !upright) {
+  let [horizontal, vertical] = [
+    findFan(sharp, width / 2, 5),
+    findFan(swapped(sharp), height / 2, 5),
+  ];
+  if (!horizontal || !vertical) {
     const all = [...sharp, ...straightEdges(picture, true)];
-    level ??= findFan(all, width / 2, 3);
-    upright ??= findFan(swapped(all), height / 2, 4);
+    horizontal ??= findFan(all, width / 2, 3);
+    vertical ??= findFan(swapped(all), height / 2, 4);
   }
-  const across = level ?? (() => -(upright?.(width / 2) ?? 0));
-  const down = upright ?? (() => -across(height / 2));
+  const across = horizontal ?? (() => -(vertical?.(width / 2) ?? 0));
+  const down = vertical ?? (() => -across(height / 2));
   const slopes = [across(0), across(height), down(0), down(width)].map(Math.abs);
-  if (Math.max(...slopes) < LEVEL_ENOUGH || Math.max(...slopes) > STEEPEST) return null;
+  if (Math.max(...slopes) < STRAIGHT_ENOUGH || Math.max(...slopes) > STEEPEST) return null;
 
   const meet = (x, y) => {
     const [a, b] = [across(y), down(x)];

@@ -13,7 +13,7 @@ export function lineAt(text, x, y, { size = 16, ...rest } = {}) {
   const tall = /[^ -~]|[gjpqy(]/.test(text) ? 0.93 : 0.74;
   return {
     ...{ x0: x - half, x1: x + half, y0: y - (size * tall) / 2, y1: y + (size * tall) / 2 },
-    ...{ text, sure: 0.99, weak: '', others: [], stroke: size / 9 },
+    ...{ text, confidence: 0.99, weak: '', others: [], stroke: size / 9 },
     ...{ colour: [0, 0, 0], paper: [255, 255, 255], ...rest },
   };
 }
@@ -29,7 +29,7 @@ export const emptyPage = () => ({
   width: 1600,
   height: 1600,
   lines: [],
-  rules: { level: [], upright: [] },
+  rules: { horizontal: [], vertical: [] },
 });
 
 export function outline(page, box, filled = false) {
@@ -38,8 +38,8 @@ export function outline(page, box, filled = false) {
       const length = filled ? (x1 - x0) / FILL_STEP : 0;
       return { at, from: x0, to: x1, fills: Array.from({ length }, (_, i) => x0 + i * FILL_STEP) };
     });
-  page.rules.level.push(...sides(box));
-  page.rules.upright.push(...sides(transpose(box)));
+  page.rules.horizontal.push(...sides(box));
+  page.rules.vertical.push(...sides(transpose(box)));
 }
 
 /**

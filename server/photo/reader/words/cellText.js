@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { groupBy } from '#core';
 import { around, height, width } from '../geometry.js';
 import { inReadingOrder } from '../layout/reading.js';
-import { best, mean, neighbours } from '../numbers.js';
+import { best, mean, neighbours } from '#core/numbers.js';
 import { isRoom, isVacant, splitDetail, unbracketed, withoutLabel } from './details.js';
 import { timesIn } from './times.js';
 import { hasRival, titleStart } from './titleLine.js';
@@ -16,16 +16,16 @@ function asOneLine(parts) {
     ...best(parts, width),
     ...around(parts),
     text: withoutLabel(join(parts.map(textOf))),
-    sure: Math.min(...parts.map(({ sure }) => sure)),
+    confidence: Math.min(...parts.map(({ confidence }) => confidence)),
     weak: parts.map(({ weak }) => weak).join(''),
     others: parts.length > 1 ? [] : parts[0].others,
   };
 }
 
-const isWriting = ({ text, sure, stray }) =>
+const isWriting = ({ text, confidence, stray }) =>
   /[\p{L}\d]/u.test(text) &&
   !/^[一ーニ二三xX]$/.test(text) &&
-  sure > (stray ? 0.9 : text.length > 1 ? 0 : 0.6);
+  confidence > (stray ? 0.9 : text.length > 1 ? 0 : 0.6);
 
 /** The texts found under more than one other: a teacher's name goes with many subjects. */
 export function floatingTexts(cells) {
@@ -72,13 +72,15 @@ export function readCell(parts, box, floating = new Set()) {
     others: title.flatMap((line, index) =>
       line.others.map((text) => splitDetail(withLine(index, text))[0]),
     ),
-    sure: Math.min(...title.map(({ sure }) => sure)),
+    confidence: Math.min(...title.map(({ confidence }) => confidence)),
     weak: title.map(({ weak }) => weak).join(''),
     unclear:
       odds.some((likely) => likely > 0.35 && likely < 0.65) || hasRival(name, title[0], rest),
     location,
-    locationSure: mean(
-      lines.filter(({ text }) => location && text.includes(location)).map(({ sure }) => sure),
+    locationConfidence: mean(
+      lines
+        .filter(({ text }) => location && text.includes(location))
+        .map(({ confidence }) => confidence),
     ),
     textBox: around([...title, ...lines.filter(({ text }) => location && text.includes(location))]),
     lineHeight: height(title[0]),

@@ -17,21 +17,21 @@ function exactDay(text) {
   );
 }
 
-function misspeltDay(text, sure) {
+function misspeltDay(text, confidence) {
   const word = text.replace(/[^a-z]/g, '');
   const isNear = (name) =>
     word.length > 4
       ? distance(word, name) <= name.length / 4
-      : word.length > 2 && sure < 0.85 && distance(word, name.slice(0, word.length)) === 1;
+      : word.length > 2 && confidence < 0.85 && distance(word, name.slice(0, word.length)) === 1;
   const near = NAMES.filter(isNear);
   return near.length === 1 ? NAMES.indexOf(near[0]) + 1 : null;
 }
 
 /** The day that a heading names, whatever date stands beside it, or `null`. */
-export function dayOfHeading({ text, sure, others }) {
+export function dayOfHeading({ text, confidence, others }) {
   if (text.length > LONGEST_HEADING) return null;
   const readings = [text, ...others].map((reading) => reading.normalize('NFKC').toLowerCase());
-  return readings.map(exactDay).find(Boolean) ?? misspeltDay(readings[0], sure);
+  return readings.map(exactDay).find(Boolean) ?? misspeltDay(readings[0], confidence);
 }
 
 const ENGLISH_DAY =

@@ -1,6 +1,6 @@
 // What else a cell holds besides the subject.
 
-import { isSubject } from './subjects.js';
+import { isSubject } from '#core/spelling/subjects.js';
 
 const ROOM = [
   /^(room|rm|hall|bldg|building|block|studio|venue|online|zoom|e-?learning)(?![a-z])/i,

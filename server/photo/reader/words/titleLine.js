@@ -1,7 +1,7 @@
 // Which line of a cell is the title.
 import { height } from '../geometry.js';
 import { isKind, isRoom, isTeacher } from './details.js';
-import { isSubject, knownShare } from './subjects.js';
+import { isSubject, knownShare } from '#core/spelling/subjects.js';
 import { EAST_ASIAN } from './wrapping.js';
 
 const TAG = /^[[【].{1,5}[\]】]$/;
@@ -32,11 +32,11 @@ function isMinor(line, next) {
   if (furigana || tag || isCode(line, next)) return true;
   const small =
     scale < 0.6 || (scale < 0.75 && (line.stroke < next.stroke * 0.9 || isRoom(line.text)));
-  const speck = line.sure < 0.7 && isSubject(next.text) && next.sure > line.sure;
+  const speck = line.confidence < 0.7 && isSubject(next.text) && next.confidence > line.confidence;
   return (
     (!isSubject(line.text) || isRoom(line.text)) &&
     /\p{L}/u.test(next.text) &&
-    ((small && next.sure > line.sure - 0.1) || speck)
+    ((small && next.confidence > line.confidence - 0.1) || speck)
   );
 }
 

@@ -1,7 +1,7 @@
 import { height, width } from '../geometry.js';
-import { colourGap } from '../numbers.js';
+import { colourGap } from '#core/numbers.js';
 import { isKind, isRoom, isTeacher, splitDetail, unbracketed } from './details.js';
-import { isSubject, knownShare } from './subjects.js';
+import { isSubject, knownShare } from '#core/spelling/subjects.js';
 
 export const EAST_ASIAN = /[가-힣ぁ-ヿ\p{sc=Han}]/u;
 const LEADS_ON = /([&/,:+・-]|\b(and|of|to|in|for|the|with|on)|및|[와과의とのる])$/i;

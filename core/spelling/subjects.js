@@ -1,4 +1,4 @@
-import { subjectKey } from '#core';
+import { subjectKey } from '../text.js';
 
 const ENGLISH = `Accounting, Algebra, Art, Assembly, Biology, Business, Calculus, Chemistry, Chinese,
 Citizenship, Civics, Computing, Dance, Design, Drama, Economics, Engineering, English, French,

@@ -83,11 +83,11 @@ function withKnownWords(title, weak, others) {
   });
 }
 
-/** Mends the usual misreadings in a title; `weak` holds the characters that were hard to see. */
-export function mend({ title, sure, weak, others }) {
+/** Corrects the usual misreadings in a title; `weak` holds the characters that were hard to see. */
+export function correctMisreadings({ title, confidence, weak, others }) {
   const tidy = withoutLookalikes(title) || title;
-  if (sure > 0.985 || isSubject(tidy)) return tidy;
+  if (confidence > 0.985 || isSubject(tidy)) return tidy;
   return withKnownWords(tidy, weak, others)
-    .replace(/[A-Za-z]{5,}/g, (word) => (sure < 0.92 ? nearestWord(word, ENGLISH) : word))
-    .replace(/[ァ-ー]{4,}/g, (word) => (sure < 0.95 ? nearestWord(word, KATAKANA) : word));
+    .replace(/[A-Za-z]{5,}/g, (word) => (confidence < 0.92 ? nearestWord(word, ENGLISH) : word))
+    .replace(/[ァ-ー]{4,}/g, (word) => (confidence < 0.95 ? nearestWord(word, KATAKANA) : word));
 }

@@ -1,5 +1,6 @@
 import { distance } from 'fastest-levenshtein';
-import { countCharacters, subjectKey } from '../text.js';
+import { countCharacters } from '../text.js';
+import { lettersOf, splitLevel } from './compare.js';
 
 // Shapes that readers confuse, each folded to one of its kind.
 const LOOK_ALIKES = {
@@ -15,26 +16,20 @@ const LOOK_ALIKES = {
 };
 const LOOK_ALIKE = /rn|[01i|5力工一]/g;
 
-// "English 1" and "English 2", or "Junior A" and "Junior B", are different classes.
-const LEVEL = /(\d+|(?<![A-Za-z])([A-Z]|[IVX]+))\)?$/;
-
 // Codes are one step from each other by design: IDP and SDP, PSA LAB and PSS LAB, CS101 and CS102.
 const INITIALS = /^[A-Z\d&]{1,4}(?![\p{L}\d])/u;
 const NUMBER = /\d{2,}/;
 
 function describe({ title, rows }) {
-  // Decomposed, so that one wrong stroke in a Hangul syllable counts for less than a wrong word.
-  const shape = subjectKey(title)
+  const shape = lettersOf(title)
     .replace(LOOK_ALIKE, (text) => LOOK_ALIKES[text])
-    .replace(/[^\p{L}\p{N}]/gu, '')
-    .normalize('NFD');
+    .replace(/[^\p{L}\p{N}]/gu, '');
   const plain = title.normalize('NFKC');
   return {
     title,
     shape,
     codes: [INITIALS, NUMBER].map((code) => plain.match(code)?.[0]),
-    level: plain.match(LEVEL)?.[1],
-    stem: subjectKey(plain.replace(LEVEL, '')),
+    ...splitLevel(title),
     count: rows.length,
     doubted: rows.every(({ reading }) => reading?.doubts.includes('title')),
   };

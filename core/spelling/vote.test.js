@@ -1,8 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { agreeOnTitles } from './spelling.js';
+import { agreeOnTitles } from './vote.js';
 
-const cell = (title, sure = 0.99, rest) => ({ title, sure, weak: '', others: [], ...rest });
+const cell = (title, confidence = 0.99, rest) => ({
+  title,
+  confidence,
+  weak: '',
+  others: [],
+  ...rest,
+});
 const titles = (...cells) => agreeOnTitles(cells).map(({ title }) => title);
 
 test('cells vote an unsure spelling down', () => {

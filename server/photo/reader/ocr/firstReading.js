@@ -1,4 +1,4 @@
-// Finding the turn, finding the script and reading all start from the same look at a line.
+// Finding the turn, finding the script and reading all share the first reading of a line.
 import { readWithPaddle } from './paddle.js';
 import { readWithTesseract } from './tesseract.js';
 
