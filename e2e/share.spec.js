@@ -182,12 +182,45 @@ test('two weeks are compared at the free limit, and nothing is saved', async ({
   expect(await storedTimetables(page)).toEqual(before);
 });
 
+async function darkenAutomatically(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setAutoDarkModeOverride', { enabled: true });
+}
+
+const DISPLAY_MODES = {
+  'the dark theme': (page) => page.emulateMedia({ colorScheme: 'dark' }),
+  'dark forced colours': (page) =>
+    page.emulateMedia({ colorScheme: 'dark', forcedColors: 'active' }),
+  'automatic darkening': (page) => darkenAutomatically(page, 'light'),
+  'automatic darkening on a dark system': (page) => darkenAutomatically(page, 'dark'),
+};
+
+/** The shades at the middle of each edge of the margin, and the darkest of the code. */
+async function shadesOf(code) {
+  const shot = sharp(await code.screenshot()).greyscale();
+  const { data, info } = await shot.raw().toBuffer({ resolveWithObject: true });
+  const at = (x, y) => data[Math.floor(y * info.height) * info.width + Math.floor(x * info.width)];
+  const margin = [at(0.5, 0.02), at(0.98, 0.5), at(0.5, 0.98), at(0.02, 0.5)];
+  return { margin, ink: data.reduce((darkest, shade) => Math.min(darkest, shade)) };
+}
+
+for (const [mode, turnOn] of Object.entries(DISPLAY_MODES)) {
+  test(`the code is black on white under ${mode}`, async ({ page }) => {
+    const blackOnWhite = { margin: [255, 255, 255, 255], ink: 0 };
+    await turnOn(page);
+    await showCode(page, school);
+    expect(await shadesOf(shareCode(page))).toEqual(blackOnWhite);
+    await button(page, 'Full screen').click();
+    expect(await shadesOf(shareCode(page.getByRole('dialog')))).toEqual(blackOnWhite);
+  });
+}
+
 test('Share, its full screen and Scan pass the accessibility rules in the dark', async ({
   page,
 }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await showCode(page, sample('school-ko-60'));
-  await expect(shareCode(page)).toHaveCSS('background-color', 'rgb(255, 255, 255)');
   expect(await accessFaults(page)).toEqual([]);
   await button(page, 'Full screen').click();
   await expect(shareCode(page.getByRole('dialog'))).toBeVisible();

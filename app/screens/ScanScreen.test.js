@@ -101,6 +101,16 @@ test('with the camera blocked a saved picture works, and its copy is deleted', a
   expect(deleted).toEqual(['file:///cache/picked.jpg']);
 });
 
+test('without the Play Store a saved picture says why, and the link can be pasted', async () => {
+  const store = await openScan(BLOCKED);
+  scanFromURLAsync.mockRejectedValue({ code: 'ERR_M_LKIT_UNAVAILABLE' });
+  await press('From a saved picture');
+  expect(screen.getByText(/needs the Google Play Store.*Paste link/)).toBeOnTheScreen();
+  getStringAsync.mockResolvedValue(linkTo('Pasted'));
+  await press('Paste link');
+  expect(draftName(store)).toBe('Pasted');
+});
+
 test('when iOS refuses the clipboard, the link can be pasted into a field', async () => {
   const store = await openScan(BLOCKED);
   getStringAsync.mockResolvedValue('');

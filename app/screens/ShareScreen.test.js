@@ -12,13 +12,17 @@ import * as deviceFiles from '../util/files/deviceFiles';
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///cache/week.png' }));
-// On Android a level that the app sets overrides the system's until it is given back.
+// On Android a level that the app sets overrides the system's until it is given back, and
+// reading the system's throws while automatic brightness has never been adjusted.
 jest.mock('expo-brightness', () => {
   const display = { system: 0.3, override: null };
   const isAndroid = () => require('react-native').Platform.OS === 'android';
   return {
     display,
-    getBrightnessAsync: async () => display.override ?? display.system,
+    getBrightnessAsync: async () => {
+      if (isAndroid() && display.override === null) throw new Error('SettingNotFoundException');
+      return display.override ?? display.system;
+    },
     setBrightnessAsync: async (level) => (display[isAndroid() ? 'override' : 'system'] = level),
     restoreSystemBrightnessAsync: async () => (display.override = null),
   };
@@ -71,6 +75,13 @@ test('the screen is bright only while the code is in front', async () => {
   expect(await Brightness.getBrightnessAsync()).toBe(1);
   await press('Back');
   expect(Brightness.display).toEqual(usersOwn);
+});
+
+test('the code and its margin are kept out of Smart Invert', async () => {
+  await openShare();
+  const code = screen.getByRole('img', { name: 'QR code of this timetable' });
+  expect(code).toHaveProp('accessibilityIgnoresInvertColors', true);
+  expect(code).toHaveStyle({ backgroundColor: 'white' });
 });
 
 test('the picture goes to the share sheet once it is laid out', async () => {

@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { THEMES, ThemeContext } from '../../context/theme';
 import { useFullScreen } from '../../util/fullScreen/useFullScreen';
 import IconButton from '../ui/IconButton';
+import Paper from './Paper';
 import ShareCode from './ShareCode';
 
 /** Nothing but the code, edge to edge, to be read from the back of a room. */
@@ -21,22 +21,20 @@ export default function ProjectorView({ code, onClose }) {
       aria-label={t('share.fullScreen')}
       onRequestClose={onClose}
     >
-      <ThemeContext value={THEMES.light}>
-        <View style={styles.wall}>
-          <ShareCode code={code} size={Math.min(width, height)} />
-          <IconButton
-            icon={X}
-            label={t('actions.close')}
-            onPress={onClose}
-            style={[styles.close, { top, right }]}
-          />
-        </View>
-      </ThemeContext>
+      <Paper style={styles.wall}>
+        <ShareCode code={code} size={Math.min(width, height)} />
+        <IconButton
+          icon={X}
+          label={t('actions.close')}
+          onPress={onClose}
+          style={[styles.close, { top, right }]}
+        />
+      </Paper>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  wall: { flex: 1, justifyContent: 'center', backgroundColor: 'white' },
+  wall: { flex: 1, justifyContent: 'center' },
   close: { position: 'absolute', margin: 8 },
 });

@@ -1,34 +1,31 @@
 import { QUIET_MODULES } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { RADIUS } from '../../context/theme';
+import Paper from './Paper';
 
-/** Black on white in every theme, since many scanners cannot read the reverse. */
 export default function ShareCode({ code: { matrix }, size }) {
   const { t } = useTranslation();
-  const modules = matrix.length;
-  // Eighths of a point keep the thousands of numbers in the path short.
-  const drawnSize = (modules * Math.floor((8 * size) / (modules + 2 * QUIET_MODULES))) / 8;
+  // The margin is part of the drawing, because a browser may darken a view's background.
+  const margin = (size * QUIET_MODULES) / matrix.length;
   return (
-    <View
+    <Paper
       accessible
       role="img"
       aria-label={t('share.codeLabel')}
       style={[styles.paper, { width: size, height: size }]}
     >
       {/* `matrix` comes from our patch of the library. */}
-      <QRCode matrix={matrix} size={drawnSize} />
-    </View>
+      <QRCode matrix={matrix} size={size} quietZone={margin} />
+    </Paper>
   );
 }
 
 const styles = StyleSheet.create({
   paper: {
     alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
+    overflow: 'hidden',
     borderRadius: RADIUS,
-    backgroundColor: 'white',
   },
 });

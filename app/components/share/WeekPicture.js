@@ -2,9 +2,10 @@ import { shownHours } from '@weekly-timetable/core';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GAP, THEMES, ThemeContext } from '../../context/theme';
+import { GAP } from '../../context/theme';
 import Text from '../ui/Text';
 import WeekGrid from '../week/WeekGrid';
+import Paper from './Paper';
 import ShareCode from './ShareCode';
 import { useDaysToDraw } from './useDaysToDraw';
 
@@ -29,36 +30,34 @@ export default function WeekPicture({ timetable, code, onDrawn }) {
   }, [isLaidOut]);
 
   return (
-    <ThemeContext value={THEMES.light}>
-      <View aria-hidden style={styles.offScreen}>
-        <View
-          ref={view}
-          testID="week-picture"
-          collapsable={false}
-          onLayout={() => setLaidOut(true)}
-          style={styles.paper}
-        >
-          <Text size="display" center allowFontScaling={false}>
-            {timetable.name}
-          </Text>
-          <WeekGrid
-            events={events}
-            days={days}
-            hours={hours}
-            hourHeight={Math.min(64, GRID_HEIGHT / (hours.endHour - hours.startHour))}
-            width={WIDTH - 2 * GAP}
-          />
-          <ShareCode code={code} size={CODE_SIZE} />
-          <Text bold center allowFontScaling={false}>
-            {t('share.pictureCaption')}
-          </Text>
-        </View>
-      </View>
-    </ThemeContext>
+    <View aria-hidden style={styles.offScreen}>
+      <Paper
+        ref={view}
+        testID="week-picture"
+        collapsable={false}
+        onLayout={() => setLaidOut(true)}
+        style={styles.paper}
+      >
+        <Text size="display" center allowFontScaling={false}>
+          {timetable.name}
+        </Text>
+        <WeekGrid
+          events={events}
+          days={days}
+          hours={hours}
+          hourHeight={Math.min(64, GRID_HEIGHT / (hours.endHour - hours.startHour))}
+          width={WIDTH - 2 * GAP}
+        />
+        <ShareCode code={code} size={CODE_SIZE} />
+        <Text bold center allowFontScaling={false}>
+          {t('share.pictureCaption')}
+        </Text>
+      </Paper>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   offScreen: { position: 'absolute', bottom: 0, left: -10 * WIDTH },
-  paper: { width: WIDTH, padding: GAP, gap: 4, backgroundColor: 'white' },
+  paper: { width: WIDTH, padding: GAP, gap: 4 },
 });

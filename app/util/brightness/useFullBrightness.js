@@ -6,16 +6,18 @@ import { AppState, Platform } from 'react-native';
 let queue = Promise.resolve();
 let usersLevel = null;
 
+// Android overrides only the app's window, so there is no level to remember. Reading one throws
+// where automatic brightness is on and has never been adjusted.
+const IS_ANDROID = Platform.OS === 'android';
+
 async function brighten() {
-  usersLevel ??= await Brightness.getBrightnessAsync();
+  if (!IS_ANDROID) usersLevel ??= await Brightness.getBrightnessAsync();
   await Brightness.setBrightnessAsync(1);
 }
 
 async function restore() {
-  if (usersLevel === null) return;
-  // Android overrides only the app's window, and setting the old level would leave it overridden.
-  if (Platform.OS === 'android') await Brightness.restoreSystemBrightnessAsync();
-  else await Brightness.setBrightnessAsync(usersLevel);
+  if (IS_ANDROID) await Brightness.restoreSystemBrightnessAsync();
+  else if (usersLevel !== null) await Brightness.setBrightnessAsync(usersLevel);
   usersLevel = null;
 }
 

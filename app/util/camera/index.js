@@ -7,6 +7,9 @@ import { discardPickedPicture, loadDecoder } from './device';
 
 export { openCameraSettings } from './device';
 
+// Expo makes this code from the name of expo-camera's MLKitUnavailableException.
+const NO_PLAY_STORE = 'ERR_M_LKIT_UNAVAILABLE';
+
 /** On Android `data` is a version for display, which may leave something out. */
 export const textOfCode = ({ raw, data }) => raw ?? data;
 
@@ -39,8 +42,8 @@ export async function pickAndReadCodes() {
   try {
     await loadDecoder();
     return (await scanFromURLAsync(uri, ['qr'])).map(textOfCode);
-  } catch {
-    throw new CodedError('unreadablePicture');
+  } catch (error) {
+    throw new CodedError(error.code === NO_PLAY_STORE ? 'needsPlayStore' : 'unreadablePicture');
   } finally {
     discardPickedPicture(uri);
   }
