@@ -4,6 +4,7 @@ import { Modal, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFullScreen } from '../../util/fullScreen/useFullScreen';
 import IconButton from '../ui/IconButton';
+import TapShield from '../ui/TapShield';
 import Paper from './Paper';
 import ShareCode from './ShareCode';
 
@@ -30,6 +31,7 @@ export default function ProjectorView({ code, onClose }) {
           style={[styles.close, { top, right }]}
         />
       </Paper>
+      <TapShield />
     </Modal>
   );
 }
