@@ -10,6 +10,8 @@ const PUBLISHED_AS_MODULES = [
   'react-redux',
   '@reduxjs',
   'pako',
+  'p-limit',
+  'yocto-queue',
   'fast-check',
   'pure-rand',
 ];
