@@ -1,5 +1,14 @@
 import { lesson } from '../core/reminders/testing/builders.js';
-import { addEvent, blocks, button, field, openApp, openFromMenu, shown } from './support/app.js';
+import {
+  addEvent,
+  blocks,
+  button,
+  choose,
+  field,
+  openApp,
+  openFromMenu,
+  shown,
+} from './support/app.js';
 import { accessFaults } from './support/axe.js';
 import { expect, test } from './support/test.js';
 
@@ -53,6 +62,26 @@ test('a reminder appears on its minute, and its tap opens the event', async ({ p
   await page.clock.resume();
   await page.evaluate(() => globalThis.notified[0].dispatchEvent(new Event('click')));
   await expect(field(page, 'Title')).toHaveValue('Maths');
+});
+
+test('a reminder that is left in the page goes by itself', async ({ page }) => {
+  await openAt(page, '05T13:45', { timetables: [term] });
+  await page.clock.fastForward('05:00');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await page.clock.fastForward('06:00');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('viewing another week asks once whether the first should ring on', async ({ page }) => {
+  const mina = { name: 'Mina', events: [lesson('Art', 3, '9:00')] };
+  await openAt(page, '05T09:00', { timetables: [term, mina] });
+  await page.getByRole('button', { name: /^Term, / }).click();
+  await choose(page, 'Mina');
+  await expect(shown(page, 'Keep the reminders of “Term”?')).toBeVisible();
+  expect(await accessFaults(page)).toEqual([]);
+  await button(page, 'Keep them').click();
+  await openFromMenu(page, 'Reminders');
+  await expect(nextReminders(page)).toHaveText([/Maths.*Term/, /Art.*Mina/]);
 });
 
 test('a snooze survives a reload and rings five minutes later', async ({ page }) => {

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import KeepRingingQuestion from '../components/reminders/KeepRingingQuestion';
 import NextReminders from '../components/reminders/NextReminders';
 import RemindingTimetables from '../components/reminders/RemindingTimetables';
 import ReminderOptions from '../components/reminders/ReminderOptions';
@@ -18,6 +19,7 @@ export default function RemindersScreen() {
   return (
     <Screen title={t('reminders.title')}>
       <ReminderStatus hasReminders={reminders.length > 0} />
+      <KeepRingingQuestion />
       <NextReminders reminders={reminders} now={now} />
       <SilentEvents now={now} />
       <RemindingTimetables />

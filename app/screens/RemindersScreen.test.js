@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { lesson } from '@weekly-timetable/core/reminders/testing/builders';
-import { Linking } from 'react-native';
-import { timetablesEdited } from '../store/timetables';
+import { Linking, Modal } from 'react-native';
+import { switchTimetable } from '../store/reminders';
+import { commitEdit, timetablesEdited } from '../store/timetables';
 import { openTestStore } from '../testing/openTestStore';
 import { press, renderApp } from '../testing/renderApp';
 import { phone } from '../util/notifier/testing/phone';
@@ -22,6 +23,7 @@ async function ringWhileClosed() {
   await jest.advanceTimersByTimeAsync(0);
   const [request] = phone.list();
   store.dispatch(timetablesEdited({ timetables: [other, shown], activate: other.id }));
+  store.dispatch(switchTimetable(shown, false));
   await store.saved();
   store.close();
   return request;
@@ -32,8 +34,39 @@ test('a tap that starts the app opens its event, in another timetable, once', as
   await renderApp();
   expect(await screen.findByDisplayValue('Maths')).toBeOnTheScreen();
   expect(screen.getByText('This timetable is not reminding')).toBeOnTheScreen();
+  expect(screen.getByText('This event is in “Term”')).toBeOnTheScreen();
   expect(phone.lastResponse).toBeNull();
 });
+
+test('a tap on two reminders of one minute offers each, with its timetable', async () => {
+  const mina = { name: 'Mina', events: [lesson('Art', 2, '14:00')] };
+  const { store } = await renderApp({ timetables: [term, mina] });
+  await act(async () => store.dispatch(switchTimetable(store.getState().timetables[1], true)));
+  await act(async () => phone.tap(phone.list()[0]));
+  expect(screen.getByText('Tue 14:00–14:45 · Term')).toBeOnTheScreen();
+  await press('Art');
+  await act(async () => screen.UNSAFE_queryByType(Modal)?.props.onDismiss());
+  expect(await screen.findByDisplayValue('Art')).toBeOnTheScreen();
+});
+
+test.each(['Reminders', 'Widgets'])(
+  '%s shows the present when it is opened again',
+  async (name) => {
+    const events = [...term.events, lesson('Art', 1, '9:00'), lesson('Choir', 3, '9:00')];
+    const { store, navigate } = await renderApp({ timetables: [{ name: 'Term', events }] });
+    await navigate(name);
+    await navigate('Settings');
+    jest.setSystemTime(new Date('2027-01-05T06:00'));
+    const [{ id, events: saved }] = store.getState().timetables;
+    await act(async () =>
+      store.dispatch(commitEdit({ changes: { [id]: { remove: [saved[0].id] } } })),
+    );
+    await navigate(name);
+    expect(screen.queryByText('Maths')).toBeNull();
+    expect(screen.getByText(name === 'Widgets' ? 'Nothing today' : 'Tomorrow')).toBeOnTheScreen();
+    expect(screen.queryByText('Today', { exact: true }) === null).toBe(name === 'Reminders');
+  },
+);
 
 test('a tap for a deleted event says so', async () => {
   const request = await ringWhileClosed();
@@ -80,6 +113,9 @@ test('a member sets a shared reminder for this device alone', async () => {
   await press(/^On this device/);
   await act(async () => fireEvent.press(screen.getByText('30 min before')));
   expect(await screen.findByText('Reminds Tue 13:30')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'Default' })).toBeNull();
   expect(pendingIds()).toEqual(['weekly-2-13:30']);
   expect(store.getState().timetables).toBe(timetables);
+  await press(/^For the rest of the family/);
+  expect(screen.getByRole('radio', { name: 'Default' })).toBeChecked();
 });

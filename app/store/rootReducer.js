@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { FEATURES } from './features';
+import { withRemindersKept } from './reminders/keepRinging';
 import { recordsLoaded, withRecords } from './storage/records';
 import { replacesTimetables, selectTimetable } from './timetables';
 
@@ -18,8 +19,10 @@ function withActiveTimetable(state, wantedId) {
 }
 
 export function rootReducer(state, action) {
-  const next = recordsLoaded.match(action)
-    ? withRecords(state, action.payload)
-    : combined(state, action);
-  return withActiveTimetable(next, replacesTimetables(action) && action.payload.activate);
+  if (recordsLoaded.match(action)) return withActiveTimetable(withRecords(state, action.payload));
+  const { activate, renewedIds } = replacesTimetables(action) ? action.payload : {};
+  const next = withActiveTimetable(combined(state, action), activate);
+  // Undoing the delete of the active timetable silences only the one that stood in for it.
+  const isRestored = renewedIds && Object.values(renewedIds).includes(activate);
+  return state && !isRestored ? withRemindersKept(state, next) : next;
 }

@@ -2,6 +2,7 @@ export * from './localNotifier.js';
 export * from './plan.js';
 export * from './reconcile.js';
 export {
+  hasReminders,
   nextRemindedDate,
   nextWeeklyRing,
   reminderLead,

@@ -1,10 +1,9 @@
-import { MINUTES_PER_DAY } from '../timetable/week.js';
-import { dayNumberOf, minuteOfWeek, wallMinuteOf, withinWeek } from './wallClock.js';
+import { snoozeLead } from './rules.js';
+import { dayNumberOf, wallMinuteOf } from './wallClock.js';
 
 /** A snooze may ring after its event has begun, and its lead is then negative. */
 function snoozedItem(item, wallMinute) {
-  const start = minuteOfWeek(item.event.day, item.event.startMin);
-  const lead = MINUTES_PER_DAY - withinWeek(wallMinute + MINUTES_PER_DAY - start);
+  const lead = snoozeLead(item.event, item.lead, wallMinute);
   return { ...item, lead, tomorrow: dayNumberOf(wallMinute + lead) > dayNumberOf(wallMinute) };
 }
 
@@ -16,7 +15,10 @@ export function oneOffs(items, { snoozes = [], testAt }, exceptions, now) {
     const snoozed = items
       .filter((item) => item.kind === 'event' && eventIds.includes(item.event.id))
       .map((item) => snoozedItem(item, wallMinute))
-      .filter(({ event, lead }) => exceptions.happens(event, dayNumberOf(wallMinute + lead)));
+      .filter(
+        ({ event, lead }) =>
+          lead !== null && exceptions.happens(event, dayNumberOf(wallMinute + lead)),
+      );
     if (snoozed.length) due.push({ id: `snooze-${at}`, at, wallMinute, items: snoozed });
   }
   if (testAt) {

@@ -147,3 +147,12 @@ test('any plan rings exactly what the rules say for as long as it claims to', ()
     numRuns: 500,
   });
 });
+
+test('a snooze is dropped once its class has moved away or ended', () => {
+  const now = new Date('2027-01-05T13:58');
+  const snoozes = [{ at: now.getTime() + 300_000, eventIds: ['Maths'] }];
+  const rings = (event) => ids(plan([event], { snoozes }, now)).some((id) => /snooze/.test(id));
+  assert.equal(rings(lesson('Maths', 2, '14:05')), true);
+  assert.equal(rings(lesson('Maths', 5, '14:00')), false);
+  assert.equal(rings(lesson('Maths', 2, '13:15')), false);
+});

@@ -6,6 +6,7 @@ import {
   nextOccurrence,
   wallMinuteOf,
   weekdayAndMinute,
+  withinWeek,
   writeDayNumber,
 } from './wallClock.js';
 
@@ -15,6 +16,9 @@ export function reminderLead(event, { defaultReminderMin, overrides }) {
   if (reminderMode === 'off') return null;
   return reminderMode === 'custom' ? reminderMin : defaultReminderMin;
 }
+
+export const hasReminders = ({ events }, settings) =>
+  events.some((event) => reminderLead(event, settings) !== null);
 
 /** The active timetable and shared ones remind, unless the user has set their switch. */
 export const timetableReminds = (timetable, { activeTimetableId, timetableSwitches }) =>
@@ -30,8 +34,20 @@ export const reminderTime = (event, lead) => ({
   dayBefore: lead > event.startMin,
 });
 
+/** Minutes from a snooze to its event's start, or null unless it lies between reminder and end. */
+export function snoozeLead(event, lead, wallMinute) {
+  const sinceReminder = withinWeek(wallMinute - ringMinute(event, lead));
+  return sinceReminder < lead + event.endMin - event.startMin ? lead - sinceReminder : null;
+}
+
 /** The date (`YYYY-MM-DD`) of the first occurrence of the event whose reminder is still to ring. */
-export function nextRemindedDate(event, lead, { pausedUntil }, now) {
+export function nextRemindedDate(event, lead, { pausedUntil, snoozes = [] }, now) {
+  for (const { at, eventIds } of snoozes) {
+    const wallMinute = wallMinuteOf(new Date(at));
+    const left =
+      at > now && eventIds.includes(event.id) ? snoozeLead(event, lead, wallMinute) : null;
+    if (left !== null) return writeDayNumber(dayNumberOf(wallMinute + left));
+  }
   const dateAfter = (wallMinute) =>
     writeDayNumber(dayNumberOf(nextOccurrence(ringMinute(event, lead), wallMinute) + lead));
   const date = dateAfter(wallMinuteOf(now));

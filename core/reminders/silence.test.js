@@ -40,3 +40,8 @@ test('the date to skip is that of the next reminder that would ring', () => {
   assert.equal(nextRemindedDate(lesson('A', 2, '0:00'), 10, paused, MONDAY), '2027-02-02');
   assert.equal(nextRemindedDate(lesson('A', 1, '23:59'), 0, paused, MONDAY), '2027-02-08');
 });
+
+test('while a class is snoozed, it is the one to skip', () => {
+  const snoozes = [{ at: MONDAY.getTime() + 300_000, eventIds: ['A'] }];
+  assert.equal(nextRemindedDate(lesson('A', 1, '12:08'), 10, { snoozes }, MONDAY), '2027-01-04');
+});

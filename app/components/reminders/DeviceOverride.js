@@ -9,7 +9,7 @@ import { SETTING_CHOICES } from '../../store/settings';
 import ListRow from '../ui/ListRow';
 
 /** A member's own reminder for shared events. It takes effect at once and is never synced. */
-export default function DeviceOverride({ events }) {
+export default function DeviceOverride({ events, detail }) {
   const { t } = useTranslation();
   const choose = useChoose();
   const dispatch = useDispatch();
@@ -38,6 +38,7 @@ export default function DeviceOverride({ events }) {
     <ListRow
       icon={Smartphone}
       label={t('reminders.override.label')}
+      detail={detail}
       value={options.find(({ selected }) => selected)?.label}
       onPress={change}
     />

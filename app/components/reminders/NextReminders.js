@@ -2,7 +2,7 @@ import { groupBy } from '@weekly-timetable/core';
 import dayjs from 'dayjs';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { selectRemindingTimetables } from '../../store/reminders';
+import { selectNeedsNames } from '../../store/reminders';
 import Section from '../ui/Section';
 import { formatDayHeading } from './dates';
 import ReminderRow from './ReminderRow';
@@ -12,7 +12,7 @@ const FIRST_SHOWN = 5;
 
 /** One week of the plan, by day. Beyond that, the weekly reminders come round again. */
 export default function NextReminders({ reminders, now }) {
-  const withNames = useSelector(selectRemindingTimetables).length > 1;
+  const withNames = useSelector(selectNeedsNames);
   const weekEnd = dayjs(reminders[0]?.at).add(1, 'week').valueOf();
   const rows = reminders
     .filter(({ at }) => at < weekEnd)

@@ -1,8 +1,12 @@
+import { reminderLead } from '@weekly-timetable/core';
+import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { formatLead } from '../../store/reminders/wording';
 import ChipChoice from '../ui/ChipChoice';
+import ListRow from '../ui/ListRow';
 import TextField from '../ui/TextField';
 import DeviceOverride from './DeviceOverride';
 import ReminderObstacle from './ReminderObstacle';
@@ -15,8 +19,13 @@ export default function ReminderField({ timetable, edited, form, error, onChange
   const defaultMin = useSelector((state) => state.settings.defaultReminderMin);
   const outcome = useReminderOutcome(timetable, edited, form);
   const [typed, setTyped] = useState(null);
+  const [editsFamily, setEditsFamily] = useState(false);
+  // This device's own reminder is the answer, so the family's is folded away until asked for.
+  const isOverridden = useSelector((state) => Boolean(state.reminders.overrides[edited[0]?.id]));
+  const isFolded = isOverridden && !editsFamily && !error;
   const isCustom = form.reminderMode === 'custom';
-  const hint = error ? undefined : outcome.words;
+  const hint = error || isOverridden ? undefined : outcome.words;
+  const formLead = reminderLead(form, { defaultReminderMin: defaultMin });
 
   function setMode(reminderMode) {
     if (reminderMode === form.reminderMode) return;
@@ -33,17 +42,27 @@ export default function ReminderField({ timetable, edited, form, error, onChange
 
   return (
     <View style={styles.field}>
-      <ChipChoice
-        label={t('fields.reminderMode')}
-        hint={isCustom ? undefined : hint}
-        options={['default', 'off', 'custom'].map((value) => ({
-          value,
-          label: t(`editor.reminder.${value}`),
-        }))}
-        value={form.reminderMode}
-        onChange={setMode}
-      />
-      {isCustom ? (
+      {isOverridden ? <DeviceOverride events={edited} detail={outcome.words} /> : null}
+      {isFolded ? (
+        <ListRow
+          icon={Users}
+          label={t('reminders.override.family')}
+          value={formLead === null ? t('editor.reminder.off') : formatLead(formLead)}
+          onPress={() => setEditsFamily(true)}
+        />
+      ) : (
+        <ChipChoice
+          label={t(isOverridden ? 'reminders.override.family' : 'fields.reminderMode')}
+          hint={isCustom ? undefined : hint}
+          options={['default', 'off', 'custom'].map((value) => ({
+            value,
+            label: t(`editor.reminder.${value}`),
+          }))}
+          value={form.reminderMode}
+          onChange={setMode}
+        />
+      )}
+      {isCustom && !isFolded ? (
         <TextField
           label={t('fields.reminderMin')}
           inputMode="numeric"
@@ -55,7 +74,9 @@ export default function ReminderField({ timetable, edited, form, error, onChange
         />
       ) : null}
       <ReminderObstacle timetable={timetable} outcome={outcome} />
-      {timetable.familyGroupId && edited.length ? <DeviceOverride events={edited} /> : null}
+      {timetable.familyGroupId && edited.length && !isOverridden ? (
+        <DeviceOverride events={edited} />
+      ) : null}
       {edited.length === 1 && outcome.isOn && !outcome.isMoved ? (
         <SkipOnce event={edited[0]} />
       ) : null}

@@ -8,20 +8,24 @@ import {
   remindersChanged,
   selectReminders,
   selectShouldAsk,
+  selectTimetableToAskAbout,
 } from '../../store/reminders';
 import Notice from '../ui/Notice';
 import WeekPrompt from '../common/WeekPrompt';
+import KeepRingingQuestion from './KeepRingingQuestion';
 
-/** Above the week: the reason for the permission prompt, or word that scheduling has failed. */
+/** Above the week: word that scheduling has failed, or the one question that reminders have. */
 function ReminderNotices() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const shouldAsk = useSelector(selectShouldAsk);
+  const hasQuestion = useSelector((state) => Boolean(selectTimetableToAskAbout(state)));
   const failed = useSelector((state) => selectReminders(state).failed);
 
   if (failed) {
-    return <Notice tone="error" message={t('reminders.status.failed')} style={styles.failed} />;
+    return <Notice tone="error" message={t('reminders.status.failed')} style={styles.notice} />;
   }
+  if (hasQuestion) return <KeepRingingQuestion style={styles.notice} />;
   if (!shouldAsk) return null;
   return (
     <WeekPrompt
@@ -42,5 +46,5 @@ function ReminderNotices() {
 export default memo(ReminderNotices);
 
 const styles = StyleSheet.create({
-  failed: { marginHorizontal: 8, marginBottom: 8 },
+  notice: { marginHorizontal: 8, marginBottom: 8 },
 });

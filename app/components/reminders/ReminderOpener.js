@@ -1,21 +1,44 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { remindersChanged, selectReminders } from '../../store/reminders';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector, useStore } from 'react-redux';
+import { useChoose } from '../../context/choices';
+import { remindersChanged, selectEventsById, selectReminders } from '../../store/reminders';
+import { toastShown } from '../../store/toast';
+import { joinParts } from '../../util/joinParts';
+import { formatDayAndTimes } from '../../util/time/format';
 import RingingReminder from './RingingReminder';
 
 /** Opens the event of a tapped notification, which may have been tapped before the app started. */
 export default function ReminderOpener() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const choose = useChoose();
+  const { dispatch, getState } = useStore();
   const tapped = useSelector((state) => selectReminders(state).tapped);
   const ringing = useSelector((state) => selectReminders(state).ringing);
 
-  useEffect(() => {
-    if (!tapped) return;
+  const open = useEffectEvent(async (eventIds) => {
     dispatch(remindersChanged({ tapped: null }));
-    navigation.navigate('EventEditor', tapped);
-  }, [tapped, dispatch, navigation]);
+    const found = selectEventsById(getState(), eventIds);
+    const options = found.map((value) => ({
+      value,
+      label: value.event.title,
+      detail: joinParts(formatDayAndTimes(value.event), value.timetable.name),
+    }));
+    const chosen =
+      found.length > 1 ? await choose({ title: t('reminders.open.which'), options }) : found[0];
+    if (!chosen) return;
+    const { timetable, event } = chosen;
+    navigation.navigate('EventEditor', { timetableId: timetable.id, eventId: event.id });
+    if (timetable.id !== getState().settings.activeTimetableId) {
+      dispatch(toastShown({ message: t('reminders.open.whose', { name: timetable.name }) }));
+    }
+  });
+
+  useEffect(() => {
+    if (tapped) open(tapped);
+  }, [tapped]);
 
   return ringing ? <RingingReminder {...ringing} /> : null;
 }

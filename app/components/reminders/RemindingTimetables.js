@@ -1,7 +1,11 @@
 import { timetableReminds } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { selectReminderSettings, switchTimetable } from '../../store/reminders';
+import {
+  selectReminders,
+  selectReminderSettings,
+  switchListedTimetable,
+} from '../../store/reminders';
 import { selectTimetables } from '../../store/timetables';
 import { joinParts } from '../../util/joinParts';
 import { describeLastSync } from '../family/describeLastSync';
@@ -13,6 +17,7 @@ export default function RemindingTimetables() {
   const dispatch = useDispatch();
   const timetables = useSelector(selectTimetables);
   const settings = useSelector(selectReminderSettings);
+  const keepRinging = useSelector((state) => selectReminders(state).keepRinging);
   const isLive = useSelector((state) => state.account.isLive);
   if (!timetables.length) return null;
 
@@ -24,12 +29,13 @@ export default function RemindingTimetables() {
           label={timetable.name}
           detail={joinParts(
             timetable.id === settings.activeTimetableId && t('timetables.active'),
+            keepRinging[timetable.id] === 'no' && t('reminders.keep.whileActive'),
             timetable.familyGroupId && t('timetables.shared'),
             t('timetables.events', { count: timetable.events.length }),
             timetable.sync && describeLastSync(timetable, isLive),
           )}
           value={timetableReminds(timetable, settings)}
-          onChange={(isOn) => dispatch(switchTimetable(timetable, isOn))}
+          onChange={(isOn) => dispatch(switchListedTimetable(timetable, isOn))}
         />
       ))}
     </Section>

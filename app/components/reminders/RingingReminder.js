@@ -6,17 +6,22 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch } from 'react-redux';
 import { GAP, RADIUS, TOUCH_SIZE, useTheme } from '../../context/theme';
 import { answerReminder, remindersChanged } from '../../store/reminders';
+import { useNow } from '../../util/time/useNow';
 import IconButton from '../ui/IconButton';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
 
+// It lies over the header, and "in 10 min" soon stops being true.
+const SHOWN_MS = 5 * 60_000;
+
 /** A reminder inside the page, since a browser's own notification cannot carry Snooze. */
-export default function RingingReminder({ title, body, eventIds }) {
+export default function RingingReminder({ title, body, eventIds, rangAt }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const dispatch = useDispatch();
   const answer = (snooze) => dispatch(answerReminder({ snooze, eventIds }));
+  if (useNow() - rangAt >= SHOWN_MS) return null;
 
   return (
     <View style={[styles.place, { top: top + 8 }]}>

@@ -10,6 +10,7 @@ import { useSelector } from 'react-redux';
 import { useChoose } from '../../context/choices';
 import { selectSharedTimetable } from '../../store/family/selectors';
 import { freshTimetable } from '../../store/timetables';
+import { withoutIsolation } from '../../util/joinParts';
 import { useLeaveGroup } from '../family/useConfirm';
 import { useCommitEdit } from '../common/useCommitEdit';
 import { useTimetableFiles } from './useTimetableFiles';
@@ -27,7 +28,9 @@ export function useTimetableMenu(timetable) {
 
   function duplicate() {
     const room = LIMITS.name - countCharacters(t('timetables.copyName', { name: '' }));
-    const copyName = cleanText(t('timetables.copyName', { name: cutText(name, room) }));
+    const copyName = cleanText(
+      withoutIsolation(t('timetables.copyName', { name: cutText(name, room) })),
+    );
     commit({ create: [freshTimetable({ ...timetable, name: copyName })] });
   }
 

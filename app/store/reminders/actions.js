@@ -3,7 +3,7 @@ import { i18n } from '../../util/i18n';
 import { notifier } from '../../util/notifier';
 import { formatTime } from '../../util/time/format';
 import { toastShown } from '../toast';
-import { selectEventAddress, selectPlan, selectReminderSettings } from './selectors';
+import { selectEventsById, selectPlan, selectReminderSettings } from './selectors';
 import { remindersChanged, reminderSnoozed, timetableSwitched } from './slice';
 
 const SNOOZE_MIN = 5;
@@ -19,11 +19,19 @@ export const askPermission = () => async (dispatch) => {
 
 export const sendTestReminder = () => remindersChanged({ testAt: secondsFromNow(TEST_SECONDS) });
 
-/** A switch put back where it began is forgotten, so that it follows the active timetable again. */
+/** A local timetable that is switched off while another is active still reminds when it is active. */
 export const switchTimetable = (timetable, isOn) => (dispatch, getState) => {
   const { activeTimetableId } = selectReminderSettings(getState());
-  const byDefault = timetableReminds(timetable, { activeTimetableId });
-  dispatch(timetableSwitched({ id: timetable.id, isOn: isOn === byDefault ? null : isOn }));
+  const isDefault = !isOn && !timetableReminds(timetable, { activeTimetableId });
+  dispatch(timetableSwitched({ id: timetable.id, isOn: isDefault ? null : isOn }));
+};
+
+/** For the list of switches: the active timetable's was seen on beside this one, so it stays on. */
+export const switchListedTimetable = (timetable, isOn) => (dispatch, getState) => {
+  const { activeTimetableId: id, timetableSwitches } = selectReminderSettings(getState());
+  const isUndecided = !(id in timetableSwitches || id in getState().reminders.keepRinging);
+  if (isUndecided) dispatch(timetableSwitched({ id, isOn: true }));
+  dispatch(switchTimetable(timetable, isOn));
 };
 
 const snooze = (eventIds) => (dispatch, getState) => {
@@ -40,7 +48,7 @@ export const answerReminder = (response) => (dispatch, getState) => {
   const { eventIds } = response;
   dispatch(remindersChanged({ ringing: null }));
   if (!eventIds.length) return;
-  const tapped = selectEventAddress(getState(), eventIds);
-  if (!tapped) dispatch(toastShown({ message: i18n.t('reminders.eventGone') }));
-  else dispatch(response.snooze ? snooze(eventIds) : remindersChanged({ tapped }));
+  const isGone = !selectEventsById(getState(), eventIds).length;
+  if (isGone) dispatch(toastShown({ message: i18n.t('reminders.eventGone') }));
+  else dispatch(response.snooze ? snooze(eventIds) : remindersChanged({ tapped: eventIds }));
 };

@@ -11,11 +11,11 @@ import { notifier } from '../../util/notifier';
 import { onForeground } from '../../util/onForeground';
 import { watch } from '../watch';
 import { answerReminder } from './actions';
-import { selectPlan, selectReminderSettings, selectRemindingTimetables } from './selectors';
+import { selectNeedsNames, selectPlan, selectReminderSettings } from './selectors';
 import { pastForgotten, remindersChanged } from './slice';
 import { notificationWords } from './wording';
 
-// Neither system tells an open app of a new zone or permission, so it looks. A failed run is
+// Neither system tells an open app of a new zone, day or permission, so it looks. A failed run is
 // tried again at the same pace.
 const CHECK_MS = 60_000;
 
@@ -33,7 +33,7 @@ const hasLostSight = ({ timetables, storageStatus }) =>
   !timetables.length && Object.keys(storageStatus.unreadable).length > 0;
 
 function createScheduler({ dispatch, getState }) {
-  let planned = { plan: [], zone: null, language: null };
+  let planned = { plan: [], zone: null, today: null, language: null };
 
   async function readWanted() {
     const { language } = i18n;
@@ -49,8 +49,8 @@ function createScheduler({ dispatch, getState }) {
     dispatch(pastForgotten({ now: now.getTime(), today: toDateText(now) }));
 
     const plan = permission === 'granted' ? selectPlan(getState(), now) : [];
-    const withNames = selectRemindingTimetables(getState()).length > 1;
-    planned = { plan, zone: currentZone(), language };
+    const withNames = selectNeedsNames(getState());
+    planned = { plan, zone: currentZone(), today: toDateText(now), language };
     return plan.map((reminder) =>
       toNotifierRequest(reminder, notificationWords(reminder, withNames), planned.zone),
     );
@@ -69,8 +69,8 @@ function createScheduler({ dispatch, getState }) {
 
   async function runIfStale() {
     const { failed, permission } = getState().reminders;
-    const hasMoved = currentZone() !== planned.zone;
-    if (failed || hasMoved || permission !== (await notifier.getPermission())) await run();
+    const isOutdated = currentZone() !== planned.zone || toDateText(new Date()) !== planned.today;
+    if (failed || isOutdated || permission !== (await notifier.getPermission())) await run();
   }
 
   return { run, runIfStale };
@@ -93,7 +93,8 @@ export function startScheduling(store) {
     notifier.listen({
       onResponse: (response) => store.dispatch(answerReminder(response)),
       onRing({ details }) {
-        if (notifier.needsOpenPage) store.dispatch(remindersChanged({ ringing: details }));
+        if (notifier.needsOpenPage)
+          store.dispatch(remindersChanged({ ringing: { ...details, rangAt: Date.now() } }));
         run();
       },
     }),

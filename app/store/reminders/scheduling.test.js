@@ -171,6 +171,13 @@ describe('the notification', () => {
     ]);
   });
 
+  test('keeps a Hebrew title and room from reversing the times beside them', async () => {
+    await open([{ ...maths, title: 'עברית', location: 'חדר 5' }]);
+    expect(wordsUntil('2027-10-27T00:00')).toEqual([
+      ['\u2068עברית\u2069 in 10 min', '14:00–14:45 · \u2068חדר 5\u2069'],
+    ]);
+  });
+
   test('sums up tomorrow in the evening', async () => {
     const { store } = await open([maths, lesson('Art', 2, '8:45', 'off')]);
     store.dispatch(remindersChanged({ summaryMin: 1200 }));
@@ -205,6 +212,14 @@ test('past the cap the last one says to open the app, which tops up', async () =
   await comeToFront();
   expect(warnings()).toHaveLength(isAndroid ? 0 : 1);
   expect(cover()).toBe(isAndroid ? null : new Date('2027-10-30T09:50').getTime());
+});
+
+test('a pause ends by itself while the app stays open', async () => {
+  jest.setSystemTime(new Date('2027-10-25T23:59:30'));
+  const { store } = await open([maths]);
+  store.dispatch(remindersChanged({ pausedUntil: '2027-10-26' }));
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(store.getState().reminders.pausedUntil).toBeNull();
 });
 
 test('a refusal is reported, and allowing it later schedules everything on return', async () => {

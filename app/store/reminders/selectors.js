@@ -1,5 +1,5 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { pick, planReminders, reminderLead, timetableReminds } from '@weekly-timetable/core';
+import { hasReminders, pick, planReminders, timetableReminds } from '@weekly-timetable/core';
 import { shallowEqual } from 'react-redux';
 import { notifier } from '../../util/notifier';
 import { planOptionsSchema, slice } from './slice';
@@ -36,14 +36,27 @@ export const selectPermission = ({ reminders: { permission, prompt } }) =>
 export const selectShouldAsk = (state) =>
   state.reminders.permission === 'askable' &&
   state.reminders.prompt === 'unanswered' &&
-  selectRemindingTimetables(state).some(({ events }) =>
-    events.some((event) => reminderLead(event, selectReminderSettings(state)) !== null),
+  selectRemindingTimetables(state).some((timetable) =>
+    hasReminders(timetable, selectReminderSettings(state)),
   );
 
-/** `{ timetableId, eventId }` of the first of the events that still exists, in any timetable. */
-export function selectEventAddress(state, eventIds) {
-  for (const eventId of eventIds) {
-    const owner = state.timetables.find(({ events }) => events.some(({ id }) => id === eventId));
-    if (owner) return { timetableId: owner.id, eventId };
-  }
-}
+/** A timetable that is no longer active, and rings on until the user says whether it should. */
+export const selectTimetableToAskAbout = (state) =>
+  state.timetables.find(
+    (timetable) =>
+      state.reminders.keepRinging[timetable.id] === 'asked' &&
+      timetable.id !== state.settings.activeTimetableId &&
+      hasReminders(timetable, selectReminderSettings(state)),
+  );
+
+/** Whether a reminder must say whose it is, because it may not be of the week on screen. */
+export const selectNeedsNames = (state) =>
+  selectRemindingTimetables(state).some(({ id }) => id !== state.settings.activeTimetableId);
+
+/** `{ timetable, event }` for each of the events that still exists, in any timetable. */
+export const selectEventsById = (state, eventIds) =>
+  eventIds.flatMap((eventId) =>
+    state.timetables.flatMap((timetable) =>
+      timetable.events.filter(({ id }) => id === eventId).map((event) => ({ timetable, event })),
+    ),
+  );

@@ -1,6 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { eventFieldSchemas, MINUTES_PER_DAY } from '@weekly-timetable/core';
 import * as z from 'zod';
+import { timetablesEdited } from '../timetables';
 
 const { reminderMode, reminderMin } = eventFieldSchemas;
 
@@ -18,12 +19,29 @@ export const planOptionsSchema = z.object({
 
 export const storedSchema = planOptionsSchema.extend({
   prompt: z.enum(['unanswered', 'answered', 'refused']).default('unanswered'),
+  /** By timetable id: should it ring while another is active? A yes is kept as its switch. */
+  keepRinging: z.record(z.string(), z.enum(['asked', 'no'])).default({}),
 });
 
 function dropWhere(list, isOver) {
   for (let index = list.length - 1; index >= 0; index--) {
     if (isOver(list[index])) list.splice(index, 1);
   }
+}
+
+/** Carries this device's settings over to timetables and events that have been given new ids. */
+function followIds(state, renewedIds, maps) {
+  const follow = (id) => renewedIds[id] ?? id;
+  for (const skip of state.skips) skip.eventId = follow(skip.eventId);
+  for (const snooze of state.snoozes) snooze.eventIds = snooze.eventIds.map(follow);
+  for (const map of [state.timetableSwitches, state.keepRinging, ...maps]) {
+    for (const [id, value] of Object.entries(map)) map[follow(id)] = value;
+  }
+}
+
+function askToKeep(state, id) {
+  state.timetableSwitches[id] = true;
+  state.keepRinging[id] = 'asked';
 }
 
 export const slice = createSlice({
@@ -35,7 +53,7 @@ export const slice = createSlice({
     /** What the last run left with the system. */
     failed: false,
     coveredUntil: null,
-    /** `{ timetableId, eventId }` of a tapped notification, until the app has opened it. */
+    /** The event ids of a tapped notification, until the app has opened one. */
     tapped: null,
     /** The reminder that a browser page is showing. */
     ringing: null,
@@ -43,9 +61,17 @@ export const slice = createSlice({
   reducers: {
     remindersChanged: (state, { payload }) => void Object.assign(state, payload),
 
+    keepAsked: (state, { payload: id }) => askToKeep(state, id),
+
+    /** With `isOn` null, the timetable reminds only while it is active. */
     timetableSwitched(state, { payload: { id, isOn } }) {
-      if (isOn === null) delete state.timetableSwitches[id];
-      else state.timetableSwitches[id] = isOn;
+      if (isOn === null) {
+        delete state.timetableSwitches[id];
+        state.keepRinging[id] = 'no';
+      } else {
+        state.timetableSwitches[id] = isOn;
+        delete state.keepRinging[id];
+      }
     },
 
     reminderOverridden(state, { payload: { eventIds, reminder } }) {
@@ -68,13 +94,12 @@ export const slice = createSlice({
 
     /** `copy` has replaced `original`, with the same events in the same order under new ids. */
     timetableReplaced(state, { payload: { original, copy } }) {
-      const newIds = new Map(original.events.map(({ id }, index) => [id, copy.events[index].id]));
-      const follow = (id) => newIds.get(id) ?? id;
-      for (const skip of state.skips) skip.eventId = follow(skip.eventId);
-      for (const snooze of state.snoozes) snooze.eventIds = snooze.eventIds.map(follow);
-      if (original.id in state.timetableSwitches) {
-        state.timetableSwitches[copy.id] = state.timetableSwitches[original.id];
-      }
+      const eventIds = original.events.map(({ id }, index) => [id, copy.events[index].id]);
+      // The copy's events already hold this device's overrides.
+      followIds(state, { [original.id]: copy.id, ...Object.fromEntries(eventIds) }, []);
+      // It rang because it was shared, which the copy is not.
+      const rangUnswitched = original.familyGroupId && !(copy.id in state.timetableSwitches);
+      if (rangUnswitched) askToKeep(state, copy.id);
     },
 
     pastForgotten(state, { payload: { now, today } }) {
@@ -84,10 +109,15 @@ export const slice = createSlice({
       if (state.pausedUntil <= today) state.pausedUntil = null;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(timetablesEdited, (state, { payload: { renewedIds } }) => {
+      if (renewedIds) followIds(state, renewedIds, [state.overrides]);
+    }),
 });
 
 export const {
   remindersChanged,
+  keepAsked,
   timetableSwitched,
   reminderOverridden,
   reminderSkipped,

@@ -2,6 +2,7 @@ import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import locales from '../../locales';
+import { isolate } from '../joinParts';
 import { announceLanguage } from './announceLanguage';
 import './pluralRules';
 
@@ -25,7 +26,7 @@ i18n.init({
   lng: 'en',
   fallbackLng: 'en',
   initAsync: false,
-  interpolation: { escape: hideSyntax },
+  interpolation: { escape: (text) => isolate(hideSyntax(text)) },
   postProcess: restoreSyntax.name,
 });
 
