@@ -1,4 +1,5 @@
 import { followGroup } from '@weekly-timetable/core';
+import pLimit from 'p-limit';
 import { billing } from '../../util/billing';
 import { i18n } from '../../util/i18n';
 import { newId } from '../../util/newId';
@@ -13,8 +14,8 @@ import { selectGroup, selectSharedTimetable } from './selectors';
 
 /** One at a time, or an answer from before a group was made could arrive after it and undo it. */
 const inTurn = (task) => (dispatch, getState, services) => {
-  const run = () => task(dispatch, getState);
-  return (services.groupCalls = (services.groupCalls ?? Promise.resolve()).then(run, run));
+  services.groupCalls ??= pLimit(1);
+  return services.groupCalls(() => task(dispatch, getState));
 };
 
 /** Brings the device in line with the group that the server says the user is in, or with none. */
