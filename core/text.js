@@ -21,3 +21,7 @@ export function cutText(text, limit) {
 
 /** Equal for spellings that differ only in case, spaces or character width. */
 export const subjectKey = (title) => title.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+
+/** Equal for lessons of one subject at the same time of the week. */
+export const lessonKey = ({ title, day, startMin, endMin }) =>
+  `${day} ${startMin} ${endMin} ${subjectKey(title)}`;

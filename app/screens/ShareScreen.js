@@ -11,7 +11,7 @@ export default function ShareScreen({ route }) {
   const timetable = useSelector((state) => selectTimetable(state, route.params.timetableId));
   if (timetable?.events.length) return <TimetableShare timetable={timetable} />;
   return (
-    <Screen>
+    <Screen title={t('share.title')}>
       <EmptyState
         icon={CalendarPlus}
         title={t('share.empty.title')}

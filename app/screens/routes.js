@@ -13,7 +13,6 @@ import MenuButton from '../components/shell/MenuButton';
 import OnlyWhileChosen from '../components/shell/OnlyWhileChosen';
 import ShareWeekButton from '../components/week/ShareWeekButton';
 import TimetableSwitcher from '../components/week/TimetableSwitcher';
-import { i18n } from '../util/i18n';
 import BothFreeScreen from './BothFreeScreen';
 import BulkEditorScreen from './BulkEditorScreen';
 import CreateGroupScreen from './CreateGroupScreen';
@@ -93,8 +92,7 @@ export const RootStack = createNativeStackNavigator({
     TimetableEditor: TimetableEditorScreen,
     ImportPreview: ImportPreviewScreen,
     PhotoImport: PhotoImportScreen,
-    // Titled here, since a screen that sets its own title is drawn a second time before it shows.
-    Share: { screen: ShareScreen, options: () => ({ title: i18n.t('share.title') }) },
+    Share: ShareScreen,
     Scan: ScanScreen,
     BothFree: BothFreeScreen,
     Paywall: PaywallScreen,

@@ -1,5 +1,6 @@
+import CRC32 from 'crc-32';
 import { fromUint8Array, toUint8Array } from 'js-base64';
-import { Inflate, deflateRaw, gzip } from 'pako';
+import { Inflate, deflateRaw } from 'pako';
 import { CodedError } from '../errors.js';
 import { LIMITS } from '../timetable/schema.js';
 import { DICTIONARY } from './dictionary.js';
@@ -8,14 +9,11 @@ import { DICTIONARY } from './dictionary.js';
 export const FORMAT_MARK = '1';
 const CHECKSUM_BYTES = 4;
 
-/** pako exports no CRC-32, but writes one in every gzip trailer. */
-const checksumOf = (bytes) => gzip(bytes, { level: 0 }).subarray(-8, -4);
-
 export function packPayload(text) {
   // The classic hash also finds three-byte matches: one Korean or Japanese character.
   const stream = deflateRaw(text, { level: 9, dictionary: DICTIONARY, legacyHash: true });
   const bytes = new Uint8Array(CHECKSUM_BYTES + stream.length);
-  bytes.set(checksumOf(stream));
+  new DataView(bytes.buffer).setInt32(0, CRC32.buf(stream), true);
   bytes.set(stream, CHECKSUM_BYTES);
   // Chat apps leave a closing "-" or "_" out of a link, so a filler follows it.
   return FORMAT_MARK + fromUint8Array(bytes, true).replace(/[-_]$/, '$&A');
@@ -40,7 +38,7 @@ export function unpackPayload(payload) {
   const bytes = toUint8Array(base64.padEnd(Math.ceil(base64.length / 4) * 4, 'A'));
   const rest = bytes.subarray(CHECKSUM_BYTES);
   const { inflated, streamLength } = inflateWithinLimit(rest);
-  const checksum = checksumOf(rest.subarray(0, streamLength));
-  if (checksum.some((byte, index) => byte !== bytes[index])) throw new CodedError('damagedLink');
+  const checksum = new DataView(bytes.buffer, bytes.byteOffset).getInt32(0, true);
+  if (checksum !== CRC32.buf(rest.subarray(0, streamLength))) throw new CodedError('damagedLink');
   return new TextDecoder().decode(inflated);
 }

@@ -28,8 +28,7 @@ test('the level is the highest that does not make the code denser', () => {
   for (const length of [7, 11, 14, 17, 60, 84, 122, 134, 135, 437, 2500]) {
     const text = 'x'.repeat(length);
     const draw = (errorCorrectionLevel) => QRCode.create(text, { errorCorrectionLevel }).modules;
-    const { level, matrix } = makeQrCode(text);
-    const modules = matrix.length;
+    const { level, modules } = makeQrCode(text);
     levelsSeen.add(level);
     assert.equal(modules, draw('L').size);
     assert.equal(modules, draw(level).size);

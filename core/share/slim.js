@@ -1,11 +1,19 @@
-import { EVENT_DEFAULTS, EXPORT_FORMAT, TIMETABLE_DEFAULTS } from '../timetable/schema.js';
+import {
+  EVENT_DEFAULTS,
+  EVENT_FIELDS,
+  EXPORT_FORMAT,
+  TIMETABLE_DEFAULTS,
+  TIMETABLE_FIELDS,
+} from '../timetable/schema.js';
 import { byWeekOrder } from '../timetable/week.js';
 import { PALETTES, PALETTE_SIZE } from './dictionary.js';
 
-// In the dictionary's order: what a subject's lessons have in common, then the day, then the time.
-const TIMETABLE_KEYS = ['name', 'startHour', 'endHour', 'hideWeekend'];
-const SUBJECT_KEYS = ['title', 'location', 'note', 'color', 'seriesId'];
-const EVENT_KEYS = [...SUBJECT_KEYS, 'reminderMode', 'reminderMin', 'day', 'startMin', 'endMin'];
+// Every field of the schema, in an order that lets deflate quote from the dictionary: what a
+// subject's lessons have in common, then whatever else, then the day and time.
+const FIRST_KEYS = ['title', 'location', 'note', 'color', 'seriesId'];
+const LAST_KEYS = ['day', 'startMin', 'endMin'];
+const OTHER_KEYS = EVENT_FIELDS.filter((key) => ![...FIRST_KEYS, ...LAST_KEYS].includes(key));
+const EVENT_KEYS = [...FIRST_KEYS, ...OTHER_KEYS, ...LAST_KEYS];
 
 // Even the default colour is written: with its series number it is one quote of the dictionary.
 const { color, ...OMITTED_VALUES } = EVENT_DEFAULTS;
@@ -41,6 +49,6 @@ export function slimExport(timetable, withNotes) {
   const events = numberSeries([...timetable.events].sort(byWeekOrder))
     .sort(byTimeOfDay)
     .map((event) => withoutDefaults(event, keys, OMITTED_VALUES));
-  const fields = withoutDefaults(timetable, TIMETABLE_KEYS, TIMETABLE_DEFAULTS);
+  const fields = withoutDefaults(timetable, TIMETABLE_FIELDS, TIMETABLE_DEFAULTS);
   return { format: EXPORT_FORMAT, timetables: [{ ...fields, events }] };
 }

@@ -1,4 +1,4 @@
-import { subjectKey } from '../text.js';
+import { lessonKey } from '../text.js';
 import { DAYS, byWeekOrder, shownHours } from '../timetable/week.js';
 
 /** A shorter gap is the walk between two classes, not time to meet. */
@@ -17,9 +17,6 @@ function gapsBetween(events, day, { startHour, endHour }) {
   }
   return spans;
 }
-
-const lessonKey = ({ title, day, startMin, endMin }) =>
-  [day, startMin, endMin, subjectKey(title)].join();
 
 /**
  * Within the hours that either week shows: when both are `free`, the classes that are `shared`,

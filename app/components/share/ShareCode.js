@@ -5,10 +5,10 @@ import QRCode from 'react-native-qrcode-svg';
 import { RADIUS } from '../../context/theme';
 import Paper from './Paper';
 
-export default function ShareCode({ code: { matrix }, size }) {
+export default function ShareCode({ code, size }) {
   const { t } = useTranslation();
   // The margin is part of the drawing, because a browser may darken a view's background.
-  const margin = (size * QUIET_MODULES) / matrix.length;
+  const margin = (size * QUIET_MODULES) / code.modules;
   return (
     <Paper
       accessible
@@ -16,8 +16,7 @@ export default function ShareCode({ code: { matrix }, size }) {
       aria-label={t('share.codeLabel')}
       style={[styles.paper, { width: size, height: size }]}
     >
-      {/* `matrix` comes from our patch of the library. */}
-      <QRCode matrix={matrix} size={size} quietZone={margin} />
+      <QRCode value={code.segments} ecl={code.level} size={size} quietZone={margin} />
     </Paper>
   );
 }

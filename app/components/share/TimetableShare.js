@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import { useDeferredValue, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { serverSettings } from '../../util/server';
@@ -12,22 +12,25 @@ import BrightCode from './BrightCode';
 import CodeActions from './CodeActions';
 import SendButton from './SendButton';
 import ShareOptions from './ShareOptions';
-import { FIRST_CHOICES, prepareCopy } from './prepareCopy';
+import { prepareCopy } from './prepareCopy';
 
 export default function TimetableShare({ timetable }) {
   const { t } = useTranslation();
-  const [choices, setChoices] = useState(FIRST_CHOICES);
-  const { copy, code, subjects, hasNotes } = prepareCopy(timetable, choices);
+  const [choices, setChoices] = useState({ leftOut: [], withNotes: false });
+  const { copy, code, subjects, hasNotes } = useMemo(
+    () => prepareCopy(timetable, choices),
+    [timetable, choices],
+  );
   // A link or reminder can open a screen above this one, which must end the brightness and sheets.
   const isFocused = useIsFocused();
-  // All else waits one frame, so that the code is on the screen sooner.
-  const hasRest = useDeferredValue(true, false);
-  const hasControls = hasRest && isFocused;
   const count = copy.events.length;
   const obstacle = (!count && 'noneChosen') || (!code && 'tooLarge');
 
   return (
-    <Screen footer={hasControls && count ? <SendButton copy={copy} code={code} /> : null}>
+    <Screen
+      title={t('share.title')}
+      footer={isFocused && count ? <SendButton copy={copy} code={code} /> : null}
+    >
       {obstacle ? (
         <EmptyState
           icon={QrCode}
@@ -36,20 +39,16 @@ export default function TimetableShare({ timetable }) {
         />
       ) : null}
       {isFocused && !obstacle ? <BrightCode code={code} /> : null}
-      {hasRest ? (
-        <>
-          <View style={styles.words}>
-            <Text role="heading" size="heading" center>
-              {timetable.name}
-            </Text>
-            <Text size="small" color="muted" center>
-              {t('share.contents', { count })}
-            </Text>
-          </View>
-          {obstacle || serverSettings.publicUrl ? null : <Notice message={t('share.needsApp')} />}
-        </>
-      ) : null}
-      {hasControls ? (
+      <View style={styles.words}>
+        <Text role="heading" size="heading" center>
+          {timetable.name}
+        </Text>
+        <Text size="small" color="muted" center>
+          {t('share.contents', { count })}
+        </Text>
+      </View>
+      {obstacle || serverSettings.publicUrl ? null : <Notice message={t('share.needsApp')} />}
+      {isFocused ? (
         <ShareOptions
           subjects={subjects}
           hasNotes={hasNotes}
@@ -57,7 +56,7 @@ export default function TimetableShare({ timetable }) {
           onChange={setChoices}
         />
       ) : null}
-      {hasControls && !obstacle ? <CodeActions code={code} /> : null}
+      {isFocused && !obstacle ? <CodeActions code={code} /> : null}
     </Screen>
   );
 }

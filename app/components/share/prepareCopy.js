@@ -1,13 +1,10 @@
-import { weakMapMemoize } from '@reduxjs/toolkit';
 import { encodeShareLink, groupBy, makeQrCode, subjectKey } from '@weekly-timetable/core';
 import { APP_LINK_BASE, serverSettings } from '../../util/server';
 
-export const FIRST_CHOICES = { leftOut: [], withNotes: false };
-
 const subjectOf = (event) => subjectKey(event.title);
 
-/** What `choices` send of `timetable`, and its code if one holds it. Kept while both are in use. */
-export const prepareCopy = weakMapMemoize((timetable, { leftOut, withNotes }) => {
+/** What `choices` send of `timetable`, and its code if one holds it. */
+export function prepareCopy(timetable, { leftOut, withNotes }) {
   const chosen = timetable.events.filter((event) => !leftOut.includes(subjectOf(event)));
   // Notes come off here, so that the picture and the file leave them out too.
   const events = withNotes ? chosen : chosen.map((event) => ({ ...event, note: '' }));
@@ -22,4 +19,4 @@ export const prepareCopy = weakMapMemoize((timetable, { leftOut, withNotes }) =>
     included: !leftOut.includes(key),
   }));
   return { copy, code, subjects, hasNotes: chosen.some((event) => event.note) };
-});
+}
