@@ -1,8 +1,8 @@
 import { groupBy } from '../collections.js';
 import { MINUTES_PER_DAY, MINUTES_PER_WEEK, toClockText } from '../timetable/week.js';
-import { readExceptions } from './exceptions.js';
-import { oneOffs } from './oneOffs.js';
-import { weeklyItems } from './slots.js';
+import { readMutes } from './mutes.js';
+import { snoozesAndTest } from './snoozes.js';
+import { weeklyItems } from './ringTimes.js';
 import {
   dayNumberOf,
   instantOf,
@@ -19,22 +19,22 @@ const DATED_WEEKS = 52;
 
 const sameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
 
-function readSlot(items, first, exceptions) {
+function readRingTime(items, first, mutes) {
   const usual = items.filter((item) => !item.interrupted);
-  const repeats = exceptions
+  const repeats = mutes
     .suspects(first)
-    .every((wallMinute) => sameItems(usual, exceptions.itemsAt(items, wallMinute)));
+    .every((wallMinute) => sameItems(usual, mutes.itemsAt(items, wallMinute)));
   return { items, usual, first, repeats };
 }
 
 /** Notifications in order of time, until there are more than fit or no more to come. */
-function fromSlots(items, exceptions, now, capacity) {
+function fromRingTimes(items, mutes, now, capacity) {
   const present = wallMinuteOf(now);
   const byNextRing = groupBy(items, (item) => nextOccurrence(item.weekMinute, present));
   const due = [];
-  const datedSlots = [];
-  const addDated = (slot, wallMinute) => {
-    const left = exceptions.itemsAt(slot.items, wallMinute);
+  const datedRingTimes = [];
+  const addDated = (ringTime, wallMinute) => {
+    const left = mutes.itemsAt(ringTime.items, wallMinute);
     if (!left.length) return;
     const at = instantOf(wallMinute);
     // In the hour that a clock change repeats, a later wall time can be an earlier instant.
@@ -43,22 +43,23 @@ function fromSlots(items, exceptions, now, capacity) {
 
   for (const first of Int32Array.from(byNextRing.keys()).sort()) {
     if (due.length > capacity) break;
-    const slot = readSlot(byNextRing.get(first), first, exceptions);
-    if (!slot.repeats) {
-      datedSlots.push(slot);
-      addDated(slot, first);
-    } else if (slot.usual.length) {
-      due.push({ wallMinute: first, at: instantOf(first), items: slot.usual, repeats: true });
+    const ringTime = readRingTime(byNextRing.get(first), first, mutes);
+    if (!ringTime.repeats) {
+      datedRingTimes.push(ringTime);
+      addDated(ringTime, first);
+    } else if (ringTime.usual.length) {
+      due.push({ wallMinute: first, at: instantOf(first), items: ringTime.usual, repeats: true });
     }
   }
 
   const weeksUntil = (day) => Math.floor((day - dayNumberOf(present)) / 7);
-  const lastWeek = weeksUntil(exceptions.lastDay) + DATED_WEEKS;
-  const firstWeek = Math.max(1, weeksUntil(exceptions.resumeDay) - 1);
+  const lastWeek = weeksUntil(mutes.lastDay) + DATED_WEEKS;
+  const firstWeek = Math.max(1, weeksUntil(mutes.resumeDay) - 1);
   for (let week = firstWeek; week <= lastWeek && due.length <= capacity; week++) {
-    for (const slot of datedSlots) addDated(slot, slot.first + week * MINUTES_PER_WEEK);
+    for (const ringTime of datedRingTimes)
+      addDated(ringTime, ringTime.first + week * MINUTES_PER_WEEK);
   }
-  return { due, runsOut: datedSlots.some((slot) => slot.usual.length) };
+  return { due, runsOut: datedRingTimes.some((ringTime) => ringTime.usual.length) };
 }
 
 // Soonest event first, summaries last.
@@ -83,7 +84,7 @@ function toReminder({ id, wallMinute, at, items, repeats = false }) {
 
 /**
  * The notifications that should be pending, nearest first. `date` and `at` tell when each next
- * rings. One that `repeats` does so weekly for ever; a slot that a pause or a skip touches is
+ * rings. One that `repeats` does so weekly for ever; a ring time that a pause or a skip touches is
  * planned date by date instead. If reminders are due after the last one, it has `endsCover`.
  *
  * Optional settings: `pausedUntil`, `skips`, `snoozes`, `testAt`, `timetableSwitches`,
@@ -91,9 +92,9 @@ function toReminder({ id, wallMinute, at, items, repeats = false }) {
  */
 export function planReminders(timetables, settings, now, { capacity = REMINDER_CAPACITY } = {}) {
   const items = weeklyItems(timetables, settings);
-  const exceptions = readExceptions(settings);
-  const { due, runsOut } = fromSlots(items, exceptions, now, capacity);
-  const all = [...due, ...oneOffs(items, settings, exceptions, now)].sort((a, b) => a.at - b.at);
+  const mutes = readMutes(settings);
+  const { due, runsOut } = fromRingTimes(items, mutes, now, capacity);
+  const all = [...due, ...snoozesAndTest(items, settings, mutes, now)].sort((a, b) => a.at - b.at);
   const plan = all.slice(0, capacity).map(toReminder);
   if (plan.length && (runsOut || all.length > capacity)) plan[plan.length - 1].endsCover = true;
   return plan;

@@ -63,7 +63,7 @@ test('64 fit for ever; past that the nearest are kept and the last ends the cove
   assert.equal(localWallText(coveredUntil(reminders)), '2027-01-13T10:50');
 });
 
-test('a skip dates only its own slot, which turns weekly again afterwards', () => {
+test('a skip dates only its own ring time, which turns weekly again afterwards', () => {
   const events = [maths, lesson('Art', 3, '9:00')];
   const settings = { skips: [{ eventId: 'Maths', date: '2027-01-05' }] };
   const during = plan(events, settings);
@@ -82,7 +82,7 @@ test('a pause of any length has the evening before its last day already planned'
   }
 });
 
-test('a cancelled first lesson no longer hushes the second', () => {
+test('a cancelled first lesson no longer mutes the second', () => {
   const events = [lesson('First', 2, '9:00'), lesson('Second', 2, '9:45')];
   assert.deepEqual(ids(plan(events, { quietDuringEvents: true })), ['weekly-2-08:50']);
   const skips = [{ eventId: 'First', date: '2027-01-05' }];
@@ -102,12 +102,12 @@ test('snoozes and the test count toward the cap, and obey pauses, skips and dele
   assert.equal(full[1].items[0].lead, -3);
   assert.equal(plan([maths, ...manyLessons(64)], extras, now).length, 64);
 
-  const oneOffs = (...input) => ids(plan(...input)).filter((id) => /test|snooze/.test(id));
+  const snoozesAndTest = (...input) => ids(plan(...input)).filter((id) => /test|snooze/.test(id));
   const skips = [{ eventId: 'Maths', date: '2027-01-05' }];
-  assert.deepEqual(oneOffs([maths], { ...extras, skips }, now), ['test']);
-  assert.deepEqual(oneOffs([], extras, now), ['test']);
-  assert.deepEqual(oneOffs([maths], { ...extras, pausedUntil: '2027-01-06' }, now), []);
-  assert.deepEqual(oneOffs([maths], extras, new Date(at)), []);
+  assert.deepEqual(snoozesAndTest([maths], { ...extras, skips }, now), ['test']);
+  assert.deepEqual(snoozesAndTest([], extras, now), ['test']);
+  assert.deepEqual(snoozesAndTest([maths], { ...extras, pausedUntil: '2027-01-06' }, now), []);
+  assert.deepEqual(snoozesAndTest([maths], extras, new Date(at)), []);
 });
 
 test('any plan rings exactly what the rules say for as long as it claims to', () => {

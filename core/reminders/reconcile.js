@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 const ATTEMPTS = 3;
 
 /**
@@ -46,12 +48,13 @@ async function applyDifference(notifier, wanted) {
 
 /**
  * Returns `reconcile()`, which makes the Notifier's pending list equal `await readWanted()`.
- * It keeps no record of its own, so a run that was killed half-way is repaired by the next.
+ * It keeps no list of its own, so a run that was killed half-way is repaired by the next.
  * Runs never interleave: calls made during one share the next, which reads the newest state.
  * The promise rejects if the list still differs after a few attempts.
  */
 export function createReconciler(notifier, readWanted) {
-  let latest = Promise.resolve();
+  const inTurn = pLimit(1);
+  let latest;
   let isWaiting = false;
 
   async function run() {
@@ -66,7 +69,7 @@ export function createReconciler(notifier, readWanted) {
   }
 
   return function reconcile() {
-    if (!isWaiting) latest = latest.then(run, run);
+    if (!isWaiting) latest = inTurn(run);
     isWaiting = true;
     return latest;
   };

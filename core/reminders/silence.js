@@ -1,6 +1,6 @@
 import { byWeekOrder, MINUTES_PER_DAY } from '../timetable/week.js';
 import { reminderLead, timetableReminds } from './rules.js';
-import { eventItems } from './slots.js';
+import { eventItems } from './ringTimes.js';
 import { readDayNumber, wallMinuteOf, weekdayOf } from './wallClock.js';
 
 /** The skips that still lie ahead of an event. Moving the event to another day voids them. */

@@ -9,7 +9,7 @@ const MONDAY = new Date('2027-01-04T12:00');
 test('every silent event has its reason', () => {
   const events = [
     lesson('Rings', 2, '9:00'),
-    lesson('Hushed', 2, '9:45'),
+    lesson('Covered', 2, '9:45'),
     lesson('Off', 3, '9:00', 'off'),
     lesson('Muted', 4, '9:00'),
     lesson('Cancelled', 5, '9:00'),
@@ -28,7 +28,7 @@ test('every silent event has its reason', () => {
   };
   assert.deepEqual(
     silentEvents([timetableOf(events)], settings, MONDAY).map((s) => `${s.event.id} ${s.reason}`),
-    ['Cancelled skipped', 'Hushed duringEvent', 'Off off', 'Muted offHere'],
+    ['Cancelled skipped', 'Covered duringEvent', 'Off off', 'Muted offHere'],
   );
 });
 

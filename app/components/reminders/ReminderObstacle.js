@@ -41,5 +41,5 @@ export default function ReminderObstacle({ timetable, outcome = { isOn: true } }
   if (settings.pausedUntil) {
     return notice(t('reminders.status.paused', { date: formatDate(settings.pausedUntil) }));
   }
-  return outcome.isHushed ? notice(t('reminders.outcome.hushed')) : null;
+  return outcome.isMuted ? notice(t('reminders.outcome.muted')) : null;
 }

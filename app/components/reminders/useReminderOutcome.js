@@ -7,7 +7,7 @@ import { formatDay, formatTime } from '../../util/time/format';
 
 const EVENING_MIN = 17 * 60;
 
-function wouldBeHushed(timetable, edited, drafts, settings) {
+function wouldBeMuted(timetable, edited, drafts, settings) {
   if (!settings.quietDuringEvents) return false;
   const events = [...timetable.events.filter((event) => !edited.includes(event)), ...drafts];
   return silentEvents([{ ...timetable, events }], { ...settings, skips: [] }, new Date()).some(
@@ -36,7 +36,7 @@ export function useReminderOutcome(timetable, edited, form) {
   return {
     isOn: true,
     isMoved: edited.some(({ day }) => !form.days.includes(day)),
-    isHushed: wouldBeHushed(timetable, edited, drafts, settings),
+    isMuted: wouldBeMuted(timetable, edited, drafts, settings),
     words: t(`reminders.outcome.${key}`, { days, time: formatTime(min) }),
   };
 }

@@ -5,7 +5,6 @@ import {
   toNotifierRequest,
 } from '@weekly-timetable/core';
 import { getCalendars } from 'expo-localization';
-import { afterPaint } from '../../util/afterPaint';
 import { i18n } from '../../util/i18n';
 import { notifier } from '../../util/notifier';
 import { onForeground } from '../../util/onForeground';
@@ -21,7 +20,7 @@ const CHECK_MS = 60_000;
 
 const currentZone = () => getCalendars()[0].timeZone;
 
-const selectWhatMatters = (state) => [
+const selectPlanInputs = (state) => [
   state.timetables,
   selectReminderSettings(state),
   state.settings.language,
@@ -29,7 +28,7 @@ const selectWhatMatters = (state) => [
 ];
 
 // Storage that cannot be read is not an empty timetable, and must not cancel its reminders.
-const hasLostSight = ({ timetables, storageStatus }) =>
+const isStorageUnreadable = ({ timetables, storageStatus }) =>
   !timetables.length && Object.keys(storageStatus.unreadable).length > 0;
 
 function createScheduler({ dispatch, getState }) {
@@ -59,7 +58,7 @@ function createScheduler({ dispatch, getState }) {
   const reconcile = createReconciler(notifier, readWanted);
 
   async function run() {
-    if (hasLostSight(getState())) return;
+    if (isStorageUnreadable(getState())) return;
     const outcome = await reconcile().then(
       () => ({ failed: false, coveredUntil: coveredUntil(planned.plan) }),
       () => ({ failed: true }),
@@ -88,7 +87,7 @@ export function startScheduling(store) {
   const timer = setInterval(runIfStale, CHECK_MS);
   const stops = [
     () => clearInterval(timer),
-    watch(store, selectWhatMatters, () => afterPaint().then(run)),
+    watch(store, selectPlanInputs, run),
     onForeground(run),
     notifier.listen({
       onResponse: (response) => store.dispatch(answerReminder(response)),

@@ -1,6 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { widgetsAt } from '@weekly-timetable/core';
-import { afterPaint } from '../../util/afterPaint';
 import { onForeground } from '../../util/onForeground';
 import { publishSnapshot } from '../../util/widgets/homeScreen';
 import { selectActiveTimetable } from '../timetables';
@@ -34,11 +33,7 @@ function start(store) {
 
   publish();
   const stops = [
-    watch(
-      store,
-      (state) => [selectActiveTimetable(state), state.settings.language],
-      () => afterPaint().then(publish),
-    ),
+    watch(store, (state) => [selectActiveTimetable(state), state.settings.language], publish),
     // The time zone, the system's language or its clock habit may have changed meanwhile.
     onForeground(publish),
     () => clearTimeout(timer),

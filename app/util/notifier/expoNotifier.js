@@ -17,7 +17,7 @@ function triggerFor(weekday, min, at) {
   return { type: WEEKLY, ...time, channelId: CHANNEL };
 }
 
-// Triggers come back in a different shape on each system, so a request carries its own record.
+// Triggers come back in a different shape on each system, so a request carries its own details.
 // It is one string because native dictionaries keep neither the order of keys nor whole numbers.
 const readRequest = ({ identifier, content }) => ({
   id: identifier,
@@ -106,8 +106,8 @@ export function createExpoNotifier() {
     // what an earlier launch scheduled is listed without details, and gets scheduled again.
     async list() {
       const requests = (await Notifications.getAllScheduledNotificationsAsync()).map(readRequest);
-      return requests.map(({ details, ...slot }) =>
-        isAndroid && !armedSinceLaunch.has(slot.id) ? slot : { ...slot, details },
+      return requests.map(({ details, ...request }) =>
+        isAndroid && !armedSinceLaunch.has(request.id) ? request : { ...request, details },
       );
     },
   };

@@ -8,7 +8,7 @@ import { minuteOfWeek, withinWeek } from './wallClock.js';
  *   { kind: 'event', timetable, event, lead, tomorrow }   lead: minutes until it starts
  *   { kind: 'summary', timetable, events }                tomorrow's events, in order
  *   { kind: 'test' }
- * A slot is a minute of the week with the items due in it.
+ * A ring time is a minute of the week with the items due in it.
  */
 
 /** Events that start together do not silence each other's "starts now". */
@@ -31,7 +31,7 @@ function interruptionCounter(events) {
   return (weekMinute, lead) => running[weekMinute] - (lead > 0 ? 0 : starting[weekMinute]);
 }
 
-/** One item for each event whose reminder is on; `interrupted` counts the events that hush it. */
+/** One item for each event whose reminder is on; `interrupted` counts the events that mute it. */
 export function eventItems(timetable, settings) {
   const countInterrupted = settings.quietDuringEvents && interruptionCounter(timetable.events);
   const items = [];

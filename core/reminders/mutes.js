@@ -1,13 +1,13 @@
 import { groupBy } from '../collections.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
-import { interrupts } from './slots.js';
+import { interrupts } from './ringTimes.js';
 import { dayNumberOf, readDayNumber, weekdayOf } from './wallClock.js';
 
 /**
  * The pause and the skips. Both go by the date of the event and not of its reminder, so the
  * first morning after a holiday still gets the reminders of the evening before.
  */
-export function readExceptions({ pausedUntil, skips = [] }) {
+export function readMutes({ pausedUntil, skips = [] }) {
   const resumeDay = pausedUntil ? readDayNumber(pausedUntil) : 0;
   const skipsByDay = groupBy(skips, (skip) => readDayNumber(skip.date));
   const isSkipped = (event, day) => skipsByDay.get(day)?.some((skip) => skip.eventId === event.id);
@@ -25,8 +25,8 @@ export function readExceptions({ pausedUntil, skips = [] }) {
     return skippedEvents.get(key);
   }
 
-  // A cancelled first lesson must not hush the reminder for the second.
-  function isHushed(item, day) {
+  // A cancelled first lesson must not mute the reminder for the second.
+  function isMuted(item, day) {
     if (!item.interrupted || day < resumeDay) return false;
     const cancelled = skippedIn(item.timetable, day).filter((event) => interrupts(item, event));
     return item.interrupted > cancelled.length;
@@ -35,7 +35,7 @@ export function readExceptions({ pausedUntil, skips = [] }) {
   /** What is left of an item that rings on `day`: itself, a shorter summary, or nothing. */
   function itemOn(item, day) {
     if (item.kind === 'event') {
-      return happens(item.event, item.tomorrow ? day + 1 : day) && !isHushed(item, day) && item;
+      return happens(item.event, item.tomorrow ? day + 1 : day) && !isMuted(item, day) && item;
     }
     const events = item.events.filter((event) => happens(event, day + 1));
     if (events.length === item.events.length) return item;
@@ -51,7 +51,7 @@ export function readExceptions({ pausedUntil, skips = [] }) {
     itemsAt: (items, wallMinute) =>
       items.map((item) => itemOn(item, dayNumberOf(wallMinute))).filter(Boolean),
 
-    /** The occurrences of a slot, from its `first` on, in which an exception would show. */
+    /** The occurrences of a ring time, from its `first` on, in which a mute would show. */
     suspects(first) {
       const firstDay = dayNumberOf(first);
       const days = ringDays.filter((day) => day >= firstDay && (day - firstDay) % 7 === 0);

@@ -8,7 +8,7 @@ function snoozedItem(item, wallMinute) {
 }
 
 /** Snoozes and the test reminder that are still to ring. They are instants, not wall times. */
-export function oneOffs(items, { snoozes = [], testAt }, exceptions, now) {
+export function snoozesAndTest(items, { snoozes = [], testAt }, mutes, now) {
   const due = [];
   for (const { at, eventIds } of snoozes) {
     const wallMinute = wallMinuteOf(new Date(at));
@@ -16,14 +16,13 @@ export function oneOffs(items, { snoozes = [], testAt }, exceptions, now) {
       .filter((item) => item.kind === 'event' && eventIds.includes(item.event.id))
       .map((item) => snoozedItem(item, wallMinute))
       .filter(
-        ({ event, lead }) =>
-          lead !== null && exceptions.happens(event, dayNumberOf(wallMinute + lead)),
+        ({ event, lead }) => lead !== null && mutes.happens(event, dayNumberOf(wallMinute + lead)),
       );
     if (snoozed.length) due.push({ id: `snooze-${at}`, at, wallMinute, items: snoozed });
   }
   if (testAt) {
     const wallMinute = wallMinuteOf(new Date(testAt));
-    if (dayNumberOf(wallMinute) >= exceptions.resumeDay) {
+    if (dayNumberOf(wallMinute) >= mutes.resumeDay) {
       due.push({ id: 'test', at: testAt, wallMinute, items: [{ kind: 'test' }] });
     }
   }
