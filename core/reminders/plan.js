@@ -41,7 +41,7 @@ function fromRingTimes(items, mutes, now, capacity) {
     if (at > now.getTime()) due.push({ wallMinute, at, items: left });
   };
 
-  for (const first of Int32Array.from(byNextRing.keys()).sort()) {
+  for (const first of [...byNextRing.keys()].sort((a, b) => a - b)) {
     if (due.length > capacity) break;
     const ringTime = readRingTime(byNextRing.get(first), first, mutes);
     if (!ringTime.repeats) {
