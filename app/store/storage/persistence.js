@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { shallowEqual } from 'react-redux';
 import { createRecordFormat, recordsLoaded } from './records';
 import { recordRefused, recordSetAside, writeFinished } from './status';
@@ -11,14 +12,12 @@ export function createPersistence(store, storage, features) {
   const status = () => store.getState().storageStatus;
   /** What each key last held: `{ text, data }`. A slice that was never stored holds its defaults. */
   const seen = new Map([...currentRecords()].map(([key, data]) => [key, { text: null, data }]));
-  let queue = Promise.resolve();
+  const inTurn = pLimit(1);
   let waitingFlush = null;
   let retryTimer;
 
-  const inTurn = (task) => (queue = queue.then(task, task));
-
   /** What someone else stored under `key`, with this store's unsaved changes on top, if anything. */
-  async function readNews(key) {
+  async function readOutsideWrite(key) {
     const base = seen.get(key) ?? { text: null };
     try {
       const text = await storage.read(key);
@@ -35,13 +34,15 @@ export function createPersistence(store, storage, features) {
     }
   }
 
-  async function takeIn(keys) {
-    const news = (await Promise.all(keys.filter(format.isKnown).map(readNews))).filter(Boolean);
-    if (news.length) store.dispatch(recordsLoaded(news));
+  async function loadRecords(keys) {
+    const records = (await Promise.all(keys.filter(format.isKnown).map(readOutsideWrite))).filter(
+      Boolean,
+    );
+    if (records.length) store.dispatch(recordsLoaded(records));
   }
 
   async function save(key) {
-    await takeIn([key]);
+    await loadRecords([key]);
     if (status().unreadable[key]) return;
     const data = currentRecords().get(key);
     const text = data ? format.encode(key, data) : null;
@@ -84,14 +85,14 @@ export function createPersistence(store, storage, features) {
 
     async load() {
       const keys = await storage.keys();
-      await takeIn(keys);
+      await loadRecords(keys);
       return { isFirstLaunch: !keys.some(format.isKnown) };
     },
 
     start() {
       const stops = [
         store.subscribe(flush),
-        storage.onOutsideWrite((key) => inTurn(() => takeIn([key]))),
+        storage.onOutsideWrite((key) => inTurn(() => loadRecords([key]))),
         () => clearTimeout(retryTimer),
       ];
       return () => stops.forEach((stop) => stop());
