@@ -1,9 +1,10 @@
 import * as Brightness from 'expo-brightness';
+import pLimit from 'p-limit';
 import { useEffect } from 'react';
 import { AppState, Platform } from 'react-native';
 
 // Changes run in turn, so that a quick close cannot take full brightness for the user's own.
-let queue = Promise.resolve();
+const inTurn = pLimit(1);
 let usersLevel = null;
 
 // Android overrides only the app's window, so there is no level to remember. Reading one throws
@@ -23,7 +24,7 @@ async function restore() {
 
 function setBright(isBright) {
   // A code still scans at the usual brightness, so a failure is not worth a message.
-  queue = queue.then(isBright ? brighten : restore).catch(() => {});
+  inTurn(isBright ? brighten : restore).catch(() => {});
 }
 
 /** Full brightness while mounted and in front. iOS would otherwise keep it in other apps too. */
