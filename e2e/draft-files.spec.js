@@ -25,6 +25,12 @@ async function importFile(page, timetables) {
   await pickFile(page, { name: 'timetables.json', mimeType: 'application/json', buffer });
 }
 
+async function importInto(page, name) {
+  await page.getByRole('button', { name: /^Import as new/ }).click();
+  await page.getByRole('radio', { name: new RegExp(`^${name}`) }).click();
+  await button(page, 'Done').click();
+}
+
 test('a first import fills the empty timetable, and Undo gives back the draft', async ({
   page,
 }) => {
@@ -48,12 +54,30 @@ test('events that are already there start unchecked', async ({ page }) => {
   const mine = { name: 'Mine', events: [lesson('Maths', 1), lesson('Art', 2), lesson('PE', 3)] };
   await openApp(page, { timetables: [mine] });
   await importFile(page, [mine]);
+  await importInto(page, 'Mine');
   await expect(page.getByText('Already there')).toHaveCount(3);
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(0);
   await expect(button(page, 'Save')).toBeDisabled();
+  await tick(page, 'All of Art').check();
+  await expect(page.getByText('Checked, so you will have it twice')).toBeVisible();
+  await expect(page.getByText(/1.to.check/)).toBeVisible();
 });
 
-test('an updated copy of the active timetable saves its changes in one tap', async ({ page }) => {
+test('a classmate’s week is saved apart, with a button to open it', async ({ page }) => {
+  const [before] = await openApp(page, { timetables: [school] });
+  const events = school.events.map((event, at) =>
+    at < 5 ? { ...event, location: 'Annex' } : event,
+  );
+  await importFile(page, [{ ...school, name: 'Hers', events }]);
+  await button(page, 'Save').click();
+  await expect(page.getByText('35 added in “Hers”')).toBeVisible();
+  await expect(blocks(page).filter({ hasText: 'Annex' })).toHaveCount(0);
+  await button(page, 'Open').click();
+  await expect(blocks(page).filter({ hasText: 'Annex' })).toHaveCount(5);
+  expect((await storedTimetables(page))[0]).toEqual(before);
+});
+
+test('a lesson is moved only once Replace is switched on', async ({ page }) => {
   const [moved, ...rest] = school.events;
   const events = [
     { ...moved, startMin: 1020, endMin: 1080, location: 'Hall' },
@@ -62,6 +86,9 @@ test('an updated copy of the active timetable saves its changes in one tap', asy
   ];
   const [before] = await openApp(page, { timetables: [school] });
   await importFile(page, [{ ...school, events }]);
+  await importInto(page, school.name);
+  await expect(page.getByRole('switch', { checked: true })).toHaveCount(0);
+  await page.getByRole('switch', { name: /^Replace/ }).click();
   await expect(page.getByText(/^Changed from/)).toHaveCount(1);
   await button(page, 'Save').click();
 
@@ -83,9 +110,7 @@ test('a subject can be left out, and a clash with the active timetable is named'
   await importFile(page, [
     { name: 'Hers', events: [lesson('Art'), lesson('PE', 2), lesson('PE', 3)] },
   ]);
-  await page.getByRole('button', { name: /^Import as new/ }).click();
-  await page.getByRole('radio', { name: /^Mine/ }).click();
-  await button(page, 'Done').click();
+  await importInto(page, 'Mine');
   await expect(page.getByText('Clashes with Mine class (Mon 9:00–10:00)')).toBeVisible();
   await tick(page, 'All of PE').uncheck();
   await button(page, 'Save').click();

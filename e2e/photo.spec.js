@@ -7,6 +7,7 @@ import { readSettings } from '../server/settings.js';
 import { photoSender, readerThat } from '../server/testing/photos.js';
 import { blocks, button, field, openApp, openFromAddMenu, shown } from './support/app.js';
 import { accessFaults } from './support/axe.js';
+import { doubleTap } from './support/doubleTap.js';
 import { choosePicture, readPhoto, timetablePicture } from './support/photo.js';
 import { expect, test as base } from './support/test.js';
 
@@ -192,7 +193,8 @@ test('"Reading…" shows the uses left, and Cancel stops the read uncounted', as
   let stopped;
   reader.next.push(({ signal }) => (stopped = once(signal, 'abort')));
   await openPhotoImport(page);
-  await readPhoto(page);
+  await choosePicture(page);
+  await doubleTap(button(page, 'Read timetable'));
   await expect(firstShown(page, 'Reading…')).toBeVisible();
   await expect(firstShown(page, '0/5 photo reads used · 5 left')).toBeVisible();
   await expect.poll(() => reader.images.length).toBe(1);

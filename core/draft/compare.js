@@ -1,41 +1,60 @@
 import { groupBy } from '../collections.js';
 import { subjectKey } from '../text.js';
+import { eventsOverlap } from '../timetable/overlap.js';
 
 export const slotKey = ({ title, day, startMin, endMin }) =>
   `${day} ${startMin} ${endMin} ${subjectKey(title)}`;
 
-// Closest likeness first, so that a moved lesson never takes the event of one that stayed.
+// A shorter start, such as "PE" or "Art", begins too many other words.
+const SHORTEST_STEM = 4;
+const WORD = /[a-z]+|\d+|\p{L}/gu;
+const wordsOf = (title) =>
+  ` ${title.normalize('NFKC').toLowerCase().match(WORD)?.join(' ') ?? title} `;
+
+const isPartOf = (short, long) =>
+  long.words.includes(short.words) ||
+  (short.key.length >= SHORTEST_STEM && long.key.startsWith(short.key));
+
+/** "Physics" beside "Physics Lec", or "Math" beside "Maths". */
+function titlesResemble(...titles) {
+  const [a, b] = titles.map((title) => ({ key: subjectKey(title), words: wordsOf(title) }));
+  return a.key === b.key || isPartOf(a, b) || isPartOf(b, a);
+}
+
+const titleKey = ({ title }) => subjectKey(title);
+
+// Closest first, so that a moved lesson never takes the event of one that stayed.
 const LIKENESSES = [
-  ['same', (lesson) => `${slotKey(lesson)}\n${lesson.location}`],
-  ['room', slotKey],
-  ['time', ({ title, day }) => `${day} ${subjectKey(title)}`],
-  ['time', ({ title }) => subjectKey(title)],
+  { kind: 'same', keyOf: (lesson) => `${slotKey(lesson)}\n${subjectKey(lesson.location)}` },
+  // A source that names no room does not say that the room has changed.
+  { kind: 'same', keyOf: slotKey, fits: (row) => !row.location },
+  { kind: 'similar', keyOf: slotKey },
+  {
+    kind: 'similar',
+    keyOf: ({ day }) => day,
+    fits: (row, event) => eventsOverlap(row, event) && titlesResemble(row.title, event.title),
+  },
+  { kind: 'elsewhere', keyOf: (lesson) => `${lesson.day} ${titleKey(lesson)}` },
+  { kind: 'elsewhere', keyOf: titleKey },
 ];
 
 /**
- * Pairs rows with the events that they repeat or update, each event at most once:
- * row id → `{ kind: 'same' | 'changed', event }`.
+ * Pairs each row with an event that it resembles, each event at most once: row id →
+ * `{ kind, event }`. The kind is `same`, `similar` (then, but with another room, end or wording)
+ * or `elsewhere` (its subject at another time). A pair is only shown: it changes no event.
  */
 export function pairWithEvents(rows, events) {
   const pairs = new Map();
   const free = new Set(events);
-  for (const [likeness, keyOf] of LIKENESSES) {
+  for (const { kind, keyOf, fits = () => true } of LIKENESSES) {
     if (!free.size) break;
     const candidates = groupBy(free, keyOf);
-    for (const row of rows) {
-      const event = !pairs.has(row.id) && candidates.get(keyOf(row))?.shift();
+    for (const row of rows.filter(({ id }) => !pairs.has(id))) {
+      const event = candidates.get(keyOf(row))?.find((each) => free.has(each) && fits(row, each));
       if (!event) continue;
       free.delete(event);
-      // A source that names no room does not say that the room has changed.
-      const isSame = likeness === 'same' || (likeness === 'room' && !row.location);
-      pairs.set(row.id, { kind: isSame ? 'same' : 'changed', event });
+      pairs.set(row.id, { kind, event });
     }
   }
   return pairs;
-}
-
-/** A newer copy of the person's own timetable, and not a friend's that shares some classes. */
-export function looksLikeUpdate(pairs, rowCount, hasSameName) {
-  const unmoved = [...pairs.values()].filter(({ kind }) => kind === 'same').length;
-  return unmoved > 0 && unmoved >= rowCount * (hasSameName ? 0.3 : 0.75);
 }

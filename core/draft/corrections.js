@@ -101,7 +101,9 @@ const EDITS = {
   addRow,
   addPhoto: appendPhotoRows,
   check: (draft, { ids, checked }) => changeRows(draft, ids, () => ({ checked })),
-  replace: (draft, { ids, replace }) => changeRows(draft, ids, () => ({ replace })),
+  // It names the event, so that with another target the choice reaches no other event.
+  replace: (draft, { ids, eventId }) =>
+    changeRows(draft, ids, () => ({ replace: eventId, checked: eventId ? true : null })),
   shiftDays: (draft, { ids, days }) =>
     changeRows(draft, ids, (row) => setting(row, { day: shiftedDay(row.day, days) })),
   shiftTimes: (draft, { ids, minutes }) =>
@@ -115,6 +117,7 @@ const EDITS = {
   setBells: (draft, { bells }) => ({ ...draft, rows: withBells(draft.rows, bells) }),
   setLength: (draft, { minutes }) => ({ ...draft, rows: withLessonLength(draft.rows, minutes) }),
   joinDoubles: (draft, { runs }) => ({ ...draft, rows: withDoublesJoined(draft.rows, runs) }),
+  restoreSettings: (draft, { restores }) => ({ ...draft, restoresSettings: restores }),
   setTarget: (draft, { target }) => ({ ...draft, target }),
   setTimetable: (draft, { index, fields }) => ({
     ...draft,

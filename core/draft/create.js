@@ -9,6 +9,7 @@ import {
   TIMETABLE_FIELDS,
 } from '../timetable/schema.js';
 import { asEndMinute } from '../timetable/week.js';
+import { asItRang, deviceWideSettings } from './backup.js';
 import { isBreakTitle } from './breaks.js';
 
 /*
@@ -57,10 +58,13 @@ export function subjectColors(events) {
   };
 }
 
-export function createDraft({ source, timetables, link = null }) {
-  const live = timetables.filter(({ deleted }) => !deleted);
+export function createDraft({ source, timetables, link = null, reminderSettings }) {
+  const live = timetables
+    .filter(({ deleted }) => !deleted)
+    .map((timetable) => (reminderSettings ? asItRang(timetable, reminderSettings) : timetable));
   const settings = live.map((timetable) => ({
     ...pick({ ...TIMETABLE_DEFAULTS, ...timetable }, TIMETABLE_FIELDS),
+    ...timetable.rang,
     included: null,
   }));
   const rows = live.flatMap(({ events = [] }, timetable) =>
@@ -71,7 +75,8 @@ export function createDraft({ source, timetables, link = null }) {
     })),
   );
   const empty = { source, link, target: null, timetables: settings, rows: [], rowsMade: 0 };
-  return appendRows(empty, rows);
+  const backup = reminderSettings && { backupSettings: deviceWideSettings(reminderSettings) };
+  return appendRows({ ...empty, ...backup }, rows);
 }
 
 function readTimes({ start, end, error }) {

@@ -1,38 +1,39 @@
-import { looksLikeUpdate, pairWithEvents } from './compare.js';
-import { isPlaced } from './problems.js';
-import { findRepeats } from './repeats.js';
-
 /**
- * Where a draft goes. `device` is `{ active, timetablesLeft, activeIsStarter }`, the starter being
- * the empty timetable of a new install, which takes an import's name and so costs no free place.
- * With the target `active`, the first included timetable goes there and any others are new.
+ * @typedef {object} Device What a draft is previewed against.
+ * @property {object[]} timetables
+ * @property {object} [active]
+ * @property {object} [starter] The empty timetable of a new install. It takes an import's name,
+ *   so the first import costs no free place.
+ * @property {number} timetablesLeft
+ * @property {object} reminderSettings The reminder planner's settings.
  */
-export function chooseDestination(draft, { active, timetablesLeft, activeIsStarter }) {
-  const room = timetablesLeft + (activeIsStarter ? 1 : 0);
-  const included = draft.timetables.flatMap((timetable, index) =>
-    (timetable.included ?? index < Math.max(1, room)) ? [index] : [],
-  );
-  if (!active || included.length !== 1) {
-    const target = activeIsStarter && included.length ? 'active' : 'new';
-    return { included, room, target, canChoose: false, pairs: new Map(), isUpdate: false };
-  }
 
-  // A repeat would pass for a move of some other lesson of its subject.
-  const repeats = findRepeats(draft.rows);
-  const rows = draft.rows.filter(
-    (row) => row.timetable === included[0] && isPlaced(row) && !repeats.has(row),
-  );
-  const pairs = pairWithEvents(rows, active.events);
-  const hasSameName = draft.timetables[included[0]].name === active.name;
-  const isUpdate = looksLikeUpdate(pairs, rows.length, hasSameName);
-  const isOwnPhoto = draft.source === 'photo' && (!active.events.length || !timetablesLeft);
-  const target = draft.target ?? (activeIsStarter || isUpdate || isOwnPhoto ? 'active' : 'new');
-  return {
-    included,
-    room,
-    target,
-    canChoose: true,
-    pairs: target === 'active' ? pairs : new Map(),
-    isUpdate,
-  };
+function chosenTarget({ target }, { timetables, active }) {
+  if (target === 'new') return null;
+  return target === 'active' ? active : timetables.find(({ id }) => id === target);
+}
+
+/** What the rows look like never picks the target: a classmate's week resembles one's own. */
+function usualTarget({ source }, { active, starter, timetablesLeft }) {
+  if (source === 'photo' && active && !active.events.length) return active;
+  return starter ?? (source === 'photo' && !timetablesLeft ? active : null);
+}
+
+/** A backup's active timetable comes first, then the others in order, as far as there is room. */
+function includedTimetables({ timetables }, room) {
+  const indexes = timetables.map((_, index) => index);
+  const wasActive = (index) => Boolean(timetables[index].wasActive);
+  const byRank = [...indexes].sort((a, b) => wasActive(b) - wasActive(a));
+  const fitting = new Set(byRank.slice(0, Math.max(1, room)));
+  return indexes.filter((index) => timetables[index].included ?? fitting.has(index));
+}
+
+/** The first `included` timetable goes into `target`. Any others, or all with no target, are new. */
+export function chooseDestination(draft, device) {
+  const room = device.timetablesLeft + (device.starter ? 1 : 0);
+  const included = includedTimetables(draft, room);
+  const canChoose = included.length === 1 && device.timetables.length > 0;
+  const chosen = canChoose ? chosenTarget(draft, device) : undefined;
+  const target = chosen === undefined && included.length ? usualTarget(draft, device) : chosen;
+  return { included, room, canChoose, target: target ?? null };
 }

@@ -9,3 +9,4 @@ export { HALF_DAY, canShiftTimes } from './moves.js';
 export { isSharedQuestion } from './problems.js';
 export { doubtedSubjects, nextProblem, previewDraft } from './preview.js';
 export { planSave } from './save.js';
+export { parseTimeNear } from './typedTime.js';

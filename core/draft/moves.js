@@ -1,7 +1,7 @@
 import { fitsInDay } from './bells.js';
 
 export const HALF_DAY = 720;
-const EARLIEST_LESSON = 7 * 60;
+export const EARLIEST_LESSON = 7 * 60;
 
 const later = (minute, minutes) => (minute === null ? null : minute + minutes);
 

@@ -1,12 +1,18 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { countingIds } from '../testing/arbitraries.js';
-import { NEW_INSTALL, deviceWith, edited, entriesOf, photoDraft, read } from '../testing/drafts.js';
+import {
+  NEW_INSTALL,
+  deviceWith,
+  edited,
+  entriesOf,
+  photoDraft,
+  read,
+  saving,
+} from '../testing/drafts.js';
 import { toClockText } from '../timetable/week.js';
 import { BELL_PATTERNS, bellTimes, fitsInDay } from './bells.js';
 import { findDoubles } from './doubles.js';
 import { doubtedSubjects, nextProblem, previewDraft } from './preview.js';
-import { planSave } from './save.js';
 
 const times = ({ rows }) => rows.map((r) => `${toClockText(r.startMin)}-${toClockText(r.endMin)}`);
 const inPeriod = (day, first, last = first) =>
@@ -24,14 +30,14 @@ test('errors block Save until fixed or unchecked, doubts only ask, and lunch sta
   assert.deepEqual(preview.counts, { ready: 1, check: 1, fix: 2, waiting: 0, skipped: 1 });
   assert.deepEqual(entriesOf(draft)[3].errors, ['title.tooLong', 'day.required']);
   assert.equal(nextProblem(preview).row.title, 'Music');
-  assert.throws(() => planSave(draft, NEW_INSTALL, countingIds()), { code: 'errors' });
+  assert.throws(() => saving(draft, NEW_INSTALL), { code: 'errors' });
 
   const fixed = edited(
     draft,
     { type: 'correct', id: 'row-2', fields: { startMin: 540, endMin: 600 } },
     { type: 'check', ids: ['row-3'], checked: false },
   );
-  const { added, skipped } = planSave(fixed, NEW_INSTALL, countingIds());
+  const { added, skipped } = saving(fixed, NEW_INSTALL);
   assert.deepEqual({ added, skipped }, { added: 3, skipped: 2 });
 });
 
@@ -97,7 +103,7 @@ test('a correction can reach its whole subject and period, and the subjects beco
   });
   assert.deepEqual(times(fixed), ['09:00-09:50', '11:00-12:00', '09:00-09:50']);
   assert.equal(previewDraft(fixed, NEW_INSTALL).counts.ready, 3);
-  const { add } = planSave(fixed, NEW_INSTALL, countingIds()).change;
+  const { add } = saving(fixed, NEW_INSTALL).change;
   assert.equal(new Set(add.map((e) => `${e.title} ${e.color} ${e.seriesId}`)).size, 1);
 
   const alone = edited(draft, { type: 'correct', id: 'row-0', fields: { title: 'Art' } });
@@ -181,7 +187,7 @@ test('a repeat never replaces an event that neither photo shows', () => {
   const art = (day) => read('Art', day, '09:00', '10:00');
   const events = [1, 2, 3, 4, 5].map((day) => ({ title: 'Art', day, startMin: 540, endMin: 600 }));
   const secondPhoto = { type: 'addPhoto', rows: [3, 4].map(art), photoId: 'photo-2' };
-  const draft = edited(photoDraft([1, 2, 3].map(art)), secondPhoto);
+  const draft = { ...edited(photoDraft([1, 2, 3].map(art)), secondPhoto), target: 'active' };
   assert.deepEqual(
     entriesOf(draft, deviceWith({ name: 'Mine', events })).map(({ kind }) => kind),
     ['same', 'same', 'same', 'repeat', 'same'],

@@ -2,7 +2,8 @@ import { groupBy } from '../collections.js';
 import { subjectKey } from '../text.js';
 import { LIMITS } from '../timetable/schema.js';
 import { byWeekOrder } from '../timetable/week.js';
-import { slotKey } from './compare.js';
+import { previewBackup } from './backup.js';
+import { pairWithEvents } from './compare.js';
 import { chooseDestination } from './destination.js';
 import { overlapFinder } from '../timetable/overlap.js';
 import { isPlaced, isSharedQuestion, rowDoubts, rowErrors } from './problems.js';
@@ -40,19 +41,23 @@ function rankOf(entries) {
   return entries.some(({ row, spelling }) => spelling || row.reading?.doubts.length) ? 1 : 2;
 }
 
-/** Each row's tick, and what it is to the target: `same`, `changed`, `repeat` or nothing. */
-function decideRows(rows, { pairs, isUpdate }) {
+const PROBABLY_THERE = ['same', 'similar', 'repeat'];
+
+/** Each row's tick, and its `kind`: how it resembles an existing event, or `repeat` for a row. */
+function decideRows(rows, existing) {
+  // A repeat would pass for some other lesson of its subject.
   const repeats = findRepeats(rows);
+  const comparable = rows.filter((row) => isPlaced(row) && !repeats.has(row));
+  const pairs = pairWithEvents(comparable, existing);
   return rows.map((row) => {
     const { kind = repeats.has(row) ? 'repeat' : null, event } = pairs.get(row.id) ?? {};
-    const checked = row.checked ?? (kind !== 'same' && kind !== 'repeat');
-    const replaces =
-      kind === 'changed' && (row.replace ?? (isUpdate || slotKey(row) === slotKey(event)));
+    const checked = row.checked ?? !PROBABLY_THERE.includes(kind);
+    const replaces = checked && Boolean(event) && row.replace === event.id;
     return { row, kind, event, checked, replaces, errors: rowErrors(row) };
   });
 }
 
-function findBlocker(entries, { included, target }, existing) {
+function findBlocker(entries, included, existing) {
   if (entries.some(({ state }) => state === 'fix')) return 'errors';
   if (entries.some(({ state }) => state === 'waiting')) return 'needsTimes';
   const checked = entries.filter((entry) => entry.checked);
@@ -65,22 +70,20 @@ function findBlocker(entries, { included, target }, existing) {
     ({ row }) => row.timetable,
   );
   const sizeOf = (index) =>
-    (added.get(index)?.length ?? 0) +
-    (target === 'active' && index === included[0] ? existing.length : 0);
+    (added.get(index)?.length ?? 0) + (index === included[0] ? existing.length : 0);
   return included.some((index) => sizeOf(index) > LIMITS.events) ? 'tooManyEvents' : null;
 }
 
 /** Everything that the preview shows and that Save acts on, for a draft on this `device`. */
 export function previewDraft(draft, device) {
-  const destination = chooseDestination(draft, device);
-  const { included, target, room, canChoose } = destination;
+  const { included, target, room, canChoose } = chooseDestination(draft, device);
+  const existing = target?.events ?? [];
   const isPhoto = draft.source === 'photo';
   const includes = new Set(included);
   const rows = draft.rows.filter(({ timetable }) => includes.has(timetable));
-  const decided = decideRows(rows, destination);
+  const decided = decideRows(rows, existing);
   const checked = decided.filter((entry) => entry.checked);
 
-  const existing = target === 'active' ? device.active.events : [];
   const replaced = new Set(checked.filter(({ replaces }) => replaces).map(({ event }) => event));
   const staying = existing.filter((event) => !replaced.has(event));
   const clashOf = overlapFinder(staying);
@@ -91,9 +94,10 @@ export function previewDraft(draft, device) {
     const entries = same.map((row) => {
       const entry = decisions.get(row);
       const placed = isPlaced(row);
-      const clash = placed && entry.kind !== 'same' ? clashOf(row) : undefined;
+      const isDouble = PROBABLY_THERE.includes(entry.kind) && !entry.replaces;
+      const clash = placed && !isDouble ? clashOf(row) : undefined;
       const overlap = placed ? overlapOf(row) : undefined;
-      const doubts = rowDoubts(row, { isPhoto, spelling, overlap, clash });
+      const doubts = rowDoubts(row, { isPhoto, spelling, overlap, clash, isDouble });
       const state = stateOf({ ...entry, doubts });
       return reuse(row, { ...entry, placed, clash, overlap, spelling, doubts, state });
     });
@@ -106,7 +110,7 @@ export function previewDraft(draft, device) {
   const entries = subjects.flatMap((subject) => subject.entries);
   const counts = { ready: 0, check: 0, fix: 0, waiting: 0, skipped: 0 };
   for (const { state } of entries) counts[state]++;
-  const newTimetables = included.length - (target === 'active' ? 1 : 0);
+  const newTimetables = included.length - (target ? 1 : 0);
   return {
     target,
     canChoose,
@@ -116,7 +120,8 @@ export function previewDraft(draft, device) {
     entries,
     staying,
     counts,
-    blocker: findBlocker(entries, destination, existing),
+    blocker: findBlocker(entries, included, existing),
+    backup: previewBackup(draft, device),
     needsPurchase: newTimetables > device.timetablesLeft,
   };
 }

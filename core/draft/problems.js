@@ -26,13 +26,13 @@ export const isSharedQuestion = (code) => code === 'needsBells' || code === 'nee
 export const isPlaced = (row) => rowErrors(row).every((code) => /^(title|location)\./.test(code));
 
 /** What to ask about a row, leaving out whatever the person has already answered. */
-export function rowDoubts(row, { isPhoto, spelling, overlap, clash }) {
+export function rowDoubts(row, { isPhoto, spelling, overlap, clash, isDouble }) {
   return [
     ...(row.reading?.doubts ?? []),
     // A row added by hand too: it is copied from the same sheet, which prints no "pm".
     isPhoto && afternoonTimes(row) && 'night',
     spelling && 'spelling',
-    overlap && 'overlap',
+    isDouble ? 'double' : overlap && 'overlap',
     clash && 'clash',
   ].filter((doubt) => doubt && !row.settled.includes(doubt));
 }

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { pick } from '../collections.js';
-import { SEEDED, anyTimetable, countingIds } from '../testing/arbitraries.js';
-import { deviceWith, photoDraft } from '../testing/drafts.js';
+import { SEEDED, anyTimetable } from '../testing/arbitraries.js';
+import { deviceWith, photoDraft, saving } from '../testing/drafts.js';
 import { applyChange } from '../timetable/change.js';
 import { EVENT_FIELDS, eventSchema } from '../timetable/schema.js';
 import { toClockText } from '../timetable/week.js';
@@ -12,7 +12,6 @@ import { createDraft } from './create.js';
 import { findDoubles } from './doubles.js';
 import { addCorrection, redoCorrection, startHistory, undoCorrection } from './history.js';
 import { previewDraft } from './preview.js';
-import { planSave } from './save.js';
 
 const title = fc.constantFrom('Maths', 'Math5', 'English', '수학', 'Lunch', '', 'x'.repeat(61));
 const day = fc.integer({ min: 1, max: 7 });
@@ -35,7 +34,7 @@ const flag = fc.boolean();
 const edit = (type, input) => fc.record({ type: fc.constant(type), seed: fc.nat(), ...input });
 const anyEdit = fc.oneof(
   edit('check', { checked: flag }),
-  edit('replace', { replace: flag }),
+  edit('replace', { eventId: fc.option(fc.nat(12).map((number) => `own-${number}`)) }),
   edit('setFields', { fields }),
   edit('correct', { fields, wholeSubject: flag, wholePeriod: flag }),
   edit('settle', { doubts: fc.constant(['title', 'night']) }),
@@ -82,14 +81,14 @@ test('after any edits, Save writes exactly the checked rows, and all are valid',
     const broken = previewDraft(history.draft, device).entries.filter(
       (e) => e.checked && e.errors.length,
     );
-    if (broken.length) assert.throws(() => planSave(history.draft, device, countingIds()));
+    if (broken.length) assert.throws(() => saving(history.draft, device));
     const ids = broken.map(({ row }) => row.id);
     history = addCorrection(history, { type: 'check', ids, checked: false });
 
     const { entries, staying, blocker } = previewDraft(history.draft, device);
     const checked = entries.filter((entry) => entry.checked);
     if (!checked.length) return assert.equal(blocker, 'nothingChecked');
-    const { change, create } = planSave(history.draft, device, countingIds());
+    const { change, create } = saving(history.draft, device);
     const saved = change ? applyChange(device.active, change, {}).events : create[0].events;
     const keys = ['day', 'startMin', 'endMin'];
     const expected = [...staying, ...checked.map(({ row }) => row)];
@@ -113,6 +112,20 @@ test('undoing everything gives back the first draft, and redoing it the last', (
     const undone = edits.reduce(undoCorrection, last);
     assert.equal(JSON.stringify(undone.draft), untouched);
     assert.deepEqual(edits.reduce(redoCorrection, undone), last);
+  });
+  fc.assert(property, SEEDED);
+});
+
+test('without Replace, no import changes or removes an event that is there', () => {
+  const property = fc.property(anyCase, anyEdits, ([first, own], edits) => {
+    const device = deviceWith(own);
+    const { draft } = run(
+      first,
+      edits.filter(({ type }) => type !== 'replace'),
+    );
+    if (previewDraft(draft, device).blocker) return;
+    const { events } = applyChange(device.active, saving(draft, device).change ?? {}, {});
+    assert.deepEqual(events.slice(0, own.events.length), device.active.events);
   });
   fc.assert(property, SEEDED);
 });

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import { appendPhotoRows, createDraft } from '../draft/create.js';
 import { correctDraft } from '../draft/corrections.js';
 import { previewDraft } from '../draft/preview.js';
+import { planSave } from '../draft/save.js';
 import { createTimetable } from '../timetable/create.js';
 import { readExport } from '../timetable/exportFile.js';
 import { countingIds } from './arbitraries.js';
@@ -10,15 +11,23 @@ export const sampleTimetable = (name) =>
   readExport(readFileSync(new URL(`../../fixtures/exports/${name}.json`, import.meta.url), 'utf8'))
     .timetables[0];
 
-/** A device whose active timetable is a saved copy of `timetable`. */
-export const deviceWith = (timetable, overrides) => ({
-  active: createTimetable(timetable, { newId: countingIds('own'), now: new Date(0) }),
-  timetablesLeft: 1,
-  activeIsStarter: false,
-  ...overrides,
-});
+const SETTINGS = { defaultReminderMin: 10, quietDuringEvents: false, summaryMin: null };
 
-export const NEW_INSTALL = deviceWith({ name: 'My timetable' }, { activeIsStarter: true });
+/** A device with saved copies of `timetables`, of which the first is active. */
+export function deviceWith(...timetables) {
+  const context = { newId: countingIds('own'), now: new Date(0) };
+  const saved = timetables.map((timetable) => createTimetable(timetable, context));
+  return { timetables: saved, active: saved[0], timetablesLeft: 1, reminderSettings: SETTINGS };
+}
+
+const installed = deviceWith({ name: 'My timetable' });
+export const NEW_INSTALL = { ...installed, starter: installed.active };
+
+/** `planSave`, with the target's `change` and the timetables to `create` at hand. */
+export function saving(draft, device = NEW_INSTALL) {
+  const plan = planSave(draft, device, { newId: countingIds(), now: new Date(0) });
+  return { ...plan, create: plan.edit.create, change: Object.values(plan.edit.changes)[0] };
+}
 
 export const read = (title, day, start, end, extra) => ({ title, day, start, end, ...extra });
 

@@ -3,9 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import { RADIUS, useTheme } from '../../context/theme';
-import { selectDevice } from '../../store/draft';
 import Button from '../ui/Button';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
@@ -22,7 +20,6 @@ export default function SaveBar({ draft, preview, onOpen }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const save = useSave();
-  const { active } = useSelector(selectDevice);
   const { target, included, canChoose, needsPurchase, blocker } = preview;
 
   // Doubts do not block Save, but none is saved without having been shown.
@@ -30,8 +27,8 @@ export default function SaveBar({ draft, preview, onOpen }) {
     doubtedSubjects(preview).length ? onOpen({ type: 'doubts', saves: true }) : save();
 
   const isOne = included.length === 1;
-  const heading = t(isOne && target === 'new' ? 'draft.target.asNew' : 'draft.target.into');
-  const oneName = target === 'active' ? active.name : draft.timetables[included[0]]?.name;
+  const heading = t(isOne && !target ? 'draft.target.asNew' : 'draft.target.into');
+  const oneName = (target ?? draft.timetables[included[0]])?.name;
   const reason = reasonKey(preview);
   const Target = canChoose ? Tappable : View;
   return (

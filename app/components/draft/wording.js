@@ -23,11 +23,10 @@ export const startOf = ({ day, startMin }) => `${formatDay(day)} ${formatTime(st
 const nameEvent = (event) => event && `${titleOf(event)} (${formatDayAndTimes(event)})`;
 
 function comparisonNote({ kind, event, replaces, row, checked }) {
-  if (kind === 'changed') {
-    const was = joinParts(formatDayAndTimes(event), event.location);
-    return i18n.t(checked && replaces ? 'draft.note.replaces' : 'draft.note.changed', { was });
+  if (kind) {
+    const was = event && joinParts(formatDayAndTimes(event), event.location);
+    return i18n.t(`draft.note.${replaces ? 'replaces' : kind}`, { was, title: event?.title });
   }
-  if (kind) return i18n.t(`draft.note.${kind}`);
   return !checked && row.reading && isBreakTitle(row.title) ? i18n.t('draft.note.break') : null;
 }
 

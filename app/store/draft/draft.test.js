@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { readExport, writeExport } from '@weekly-timetable/core';
 import storedV1 from '../../../fixtures/drafts/v1.json';
 import { openTestStore } from '../../testing/openTestStore';
-import { selectActiveTimetable } from '../timetables';
+import { remindersChanged, selectPlan, selectReminderSettings } from '../reminders';
+import { settingsChanged } from '../settings';
+import { commitEdit, selectActiveTimetable } from '../timetables';
 import {
   addPhotoRows,
   openDraft,
@@ -74,4 +77,66 @@ test('a refused Save writes nothing and keeps the draft', async () => {
   const before = getState();
   expect(() => dispatch(saveDraft())).toThrow('timetableLimit');
   expect(getState()).toBe(before);
+});
+
+const week = (name, ...days) => ({
+  name,
+  events: days.map((day) => ({ title: name, day, startMin: 600, endMin: 660 })),
+});
+const rings = ({ getState }) =>
+  selectPlan(getState(), new Date(2027, 0, 4)).map(({ weekday, min }) => [weekday, min]);
+
+/** A device with every lasting reminder setting changed, its rings and its "Export all" file. */
+async function backUp() {
+  const store = await openTestStore({ timetables: [week('Jun', 1), week('Mina', 2, 3)] });
+  const [jun, mina] = store.getState().timetables;
+  store.dispatch(settingsChanged({ activeTimetableId: mina.id, defaultReminderMin: 30 }));
+  store.dispatch(
+    remindersChanged({
+      timetableSwitches: { [jun.id]: true },
+      overrides: { [mina.events[0].id]: { reminderMode: 'custom', reminderMin: 5 } },
+      summaryMin: 1200,
+    }),
+  );
+  const state = store.getState();
+  const text = writeExport(state.timetables, new Date(), selectReminderSettings(state));
+  await store.saved();
+  await AsyncStorage.clear();
+  return { rang: rings(store), backup: { source: 'file', ...readExport(text) } };
+}
+
+test('a restored backup rings as its device did and says so, and Undo puts the settings back', async () => {
+  const { rang, backup } = await backUp();
+  const store = await openTestStore();
+  const { dispatch, getState } = store;
+  const before = selectReminderSettings(getState());
+  dispatch(openDraft(backup));
+  dispatch(saveDraft());
+  expect(rang).toEqual(
+    expect.arrayContaining([
+      [1, 570],
+      [2, 595],
+      [3, 570],
+      [1, 1200],
+    ]),
+  );
+  expect(rings(store)).toEqual(rang);
+  expect(selectActiveTimetable(getState()).name).toBe('Mina');
+  expect(getState().toast.message).toBe('3 added. The default reminder is now: 30 min before');
+
+  dispatch(commitEdit(getState().toast.undo));
+  expect(selectReminderSettings(getState())).toEqual(before);
+});
+
+test('beside lessons that are here, a backup rings as it did and moves no other ring', async () => {
+  const { backup } = await backUp();
+  const store = await openTestStore({ timetables: [week('Mine', 5)] });
+  store.dispatch(openDraft(backup));
+  store.dispatch(saveDraft());
+  expect(rings(store)).toEqual([
+    [2, 595],
+    [3, 570],
+    [5, 590],
+  ]);
+  expect(selectActiveTimetable(store.getState()).name).toBe('Mine');
 });

@@ -34,8 +34,15 @@ const bells = z.object({
   adjusted: z.record(z.string(), z.object({ startMin: z.int(), endMin: z.int() }).partial()),
 });
 
-/** What stays on the device: unsaved drafts and the last bell times, but never a photo. */
+// A draft's open sheet, and by form and field the texts that are not yet part of the draft.
+const sheets = z.object({
+  open: z.looseObject({ type: z.string() }).nullable(),
+  texts: z.record(z.string(), z.record(z.string(), z.string())),
+});
+
+/** What stays on the device: unsaved drafts, their sheets and the last bell times, but no photo. */
 export const storedSchema = z.object({
   kept: z.array(draft).default([]),
+  sheets: z.record(z.string(), sheets).default({}),
   bells: bells.nullable().default(null),
 });

@@ -1,6 +1,7 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import {
   addCorrection,
+  pick,
   redoCorrection,
   startHistory,
   undoCorrection,
@@ -24,10 +25,25 @@ function withEdit(state, edit) {
   return withOpen({ ...state, bells }, addCorrection(state.history, edit));
 }
 
+/** Changes the open draft's sheets, and lets go of those whose draft is no longer kept. */
+function withSheets(state, changesOf) {
+  if (!state.history) return state;
+  const { id } = state.history.draft;
+  const present = state.sheets[id] ?? { open: null, texts: {} };
+  const keptIds = state.kept.map((draft) => draft.id).filter((each) => each in state.sheets);
+  const sheets = { ...pick(state.sheets, keptIds), [id]: { ...present, ...changesOf(present) } };
+  return { ...state, sheets };
+}
+
+const withTexts = (state, { form, texts }) =>
+  withSheets(state, (present) => ({ texts: { ...present.texts, [form]: texts } }));
+
 function withoutDraft(state, id) {
+  const { [id]: closed, ...sheets } = state.sheets;
   const photos = Object.entries(state.photos).filter(([, photo]) => photo.draftId !== id);
   return {
     ...state,
+    sheets,
     history: state.history?.draft.id === id ? null : state.history,
     kept: state.kept.filter((draft) => draft.id !== id),
     photos: Object.fromEntries(photos),
@@ -48,6 +64,8 @@ export const slice = createSlice({
     draftCorrected: plain(withEdit),
     draftUndone: plain((state) => withOpen(state, undoCorrection(state.history))),
     draftRedone: plain((state) => withOpen(state, redoCorrection(state.history))),
+    sheetOpened: plain((state, open) => withSheets(state, () => ({ open }))),
+    textsTyped: plain(withTexts),
     draftClosed: plain(withoutDraft),
     photoHeld: plain((state, photo) => ({
       ...state,

@@ -8,18 +8,18 @@ import {
 import { useMemo, useState } from 'react';
 import { TYPED, useTypedFields } from './useTypedFields';
 
-const KINDS = {
+const kindsFor = ({ startMin, endMin }) => ({
   title: TYPED.text,
   location: TYPED.text,
   day: TYPED.day,
-  startMin: TYPED.start,
-  endMin: TYPED.end,
-};
+  startMin: TYPED.start(startMin ?? endMin),
+  endMin: TYPED.end(endMin ?? startMin),
+});
 const USUAL_REACH = { wholeSubject: true, wholePeriod: false };
 
 /** The row editor's state: what was typed, what is wrong with it, and how far it should reach. */
 export function useRowForm(draft, { row, errors }) {
-  const typed = useTypedFields(KINDS, row.id);
+  const typed = useTypedFields(row.id ?? `new ${row.day} ${row.startMin}`, kindsFor(row));
   const [chosen, setChosen] = useState({});
   const reach = { ...USUAL_REACH, ...chosen[row.id] };
   const others = useMemo(
@@ -50,6 +50,11 @@ export function useRowForm(draft, { row, errors }) {
     problems,
     fields,
     offers,
+    // A text that is too long stays in its field, to be shortened next time.
+    clear: () =>
+      typed.clear({
+        except: Object.keys(problems).filter((field) => problems[field] === 'tooLong'),
+      }),
     isValid: !Object.values(problems).some(Boolean),
     reach: { ...reach, wholePeriod: reach.wholePeriod && offers.period > 0 },
     setReach: (choice) => setChosen({ [row.id]: { ...reach, ...choice } }),

@@ -1,5 +1,6 @@
-import { asEndMinute, cleanText, parseDay, parseTime } from '@weekly-timetable/core';
-import { useCallback, useState } from 'react';
+import { asEndMinute, cleanText, parseDay, parseTimeNear, pick } from '@weekly-timetable/core';
+import { useSelector, useStore } from 'react-redux';
+import { selectTypedTexts, textsTyped } from '../../../store/draft';
 import { formatDay, formatTime } from '../../../util/time/format';
 
 // Only these units, so that "1 hour" is never taken for one minute.
@@ -19,31 +20,30 @@ const whole = (least, most) => ({
 export const TYPED = {
   text: { read: cleanText, show: String },
   day: { read: parseDay, show: formatDay },
-  start: { read: parseTime, show: formatTime },
-  end: { read: (text) => asEndMinute(parseTime(text)), show: formatTime },
+  start: (present) => ({ read: (text) => parseTimeNear(text, present), show: formatTime }),
+  end: (present) => ({
+    read: (text, { startMin }) => asEndMinute(parseTimeNear(text, startMin ?? present)),
+    show: formatTime,
+  }),
   length: whole(5, 480),
   pause: whole(0, 240),
   period: whole(0, 20),
 };
 
 /**
- * Keeps text exactly as typed, beside the `changes` that it means. Typing stays inside the sheet,
- * so a keystroke redraws neither the list nor the week. It starts afresh when `subject` changes.
+ * Keeps text exactly as typed, beside the `changes` that it means. The texts are stored under the
+ * name `form` until `clear`, so closing the sheet or the app loses none.
  */
-export function useTypedFields(kinds, subject) {
-  const [state, setState] = useState({ subject, texts: {} });
-  const texts = state.subject === subject ? state.texts : {};
-  const type = useCallback(
-    (field, text) =>
-      setState((now) => ({
-        subject,
-        texts: { ...(now.subject === subject && now.texts), [field]: text },
-      })),
-    [subject],
-  );
-  const changes = Object.fromEntries(
-    Object.entries(texts).map(([field, text]) => [field, kinds[field].read(text)]),
-  );
+export function useTypedFields(form, kinds) {
+  const { dispatch, getState } = useStore();
+  const texts = useSelector((state) => selectTypedTexts(state, form)) ?? {};
+  const type = (field, text) =>
+    dispatch(textsTyped({ form, texts: { ...selectTypedTexts(getState(), form), [field]: text } }));
+
+  const changes = {};
+  for (const [field, kind] of Object.entries(kinds)) {
+    if (field in texts) changes[field] = kind.read(texts[field], changes);
+  }
   const inputFor = (field, value) => ({
     value: texts[field] ?? (value === null ? '' : kinds[field].show(value)),
     name: field,
@@ -51,5 +51,15 @@ export function useTypedFields(kinds, subject) {
     inputMode: kinds[field].inputMode,
     selectTextOnFocus: kinds[field] !== TYPED.text,
   });
-  return { texts, changes, type, inputFor, clear: () => setState({ subject, texts: {} }) };
+  const clear = ({ except = [] } = {}) =>
+    dispatch(
+      textsTyped({
+        form,
+        texts: pick(
+          texts,
+          except.filter((field) => field in texts),
+        ),
+      }),
+    );
+  return { texts, changes, type, inputFor, clear };
 }

@@ -23,7 +23,7 @@ function LessonRow({ entry, isMarked, selecting, isNew, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useDispatch();
-  const { row, checked, kind, replaces, state } = entry;
+  const { row, checked, kind, event, replaces, state } = entry;
   const edit = (type, input) => dispatch(draftCorrected({ type, ids: [row.id], ...input }));
   const notes = notesOf(entry, { withRaw: state === 'fix', said: ASKED_ABOVE });
   const name = `${titleOf(row)}, ${whenOf(row, 'long')}`;
@@ -77,12 +77,12 @@ function LessonRow({ entry, isMarked, selecting, isNew, onPress }) {
           </View>
         </Tappable>
       </View>
-      {kind === 'changed' && checked && !selecting ? (
+      {(kind === 'similar' || (kind === 'elsewhere' && checked)) && !selecting ? (
         <SwitchRow
           label={t('draft.row.replace')}
           aria-label={`${t('draft.row.replace')}: ${name}`}
           value={replaces}
-          onChange={(replace) => edit('replace', { replace })}
+          onChange={(replace) => edit('replace', { eventId: replace ? event.id : null })}
           style={styles.replace}
         />
       ) : null}

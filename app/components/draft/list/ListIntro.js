@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { selectDraftPhotos } from '../../../store/draft';
 import ReceivedCodeActions from '../../share/ReceivedCodeActions';
 import Notice from '../../ui/Notice';
+import BackupSettings from './BackupSettings';
 import SharedQuestions from './SharedQuestions';
 
 /** Unchecked rows count too: the friend is busy then, whether or not they are saved. */
@@ -30,6 +31,7 @@ export default function ListIntro({ draft, preview, view }) {
           style={styles.room}
         />
       ) : null}
+      {preview.backup ? <BackupSettings backup={preview.backup} /> : null}
       <SharedQuestions entries={view.entries} onOpen={view.open} />
       {lostPhoto ? <Notice message={t('draft.photo.gone')} /> : null}
     </View>

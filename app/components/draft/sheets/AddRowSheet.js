@@ -29,7 +29,10 @@ export default function AddRowSheet({ draft, timetable, slot, onClose }) {
 
   const finish = () => {
     const fields = { ...entry.row, ...form.typed.changes };
-    if (fields.title) dispatch(draftCorrected({ type: 'addRow', timetable, fields }));
+    if (fields.title) {
+      dispatch(draftCorrected({ type: 'addRow', timetable, fields }));
+      form.typed.clear();
+    }
     onClose();
   };
 

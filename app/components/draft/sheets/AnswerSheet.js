@@ -6,6 +6,7 @@ import { useTypedFields } from '../fields/useTypedFields';
 
 /** Asks for one typed value. `problemOf(value)` puts what is wrong with it in words. */
 export default function AnswerSheet({
+  form,
   title,
   label,
   hint,
@@ -17,11 +18,12 @@ export default function AnswerSheet({
   children,
 }) {
   const { t } = useTranslation();
-  const typed = useTypedFields({ answer: kind });
+  const typed = useTypedFields(form, { answer: kind });
   const { answer = value } = typed.changes;
   const error = 'answer' in typed.changes && problemOf(answer);
   const finish = () => {
     if (!error && answer !== value) onAnswer(answer);
+    if (!error) typed.clear();
     onClose();
   };
 

@@ -1,5 +1,4 @@
 import { BELL_PATTERNS, bellPeriods, bellTimes, fitsInDay } from '@weekly-timetable/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
@@ -14,7 +13,6 @@ import TypedField from '../fields/TypedField';
 import { TYPED, useTypedFields } from '../fields/useTypedFields';
 
 const DAY_KINDS = {
-  firstStart: TYPED.start,
   lessonMin: TYPED.length,
   breakMin: TYPED.pause,
   lunchAfter: TYPED.period,
@@ -40,15 +38,21 @@ export default function BellSheet({ draft, onClose }) {
   const patterns = { ...(last && { last }), ...BELL_PATTERNS };
   const isNear = (name) => name === 'last' || name.startsWith(i18n.language);
   const names = Object.keys(patterns).sort((a, b) => isNear(b) - isNear(a));
-  const [chosen, setChosen] = useState(names[0]);
+  const choice = useTypedFields('bell pattern', { name: TYPED.text });
+  const chosen = names.find((name) => name === choice.changes.name) ?? names[0];
 
   const [first, final] = bellPeriods(draft.rows);
   const periods = Array.from({ length: final - first + 1 }, (_, index) => first + index);
+  const usual = bellTimes(patterns[chosen], final);
   const periodKinds = periods.flatMap((period) => [
-    [`${period} startMin`, TYPED.start],
-    [`${period} endMin`, TYPED.end],
+    [`${period} startMin`, TYPED.start(usual[period].startMin)],
+    [`${period} endMin`, TYPED.end(usual[period].endMin)],
   ]);
-  const typed = useTypedFields({ ...DAY_KINDS, ...Object.fromEntries(periodKinds) });
+  const typed = useTypedFields('bells', {
+    firstStart: TYPED.start(patterns[chosen].firstStart),
+    ...DAY_KINDS,
+    ...Object.fromEntries(periodKinds),
+  });
   const bells = withTyped(patterns[chosen], typed.changes);
   const times = bellTimes(bells, final);
   const typedValues = Object.values(typed.changes);
@@ -56,15 +60,17 @@ export default function BellSheet({ draft, onClose }) {
     !typedValues.includes(null) && periods.every((period) => fitsInDay(times[period]));
 
   const choose = (name) => {
-    setChosen(name);
+    choice.type('name', name);
     typed.clear();
   };
   const apply = () => {
     dispatch(draftCorrected({ type: 'setBells', bells }));
+    choice.clear();
+    typed.clear();
     onClose();
   };
   const field = (name) => {
-    const { range } = DAY_KINDS[name];
+    const range = DAY_KINDS[name]?.range;
     const help = range
       ? t('draft.field.range', range)
       : t('draft.field.example', { example: '8:50' });

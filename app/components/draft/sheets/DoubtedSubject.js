@@ -11,7 +11,7 @@ import { hasOnlyTitleDoubts, tickOf } from '../wording';
 const tilesFirst = (a, b) => hasOnlyTitleDoubts(b) - hasOnlyTitleDoubts(a);
 
 /** A subject's doubted cut-outs, right above the title to hold them against. */
-export default function DoubtedSubject({ subject, problem, onTitle, onEditRow }) {
+export default function DoubtedSubject({ subject, problem, text, onType, onEditRow }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useDispatch();
@@ -31,7 +31,7 @@ export default function DoubtedSubject({ subject, problem, onTitle, onEditRow })
         ))}
       </View>
       <View style={styles.line}>
-        <DoubtedTitle subject={subject} problem={problem} onTitle={onTitle} />
+        <DoubtedTitle subject={subject} problem={problem} text={text} onType={onType} />
         <Checkbox
           label={t('draft.doubts.keep', { name: title })}
           checked={tickOf(shown)}

@@ -1,5 +1,3 @@
-import { cleanText } from '@weekly-timetable/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE } from '../../../context/theme';
@@ -8,14 +6,9 @@ import Chip from '../../ui/Chip';
 import TextField from '../../ui/TextField';
 
 /** A doubted subject's title, to type over or to swap for the likelier spelling. */
-export default function DoubtedTitle({ subject, problem, onTitle }) {
+export default function DoubtedTitle({ subject, problem, text, onType }) {
   const { t } = useTranslation();
-  const { key, title, spelling, shown, entries } = subject;
-  const [text, setText] = useState(title);
-  const type = (next) => {
-    setText(next);
-    onTitle(key, cleanText(next));
-  };
+  const { title, spelling, shown, entries } = subject;
   const reachesMore = text !== title && entries.length > shown.length;
 
   return (
@@ -23,7 +16,7 @@ export default function DoubtedTitle({ subject, problem, onTitle }) {
       <TextField
         aria-label={`${t('fields.title')}: ${title}`}
         value={text}
-        onChangeText={type}
+        onChangeText={onType}
         autoCorrect={false}
         error={problem && describeProblem('title', problem)}
         hint={reachesMore && t('draft.sheet.appliesTo', { count: entries.length })}
@@ -32,7 +25,7 @@ export default function DoubtedTitle({ subject, problem, onTitle }) {
       {spelling && text !== spelling ? (
         <Chip
           label={t('draft.sheet.useSpelling', { spelling })}
-          onPress={() => type(spelling)}
+          onPress={() => onType(spelling)}
           style={styles.offer}
         />
       ) : null}

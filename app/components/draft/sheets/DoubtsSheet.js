@@ -1,11 +1,12 @@
 import { doubtedSubjects, eventFieldSchemas } from '@weekly-timetable/core';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { draftCorrected } from '../../../store/draft';
 import Button from '../../ui/Button';
 import Sheet from '../../ui/Sheet';
 import Text from '../../ui/Text';
+import { TYPED, useTypedFields } from '../fields/useTypedFields';
 import DoubtedSubject from './DoubtedSubject';
 import { useSave } from '../useSave';
 
@@ -31,22 +32,22 @@ export default function DoubtsSheet({ preview, saves, fromId, onEditRow, onClose
   const dispatch = useDispatch();
   const save = useSave();
   const subjects = useDoubtedSubjects(preview, fromId);
-  // Each subject holds its own text, so a keystroke redraws the sheet only to block its button.
-  const titles = useRef({});
-  const [problems, setProblems] = useState({});
-  const noteTitle = useCallback((key, title) => {
-    titles.current[key] = title;
-    const problem = titleProblem(title);
-    setProblems((now) => (now[key] === problem ? now : { ...now, [key]: problem }));
-  }, []);
+  const typed = useTypedFields(
+    'titles',
+    Object.fromEntries(subjects.map(({ key }) => [key, TYPED.text])),
+  );
+  const problems = Object.fromEntries(
+    Object.entries(typed.changes).map(([key, title]) => [key, titleProblem(title)]),
+  );
   const problemOf = ({ key, shown }) => shown.some(({ checked }) => checked) && problems[key];
 
   function keep(seen = {}) {
     const renames = subjects.flatMap(({ key, title, entries }) => {
-      const next = titles.current[key] ?? title;
+      const next = typed.changes[key] ?? title;
       if (next === title || problems[key]) return [];
       return [{ ids: entries.map(({ row }) => row.id), title: next }];
     });
+    typed.clear({ except: Object.keys(problems).filter((key) => problems[key] === 'tooLong') });
     if (renames.length || Object.keys(seen).length) {
       dispatch(draftCorrected({ type: 'confirm', renames, seen }));
     }
@@ -88,7 +89,8 @@ export default function DoubtsSheet({ preview, saves, fromId, onEditRow, onClose
           subject={subject}
           problem={problemOf(subject)}
           onEditRow={editRow}
-          onTitle={noteTitle}
+          text={typed.texts[subject.key] ?? subject.title}
+          onType={(text) => typed.type(subject.key, text)}
         />
       ))}
     </Sheet>

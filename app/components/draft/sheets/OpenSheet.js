@@ -23,6 +23,7 @@ export default function OpenSheet({ draft, preview, view }) {
   const isChanging = useDeferredValue(type) !== type;
   const setFields = (fields) => dispatch(draftCorrected({ type: 'setFields', ids, fields }));
   const eventField = (field) => ({
+    form: `${field} ${ids}`,
     label: t(`fields.${field}`),
     hint: t('draft.sheet.appliesTo', { count: ids.length }),
     kind: TYPED.text,
@@ -63,6 +64,7 @@ export default function OpenSheet({ draft, preview, view }) {
     default:
       return (
         <AnswerSheet
+          form="length"
           title={t('draft.ask.length')}
           label={t('draft.bells.lessonMin')}
           kind={TYPED.length}

@@ -21,6 +21,7 @@ export default function RowSheet({ draft, preview, entry, onNext, onClose }) {
   const goesOn = isProblem && Boolean(onNext && nextProblem(preview, row.id));
 
   const keep = (seenDoubts) => {
+    form.clear();
     if (!hasChanges && !seenDoubts.length) return;
     dispatch(
       draftCorrected({

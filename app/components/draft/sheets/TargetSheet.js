@@ -16,53 +16,61 @@ export default function TargetSheet({ draft, preview: { target, included }, onCl
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useDispatch();
-  const { active, activeIsStarter, timetablesLeft } = useSelector(selectDevice);
-  const typed = useTypedFields({ name: TYPED.text });
+  const { timetables, active, starter, timetablesLeft } = useSelector(selectDevice);
+  const typed = useTypedFields('target', { name: TYPED.text });
   const [index] = included;
   const { name } = draft.timetables[index];
-  const problem =
-    target === 'new' && fieldProblems(timetableSchema, { name, ...typed.changes }).name;
+  const problem = fieldProblems(timetableSchema, { name, ...typed.changes }).name;
 
   function finish() {
-    if (target === 'new' && !problem && typed.changes.name) {
+    if (!problem && typed.changes.name) {
       dispatch(draftCorrected({ type: 'setTimetable', index, fields: typed.changes }));
     }
+    if (problem !== 'tooLong') typed.clear();
     onClose();
   }
-  const option = (value, label, detail) => (
-    <ListRow
-      role="radio"
-      aria-checked={value === target}
-      label={label}
-      detail={detail}
-      bold={value === target}
-      onPress={() => dispatch(draftCorrected({ type: 'setTarget', target: value }))}
-    >
-      {value === target ? <Check size={22} color={colors.primary} /> : null}
-    </ListRow>
-  );
+  const option = (id, label, detail) => {
+    const isChosen = id === (target?.id ?? 'new');
+    return (
+      <ListRow
+        key={id}
+        role="radio"
+        aria-checked={isChosen}
+        label={label}
+        detail={detail}
+        bold={isChosen}
+        onPress={() => dispatch(draftCorrected({ type: 'setTarget', target: id }))}
+      >
+        {isChosen ? <Check size={22} color={colors.primary} /> : null}
+      </ListRow>
+    );
+  };
+  const detailOf = (timetable) =>
+    timetable === starter && draft.source !== 'photo'
+      ? t('draft.target.starter', { name })
+      : t(timetable === active ? 'draft.target.active' : 'timetables.events', {
+          count: timetable.events.length,
+        });
 
-  const renames = activeIsStarter && draft.source !== 'photo';
-  const activeDetail = renames
-    ? t('draft.target.starter', { name })
-    : t('draft.target.active', { count: active.events.length });
   return (
     <Sheet
       title={t('draft.target.into')}
       onClose={finish}
-      footer={<Button label={t('actions.done')} disabled={Boolean(problem)} onPress={finish} />}
+      footer={
+        <Button label={t('actions.done')} disabled={!target && Boolean(problem)} onPress={finish} />
+      }
     >
       <View role="radiogroup" aria-label={t('draft.target.into')}>
-        {option('active', active.name, activeDetail)}
+        {timetables.map((timetable) => option(timetable.id, timetable.name, detailOf(timetable)))}
         {option('new', t('draft.target.new'), !timetablesLeft && t('draft.target.locked'))}
       </View>
-      {target === 'new' ? (
+      {target ? null : (
         <TypedField
           label={t('fields.name')}
           error={describeProblem('name', problem)}
           {...typed.inputFor('name', name)}
         />
-      ) : null}
+      )}
     </Sheet>
   );
 }

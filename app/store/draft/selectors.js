@@ -1,0 +1,36 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { previewDraft } from '@weekly-timetable/core';
+import { LANGUAGES, i18n } from '../../util/i18n';
+import { selectReminderSettings } from '../reminders';
+import { selectActiveTimetable, selectTimetables, selectTimetablesLeft } from '../timetables';
+
+export const selectDraftHistory = (state) => state.draft.history;
+export const selectDraft = (state) => state.draft.history?.draft;
+export const selectWaitingDraft = (state) => selectDraft(state) ?? state.draft.kept.at(-1);
+export const selectDraftPhotos = (state) => state.draft.photos;
+export const selectLastBells = (state) => state.draft.bells;
+
+const selectSheets = (state) => state.draft.sheets[selectDraft(state)?.id];
+export const selectOpenSheet = (state) => selectSheets(state)?.open ?? null;
+export const selectTypedTexts = (state, form) => selectSheets(state)?.texts[form];
+
+const isStarter = ({ name, events, familyGroupId }) =>
+  !events.length &&
+  !familyGroupId &&
+  LANGUAGES.some((lng) => name === i18n.t('timetables.first', { lng }));
+
+export const selectDevice = createSelector(
+  [selectTimetables, selectActiveTimetable, selectTimetablesLeft, selectReminderSettings],
+  (timetables, active, timetablesLeft, reminderSettings) => ({
+    timetables,
+    active,
+    starter: timetables.find(isStarter),
+    timetablesLeft,
+    reminderSettings,
+  }),
+);
+
+export const selectPreview = createSelector(
+  [selectDraft, selectDevice],
+  (draft, device) => draft && previewDraft(draft, device),
+);
