@@ -136,8 +136,8 @@ test('a copied link is found in a pasted message', async ({ page, context }) => 
   await button(page, 'Back').click();
   await openFromAddMenu(page, 'Scan QR code');
   await button(page, 'Paste link').click();
-  await expect(page.getByText('Already there').first()).toBeVisible();
-  await expect(button(page, 'Save')).toBeDisabled();
+  await expect(button(page, `Import as new timetable ${school.name}`)).toBeVisible();
+  await expect(blocks(page)).toHaveCount(35);
 });
 
 test('with no app the link opens in the browser, which can hand it on', async ({
