@@ -1,8 +1,8 @@
-import { copyEvents, haveSameTimes, seriesOf } from '@weekly-timetable/core';
+import { copiesFor, seriesOf } from '@weekly-timetable/core';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import EventFields from '../components/editor/EventFields';
 import SeriesDays from '../components/editor/SeriesDays';
 import { useEditorActions } from '../components/editor/useEditorActions';
@@ -13,20 +13,24 @@ import Button from '../components/ui/Button';
 import Screen from '../components/ui/Screen';
 import { useChoose } from '../context/choices';
 import { selectTimetables } from '../store/timetables';
+import { toastShown } from '../store/toast';
 import { newId } from '../util/newId';
 
 export default function BulkEditorScreen({ route }) {
-  const { timetableId, seriesId } = route.params;
   const { t } = useTranslation();
   const choose = useChoose();
   const commit = useCommitEdit();
-  const timetable = useOpenedTimetable(timetableId);
-  const others = useSelector(selectTimetables).filter(({ id }) => id !== timetableId);
+  const dispatch = useDispatch();
+  const { timetable, seriesId } = useOpenedTimetable(route.params);
+  const others = useSelector(selectTimetables).filter(({ id }) => id !== timetable.id);
   const series = seriesOf(timetable, seriesId);
-  const editor = useEventForm(timetable, series, { days: [], startMin: timetable.startHour * 60 });
+  const editor = useEventForm(timetable, series, {
+    days: [],
+    startMin: timetable.startHour * 60,
+    carried: route.params.carried,
+  });
   const { finish, confirmDelete } = useEditorActions(timetable, editor);
   const { preview, problems, canSave } = editor;
-  const timesDiffer = series.some((event) => !haveSameTimes(event, series[0]));
 
   async function copySeries() {
     const target = await choose({
@@ -35,11 +39,14 @@ export default function BulkEditorScreen({ route }) {
       options: others.map((other) => ({ label: other.name, value: other })),
     });
     if (!target) return;
-    const add = copyEvents(
+    const add = copiesFor(
+      target,
       preview.events.filter(({ id }) => preview.ids.includes(id)),
       newId,
     );
-    commit({ changes: { [target.id]: { add } } }, t('editor.copied', { name: target.name }));
+    const { id, name } = target;
+    if (add.length) commit({ changes: { [id]: { add } } }, t('editor.copied', { name }));
+    else dispatch(toastShown({ message: t('editor.alreadyCopied', { name }) }));
   }
 
   return (
@@ -47,19 +54,13 @@ export default function BulkEditorScreen({ route }) {
       title={t(seriesId ? 'editor.bulkTitle' : 'week.bulkAdd')}
       footer={
         <Button
-          label={t('actions.save')}
+          label={t(editor.isDeleted ? 'editor.saveAsNew' : 'actions.save')}
           disabled={!canSave}
           onPress={() => finish(editor.toChange(newId))}
         />
       }
     >
-      <EventFields
-        timetable={timetable}
-        edited={series}
-        editor={editor}
-        onSave={finish}
-        timesNotice={timesDiffer && t('editor.timesDiffer')}
-      />
+      <EventFields timetable={timetable} edited={series} editor={editor} onSave={finish} />
       {problems.startMin || problems.endMin ? null : <SeriesDays {...preview} />}
       {series.length > 0 ? (
         <>

@@ -5,6 +5,7 @@ import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import EventFields from '../components/editor/EventFields';
+import { formatDays } from '../components/editor/wording';
 import { useEditorActions } from '../components/editor/useEditorActions';
 import { useEventForm } from '../components/editor/useEventForm';
 import { useOpenedTimetable } from '../components/editor/useOpenedTimetable';
@@ -14,11 +15,11 @@ import { useChoose } from '../context/choices';
 import { newId } from '../util/newId';
 
 export default function EventEditorScreen({ route }) {
-  const { timetableId, eventId, day, startMin } = route.params;
+  const { day, startMin, endMin } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const choose = useChoose();
-  const timetable = useOpenedTimetable(timetableId);
+  const { timetable, eventId } = useOpenedTimetable(route.params);
   const edited = timetable.events.filter(({ id }) => id === eventId);
   const [event] = edited;
   const series = event ? seriesOf(timetable, event.seriesId) : [];
@@ -26,24 +27,31 @@ export default function EventEditorScreen({ route }) {
   const editor = useEventForm(timetable, edited, {
     days: [day ?? dayOfDate(new Date())],
     startMin: startMin ?? timetable.startHour * 60,
+    endMin,
   });
   const { finish, confirmDelete } = useEditorActions(timetable, editor);
 
   async function save() {
-    const { form, changedFields, toChange } = editor;
-    const concernsSeries = followers.length > 0 && changedFields.some((field) => field !== 'days');
-    if (!concernsSeries) return finish(toChange(newId));
-    // Renamed on its own, it is another subject and leaves the series.
-    const isAnotherSubject = changedFields.includes('title') && form.seriesId === event.seriesId;
-    const alone = isAnotherSubject ? { form: { ...form, seriesId: newId() } } : {};
-    const scope = await choose({
+    const alone = editor.toChange(newId);
+    if (!event || followers.length === 0) return finish(alone);
+    const all = editor.toChange(newId, followers);
+    const changing = series.filter(({ id }) => all.update.some((update) => update.id === id));
+    const detail = t('editor.changesDays', { days: formatDays(changing.map((each) => each.day)) });
+    if (!changing.some((other) => other !== event)) return finish(alone);
+    const change = await choose({
       title: t('editor.scopeTitle'),
       options: [
         { label: t('editor.thisDay'), icon: CalendarDays, value: alone },
-        { label: t('editor.allDays'), icon: CalendarRange, value: { followers } },
+        { label: t('editor.allDays'), detail, icon: CalendarRange, value: all },
       ],
     });
-    if (scope) finish(toChange(newId, scope));
+    if (change) finish(change);
+  }
+
+  function openBulkEditor() {
+    editor.markSaved();
+    const params = { timetableId: timetable.id, seriesId: event.seriesId, carried: editor.input };
+    navigation.replace('BulkEditor', params);
   }
 
   const remove = () =>
@@ -59,7 +67,13 @@ export default function EventEditorScreen({ route }) {
   return (
     <Screen
       title={t(eventId ? 'editor.editTitle' : 'week.newEvent')}
-      footer={<Button label={t('actions.save')} disabled={!editor.canSave} onPress={save} />}
+      footer={
+        <Button
+          label={t(editor.isDeleted ? 'editor.saveAsNew' : 'actions.save')}
+          disabled={!editor.canSave}
+          onPress={save}
+        />
+      }
     >
       <EventFields timetable={timetable} edited={edited} editor={editor} onSave={finish} />
       {event ? (
@@ -68,9 +82,7 @@ export default function EventEditorScreen({ route }) {
             kind="secondary"
             icon={CalendarRange}
             label={t('editor.openBulk')}
-            onPress={() =>
-              navigation.replace('BulkEditor', { timetableId, seriesId: event.seriesId })
-            }
+            onPress={openBulkEditor}
           />
           <Button kind="danger" icon={Trash} label={t('actions.delete')} onPress={remove} />
         </>

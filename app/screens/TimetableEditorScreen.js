@@ -17,11 +17,13 @@ import Button from '../components/ui/Button';
 import Screen from '../components/ui/Screen';
 import SwitchRow from '../components/ui/SwitchRow';
 import TextField from '../components/ui/TextField';
+import { selectCurrentId } from '../store/family/selectors';
 import { freshTimetable, selectTimetable } from '../store/timetables';
 import { describeProblem } from '../util/i18n/describeError';
 
 export default function TimetableEditorScreen({ route }) {
-  const timetableId = route.params?.timetableId;
+  const openedId = route.params?.timetableId;
+  const timetableId = useSelector((state) => openedId && selectCurrentId(state, openedId));
   const { t } = useTranslation();
   const navigation = useNavigation();
   const commit = useCommitEdit();
@@ -29,7 +31,8 @@ export default function TimetableEditorScreen({ route }) {
   const initial = pick(stored ?? { ...TIMETABLE_DEFAULTS, name: '' }, TIMETABLE_FIELDS);
   const [changes, setChanges] = useState({});
   const form = { ...initial, ...changes };
-  const markSaved = useLeaveGuard(TIMETABLE_FIELDS.some((field) => form[field] !== initial[field]));
+  const changed = TIMETABLE_FIELDS.filter((field) => form[field] !== initial[field]);
+  const markSaved = useLeaveGuard(changed.length > 0);
   const problems = fieldProblems(timetableSchema, form);
   const canSave = Object.keys(problems).length === 0;
 
@@ -45,12 +48,13 @@ export default function TimetableEditorScreen({ route }) {
 
   function save() {
     if (!canSave) return;
-    const fields = { ...form, name: cleanText(form.name) };
-    const created = !stored && freshTimetable(fields);
+    const values = { ...form, name: cleanText(form.name) };
+    const created = !stored && freshTimetable(values);
+    const fields = pick(values, changed);
     const edit = created
       ? { create: [created], activate: created.id }
       : { changes: { [timetableId]: { fields } } };
-    if (!commit(edit)) return;
+    if (changed.length && !commit(edit, t('editor.saved'))) return;
     markSaved();
     navigation.goBack();
   }

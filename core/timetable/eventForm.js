@@ -1,101 +1,77 @@
-import { groupBy, pick } from '../collections.js';
-import { cleanText, subjectKey } from '../text.js';
+import { pick } from '../collections.js';
 import { leastUsedColor } from './colors.js';
-import { eventsOverlap } from './overlap.js';
-import { EVENT_DEFAULTS, eventSchema, fieldProblems } from './schema.js';
-import { MINUTES_PER_DAY } from './week.js';
+import { EVENT_DEFAULTS, EVENT_FIELDS, eventSchema, fieldProblems } from './schema.js';
+import { findSubject } from './subjects.js';
+import { DAYS, MINUTES_PER_DAY } from './week.js';
 
-// Fields that only make sense together are passed on to other events together.
-const TIMES = ['startMin', 'endMin'];
-const DETAILS = [['title'], ['location'], ['note'], ['color'], ['reminderMode', 'reminderMin']];
-const FORM_FIELDS = [...DETAILS.flat(), ...TIMES];
+/**
+ * What an editor holds. Only `touched` is its own: the rest is read from the timetable as it is
+ * now, so that Save cannot put back what somebody else has changed meanwhile.
+ * @typedef {object} Editing
+ * @property {Event[]} events All of the timetable's events.
+ * @property {Event[]} edited Those that the form stands for: none, one or a series.
+ * @property {object} base The form's untouched values: the first edited event, or a blank one.
+ * @property {object} touched The fields that the user has set.
+ * @property {number[]} ticked Days that the user has added.
+ * @property {string[]} unticked Ids of the events whose day the user has taken away.
+ */
 
-const differ = (a, b, keys) => keys.some((key) => a[key] !== b[key]);
+export const FORM_FIELDS = EVENT_FIELDS.filter((field) => field !== 'day');
+export const TIME_FIELDS = ['startMin', 'endMin'];
+export const REMINDER_FIELDS = ['reminderMode', 'reminderMin'];
 
-export const haveSameTimes = (a, b) => !differ(a, b, TIMES);
+export const differIn = (a, b, fields) => fields.some((field) => a[field] !== b[field]);
 
-export const seriesOf = (timetable, seriesId) =>
-  timetable.events.filter((event) => event.seriesId === seriesId);
+export const haveSameTimes = (a, b) => !differIn(a, b, TIME_FIELDS);
 
-export function blankForm(timetable, { days, startMin }) {
-  const endMin = Math.min(startMin + 60, MINUTES_PER_DAY);
+export function blankEvent(timetable, { startMin, endMin = startMin + 60 }) {
   const color = leastUsedColor(timetable.events.map((event) => event.color));
-  return { ...EVENT_DEFAULTS, title: '', color, days, startMin, endMin };
+  const times = { startMin, endMin: Math.min(endMin, MINUTES_PER_DAY) };
+  return { ...EVENT_DEFAULTS, title: '', color, ...times };
 }
 
-export const formOfEvents = (events) => ({
-  ...pick(events[0], FORM_FIELDS),
-  seriesId: events[0].seriesId,
-  days: [...new Set(events.map((event) => event.day))].sort(),
-});
+/** The values to show, with `days` for the day chips. A new lesson has its subject's colour. */
+export function formOf({ events, edited, base, touched, ticked, unticked }) {
+  const subject = !edited.length && findSubject(events, touched.title ?? '');
+  const staying = edited.filter(({ id }) => !unticked.includes(id));
+  return {
+    ...pick(base, FORM_FIELDS),
+    ...(subject && { color: subject.color }),
+    ...touched,
+    days: DAYS.filter((day) => ticked.includes(day) || staying.some((event) => event.day === day)),
+  };
+}
 
 export const formProblems = (form) => ({
   ...fieldProblems(eventSchema, { ...form, day: 1 }),
   ...(form.days.length === 0 && { days: 'required' }),
 });
 
-const cleanFields = (form) => ({
-  ...pick(form, FORM_FIELDS),
-  title: cleanText(form.title),
-  location: cleanText(form.location),
-  note: cleanText(form.note),
-});
+/** Whether the edited events disagree in any of `fields` that the user has not set for them all. */
+export const isMixed = ({ edited, touched }, fields) =>
+  edited.some((event) => differIn({ ...event, ...touched }, { ...edited[0], ...touched }, fields));
 
 /**
- * The change that saving a form makes. The day chips stand for the `edited` events. `followers`
- * are the rest of a series, for "All days": they take the changed details, but a new time only if
- * they shared the old one, since a school subject meets at different hours on different days.
- * Fields named in `forced` count as changed.
+ * `touched` after the user has typed `fields`. A value that is put back as it was no longer counts,
+ * or it would spread from the day that the form shows to the others.
  */
-export function changeFromForm({ form, initial, edited, followers = [], forced = [] }, newId) {
-  const fields = cleanFields(form);
-  const changedIn = (groups) =>
-    pick(
-      fields,
-      groups
-        .filter((keys) => differ(fields, initial, keys) || keys.some((key) => forced.includes(key)))
-        .flat(),
-    );
-  const details = changedIn(DETAILS);
-  const times = changedIn([TIMES]);
-  const seriesId = form.seriesId ?? newId();
-
-  const kept = edited.filter((event) => form.days.includes(event.day));
-  const dropped = edited.filter((event) => !form.days.includes(event.day));
-  const newDays = form.days.filter((day) => !kept.some((event) => event.day === day));
-  // Picking another day for a single event moves it, so it stays the same event for the family.
-  const moved =
-    edited.length === 1 && dropped.length && newDays.length
-      ? [{ ...dropped.pop(), day: newDays.shift() }]
-      : [];
-
-  return {
-    add: newDays.map((day) => ({ ...fields, id: newId(), seriesId, day })),
-    update: [
-      ...kept.map(({ id }) => ({ id, seriesId, ...details, ...times })),
-      ...moved.map(({ id, day }) => ({ id, day, seriesId, ...details, ...times })),
-      ...followers.map((event) => ({
-        id: event.id,
-        seriesId,
-        ...details,
-        ...(haveSameTimes(event, initial) && times),
-      })),
-    ],
-    remove: dropped.map((event) => event.id),
-  };
+export function afterTyping({ edited, base, touched }, fields) {
+  const isPutBack = (field) => edited.length > 0 && fields[field] === base[field];
+  const all = { ...touched, ...fields };
+  return pick(
+    all,
+    Object.keys(all).filter((field) => !(field in fields && isPutBack(field))),
+  );
 }
 
-/** The events that overlap any of `ids`. Of two in `ids` that overlap, both are returned. */
-export function overlapsWith(events, ids) {
-  const own = events.filter((event) => ids.includes(event.id));
-  return events.filter((event) => own.some((mine) => mine !== event && eventsOverlap(mine, event)));
-}
-
-/** One event for each known subject that `typed` begins or is part of, the most frequent first. */
-export function suggestSubjects(events, typed) {
-  const wanted = subjectKey(typed);
-  return [...groupBy(events, (event) => event.title).values()]
-    .filter(([{ title }]) => subjectKey(title).includes(wanted))
-    .sort((a, b) => b.length - a.length)
-    .map((sameSubject) => sameSubject.at(-1));
+/** `ticked` and `unticked` after a tap on a day's chip. */
+export function afterTogglingDay(editing, day) {
+  const { edited, ticked, unticked } = editing;
+  const ids = edited.filter((event) => event.day === day).map(({ id }) => id);
+  if (formOf(editing).days.includes(day)) {
+    return { ticked: ticked.filter((other) => other !== day), unticked: [...unticked, ...ids] };
+  }
+  return ids.length
+    ? { ticked, unticked: unticked.filter((id) => !ids.includes(id)) }
+    : { ticked: [...ticked, day], unticked };
 }

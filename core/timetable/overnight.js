@@ -1,4 +1,5 @@
-import { changeFromForm, formProblems } from './eventForm.js';
+import { formProblems } from './eventForm.js';
+import { changeFromForm } from './formChange.js';
 import { MINUTES_PER_DAY } from './week.js';
 
 // Outside these, an end before the start is more likely a slip than a night.
@@ -19,12 +20,12 @@ export function overnightChange(form, newId) {
     ...form,
     days: form.days.map((day) => (day % 7) + 1),
     startMin: 0,
-    // Its own series, since a series has one event a day and nights may follow each other.
-    seriesId: newId(),
     // Its reminder would ring in the middle of the night.
     reminderMode: 'off',
     reminderMin: null,
   };
-  const eventsOf = (part) => changeFromForm({ form: part, initial: part, edited: [] }, newId).add;
+  // Each half is its own series, since a series has one event a day and nights may follow each other.
+  const nothing = { events: [], edited: [], touched: {}, unticked: [] };
+  const eventsOf = (base) => changeFromForm({ ...nothing, base, ticked: base.days }, newId).add;
   return { add: [evening, morning].flatMap(eventsOf) };
 }

@@ -4,13 +4,13 @@ import { planReminders } from '../reminders/index.js';
 import { countingIds } from '../testing/arbitraries.js';
 import { applyChange } from './change.js';
 import { createTimetable } from './create.js';
-import { blankForm } from './eventForm.js';
+import { blankEvent } from './eventForm.js';
 import { looksOvernight, overnightChange } from './overnight.js';
 
 const newId = countingIds();
 const empty = createTimetable({ name: 'Rota' }, { newId, now: new Date(0) });
-const blank = blankForm(empty, { days: [6, 7], startMin: 22 * 60 });
-const night = { ...blank, title: 'Night shift', endMin: 6 * 60 };
+const blank = blankEvent(empty, { startMin: 22 * 60 });
+const night = { ...blank, days: [6, 7], title: 'Night shift', endMin: 6 * 60 };
 
 test('only an evening start with an end the next morning looks like a night', () => {
   const looks = ([start, end]) => looksOvernight({ startMin: start * 60, endMin: end * 60 });

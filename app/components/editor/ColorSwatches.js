@@ -1,13 +1,13 @@
 import { PRESET_COLORS, SUBJECT_COLORS, textColorOn } from '@weekly-timetable/core';
 import Check from 'lucide-react-native/icons/check';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, TOUCH_SIZE } from '../../context/theme';
 import Field from '../ui/Field';
 import Tappable from '../ui/Tappable';
 
-function ColorSwatches({ value, onChange }) {
+export default function ColorSwatches({ value, onChange }) {
   const { t } = useTranslation();
   // A file or a code can bring any colour, which stays on offer beside the presets.
   const [opened] = useState(value);
@@ -23,7 +23,7 @@ function ColorSwatches({ value, onChange }) {
             role="radio"
             aria-label={t(`colors.${name}`)}
             aria-checked={color === value}
-            onPress={() => onChange({ color })}
+            onPress={() => onChange(color)}
             style={[styles.swatch, { backgroundColor: color }]}
           >
             {color === value ? (
@@ -35,8 +35,6 @@ function ColorSwatches({ value, onChange }) {
     </Field>
   );
 }
-
-export default memo(ColorSwatches);
 
 const styles = StyleSheet.create({
   swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

@@ -1,5 +1,4 @@
-import { DAYS, shownDays } from '@weekly-timetable/core';
-import { memo } from 'react';
+import { shownDays } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -7,10 +6,9 @@ import { formatDay } from '../../util/time/format';
 import Chip from '../ui/Chip';
 import Field from '../ui/Field';
 
-function DayChips({ days, error, onChange }) {
+export default function DayChips({ days, error, onToggle }) {
   const { t } = useTranslation();
   const firstDay = useSelector((state) => state.settings.firstDay);
-  const toggled = (day) => DAYS.filter((each) => days.includes(each) !== (each === day));
   return (
     <Field label={t('fields.days')} error={error}>
       <View style={styles.chips}>
@@ -20,7 +18,7 @@ function DayChips({ days, error, onChange }) {
             label={formatDay(day)}
             aria-label={formatDay(day, 'long')}
             selected={days.includes(day)}
-            onPress={() => onChange({ days: toggled(day) })}
+            onPress={() => onToggle(day)}
             style={styles.chip}
           />
         ))}
@@ -28,8 +26,6 @@ function DayChips({ days, error, onChange }) {
     </Field>
   );
 }
-
-export default memo(DayChips);
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },

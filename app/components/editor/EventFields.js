@@ -1,3 +1,4 @@
+import { REMINDER_FIELDS, TIME_FIELDS, pick } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { describeProblem } from '../../util/i18n/describeError';
 import ReminderField from '../reminders/ReminderField';
@@ -5,47 +6,69 @@ import Notice from '../ui/Notice';
 import TextField from '../ui/TextField';
 import ColorSwatches from './ColorSwatches';
 import DayChips from './DayChips';
+import MixedReminders from './MixedReminders';
 import OverlapWarning from './OverlapWarning';
 import OvernightOffer from './OvernightOffer';
 import SubjectSuggestions from './SubjectSuggestions';
 import TimeRange from './TimeRange';
+import { formatDays } from './wording';
 
 /** Every field of an event, for both editors. `editor` comes from `useEventForm`. */
-export default function EventFields({ timetable, edited, editor, timesNotice, onSave }) {
+export default function EventFields({ timetable, edited, editor, onSave }) {
   const { t } = useTranslation();
-  const { form, update, problems, preview, changedFields } = editor;
+  const { form, type, set, problems, preview, isMixed, isDeleted, doubledDays } = editor;
   const textField = (field) => ({
     label: t(`fields.${field}`),
     value: form[field],
     error: describeProblem(field, problems[field]),
-    onChangeText: (text) => update({ [field]: text }),
+    hint: isMixed(field) ? t('editor.textDiffers') : undefined,
+    onChangeText: (text) => type({ [field]: text }),
   });
-  const isNew = edited.length === 0;
+  // A mode and its minutes only make sense together.
+  const setReminder = (fields) => set({ ...pick(form, REMINDER_FIELDS), ...fields });
+  const isNew = edited.length === 0 && !isDeleted;
 
   return (
     <>
+      {isDeleted ? <Notice tone="warning" message={t('editor.deletedMeanwhile')} /> : null}
       <TextField
         {...textField('title')}
         placeholder={t('editor.titleExample')}
         autoFocus={isNew && !timetable.events.length}
       />
-      {isNew || changedFields.includes('title') ? (
-        <SubjectSuggestions events={timetable.events} form={form} onPick={update} />
+      {isNew || 'title' in editor.input.touched ? (
+        <SubjectSuggestions events={timetable.events} form={form} onPick={set} />
       ) : null}
-      <DayChips days={form.days} error={describeProblem('days', problems.days)} onChange={update} />
-      <TimeRange form={form} problems={problems} onChange={update} />
+      <DayChips
+        days={form.days}
+        error={describeProblem('days', problems.days)}
+        onToggle={editor.toggleDay}
+      />
+      <TimeRange form={form} problems={problems} onChange={type} />
       {isNew ? <OvernightOffer form={form} onSave={onSave} /> : null}
-      {timesNotice ? <Notice message={timesNotice} /> : null}
+      {isMixed(...TIME_FIELDS) ? (
+        <Notice
+          message={t('editor.timesDiffer')}
+          action={{ label: t('editor.useTimes'), onPress: () => set(pick(form, TIME_FIELDS)) }}
+        />
+      ) : null}
+      {doubledDays.length > 0 ? (
+        <Notice message={t('editor.alreadyThere', { days: formatDays(doubledDays) })} />
+      ) : null}
       {problems.startMin || problems.endMin ? null : <OverlapWarning {...preview} />}
       <TextField {...textField('location')} placeholder={t('editor.optional')} />
-      <ColorSwatches value={form.color} onChange={update} />
-      <ReminderField
-        timetable={timetable}
-        edited={edited}
-        form={form}
-        error={describeProblem('reminderMin', problems.reminderMin)}
-        onChange={update}
-      />
+      <ColorSwatches value={form.color} onChange={(color) => set({ color })} />
+      {isMixed(...REMINDER_FIELDS) ? (
+        <MixedReminders onChange={set} />
+      ) : (
+        <ReminderField
+          timetable={timetable}
+          edited={edited}
+          form={form}
+          error={describeProblem('reminderMin', problems.reminderMin)}
+          onChange={setReminder}
+        />
+      )}
       <TextField {...textField('note')} placeholder={t('editor.optional')} multiline />
     </>
   );

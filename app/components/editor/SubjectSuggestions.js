@@ -1,16 +1,17 @@
-import { pick, suggestSubjects } from '@weekly-timetable/core';
+import { differIn, pick, suggestSubjects } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { joinParts } from '../../util/joinParts';
 import Chip from '../ui/Chip';
 
 const MOST_SHOWN = 12;
+const TAKEN = ['title', 'location', 'color'];
 
 /** Subjects that the timetable already has. One tap takes the name, colour and room. */
 export default function SubjectSuggestions({ events, form, onPick }) {
   const { t } = useTranslation();
   const subjects = suggestSubjects(events, form.title)
-    .filter((subject) => subject.seriesId !== form.seriesId)
+    .filter((subject) => differIn(subject, form, TAKEN))
     .slice(0, MOST_SHOWN);
   if (!subjects.length) return null;
 
@@ -30,7 +31,7 @@ export default function SubjectSuggestions({ events, form, onPick }) {
             label={label}
             aria-label={t('editor.useSubject', { subject: label })}
             dot={subject.color}
-            onPress={() => onPick(pick(subject, ['title', 'location', 'color', 'seriesId']))}
+            onPress={() => onPick(pick(subject, TAKEN))}
           />
         );
       })}

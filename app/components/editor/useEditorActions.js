@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { isEmptyChange } from '@weekly-timetable/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import { useChoose } from '../../context/choices';
+import { selectTimetable } from '../../store/timetables';
 import { showWeek } from '../common/showWeek';
 import { useCommitEdit } from '../common/useCommitEdit';
 
@@ -11,9 +14,14 @@ export function useEditorActions(timetable, editor) {
   const navigation = useNavigation();
   const choose = useChoose();
   const commit = useCommitEdit();
+  const store = useStore();
 
-  function finish(change, message) {
-    if (!commit({ changes: { [timetable.id]: change } }, message)) return;
+  function finish(change, message = t('editor.saved')) {
+    // An event can be deleted while a question is open. The form then stays, and says so.
+    const { events } = selectTimetable(store.getState(), timetable.id) ?? timetable;
+    if (change.update?.some(({ id }) => !events.some((event) => event.id === id))) return;
+    const edit = { changes: { [timetable.id]: change } };
+    if (!isEmptyChange(change) && !commit(edit, message)) return;
     editor.markSaved();
     showWeek(navigation);
   }

@@ -1,10 +1,22 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
+import { selectCurrentId } from '../../store/family/selectors';
 import { selectTimetable } from '../../store/timetables';
 
-/** The timetable as it is now, or as it was opened if another tab or member has deleted it. */
-export function useOpenedTimetable(id) {
-  const current = useSelector((state) => selectTimetable(state, id));
+/**
+ * The timetable that an editor was opened on, with its `eventId` or `seriesId`. All three follow
+ * into the copy that is kept on leaving a group. A deleted timetable stays as it was opened.
+ */
+export function useOpenedTimetable(params) {
+  const [timetableId, eventId, seriesId] = useSelector(
+    (state) =>
+      [params.timetableId, params.eventId, params.seriesId].map(
+        (id) => id && selectCurrentId(state, id),
+      ),
+    shallowEqual,
+  );
+  const current = useSelector((state) => selectTimetable(state, timetableId));
   const [opened] = useState(current);
-  return current ?? opened ?? { id, startHour: 8, events: [] };
+  const timetable = current ?? opened ?? { id: timetableId, startHour: 8, events: [] };
+  return { timetable, eventId, seriesId };
 }

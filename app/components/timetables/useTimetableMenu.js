@@ -31,7 +31,7 @@ export function useTimetableMenu(timetable) {
     const copyName = cleanText(
       withoutIsolation(t('timetables.copyName', { name: cutText(name, room) })),
     );
-    commit({ create: [freshTimetable({ ...timetable, name: copyName })] });
+    commit({ create: [freshTimetable({ ...timetable, name: copyName })] }, t('editor.saved'));
   }
 
   async function remove() {

@@ -1,0 +1,9 @@
+import { DAYS } from '@weekly-timetable/core';
+import { i18n } from '../../util/i18n';
+import { formatDay } from '../../util/time/format';
+
+/** "Mon, Wed" */
+export const formatDays = (days) =>
+  DAYS.filter((day) => days.includes(day))
+    .map((day) => formatDay(day))
+    .join(i18n.t('editor.comma'));
