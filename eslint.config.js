@@ -21,7 +21,8 @@ const COMPONENT_FOLDERS = [
   'common',
   'ui',
 ];
-const TESTS = ['**/*.test.js', '**/testing/**'];
+const TESTS = ['**/*.test.js', '**/*.hermes.js', '**/testing/**'];
+const TYPED_ARRAYS = Object.keys(globals.builtin).filter((name) => /\d.*Array$/.test(name));
 
 const zone = (target, from) => ({ target: `./${target}`, from: `./${from}` });
 const downwardOnly = (parent, folders) =>
@@ -70,6 +71,20 @@ export default defineConfig([
     ignores: TESTS,
     rules: {
       'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo', 'expo-*'] }],
+    },
+  },
+  {
+    files: ['app/**', 'core/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...TYPED_ARRAYS.map((object) => ({
+          object,
+          property: 'from',
+          message:
+            'On Hermes it is empty for a Set, a Map or an iterator. Use the constructor on an array.',
+        })),
+      ],
     },
   },
   { files: ['app/**'], languageOptions: { globals: globals.jest } },

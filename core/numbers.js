@@ -1,7 +1,7 @@
 export const sum = (values) => values.reduce((total, value) => total + value, 0);
 export const mean = (values) => (values.length ? sum(values) / values.length : 0);
 export const quantile = (values, share) =>
-  Float64Array.from(values).sort()[Math.min(values.length - 1, Math.floor(values.length * share))];
+  new Float64Array(values).sort()[Math.min(values.length - 1, Math.floor(values.length * share))];
 export const median = (values) => quantile(values, 0.5);
 
 /** The first item with the highest score, or `undefined` when there is none. */

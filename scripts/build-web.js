@@ -6,7 +6,7 @@ import { runExpo } from './expo.js';
 import { DEPENDENCY_FILES, ROOT, whenStale } from './freshness.js';
 
 const OUTPUT = 'dist/web';
-const NOT_SOURCE = /^app.(android|ios|\.expo)|node_modules|testing|\.test\.js$/;
+const NOT_SOURCE = /^app.(android|ios|\.expo)|node_modules|testing|\.(test|hermes)\.js$/;
 
 async function filesUnder(folder) {
   const entries = await readdir(join(ROOT, folder), { recursive: true, withFileTypes: true });

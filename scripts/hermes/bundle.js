@@ -84,7 +84,9 @@ const forHermes = {
         : DOUBLES.map((folder) => join(ROOT, folder, `${path}.js`)).find(existsSync);
       if (double && double !== importer) return { path: double };
       if (
-        /^(node:|hermes:|(@expo\/ui|expo-|react-native-(?!uuid)|lucide-)(?!.*\/build\/))/.test(path)
+        /^(node:|hermes:|(@expo\/ui|expo$|expo-|react-native-(?!uuid)|lucide-)(?!.*\/build\/))/.test(
+          path,
+        )
       ) {
         return { path, namespace: 'made' };
       }
@@ -117,7 +119,7 @@ export async function bundle(entries, { outdir, platform }) {
       __DEV__: 'false',
       global: 'globalThis',
       'process.env.NODE_ENV': '"production"',
-      'process.env.EXPO_OS': `"${platform}"`,
+      'process.env.PHONE_OS': `"${platform}"`,
     },
     logLevel: 'error',
     plugins: [forHermes],
