@@ -1,16 +1,24 @@
-import { minuteOfDate } from '@weekly-timetable/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 import DatePicker from 'react-native-date-picker';
 import { useTheme } from '../../context/theme';
-import { formatTime, onPlainWeek } from '../../util/time/format';
+import { uses24HourClock } from '../../util/time/clockHabit';
+import { formatTime } from '../../util/time/format';
 import Tappable from './Tappable';
 import Text from './Text';
 import { useInputStyle } from './useInputStyle';
 
+// The picker works in UTC. In the device's zone, it and Hermes can disagree about a date's offset.
+const toPickerDate = (minute) => new Date(Date.UTC(2024, 0, 1, 0, minute));
+const fromPickerDate = (date) => date.getUTCHours() * 60 + date.getUTCMinutes();
+
+// On iOS a locale also decides between 12 and 24 hours, unless it names the choice.
+const pickerLocale = (language) =>
+  Platform.OS === 'ios' ? `${language}-u-hc-${uses24HourClock() ? 'h23' : 'h12'}` : language;
+
 export default function TimeInput({ label, error, value, onChange }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { isDark } = useTheme();
   const box = useInputStyle(error);
   const [isOpen, setOpen] = useState(false);
@@ -22,7 +30,7 @@ export default function TimeInput({ label, error, value, onChange }) {
   };
   const confirm = (date) => {
     setOpen(false);
-    onChange(minuteOfDate(date));
+    onChange(fromPickerDate(date));
   };
 
   return (
@@ -37,7 +45,9 @@ export default function TimeInput({ label, error, value, onChange }) {
           open
           mode="time"
           is24hourSource="device"
-          date={onPlainWeek(1, value ?? 0)}
+          locale={pickerLocale(i18n.language)}
+          timeZoneOffsetInMinutes={0}
+          date={toPickerDate(value ?? 0)}
           title={label}
           theme={isDark ? 'dark' : 'light'}
           confirmText={t('actions.done')}
