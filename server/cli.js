@@ -22,6 +22,10 @@ const LISTEN_PROBLEMS = {
   ENOTFOUND: 'HOST is not a name that this machine knows.',
 };
 
+// From version 12, npm builds SQLite only for a project that has approved its install script.
+const SQLITE_NOT_BUILT = `SQLite has not been built. In the folder where you installed this, run:
+  npm approve-scripts better-sqlite3 && npm rebuild better-sqlite3`;
+
 async function serve(settings) {
   // Loaded here so that --help and a bad setting answer at once.
   const { createServer, listen } = await import('./createServer.js');
@@ -44,6 +48,7 @@ try {
   } else await serve(readSettings(process.env));
 } catch (error) {
   const advice = LISTEN_PROBLEMS[error.code];
-  console.error(`weekly-timetable: ${error.message}${advice ? `\n${advice}` : ''}`);
+  const problem = /bindings file/.test(error.message) ? SQLITE_NOT_BUILT : error.message;
+  console.error(`weekly-timetable: ${problem}${advice ? `\n${advice}` : ''}`);
   process.exit(1);
 }
