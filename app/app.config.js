@@ -6,7 +6,9 @@ const { widgetPlugins } = require('./config/widgets');
 const APP_ID = 'app.weeklytimetable.planner';
 const BRAND_COLOR = '#BA1A20';
 
-const server = serverConfig(process.env.EXPO_PUBLIC_SERVER_URL);
+const address = process.env.EXPO_PUBLIC_SERVER_URL;
+// The web build has no address. A native project without one is refused in withNativeEdits.
+const server = address === undefined ? {} : serverConfig(address);
 const cameraPermission = TEXTS.en.ios.NSCameraUsageDescription;
 const photosPermission = TEXTS.en.ios.NSPhotoLibraryUsageDescription;
 
@@ -22,9 +24,14 @@ module.exports = {
     bundleIdentifier: APP_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
+    infoPlist: {
+      // The share sheet's Save Image needs it.
+      NSPhotoLibraryAddUsageDescription: TEXTS.en.ios.NSPhotoLibraryAddUsageDescription,
+      ...server.infoPlist,
+    },
     // Without it, Focus modes hide reminders.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    ...server.ios,
+    associatedDomains: server.associatedDomains,
   },
   android: {
     package: APP_ID,
@@ -33,7 +40,7 @@ module.exports = {
     allowBackup: true,
     permissions: PERMISSIONS,
     blockedPermissions: BLOCKED_PERMISSIONS,
-    ...server.android,
+    intentFilters: server.intentFilters,
   },
   web: { favicon: './assets/favicon.png', output: 'single' },
   plugins: [
@@ -48,7 +55,14 @@ module.exports = {
         dark: { image: './assets/splash-icon.png', backgroundColor: '#121212' },
       },
     ],
-    ['expo-build-properties', { android: { usesCleartextTraffic: server.usesCleartextTraffic } }],
+    [
+      'expo-build-properties',
+      {
+        android: { usesCleartextTraffic: server.usesCleartextTraffic },
+        // An app built with Xcode 27 dies at launch without it.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     ['expo-localization', { supportedLocales: LANGUAGES }],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     'expo-background-task',

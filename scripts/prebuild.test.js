@@ -78,7 +78,7 @@ test('iOS marks the widgets’ preferences as not for backups, before any JavaSc
   assert.equal(release.info.ExpoWidgetsAppGroupIdentifier, GROUP);
   assert.match(
     release.read(`${IOS}/AppDelegate.swift`),
-    /didFinishLaunching.*ExpoWidgetsAppGroupIdentifier.*isExcludedFromBackup = true.*startReactNative/s,
+    /didFinishLaunching.*ExpoWidgetsAppGroupIdentifier.*isExcludedFromBackup = true.*ReactNativeFactory\(/s,
   );
 });
 
@@ -133,7 +133,11 @@ test('iOS has no push entitlement, and explains the camera and photos in three l
     'com.apple.security.application-groups': [GROUP],
   });
   const texts = Object.keys(release.info).filter((key) => key.endsWith('UsageDescription'));
-  assert.deepEqual(texts, ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  assert.deepEqual(texts.sort(), [
+    'NSCameraUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
   for (const [language, script] of Object.entries({ en: 'Latin', ko: 'Hangul', ja: 'Hiragana' })) {
     const strings = release.read(`${IOS}/Supporting/${language}.lproj/InfoPlist.strings`);
     for (const key of texts) assert.match(strings, RegExp(`${key} = ".*\\p{sc=${script}}`, 'u'));
@@ -194,6 +198,31 @@ test('a development address allows cleartext, and claims no web links', () => {
   assert.equal(entitlements['com.apple.developer.associated-domains'], undefined);
   assert.equal(application.$['android:usesCleartextTraffic'], 'true');
   assert.deepEqual(Object.keys(info.NSAppTransportSecurity.NSExceptionDomains), ['192.168.0.7']);
+});
+
+test('iOS starts in a scene, as Xcode 27 demands', () => {
+  const { UISceneConfigurations: scenes } = release.info.UIApplicationSceneManifest;
+  const [scene] = scenes.UIWindowSceneSessionRoleApplication;
+  assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+  assert.match(release.read(`${IOS}/AppDelegate.swift`), /ExpoReactNativeFactoryProvider/);
+});
+
+test('a restored Android activity drops its old link before any library reads it', () => {
+  assert.match(
+    release.read(`${MAIN}/java/app/weeklytimetable/planner/MainActivity.kt`),
+    /LAUNCHED_FROM_HISTORY.*savedInstanceState != null.*intent\.data = null.*super\.onCreate/s,
+  );
+});
+
+test('Android never darkens the app by itself', () => {
+  const theme = /<style name="AppTheme".*?<\/style>/s.exec(
+    release.read(`${MAIN}/res/values/styles.xml`),
+  );
+  assert.match(theme[0], /"android:forceDarkAllowed">false</);
+});
+
+test('a native project is not written without the server’s address', async () => {
+  await assert.rejects(prebuild(undefined), /EXPO_PUBLIC_SERVER_URL must be/);
 });
 
 test('an address that the app could not use stops the build', () => {

@@ -4,19 +4,19 @@ function readAddress(address) {
   const url = /^https?:\/\//.test(address) && URL.canParse(address) && new URL(address);
   if (url && url.pathname === '/' && !url.search && !url.hash) return url;
   throw new Error(
-    `EXPO_PUBLIC_SERVER_URL must be an address such as https://timetable.example, with no path: "${address}"`,
+    `EXPO_PUBLIC_SERVER_URL must be your server's address, such as https://timetable.example, with no path: "${address}"`,
   );
 }
 
 /** An https address opens the app by its links. Any other is for development, over cleartext. */
-exports.serverConfig = (address = 'http://localhost:3000') => {
+exports.serverConfig = (address = '') => {
   const { protocol, host, hostname } = readAddress(address);
   if (protocol === 'http:') {
     const NSAppTransportSecurity = {
       NSAllowsLocalNetworking: true,
       NSExceptionDomains: { [hostname]: { NSExceptionAllowsInsecureHTTPLoads: true } },
     };
-    return { usesCleartextTraffic: true, ios: { infoPlist: { NSAppTransportSecurity } } };
+    return { usesCleartextTraffic: true, infoPlist: { NSAppTransportSecurity } };
   }
   const appLinks = {
     action: 'VIEW',
@@ -26,7 +26,7 @@ exports.serverConfig = (address = 'http://localhost:3000') => {
   };
   return {
     usesCleartextTraffic: false,
-    ios: { associatedDomains: [`applinks:${host}`] },
-    android: { intentFilters: [appLinks] },
+    associatedDomains: [`applinks:${host}`],
+    intentFilters: [appLinks],
   };
 };

@@ -9,7 +9,7 @@ const widgetResource = (name, part) => `widget_${name.toLowerCase()}_${part}`;
 
 function textsIn(language) {
   const { appName } = read(language, 'common');
-  const { camera, photos } = read(language, 'native');
+  const { camera, photos, savePhoto } = read(language, 'native');
   const widgets = read(language, 'widgets');
   const widgetStrings = Object.entries(NAMES).flatMap(([size, name]) => [
     [widgetResource(name, 'label'), widgets[size].name],
@@ -20,6 +20,7 @@ function textsIn(language) {
       CFBundleDisplayName: appName,
       NSCameraUsageDescription: camera,
       NSPhotoLibraryUsageDescription: photos,
+      NSPhotoLibraryAddUsageDescription: savePhoto,
     },
     android: { app_name: appName, ...Object.fromEntries(widgetStrings) },
   };

@@ -3,15 +3,19 @@ const { cpSync } = require('node:fs');
 const { join } = require('node:path');
 const {
   AndroidConfig,
+  CodeGenerator,
   withAndroidManifest,
+  withAndroidStyles,
   withDangerousMod,
   withEntitlementsPlist,
   withGradleProperties,
   withInfoPlist,
+  withMainActivity,
   withPlugins,
   withStringsXml,
 } = require('expo/config-plugins');
 const { OLD_PERMISSIONS } = require('./permissions');
+const { serverConfig } = require('./server');
 const { TEXTS } = require('./texts');
 
 // The default is 6 MB in all, and one imported file may be 5 MB.
@@ -22,6 +26,12 @@ const editing = (withFile, edit) => (config) =>
     edit(mod.modResults);
     return mod;
   });
+
+// These run only when a native project is written, and throw if there is no address.
+const checkAddress = () => serverConfig(process.env.EXPO_PUBLIC_SERVER_URL);
+const withAddressChecks = [withAndroidManifest, withInfoPlist].map((withFile) =>
+  editing(withFile, checkAddress),
+);
 
 const withOldPermissions = editing(withAndroidManifest, ({ manifest }) => {
   manifest['uses-permission'] = [
@@ -70,6 +80,35 @@ const withLargerStorage = editing(withGradleProperties, (properties) =>
   ),
 );
 
+// The app has a dark theme of its own, and Android's would turn a QR code white on black.
+const withoutForcedDark = editing(withAndroidStyles, (styles) =>
+  AndroidConfig.Styles.assignStylesValue(styles, {
+    add: true,
+    parent: AndroidConfig.Styles.getAppThemeGroup(),
+    name: 'android:forceDarkAllowed',
+    value: 'false',
+  }),
+);
+
+// Android restores an activity with the intent that first started it, so the link or reminder in
+// it would open again. What the user has just tapped arrives afterwards, as a new intent.
+const FORGET_OLD_INTENT = `    val isFromRecents = (intent.flags and android.content.Intent.FLAG_ACTIVITY_LAUNCHED_FROM_HISTORY) != 0
+    if (savedInstanceState != null || isFromRecents) {
+      intent.data = null
+      intent.replaceExtras(Bundle())
+    }`;
+
+const withoutOldIntent = editing(withMainActivity, (activity) => {
+  activity.contents = CodeGenerator.mergeContents({
+    src: activity.contents,
+    newSrc: FORGET_OLD_INTENT,
+    tag: 'forget-old-intent',
+    anchor: /super\.onCreate\(/,
+    offset: 0,
+    comment: '//',
+  }).contents;
+});
+
 // expo-notifications and expo-widgets both add it, but every reminder is local.
 const withoutPush = editing(withEntitlementsPlist, (entitlements) => {
   delete entitlements['aps-environment'];
@@ -84,11 +123,14 @@ const withoutUnusedModes = editing(withInfoPlist, (info) => {
 
 module.exports = (config) =>
   withPlugins(config, [
+    ...withAddressChecks,
     withOldPermissions,
     withBackupRules,
     withResources,
     withDefaultStrings,
     withLargerStorage,
+    withoutForcedDark,
+    withoutOldIntent,
     withoutPush,
     withoutUnusedModes,
   ]);

@@ -6,5 +6,6 @@ export const serverSettings = {
   url,
   /** Where a friend without the app can open a link, if anywhere. */
   publicUrl: isPublic ? url : null,
-  testPurchases: (process.env.EXPO_PUBLIC_TEST_PURCHASES ?? (isPublic ? 'off' : 'on')) === 'on',
+  testPurchases:
+    (process.env.EXPO_PUBLIC_TEST_PURCHASES ?? (__DEV__ && !isPublic ? 'on' : 'off')) === 'on',
 };
