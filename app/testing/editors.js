@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { commitEdit } from '../store/timetables';
-import { onPlainWeek } from '../util/time/format';
 import { press } from './renderApp';
 
 export const maths = (day, startMin = 480) => ({
@@ -18,7 +17,11 @@ export const type = (label, text) => fireEvent.changeText(screen.getByLabelText(
 
 export async function pickTime(label, minute) {
   await press(label);
-  act(() => screen.UNSAFE_getByType('DatePicker').props.onConfirm(onPlainWeek(1, minute)));
+  act(() =>
+    screen
+      .UNSAFE_getByType('DatePicker')
+      .props.onConfirm(new Date(Date.UTC(2024, 0, 1, 0, minute))),
+  );
 }
 
 /** A change to the first timetable that does not come from the open editor. */

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
-import { memo, useEffect } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,7 +15,7 @@ import Text from '../ui/Text';
 
 const SHOWN_MS = { plain: 4000, undo: 10_000 };
 
-function Toast() {
+export default function Toast() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
@@ -66,8 +66,6 @@ function Toast() {
     </View>
   );
 }
-
-export default memo(Toast);
 
 const styles = StyleSheet.create({
   place: {
