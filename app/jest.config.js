@@ -6,6 +6,7 @@ const PUBLISHED_AS_MODULES = [
   '@react-navigation',
   'standard-navigation',
   'lucide-react-native',
+  '@shopify/flash-list',
   'immer',
   'react-redux',
   '@reduxjs',

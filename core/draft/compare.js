@@ -1,9 +1,6 @@
 import { groupBy } from '../collections.js';
-import { subjectKey } from '../text.js';
+import { lessonKey, subjectKey } from '../text.js';
 import { eventsOverlap } from '../timetable/overlap.js';
-
-export const slotKey = ({ title, day, startMin, endMin }) =>
-  `${day} ${startMin} ${endMin} ${subjectKey(title)}`;
 
 // A shorter start, such as "PE" or "Art", begins too many other words.
 const SHORTEST_STEM = 4;
@@ -25,10 +22,10 @@ const titleKey = ({ title }) => subjectKey(title);
 
 // Closest first, so that a moved lesson never takes the event of one that stayed.
 const LIKENESSES = [
-  { kind: 'same', keyOf: (lesson) => `${slotKey(lesson)}\n${subjectKey(lesson.location)}` },
+  { kind: 'same', keyOf: (lesson) => `${lessonKey(lesson)}\n${subjectKey(lesson.location)}` },
   // A source that names no room does not say that the room has changed.
-  { kind: 'same', keyOf: slotKey, fits: (row) => !row.location },
-  { kind: 'similar', keyOf: slotKey },
+  { kind: 'same', keyOf: lessonKey, fits: (row) => !row.location },
+  { kind: 'similar', keyOf: lessonKey },
   {
     kind: 'similar',
     keyOf: ({ day }) => day,

@@ -19,8 +19,8 @@ export function othersOfSubject(draft, row) {
 
 export function othersOfPeriod(draft, row) {
   if (row.startMin === null && row.period === null) return [];
-  const slotOf = ({ period, startMin, endMin }) => `${row.period && period} ${startMin} ${endMin}`;
-  return othersInTimetable(draft, row).filter((other) => slotOf(other) === slotOf(row));
+  const timesOf = ({ period, startMin, endMin }) => `${row.period && period} ${startMin} ${endMin}`;
+  return othersInTimetable(draft, row).filter((other) => timesOf(other) === timesOf(row));
 }
 
 function changeRows(draft, ids, changesOf) {
@@ -93,7 +93,7 @@ function addRow(draft, { timetable, fields }) {
   return appendRows(draft, [{ ...fields, timetable, color: colorOf(fields.title ?? '') }]);
 }
 
-const EDITS = {
+const CORRECTIONS = {
   setFields,
   settle,
   correct,
@@ -125,5 +125,6 @@ const EDITS = {
   }),
 };
 
-/** An edit is plain data: its `type` names one of the functions above, the rest is its input. */
-export const correctDraft = (draft, edit) => keepingRepeats(draft, EDITS[edit.type](draft, edit));
+/** A correction is plain data: its `type` names one of the functions above, the rest is its input. */
+export const correctDraft = (draft, correction) =>
+  keepingRepeats(draft, CORRECTIONS[correction.type](draft, correction));

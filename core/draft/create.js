@@ -12,11 +12,29 @@ import { asEndMinute } from '../timetable/week.js';
 import { asItRang, deviceWideSettings } from './backup.js';
 import { isBreakTitle } from './breaks.js';
 
-/*
- * A draft is what a file, a QR code or a photo offers, before anything is saved:
- *   { source, link, target, timetables: [{ name, hours …, included }], rows, rowsMade }
- * A row is an event whose day and times may still be null. `target`, `included`, `checked` and
- * `replace` are null until the person chooses, so that their defaults follow what is on the device.
+/**
+ * @typedef {object} Draft What a file, a QR code or a photo offers, before anything is saved. A
+ *   choice is null until the user makes it, so that its default follows what is on the device.
+ * @property {'file' | 'qr' | 'photo'} source
+ * @property {string | null} link A code's link.
+ * @property {string | null} target `new`, `active`, or the id of the timetable to add to.
+ * @property {object[]} timetables Each one's own fields, with the choice `included`.
+ * @property {DraftRow[]} rows
+ * @property {number} rowsMade Counts up, for row ids.
+ * @property {object} [backupSettings] A backup's device-wide reminder settings.
+ * @property {boolean} [restoresSettings]
+ */
+
+/**
+ * @typedef {object} DraftRow An event's fields, of which the day and times may be null, and these.
+ * @property {string} id
+ * @property {number} timetable An index into the draft's `timetables`.
+ * @property {boolean | null} checked
+ * @property {string | null} replace The id of the event that the user chose to replace with it.
+ * @property {number[] | null} period The first and last, where a photo names them.
+ * @property {boolean} timedByBells Its times follow the bell times.
+ * @property {object | null} reading From a photo: `{ photoId, raw, box, textBox, error, doubts }`.
+ * @property {string[]} settled The doubts that the user has answered.
  */
 
 const BLANK_ROW = {

@@ -15,7 +15,7 @@ export function likelyLengths(rows) {
 }
 
 /** Times for a row added in the hour from `minute`: those of a period, if any, and best one free on `day`. */
-export function slotAt(rows, day, minute) {
+export function usualTimesAt(rows, day, minute) {
   const placed = rows.filter(isPlaced);
   const takenBy = overlapFinder(placed);
   const nearby = placed.filter((row) => row.startMin >= minute - 15 && row.startMin < minute + 60);
@@ -27,7 +27,7 @@ export function slotAt(rows, day, minute) {
 }
 
 /** Where "Add row" starts: right after the last row added by hand, as missed lessons come in runs. */
-export function nextSlot(rows) {
+export function nextPlace(rows) {
   const last = rows.findLast((row) => !row.reading && row.series === undefined && isPlaced(row));
   const fits = last && last.endMin < MINUTES_PER_DAY;
   return fits ? { day: last.day, startMin: last.endMin } : { day: 1, startMin: 540 };

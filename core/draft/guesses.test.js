@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { edited, photoDraft, read } from '../testing/drafts.js';
-import { likelyLengths, nextSlot, slotAt } from './guesses.js';
+import { corrected, photoDraft, read } from '../testing/drafts.js';
+import { likelyLengths, nextPlace, usualTimesAt } from './guesses.js';
 
 const startingAt = (...starts) => photoDraft(starts.map((start) => read('A', 1, start, null))).rows;
 
@@ -13,8 +13,8 @@ test('offered lengths follow the step between starts, and not the gap for lunch'
 
 test("an added row takes its period's times, or else the hour", () => {
   const { rows } = photoDraft([read('A', 1, '09:55', '10:40')]);
-  assert.deepEqual(slotAt(rows, 2, 600), { startMin: 595, endMin: 640 });
-  assert.deepEqual(slotAt(rows, 2, 1380), { startMin: 1380, endMin: 1440 });
+  assert.deepEqual(usualTimesAt(rows, 2, 600), { startMin: 595, endMin: 640 });
+  assert.deepEqual(usualTimesAt(rows, 2, 1380), { startMin: 1380, endMin: 1440 });
 });
 
 test('of two periods in one hour, an added row takes the one that is free on its day', () => {
@@ -23,13 +23,13 @@ test('of two periods in one hour, an added row takes the one that is free on its
     read('B', 1, '09:35', '10:20'),
     read('C', 2, '08:45', '09:30'),
   ]);
-  assert.deepEqual(slotAt(rows, 2, 540), { startMin: 575, endMin: 620 });
+  assert.deepEqual(usualTimesAt(rows, 2, 540), { startMin: 575, endMin: 620 });
 });
 
 test('Add row starts on Monday morning, and then after the last row added', () => {
   const draft = photoDraft([read('A', 3, '10:00', '11:00')]);
-  assert.deepEqual(nextSlot(draft.rows), { day: 1, startMin: 540 });
+  assert.deepEqual(nextPlace(draft.rows), { day: 1, startMin: 540 });
   const fields = { title: 'B', day: 6, startMin: 525, endMin: 570 };
-  const { rows } = edited(draft, { type: 'addRow', timetable: 0, fields });
-  assert.deepEqual(nextSlot(rows), { day: 6, startMin: 570 });
+  const { rows } = corrected(draft, { type: 'addRow', timetable: 0, fields });
+  assert.deepEqual(nextPlace(rows), { day: 6, startMin: 570 });
 });

@@ -3,9 +3,9 @@ import { correctDraft } from './corrections.js';
 // Drafts share their unchanged rows, so a long history is cheap and needs no limit.
 export const startHistory = (draft) => ({ past: [], draft, future: [] });
 
-export const addCorrection = ({ past, draft }, edit) => ({
+export const addCorrection = ({ past, draft }, correction) => ({
   past: [...past, draft],
-  draft: correctDraft(draft, edit),
+  draft: correctDraft(draft, correction),
   future: [],
 });
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import {
   NEW_INSTALL,
   deviceWith,
-  edited,
+  corrected,
   entriesOf,
   sampleTimetable,
   saving,
@@ -32,7 +32,7 @@ test('a new install fills its empty timetable, under new ids and with series kep
   assert.ok(change.add.every(({ id, seriesId }) => /^id-/.test(id) && /^id-/.test(seriesId)));
 });
 
-const intoActive = (draft) => edited(draft, { type: 'setTarget', target: 'active' });
+const intoActive = (draft) => corrected(draft, { type: 'setTarget', target: 'active' });
 const against = (events, row) =>
   entriesOf(
     intoActive(draftOf({ name: 'New', events: [row] })),
@@ -46,7 +46,7 @@ test('the same events again are already there and unchecked, and say so when che
   assert.ok(preview.entries.every(({ kind, checked }) => kind === 'same' && !checked));
 
   const ids = preview.subjects[0].entries.map(({ row }) => row.id);
-  const ticked = previewDraft(edited(draft, { type: 'check', ids, checked: true }), device);
+  const ticked = previewDraft(corrected(draft, { type: 'check', ids, checked: true }), device);
   assert.deepEqual([ticked.counts.ready, ticked.counts.check], [0, ids.length]);
   assert.deepEqual(ticked.subjects[0].entries[0].doubts, ['double']);
 });
@@ -66,7 +66,7 @@ test("a classmate's week becomes a separate copy, however alike, and one's own s
 test('any timetable can be the target, and one that has gone leaves the usual target', () => {
   const device = deviceWith(school, { name: 'Club' });
   const { id } = device.timetables[1];
-  const draft = edited(draftOf(school), { type: 'setTarget', target: id });
+  const draft = corrected(draftOf(school), { type: 'setTarget', target: id });
   const { edit, unseen } = saving(draft, device);
   assert.deepEqual([edit.changes[id].add.length, edit.changes[id].fields], [35, undefined]);
   assert.deepEqual(unseen, { id, name: 'Club' });
@@ -107,7 +107,7 @@ test('Replace moves only the event that it was switched on for, with no clash in
   const replacing = entriesOf(offered, device)
     .slice(0, 3)
     .map(({ row, event }) => ({ type: 'replace', ids: [row.id], eventId: event.id }));
-  const draft = edited(offered, ...replacing);
+  const draft = corrected(offered, ...replacing);
   assert.deepEqual(previewDraft(draft, device).counts, {
     ready: 3,
     check: 0,
@@ -139,7 +139,7 @@ test('a backup leaves out deleted timetables, and starts with as many as fit', (
   const plan = saving(draft, NEW_INSTALL);
   assert.deepEqual([plan.change.fields.name, ...plan.create.map(({ name }) => name)], ['A', 'B']);
 
-  const all = edited(draft, { type: 'setTimetable', index: 2, fields: { included: true } });
+  const all = corrected(draft, { type: 'setTimetable', index: 2, fields: { included: true } });
   assert.equal(previewDraft(all, NEW_INSTALL).needsPurchase, true);
   assert.equal(
     previewDraft(draft, { ...NEW_INSTALL, timetablesLeft: Infinity }).included.length,

@@ -3,7 +3,7 @@ export { isBreakTitle } from './breaks.js';
 export { appendPhotoRows, createDraft } from './create.js';
 export { findDoubles } from './doubles.js';
 export { othersOfPeriod, othersOfSubject } from './corrections.js';
-export { likelyLengths, nextSlot, slotAt } from './guesses.js';
+export { likelyLengths, nextPlace, usualTimesAt } from './guesses.js';
 export { addCorrection, redoCorrection, startHistory, undoCorrection } from './history.js';
 export { HALF_DAY, canShiftTimes } from './moves.js';
 export { isSharedQuestion } from './problems.js';

@@ -8,8 +8,24 @@ import { chooseDestination } from './destination.js';
 import { overlapFinder } from '../timetable/overlap.js';
 import { isPlaced, isSharedQuestion, rowDoubts, rowErrors } from './problems.js';
 import { findRepeats } from './repeats.js';
-import { reuse } from './reuse.js';
 import { likelySpellings } from '../spelling/suggestions.js';
+
+/**
+ * @typedef {object} Entry A draft's row, as the preview judges it.
+ * @property {object} row
+ * @property {'ready' | 'check' | 'fix' | 'waiting' | 'skipped'} state
+ * @property {boolean} checked
+ * @property {boolean} placed Its day and times are valid.
+ * @property {string[]} errors What blocks Save, such as `title.required`.
+ * @property {string[]} doubts What the user is asked about before Save.
+ * @property {'same' | 'similar' | 'elsewhere' | 'repeat' | null} kind How it resembles `event`;
+ *   a `repeat` is also in an earlier photo.
+ * @property {object} [event] The target's event that it resembles.
+ * @property {boolean} replaces Save moves that event, and adds none.
+ * @property {object} [clash] An event of the target at the same time.
+ * @property {object} [overlap] Another row of a photo at the same time.
+ * @property {string} [spelling] The likelier spelling of its title.
+ */
 
 const byPlace = (a, b) => byWeekOrder(a, b) || (a.period?.[0] ?? 0) - (b.period?.[0] ?? 0);
 
@@ -43,7 +59,6 @@ function rankOf(entries) {
 
 const PROBABLY_THERE = ['same', 'similar', 'repeat'];
 
-/** Each row's tick, and its `kind`: how it resembles an existing event, or `repeat` for a row. */
 function decideRows(rows, existing) {
   // A repeat would pass for some other lesson of its subject.
   const repeats = findRepeats(rows);
@@ -99,11 +114,11 @@ export function previewDraft(draft, device) {
       const overlap = placed ? overlapOf(row) : undefined;
       const doubts = rowDoubts(row, { isPhoto, spelling, overlap, clash, isDouble });
       const state = stateOf({ ...entry, doubts });
-      return reuse(row, { ...entry, placed, clash, overlap, spelling, doubts, state });
+      return { ...entry, placed, clash, overlap, spelling, doubts, state };
     });
     const asks = entries.some(({ checked, doubts }) => checked && doubts.includes('spelling'));
     const rank = rankOf(entries);
-    return reuse(entries[0], { ...subject, entries, rank, spelling: asks ? spelling : undefined });
+    return { ...subject, entries, rank, spelling: asks ? spelling : undefined };
   });
   subjects.sort((a, b) => a.rank - b.rank);
 

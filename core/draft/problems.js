@@ -11,7 +11,7 @@ function findErrors(row) {
   return errors;
 }
 
-// Rows never change, and an edit keeps the rest, so only the edited ones are checked again.
+// A correction makes new objects only of the rows that it changes, so only those are checked again.
 const errorsByRow = new WeakMap();
 
 /** Why a row cannot be saved, as codes such as `title.required`. */

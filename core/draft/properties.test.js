@@ -31,26 +31,27 @@ const readRows = fc.array(
 );
 const fields = fc.record({ title, day, startMin: minute, endMin: minute }, { requiredKeys: [] });
 const flag = fc.boolean();
-const edit = (type, input) => fc.record({ type: fc.constant(type), seed: fc.nat(), ...input });
-const anyEdit = fc.oneof(
-  edit('check', { checked: flag }),
-  edit('replace', { eventId: fc.option(fc.nat(12).map((number) => `own-${number}`)) }),
-  edit('setFields', { fields }),
-  edit('correct', { fields, wholeSubject: flag, wholePeriod: flag }),
-  edit('settle', { doubts: fc.constant(['title', 'night']) }),
-  edit('confirm', { title, seen: fc.constant({ 'row-0': ['title'] }) }),
-  edit('addRow', { fields, timetable: fc.constant(0) }),
-  edit('addPhoto', { rows: readRows, photoId: fc.constant('photo-2') }),
-  edit('shiftDays', { days: fc.constantFrom(-1, 1) }),
-  edit('shiftTimes', { minutes: fc.constantFrom(-720, 720) }),
-  edit('toAfternoon'),
-  edit('joinDoubles'),
-  edit('setBells', { bells: fc.constantFrom(...Object.values(BELL_PATTERNS)) }),
-  edit('setLength', { minutes: fc.integer({ min: 1, max: 240 }) }),
-  edit('setTarget', { target: fc.constantFrom('new', 'active') }),
+const correction = (type, input) =>
+  fc.record({ type: fc.constant(type), seed: fc.nat(), ...input });
+const anyCorrection = fc.oneof(
+  correction('check', { checked: flag }),
+  correction('replace', { eventId: fc.option(fc.nat(12).map((number) => `own-${number}`)) }),
+  correction('setFields', { fields }),
+  correction('correct', { fields, wholeSubject: flag, wholePeriod: flag }),
+  correction('settle', { doubts: fc.constant(['title', 'night']) }),
+  correction('confirm', { title, seen: fc.constant({ 'row-0': ['title'] }) }),
+  correction('addRow', { fields, timetable: fc.constant(0) }),
+  correction('addPhoto', { rows: readRows, photoId: fc.constant('photo-2') }),
+  correction('shiftDays', { days: fc.constantFrom(-1, 1) }),
+  correction('shiftTimes', { minutes: fc.constantFrom(-720, 720) }),
+  correction('toAfternoon'),
+  correction('joinDoubles'),
+  correction('setBells', { bells: fc.constantFrom(...Object.values(BELL_PATTERNS)) }),
+  correction('setLength', { minutes: fc.integer({ min: 1, max: 240 }) }),
+  correction('setTarget', { target: fc.constantFrom('new', 'active') }),
 );
 
-/** Points an edit at rows that the draft has at that moment. */
+/** Points a correction at rows that the draft has at that moment. */
 const aimed = ({ seed, ...rest }, { rows }) => ({
   ...rest,
   id: rows[seed % rows.length].id,
@@ -66,18 +67,18 @@ const anyCase = fc.oneof(
   fc.tuple(filledTimetable.map(fileDraft), anyTimetable),
   filledTimetable.map((timetable) => [fileDraft(timetable), timetable]),
 );
-const anyEdits = fc.array(anyEdit, { maxLength: 15 });
-const run = (draft, edits) =>
-  edits.reduce(
+const anyCorrections = fc.array(anyCorrection, { maxLength: 15 });
+const run = (draft, corrections) =>
+  corrections.reduce(
     (history, next) => addCorrection(history, aimed(next, history.draft)),
     startHistory(draft),
   );
 const lessons = (events, keys) => events.map((event) => JSON.stringify(pick(event, keys))).sort();
 
-test('after any edits, Save writes exactly the checked rows, and all are valid', () => {
-  const property = fc.property(anyCase, anyEdits, ([first, own], edits) => {
+test('after any corrections, Save writes exactly the checked rows, and all are valid', () => {
+  const property = fc.property(anyCase, anyCorrections, ([first, own], corrections) => {
     const device = deviceWith(own);
-    let history = run(first, edits);
+    let history = run(first, corrections);
     const broken = previewDraft(history.draft, device).entries.filter(
       (e) => e.checked && e.errors.length,
     );
@@ -106,22 +107,22 @@ test('after any edits, Save writes exactly the checked rows, and all are valid',
 });
 
 test('undoing everything gives back the first draft, and redoing it the last', () => {
-  const property = fc.property(anyCase, anyEdits, ([first], edits) => {
+  const property = fc.property(anyCase, anyCorrections, ([first], corrections) => {
     const untouched = JSON.stringify(first);
-    const last = run(first, edits);
-    const undone = edits.reduce(undoCorrection, last);
+    const last = run(first, corrections);
+    const undone = corrections.reduce(undoCorrection, last);
     assert.equal(JSON.stringify(undone.draft), untouched);
-    assert.deepEqual(edits.reduce(redoCorrection, undone), last);
+    assert.deepEqual(corrections.reduce(redoCorrection, undone), last);
   });
   fc.assert(property, SEEDED);
 });
 
 test('without Replace, no import changes or removes an event that is there', () => {
-  const property = fc.property(anyCase, anyEdits, ([first, own], edits) => {
+  const property = fc.property(anyCase, anyCorrections, ([first, own], corrections) => {
     const device = deviceWith(own);
     const { draft } = run(
       first,
-      edits.filter(({ type }) => type !== 'replace'),
+      corrections.filter(({ type }) => type !== 'replace'),
     );
     if (previewDraft(draft, device).blocker) return;
     const { events } = applyChange(device.active, saving(draft, device).change ?? {}, {});

@@ -1,17 +1,17 @@
 import { groupBy } from '../collections.js';
-import { slotKey } from './compare.js';
+import { lessonKey } from '../text.js';
 
 /** Rows that a second photo shows again. */
 export function findRepeats(rows) {
   const read = rows.filter(({ reading }) => reading);
-  const keyOf = (row) => `${row.startMin ?? row.period} ${slotKey(row)}`;
+  const keyOf = (row) => `${row.startMin ?? row.period} ${lessonKey(row)}`;
   const repeats = [...groupBy(read, keyOf).values()].flatMap((same) =>
     same.filter(({ reading, isRepeat }) => isRepeat || reading.photoId !== same[0].reading.photoId),
   );
   return new Set(repeats);
 }
 
-/** Marks the repeats that an edit left behind, or correcting a lesson would bring back its old copy. */
+/** Marks the repeats that a correction left behind, or correcting a lesson would bring back its old copy. */
 export function keepingRepeats(before, after) {
   const were = findRepeats(before.rows);
   if (!were.size) return after;

@@ -37,7 +37,7 @@ export const photoDraft = (rows) =>
     photoId: 'photo-1',
   });
 
-export const edited = (draft, ...edits) => edits.reduce(correctDraft, draft);
+export const corrected = (draft, ...corrections) => corrections.reduce(correctDraft, draft);
 
 export const entriesOf = (draft, device = NEW_INSTALL) => {
   const byId = new Map(previewDraft(draft, device).entries.map((entry) => [entry.row.id, entry]));

@@ -3,14 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useTheme } from '../../context/theme';
 import Screen from '../ui/Screen';
-import ListIntro from './list/ListIntro';
 import OpenSheet from './sheets/OpenSheet';
 import Panes from './panes/Panes';
 import RowList from './list/RowList';
 import SaveBar from './SaveBar';
 import SelectionBar from './SelectionBar';
 import Summary from './Summary';
-import ToolList from './list/ToolList';
 import { useHeaderActions } from './useHeaderActions';
 import { useDraftView } from './useDraftView';
 import { useTools } from './useTools';
@@ -49,17 +47,7 @@ export default function DraftPreview({ draft, preview }) {
             counts={preview.counts}
             onNextProblem={hasProblem && (() => view.showNextProblem())}
           />
-          <RowList
-            draft={draft}
-            preview={preview}
-            view={view}
-            header={<ListIntro draft={draft} preview={preview} view={view} />}
-            footer={
-              view.selecting ? null : (
-                <ToolList tools={tools} showsReads={draft.source === 'photo'} />
-              )
-            }
-          />
+          <RowList draft={draft} preview={preview} view={view} tools={tools} />
         </View>
       </View>
       {view.sheet ? <OpenSheet draft={draft} preview={preview} view={view} /> : null}

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import FileClock from 'lucide-react-native/icons/file-clock';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectWaitingDraft } from '../../store/draft';
@@ -8,7 +7,7 @@ import WeekPrompt from '../common/WeekPrompt';
 import { useDiscard } from './useDiscard';
 
 /** On Week, the way back to an import that was left unsaved. */
-function ResumeDraftNotice() {
+export default function ResumeDraftNotice() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const discard = useDiscard();
@@ -27,5 +26,3 @@ function ResumeDraftNotice() {
     />
   );
 }
-
-export default memo(ResumeDraftNotice);

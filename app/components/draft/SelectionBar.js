@@ -22,7 +22,7 @@ export default function SelectionBar({ view: { entries, markedIds, toggle, setSe
     [t('draft.select.all'), rows],
     ...DAYS.map((day) => [formatDay(day), rows.filter((row) => row.day === day)]),
   ].filter(([, members]) => members.length);
-  const edit = (type, input) => () => dispatch(draftCorrected({ type, ids, ...input }));
+  const correct = (type, input) => () => dispatch(draftCorrected({ type, ids, ...input }));
   // Only one of the two directions can keep a lesson within its day.
   const minutes =
     selected.length && selected.every((row) => canShiftTimes(row, -HALF_DAY))
@@ -58,11 +58,11 @@ export default function SelectionBar({ view: { entries, markedIds, toggle, setSe
         </ScrollView>
       </View>
       <View style={[styles.row, styles.actions]}>
-        {action('dayEarlier', edit('shiftDays', { days: -1 }))}
-        {action('dayLater', edit('shiftDays', { days: 1 }))}
+        {action('dayEarlier', correct('shiftDays', { days: -1 }))}
+        {action('dayLater', correct('shiftDays', { days: 1 }))}
         {action(
           minutes > 0 ? 'hoursLater' : 'hoursEarlier',
-          edit('shiftTimes', { minutes }),
+          correct('shiftTimes', { minutes }),
           selected.every((row) => canShiftTimes(row, minutes)),
         )}
         {action('room', () => open({ type: 'room', ids }))}

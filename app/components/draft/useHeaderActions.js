@@ -1,28 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useRef } from 'react';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Redo from 'lucide-react-native/icons/redo-2';
+import Undo from 'lucide-react-native/icons/undo-2';
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { useChoose } from '../../context/choices';
-import { selectDraftHistory } from '../../store/draft';
-import HeaderActions from './HeaderActions';
+import { draftRedone, draftUndone, selectDraftHistory } from '../../store/draft';
+import IconButton from '../ui/IconButton';
 
-/** Puts the tools in the header, and undo and redo too from the first edit on. */
+/** Puts the tools in the header, and undo and redo too from the first correction on. */
 export function useHeaderActions(tools) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const choose = useChoose();
   const canUndo = useSelector((state) => selectDraftHistory(state)?.past.length > 0);
   const canRedo = useSelector((state) => selectDraftHistory(state)?.future.length > 0);
 
-  // Setting options redraws the navigator, which is too much to do for each change of the tools.
-  const latest = useRef(tools);
-  useLayoutEffect(() => {
-    latest.current = tools;
-  });
-
   useLayoutEffect(() => {
     async function showTools() {
-      const options = latest.current.map(({ onPress, ...tool }) => ({ ...tool, value: onPress }));
+      const options = tools.map(({ onPress, ...tool }) => ({ ...tool, value: onPress }));
       (await choose({ title: t('draft.tools.title'), options }))?.();
     }
     navigation.setOptions({
@@ -30,7 +29,33 @@ export function useHeaderActions(tools) {
       headerTitleAlign: canUndo || canRedo ? 'left' : 'center',
       // From iOS 26 a swipe anywhere goes back, which a drag on the photo would set off.
       fullScreenGestureEnabled: false,
-      headerRight: () => <HeaderActions canUndo={canUndo} canRedo={canRedo} onMore={showTools} />,
+      headerRight: () => (
+        <View style={styles.actions}>
+          {canUndo || canRedo ? (
+            <>
+              <IconButton
+                icon={Undo}
+                label={t('actions.undo')}
+                disabled={!canUndo}
+                onPress={() => dispatch(draftUndone())}
+                repeats
+              />
+              <IconButton
+                icon={Redo}
+                label={t('draft.redo')}
+                disabled={!canRedo}
+                onPress={() => dispatch(draftRedone())}
+                repeats
+              />
+            </>
+          ) : null}
+          <IconButton icon={Ellipsis} label={t('draft.tools.title')} onPress={showTools} />
+        </View>
+      ),
     });
-  }, [navigation, choose, t, canUndo, canRedo]);
+  }, [navigation, dispatch, choose, t, tools, canUndo, canRedo]);
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row' },
+});

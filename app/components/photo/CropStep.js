@@ -15,14 +15,14 @@ import PhotoFailure from './PhotoFailure';
 import PrivacyLine from './PrivacyLine';
 import ReadsLeft from './ReadsLeft';
 import { SOURCES } from './sources';
-import { UNEDITED } from './usePhotoImport';
+import { WHOLE_UPRIGHT } from './usePhotoImport';
 
 /** Crop and rotate, then wait for the reading. After a failure the picture is still here. */
 export default function CropStep({ flow, onType }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const choose = useChoose();
-  const { picture, edits, busy, setEdits } = flow;
+  const { picture, framing, busy, setFraming } = flow;
   // Coming back here from the limit means that the purchase has lifted it.
   const failure = flow.failure?.code === 'photoLimit' ? null : flow.failure;
   const isReading = busy === 'reading';
@@ -32,7 +32,7 @@ export default function CropStep({ flow, onType }) {
     const from = await choose({ title: t('photo.change'), options });
     if (from) flow.pick(from);
   }
-  const rotate = () => setEdits({ crop: turnCrop(edits.crop), turns: (edits.turns + 1) % 4 });
+  const rotate = () => setFraming({ crop: turnCrop(framing.crop), turns: (framing.turns + 1) % 4 });
   const tool = { kind: 'secondary', compact: true, disabled: busy !== null };
 
   const whileReading = (
@@ -70,9 +70,9 @@ export default function CropStep({ flow, onType }) {
       )}
       <Cropper
         picture={picture}
-        edits={edits}
+        framing={framing}
         locked={busy !== null}
-        onCrop={(crop) => setEdits({ ...edits, crop })}
+        onCrop={(crop) => setFraming({ ...framing, crop })}
       />
       <View style={styles.row}>
         <Button {...tool} icon={RotateCw} label={t('photo.rotate')} onPress={rotate} />
@@ -80,7 +80,7 @@ export default function CropStep({ flow, onType }) {
           {...tool}
           icon={Maximize}
           label={t('photo.reset')}
-          onPress={() => setEdits(UNEDITED)}
+          onPress={() => setFraming(WHOLE_UPRIGHT)}
         />
         <Button {...tool} icon={ImagePlus} label={t('photo.change')} onPress={pickAnother} />
       </View>

@@ -6,7 +6,7 @@ import { TOUCH_SIZE } from '../../context/theme';
 import CropFrame from './CropFrame';
 
 /** The picture, turned and as large as the room allows, under its crop frame. */
-export default function Cropper({ picture, edits: { crop, turns }, locked, onCrop }) {
+export default function Cropper({ picture, framing: { crop, turns }, locked, onCrop }) {
   const { t } = useTranslation();
   const [room, setRoom] = useState(null);
   const turned = turnSize(picture, turns);

@@ -6,13 +6,13 @@ import { pickPicture, readPhoto } from '../../store/photo';
 import { newId } from '../../util/newId';
 import { cutPicture } from '../../util/picture';
 
-export const UNEDITED = { crop: WHOLE_PICTURE, turns: 0 };
+export const WHOLE_UPRIGHT = { crop: WHOLE_PICTURE, turns: 0 };
 
 /** From no picture to rows in the draft. `busy` is null, 'camera', 'library' or 'reading'. */
 export function usePhotoImport({ picture: firstPicture = null, join, onRead }) {
   const dispatch = useDispatch();
   const [picture, setPicture] = useState(firstPicture);
-  const [edits, setEdits] = useState(UNEDITED);
+  const [framing, setFraming] = useState(WHOLE_UPRIGHT);
   const [busy, setBusy] = useState(null);
   const [failure, setFailure] = useState(null);
   const lastUpload = useRef(null);
@@ -33,14 +33,14 @@ export function usePhotoImport({ picture: firstPicture = null, join, onRead }) {
       const picked = await dispatch(pickPicture(from, { join }));
       if (!picked) return;
       setPicture(picked);
-      setEdits(UNEDITED);
+      setFraming(WHOLE_UPRIGHT);
     });
 
   // A retry sends the very same bytes and key, so that a reply lost on its way is counted once.
   async function prepareUpload() {
-    const madeFrom = { picture, turns: edits.turns, ...edits.crop };
+    const madeFrom = { picture, turns: framing.turns, ...framing.crop };
     if (!shallowEqual(madeFrom, lastUpload.current?.madeFrom)) {
-      lastUpload.current = { madeFrom, photo: await cutPicture(picture, edits), key: newId() };
+      lastUpload.current = { madeFrom, photo: await cutPicture(picture, framing), key: newId() };
     }
     return lastUpload.current;
   }
@@ -54,5 +54,5 @@ export function usePhotoImport({ picture: firstPicture = null, join, onRead }) {
       onRead();
     });
 
-  return { picture, edits, busy, failure, setEdits, pick, read, cancel };
+  return { picture, framing, busy, failure, setFraming, pick, read, cancel };
 }

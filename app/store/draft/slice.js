@@ -20,9 +20,9 @@ function withOpen(state, history) {
   return { ...state, history, kept: isKeepable(draft) ? [...others, draft] : others };
 }
 
-function withEdit(state, edit) {
-  const bells = edit.type === 'setBells' ? edit.bells : state.bells;
-  return withOpen({ ...state, bells }, addCorrection(state.history, edit));
+function withCorrection(state, correction) {
+  const bells = correction.type === 'setBells' ? correction.bells : state.bells;
+  return withOpen({ ...state, bells }, addCorrection(state.history, correction));
 }
 
 /** Changes the open draft's sheets, and lets go of those whose draft is no longer kept. */
@@ -61,7 +61,7 @@ export const slice = createSlice({
   initialState: { ...storedSchema.parse({}), history: null, photos: {} },
   reducers: {
     draftOpened: plain((state, draft) => withOpen(state, startHistory(draft))),
-    draftCorrected: plain(withEdit),
+    draftCorrected: plain(withCorrection),
     draftUndone: plain((state) => withOpen(state, undoCorrection(state.history))),
     draftRedone: plain((state) => withOpen(state, redoCorrection(state.history))),
     sheetOpened: plain((state, open) => withSheets(state, () => ({ open }))),

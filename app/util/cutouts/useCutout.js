@@ -1,6 +1,5 @@
 import { planCut } from '@weekly-timetable/core';
 import { useEffect, useState } from 'react';
-import { afterPaint } from '../afterPaint';
 import { cutBitmap, openBitmap } from './bitmaps';
 
 const MAX_PIXELS = 80_000;
@@ -10,8 +9,7 @@ const MAX_PIXELS = 80_000;
 const opened = new WeakMap();
 
 function cutOut(photo, box) {
-  if (!opened.has(photo))
-    opened.set(photo, { bitmap: afterPaint().then(() => openBitmap(photo.uri)), parts: new Map() });
+  if (!opened.has(photo)) opened.set(photo, { bitmap: openBitmap(photo.uri), parts: new Map() });
   const { bitmap, parts } = opened.get(photo);
   if (!parts.has(box)) {
     const [left, top, width, height] = box;

@@ -3,7 +3,7 @@ import { describeProblem } from '../../../util/i18n/describeError';
 import Chip from '../../ui/Chip';
 import SwitchRow from '../../ui/SwitchRow';
 import WhenFields from './WhenFields';
-import TypedField from './TypedField';
+import TextField from '../../ui/TextField';
 
 /** A row's fields, with the offer to fix its subject or period once a change calls for it. */
 export default function RowFields({ entry: { row, doubts, spelling }, form }) {
@@ -18,7 +18,7 @@ export default function RowFields({ entry: { row, doubts, spelling }, form }) {
 
   return (
     <>
-      <TypedField {...textField('title')} />
+      <TextField {...textField('title')} />
       {doubts.includes('spelling') && !('title' in form.fields) ? (
         <Chip
           label={t('draft.sheet.useSpelling', { spelling })}
@@ -46,7 +46,7 @@ export default function RowFields({ entry: { row, doubts, spelling }, form }) {
           onChange={(wholePeriod) => setReach({ wholePeriod })}
         />
       ) : null}
-      <TypedField {...textField('location')} />
+      <TextField {...textField('location')} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { describeProblem } from '../../../util/i18n/describeError';
 import { formatDay, formatTime } from '../../../util/time/format';
 import Chip from '../../ui/Chip';
 import FieldRow from './FieldRow';
-import TypedField from './TypedField';
+import TextField from '../../ui/TextField';
 
 /** Day, start and end, typed in any way that `parseDay` and `parseTime` know. */
 export default function WhenFields({ row, typed, problems, asksDay }) {
@@ -34,9 +34,9 @@ export default function WhenFields({ row, typed, problems, asksDay }) {
   return (
     <>
       <FieldRow>
-        <TypedField {...field('day', formatDay, formatDay(1))} onFocus={touchDay} />
-        <TypedField {...field('startMin', formatTime, '9:30')} />
-        <TypedField {...field('endMin', formatTime, '14:20')} />
+        <TextField {...field('day', formatDay, formatDay(1))} onFocus={touchDay} />
+        <TextField {...field('startMin', formatTime, '9:30')} />
+        <TextField {...field('endMin', formatTime, '14:20')} />
       </FieldRow>
       {asksDay || hasTouchedDay ? (
         <View role="radiogroup" aria-label={t('fields.days')} style={styles.days}>

@@ -46,8 +46,8 @@ export function useTypedFields(form, kinds) {
   }
   const inputFor = (field, value) => ({
     value: texts[field] ?? (value === null ? '' : kinds[field].show(value)),
-    name: field,
-    onType: type,
+    onChangeText: (text) => type(field, text),
+    autoCorrect: false,
     inputMode: kinds[field].inputMode,
     selectTextOnFocus: kinds[field] !== TYPED.text,
   });

@@ -1,6 +1,5 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check-big';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -19,12 +18,12 @@ const FILLS = { check: 'warningTint', fix: 'errorTint' };
 const ASKED_ABOVE = ['needsBells', 'needsLength', 'spelling'];
 
 /** While `selecting`, a tap marks the row for a move, and its tick gives way to a circle. */
-function LessonRow({ entry, isMarked, selecting, isNew, onPress }) {
+export default function LessonRow({ entry, isMarked, selecting, isNew, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useDispatch();
   const { row, checked, kind, event, replaces, state } = entry;
-  const edit = (type, input) => dispatch(draftCorrected({ type, ids: [row.id], ...input }));
+  const correct = (type, input) => dispatch(draftCorrected({ type, ids: [row.id], ...input }));
   const notes = notesOf(entry, { withRaw: state === 'fix', said: ASKED_ABOVE });
   const name = `${titleOf(row)}, ${whenOf(row, 'long')}`;
   const extras = [row.location, isNew && t('draft.note.new')];
@@ -49,7 +48,7 @@ function LessonRow({ entry, isMarked, selecting, isNew, onPress }) {
           <Checkbox
             label={name}
             checked={checked}
-            onChange={(next) => edit('check', { checked: next })}
+            onChange={(next) => correct('check', { checked: next })}
           />
         )}
         <Tappable
@@ -82,15 +81,13 @@ function LessonRow({ entry, isMarked, selecting, isNew, onPress }) {
           label={t('draft.row.replace')}
           aria-label={`${t('draft.row.replace')}: ${name}`}
           value={replaces}
-          onChange={(replace) => edit('replace', { eventId: replace ? event.id : null })}
+          onChange={(replace) => correct('replace', { eventId: replace ? event.id : null })}
           style={styles.replace}
         />
       ) : null}
     </View>
   );
 }
-
-export default memo(LessonRow);
 
 const styles = StyleSheet.create({
   row: {

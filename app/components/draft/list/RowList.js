@@ -1,13 +1,14 @@
+import { FlashList } from '@shopify/flash-list';
 import { groupBy } from '@weekly-timetable/core';
-import { useDeferredValue, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { GAP } from '../../../context/theme';
-import { HEADER_KEY, createItemHeights } from './itemHeights';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GAP, useTheme } from '../../../context/theme';
+import ReadsLeft from '../../photo/ReadsLeft';
+import ListRow from '../../ui/ListRow';
 import LessonRow from './LessonRow';
+import ListIntro from './ListIntro';
 import SubjectHeader from './SubjectHeader';
 import TimetableChoice from './TimetableChoice';
-
-const SETTLING_MS = [150, 500];
 
 function listChoices(draft, included, shown) {
   if (draft.timetables.length < 2) return [];
@@ -26,33 +27,23 @@ function listChoices(draft, included, shown) {
 }
 
 /** A backup's timetables, then the shown one's subjects, each above its rows. */
-export default function RowList({ draft, preview, view, header, footer }) {
+export default function RowList({ draft, preview, view, tools }) {
+  const { colors } = useTheme();
   const { shown, subjects, markedIds, selecting, focusId } = view;
-  const items = useMemo(
-    () => [
-      ...listChoices(draft, preview.included, shown),
-      ...subjects.flatMap((subject) => [
-        { key: subject.key, subject },
-        ...subject.entries.map((entry) => ({ key: entry.row.id, entry })),
-      ]),
-    ],
-    [draft, preview.included, shown, subjects],
-  );
+  const items = [
+    ...listChoices(draft, preview.included, shown),
+    ...subjects.flatMap((subject) => [
+      { key: subject.key, subject },
+      ...subject.entries.map((entry) => ({ key: entry.row.id, entry })),
+    ]),
+  ];
 
-  const isOpening = useDeferredValue(false, true);
   const list = useRef(null);
-  const [{ measure, getItemLayout }] = useState(createItemHeights);
   const reveal = useEffectEvent((id) => {
     const index = items.findIndex(({ key }) => key === id);
     if (index >= 0) list.current.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   });
-  useEffect(() => {
-    if (!focusId) return;
-    reveal(focusId);
-    // The first jump is to a guessed place; these correct it as the rows there are measured.
-    const timers = SETTLING_MS.map((delay) => setTimeout(() => reveal(focusId), delay));
-    return () => timers.forEach(clearTimeout);
-  }, [focusId]);
+  useEffect(() => reveal(focusId), [focusId]);
 
   function contentOf({ choice, subject, entry }) {
     if (choice) return <TimetableChoice choice={choice} onShow={view.show} />;
@@ -69,18 +60,27 @@ export default function RowList({ draft, preview, view, header, footer }) {
     );
   }
 
+  const toolRows = (
+    <View style={[styles.tools, { borderColor: colors.border }]}>
+      {tools.map((tool) => (
+        <ListRow key={tool.label} {...tool} />
+      ))}
+      {draft.source === 'photo' ? <ReadsLeft /> : null}
+    </View>
+  );
+
   return (
-    <FlatList
+    <FlashList
       ref={list}
       testID="preview-rows"
       data={items}
-      renderItem={({ item }) => <View onLayout={measure(item.key)}>{contentOf(item)}</View>}
-      initialNumToRender={7}
-      maxToRenderPerBatch={6}
-      windowSize={9}
-      getItemLayout={getItemLayout}
-      ListHeaderComponent={<View onLayout={measure(HEADER_KEY)}>{header}</View>}
-      ListFooterComponent={isOpening ? null : footer}
+      keyExtractor={({ key }) => key}
+      getItemType={({ choice, subject }) => (choice ? 'choice' : subject ? 'subject' : 'row')}
+      renderItem={({ item }) => contentOf(item)}
+      // A question that appears above the rows has to be seen, not scrolled past.
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={<ListIntro draft={draft} preview={preview} view={view} />}
+      ListFooterComponent={selecting ? null : toolRows}
       contentContainerStyle={styles.content}
     />
   );
@@ -88,4 +88,5 @@ export default function RowList({ draft, preview, view, header, footer }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GAP, paddingBottom: 8 },
+  tools: { marginTop: 12, paddingHorizontal: 10, borderTopWidth: StyleSheet.hairlineWidth },
 });

@@ -13,7 +13,7 @@ export default function SharedQuestions({ entries, onOpen }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const lastBells = useSelector(selectLastBells);
-  const edit = (type, input) => () => dispatch(draftCorrected({ type, ...input }));
+  const correct = (type, input) => () => dispatch(draftCorrected({ type, ...input }));
   const rowsWith = (code) =>
     entries
       .filter(({ checked, errors, doubts }) => checked && [...errors, ...doubts].includes(code))
@@ -29,7 +29,7 @@ export default function SharedQuestions({ entries, onOpen }) {
       start: formatTime(lastBells.firstStart),
       minutes: lastBells.lessonMin,
     }),
-    onPress: edit('setBells', { bells: lastBells }),
+    onPress: correct('setBells', { bells: lastBells }),
   };
   const setBells = { label: t('draft.ask.bellsSet'), onPress: () => onOpen({ type: 'bells' }) };
 
@@ -49,7 +49,7 @@ export default function SharedQuestions({ entries, onOpen }) {
           answers={[
             ...likelyLengths(openEnded).map((minutes) => ({
               label: t('draft.minutes', { minutes }),
-              onPress: edit('setLength', { minutes }),
+              onPress: correct('setLength', { minutes }),
             })),
             { label: t('draft.ask.lengthOther'), onPress: () => onOpen({ type: 'length' }) },
           ]}
@@ -60,8 +60,11 @@ export default function SharedQuestions({ entries, onOpen }) {
           title={t('draft.ask.nightTitle')}
           message={t('draft.ask.night', { count: ids.length })}
           answers={[
-            { label: t('draft.ask.nightYes'), onPress: edit('toAfternoon', { ids }) },
-            { label: t('draft.ask.nightNo'), onPress: edit('settle', { ids, doubts: ['night'] }) },
+            { label: t('draft.ask.nightYes'), onPress: correct('toAfternoon', { ids }) },
+            {
+              label: t('draft.ask.nightNo'),
+              onPress: correct('settle', { ids, doubts: ['night'] }),
+            },
           ]}
         />
       ) : null}
@@ -71,7 +74,7 @@ export default function SharedQuestions({ entries, onOpen }) {
           answers={[
             {
               label: t('draft.ask.unreadableOut'),
-              onPress: edit('check', { ids: unreadable, checked: false }),
+              onPress: correct('check', { ids: unreadable, checked: false }),
             },
           ]}
         />

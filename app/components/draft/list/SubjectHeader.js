@@ -1,5 +1,4 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -11,13 +10,13 @@ import Text from '../../ui/Text';
 import Question from './Question';
 import { tickOf, titleOf } from '../wording';
 
-function SubjectHeader({ subject, selecting, onPress }) {
+export default function SubjectHeader({ subject, selecting, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useDispatch();
   const { entries, spelling } = subject;
   const ids = entries.map(({ row }) => row.id);
-  const edit = (type, input) => dispatch(draftCorrected({ type, ids, ...input }));
+  const correct = (type, input) => dispatch(draftCorrected({ type, ids, ...input }));
   const name = titleOf(subject);
 
   return (
@@ -27,7 +26,7 @@ function SubjectHeader({ subject, selecting, onPress }) {
           label={t('draft.subject.all', { name })}
           checked={tickOf(entries)}
           disabled={selecting}
-          onChange={(checked) => edit('check', { checked })}
+          onChange={(checked) => correct('check', { checked })}
         />
         <Tappable
           aria-label={t(selecting ? 'draft.subject.select' : 'draft.subject.edit', { name })}
@@ -52,11 +51,11 @@ function SubjectHeader({ subject, selecting, onPress }) {
           answers={[
             {
               label: t('draft.ask.mergeYes'),
-              onPress: () => edit('setFields', { fields: { title: spelling } }),
+              onPress: () => correct('setFields', { fields: { title: spelling } }),
             },
             {
               label: t('draft.ask.mergeNo'),
-              onPress: () => edit('settle', { doubts: ['spelling'] }),
+              onPress: () => correct('settle', { doubts: ['spelling'] }),
             },
           ]}
         />
@@ -64,8 +63,6 @@ function SubjectHeader({ subject, selecting, onPress }) {
     </View>
   );
 }
-
-export default memo(SubjectHeader);
 
 const styles = StyleSheet.create({
   subject: { gap: 4, paddingTop: 8, paddingBottom: 2 },

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -25,13 +25,11 @@ export default function Panes({ draftId, isWide, staying, onAdd, ...linked }) {
   );
   const [size, onLayout] = useLayoutSize();
   const [chosen, setChosen] = useState(null);
-  // The week follows an edit a moment after the rows, so that a tick never waits for its blocks.
   const { entries } = linked;
-  const drawn = useDeferredValue(useMemo(() => ({ entries, staying }), [entries, staying]));
 
   const paneHeight = Math.round(isWide ? size.height / (photos.length ? 2 : 1) : height * 0.33);
   const week = (
-    <WeekPane {...linked} {...drawn} onAdd={onAdd} width={size.width} height={paneHeight} />
+    <WeekPane {...linked} staying={staying} onAdd={onAdd} width={size.width} height={paneHeight} />
   );
   const photo = photos.length ? <PhotoPane photos={photos} {...linked} /> : null;
   if (isWide) {

@@ -1,13 +1,5 @@
 import { isWeekend, shownDays, shownHours } from '@weekly-timetable/core';
-import {
-  memo,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useEffectEvent,
-  useMemo,
-  useRef,
-} from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { TOUCH_SIZE, useTheme } from '../../../context/theme';
@@ -17,12 +9,11 @@ import { useWeekScale } from '../../week/useWeekScale';
 
 const HOUR_HEIGHT = 28;
 const MARGIN = 8;
-const MOST_BLOCKS_AT_ONCE = 60;
 const DAYBREAK = 7 * 60;
 const SCHOOL_HOURS = { startHour: 9, endHour: 15 };
 
 /** The week as it would be after Save. What the target timetable holds already is grey. */
-function WeekPane({ entries, staying, markedIds, onPick, onAdd, width, height }) {
+export default function WeekPane({ entries, staying, markedIds, onPick, onAdd, width, height }) {
   const { colors } = useTheme();
   const firstDay = useSelector((state) => state.settings.firstDay);
   const bodyHeight = height - TOUCH_SIZE;
@@ -62,15 +53,12 @@ function WeekPane({ entries, staying, markedIds, onPick, onAdd, width, height })
     if (markedIds.length === 1) reveal(markedIds[0]);
   }, [markedIds]);
 
-  // A full week's blocks are drawn just after the first paint, so a long draft opens as fast.
-  const isOpening = useDeferredValue(false, true) && events.length > MOST_BLOCKS_AT_ONCE;
-
   return (
     <View testID="preview-week" style={styles.pane}>
       <DayHeaders days={days} />
       <ScrollView ref={scroller} tabIndex={0}>
         <WeekBody
-          events={isOpening ? [] : events}
+          events={events}
           days={days}
           hours={hours}
           scale={scale}
@@ -83,8 +71,6 @@ function WeekPane({ entries, staying, markedIds, onPick, onAdd, width, height })
     </View>
   );
 }
-
-export default memo(WeekPane);
 
 const styles = StyleSheet.create({
   pane: { flex: 1, marginRight: MARGIN },

@@ -1,16 +1,19 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { ResumableZoom } from 'react-native-zoom-toolkit';
 import { PALETTES } from '../../../context/palettes';
 import { TOUCH_SIZE, useTheme } from '../../../context/theme';
 import IconButton from '../../ui/IconButton';
 import { useLayoutSize } from '../../ui/useLayoutSize';
-import { usePanZoom } from './usePanZoom';
 import { STATE_TONES } from '../wording';
+
+const MOST_ZOOM = 8;
+// A box is shown at a fifth of the frame or more, so that its neighbours stay in sight.
+const BOXES_IN_VIEW = 5;
 
 const BORDERS = {
   ready: 'solid',
@@ -30,14 +33,29 @@ export default function ZoomablePhoto({ photo, entries, markedIds, onPick }) {
   const [{ width, height }, onLayout] = useLayoutSize();
   const fit = Math.min(width / photo.width, height / photo.height);
   const picture = { width: photo.width * fit, height: photo.height * fit };
-  const zoomer = usePanZoom(picture, { width, height }, (x, y) => {
-    const tapped = entries.find(({ row }) => contains(row.reading.box, x, y));
-    if (tapped) onPick(tapped.row.id);
-  });
+  const zoomer = useRef(null);
+  const zoomBy = (factor) => zoomer.current.zoom(zoomer.current.getState().scale * factor);
+  // The library's own tap waits half a second in case a second one follows.
+  const tap = Gesture.Tap()
+    .maxDistance(10)
+    .runOnJS(true)
+    .onStart(({ x, y }) => {
+      const tapped = entries.find(({ row }) =>
+        contains(row.reading.box, x / picture.width, y / picture.height),
+      );
+      if (tapped) onPick(tapped.row.id);
+    });
 
   const reveal = useEffectEvent((id) => {
-    const entry = entries.find(({ row }) => row.id === id);
-    if (entry) zoomer.show(entry.row.reading.box);
+    const box = entries.find(({ row }) => row.id === id)?.row.reading.box;
+    if (!box) return;
+    const [left, top, w, h] = box;
+    const filling = Math.min(width / (w * picture.width), height / (h * picture.height));
+    const scale = Math.max(zoomer.current.getState().scale, filling / BOXES_IN_VIEW);
+    zoomer.current.zoom(scale, {
+      x: (left + w / 2) * picture.width,
+      y: (top + h / 2) * picture.height,
+    });
   });
   useEffect(() => {
     if (markedIds.length === 1) reveal(markedIds[0]);
@@ -68,32 +86,37 @@ export default function ZoomablePhoto({ photo, entries, markedIds, onPick }) {
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.surface }]}>
-      <GestureDetector gesture={zoomer.gesture}>
-        <View
-          collapsable={false}
-          accessible
-          role="img"
-          aria-label={t('draft.photo.label')}
-          onLayout={onLayout}
-          style={styles.stage}
-        >
-          <Animated.View style={[styles.picture, picture, zoomer.style]}>
-            <Image source={{ uri: photo.uri }} resizeMethod="scale" style={picture} />
-            {entries.map(boxOf)}
-          </Animated.View>
-        </View>
-      </GestureDetector>
+      <View
+        accessible
+        role="img"
+        aria-label={t('draft.photo.label')}
+        onLayout={onLayout}
+        style={styles.stage}
+      >
+        <ResumableZoom ref={zoomer} maxScale={MOST_ZOOM} tapsEnabled={false} extendGestures>
+          <GestureDetector gesture={tap}>
+            <View collapsable={false} style={picture}>
+              <View style={styles.picture}>
+                <Image source={{ uri: photo.uri }} resizeMethod="scale" style={picture} />
+                {entries.map(boxOf)}
+              </View>
+            </View>
+          </GestureDetector>
+        </ResumableZoom>
+      </View>
       <View style={styles.buttons}>
         <IconButton
           icon={ZoomIn}
           label={t('draft.photo.zoomIn')}
-          onPress={() => zoomer.zoomBy(2)}
+          onPress={() => zoomBy(2)}
+          repeats
           size={20}
         />
         <IconButton
           icon={ZoomOut}
           label={t('draft.photo.zoomOut')}
-          onPress={() => zoomer.zoomBy(0.5)}
+          onPress={() => zoomBy(0.5)}
+          repeats
           size={20}
         />
       </View>
@@ -111,8 +134,6 @@ const styles = StyleSheet.create({
     left: 0,
     right: TOUCH_SIZE,
     overflow: 'hidden',
-    alignItems: 'center',
-    justifyContent: 'center',
   },
   picture: { pointerEvents: 'none', backgroundColor: 'white' },
   box: { position: 'absolute', borderWidth: 1, borderRadius: 2 },

@@ -1,4 +1,4 @@
-import { nextSlot, slotAt } from '@weekly-timetable/core';
+import { nextPlace, usualTimesAt } from '@weekly-timetable/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -15,13 +15,13 @@ export default function AddRowSheet({ draft, timetable, slot, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [entry] = useState(() => {
-    const { day, startMin } = slot ?? nextSlot(draft.rows);
+    const { day, startMin } = slot ?? nextPlace(draft.rows);
     const row = {
       title: '',
       location: '',
       day,
       period: null,
-      ...slotAt(draft.rows, day, startMin),
+      ...usualTimesAt(draft.rows, day, startMin),
     };
     return { row, errors: [], doubts: [] };
   });

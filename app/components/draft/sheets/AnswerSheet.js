@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../ui/Button';
 import Sheet from '../../ui/Sheet';
-import TypedField from '../fields/TypedField';
+import TextField from '../../ui/TextField';
 import { useTypedFields } from '../fields/useTypedFields';
 
 /** Asks for one typed value. `problemOf(value)` puts what is wrong with it in words. */
@@ -33,7 +33,7 @@ export default function AnswerSheet({
       onClose={finish}
       footer={<Button label={t('actions.done')} disabled={Boolean(error)} onPress={finish} />}
     >
-      <TypedField
+      <TextField
         label={label}
         hint={hint}
         error={error}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../../../context/theme';
 import Text from '../../ui/Text';
 import FieldRow from '../fields/FieldRow';
-import TypedField from '../fields/TypedField';
+import TextField from '../../ui/TextField';
 
 export default function BellPeriod({ period, times, typed }) {
   const { t } = useTranslation();
@@ -23,8 +23,8 @@ export default function BellPeriod({ period, times, typed }) {
   return (
     <FieldRow>
       <Text style={styles.name}>{name}</Text>
-      <TypedField {...field('startMin')} />
-      <TypedField {...field('endMin', !fitsInDay(times) && t(`draft.error.time.${problem}`))} />
+      <TextField {...field('startMin')} />
+      <TextField {...field('endMin', !fitsInDay(times) && t(`draft.error.time.${problem}`))} />
     </FieldRow>
   );
 }

@@ -9,7 +9,7 @@ import Sheet from '../../ui/Sheet';
 import Text from '../../ui/Text';
 import BellPeriod from './BellPeriod';
 import FieldRow from '../fields/FieldRow';
-import TypedField from '../fields/TypedField';
+import TextField from '../../ui/TextField';
 import { TYPED, useTypedFields } from '../fields/useTypedFields';
 
 const DAY_KINDS = {
@@ -106,13 +106,13 @@ export default function BellSheet({ draft, onClose }) {
         ))}
       </ScrollView>
       <FieldRow>
-        <TypedField {...field('firstStart')} />
-        <TypedField {...field('lessonMin')} />
-        <TypedField {...field('breakMin')} />
+        <TextField {...field('firstStart')} />
+        <TextField {...field('lessonMin')} />
+        <TextField {...field('breakMin')} />
       </FieldRow>
       <FieldRow>
-        <TypedField {...field('lunchAfter')} />
-        <TypedField {...field('lunchMin')} />
+        <TextField {...field('lunchAfter')} />
+        <TextField {...field('lunchMin')} />
       </FieldRow>
       <Text size="small" color="muted">
         {t('draft.bells.adjust')}

@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
-import { useTheme } from '../../../context/theme';
+import { TOUCH_SIZE, useTheme } from '../../../context/theme';
 import { draftCorrected } from '../../../store/draft';
+import { describeProblem } from '../../../util/i18n/describeError';
 import Checkbox from '../../ui/Checkbox';
+import Chip from '../../ui/Chip';
+import TextField from '../../ui/TextField';
 import DoubtedRow from './DoubtedRow';
-import DoubtedTitle from './DoubtedTitle';
 import { hasOnlyTitleDoubts, tickOf } from '../wording';
 
 const tilesFirst = (a, b) => hasOnlyTitleDoubts(b) - hasOnlyTitleDoubts(a);
@@ -15,7 +17,8 @@ export default function DoubtedSubject({ subject, problem, text, onType, onEditR
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useDispatch();
-  const { title, shown } = subject;
+  const { title, spelling, shown, entries } = subject;
+  const reachesMore = text !== title && entries.length > shown.length;
   const ids = shown.map(({ row }) => row.id);
 
   return (
@@ -31,7 +34,24 @@ export default function DoubtedSubject({ subject, problem, text, onType, onEditR
         ))}
       </View>
       <View style={styles.line}>
-        <DoubtedTitle subject={subject} problem={problem} text={text} onType={onType} />
+        <View style={styles.title}>
+          <TextField
+            aria-label={`${t('fields.title')}: ${title}`}
+            value={text}
+            onChangeText={onType}
+            autoCorrect={false}
+            error={problem && describeProblem('title', problem)}
+            hint={reachesMore && t('draft.sheet.appliesTo', { count: entries.length })}
+            inputStyle={styles.input}
+          />
+          {spelling && text !== spelling ? (
+            <Chip
+              label={t('draft.sheet.useSpelling', { spelling })}
+              onPress={() => onType(spelling)}
+              style={styles.offer}
+            />
+          ) : null}
+        </View>
         <Checkbox
           label={t('draft.doubts.keep', { name: title })}
           checked={tickOf(shown)}
@@ -46,4 +66,7 @@ const styles = StyleSheet.create({
   subject: { gap: 6, paddingTop: 10, borderTopWidth: StyleSheet.hairlineWidth },
   rows: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   line: { flexDirection: 'row', alignItems: 'flex-start', marginRight: -10 },
+  title: { flex: 1, gap: 6 },
+  input: { minHeight: TOUCH_SIZE, paddingVertical: 6 },
+  offer: { alignSelf: 'flex-start' },
 });

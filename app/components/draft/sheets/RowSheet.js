@@ -5,7 +5,9 @@ import { useDispatch } from 'react-redux';
 import { draftCorrected } from '../../../store/draft';
 import Button from '../../ui/Button';
 import Sheet from '../../ui/Sheet';
-import RowEvidence from './RowEvidence';
+import PhotoCutout from '../PhotoCutout';
+import RowNotes from '../RowNotes';
+import { notesOf } from '../wording';
 import RowFields from '../fields/RowFields';
 import { useRowForm } from '../fields/useRowForm';
 
@@ -15,6 +17,7 @@ export default function RowSheet({ draft, preview, entry, onNext, onClose }) {
   const dispatch = useDispatch();
   const { row, doubts, state, checked } = entry;
   const form = useRowForm(draft, entry);
+  const notes = notesOf(entry, { withRaw: true });
   const hasChanges = Object.keys(form.fields).length > 0;
   const isProblem = state === 'fix' || state === 'check';
   const verdict = state === 'check' && !hasChanges ? 'right' : 'done';
@@ -73,13 +76,22 @@ export default function RowSheet({ draft, preview, entry, onNext, onClose }) {
         </View>
       }
     >
-      <RowEvidence entry={entry} />
+      {notes.length || row.reading ? (
+        <View style={styles.evidence}>
+          <PhotoCutout reading={row.reading} width={150} height={88} />
+          <View style={styles.notes}>
+            <RowNotes notes={notes} />
+          </View>
+        </View>
+      ) : null}
       <RowFields entry={entry} form={form} />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  evidence: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
+  notes: { flexGrow: 1, flexBasis: 150, gap: 4 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   leaveOut: { flexGrow: 1 },
   accept: { flexGrow: 4, maxWidth: '100%' },

@@ -9,7 +9,7 @@ import { describeProblem } from '../../../util/i18n/describeError';
 import Button from '../../ui/Button';
 import ListRow from '../../ui/ListRow';
 import Sheet from '../../ui/Sheet';
-import TypedField from '../fields/TypedField';
+import TextField from '../../ui/TextField';
 import { TYPED, useTypedFields } from '../fields/useTypedFields';
 
 export default function TargetSheet({ draft, preview: { target, included }, onClose }) {
@@ -65,7 +65,7 @@ export default function TargetSheet({ draft, preview: { target, included }, onCl
         {option('new', t('draft.target.new'), !timetablesLeft && t('draft.target.locked'))}
       </View>
       {target ? null : (
-        <TypedField
+        <TextField
           label={t('fields.name')}
           error={describeProblem('name', problem)}
           {...typed.inputFor('name', name)}
