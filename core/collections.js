@@ -10,4 +10,9 @@ export function groupBy(items, keyOf) {
   return groups;
 }
 
-export const pick = (object, keys) => Object.fromEntries(keys.map((key) => [key, object[key]]));
+/** The `keys` that `object` has. */
+export function pick(object, keys) {
+  const picked = {};
+  for (const key of keys) if (object[key] !== undefined) picked[key] = object[key];
+  return picked;
+}

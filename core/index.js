@@ -1,6 +1,7 @@
 export * from './collections.js';
 export * from './errors.js';
 export * from './text.js';
+export * from './dates/index.js';
 export * from './draft/index.js';
 export * from './parse/index.js';
 export * from './photo/index.js';

@@ -88,8 +88,8 @@ test('a bad file is refused in words, and changes nothing', async ({ page }) => 
     [backwards, 'Math, Tuesday: End must be after start'],
     [backwards.slice(0, -9), 'cut short'],
     [Buffer.from(`\ufeff${backwards}`, 'utf16le'), 'not UTF-8'],
-    ['{"format":"timetable-v2"}', 'newer version'],
-    ['[]', 'not in the timetable-v1 format'],
+    ['{"format":"timetable-v3"}', 'newer version'],
+    ['[]', 'not a timetable exported by this app'],
     [' '.repeat(LIMITS.fileBytes + 1), 'larger than 5 MB'],
   ]) {
     await pickFile(page, fileOf(content));

@@ -10,4 +10,3 @@ export {
   timetableReminds,
 } from './rules.js';
 export * from './silence.js';
-export { toDateText } from './wallClock.js';

@@ -26,8 +26,6 @@ export function wallMinuteOf(date) {
   return ((midnight - FIRST_MONDAY) / DAY_MS) * MINUTES_PER_DAY + minuteOfDate(date);
 }
 
-export const toDateText = (date) => writeDayNumber(dayNumberOf(wallMinuteOf(date)));
-
 export const instantOf = (wallMinute) =>
   new Date(1970, 0, 5 + dayNumberOf(wallMinute), 0, wallMinute % MINUTES_PER_DAY).getTime();
 

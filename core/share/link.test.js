@@ -110,7 +110,7 @@ test("someone else's code is not taken for a damaged link", () => {
 
 test('a newer link or file format asks for an update', () => {
   refuses(link.replace('#1', '#2'), 'newerFormat');
-  refuses(linkHolding('{"format":"timetable-v2","timetables":[{}]}'), 'newerFormat');
+  refuses(linkHolding('{"format":"timetable-v3","timetables":[{}]}'), 'newerFormat');
 });
 
 test('a payload is held to the rules of a file of one timetable', () => {

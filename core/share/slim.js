@@ -1,7 +1,7 @@
+import { fileFormatOf } from '../timetable/format.js';
 import {
   EVENT_DEFAULTS,
   EVENT_FIELDS,
-  EXPORT_FORMAT,
   TIMETABLE_DEFAULTS,
   TIMETABLE_FIELDS,
 } from '../timetable/schema.js';
@@ -50,5 +50,5 @@ export function slimExport(timetable, withNotes) {
     .sort(byTimeOfDay)
     .map((event) => withoutDefaults(event, keys, OMITTED_VALUES));
   const fields = withoutDefaults(timetable, TIMETABLE_FIELDS, TIMETABLE_DEFAULTS);
-  return { format: EXPORT_FORMAT, timetables: [{ ...fields, events }] };
+  return { format: fileFormatOf([timetable]), timetables: [{ ...fields, events }] };
 }

@@ -1,4 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-export const sampleText = (name) =>
-  readFileSync(new URL(`../../fixtures/exports/${name}.json`, import.meta.url), 'utf8');
+export const fixtureText = (path) =>
+  readFileSync(new URL(`../../fixtures/${path}`, import.meta.url), 'utf8');
+
+export const sampleText = (name) => fixtureText(`exports/${name}.json`);

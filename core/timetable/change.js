@@ -1,8 +1,11 @@
+import { dequal } from 'dequal/lite';
 import { pick } from '../collections.js';
-import { EVENT_FIELDS, TIMETABLE_FIELDS } from './schema.js';
+import { MAP_FIELDS } from './dateSchemas.js';
+import { EVENT_FIELDS, TIMETABLE_FIELDS, normalizeFields } from './schema.js';
 
 /**
- * What one edit does to one timetable. Editors, imports, Undo and sync all use this shape.
+ * What one edit does to one timetable. Editors, imports, Undo and sync all use this shape, and
+ * its fields change as `withChanges` says.
  * @typedef {object} Change
  * @property {object} [fields] The timetable's own fields that change, such as `name`.
  * @property {Event[]} [add]
@@ -11,11 +14,45 @@ import { EVENT_FIELDS, TIMETABLE_FIELDS } from './schema.js';
  */
 
 export const SERIES_AND_FIELDS = ['seriesId', ...EVENT_FIELDS];
-const HOURS = ['startHour', 'endHour'];
 
-function differingFields(before, after, keys) {
-  const changed = keys.filter((key) => key in after && before[key] !== after[key]);
-  return changed.length ? Object.fromEntries(changed.map((key) => [key, after[key]])) : undefined;
+function withKeys(map, changes) {
+  const entries = Object.entries({ ...map, ...changes });
+  return Object.fromEntries(entries.filter(([, value]) => value != null));
+}
+
+/**
+ * An event or a timetable with `changes` made. A map changes key by key, and null clears a key or
+ * an optional field. Fields that are not named stay.
+ */
+export function withChanges(values, changes) {
+  const changed = { ...values };
+  for (const [field, value] of Object.entries(changes)) {
+    if (value === undefined) continue;
+    changed[field] = value && MAP_FIELDS.includes(field) ? withKeys(values[field], value) : value;
+  }
+  return normalizeFields(changed);
+}
+
+const valueBetween = (before, after) => (dequal(before, after) ? undefined : (after ?? null));
+
+function keysBetween(before, after) {
+  const changes = Object.keys({ ...before, ...after })
+    .map((key) => [key, valueBetween(before?.[key], after?.[key])])
+    .filter(([, change]) => change !== undefined);
+  return changes.length ? Object.fromEntries(changes) : undefined;
+}
+
+/** The changes to `fields` that turn `before` into `after`, or undefined if there are none. */
+export function changesBetween(before, after, fields) {
+  let changes;
+  for (const field of fields) {
+    const was = before[field];
+    const is = after[field];
+    if (was === is) continue;
+    const change = MAP_FIELDS.includes(field) ? keysBetween(was, is) : valueBetween(was, is);
+    if (change !== undefined) (changes ??= {})[field] = change;
+  }
+  return changes;
 }
 
 /** Events that the change leaves as they were keep their identity, so their blocks do not redraw. */
@@ -25,15 +62,16 @@ export function applyChange(timetable, { fields, add = [], update = [], remove =
   const kept = timetable.events
     .filter((event) => !removed.has(event.id))
     .map((event) => {
-      const changes =
-        updates.has(event.id) && differingFields(event, updates.get(event.id), SERIES_AND_FIELDS);
-      return changes ? { ...event, ...changes, ...stamp } : event;
+      if (!updates.has(event.id)) return event;
+      const changed = withChanges(event, pick(updates.get(event.id), SERIES_AND_FIELDS));
+      return changesBetween(event, changed, SERIES_AND_FIELDS) ? { ...changed, ...stamp } : event;
     });
   const present = new Set(kept.map((event) => event.id));
   const added = add
     .filter((event) => !present.has(event.id))
-    .map((event) => ({ ...event, timetableId: timetable.id, ...stamp }));
-  return { ...timetable, ...fields, updatedAt: stamp.updatedAt, events: [...kept, ...added] };
+    .map((event) => ({ ...normalizeFields(event), timetableId: timetable.id, ...stamp }));
+  const events = [...kept, ...added];
+  return { ...withChanges(timetable, fields ?? {}), updatedAt: stamp.updatedAt, events };
 }
 
 /** The smallest change that turns `before` into `after`. */
@@ -45,11 +83,11 @@ export function diffTimetables(before, after) {
     const earlier = unmatched.get(event.id);
     unmatched.delete(event.id);
     if (earlier === event) continue;
-    const changes = earlier && differingFields(earlier, event, SERIES_AND_FIELDS);
+    const changes = earlier && changesBetween(earlier, event, SERIES_AND_FIELDS);
     if (changes) update.push({ id: event.id, ...changes });
     else if (!earlier) add.push(event);
   }
-  const fields = differingFields(before, after, TIMETABLE_FIELDS);
+  const fields = changesBetween(before, after, TIMETABLE_FIELDS);
   return { fields, add, update, remove: [...unmatched.keys()] };
 }
 
@@ -59,16 +97,25 @@ export function reverseChange(before, after, newId) {
   return { ...change, add: change.add.map((event) => ({ ...event, id: newId() })) };
 }
 
-/**
- * Puts what changed from `base` to `mine` on top of `theirs`. An event that both changed is taken
- * whole from `mine`, since one side's start and the other's end might not fit together. So is
- * the pair of hours.
- */
+// One side's start and the other's end might not fit together.
+const PAIRS = [
+  ['startMin', 'endMin'],
+  ['startHour', 'endHour'],
+  ['from', 'until'],
+  ['day', 'date'],
+  ['reminderMode', 'reminderMin'],
+];
+
+function withWholePairs(changes, values) {
+  const fields = PAIRS.filter((pair) => pair.some((field) => field in changes)).flat();
+  return { ...changes, ...Object.fromEntries(fields.map((key) => [key, values[key] ?? null])) };
+}
+
+/** Puts what changed from `base` to `mine` on top of `theirs`, field by field. */
 export function rebaseTimetable(base, mine, theirs) {
   const change = diffTimetables(base, mine);
-  const updated = new Set(change.update.map(({ id }) => id));
-  const update = mine.events.filter(({ id }) => updated.has(id));
-  const hours = differingFields(base, mine, HOURS) && pick(mine, HOURS);
-  const fields = { ...change.fields, ...hours };
+  const myEvents = new Map(mine.events.map((event) => [event.id, event]));
+  const update = change.update.map((changes) => withWholePairs(changes, myEvents.get(changes.id)));
+  const fields = withWholePairs(change.fields ?? {}, mine);
   return applyChange(theirs, { ...change, fields, update }, { updatedAt: mine.updatedAt });
 }

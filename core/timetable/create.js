@@ -1,5 +1,11 @@
 import { pick } from '../collections.js';
-import { EVENT_DEFAULTS, EVENT_FIELDS, TIMETABLE_DEFAULTS, TIMETABLE_FIELDS } from './schema.js';
+import {
+  EVENT_DEFAULTS,
+  EVENT_FIELDS,
+  TIMETABLE_DEFAULTS,
+  TIMETABLE_FIELDS,
+  normalizeFields,
+} from './schema.js';
 
 /** Independent copies: every id is new, and events that shared a series still share one. */
 export function copyEvents(events, newId) {
@@ -7,7 +13,7 @@ export function copyEvents(events, newId) {
   return events.map((event) => {
     const series = event.seriesId ?? event;
     if (!seriesIds.has(series)) seriesIds.set(series, newId());
-    const fields = pick({ ...EVENT_DEFAULTS, ...event }, EVENT_FIELDS);
+    const fields = normalizeFields(pick({ ...EVENT_DEFAULTS, ...event }, EVENT_FIELDS));
     return { id: newId(), seriesId: seriesIds.get(series), ...fields };
   });
 }
@@ -19,7 +25,7 @@ export function createTimetable(source, { newId, now }) {
   const stamp = { timetableId: id, updatedAt, updatedBy: null };
   return {
     id,
-    ...pick({ ...TIMETABLE_DEFAULTS, ...source }, TIMETABLE_FIELDS),
+    ...normalizeFields(pick({ ...TIMETABLE_DEFAULTS, ...source }, TIMETABLE_FIELDS)),
     familyGroupId: null,
     createdAt: updatedAt,
     updatedAt,

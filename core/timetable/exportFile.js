@@ -2,8 +2,12 @@ import { pick } from '../collections.js';
 import { CodedError } from '../errors.js';
 import { cutText, utf8Length } from '../text.js';
 import { backupSettingsSchema } from './backupSettings.js';
-import { EXPORT_FORMAT, LIMITS, eventSchema, exportSchema, timetableSchema } from './schema.js';
+import { MAP_FIELDS } from './dateSchemas.js';
+import { FORMATS, fileFormatOf, inNewestFormat } from './format.js';
+import { LIMITS, eventSchema, exportSchema, timetableSchema } from './schema.js';
 import { DAYS } from './week.js';
+
+const NESTED_FIELDS = ['rotation', ...MAP_FIELDS];
 
 const labelOf = (text) =>
   typeof text === 'string' && text.trim() ? cutText(text.trim(), LIMITS.title) : undefined;
@@ -15,17 +19,18 @@ function describeIssue(path, problem, data) {
   return {
     path,
     problem,
-    field: path.findLast((step) => typeof step === 'string'),
+    field: labelOf(path.findLast((step) => typeof step === 'string')),
+    part: path.slice(0, -1).find((step) => NESTED_FIELDS.includes(step)),
     timetableName: labelOf(timetable?.name),
-    eventNumber: path.length > 3 ? path[3] + 1 : undefined,
+    eventNumber: path[2] === 'events' && path.length > 3 ? path[3] + 1 : undefined,
     title: labelOf(event?.title),
     day: DAYS.includes(event?.day) ? event.day : undefined,
   };
 }
 
-/** Checks parsed `timetable-v1` data, from a file or a QR code. */
+/** Checks parsed data of any known format, from a file or a QR code. */
 export function checkExport(data) {
-  if (data?.format !== EXPORT_FORMAT) {
+  if (!FORMATS.includes(data?.format)) {
     const isNewer = /^timetable-v([2-9]|[1-9]\d+)$/.test(labelOf(data?.format));
     throw new CodedError(isNewer ? 'newerFormat' : 'unknownFormat', { path: ['format'] });
   }
@@ -37,7 +42,7 @@ export function checkExport(data) {
   };
   // One at a time, since listing every fault of a huge file would take seconds.
   const timetables = check(exportSchema, data, []).timetables.map((timetable, index) =>
-    check(timetableSchema, timetable, ['timetables', index]),
+    check(timetableSchema, inNewestFormat(timetable, data.format), ['timetables', index]),
   );
   if (!data.reminderSettings) return { timetables };
   const reminderSettings = check(backupSettingsSchema, data.reminderSettings, ['reminderSettings']);
@@ -70,7 +75,7 @@ export function writeExport(timetables, now, reminderSettings) {
     events: timetable.events.map((event) => pick(event, Object.keys(eventSchema.shape))),
   }));
   const text = JSON.stringify({
-    format: EXPORT_FORMAT,
+    format: fileFormatOf(timetables),
     exportedAt: now.toISOString(),
     timetables: exported,
     reminderSettings: backupSettingsSchema.optional().parse(reminderSettings),

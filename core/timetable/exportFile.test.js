@@ -53,7 +53,9 @@ test('fields at their defaults may be missing', () => {
 
 for (const [fields, field, problem] of [
   [{ endMin: 540 }, 'endMin', 'endBeforeStart'],
-  [{ endMin: 1441 }, 'endMin', 'outOfRange'],
+  [{ endMin: 2880 }, 'endMin', 'outOfRange'],
+  [{ endMin: 1981 }, 'endMin', 'longerThanADay'],
+  [{ day: undefined }, 'day', 'required'],
   [{ startMin: '9:00' }, 'startMin', 'invalid'],
   [{ startMin: 540.5 }, 'startMin', 'invalid'],
   [{ day: 0 }, 'day', 'outOfRange'],
@@ -75,7 +77,7 @@ for (const [what, text, expected] of [
   ['an empty file', '', { code: 'notJson' }],
   ['a file cut short', sampleText('edges').slice(0, 500), { code: 'notJson' }],
   ['other JSON', 'null', { code: 'unknownFormat' }],
-  ['a newer format', '{"format":"timetable-v2"}', { code: 'newerFormat' }],
+  ['a newer format', '{"format":"timetable-v3"}', { code: 'newerFormat' }],
   ['no timetables', '{"format":"timetable-v1"}', { field: 'timetables', problem: 'required' }],
   ['an event that is not one', fileOf([null]), { code: 'badField', eventNumber: 1 }],
   ['hours out of order', fileOf([], { startHour: 9, endHour: 9 }), { field: 'endHour' }],

@@ -1,40 +1,92 @@
 import { groupBy } from '../collections.js';
+import { addDays, toDayNumber } from '../dates/days.js';
+import { occurrencesBetween } from '../dates/occurrences.js';
+import { repeatsAfter } from '../dates/search.js';
+import { MINUTES_PER_DAY } from './week.js';
 
 /** The one rule for overlap: spans that only touch do not overlap. */
 export const spansOverlap = (a, b) => a.startMin < b.endMin && b.startMin < a.endMin;
 
-export const eventsOverlap = (a, b) => a.day === b.day && spansOverlap(a, b);
+/** Counts an item's minutes from day number 0, so that a night meets the next morning. */
+const spanOn = (dayNumber, item) => ({
+  item,
+  startMin: dayNumber * MINUTES_PER_DAY + item.startMin,
+  endMin: dayNumber * MINUTES_PER_DAY + item.endMin,
+});
 
-/** A day's starts in order, each with the two events begun by then that end last. */
-function indexDay(events) {
+/** Sunday night also lies before Monday. */
+const weeklySpans = (event) =>
+  event.day === 7 && event.endMin > MINUTES_PER_DAY
+    ? [spanOn(7, event), spanOn(0, event)]
+    : [spanOn(event.day, event)];
+
+/** Whether two events share a time of the week, whatever their dates. */
+export const eventsOverlap = (a, b) =>
+  weeklySpans(a).some((span) => weeklySpans(b).some((other) => spansOverlap(span, other)));
+
+/** Finds another item that overlaps a span, without comparing every pair. */
+function spanFinder(spans, isSame) {
+  // Each start in order, with the two spans begun by then that end last.
   let latest = [];
-  return events
+  const starts = spans
     .sort((a, b) => a.startMin - b.startMin)
-    .map((event) => {
-      latest = [...latest, event].sort((a, b) => b.endMin - a.endMin).slice(0, 2);
-      return { startMin: event.startMin, latest };
+    .map((span) => {
+      latest = [...latest, span].sort((a, b) => b.endMin - a.endMin).slice(0, 2);
+      return { startMin: span.startMin, latest };
     });
+
+  return (wanted) => {
+    let [low, high] = [0, starts.length];
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (starts[middle].startMin < wanted.endMin) low = middle + 1;
+      else high = middle;
+    }
+    return starts[low - 1]?.latest.find(
+      (span) => !isSame(span.item, wanted.item) && spansOverlap(span, wanted),
+    )?.item;
+  };
 }
 
-function lastStartBefore(starts, minute) {
-  let [low, high] = [0, starts.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (starts[middle].startMin < minute) low = middle + 1;
-    else high = middle;
-  }
-  return starts[low - 1];
-}
-
-/** Finds, for any event, another of `events` that shares its time, without comparing every pair. */
+/** Finds, for any event, another of `events` that shares a time of the week, whatever their dates. */
 export function overlapFinder(events) {
-  const days = new Map(
-    [...groupBy(events, ({ day }) => day)].map(([day, same]) => [day, indexDay(same)]),
-  );
-  return (wanted) =>
-    lastStartBefore(days.get(wanted.day) ?? [], wanted.endMin)?.latest.find(
-      (event) => event !== wanted && eventsOverlap(event, wanted),
+  const find = spanFinder(events.flatMap(weeklySpans), Object.is);
+  return (event) => weeklySpans(event).map(find).find(Boolean);
+}
+
+const MOST_DAYS_SEARCHED = 2 * 366;
+const datedSpan = (occurrence) => spanOn(toDayNumber(occurrence.date), occurrence);
+const isSameOccurrence = (a, b) => a.eventId === b.eventId && a.originalDate === b.originalDate;
+
+/**
+ * Finds the first time, from the date `from` on, that an event really meets another of the
+ * timetable's: `{ occurrence, other }`. The event needs an id, and need not be in the timetable.
+ */
+export function clashFinder(timetable, from) {
+  const latest = addDays(from, MOST_DAYS_SEARCHED);
+  const searchedUntil = (events) =>
+    [repeatsAfter({ ...timetable, events }, from), latest].sort()[0];
+  const happening = (events, until) =>
+    occurrencesBetween({ ...timetable, events }, addDays(from, -1), until).filter(
+      ({ cancelled }) => !cancelled,
     );
+  const index = (until) => {
+    const occurrences = happening(timetable.events, until);
+    const find = spanFinder(occurrences.map(datedSpan), isSameOccurrence);
+    return { until, find, byEvent: groupBy(occurrences, ({ eventId }) => eventId) };
+  };
+  const members = new Set(timetable.events);
+  let known = index(searchedUntil(timetable.events));
+
+  return (event) => {
+    const isMember = members.has(event);
+    if (!isMember && searchedUntil([event]) > known.until) known = index(searchedUntil([event]));
+    const own = isMember ? (known.byEvent.get(event.id) ?? []) : happening([event], known.until);
+    for (const occurrence of own) {
+      const other = known.find(datedSpan(occurrence));
+      if (other && (occurrence.date >= from || other.date >= from)) return { occurrence, other };
+    }
+  };
 }
 
 /**

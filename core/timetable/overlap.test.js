@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { occurrencesBetween } from '../dates/occurrences.js';
 import { SEEDED, anyEvent } from '../testing/arbitraries.js';
-import { eventsOverlap, layoutDay, overlapFinder } from './overlap.js';
+import { anyDatedEvent, anyDatedTimetable } from '../testing/datedArbitraries.js';
+import { clashFinder, eventsOverlap, layoutDay, overlapFinder, spansOverlap } from './overlap.js';
 
 const placesOf = (...spans) =>
   layoutDay(spans.map(([startMin, endMin], id) => ({ id, startMin, endMin })));
@@ -60,4 +62,41 @@ test('an overlap is found exactly when comparing every pair finds one', () => {
     }
   });
   fc.assert(property, SEEDED);
+});
+
+test('a night overlaps the next morning, and Sunday’s overlaps Monday', () => {
+  const night = (day) => ({ day, startMin: 1320, endMin: 1800 });
+  const early = (day) => ({ day, startMin: 300, endMin: 400 });
+  assert.deepEqual(
+    [eventsOverlap(night(2), early(3)), eventsOverlap(early(1), night(7))],
+    [true, true],
+  );
+  assert.equal(eventsOverlap(night(2), early(2)), false);
+  assert.deepEqual(overlapFinder([night(7)])(early(1)), night(7));
+});
+
+test('two events clash exactly when some of their occurrences overlap', () => {
+  const minutes = ({ date, startMin, endMin }) => {
+    const midnight = Date.parse(date) / 60_000;
+    return { startMin: midnight + startMin, endMin: midnight + endMin };
+  };
+  const property = fc.property(anyDatedTimetable, anyDatedEvent, (timetable, outsider) => {
+    fc.pre(!timetable.events.some(({ id }) => id === outsider.id));
+    const happening = (events) =>
+      occurrencesBetween({ ...timetable, events }, '2026-11-30', '2027-07-01').filter(
+        ({ cancelled }) => !cancelled,
+      );
+    const all = happening(timetable.events).map((each) => ({ ...each, ...minutes(each) }));
+    const clashOf = clashFinder(timetable, '2026-11-30');
+    for (const event of [outsider, ...timetable.events]) {
+      const first = happening([event]).find((own) => {
+        const span = minutes(own);
+        const isOwn = (other) =>
+          other.eventId === own.eventId && other.originalDate === own.originalDate;
+        return all.some((other) => spansOverlap(span, other) && !isOwn(other));
+      });
+      assert.equal(Boolean(clashOf(event)), Boolean(first));
+    }
+  });
+  fc.assert(property, { ...SEEDED, numRuns: 40 });
 });

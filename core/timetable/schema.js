@@ -1,9 +1,28 @@
 import * as z from 'zod';
-import { cleanText, countCharacters } from '../text.js';
+import { weekdayOn } from '../dates/days.js';
 import { PRESET_COLORS } from './colors.js';
-import { MINUTES_PER_DAY } from './week.js';
+import { MAP_FIELDS, mapSchema, rotationSchema, weeksSchema } from './dateSchemas.js';
+import { LIMITS } from './limits.js';
+import {
+  INVALID,
+  customHasMinutes,
+  dateSchema,
+  endMinSchema,
+  endsAfterStart,
+  idSchema,
+  instantSchema,
+  lastsADayAtMost,
+  missingOrInvalid,
+  runsForwards,
+  startMinSchema,
+  text,
+  whole,
+} from './valueSchemas.js';
+
+export { LIMITS, customHasMinutes, dateSchema, endsAfterStart, idSchema, instantSchema };
 
 /**
+ * docs/dates.md explains the optional fields. One that is not set is absent, never null or empty.
  * @typedef {object} Timetable
  * @property {string} id
  * @property {string} name
@@ -12,6 +31,11 @@ import { MINUTES_PER_DAY } from './week.js';
  * @property {boolean} hideWeekend
  * @property {string | null} familyGroupId Set while a family shares it.
  * @property {Event[]} events
+ * @property {string} [from] The term's first date, with `until` its last.
+ * @property {string} [until]
+ * @property {Object<string, { name, from, until }>} [holidays]
+ * @property {{ weeks, start, skipsHolidays }} [rotation]
+ * @property {Object<string, { name, startMin, endMin }>} [periods]
  */
 
 /**
@@ -24,24 +48,18 @@ import { MINUTES_PER_DAY } from './week.js';
  * @property {string} note
  * @property {string} color
  * @property {number} day 1 is Monday and 7 is Sunday.
- * @property {number} startMin Minutes after midnight on the wall clock, as is `endMin`.
- * @property {number} endMin
+ * @property {number} startMin Minutes after midnight on the wall clock.
+ * @property {number} endMin Over 1,440 for a night.
  * @property {'default' | 'off' | 'custom'} reminderMode
  * @property {number | null} reminderMin Minutes of warning, for `custom`.
+ * @property {string} [teacher]
+ * @property {number[]} [weeks] The weeks of the rotation that it is in.
+ * @property {string} [from] Its own first date, with `until` its last.
+ * @property {string} [until]
+ * @property {true} [allYear] The term and holidays do not stop it.
+ * @property {string} [date] It happens only then.
+ * @property {Object<string, object>} [exceptions] Changes to one week, by that week's Monday.
  */
-
-export const EXPORT_FORMAT = 'timetable-v1';
-
-export const LIMITS = {
-  name: 40,
-  title: 60,
-  location: 60,
-  note: 300,
-  reminderMin: MINUTES_PER_DAY,
-  events: 2000,
-  timetablesPerFile: 1000,
-  fileBytes: 5 * 1024 * 1024,
-};
 
 export const EVENT_DEFAULTS = {
   location: '',
@@ -53,24 +71,23 @@ export const EVENT_DEFAULTS = {
 
 export const TIMETABLE_DEFAULTS = { startHour: 8, endHour: 18, hideWeekend: false };
 
-// Every message is a problem code, which the app turns into words.
-const INVALID = 'invalid';
-const missingOrInvalid = { error: ({ input }) => (input == null ? 'required' : INVALID) };
+const optionalEventSchemas = {
+  teacher: text(LIMITS.teacher),
+  weeks: weeksSchema,
+  from: dateSchema,
+  until: dateSchema,
+  allYear: z.boolean(INVALID),
+  date: dateSchema,
+  exceptions: mapSchema('exceptions'),
+};
 
-// Composing never shrinks text this much, and takes quadratic time on a long run of accents.
-const MOST_UNITS_PER_CHARACTER = 8;
-const cleanIfItMayFit = (limit) => (value) =>
-  value.trim().length > limit * MOST_UNITS_PER_CHARACTER ? value : cleanText(value);
-
-const text = (limit, { required = false } = {}) =>
-  z
-    .string(missingOrInvalid)
-    .overwrite(cleanIfItMayFit(limit))
-    .refine((value) => !required || value !== '', 'required')
-    .refine((value) => value.length <= limit || countCharacters(value) <= limit, 'tooLong');
-
-const whole = (least, most) =>
-  z.int(missingOrInvalid).min(least, 'outOfRange').max(most, 'outOfRange');
+const optionalTimetableSchemas = {
+  from: dateSchema,
+  until: dateSchema,
+  holidays: mapSchema('holidays'),
+  rotation: rotationSchema,
+  periods: mapSchema('periods'),
+};
 
 /** The rule for each field that a person can edit, with no default. */
 export const eventFieldSchemas = {
@@ -79,10 +96,11 @@ export const eventFieldSchemas = {
   note: text(LIMITS.note),
   color: z.string(INVALID).regex(/^#([0-9a-f]{3}){1,2}$/i, INVALID),
   day: whole(1, 7),
-  startMin: whole(0, MINUTES_PER_DAY - 1),
-  endMin: whole(1, MINUTES_PER_DAY),
+  startMin: startMinSchema,
+  endMin: endMinSchema,
   reminderMode: z.enum(['default', 'off', 'custom'], INVALID),
   reminderMin: whole(0, LIMITS.reminderMin).nullable(),
+  ...optionalEventSchemas,
 };
 
 export const timetableFieldSchemas = {
@@ -90,38 +108,62 @@ export const timetableFieldSchemas = {
   startHour: whole(0, 23),
   endHour: whole(1, 24),
   hideWeekend: z.boolean(INVALID),
+  ...optionalTimetableSchemas,
 };
 
 export const EVENT_FIELDS = Object.keys(eventFieldSchemas);
 export const TIMETABLE_FIELDS = Object.keys(timetableFieldSchemas);
 
+/** The fields of an event or a timetable that may be absent, and that a change clears with null. */
+export const OPTIONAL_FIELDS = Object.keys({
+  ...optionalEventSchemas,
+  ...optionalTimetableSchemas,
+});
+
+const isEmpty = (value) => !value || (typeof value === 'object' && !Object.keys(value).length);
+
+/** The one stored form: no optional field is null or empty, and a one-off's day fits its date. */
+export function normalizeFields(values) {
+  const unset = OPTIONAL_FIELDS.filter((field) => field in values && isEmpty(values[field]));
+  if (!unset.length && !values.date) return values;
+  const normal = { ...values };
+  for (const field of unset) delete normal[field];
+  if (normal.date) normal.day = weekdayOn(normal.date);
+  return normal;
+}
+
+const mapValues = (object, convert) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, convert(value, key)]));
+
 const withDefaults = (schemas, defaults) =>
-  Object.fromEntries(
-    Object.entries(schemas).map(([key, schema]) => [
-      key,
-      key in defaults ? schema.default(defaults[key]) : schema,
-    ]),
-  );
-
-export const idSchema = z.string(INVALID).max(64, INVALID);
-// Databases and scripts write a space for the "T", and an offset without its colon.
-export const instantSchema = z
-  .string(INVALID)
-  .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
-  .check(z.iso.datetime({ offset: true, local: true, error: INVALID }));
-
-// `when` makes a form show these beside its other problems, and not only once those are fixed.
-export const endsAfterStart = (start, end) =>
-  z.refine((value) => value[end] > value[start], {
-    error: 'endBeforeStart',
-    path: [end],
-    when: ({ value }) => Number.isInteger(value?.[start]) && Number.isInteger(value[end]),
+  mapValues(schemas, (schema, field) => {
+    if (field in defaults) return schema.default(defaults[field]);
+    return OPTIONAL_FIELDS.includes(field) ? schema.nullish() : schema;
   });
 
-export const customHasMinutes = z.refine((event) => event.reminderMin !== null, {
+const asChanges = (schemas) =>
+  mapValues(schemas, (schema, field) => {
+    if (MAP_FIELDS.includes(field)) return mapSchema(field, { isChange: true }).nullable();
+    return OPTIONAL_FIELDS.includes(field) ? schema.nullable() : schema;
+  });
+
+/** The same fields as a change names them: null clears an optional field or a key of a map. */
+export const eventChangeSchemas = asChanges(eventFieldSchemas);
+export const timetableChangeSchemas = asChanges(timetableFieldSchemas);
+
+/** The rules between fields. They pass when a field is absent, so they also fit a change. */
+export const EVENT_RULES = [
+  endsAfterStart('startMin', 'endMin'),
+  lastsADayAtMost,
+  runsForwards,
+  customHasMinutes,
+];
+export const TIMETABLE_RULES = [endsAfterStart('startHour', 'endHour'), runsForwards];
+
+const hasDayOrDate = z.refine(({ day, date }) => day !== undefined || date != null, {
   error: 'required',
-  path: ['reminderMin'],
-  when: ({ value }) => value?.reminderMode === 'custom',
+  path: ['day'],
+  when: ({ value }) => typeof value === 'object' && value !== null,
 });
 
 export const eventSchema = z
@@ -131,12 +173,14 @@ export const eventSchema = z
       timetableId: idSchema.optional(),
       seriesId: z.union([idSchema, z.int()], INVALID).optional(),
       ...withDefaults(eventFieldSchemas, EVENT_DEFAULTS),
+      day: eventFieldSchemas.day.optional(),
       updatedAt: instantSchema.optional(),
       updatedBy: idSchema.nullable().default(null),
     },
     INVALID,
   )
-  .check(endsAfterStart('startMin', 'endMin'), customHasMinutes);
+  .check(hasDayOrDate, ...EVENT_RULES)
+  .overwrite(normalizeFields);
 
 /** A list that is counted before its items are read, so that a huge one is refused quickly. */
 const eventList = z
@@ -156,7 +200,8 @@ export const timetableSchema = z
     },
     INVALID,
   )
-  .check(endsAfterStart('startHour', 'endHour'));
+  .check(...TIMETABLE_RULES)
+  .overwrite(normalizeFields);
 
 /** The file around its timetables, which are checked one by one. */
 export const exportSchema = z.object({

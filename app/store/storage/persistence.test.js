@@ -133,8 +133,11 @@ test('an older record goes through each later migration in order', () => {
   expect(format.encode('sum', { c: 5 })).toBe('{"version":3,"data":{"c":5}}');
 });
 
-test('device data of the first release opens whole', async () => {
-  const released = Object.entries(require('../../../fixtures/device/v1.json'));
+test.each([
+  [1, require('../../../fixtures/device/v1.json')],
+  [2, require('../../../fixtures/device/v2.json')],
+])('device data of version %i opens whole', async (_, fixture) => {
+  const released = Object.entries(fixture);
   await AsyncStorage.multiSet(released.map(([key, record]) => [key, JSON.stringify(record)]));
   const state = (await openTestStore()).getState();
   expect(state.storageStatus.unreadable).toEqual({});

@@ -13,6 +13,8 @@ import * as z from 'zod';
 const TIMETABLE = 'timetable/';
 
 const timetableKind = {
+  // Version 2 only adds fields, but a release that lacks them must call it newer and not damaged.
+  migrations: [(timetable) => timetable],
   schema: z
     .looseObject({
       id: z.string(),

@@ -10,9 +10,15 @@ export const describeProblem = (field, problem) =>
     limit: LIMITS[field],
   });
 
-function describeBadField({ field, problem, timetableName, eventNumber, title, day }) {
+function describeBadField({ field, part, problem, timetableName, eventNumber, title, day }) {
   const event = title ?? (eventNumber && i18n.t('errors.eventNumber', { number: eventNumber }));
-  const place = [event ?? timetableName, day && formatDay(day, 'long')].filter(Boolean).join(', ');
+  const place = [
+    event ?? timetableName,
+    day && formatDay(day, 'long'),
+    part && i18n.t(`fields.${part}`),
+  ]
+    .filter(Boolean)
+    .join(', ');
   const words = describeProblem(field, problem);
   return place ? i18n.t('errors.badField', { place, problem: words }) : words;
 }
