@@ -178,3 +178,31 @@ test('a buyer with no group is not told to make the purchase', async () => {
   await signIn();
   expect(await screen.findByText(/^Create a group and invite/)).toBeOnTheScreen();
 });
+
+test('an edit that an older server cannot hold waits, with a notice, until it is updated', async () => {
+  const { store, shown } = await signedInMember();
+  await socket.receive('connect');
+  const changes = { [SHARED.id]: { update: [{ id: MATHS.id, teacher: 'Kim' }] } };
+  await act(async () => void store.dispatch(commitEdit({ changes })));
+  expect(screen.getAllByText(/server too old/)).not.toHaveLength(0);
+  expect(socket.emitWithAck).not.toHaveBeenCalled();
+
+  replies['/auth/account'].format = 'timetable-v2';
+  socket.emitWithAck.mockResolvedValue({ ok: true, revision: 1, event: shown().events[0] });
+  await socket.receive('connect');
+  await waitFor(() => expect(shown().sync.outbox).toEqual([]));
+  expect(shown().events[0].teacher).toBe('Kim');
+});
+
+test('Family names the member whose app is too old', async () => {
+  replies['/auth/account'].group = {
+    ...GROUP,
+    timetables: [{ id: SHARED.id, format: 'timetable-v2' }],
+    members: [
+      { uid: 'mum', username: 'mum', format: 'timetable-v1' },
+      { ...ME, format: 'timetable-v2' },
+    ],
+  };
+  await signIn();
+  expect(await screen.findByText(/Must update the app/)).toHaveTextContent(/Owner/);
+});

@@ -42,7 +42,8 @@ export function followGroup(before, { uid, group, snapshot }, context) {
     copies.push({ original: timetable, copy });
     return fromOtherTab ? [] : [copy];
   });
-  if (isNew) timetables.push(startReplica(snapshot, { uid, ...context }));
+  const replaced = before.find(({ id }) => id === snapshot?.id);
+  if (isNew) timetables.push(startReplica(snapshot, { uid, ...context }, replaced));
   const copyIds = Object.assign(
     {},
     ...copies.map(({ original, copy }) => idsInCopy(original, copy)),

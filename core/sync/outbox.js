@@ -1,6 +1,42 @@
 import { pick } from '../collections.js';
 import { SERIES_AND_FIELDS, diffTimetables } from '../timetable/change.js';
-import { EVENT_DELETE, EVENT_UPSERT, TIMETABLE_UPDATE, stampOf } from './protocol.js';
+import { MAP_FIELDS } from '../timetable/dateSchemas.js';
+import { groupFormatOf } from '../timetable/format.js';
+import {
+  EVENT_DELETE,
+  EVENT_UPSERT,
+  TIMETABLE_UPDATE,
+  isNewerFormat,
+  stampOf,
+} from './protocol.js';
+
+/** Under the server's 64 kB for a message, at three bytes a character. */
+const MOST_CHARACTERS = 20_000;
+
+/** Changes in parts that each fit a message. Only a map can be too long, and it is halved. */
+function splitChanges(changes) {
+  const field = MAP_FIELDS.find((name) => Object.keys(changes[name] ?? {}).length > 1);
+  if (!field || JSON.stringify(changes).length < MOST_CHARACTERS) return [changes];
+  // Clears go first, to make room in a full map.
+  const entries = Object.entries(changes[field]).sort(([, a], [, b]) => Boolean(a) - Boolean(b));
+  const secondHalf = entries.splice(entries.length / 2);
+  return [
+    { ...changes, [field]: Object.fromEntries(entries) },
+    { ...pick(changes, ['id', 'updatedAt']), [field]: Object.fromEntries(secondHalf) },
+  ].flatMap(splitChanges);
+}
+
+/** The ops that make a Change, stamped `updatedAt`. Deletes go first, to make room. */
+export function opsFor({ fields, add = [], update = [], remove = [] }, updatedAt, newId) {
+  const ops = (type, part) => (changes) =>
+    splitChanges({ ...changes, updatedAt }).map((each) => ({ type, [part]: each, opId: newId() }));
+  const added = add.map((event) => pick(event, ['id', ...SERIES_AND_FIELDS]));
+  return [
+    ...(fields ? ops(TIMETABLE_UPDATE, 'timetable')(fields) : []),
+    ...remove.map((id) => ({ id })).flatMap(ops(EVENT_DELETE, 'event')),
+    ...[...update, ...added].flatMap(ops(EVENT_UPSERT, 'event')),
+  ];
+}
 
 /**
  * Adds what an edit changed to a shared timetable's outbox, which is stored with it. The stamp is
@@ -11,17 +47,17 @@ export function queueEdit(before, after, { newId, now }) {
   if (!sync) return after;
   const seen = Math.max(sync.clock, stampOf(sync.outbox.at(-1) ?? {}));
   const updatedAt = new Date(Math.max(now.getTime(), seen + 1)).toISOString();
-  const { fields, add, update, remove } = diffTimetables(before, after);
-  const added = add.map((event) => pick(event, ['id', ...SERIES_AND_FIELDS]));
-  const eventOp = (type) => (event) => ({ type, event: { ...event, updatedAt } });
-  // Deletes go first, to make room in a full timetable.
-  const ops = [
-    ...(fields ? [{ type: TIMETABLE_UPDATE, timetable: { ...fields, updatedAt } }] : []),
-    ...remove.map((id) => ({ id })).map(eventOp(EVENT_DELETE)),
-    ...[...update, ...added].map(eventOp(EVENT_UPSERT)),
-  ];
-  const outbox = [...sync.outbox, ...ops.map((op) => ({ ...op, opId: newId() }))];
-  return { ...after, sync: { ...sync, outbox } };
+  const ops = opsFor(diffTimetables(before, after), updatedAt, newId);
+  return { ...after, sync: { ...sync, outbox: [...sync.outbox, ...ops] } };
+}
+
+/** The ops that a server of `format` can hold. Any other waits, with later ones to its event. */
+export function sendableOps(outbox, format) {
+  const waiting = new Set();
+  return outbox.filter(({ event, timetable }) => {
+    if (isNewerFormat(groupFormatOf(event ?? timetable), format)) waiting.add(event?.id);
+    return !waiting.has(event?.id);
+  });
 }
 
 const MOST_IN_FLIGHT = 100;

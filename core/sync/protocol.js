@@ -1,11 +1,12 @@
 import * as z from 'zod';
+import { FORMATS } from '../timetable/format.js';
 import {
-  customHasMinutes,
-  endsAfterStart,
-  eventFieldSchemas,
+  EVENT_RULES,
+  TIMETABLE_RULES,
+  eventChangeSchemas,
   idSchema,
   instantSchema,
-  timetableFieldSchemas,
+  timetableChangeSchemas,
 } from '../timetable/schema.js';
 
 /**
@@ -19,8 +20,15 @@ import {
 export const EVENT_UPSERT = 'event:upsert';
 export const EVENT_DELETE = 'event:delete';
 export const TIMETABLE_UPDATE = 'timetable:update';
-/** Sent by the server, with no content, when the members or the invite have changed. */
+/** Sent by the server, with no content, when the members, the invite or a format has changed. */
 export const GROUP_CHANGED = 'group:changed';
+
+/** A client names the newest format that it reads here, and in the socket's `auth.format`. */
+export const FORMAT_HEADER = 'x-timetable-format';
+export const NEWEST_FORMAT = FORMATS.at(-1);
+
+const versionOf = (format) => Number(format.split('-v')[1]);
+export const isNewerFormat = (format, than) => versionOf(format) > versionOf(than);
 
 export const syncIdSchema = z.string().regex(/^[\x21-\x7e]{1,64}$/, 'must be a short id');
 
@@ -31,13 +39,13 @@ const message = (shape) =>
 /** What a device may send. The server broadcasts each result under the same name. */
 export const SYNC_MESSAGES = {
   [EVENT_UPSERT]: message({
-    event: someOf({ ...eventFieldSchemas, seriesId: idSchema })
+    event: someOf({ ...eventChangeSchemas, seriesId: idSchema })
       .extend({ id: syncIdSchema })
-      .check(endsAfterStart('startMin', 'endMin'), customHasMinutes),
+      .check(...EVENT_RULES),
   }),
   [EVENT_DELETE]: message({ event: z.object({ id: syncIdSchema, updatedAt: instantSchema }) }),
   [TIMETABLE_UPDATE]: message({
-    timetable: someOf(timetableFieldSchemas).check(endsAfterStart('startHour', 'endHour')),
+    timetable: someOf(timetableChangeSchemas).check(...TIMETABLE_RULES),
   }),
 };
 

@@ -1,7 +1,8 @@
+import { dequal } from 'dequal/lite';
 import { pick } from '../collections.js';
 import { createTimetable } from '../timetable/create.js';
-import { TIMETABLE_FIELDS, eventSchema } from '../timetable/schema.js';
-import { mergeFields } from './merge.js';
+import { LIMITS, TIMETABLE_FIELDS, eventSchema, normalizeFields } from '../timetable/schema.js';
+import { hasOverfullMap, mergeFields } from './merge.js';
 import { EVENT_DELETE, TIMETABLE_UPDATE, stampOf } from './protocol.js';
 
 /**
@@ -15,8 +16,11 @@ import { EVENT_DELETE, TIMETABLE_UPDATE, stampOf } from './protocol.js';
  * @property {string} copyId Its id if it becomes local, chosen ahead so that two tabs make one copy.
  */
 
-const withOpFields = (values, { updatedAt, ...changes }) =>
-  mergeFields({ values, stamps: {} }, changes, 0).values;
+/** An op that does not fit is left out here, as the server will refuse it. */
+function withOpFields(values, { updatedAt, ...changes }) {
+  const merged = mergeFields({ values, stamps: {} }, changes, 0).values;
+  return hasOverfullMap(merged) || dequal(merged, values) ? values : merged;
+}
 
 function withOutbox(timetable, outbox) {
   const events = new Map(timetable.events.map((event) => [event.id, event]));
@@ -27,12 +31,19 @@ function withOutbox(timetable, outbox) {
     else if (op.type === EVENT_DELETE) events.delete(id);
     else if (events.has(id)) events.set(id, withOpFields(events.get(id), op.event));
     // A partial event with no local copy was deleted by another member, so it is dropped.
-    else if (eventSchema.safeParse(op.event).success) {
-      events.set(id, { ...op.event, timetableId: timetable.id, updatedBy: timetable.sync.uid });
+    else if (op.event.seriesId && eventSchema.safeParse(op.event).success) {
+      const event = { ...op.event, timetableId: timetable.id, updatedBy: timetable.sync.uid };
+      if (events.size < LIMITS.events) events.set(id, normalizeFields(event));
     }
   }
   const sync = { ...timetable.sync, outbox };
-  return { ...timetable, ...fields, events: [...events.values()], sync };
+  return { ...withFields(timetable, fields), events: [...events.values()], sync };
+}
+
+/** `fields` are all that the timetable has, so an optional one that they lack is cleared. */
+function withFields(timetable, fields) {
+  const others = Object.keys(timetable).filter((key) => !TIMETABLE_FIELDS.includes(key));
+  return { ...pick(timetable, others), ...fields };
 }
 
 const withSync = (timetable, sync) => ({ ...timetable, sync: { ...timetable.sync, ...sync } });
@@ -40,8 +51,7 @@ const withSync = (timetable, sync) => ({ ...timetable, sync: { ...timetable.sync
 /** Events that the server did not change keep their identity, so their blocks do not redraw. */
 function keepUnchanged(events, earlier) {
   const known = new Map(earlier.map((event) => [event.id, event]));
-  const isSame = (a, b) => b && Object.keys(a).every((key) => a[key] === b[key]);
-  return events.map((event) => (isSame(event, known.get(event.id)) ? known.get(event.id) : event));
+  return events.map((event) => (dequal(event, known.get(event.id)) ? known.get(event.id) : event));
 }
 
 /** `snapshot` is the reply of `GET /groups/:id/timetable`. */
@@ -49,21 +59,26 @@ export function applySnapshot(timetable, { revision, ...snapshot }, now) {
   const events = keepUnchanged(snapshot.events, timetable.events);
   const clock = Math.max(...[snapshot, ...events].map((event) => stampOf({ event })));
   const sync = { ...timetable.sync, revision, clock, syncedAt: now.toISOString() };
-  return withOutbox({ ...snapshot, events, sync }, sync.outbox);
+  return withOutbox(withFields(timetable, { ...snapshot, events, sync }), sync.outbox);
 }
 
-export const startReplica = (snapshot, { uid, newId, now }) =>
-  applySnapshot({ events: [], sync: { uid, outbox: [], copyId: newId() } }, snapshot, now);
+/** `local` is the timetable that it replaces, if any, whose fields for this device alone stay. */
+export const startReplica = (snapshot, { uid, newId, now }, local) =>
+  applySnapshot(
+    { ...local, events: [], sync: { uid, outbox: [], copyId: newId() } },
+    snapshot,
+    now,
+  );
 
 function withBroadcasts(timetable, broadcasts) {
   const events = new Map(timetable.events.map((event) => [event.id, event]));
-  const fields = {};
+  let result = timetable;
   for (const { type, event, timetable: changed } of broadcasts) {
-    if (type === TIMETABLE_UPDATE) Object.assign(fields, changed);
+    if (type === TIMETABLE_UPDATE) result = withFields(result, changed);
     else if (type === EVENT_DELETE) events.delete(event.id);
     else events.set(event.id, event);
   }
-  return { ...timetable, ...fields, events: [...events.values()] };
+  return { ...result, events: [...events.values()] };
 }
 
 const clockAfter = ({ sync }, messages) =>

@@ -89,3 +89,21 @@ test('a kept copy has the unsent edits, new ids and no group', () => {
   assert.ok(copy.id !== SHARED.id && copy.id === localCopyOf(SHARED, context).id);
   assert.ok(copy.events.every((event) => event.timetableId === copy.id && event.id !== art.id));
 });
+
+test('what another member clears is cleared here, and a waiting cancellation joins theirs', () => {
+  const [mine, theirs] = ['2027-01-04', '2027-01-11'].map((monday) => ({
+    [monday]: { status: 'cancelled' },
+  }));
+  const dated = { ...SHARED, until: '2027-06-30' };
+  const edited = change(dated, { update: [{ id: maths.id, exceptions: mine }] });
+  const { until, events, sync, ...timetable } = dated;
+  const broadcasts = [
+    broadcast({ ...maths, exceptions: theirs }),
+    { type: 'timetable:update', revision: 2, timetable },
+  ];
+  const result = applyBroadcasts(edited, broadcasts, context.now);
+  assert.deepEqual(
+    [result.until, result.events[0].exceptions],
+    [undefined, { ...mine, ...theirs }],
+  );
+});

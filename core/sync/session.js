@@ -1,5 +1,5 @@
 import { CodedError } from '../errors.js';
-import { nextBatch } from './outbox.js';
+import { nextBatch, sendableOps } from './outbox.js';
 import { FINAL_REFUSALS } from './protocol.js';
 import { removeAnsweredOps, applyBroadcasts, applySnapshot } from './replica.js';
 
@@ -10,11 +10,11 @@ const areConsecutiveFrom = (first, messages) =>
   messages.every(({ revision }, index) => revision === first + index);
 
 /**
- * Keeps one device's copy of a shared timetable in step with the server: it sends the outbox in
- * order, and fetches the whole timetable whenever it may have missed something.
+ * Keeps one device's copy of a shared timetable in step with the server: it fetches the whole
+ * timetable whenever it may have missed something, and then sends the outbox in order.
  *
  * `device` is `{ read(), write(timetable), now(), pause(ms), onRefused(op, code) }`, and `server`
- * is `{ send(op), fetchTimetable() }`. `read` gives nothing once the timetable has gone.
+ * is `{ send(op), fetchTimetable(), format() }`. `read` gives nothing once the timetable has gone.
  */
 export function createSyncSession(device, server) {
   let isOnline = false;
@@ -69,14 +69,14 @@ export function createSyncSession(device, server) {
     }
   }
 
-  const outbox = () => device.read().sync.outbox;
+  const outbox = () => sendableOps(device.read().sync.outbox, server.format());
   const hasWork = () => isOnline && device.read() && (isBehind || outbox().length > 0);
 
   async function work() {
     let delay = FIRST_RETRY_MS;
     while (hasWork()) {
       try {
-        await (outbox().length ? send(nextBatch(outbox())) : fetchSnapshot());
+        await (isBehind ? fetchSnapshot() : send(nextBatch(outbox())));
         delay = FIRST_RETRY_MS;
       } catch {
         if (isOnline) await device.pause(delay);

@@ -1,4 +1,4 @@
-import { ACCOUNT_FORMS } from '#core';
+import { ACCOUNT_FORMS, NEWEST_FORMAT } from '#core';
 import { sweepDaily } from '../database/expiry.js';
 import { groupOfMember } from '../family/groups.js';
 import { checked } from '../http/errors.js';
@@ -56,7 +56,8 @@ export default async function accountRoutes(server) {
       groupOfMember(db, uid),
       readsUsed(db, accountOwner(uid)),
     ]);
-    return { uid, username, purchased: purchaseId !== null, purchaseId, photoReads, group };
+    const purchased = purchaseId !== null;
+    return { uid, username, purchased, purchaseId, photoReads, group, format: NEWEST_FORMAT };
   });
 
   server.delete('/auth/account', { onRequest: signedIn }, async ({ session, body }, reply) => {

@@ -1,4 +1,6 @@
+import { FORMAT_HEADER, isNewerFormat } from '#core';
 import { daysFromNow } from '../database/expiry.js';
+import { formatNamed } from '../family/formats.js';
 import { Refusal } from '../http/errors.js';
 import { digest, randomText } from './secrets.js';
 
@@ -26,30 +28,34 @@ export async function startSession(db, uid) {
   return token;
 }
 
-/** `{ uid, username, purchaseId, tokenHash }` for a live token, whose life it extends. */
-export async function findSession(db, token) {
+/**
+ * `{ uid, username, purchaseId, tokenHash, format }` for a live token, whose life it extends.
+ * `format` is the one that the client names now, or null; the newest so far is stored.
+ */
+export async function findSession(db, token, formatName) {
   if (typeof token !== 'string') throw unauthorized();
   const tokenHash = digest(token);
   const session = await db
     .selectFrom('sessions')
     .innerJoin('accounts', 'accounts.uid', 'sessions.uid')
-    .select(['accounts.uid', 'username', 'purchaseId', 'tokenHash', 'expiresAt'])
+    .select(['accounts.uid', 'username', 'purchaseId', 'tokenHash', 'expiresAt', 'format'])
     .where('tokenHash', '=', tokenHash)
     .where('expiresAt', '>', daysFromNow(0))
     .executeTakeFirstOrThrow(unauthorized);
-  if (session.expiresAt < daysFromNow(IDLE_DAYS - 1)) {
-    const expiresAt = daysFromNow(IDLE_DAYS);
+  const format = formatNamed(formatName);
+  const hasUpdated = format && isNewerFormat(format, session.format);
+  if (hasUpdated || session.expiresAt < daysFromNow(IDLE_DAYS - 1)) {
     await db
       .updateTable('sessions')
-      .set({ expiresAt })
+      .set({ expiresAt: daysFromNow(IDLE_DAYS), ...(hasUpdated && { format }) })
       .where('tokenHash', '=', tokenHash)
       .execute();
   }
-  return session;
+  return { ...session, format };
 }
 
 /** A hook that sets `request.session`. It runs before a body is read. */
 export async function signedIn(request) {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-  request.session = await findSession(request.server.db, token);
+  request.session = await findSession(request.server.db, token, request.headers[FORMAT_HEADER]);
 }

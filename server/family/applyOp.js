@@ -1,71 +1,74 @@
-import { EVENT_DELETE, EVENT_UPSERT, TIMETABLE_UPDATE, eventSchema } from '#core';
+import {
+  EVENT_DELETE,
+  EVENT_UPSERT,
+  TIMETABLE_UPDATE,
+  eventSchema,
+  groupFormatOf,
+  isNewerFormat,
+} from '#core';
 import { unauthorized } from '../accounts/sessions.js';
 import { daysFromNow } from '../database/expiry.js';
 import { checked } from '../http/errors.js';
-import { lockGroup, notMember } from './groups.js';
-import {
-  NO_FIELDS,
-  checkRoom,
-  eventOf,
-  eventRow,
-  fieldsOf,
-  mergeOp,
-  withDefaults,
-} from './stampedFields.js';
+import { checkFormat } from './formats.js';
+import { lockGroup } from './groups.js';
+import { notMember } from './refusals.js';
+import { checkRoom, eventOf, eventRow, fieldsOf, mergeOp, stampEvent } from './stampedFields.js';
+import { findTimetable, partOf } from './timetables.js';
 
 /** Long enough for a phone that lost the acknowledgement and then stayed in a drawer. */
 const OP_MEMORY_DAYS = 180;
 
-const saveEvent = (db, row) =>
+const findEvent = (db, timetable, id) =>
+  db
+    .selectFrom('sharedEvents')
+    .select(['fields', 'bytes'])
+    .where(partOf(timetable, { id }))
+    .executeTakeFirst();
+
+const saveEvent = (db, { groupId, timetableId, id, ...changed }) =>
   db
     .insertInto('sharedEvents')
-    .values(row)
+    .values({ groupId, timetableId, id, ...changed })
     .onConflict((conflict) =>
-      conflict.columns(['groupId', 'id']).doUpdateSet({ bytes: row.bytes, record: row.record }),
+      conflict.columns(['groupId', 'timetableId', 'id']).doUpdateSet(changed),
     )
     .execute();
 
-const sizeOf = (db, groupId) =>
+const sizeOf = (db, timetable) =>
   db
     .selectFrom('sharedEvents')
     .select(({ fn }) => [fn.countAll().as('events'), fn.sum('bytes').as('bytes')])
-    .where('groupId', '=', groupId)
+    .where(partOf(timetable))
     .where('bytes', '>', 0)
     .executeTakeFirst();
 
-async function upsertEvent({ db, group, uid, isRepeat }, { event }) {
+// A handler's `timetable` has the revision that the op will get. It gives the op's `result`, and the
+// timetable's `fields` if they change.
+
+async function upsertEvent({ db, timetable, uid, isRepeat }, { event }) {
   const { id } = event;
-  const stored = await db
-    .selectFrom('sharedEvents')
-    .select(['record', 'bytes'])
-    .where((where) => where.and({ groupId: group.id, id }))
-    .executeTakeFirst();
-  if (stored?.record === null) return { deleted: true };
-  const known = stored && JSON.parse(stored.record);
-  if (known && isRepeat) return { event: eventOf(id, known, group) };
+  const stored = await findEvent(db, timetable, id);
+  if (stored?.fields === null) return { result: { deleted: true } };
+  const known = stored && JSON.parse(stored.fields);
+  if (known && isRepeat) return { result: { event: eventOf(id, known, timetable.id) } };
 
-  const stamped = known
-    ? mergeOp(known, event, uid)
-    : mergeOp(NO_FIELDS, withDefaults(checked(eventSchema, event)), uid);
-  const row = eventRow(group.id, id, stamped);
+  const stamped = known ? mergeOp(known, event, uid) : stampEvent(checked(eventSchema, event), uid);
+  const row = eventRow(timetable, id, stamped);
   await saveEvent(db, row);
-  if (row.bytes > (stored?.bytes ?? 0)) checkRoom(await sizeOf(db, group.id));
-  return { event: eventOf(id, stamped, group) };
+  if (row.bytes > (stored?.bytes ?? 0)) checkRoom(await sizeOf(db, timetable));
+  return { result: { event: eventOf(id, stamped, timetable.id) } };
 }
 
-async function deleteEvent({ db, group, isRepeat }, { event: { id, updatedAt } }) {
-  if (!isRepeat) await saveEvent(db, eventRow(group.id, id, null));
+async function deleteEvent({ db, timetable, isRepeat }, { event: { id, updatedAt } }) {
+  if (!isRepeat) await saveEvent(db, eventRow(timetable, id, null));
   const stamp = Math.min(Date.parse(updatedAt), Date.now());
-  return { event: { id, updatedAt: new Date(stamp).toISOString() } };
+  return { result: { event: { id, updatedAt: new Date(stamp).toISOString() } } };
 }
 
-async function updateTimetable({ db, group, uid, isRepeat }, message) {
-  const known = JSON.parse(group.timetable);
-  if (isRepeat) return { timetable: fieldsOf(known) };
-  const stamped = mergeOp(known, message.timetable, uid);
-  const timetable = JSON.stringify(stamped);
-  await db.updateTable('familyGroups').set({ timetable }).where('id', '=', group.id).execute();
-  return { timetable: fieldsOf(stamped) };
+function updateTimetable({ timetable, uid, isRepeat }, message) {
+  const known = JSON.parse(timetable.fields);
+  const stamped = isRepeat ? known : mergeOp(known, message.timetable, uid);
+  return { result: { timetable: fieldsOf(stamped) }, fields: JSON.stringify(stamped) };
 }
 
 const HANDLERS = {
@@ -94,27 +97,37 @@ async function openGroup(db, { uid, tokenHash }, wantedId) {
 }
 
 /**
- * Stores one op in the transaction `db`, or throws a refusal. The `result` has a `revision` only if
- * it is to be broadcast: not for a repeated `opId`, nor for an op on a deleted event.
+ * Stores one op in the transaction `db`, or throws a refusal. There is an `audience` only if the
+ * `result` is to be broadcast: not for a repeated `opId`, nor for an op on a deleted event.
  */
 export async function applyOp(db, session, type, message) {
   const { uid } = session;
+  const { opId } = message;
   const { group, listeners } = await openGroup(db, session, message.groupId);
-  const isNew = await db
-    .insertInto('appliedOps')
-    .values({
-      groupId: group.id,
-      uid,
-      opId: message.opId,
-      expiresAt: daysFromNow(OP_MEMORY_DAYS),
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('opId')
+  const before = await findTimetable(db, group.id, group.timetableId);
+  checkFormat(before, session.format);
+  const isRepeat = await db
+    .selectFrom('appliedOps')
+    .select('opId')
+    .where(partOf(before, { uid, opId }))
     .executeTakeFirst();
-  const result = await HANDLERS[type]({ db, group, uid, isRepeat: !isNew }, message);
-  if (!isNew || result.deleted) return { result };
+  const revision = before.revision + 1;
+  const timetable = { ...before, revision };
+  const { result, fields } = await HANDLERS[type]({ db, timetable, uid, isRepeat }, message);
+  if (isRepeat || result.deleted) return { result };
 
-  const revision = group.revision + 1;
-  await db.updateTable('familyGroups').set({ revision }).where('id', '=', group.id).execute();
-  return { result: { ...result, groupId: group.id, revision }, listeners };
+  const needed = groupFormatOf(result.event ?? result.timetable);
+  const hasNewFormat = isNewerFormat(needed, before.format);
+  const format = hasNewFormat ? needed : before.format;
+  const address = { groupId: group.id, timetableId: timetable.id, revision };
+  await db
+    .updateTable('sharedTimetables')
+    .set({ revision, format, fields })
+    .where((where) => where.and({ groupId: group.id, id: timetable.id }))
+    .execute();
+  await db
+    .insertInto('appliedOps')
+    .values({ ...address, uid, opId, expiresAt: daysFromNow(OP_MEMORY_DAYS) })
+    .execute();
+  return { result: { ...result, ...address }, audience: { listeners, format, hasNewFormat } };
 }

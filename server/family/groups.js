@@ -1,17 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { MOST_MEMBERS, pick } from '#core';
+import { MOST_MEMBERS, isNewerFormat, pick } from '#core';
 import { randomText } from '../accounts/secrets.js';
+import { DAY_MS, daysFromNow } from '../database/expiry.js';
 import { Refusal } from '../http/errors.js';
-import { initialRows } from './stampedFields.js';
+import { inAnotherGroup, inviteExpired, notMember } from './refusals.js';
+import { insertTimetable } from './timetables.js';
 
 const GROUP_FIELDS = ['id', 'ownerUid', 'name', 'inviteCode', 'timetableId'];
 
 /** 128 bits, in 22 characters. */
 const newInviteCode = () => randomText(16);
-
-export const notMember = () => new Refusal(403, 'notMember', 'You are not in this group.');
-const inAnotherGroup = () => new Refusal(409, 'inAnotherGroup', 'You are already in a group.');
-const inviteExpired = () => new Refusal(404, 'inviteExpired', 'This invite has expired.');
 
 /**
  * @typedef {object} Group As the API gives it.
@@ -21,8 +19,20 @@ const inviteExpired = () => new Refusal(404, 'inviteExpired', 'This invite has e
  * @property {string} inviteCode
  * @property {string} timetableId
  * @property {string[]} memberUids
- * @property {{ uid: string, username: string }[]} members
+ * @property {{ uid, username, format }[]} members `format` is the newest that all their devices read.
+ * @property {{ id, format }[]} timetables
  */
+
+/** A session that has lain a week longer than the member's latest is taken for a device put away. */
+function formatRead(sessions) {
+  const lastUsed = Date.parse(sessions[0]?.expiresAt);
+  return sessions
+    .filter(({ expiresAt }) => lastUsed - Date.parse(expiresAt) < 7 * DAY_MS)
+    .reduce(
+      (oldest, { format }) => (oldest && isNewerFormat(format, oldest) ? oldest : format),
+      null,
+    );
+}
 
 /** The account's Group, or null. */
 export async function groupOfMember(db, uid) {
@@ -36,8 +46,26 @@ export async function groupOfMember(db, uid) {
     .orderBy('members.joinedAt')
     .execute();
   if (rows.length === 0) return null;
-  const members = rows.map((row) => pick(row, ['uid', 'username']));
-  return { ...pick(rows[0], GROUP_FIELDS), memberUids: rows.map((row) => row.uid), members };
+  const group = pick(rows[0], GROUP_FIELDS);
+  const memberUids = rows.map((row) => row.uid);
+  const sessions = await db
+    .selectFrom('sessions')
+    .select(['uid', 'format', 'expiresAt'])
+    .where('uid', 'in', memberUids)
+    .where('expiresAt', '>', daysFromNow(0))
+    .orderBy('expiresAt', 'desc')
+    .execute();
+  const members = rows.map((row) => ({
+    ...pick(row, ['uid', 'username']),
+    format: formatRead(sessions.filter((session) => session.uid === row.uid)),
+  }));
+  const timetables = await db
+    .selectFrom('sharedTimetables')
+    .select(['id', 'format'])
+    .where('groupId', '=', group.id)
+    .orderBy('createdAt')
+    .execute();
+  return { ...group, memberUids, members, timetables };
 }
 
 /**
@@ -47,7 +75,7 @@ export async function groupOfMember(db, uid) {
 export const lockGroup = (transaction, column, value, missing = notMember) =>
   transaction
     .updateTable('familyGroups')
-    .set((row) => ({ revision: row.ref('revision') }))
+    .set((row) => ({ name: row.ref('name') }))
     .where(column, '=', value)
     .returningAll()
     .executeTakeFirstOrThrow(missing);
@@ -66,7 +94,6 @@ const addMember = (transaction, groupId, uid) =>
 export function createGroup(db, ownerUid, { name, timetable }) {
   const id = randomUUID();
   const timetableId = timetable.id ?? randomUUID();
-  const { stamped, eventRows } = initialRows(timetable, { groupId: id, uid: ownerUid });
   return db.transaction().execute(async (transaction) => {
     await insertOnce(transaction, 'familyGroups', {
       id,
@@ -74,12 +101,9 @@ export function createGroup(db, ownerUid, { name, timetable }) {
       name,
       timetableId,
       inviteCode: newInviteCode(),
-      timetable: JSON.stringify(stamped),
-      revision: 0,
-      createdAt: timetable.createdAt ?? new Date().toISOString(),
     });
     await addMember(transaction, id, ownerUid);
-    if (eventRows.length) await transaction.insertInto('sharedEvents').values(eventRows).execute();
+    await insertTimetable(transaction, id, { ...timetable, id: timetableId }, ownerUid);
     return groupOfMember(transaction, ownerUid);
   });
 }

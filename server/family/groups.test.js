@@ -4,7 +4,7 @@ import { addFamily, addPerson, lesson, nextMessage, sendOp } from '../testing/pe
 import { repeat } from '../testing/photos.js';
 import { startRacingServer } from '../testing/startRacingServer.js';
 import { startTestServer } from '../testing/startTestServer.js';
-import { readTimetable } from './readTimetable.js';
+import { readTimetable } from './timetables.js';
 
 const outcome = ({ status, error }) => [status, error];
 const join = (person, { inviteCode }) => person.call('POST /groups/join', { inviteCode });
@@ -72,6 +72,6 @@ test('a group that is deleted while it is being read is refused, and not given a
   const { db } = running.server;
   const { group, owner } = await addFamily(running);
   const deleting = running.interrupted(() => owner.call(`DELETE /groups/${group.id}`));
-  await assert.rejects(readTimetable(deleting, group.id), { code: 'notMember' });
-  await assert.rejects(readTimetable(db, group.id), { code: 'notMember' });
+  await assert.rejects(readTimetable(deleting, group.id, group.timetableId), { code: 'notMember' });
+  await assert.rejects(readTimetable(db, group.id, group.timetableId), { code: 'notMember' });
 });

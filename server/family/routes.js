@@ -3,15 +3,9 @@ import { LIMITS, syncIdSchema, timetableFieldSchemas, timetableSchema } from '#c
 import { signedIn } from '../accounts/sessions.js';
 import { Refusal, checked, notFound } from '../http/errors.js';
 import { PER_ADDRESS, limitGuesses } from '../http/guesses.js';
-import {
-  createGroup,
-  dropMember,
-  groupOfMember,
-  joinGroup,
-  notMember,
-  regenerateInvite,
-} from './groups.js';
-import { readTimetable } from './readTimetable.js';
+import { createGroup, dropMember, groupOfMember, joinGroup, regenerateInvite } from './groups.js';
+import { notMember, notOwner } from './refusals.js';
+import { readTimetable } from './timetables.js';
 
 function hasUsableIds({ id, events }) {
   const ids = [id, ...events.map((event) => event.id)].filter((each) => each !== undefined);
@@ -26,8 +20,6 @@ const CREATE = z.object({
   timetable: timetableSchema.refine(hasUsableIds, 'ids must be short and differ'),
 });
 const JOIN = z.object({ inviteCode: z.string().max(100).transform(withoutNul) });
-
-const ownerOnly = () => new Refusal(403, 'notOwner', 'Only the owner of the group can do this.');
 
 async function hasPurchased({ session }) {
   if (!session.purchaseId) throw new Refusal(403, 'purchaseNeeded', 'A group needs the purchase.');
@@ -47,7 +39,7 @@ export default async function familyRoutes(server) {
 
   async function ownedGroup(request) {
     const group = await joinedGroup(request);
-    if (group.ownerUid !== request.session.uid) throw ownerOnly();
+    if (group.ownerUid !== request.session.uid) throw notOwner();
     return group;
   }
 
@@ -66,9 +58,10 @@ export default async function familyRoutes(server) {
     return announced(await guess(reply, session.uid, () => joinGroup(db, session.uid, inviteCode)));
   });
 
-  server.get('/groups/:id/timetable', async (request) =>
-    readTimetable(db, (await joinedGroup(request)).id),
-  );
+  server.get('/groups/:id/timetable', async (request) => {
+    const { id, timetableId } = await joinedGroup(request);
+    return readTimetable(db, id, timetableId, { format: request.session.format });
+  });
 
   server.post('/groups/:id/regenerate', async (request) => {
     await regenerateInvite(db, (await ownedGroup(request)).id);

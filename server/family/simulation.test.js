@@ -5,14 +5,16 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
-import { EVENT_DEFAULTS, stampOf, timetableSchema } from '#core';
+import { EVENT_DEFAULTS, addDays, stampOf, timetableSchema } from '#core';
 import { addFamily, lesson } from '../testing/people.js';
 import { simulatedDevice } from '../testing/simulatedDevice.js';
 import { freshDatabase, startTestServer } from '../testing/startTestServer.js';
 import { temporaryFolder } from '../testing/temporaryFolder.js';
 
 const CLOCK_ERRORS = [0, 250, -3_600_000, 3_600_000, -400 * 86_400_000];
-const TEXTS = ['title', 'location', 'note'];
+const TEXTS = ['title', 'location', 'note', 'teacher'];
+const MONDAY = '2027-01-04';
+const CANCELLED = { status: 'cancelled' };
 
 function seededChance(seed) {
   const rolls = fc.sample(fc.noBias(fc.nat(9999)), { seed, numRuns: 5003 });
@@ -26,7 +28,7 @@ async function fiveDevices(t, running, seed) {
   );
   const { owner, members, read } = await addFamily(running, { size: 5, events });
   const { status, ...snapshot } = await read();
-  const log = { acknowledged: [], refused: [], replaced: new Set() };
+  const log = { acknowledged: [], refused: [], replaced: new Set(), weeksCancelled: 0 };
   const world = { url: running.url, isRough: true, chance: seededChance(seed), ...log };
   const devices = [owner, ...members].map((person, index) =>
     simulatedDevice(world, person, snapshot, CLOCK_ERRORS[index]),
@@ -41,9 +43,15 @@ async function live({ world, devices }, seed, steps) {
   const chance = seededChance(seed + 1);
   const anyOf = (items) => items[Math.floor(chance() * items.length)];
   const between = (least, most) => least + Math.floor(chance() * (most - least));
+  const anyEnd = ({ from = MONDAY, until = addDays(MONDAY, 400) }) =>
+    anyOf([
+      { from: addDays(until, -between(0, 300)) },
+      { until: addDays(from, between(0, 300)) },
+      { until: null },
+    ]);
   for (let step = 0; step < steps; step++) {
     const device = anyOf(devices);
-    const { events, startHour, endHour } = device.read();
+    const { events, startHour, endHour, holidays = {}, ...term } = device.read();
     const event = anyOf(events);
     const text = `text-${seed}-${step}`;
     const update = (fields) => device.edit({ update: [{ id: event.id, ...fields }] });
@@ -55,9 +63,19 @@ async function live({ world, devices }, seed, steps) {
     else if (roll < 0.25) device.edit({ remove: [event.id] });
     else if (roll < 0.28) device.edit({ fields: { name: text, startHour: between(0, endHour) } });
     else if (roll < 0.31) device.edit({ fields: { endHour: between(startHour + 1, 25) } });
-    else if (roll < 0.42) update({ startMin: between(0, event.endMin) });
-    else if (roll < 0.53) update({ endMin: between(event.startMin + 1, 1441) });
-    else {
+    else if (roll < 0.38) {
+      update({ startMin: between(Math.max(0, event.endMin - 1440), Math.min(1440, event.endMin)) });
+    } else if (roll < 0.45) update({ endMin: event.startMin + between(1, 1441) });
+    else if (roll < 0.5) update(anyEnd(event));
+    else if (roll < 0.55) device.edit({ fields: anyEnd(term) });
+    else if (roll < 0.58) {
+      const holiday = { name: text, from: MONDAY, until: MONDAY };
+      const [first = text] = Object.keys(holidays);
+      device.edit({ fields: { holidays: { [first]: null, [text]: holiday } } });
+    } else if (roll < 0.68) {
+      // No two steps cancel the same week, so every cancellation must survive.
+      update({ exceptions: { [addDays(MONDAY, 7 * world.weeksCancelled++)]: CANCELLED } });
+    } else {
       const field = anyOf(TEXTS);
       if (event[field]) world.replaced.add(`${event.id} ${field} ${event[field]}`);
       update({ [field]: text });
@@ -72,6 +90,9 @@ function checkNothingLost({ acknowledged, replaced }, { events }) {
   for (const { op, sentAt } of edits) {
     const event = events.find(({ id }) => id === op.event.id);
     assert.equal(!event, deleted.includes(op.event.id));
+    for (const monday of Object.keys((event && op.event.exceptions) ?? {})) {
+      assert.deepEqual(event.exceptions[monday], CANCELLED);
+    }
     for (const field of TEXTS.filter((name) => event && op.event[name])) {
       assert.ok(
         !replaced.has(`${event.id} ${field} ${event[field]}`),

@@ -1,6 +1,6 @@
 import fastq from 'fastq';
 import { Server } from 'socket.io';
-import { GROUP_CHANGED, SYNC_MESSAGES } from '#core';
+import { FORMATS, GROUP_CHANGED, SYNC_MESSAGES } from '#core';
 import { findSession } from '../accounts/sessions.js';
 import { batchedTransactions } from '../database/batchedTransactions.js';
 import { sweepDaily } from '../database/expiry.js';
@@ -8,23 +8,32 @@ import { Refusal, asRefusal, checked } from '../http/errors.js';
 import { applyOp } from './applyOp.js';
 import { joinServers } from './joinServers.js';
 
-/** A valid op is under 3 kB. A message over this ends its connection. */
+/** The app splits its ops to fit. A message over this ends its connection. */
 const MESSAGE_BYTES = 64 * 1024;
 /** The app has at most 100 ops in flight. */
 const MOST_WAITING = 500;
 
 // Broadcasts go to the sessions that the database names, so no room has to follow a group's members.
-const sessionRoom = (tokenHash) => `session:${tokenHash}`;
+// A socket is in its session's room for each format that it reads.
+const sessionRoom = (tokenHash, format = FORMATS[0]) => `session:${tokenHash}:${format}`;
 const accountRoom = (uid) => `account:${uid}`;
 
 function serve(socket, { io, transact, log }) {
   const { session } = socket;
-  socket.join([sessionRoom(session.tokenHash), accountRoom(session.uid)]);
+  const formats = FORMATS.slice(0, FORMATS.indexOf(session.format ?? FORMATS[0]) + 1);
+  socket.join(formats.map((format) => sessionRoom(session.tokenHash, format)));
+  socket.join(accountRoom(session.uid));
+
+  function broadcast(type, result, { listeners, format, hasNewFormat }) {
+    const readersOf = (needed) => io.to(listeners.map((hash) => sessionRoom(hash, needed)));
+    readersOf(format).emit(type, result);
+    if (hasNewFormat) readersOf(FORMATS[0]).emit(GROUP_CHANGED);
+  }
 
   const inOrder = fastq.promise(async ({ type, payload }) => {
     const message = checked(SYNC_MESSAGES[type], payload);
-    const { result, listeners } = await transact((db) => applyOp(db, session, type, message));
-    if (listeners) io.to(listeners.map(sessionRoom)).emit(type, result);
+    const { result, audience } = await transact((db) => applyOp(db, session, type, message));
+    if (audience) broadcast(type, result, audience);
     return { ok: true, ...result };
   }, 1);
 
@@ -60,7 +69,7 @@ export async function openSockets(server) {
   await sweepDaily(server, 'appliedOps');
 
   io.use((socket, next) =>
-    findSession(db, socket.handshake.auth.token).then(
+    findSession(db, socket.handshake.auth.token, socket.handshake.auth.format).then(
       (session) => {
         socket.session = session;
         next();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { io } from 'socket.io-client';
+import { FORMAT_HEADER, NEWEST_FORMAT } from '#core';
 import { startSession } from '../accounts/sessions.js';
 
 export const lesson = (id, fields) => ({
@@ -27,9 +28,12 @@ export const caller = (url, token, headers) => async (route, body) => {
   return { status: response.status, ...(await response.json()) };
 };
 
+/** The headers of today's app. `caller` alone names no format, like release 0.1.1. */
+export const CURRENT = { [FORMAT_HEADER]: NEWEST_FORMAT };
+
 export const openSocket = (url, token, options) =>
   io(url, {
-    auth: { token },
+    auth: { token, format: NEWEST_FORMAT },
     transports: ['websocket'],
     forceNew: true,
     reconnection: false,
@@ -37,8 +41,8 @@ export const openSocket = (url, token, options) =>
   });
 
 /** A connected socket, or a rejection with the server's reason. */
-export function connect(url, token) {
-  const socket = openSocket(url, token);
+export function connect(url, token, options) {
+  const socket = openSocket(url, token, options);
   return new Promise((resolve, reject) => {
     socket.on('connect', () => resolve(socket)).on('connect_error', reject);
   });
@@ -60,13 +64,18 @@ export async function addPerson({ server, url }, { purchaseId = null } = {}) {
   const account = { ...names, passwordHash: '', recoveryHash: '', purchaseId };
   await server.db.insertInto('accounts').values(account).execute();
   const token = await startSession(server.db, uid);
-  return { uid, token, call: caller(url, token), connect: (to = url) => connect(to, token) };
+  return {
+    uid,
+    token,
+    call: caller(url, token, CURRENT),
+    connect: (to = url) => connect(to, token),
+  };
 }
 
 /** An owner and `size - 1` members in a group that shares `events`. */
 export async function addFamily(running, { size = 2, events = [lesson('maths')] } = {}) {
   const owner = await addPerson(running, { purchaseId: 'bought' });
-  const timetable = { name: 'Mina', events };
+  const timetable = { name: 'Mina', updatedAt: '2020-01-01T00:00:00Z', events };
   const group = await owner.call('POST /groups', { name: 'The Kims', timetable });
   const members = [];
   while (members.length < size - 1) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { SYNC_MESSAGES, applyEdit, createSyncSession, startReplica } from '#core';
-import { caller, openSocket } from './people.js';
+import { NEWEST_FORMAT, SYNC_MESSAGES, applyEdit, createSyncSession, startReplica } from '#core';
+import { CURRENT, caller, openSocket } from './people.js';
 
 const FAULT_RATE = 0.08;
 
@@ -34,7 +34,7 @@ export function simulatedDevice(world, { uid, token }, snapshot, clockError) {
 
   async function fetchTimetable() {
     const route = `GET /groups/${snapshot.familyGroupId}/timetable`;
-    const { status, ...timetable } = await caller(world.url, token)(route);
+    const { status, ...timetable } = await caller(world.url, token, CURRENT)(route);
     if (status !== 200 || fault()) throw new Error('The reply was lost.');
     return timetable;
   }
@@ -57,7 +57,7 @@ export function simulatedDevice(world, { uid, token }, snapshot, clockError) {
         pause: () => sleep(2),
         onRefused: (op, code) => world.refused.push({ op, code }),
       },
-      { send: (op) => send(socket, op), fetchTimetable },
+      { send: (op) => send(socket, op), fetchTimetable, format: () => NEWEST_FORMAT },
     );
     running = { socket, session };
     for (const type of Object.keys(SYNC_MESSAGES)) {

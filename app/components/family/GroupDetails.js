@@ -1,4 +1,4 @@
-import { MOST_MEMBERS, encodeInviteLink } from '@weekly-timetable/core';
+import { MOST_MEMBERS, encodeInviteLink, isNewerFormat } from '@weekly-timetable/core';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
@@ -16,6 +16,7 @@ import ListRow from '../ui/ListRow';
 import Section from '../ui/Section';
 import Text from '../ui/Text';
 import CopyButton from './CopyButton';
+import FormatNotices from './FormatNotices';
 import PendingSyncBadge from './PendingSyncBadge';
 import { describeLastSync } from './describeLastSync';
 import { useConfirm, useLeaveGroup } from './useConfirm';
@@ -31,12 +32,15 @@ export default function GroupDetails() {
   const isOwner = useSelector(selectIsOwner);
   if (!group) return null;
   const link = encodeInviteLink(group, { baseUrl: serverSettings.publicUrl ?? APP_LINK_BASE });
+  const mustUpdate = (format) =>
+    format && group.timetables.some((shared) => isNewerFormat(shared.format, format));
 
   return (
     <>
       <Text role="heading" size="display">
         {group.name}
       </Text>
+      <FormatNotices />
       {timetable ? (
         <Section title={t('family.sharedTimetable')}>
           <ListRow
@@ -50,7 +54,7 @@ export default function GroupDetails() {
         </Section>
       ) : null}
       <Section title={t('family.members', { number: group.members.length, most: MOST_MEMBERS })}>
-        {group.members.map(({ uid, username }) => (
+        {group.members.map(({ uid, username, format }) => (
           <ListRow
             key={uid}
             icon={User}
@@ -58,6 +62,7 @@ export default function GroupDetails() {
             detail={joinParts(
               uid === group.ownerUid && t('family.owner'),
               uid === user.uid && t('family.you'),
+              mustUpdate(format) && t('family.mustUpdate'),
             )}
           >
             {isOwner && uid !== user.uid ? (

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { GAP, useTheme } from '../../context/theme';
-import { selectUnsentOps } from '../../store/family/selectors';
+import { selectUnsentOps, selectWaitsForServer } from '../../store/family/selectors';
 import Text from '../ui/Text';
 
 /** `floating` lays it over Week's grid, which then does not jump with every edit. */
@@ -11,6 +11,7 @@ export default function PendingSyncBadge({ floating }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isPending = useSelector((state) => selectUnsentOps(state) > 0);
+  const waitsForServer = useSelector(selectWaitsForServer);
   if (!isPending) return null;
 
   const paint = { backgroundColor: colors.warningTint, borderColor: colors.warning };
@@ -22,7 +23,7 @@ export default function PendingSyncBadge({ floating }) {
     >
       <CloudUpload size={16} color={colors.warning} />
       <Text size="small" bold>
-        {t('family.pending')}
+        {t(waitsForServer ? 'family.pendingOnServer' : 'family.pending')}
       </Text>
     </View>
   );

@@ -1,4 +1,4 @@
-import { CodedError } from '@weekly-timetable/core';
+import { CodedError, FORMAT_HEADER, NEWEST_FORMAT } from '@weekly-timetable/core';
 import { http } from '../../util/http/client';
 import { tokenStore } from '../../util/token';
 import { selectUid, signedOut } from './slice';
@@ -13,7 +13,10 @@ export const withToken = (request) => async (dispatch, getState) => {
   const token = await tokenStore.read();
   try {
     if (!token) throw new CodedError('unauthorized');
-    const reply = await request({ Authorization: `Bearer ${token}` });
+    const reply = await request({
+      Authorization: `Bearer ${token}`,
+      [FORMAT_HEADER]: NEWEST_FORMAT,
+    });
     if (selectUid(getState()) !== uid) throw new CodedError('cancelled');
     return reply;
   } catch (error) {

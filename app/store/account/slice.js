@@ -1,7 +1,12 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
+import { FORMATS } from '@weekly-timetable/core';
 import * as z from 'zod';
 
-const person = z.object({ uid: z.string(), username: z.string() });
+const person = z.looseObject({ uid: z.string(), username: z.string() });
+
+/** Release 0.1.1 and its server list no timetables, and have one. */
+const withTimetables = (group) =>
+  group && { timetables: [{ id: group.timetableId, format: FORMATS[0] }], ...group };
 
 const schema = z.object({
   user: person.nullable().default(null),
@@ -9,7 +14,10 @@ const schema = z.object({
   group: z
     .looseObject({ id: z.string(), name: z.string(), members: z.array(person) })
     .nullable()
-    .default(null),
+    .default(null)
+    .transform(withTimetables),
+  /** The newest format that the server can hold. */
+  serverFormat: z.string().default(FORMATS[0]),
   /** An opened invite. It is stored, so that a restart during sign-in does not lose it. */
   invite: z.object({ inviteCode: z.string(), name: z.string() }).nullable().default(null),
 });
@@ -28,12 +36,13 @@ const slice = createSlice({
       hasExpired: false,
     }),
     signedOut: (account, { payload }) => ({ ...account, user: null, group: null, ...payload }),
-    groupLoaded: (account, { payload }) => void (account.group = payload),
+    groupLoaded: (account, { payload }) => void (account.group = withTimetables(payload)),
     inviteHeld: (account, { payload }) => void (account.invite = payload),
     connectionChanged: (account, { payload }) => void (account.isLive = payload),
   },
   extraReducers: (builder) =>
-    builder.addCase(accountLoaded, (account, { payload: { uid, username } }) => {
+    builder.addCase(accountLoaded, (account, { payload: { uid, username, format } }) => {
+      account.serverFormat = format ?? FORMATS[0];
       account.user = { uid, username };
     }),
 });

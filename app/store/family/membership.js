@@ -1,4 +1,4 @@
-import { followGroup } from '@weekly-timetable/core';
+import { CodedError, followGroup, groupFormatOf, isNewerFormat } from '@weekly-timetable/core';
 import pLimit from 'p-limit';
 import { billing } from '../../util/billing';
 import { i18n } from '../../util/i18n';
@@ -76,8 +76,12 @@ export const callAndLeaveGroup = (call) =>
 export const showSharedTimetable = () => (dispatch, getState) =>
   dispatch(settingsChanged({ activeTimetableId: selectGroup(getState()).timetableId }));
 
-export const createGroup = (name, timetable) => async (dispatch) => {
+export const createGroup = (name, timetable) => async (dispatch, getState) => {
   await dispatch(verifyPurchase());
+  await dispatch(refreshAccount());
+  if (isNewerFormat(groupFormatOf(timetable), getState().account.serverFormat)) {
+    throw new CodedError('olderServer');
+  }
   await dispatch(groupCall(asUser('post', '/groups', { name, timetable })));
 };
 

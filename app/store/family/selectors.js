@@ -1,4 +1,4 @@
-import { isReplicaOf } from '@weekly-timetable/core';
+import { isReplicaOf, sendableOps } from '@weekly-timetable/core';
 import { selectUid } from '../account/slice';
 
 export const selectGroup = (state) => state.account.group;
@@ -13,3 +13,10 @@ export const selectUnsentOps = (state) =>
 
 /** The id that a timetable, event or series has now, for a screen that was open when it was copied. */
 export const selectCurrentId = (state, id) => state.family.copyIds[id] ?? id;
+
+/** Whether an edit needs a newer format than the server has. */
+export const selectWaitsForServer = (state) =>
+  state.timetables.some(
+    ({ sync }) =>
+      sync && sendableOps(sync.outbox, state.account.serverFormat).length < sync.outbox.length,
+  );

@@ -20,6 +20,7 @@ export function startSync(store, groupId) {
   const read = () => !isStopped && selectSharedTimetable(getState());
   let isStopped = false;
   let endPause;
+  let accountChecked;
 
   function write(shared) {
     const timetables = getState().timetables.map((each) => (each.id === shared.id ? shared : each));
@@ -44,23 +45,30 @@ export function startSync(store, groupId) {
     return reply;
   }
 
+  // The session fetches before it sends, so by then the server's format is known too.
+  async function fetchTimetable() {
+    const request = dispatch(asUser('get', `/groups/${groupId}/timetable`));
+    return (await Promise.all([request, accountChecked]))[0];
+  }
+
   const session = createSyncSession(
     { read, write, pause, onRefused, now: () => new Date() },
-    { send, fetchTimetable: () => dispatch(asUser('get', `/groups/${groupId}/timetable`)) },
+    { send, fetchTimetable, format: () => getState().account.serverFormat },
   );
   const channel = openChannel({
     onBroadcasts: (broadcasts) =>
       session.receive(broadcasts.filter((broadcast) => broadcast.groupId === groupId)),
     onAccountChange: checkAccount,
     onConnection(isConnected) {
+      if (isConnected) accountChecked = checkAccount();
       session.setOnline(isConnected);
       endPause?.();
       dispatch(connectionChanged(isConnected));
-      if (isConnected) checkAccount();
     },
   });
   const stops = [
     watch(store, (state) => selectSharedTimetable(state)?.sync.outbox.at(-1)?.opId, session.flush),
+    watch(store, (state) => state.account.serverFormat, session.flush),
     onForeground(session.refetch),
     channel.close,
   ];

@@ -1,4 +1,4 @@
-import { GROUP_CHANGED, SYNC_MESSAGES } from '@weekly-timetable/core';
+import { GROUP_CHANGED, NEWEST_FORMAT, SYNC_MESSAGES } from '@weekly-timetable/core';
 import { io } from 'socket.io-client';
 import { onNetworkChange } from '../network/onNetworkChange';
 import { serverSettings } from '../server';
@@ -13,7 +13,7 @@ export function openChannel({ onConnection, onBroadcasts, onAccountChange }) {
   const socket = io(serverSettings.url, {
     transports: ['websocket'],
     forceNew: true,
-    auth: (answer) => tokenStore.read().then((token) => answer({ token })),
+    auth: (answer) => tokenStore.read().then((token) => answer({ token, format: NEWEST_FORMAT })),
   });
   let retryTimer;
 

@@ -1,8 +1,10 @@
 import * as photoQuota from './001-photo-quota.js';
 import * as family from './002-family.js';
+import * as sharedTimetables from './003-shared-timetables.js';
 
 /** Run in the order of their names. A released one is never changed: add another. */
 export const MIGRATIONS = {
   '001-photo-quota': photoQuota,
   '002-family': family,
+  '003-shared-timetables': sharedTimetables,
 };
