@@ -8,8 +8,10 @@ import {
   openApp,
   openFromMenu,
   shown,
+  storedTimetables,
 } from './support/app.js';
 import { accessFaults } from './support/axe.js';
+import { tapDate } from './support/dates.js';
 import { expect, test } from './support/test.js';
 
 test.use({ permissions: ['notifications'] });
@@ -124,12 +126,37 @@ test('the test reminder rings, and a pause takes only a day to come', async ({ p
   await button(page, 'Dismiss').click();
 
   await page.getByRole('switch', { name: /Pause until/ }).click();
-  await field(page, 'Reminders return on').fill('2026-12-01');
-  await expect(page.getByText('Choose a day after today')).toBeVisible();
-  await field(page, 'Reminders return on').fill('2027-02-01');
+  await page.getByRole('button', { name: /^Reminders return on/ }).click();
+  await expect(button(page, 'Tuesday 5 January 2027')).toBeDisabled();
+  await tapDate(page, '2027-02-01');
   await expect(page.getByText('Paused until Mon 1 Feb')).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Tuesday 2 February' })).toBeVisible();
   expect(await accessFaults(page)).toEqual([]);
+});
+
+test('a pause can be set ahead, and reminders ring until it begins', async ({ page }) => {
+  await openAt(page, '05T09:00', { timetables: [term] });
+  await openFromMenu(page, 'Reminders');
+  await page.getByRole('switch', { name: /Pause until/ }).click();
+  await page.getByRole('button', { name: /^Pause from/ }).click();
+  await tapDate(page, '2027-01-11');
+  await expect(page.getByText('Reminders are on')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+  await page.clock.fastForward(6 * 86_400_000);
+  await expect(page.getByText('Paused until Mon 18 Jan')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Tuesday 19 January' })).toBeVisible();
+});
+
+test('Skip offers to cancel the lesson first, with Undo', async ({ page }) => {
+  await openAt(page, '05T09:00', { timetables: [term] });
+  await openFromMenu(page, 'Reminders');
+  await page.getByRole('button', { name: /^Skip Maths/ }).click();
+  await choose(page, 'Cancel this lesson');
+  await expect(page.getByRole('heading', { name: 'Tuesday 12 January' })).toBeVisible();
+  const [{ events }] = await storedTimetables(page);
+  expect(events[0].exceptions).toEqual({ '2027-01-04': { status: 'cancelled' } });
+  await button(page, 'Undo').click();
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
 });
 
 test('blocked notifications are said to be off', async ({ page, context }) => {

@@ -12,7 +12,7 @@ test('the preview follows an edit, and turns from Sunday into Monday', async ({ 
   await openFromMenu(page, 'Widgets');
   const [small, medium] = ['small', 'medium'].map((size) => page.getByTestId(`${size}-widget`));
   await expect(small).toHaveText(/^NextMon 7:00.*Swim$/);
-  await expect(medium).toHaveText('SundayNothing today');
+  await expect(medium).toHaveText(/^Nothing todayMonday\+4 more\s7:00.*Swim/);
 
   await page.clock.fastForward('11:00');
   await expect(small).toHaveText(/^Next7:00.*Swim$/);

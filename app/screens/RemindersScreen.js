@@ -1,3 +1,4 @@
+import { toDateText } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import KeepRingingQuestion from '../components/reminders/KeepRingingQuestion';
@@ -14,17 +15,18 @@ import { useNow } from '../util/time/useNow';
 export default function RemindersScreen() {
   const { t } = useTranslation();
   const now = useNow();
+  const today = toDateText(now);
   const plan = useSelector((state) => selectPlan(state, now));
-  const reminders = plan.filter(({ id }) => id !== 'test');
+  const reminders = plan.filter(({ items }) => items[0].timetable);
   return (
     <Screen title={t('reminders.title')}>
-      <ReminderStatus hasReminders={reminders.length > 0} />
+      <ReminderStatus hasReminders={reminders.length > 0} today={today} />
       <KeepRingingQuestion />
       <NextReminders reminders={reminders} now={now} />
       <SilentEvents now={now} />
       <RemindingTimetables />
-      <ReminderOptions now={now} />
-      <TestReminder />
+      <ReminderOptions today={today} />
+      <TestReminder today={today} />
     </Screen>
   );
 }

@@ -93,13 +93,13 @@ test('permission is asked after the first reminder, and a refusal leads to the s
 test('a pause ends on the picked day, with its first reminder already scheduled', async () => {
   const { navigate } = await renderApp({ timetables: [term] });
   await navigate('Reminders');
-  expect(screen.getByText(/repeat every week/)).toBeOnTheScreen();
+  expect(screen.getByText(/never open the app/)).toBeOnTheScreen();
   await press(/^Pause until/, 'switch');
-  await press('Reminders return on');
-  const { onConfirm } = screen.UNSAFE_getByType('DatePicker').props;
-  await act(async () => onConfirm(new Date('2027-02-01T12:00')));
+  await press(/^Reminders return on/);
+  await press('Next month');
+  await press('Monday 1 February 2027');
   expect(screen.getByText('Paused until Mon 1 Feb')).toBeOnTheScreen();
-  expect(screen.getByText(/Covered until Tuesday 1 February 2028, 13:50/)).toBeOnTheScreen();
+  expect(screen.getByText(/Covered until Monday 7 February 2028, 23:59/)).toBeOnTheScreen();
   expect(pendingIds().sort()[0]).toBe('2027-02-02-13:50');
   await press('Resume now');
   expect(pendingIds()).toEqual(['weekly-2-13:50']);

@@ -8,6 +8,7 @@ import Section from '../components/ui/Section';
 import Text from '../components/ui/Text';
 import WidgetPreview from '../components/widgets/WidgetPreview';
 import { GAP, RADIUS, useTheme } from '../context/theme';
+import { selectReminderSettings } from '../store/reminders';
 import { selectActiveTimetable } from '../store/timetables';
 import { selectWidgetsFailed } from '../store/widgets';
 import { takeSnapshot } from '../store/widgets/snapshot';
@@ -19,8 +20,13 @@ export default function WidgetsScreen() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const failed = useSelector(selectWidgetsFailed);
-  const snapshot = takeSnapshot(useSelector(selectActiveTimetable));
-  const moment = widgetsAt(snapshot, useNow());
+  const now = useNow();
+  const snapshot = takeSnapshot(
+    useSelector(selectActiveTimetable),
+    useSelector(selectReminderSettings),
+    now,
+  );
+  const moment = widgetsAt(snapshot, now, { mayLag: HOME_SCREEN === 'android' });
 
   return (
     <Screen title={t('widgets.title')}>

@@ -1,12 +1,7 @@
+export { changesOf } from './items.js';
 export * from './localNotifier.js';
+export { isMuted, isPausedOn, isSkipped } from './mutes.js';
 export * from './plan.js';
 export * from './reconcile.js';
-export {
-  hasReminders,
-  nextRemindedDate,
-  nextWeeklyRing,
-  reminderLead,
-  reminderTime,
-  timetableReminds,
-} from './rules.js';
+export * from './rules.js';
 export * from './silence.js';

@@ -1,104 +1,97 @@
-import { groupBy } from '../collections.js';
-import { MINUTES_PER_DAY, MINUTES_PER_WEEK, toClockText } from '../timetable/week.js';
-import { readMutes } from './mutes.js';
+import { MINUTES_PER_DAY, toClockText } from '../timetable/week.js';
+import { longestCover } from './cover.js';
+import { timetableReminds } from './rules.js';
 import { snoozesAndTest } from './snoozes.js';
-import { weeklyItems } from './ringTimes.js';
-import {
-  dayNumberOf,
-  instantOf,
-  nextOccurrence,
-  wallMinuteOf,
-  weekdayAndMinute,
-  writeDayNumber,
-} from './wallClock.js';
+import { dateOfWallMinute, instantOf, wallMinuteOf, weekdayAndMinute } from './wallClock.js';
+
+/**
+ * A notification that should be pending.
+ * @typedef {object} Reminder
+ * @property {string} id
+ * @property {string[]} eventIds
+ * @property {ReminderItem[]} items Soonest event first, summaries last.
+ * @property {number} at The first ring in milliseconds; `date`, `weekday` and `min` are its wall time.
+ * @property {boolean} repeats Whether it rings every week from then on, or once.
+ * @property {{ until: number, reason: 'full' | 'changes' }} [endsCover] On the one that asks for
+ *   the app: the instant up to which the plan is right, and why it is not after that.
+ */
 
 /** What iOS keeps pending, and so the default. */
 export const REMINDER_CAPACITY = 64;
 
-const DATED_WEEKS = 52;
+const NOTICE_MIN = 18 * 60;
 
-const sameItems = (a, b) => a.length === b.length && a.every((item, index) => item === b[index]);
-
-function readRingTime(items, first, mutes) {
-  const usual = items.filter((item) => !item.interrupted);
-  const repeats = mutes
-    .suspects(first)
-    .every((wallMinute) => sameItems(usual, mutes.itemsAt(items, wallMinute)));
-  return { items, usual, first, repeats };
-}
-
-/** Notifications in order of time, until there are more than fit or no more to come. */
-function fromRingTimes(items, mutes, now, capacity) {
-  const present = wallMinuteOf(now);
-  const byNextRing = groupBy(items, (item) => nextOccurrence(item.weekMinute, present));
-  const due = [];
-  const datedRingTimes = [];
-  const addDated = (ringTime, wallMinute) => {
-    const left = mutes.itemsAt(ringTime.items, wallMinute);
-    if (!left.length) return;
-    const at = instantOf(wallMinute);
-    // In the hour that a clock change repeats, a later wall time can be an earlier instant.
-    if (at > now.getTime()) due.push({ wallMinute, at, items: left });
-  };
-
-  for (const first of [...byNextRing.keys()].sort((a, b) => a - b)) {
-    if (due.length > capacity) break;
-    const ringTime = readRingTime(byNextRing.get(first), first, mutes);
-    if (!ringTime.repeats) {
-      datedRingTimes.push(ringTime);
-      addDated(ringTime, first);
-    } else if (ringTime.usual.length) {
-      due.push({ wallMinute: first, at: instantOf(first), items: ringTime.usual, repeats: true });
-    }
-  }
-
-  const weeksUntil = (day) => Math.floor((day - dayNumberOf(present)) / 7);
-  const lastWeek = weeksUntil(mutes.lastDay) + DATED_WEEKS;
-  const firstWeek = Math.max(1, weeksUntil(mutes.resumeDay) - 1);
-  for (let week = firstWeek; week <= lastWeek && due.length <= capacity; week++) {
-    for (const ringTime of datedRingTimes)
-      addDated(ringTime, ringTime.first + week * MINUTES_PER_WEEK);
-  }
-  return { due, runsOut: datedRingTimes.some((ringTime) => ringTime.usual.length) };
-}
-
-// Soonest event first, summaries last.
 const urgency = (item) => item.lead ?? MINUTES_PER_DAY + 1;
 
-function toReminder({ id, wallMinute, at, items, repeats = false }) {
+function toReminder({
+  id,
+  wallMinute,
+  at = instantOf(wallMinute),
+  items,
+  repeats = false,
+  endsCover,
+}) {
   const { weekday, min } = weekdayAndMinute(wallMinute);
-  const date = writeDayNumber(dayNumberOf(wallMinute));
-  const ordered = [...items].sort((a, b) => urgency(a) - urgency(b));
+  const [{ event, tomorrow, lead }] = items;
+  const date = lead >= 0 && !tomorrow ? event.date : dateOfWallMinute(wallMinute);
+  const ordered = items.length > 1 ? [...items].sort((a, b) => urgency(a) - urgency(b)) : items;
   return {
     id: id ?? `${repeats ? `weekly-${weekday}` : date}-${toClockText(min)}`,
-    eventIds: ordered.filter((item) => item.event).map((item) => item.event.id),
+    eventIds: ordered.filter((item) => item.event).map((item) => item.event.eventId),
+    items: ordered,
+    at,
+    date,
     weekday,
     min,
-    date,
-    at,
     repeats,
-    items: ordered,
-    endsCover: false,
+    endsCover,
   };
 }
 
 /**
- * The notifications that should be pending, nearest first. `date` and `at` tell when each next
- * rings. One that `repeats` does so weekly for ever; a ring time that a pause or a skip touches is
- * planned date by date instead. If reminders are due after the last one, it has `endsCover`.
- *
- * Optional settings: `pausedUntil`, `skips`, `snoozes`, `testAt`, `timetableSwitches`,
- * `overrides`, `quietDuringEvents` and `summaryMin`; docs/reminders.md describes them.
+ * The last ring of a cover that ends also asks for the app. If that ring comes from a weekly trigger
+ * that has rung before, its words are fixed, so a notice of its own comes on the last evening.
  */
-export function planReminders(timetables, settings, now, { capacity = REMINDER_CAPACITY } = {}) {
-  const items = weeklyItems(timetables, settings);
-  const mutes = readMutes(settings);
-  const { due, runsOut } = fromRingTimes(items, mutes, now, capacity);
-  const all = [...due, ...snoozesAndTest(items, settings, mutes, now)].sort((a, b) => a.at - b.at);
-  const plan = all.slice(0, capacity).map(toReminder);
-  if (plan.length && (runsOut || all.length > capacity)) plan[plan.length - 1].endsCover = true;
-  return plan;
+function triggersWithNotice(timetables, settings, present, capacity, reserved = 0) {
+  const { triggers, end } = longestCover(timetables, settings, present, capacity - reserved);
+  if (!end) return triggers;
+  const endsCover = { until: instantOf(end.wallMinute - 1), reason: end.reason };
+  const lastRingOf = (trigger) => trigger.lastRing ?? trigger.wallMinute;
+  const last = triggers.sort((a, b) => lastRingOf(a) - lastRingOf(b)).at(-1);
+  if (last && lastRingOf(last) === last.wallMinute)
+    return [...triggers.slice(0, -1), { ...last, endsCover }];
+  if (triggers.length === capacity)
+    return triggersWithNotice(timetables, settings, present, capacity, 1);
+  const evening = end.wallMinute - 1 - ((end.wallMinute - 1 - NOTICE_MIN) % MINUTES_PER_DAY);
+  const wallMinute = Math.max(evening, present + 1);
+  return [...triggers, { id: 'cover-ends', wallMinute, items: [{ kind: 'coverEnds' }], endsCover }];
 }
 
-/** The instant up to which the plan misses nothing, or null when it never runs out. */
-export const coveredUntil = (plan) => plan.find((reminder) => reminder.endsCover)?.at ?? null;
+/**
+ * The notifications that stay right longest within `capacity`, nearest first. docs/reminders.md
+ * describes the optional settings.
+ * @returns {Reminder[]}
+ */
+export function planReminders(timetables, settings, now, { capacity = REMINDER_CAPACITY } = {}) {
+  const reminding = timetables.filter(
+    (timetable) => timetableReminds(timetable, settings) && timetable.events.length > 0,
+  );
+  const extras = snoozesAndTest(reminding, settings, now).slice(0, capacity - 1);
+  const triggers = triggersWithNotice(
+    reminding,
+    settings,
+    wallMinuteOf(now),
+    capacity - extras.length,
+  );
+  return (
+    [...triggers, ...extras]
+      .map(toReminder)
+      // In the hour that a clock change repeats, a later wall time can be an earlier instant.
+      .filter(({ at, repeats }) => repeats || at > now.getTime())
+      .sort((a, b) => a.at - b.at)
+  );
+}
+
+/** The instant up to which the plan is right, or null when it never runs out. */
+export const coveredUntil = (plan) =>
+  plan.find(({ endsCover }) => endsCover)?.endsCover.until ?? null;

@@ -1,4 +1,7 @@
 import pLimit from 'p-limit';
+import { addDays } from '../dates/days.js';
+import { MINUTES_PER_DAY, MINUTES_PER_WEEK } from '../timetable/week.js';
+import { dateOfWallMinute, minuteOfWeek, nextInWeek, wallMinuteOf } from './wallClock.js';
 
 const ATTEMPTS = 3;
 
@@ -6,12 +9,25 @@ const ATTEMPTS = 3;
  * What the Notifier is asked to keep for a planned reminder. The zone is part of it because
  * Android does not move an armed alarm when the zone changes: a new zone must replace them all.
  */
-export const toNotifierRequest = ({ id, weekday, min, at, repeats, eventIds }, words, zone) => ({
-  id,
-  weekday,
-  min,
-  details: { ...words, eventIds, zone, at: repeats ? undefined : at },
-});
+export function toNotifierRequest({ id, weekday, min, at, repeats, eventIds, items }, words, zone) {
+  const events = items.filter(({ event }) => event);
+  const when = repeats
+    ? { daysAhead: events.map(({ tomorrow }) => Number(tomorrow)) }
+    : { dates: events.map(({ event }) => event.originalDate), at };
+  return { id, weekday, min, details: { ...words, eventIds, zone, ...when } };
+}
+
+/** `{ eventId, date }` of each occurrence that a request spoke of when it rang, perhaps late. */
+export function rungOccurrences({ weekday, min, details = {} }, rangAt) {
+  const { eventIds = [], dates, daysAhead } = details;
+  // A ring that travel has made early must not make it last week's.
+  const latest = wallMinuteOf(rangAt) + MINUTES_PER_DAY;
+  const ring = nextInWeek(minuteOfWeek(weekday, min), latest - MINUTES_PER_WEEK);
+  return eventIds.map((eventId, index) => ({
+    eventId,
+    date: dates?.[index] ?? addDays(dateOfWallMinute(ring), daysAhead?.[index] ?? 0),
+  }));
+}
 
 const fingerprint = ({ weekday, min, details }) => JSON.stringify([weekday, min, details]);
 

@@ -1,67 +1,82 @@
 import { groupBy } from '../collections.js';
-import { byWeekOrder, MINUTES_PER_DAY } from '../timetable/week.js';
-import { reminderLead, ringMinute, timetableReminds } from './rules.js';
-import { minuteOfWeek, withinWeek } from './wallClock.js';
+import { fromDayNumber, toDayNumber } from '../dates/days.js';
+import { namedDates, repeatsAfter } from '../dates/search.js';
+import { changesOf, itemsBetween } from './items.js';
+import { isPausedOn } from './mutes.js';
+import { dayNumberOf } from './wallClock.js';
 
-/*
- * An item is one thing that a notification says:
- *   { kind: 'event', timetable, event, lead, tomorrow }   lead: minutes until it starts
- *   { kind: 'summary', timetable, events }                tomorrow's events, in order
- *   { kind: 'test' }
- * A ring time is a minute of the week with the items due in it.
+/**
+ * A minute at which something is due.
+ * @typedef {{ wallMinute: number, items: ReminderItem[] }} RingTime
  */
 
-/** Events that start together do not silence each other's "starts now". */
-export const interrupts = ({ weekMinute, lead }, other) => {
-  const elapsed = withinWeek(weekMinute - minuteOfWeek(other.day, other.startMin));
-  return elapsed < other.endMin - other.startMin && (elapsed > 0 || lead > 0);
-};
+// Enough for a notification's worth of most days, so that a huge week is not read further.
+const FIRST_STRETCH_EVENTS = 250;
+const LONGEST_STRETCH_DAYS = 64;
 
-/** Counts the events that a reminder `interrupts`, without comparing every pair. */
-function interruptionCounter(events) {
-  const starting = new Int16Array(7 * MINUTES_PER_DAY);
-  const running = new Int16Array(starting.length + 1);
-  for (const { day, startMin, endMin } of events) {
-    const start = minuteOfWeek(day, startMin);
-    starting[start]++;
-    running[start]++;
-    running[start + endMin - startMin]--;
+/** The ring times after the wall minute `present` and up to `lastDay`, in order, read as needed. */
+export function* ringTimesUntil(timetables, settings, present, { firstDay, lastDay }) {
+  const eventCount = timetables.reduce((sum, { events }) => sum + events.length, 1);
+  let days = Math.min(8, Math.ceil((7 * FIRST_STRETCH_EVENTS) / eventCount));
+  for (
+    let from = firstDay;
+    from <= lastDay;
+    from += days, days = Math.min(2 * days, LONGEST_STRETCH_DAYS)
+  ) {
+    const until = Math.min(lastDay, from + days - 1);
+    const items = timetables
+      .flatMap((timetable) => itemsBetween(timetable, settings, from, until))
+      .filter((item) => item.wallMinute > present && !item.isDuringEvent);
+    const byMinute = groupBy(items, (item) => item.wallMinute);
+    for (const wallMinute of new Float64Array([...byMinute.keys()]).sort()) {
+      yield { wallMinute, items: byMinute.get(wallMinute) };
+    }
   }
-  for (let minute = 1; minute < running.length; minute++) running[minute] += running[minute - 1];
-  return (weekMinute, lead) => running[weekMinute] - (lead > 0 ? 0 : starting[weekMinute]);
 }
 
-/** One item for each event whose reminder is on; `interrupted` counts the events that mute it. */
-export function eventItems(timetable, settings) {
-  const countInterrupted = settings.quietDuringEvents && interruptionCounter(timetable.events);
-  const items = [];
-  for (const event of timetable.events) {
-    const lead = reminderLead(event, settings);
-    if (lead === null) continue;
-    const weekMinute = ringMinute(event, lead);
-    const interrupted = countInterrupted ? countInterrupted(weekMinute, lead) : 0;
-    const tomorrow = lead > event.startMin;
-    items.push({ kind: 'event', timetable, event, lead, tomorrow, weekMinute, interrupted });
+/** Today, or the last day of a pause that has begun, so that a long one is passed at once. */
+export function firstRingDay(settings, present) {
+  const today = dayNumberOf(present);
+  return isPausedOn(fromDayNumber(today), settings) ? toDayNumber(settings.pausedUntil) - 1 : today;
+}
+
+/** One whole cycle of days after every named date and mute. From then on, rings only repeat it. */
+export function steadyDays(timetables, { pausedUntil, skips = [] }, present) {
+  const dates = [
+    fromDayNumber(dayNumberOf(present) - 1),
+    pausedUntil,
+    ...skips.map(({ date }) => date),
+    ...timetables.map((timetable) => namedDates(timetable).last),
+  ];
+  const last = dates.filter(Boolean).sort().at(-1);
+  const ends = timetables.map(({ rotation }) => repeatsAfter({ rotation, events: [] }, last));
+  // A night that begins on the last date runs into the next.
+  return { firstDay: toDayNumber(last) + 2, lastDay: toDayNumber([last, ...ends].sort().at(-1)) };
+}
+
+/** The ids of the events that happen once, or in only some weeks of a rotation. */
+export function irregularEventIds(timetables) {
+  const ids = new Set();
+  for (const { events, rotation } of timetables) {
+    const missesWeeks = (weeks) =>
+      weeks.filter((week) => week <= rotation.weeks).length < rotation.weeks;
+    for (const { id, date, weeks } of events) {
+      if (date || (rotation && weeks && missesWeeks(weeks))) ids.add(id);
+    }
   }
-  return items;
+  return ids;
 }
 
-function summaryItems(timetable, { summaryMin }) {
-  if (summaryMin == null) return [];
-  return Array.from(
-    groupBy(timetable.events, (event) => event.day),
-    ([day, events]) => ({
-      kind: 'summary',
-      timetable,
-      events: events.sort(byWeekOrder),
-      weekMinute: minuteOfWeek(day - 1, summaryMin),
-    }),
-  );
+/** Equal for ring times that one weekly trigger can stand for, and null for one that none can. */
+export function weeklyKey({ items }, irregularIds) {
+  let key = '';
+  for (const { timetable, event, events = [event], changes } of items) {
+    if (changes?.length) return null;
+    for (const each of events) {
+      if (irregularIds.has(each.eventId) || changesOf(each, timetable).length) return null;
+      key += `${each.eventId},`;
+    }
+    key += ';';
+  }
+  return key;
 }
-
-export const weeklyItems = (timetables, settings) =>
-  timetables
-    .filter((timetable) => timetableReminds(timetable, settings))
-    .flatMap((timetable) =>
-      eventItems(timetable, settings).concat(summaryItems(timetable, settings)),
-    );

@@ -1,2 +1,3 @@
+export * from './agenda.js';
 export * from './moment.js';
 export * from './timeline.js';

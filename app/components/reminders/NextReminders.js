@@ -28,7 +28,7 @@ export default function NextReminders({ reminders, now }) {
           <Section key={date} title={formatDayHeading(date, now)}>
             {ofDay.map(({ reminder, item }) => (
               <ReminderRow
-                key={`${reminder.id} ${(item.event ?? item.timetable).id}`}
+                key={`${reminder.id} ${(item.event ?? item.timetable).id} ${item.event?.originalDate}`}
                 reminder={reminder}
                 item={item}
                 withName={withNames}

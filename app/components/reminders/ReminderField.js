@@ -78,7 +78,7 @@ export default function ReminderField({ timetable, edited, form, error, onChange
         <DeviceOverride events={edited} />
       ) : null}
       {edited.length === 1 && outcome.isOn && !outcome.isMoved ? (
-        <SkipOnce event={edited[0]} />
+        <SkipOnce timetable={timetable} event={edited[0]} />
       ) : null}
     </View>
   );

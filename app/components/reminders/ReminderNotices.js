@@ -8,7 +8,6 @@ import {
   remindersChanged,
   selectReminders,
   selectShouldAsk,
-  selectTimetableToAskAbout,
 } from '../../store/reminders';
 import Notice from '../ui/Notice';
 import WeekPrompt from '../common/WeekPrompt';
@@ -19,15 +18,12 @@ function ReminderNotices() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const shouldAsk = useSelector(selectShouldAsk);
-  const hasQuestion = useSelector((state) => Boolean(selectTimetableToAskAbout(state)));
   const failed = useSelector((state) => selectReminders(state).failed);
 
   if (failed) {
     return <Notice tone="error" message={t('reminders.status.failed')} style={styles.notice} />;
   }
-  if (hasQuestion) return <KeepRingingQuestion style={styles.notice} />;
-  if (!shouldAsk) return null;
-  return (
+  const permissionPrompt = (
     <WeekPrompt
       icon={Bell}
       message={t('reminders.permission.why')}
@@ -40,6 +36,9 @@ function ReminderNotices() {
         onPress: () => dispatch(remindersChanged({ prompt: 'answered' })),
       }}
     />
+  );
+  return (
+    <KeepRingingQuestion style={styles.notice} otherwise={shouldAsk ? permissionPrompt : null} />
   );
 }
 

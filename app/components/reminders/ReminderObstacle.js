@@ -1,4 +1,4 @@
-import { timetableReminds } from '@weekly-timetable/core';
+import { isPausedOn, timetableReminds, toDateText } from '@weekly-timetable/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -10,6 +10,7 @@ import {
   switchTimetable,
 } from '../../store/reminders';
 import { formatDate } from '../../util/time/format';
+import { useNow } from '../../util/time/useNow';
 import Notice from '../ui/Notice';
 import { settingsShortcut } from './settingsShortcut';
 
@@ -20,6 +21,7 @@ export default function ReminderObstacle({ timetable, outcome = { isOn: true } }
   const permission = useSelector(selectPermission);
   const settings = useSelector(selectReminderSettings);
   const wasAsked = useSelector((state) => selectReminders(state).prompt !== 'unanswered');
+  const today = toDateText(useNow());
   const notice = (message, action) => (
     <Notice tone="warning" icon={BellOff} message={message} action={action} />
   );
@@ -38,7 +40,7 @@ export default function ReminderObstacle({ timetable, outcome = { isOn: true } }
       onPress: () => dispatch(switchTimetable(timetable, true)),
     });
   }
-  if (settings.pausedUntil) {
+  if (isPausedOn(today, settings)) {
     return notice(t('reminders.status.paused', { date: formatDate(settings.pausedUntil) }));
   }
   return outcome.isMuted ? notice(t('reminders.outcome.muted')) : null;

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector, useStore } from 'react-redux';
 import { useChoose } from '../../context/choices';
-import { remindersChanged, selectEventsById, selectReminders } from '../../store/reminders';
+import { remindersChanged, selectOccurrences, selectReminders } from '../../store/reminders';
 import { toastShown } from '../../store/toast';
 import { joinParts } from '../../util/joinParts';
 import { formatDayAndTimes } from '../../util/time/format';
@@ -18,9 +18,9 @@ export default function ReminderOpener() {
   const tapped = useSelector((state) => selectReminders(state).tapped);
   const ringing = useSelector((state) => selectReminders(state).ringing);
 
-  const open = useEffectEvent(async (eventIds) => {
+  const open = useEffectEvent(async (addresses) => {
     dispatch(remindersChanged({ tapped: null }));
-    const found = selectEventsById(getState(), eventIds);
+    const found = selectOccurrences(getState(), addresses);
     const options = found.map((value) => ({
       value,
       label: value.event.title,
@@ -29,8 +29,8 @@ export default function ReminderOpener() {
     const chosen =
       found.length > 1 ? await choose({ title: t('reminders.open.which'), options }) : found[0];
     if (!chosen) return;
-    const { timetable, event } = chosen;
-    navigation.navigate('EventEditor', { timetableId: timetable.id, eventId: event.id });
+    const { timetable, event, date } = chosen;
+    navigation.navigate('EventEditor', { timetableId: timetable.id, eventId: event.id, date });
     if (timetable.id !== getState().settings.activeTimetableId) {
       dispatch(toastShown({ message: t('reminders.open.whose', { name: timetable.name }) }));
     }

@@ -1,18 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { toDateText } from '@weekly-timetable/core';
-import dayjs from 'dayjs';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { FIELD_HEIGHT, useTheme } from '../../context/theme';
-import { reminderSkipped } from '../../store/reminders';
-import { summaryLine } from '../../store/reminders/wording';
-import { toastShown } from '../../store/toast';
+import { describePlace, summaryLine } from '../../store/reminders/wording';
 import { joinParts } from '../../util/joinParts';
 import { formatDate, formatTime } from '../../util/time/format';
 import Button from '../ui/Button';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
+import { useCancelOrSkip } from './useCancelOrSkip';
 
 const NOON = 12 * 60;
 
@@ -21,7 +17,7 @@ export default function ReminderRow({ reminder, item, withName }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const cancelOrSkip = useCancelOrSkip();
   const { event, timetable, tomorrow } = item;
   const isSnooze = reminder.id.startsWith('snooze');
   const time = formatTime(reminder.min);
@@ -35,18 +31,16 @@ export default function ReminderRow({ reminder, item, withName }) {
           time: formatTime(event.startMin),
         })
       : summaryLine(item.events),
-    event?.location,
+    ...(event ? describePlace(event, timetable) : []),
     withName && timetable.name,
   );
 
   const open = () =>
-    navigation.navigate('EventEditor', { timetableId: timetable.id, eventId: event.id });
-
-  function skip() {
-    const day = dayjs(reminder.date).add(tomorrow ? 1 : 0, 'day');
-    dispatch(reminderSkipped({ eventId: event.id, date: toDateText(day.toDate()) }));
-    dispatch(toastShown({ message: t('reminders.skip.done', { title, date: formatDate(day) }) }));
-  }
+    navigation.navigate('EventEditor', {
+      timetableId: timetable.id,
+      eventId: event.id,
+      date: event.originalDate,
+    });
 
   const Box = event ? Tappable : View;
   return (
@@ -69,7 +63,7 @@ export default function ReminderRow({ reminder, item, withName }) {
           compact
           label={t('reminders.skip.short')}
           aria-label={t('reminders.skip.named', { title, date: formatDate(reminder.date), time })}
-          onPress={skip}
+          onPress={() => cancelOrSkip(timetable, event)}
           style={styles.skip}
         />
       ) : null}

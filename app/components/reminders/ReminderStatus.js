@@ -1,4 +1,4 @@
-import { minuteOfDate } from '@weekly-timetable/core';
+import { isPausedOn, minuteOfDate } from '@weekly-timetable/core';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
@@ -10,6 +10,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { GAP, RADIUS, useTheme } from '../../context/theme';
 import {
   askPermission,
+  NO_PAUSE,
   remindersChanged,
   selectPermission,
   selectReminders,
@@ -30,20 +31,20 @@ const LOOKS = {
   failed: { icon: CircleAlert, ink: 'error', fill: 'errorTint' },
 };
 
-function statusOf({ failed, pausedUntil }, permission, hasReminders) {
+function statusOf(reminders, permission, hasReminders, today) {
   if (permission === 'denied' || permission === 'askable') return permission;
-  if (failed) return 'failed';
-  if (pausedUntil) return 'paused';
+  if (reminders.failed) return 'failed';
+  if (isPausedOn(today, reminders)) return 'paused';
   return hasReminders ? 'on' : 'none';
 }
 
 /** Whether reminders work, and until when. The cover is what the system was really left with. */
-export default function ReminderStatus({ hasReminders }) {
+export default function ReminderStatus({ hasReminders, today }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useDispatch();
   const reminders = useSelector(selectReminders);
-  const status = statusOf(reminders, useSelector(selectPermission), hasReminders);
+  const status = statusOf(reminders, useSelector(selectPermission), hasReminders, today);
   const { icon: Icon, ink, fill } = LOOKS[status];
 
   function describeCover() {
@@ -68,7 +69,7 @@ export default function ReminderStatus({ hasReminders }) {
     denied: settingsShortcut(),
     paused: {
       label: t('reminders.pause.resume'),
-      onPress: () => dispatch(remindersChanged({ pausedUntil: null })),
+      onPress: () => dispatch(remindersChanged(NO_PAUSE)),
     },
   }[status];
 

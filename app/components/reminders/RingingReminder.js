@@ -15,12 +15,13 @@ import Text from '../ui/Text';
 const SHOWN_MS = 5 * 60_000;
 
 /** A reminder inside the page, since a browser's own notification cannot carry Snooze. */
-export default function RingingReminder({ title, body, eventIds, rangAt }) {
+export default function RingingReminder({ request, rangAt }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top } = useSafeAreaInsets();
   const dispatch = useDispatch();
-  const answer = (snooze) => dispatch(answerReminder({ snooze, eventIds }));
+  const { title, body, eventIds } = request.details;
+  const answer = (snooze) => dispatch(answerReminder({ snooze, request, rangAt }));
   if (useNow() - rangAt >= SHOWN_MS) return null;
 
   return (

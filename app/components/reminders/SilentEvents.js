@@ -34,28 +34,32 @@ export default function SilentEvents({ now }) {
 
   return (
     <Section title={t('reminders.silent.title')}>
-      {shown.map(({ timetable, event, reason, date }) => (
-        <View key={`${event.id} ${date}`} style={styles.row}>
+      {shown.map(({ timetable, event, reason }) => (
+        <View key={`${event.id} ${event.originalDate} ${reason}`} style={styles.row}>
           <ListRow
             icon={BellOff}
             label={event.title}
             detail={joinParts(
-              `${date ? formatDate(date) : formatDay(event.day)} ${formatTime(event.startMin)}`,
+              `${reason === 'skipped' ? formatDate(event.date) : formatDay(event.day)} ${formatTime(event.startMin)}`,
               t(`reminders.silent.${reason}`),
               timetables.length > 1 && timetable.name,
             )}
             onPress={() =>
-              navigation.navigate('EventEditor', { timetableId: timetable.id, eventId: event.id })
+              navigation.navigate('EventEditor', {
+                timetableId: timetable.id,
+                eventId: event.id,
+                date: event.originalDate,
+              })
             }
             style={styles.event}
           />
-          {date ? (
+          {reason === 'skipped' ? (
             <Button
               kind="plain"
               compact
               label={t('actions.undo')}
               aria-label={t('reminders.skip.undoNamed', { title: event.title })}
-              onPress={() => dispatch(skipUndone({ eventId: event.id, date }))}
+              onPress={() => dispatch(skipUndone({ eventId: event.id, date: event.date }))}
               style={styles.undo}
             />
           ) : null}

@@ -1,3 +1,4 @@
+import { isPausedOn } from '@weekly-timetable/core';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
@@ -5,11 +6,13 @@ import { selectReminders, sendTestReminder } from '../../store/reminders';
 import Button from '../ui/Button';
 import Field from '../ui/Field';
 
-export default function TestReminder() {
+export default function TestReminder({ today }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const { permission, pausedUntil, testAt } = useSelector(selectReminders);
-  const obstacle = (permission !== 'granted' && 'notAllowed') || (pausedUntil && 'paused');
+  const reminders = useSelector(selectReminders);
+  const { permission, testAt } = reminders;
+  const obstacle =
+    (permission !== 'granted' && 'notAllowed') || (isPausedOn(today, reminders) && 'paused');
   const hint = obstacle || (testAt && 'onItsWay');
   return (
     <Field hint={hint && t(`reminders.test.${hint}`)}>

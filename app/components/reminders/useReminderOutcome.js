@@ -11,7 +11,7 @@ function wouldBeMuted(timetable, edited, drafts, settings) {
   if (!settings.quietDuringEvents) return false;
   const events = [...timetable.events.filter((event) => !edited.includes(event)), ...drafts];
   return silentEvents([{ ...timetable, events }], { ...settings, skips: [] }, new Date()).some(
-    ({ event, reason }) => reason === 'duringEvent' && drafts.includes(event),
+    ({ event, reason }) => reason === 'duringEvent' && event.eventId === drafts[0].id,
   );
 }
 
@@ -19,7 +19,7 @@ function wouldBeMuted(timetable, edited, drafts, settings) {
 export function useReminderOutcome(timetable, edited, form) {
   const { t } = useTranslation();
   const settings = useSelector(selectReminderSettings);
-  const draft = { ...form, id: edited[0]?.id };
+  const draft = { ...form, id: edited[0]?.id ?? 'new' };
   const lead = reminderLead(draft, settings);
   if (lead === null) return { isOn: false, words: t('reminders.outcome.off') };
   if (form.startMin === null || !form.days.length) return { isOn: true, isMoved: true };

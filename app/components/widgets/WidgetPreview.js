@@ -11,7 +11,7 @@ import {
 export default function WidgetPreview({ size, face }) {
   const { isDark, colors } = useTheme();
   const { ground, text, muted } = WIDGET_PALETTES[isDark ? 'dark' : 'light'];
-  const { heading, more, event, rows = [], message } = face;
+  const { today, heading, more, event, rows = [], message } = face;
   const line = (words, style, numberOfLines = 1) =>
     words ? (
       <Text numberOfLines={numberOfLines} style={[{ color: text }, style]}>
@@ -26,6 +26,7 @@ export default function WidgetPreview({ size, face }) {
       testID={`${size}-widget`}
       style={[styles.widget, styles[size], { backgroundColor: ground, borderColor: colors.border }]}
     >
+      {today ? <View style={styles.row}>{line(today, styles.large)}</View> : null}
       {heading ? (
         <View style={styles.row}>
           {line(heading, [detail, styles.bold, styles.stretch])}
@@ -40,10 +41,10 @@ export default function WidgetPreview({ size, face }) {
           {line(event.location, detail)}
         </View>
       ) : null}
-      {rows.map(({ color, when, title, location }, index) => (
+      {rows.map(({ color, when, title, location, isUnderWay }, index) => (
         <View key={index} style={styles.row}>
           <View style={[styles.mark, { backgroundColor: color }]} />
-          {line(when, [styles.body, styles.start])}
+          {line(when, [styles.body, styles.start, isUnderWay && styles.bold])}
           {line(title, [styles.body, styles.bold, styles.stretch])}
           {line(location, [detail, styles.place])}
         </View>

@@ -1,9 +1,9 @@
-import { minuteOfDate, timetableReminds } from '@weekly-timetable/core';
+import { minuteOfDate, rungOccurrences, timetableReminds } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { notifier } from '../../util/notifier';
 import { formatTime } from '../../util/time/format';
 import { toastShown } from '../toast';
-import { selectEventsById, selectPlan, selectReminderSettings } from './selectors';
+import { selectOccurrences, selectPlan, selectReminderSettings } from './selectors';
 import { remindersChanged, reminderSnoozed, timetableSwitched } from './slice';
 
 const SNOOZE_MIN = 5;
@@ -44,11 +44,13 @@ const snooze = (eventIds) => (dispatch, getState) => {
 };
 
 /** The user tapped a notification, or its Snooze button. */
-export const answerReminder = (response) => (dispatch, getState) => {
-  const { eventIds } = response;
-  dispatch(remindersChanged({ ringing: null }));
-  if (!eventIds.length) return;
-  const isGone = !selectEventsById(getState(), eventIds).length;
-  if (isGone) dispatch(toastShown({ message: i18n.t('reminders.eventGone') }));
-  else dispatch(response.snooze ? snooze(eventIds) : remindersChanged({ tapped: eventIds }));
-};
+export const answerReminder =
+  ({ request, rangAt, snooze: isSnooze }) =>
+  (dispatch, getState) => {
+    const tapped = rungOccurrences(request, new Date(rangAt));
+    dispatch(remindersChanged({ ringing: null }));
+    if (!tapped.length) return;
+    const isGone = !selectOccurrences(getState(), tapped).length;
+    if (isGone) dispatch(toastShown({ message: i18n.t('reminders.eventGone') }));
+    else dispatch(isSnooze ? snooze(request.details.eventIds) : remindersChanged({ tapped }));
+  };

@@ -17,7 +17,7 @@ const MINA = { name: 'Mina', events: [lesson('Art', 3, '9:00')] };
 const BOTH = ['Jun · Maths in 10 min', 'Mina · Art in 10 min'];
 
 const view = ({ id }) => settingsChanged({ activeTimetableId: id });
-const askedAbout = (store) => selectTimetableToAskAbout(store.getState())?.name;
+const askedAbout = (store) => selectTimetableToAskAbout(store.getState(), '2027-01-04')?.name;
 
 async function pending() {
   await jest.advanceTimersByTimeAsync(0);
@@ -74,6 +74,25 @@ test('a timetable with nothing to ring is left without a question', async () => 
   );
   store.dispatch(view(mina));
   expect([askedAbout(store), await pending()]).toEqual([undefined, ['Art in 10 min']]);
+});
+
+test('a term that lies ahead offers to remind, and is silent until it starts', async () => {
+  const [store, , spring] = await open(JUN, { ...MINA, from: '2027-04-12' });
+  expect([askedAbout(store), await pending()]).toEqual(['Mina', ['Maths in 10 min']]);
+  store.dispatch(switchTimetable(spring, true));
+  await pending();
+  const rings = phone.ringUntil(new Date('2027-04-15').getTime());
+  const art = rings.filter(({ request }) => request.content.title.includes('Art'));
+  expect([askedAbout(store), art.map(({ at }) => new Date(at))]).toEqual([
+    undefined,
+    [new Date('2027-04-14T08:50')],
+  ]);
+});
+
+test('a term that has ended is left without a question', async () => {
+  const [store, , mina] = await open({ ...JUN, until: '2026-12-18' }, MINA);
+  store.dispatch(view(mina));
+  expect(askedAbout(store)).toBeUndefined();
 });
 
 test('a switch that was seen on stays on', async () => {

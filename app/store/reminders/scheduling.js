@@ -91,9 +91,9 @@ export function startScheduling(store) {
     onForeground(run),
     notifier.listen({
       onResponse: (response) => store.dispatch(answerReminder(response)),
-      onRing({ details }) {
+      onRing(request) {
         if (notifier.needsOpenPage)
-          store.dispatch(remindersChanged({ ringing: { ...details, rangAt: Date.now() } }));
+          store.dispatch(remindersChanged({ ringing: { request, rangAt: Date.now() } }));
         run();
       },
     }),

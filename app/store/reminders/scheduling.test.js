@@ -3,7 +3,8 @@ import { localWallText } from '@weekly-timetable/core/reminders/testing/expected
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getCalendars } from 'expo-localization';
 import { AppState, Platform } from 'react-native';
-import stored from '../../../fixtures/reminders/v1.json';
+import storedV1 from '../../../fixtures/reminders/v1.json';
+import storedV2 from '../../../fixtures/reminders/v2.json';
 import { openTestStore } from '../../testing/openTestStore';
 import { notifier } from '../../util/notifier';
 import { createExpoNotifier } from '../../util/notifier/expoNotifier';
@@ -187,6 +188,39 @@ describe('the notification', () => {
     ]);
   });
 
+  test('names a changed room, and the summary names all of tomorrow’s changes', async () => {
+    const changed = (event, changes) => ({ ...event, exceptions: { '2027-10-25': changes } });
+    const { store } = await open([
+      changed(maths, { location: 'Hall' }),
+      changed(lesson('Art', 2, '8:45'), { status: 'cancelled' }),
+      changed(lesson('Gym', 2, '10:00'), { date: '2027-10-28' }),
+    ]);
+    store.dispatch(remindersChanged({ summaryMin: 1200 }));
+    await settled();
+    expect(wordsUntil('2027-10-28T12:00')).toEqual([
+      [
+        'Tomorrow: Maths at 14:00',
+        'Art at 8:45 · Cancelled\nMaths at 14:00 · Room changed to Hall\nGym has moved to Thu 28 Oct\nFinishes at 14:45',
+      ],
+      ['Maths in 10 min', '14:00–14:45 · Room changed to Hall'],
+      ['Tomorrow: Gym at 10:00', 'Gym at 10:00 · Moved from Tue 26 Oct\nFinishes at 10:45'],
+      ['Gym in 10 min', '10:00–10:45 · Moved from Tue 26 Oct'],
+    ]);
+  });
+
+  test('gives a night its real end', async () => {
+    await open([{ ...lesson('Night', 7, '22:00'), endMin: 1800 }]);
+    expect(wordsUntil('2027-11-02T00:00')).toEqual([['Night in 10 min', '22:00–6:00']]);
+  });
+
+  test('opens the occurrence of the week in which it rang, whenever it is tapped', async () => {
+    const { store, eventId } = await open([maths]);
+    const [, second] = ringUntil('2027-11-03T00:00');
+    jest.setSystemTime(new Date('2027-11-12T09:00'));
+    phone.tap(second.request);
+    expect(store.getState().reminders.tapped).toEqual([{ eventId, date: '2027-11-02' }]);
+  });
+
   test('can be snoozed, and the snooze survives later runs', async () => {
     const { store } = await open([maths]);
     jest.setSystemTime(new Date('2027-10-26T13:51'));
@@ -206,12 +240,25 @@ test('past the cap the last one says to open the app, which tops up', async () =
   expect(warnings().map(({ identifier }) => identifier)).toEqual(
     isAndroid ? [] : ['weekly-5-09:50'],
   );
-  expect(cover()).toBe(isAndroid ? null : new Date('2027-10-29T09:50').getTime());
+  expect(cover()).toBe(isAndroid ? null : new Date('2027-10-29T10:49').getTime());
 
   jest.setSystemTime(new Date('2027-10-26T06:00'));
   await comeToFront();
   expect(warnings()).toHaveLength(isAndroid ? 0 : 1);
-  expect(cover()).toBe(isAndroid ? null : new Date('2027-10-30T09:50').getTime());
+  expect(cover()).toBe(isAndroid ? null : new Date('2027-10-30T10:49').getTime());
+});
+
+test('before weekly triggers would ring in a holiday, one notification says why to open the app', async () => {
+  const holidays = { h: { name: 'Easter', from: '2028-04-10', until: '2028-04-21' } };
+  await openTestStore({ timetables: [{ name: 'Term', holidays, events: manyLessons(60) }] });
+  await settled();
+  const asking = wordsUntil('2028-04-12T00:00').filter(([, body]) => body.includes('Open the app'));
+  expect(asking).toEqual([
+    [
+      'Keep your reminders right',
+      `Open the app by ${isAndroid ? 'Tue 11' : 'Mon 10'} Apr, or reminders will miss changes in your timetable.`,
+    ],
+  ]);
 });
 
 test('a pause ends by itself while the app stays open', async () => {
@@ -250,20 +297,24 @@ test('a system that refuses is reported, and tried again', async () => {
   expect([store.getState().reminders.failed, phone.list().length]).toEqual([false, 1]);
 });
 
-test('the first stored format opens, and what is over is forgotten', async () => {
-  await AsyncStorage.setItem('weekly-timetable/reminders', JSON.stringify(stored));
-  const store = await openTestStore();
-  await settled();
-  expect(store.getState().reminders).toMatchObject(stored.data);
+test.each([storedV1, storedV2])(
+  'stored version $version opens, and what is over is forgotten',
+  async (stored) => {
+    await AsyncStorage.setItem('weekly-timetable/reminders', JSON.stringify(stored));
+    const store = await openTestStore();
+    await settled();
+    expect(store.getState().reminders).toMatchObject(stored.data);
 
-  jest.setSystemTime(new Date('2027-11-10T06:00'));
-  store.dispatch(settingsChanged({ defaultReminderMin: 5 }));
-  await settled();
-  expect(store.getState().reminders).toMatchObject({
-    ...stored.data,
-    pausedUntil: null,
-    skips: [],
-    snoozes: [],
-    testAt: null,
-  });
-});
+    jest.setSystemTime(new Date('2027-11-10T06:00'));
+    store.dispatch(settingsChanged({ defaultReminderMin: 5 }));
+    await settled();
+    expect(store.getState().reminders).toMatchObject({
+      ...stored.data,
+      pausedFrom: null,
+      pausedUntil: null,
+      skips: [],
+      snoozes: [],
+      testAt: null,
+    });
+  },
+);

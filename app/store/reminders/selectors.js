@@ -1,5 +1,12 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { hasReminders, pick, planReminders, timetableReminds } from '@weekly-timetable/core';
+import {
+  findOccurrence,
+  firstOccurrenceFrom,
+  hasReminders,
+  pick,
+  planReminders,
+  timetableReminds,
+} from '@weekly-timetable/core';
 import { shallowEqual } from 'react-redux';
 import { notifier } from '../../util/notifier';
 import { planOptionsSchema, slice } from './slice';
@@ -40,23 +47,43 @@ export const selectShouldAsk = (state) =>
     hasReminders(timetable, selectReminderSettings(state)),
   );
 
-/** A timetable that is no longer active, and rings on until the user says whether it should. */
-export const selectTimetableToAskAbout = (state) =>
-  state.timetables.find(
+/**
+ * A timetable that is not active, has reminders to come, and of which the user has yet to say whether
+ * it should ring: it was active before, or its term lies ahead.
+ */
+export function selectTimetableToAskAbout(state, today) {
+  const settings = selectReminderSettings(state);
+  const awaitsAnswer = (timetable) =>
+    timetable.id in state.reminders.keepRinging
+      ? state.reminders.keepRinging[timetable.id] === 'asked'
+      : timetable.from > today &&
+        !timetable.familyGroupId &&
+        !(timetable.id in settings.timetableSwitches);
+  return state.timetables.find(
     (timetable) =>
-      state.reminders.keepRinging[timetable.id] === 'asked' &&
-      timetable.id !== state.settings.activeTimetableId &&
-      hasReminders(timetable, selectReminderSettings(state)),
+      timetable.id !== settings.activeTimetableId &&
+      awaitsAnswer(timetable) &&
+      hasReminders(timetable, settings) &&
+      firstOccurrenceFrom(timetable, today),
   );
+}
 
 /** Whether a reminder must say whose it is, because it may not be of the week on screen. */
 export const selectNeedsNames = (state) =>
   selectRemindingTimetables(state).some(({ id }) => id !== state.settings.activeTimetableId);
 
-/** `{ timetable, event }` for each of the events that still exists, in any timetable. */
-export const selectEventsById = (state, eventIds) =>
-  eventIds.flatMap((eventId) =>
+/**
+ * `{ timetable, event, date }` for each `{ eventId, date }` whose event still exists, in any
+ * timetable. `event` has that date's changes, and `date` is left out if it no longer happens then.
+ */
+export const selectOccurrences = (state, addresses) =>
+  addresses.flatMap(({ eventId, date }) =>
     state.timetables.flatMap((timetable) =>
-      timetable.events.filter(({ id }) => id === eventId).map((event) => ({ timetable, event })),
+      timetable.events
+        .filter(({ id }) => id === eventId)
+        .map((event) => {
+          const occurrence = findOccurrence(timetable, event, date);
+          return { timetable, event: occurrence ?? event, date: occurrence?.originalDate };
+        }),
     ),
   );

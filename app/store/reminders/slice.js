@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { eventFieldSchemas, MINUTES_PER_DAY } from '@weekly-timetable/core';
+import { addDays, eventFieldSchemas, MINUTES_PER_DAY } from '@weekly-timetable/core';
 import * as z from 'zod';
 import { timetablesEdited } from '../timetables';
 
@@ -7,6 +7,7 @@ const { reminderMode, reminderMin } = eventFieldSchemas;
 
 /** The planner's optional settings. They belong to this device and are never synced or exported. */
 export const planOptionsSchema = z.object({
+  pausedFrom: z.iso.date().nullable().default(null),
   pausedUntil: z.iso.date().nullable().default(null),
   skips: z.array(z.object({ eventId: z.string(), date: z.iso.date() })).default([]),
   snoozes: z.array(z.object({ at: z.int(), eventIds: z.array(z.string()) })).default([]),
@@ -22,6 +23,8 @@ export const storedSchema = planOptionsSchema.extend({
   /** By timetable id: should it ring while another is active? A yes is kept as its switch. */
   keepRinging: z.record(z.string(), z.enum(['asked', 'no'])).default({}),
 });
+
+export const NO_PAUSE = { pausedFrom: null, pausedUntil: null };
 
 function dropWhere(list, isOver) {
   for (let index = list.length - 1; index >= 0; index--) {
@@ -53,7 +56,7 @@ export const slice = createSlice({
     /** What the last run left with the system. */
     failed: false,
     coveredUntil: null,
-    /** The event ids of a tapped notification, until the app has opened one. */
+    /** `{ eventId, date }` of each occurrence in a tapped notification, until the app has opened one. */
     tapped: null,
     /** The reminder that a browser page is showing. */
     ringing: null,
@@ -103,10 +106,11 @@ export const slice = createSlice({
     },
 
     pastForgotten(state, { payload: { now, today } }) {
-      dropWhere(state.skips, (skip) => skip.date < today);
+      // Last night's shift may still be running.
+      dropWhere(state.skips, (skip) => skip.date < addDays(today, -1));
       dropWhere(state.snoozes, (snooze) => snooze.at <= now);
       if (state.testAt <= now) state.testAt = null;
-      if (state.pausedUntil <= today) state.pausedUntil = null;
+      if (state.pausedUntil <= today) Object.assign(state, NO_PAUSE);
     },
   },
   extraReducers: (builder) =>

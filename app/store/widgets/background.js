@@ -1,11 +1,10 @@
 // Imported by the app's entry, because Android asks for a widget with no screen open.
 import { answerRefreshes } from '../../util/widgets/homeScreen';
 import { getAppStore } from '..';
-import { selectActiveTimetable } from '../timetables';
-import { takeSnapshot } from './snapshot';
+import { snapshotOfState } from './snapshot';
 
 answerRefreshes(async () => {
   const store = await getAppStore();
   await store.saved();
-  return takeSnapshot(selectActiveTimetable(store.getState()));
+  return snapshotOfState(store.getState());
 });

@@ -2,9 +2,10 @@ import { createSlice } from '@reduxjs/toolkit';
 import { widgetsAt } from '@weekly-timetable/core';
 import { onForeground } from '../../util/onForeground';
 import { publishSnapshot } from '../../util/widgets/homeScreen';
+import { selectReminderSettings } from '../reminders/selectors';
 import { selectActiveTimetable } from '../timetables';
 import { watch } from '../watch';
-import { takeSnapshot } from './snapshot';
+import { snapshotOfState } from './snapshot';
 
 const slice = createSlice({
   name: 'widgets',
@@ -22,7 +23,7 @@ function start(store) {
     }
   }
   function publish() {
-    const snapshot = takeSnapshot(selectActiveTimetable(store.getState()));
+    const snapshot = snapshotOfState(store.getState());
     clearTimeout(timer);
     timer = setTimeout(publish, widgetsAt(snapshot, new Date()).changesAt - Date.now());
     publishSnapshot(snapshot).then(
@@ -33,7 +34,15 @@ function start(store) {
 
   publish();
   const stops = [
-    watch(store, (state) => [selectActiveTimetable(state), state.settings.language], publish),
+    watch(
+      store,
+      (state) => [
+        selectActiveTimetable(state),
+        selectReminderSettings(state),
+        state.settings.language,
+      ],
+      publish,
+    ),
     // The time zone, the system's language or its clock habit may have changed meanwhile.
     onForeground(publish),
     () => clearTimeout(timer),

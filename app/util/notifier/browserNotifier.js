@@ -40,8 +40,8 @@ export function createBrowserNotifier() {
   }
 
   function ring(request) {
-    const { eventIds = [] } = request.details;
-    showOutsidePage(request, () => listeners?.onResponse({ snooze: false, eventIds }));
+    const rangAt = Date.now();
+    showOutsidePage(request, () => listeners?.onResponse({ snooze: false, request, rangAt }));
     listeners.onRing(request);
   }
 

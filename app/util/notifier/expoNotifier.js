@@ -33,12 +33,13 @@ async function getPermission() {
 }
 
 function listen({ onRing, onResponse }) {
-  function respond({ actionIdentifier, notification: { request } }) {
+  function respond({ actionIdentifier, notification: { request, date } }) {
     Notifications.clearLastNotificationResponse();
     const snooze = actionIdentifier === SNOOZE;
     // Android leaves a notification in the tray when its button is pressed.
     if (snooze) Notifications.dismissNotificationAsync(request.identifier);
-    onResponse({ snooze, eventIds: readRequest(request).details?.eventIds ?? [] });
+    // iOS gives the time in seconds, and Android in milliseconds.
+    onResponse({ snooze, request: readRequest(request), rangAt: isAndroid ? date : date * 1000 });
   }
 
   Notifications.setNotificationHandler({

@@ -17,7 +17,7 @@ test.each(ZONES)(
   'a year in %s misses none, doubles none and rings none at a wrong minute',
   async (zone) => {
     const { onTime, trouble, ...faults } = await simulateYear(zone, SEED + ZONES.indexOf(zone));
-    expect(faults).toEqual({ missed: [], doubled: [], unexpected: [] });
+    expect(faults).toEqual({ missed: [], doubled: [], unexpected: [], unwarned: [] });
     expect(onTime).toBeGreaterThan(500);
     expect(Math.min(trouble.trips, trouble.kills, trouble.failedCalls)).toBeGreaterThan(0);
   },

@@ -6,7 +6,7 @@ const spoken = ({ when, title, location }) => [when, title, location].filter(Boo
 
 /** Both Android widgets. The library calls this as a plain function, so it can use no hook. */
 export default function AndroidWidget({ face, colors, rowHeight }) {
-  const { heading, more, event, rows = [], message } = face;
+  const { today, heading, more, event, rows = [], message } = face;
   const line = (text, style, maxLines = 1) =>
     text ? (
       <TextWidget {...{ text, maxLines }} truncate="END" style={{ color: colors.text, ...style }} />
@@ -16,7 +16,7 @@ export default function AndroidWidget({ face, colors, rowHeight }) {
     <FlexWidget style={{ ...size, backgroundColor, borderRadius: 2 }} />
   );
   // A widget is a picture to Android, so a screen reader knows only this.
-  const label = [heading, event && spoken(event), ...rows.map(spoken), more, message];
+  const label = [today, heading, event && spoken(event), ...rows.map(spoken), more, message];
 
   return (
     <FlexWidget
@@ -25,6 +25,11 @@ export default function AndroidWidget({ face, colors, rowHeight }) {
       accessibilityLabel={label.filter(Boolean).join('. ')}
       style={{ ...styles.widget, backgroundColor: colors.ground }}
     >
+      {today ? (
+        <FlexWidget style={{ ...styles.row, height: rowHeight }}>
+          {line(today, { fontSize: 15 })}
+        </FlexWidget>
+      ) : null}
       {heading ? (
         <FlexWidget style={{ ...styles.row, height: rowHeight }}>
           <FlexWidget style={styles.stretch}>{line(heading, { ...muted, ...bold })}</FlexWidget>
@@ -39,10 +44,10 @@ export default function AndroidWidget({ face, colors, rowHeight }) {
           {line(event.location, muted)}
         </FlexWidget>
       ) : null}
-      {rows.map(({ color, when, title, location }, index) => (
+      {rows.map(({ color, when, title, location, isUnderWay }, index) => (
         <FlexWidget key={index} style={{ ...styles.row, height: rowHeight }}>
           {mark(color, { width: 4, height: 16 })}
-          {line(when, { fontSize: 14, marginHorizontal: 8 })}
+          {line(when, { fontSize: 14, marginHorizontal: 8, ...(isUnderWay && bold) })}
           <FlexWidget style={{ ...styles.stretch, flex: 3 }}>
             {line(title, { fontSize: 14, ...bold })}
           </FlexWidget>

@@ -29,7 +29,15 @@ export default function IosWidget(props, environment) {
   const row = (event, index) => (
     <HStack key={index} spacing={8} modifiers={[frame({ height: 22 })]}>
       {mark(event.color, { width: 4, height: 16 })}
-      <Text modifiers={[font({ size: 14 }), monospacedDigit(), fixedSize()]}>{event.when}</Text>
+      <Text
+        modifiers={[
+          font({ size: 14, weight: event.isUnderWay ? 'bold' : 'regular' }),
+          monospacedDigit(),
+          fixedSize(),
+        ]}
+      >
+        {event.when}
+      </Text>
       <Text modifiers={[font({ size: 14, weight: 'semibold' }), lineLimit(1), layoutPriority(1)]}>
         {event.title}
       </Text>
@@ -49,6 +57,7 @@ export default function IosWidget(props, environment) {
         props.link ? widgetURL(props.link) : [],
       ].flat()}
     >
+      {props.today ? <Text modifiers={[font({ size: 15 }), lineLimit(1)]}>{props.today}</Text> : []}
       <HStack>
         {props.heading ? <Text modifiers={caption}>{props.heading}</Text> : []}
         <Spacer />

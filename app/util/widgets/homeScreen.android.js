@@ -1,4 +1,4 @@
-import { fitWidget, widgetsAt } from '@weekly-timetable/core';
+import { fitWidget, isOutdated, widgetsAt } from '@weekly-timetable/core';
 import { PixelRatio } from 'react-native';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 import AndroidWidget from './AndroidWidget';
@@ -9,7 +9,8 @@ import { readSnapshot, writeSnapshot } from './snapshotFile';
 export const HOME_SCREEN = 'android';
 
 function draw(snapshot, { widgetName, height }) {
-  const { small, medium } = widgetsAt(snapshot, new Date());
+  // The library sets no alarm, so a closed app's widgets are drawn only every half hour.
+  const { small, medium } = widgetsAt(snapshot, new Date(), { mayLag: true });
   const rowHeight = ROW_HEIGHT * PixelRatio.getFontScale();
   const lines = Math.floor((height - 2 * WIDGET_PADDING) / rowHeight);
   const rowCount = Math.max(1, lines - 1);
@@ -29,6 +30,8 @@ export async function publishSnapshot(snapshot) {
 /** Android asks for a picture when a widget is added or resized, and every half hour. */
 export function answerRefreshes(rebuildSnapshot) {
   registerWidgetTaskHandler(async ({ widgetInfo, renderWidget }) => {
-    renderWidget(draw(readSnapshot() ?? (await rebuildSnapshot()), widgetInfo));
+    const stored = readSnapshot();
+    const isUsable = stored && !isOutdated(stored, new Date());
+    renderWidget(draw(isUsable ? stored : await rebuildSnapshot(), widgetInfo));
   });
 }

@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 
 // Raise this when the snapshot changes shape. The file is only a copy, so it is rebuilt.
-const VERSION = 1;
+const VERSION = 2;
 
 const snapshotFile = () => new File(Paths.document, 'widget-snapshot.json');
 

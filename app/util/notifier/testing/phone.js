@@ -69,7 +69,7 @@ export const phone = {
     for (const entry of [...phone.pending.values()]) {
       const { identifier, content, trigger } = entry;
       while (entry.alarm <= end) {
-        rung.push({ at: entry.alarm, request: { identifier, content } });
+        rung.push({ at: entry.alarm, request: { identifier, content, rangAt: entry.alarm } });
         entry.alarm = trigger.type === 'date' ? Infinity : nextAlarm(trigger, entry.alarm);
         if (trigger.type === 'date') phone.pending.delete(identifier);
       }
@@ -88,8 +88,12 @@ export const phone = {
     if (isAndroid) phone.pending.forEach((entry) => (entry.alarm = Infinity));
   },
 
-  tap(request, actionIdentifier = 'expo.modules.notifications.actions.DEFAULT') {
-    phone.lastResponse = { actionIdentifier, notification: { request } };
+  tap(
+    { rangAt = Date.now(), ...request },
+    actionIdentifier = 'expo.modules.notifications.actions.DEFAULT',
+  ) {
+    const date = isAndroid ? rangAt : rangAt / 1000;
+    phone.lastResponse = { actionIdentifier, notification: { request, date } };
     phone.listeners.response.forEach((listener) => listener(phone.lastResponse));
   },
 };

@@ -1,20 +1,19 @@
 import {
   coveredUntil,
   createReconciler,
-  nextRemindedDate,
   planReminders,
   toNotifierRequest,
 } from '@weekly-timetable/core';
-import { lesson, timetableOf } from '@weekly-timetable/core/reminders/testing/builders';
 import {
   expectedRings,
   localWallText,
-  nameOfItem,
+  namesOfItems,
 } from '@weekly-timetable/core/reminders/testing/expectedRings';
 import fc from 'fast-check';
 import { createExpoNotifier } from '../expoNotifier';
 import { phone } from './phone';
 import { setTimeZone } from './timeZone';
+import { userActions } from './userActions';
 
 export const ZONES = ['Europe/London', 'America/New_York', 'Asia/Seoul', 'Asia/Tokyo'];
 
@@ -25,53 +24,9 @@ const DAY = 1440 * MINUTE;
 const CLOCK_CHANGE = /^2027-(03-14|03-28|10-31|11-07)T0[1-3]/;
 
 function seededDice(seed) {
-  const rolls = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 20_000 });
+  const rolls = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 100_000 });
   const below = (limit) => rolls.pop() % limit;
   return { below, oneOf: (choices) => choices[below(choices.length)] };
-}
-
-/** The things that a user does. Each changes `world`, the app's stored data. */
-function userActions(world, { below, oneOf }) {
-  let count = 0;
-  const anyLesson = (id = `e${++count}`) => {
-    const reminder = oneOf(['default', 'default', 'default', 'off', 0, below(1441)]);
-    return lesson(id, 1 + below(7), `${below(24)}:${5 * below(12)}`, reminder);
-  };
-  const set = (changes) => Object.assign(world.settings, changes);
-  const active = () => world.timetables.find(({ id }) => id === world.settings.activeTimetableId);
-  const anyIndex = () => below(active().events.length);
-  const importOne = () => {
-    const events = Array.from({ length: oneOf([15, 35, 60, 120]) }, () => anyLesson());
-    const fields = { id: `t${++count}`, familyGroupId: oneOf([null, null, null, 'family']) };
-    world.timetables = [...world.timetables.slice(-2), timetableOf(events, fields)];
-    set({ activeTimetableId: fields.id });
-  };
-  const skip = () => {
-    const event = active().events[anyIndex()];
-    const date = nextRemindedDate(event, 10, world.settings, new Date());
-    set({ skips: [...world.settings.skips, { eventId: event.id, date }] });
-  };
-  const edit = (index = anyIndex()) =>
-    (active().events[index] = anyLesson(active().events[index].id));
-  const pause = () => localWallText(Date.now() + below(21) * DAY).slice(0, 10);
-
-  importOne();
-  return [
-    () => {},
-    () => {},
-    edit,
-    edit,
-    skip,
-    skip,
-    importOne,
-    () => active().events.push(anyLesson()),
-    () => active().events.splice(anyIndex(), 1),
-    () => set({ activeTimetableId: oneOf(world.timetables).id }),
-    () => set({ timetableSwitches: { [oneOf(world.timetables).id]: oneOf([true, true, false]) } }),
-    () => set({ defaultReminderMin: oneOf([0, 5, 10, 15, 30, 60]) }),
-    () => set({ pausedUntil: oneOf([pause(), pause(), null]) }),
-    () => set({ quietDuringEvents: oneOf([true, false]), summaryMin: oneOf([1200, null]) }),
-  ];
 }
 
 /** A launch of the app. `run()` resolves to the instant until which it says it is covered. */
@@ -81,7 +36,11 @@ function launch(world) {
   const reconcile = createReconciler(notifier, () => {
     plan = planReminders(world.timetables, world.settings, new Date(), notifier);
     return plan.map((reminder) =>
-      toNotifierRequest(reminder, { body: reminder.items.map(nameOfItem).join() }, world.zone),
+      toNotifierRequest(
+        reminder,
+        { title: reminder.endsCover && 'Open', body: namesOfItems(reminder.items).join() },
+        world.zone,
+      ),
     );
   });
   return () =>
@@ -96,7 +55,7 @@ export async function simulateYear(homeZone, seed) {
   const dice = seededDice(seed);
   const { below, oneOf } = dice;
   const world = { zone: homeZone, timetables: [], settings: { defaultReminderMin: 10, skips: [] } };
-  const tally = { onTime: 0, missed: [], unexpected: [], doubled: [] };
+  const tally = { onTime: 0, missed: [], unexpected: [], doubled: [], unwarned: [] };
   const trouble = { trips: 0, kills: 0, failedCalls: 0, ranOut: 0 };
   setTimeZone(homeZone);
   jest.setSystemTime(new Date('2027-01-01T08:00'));
@@ -135,7 +94,10 @@ export async function simulateYear(homeZone, seed) {
     const lines = (rings) =>
       rings
         .flatMap(({ at, request }) =>
-          request.content.body.split(',').map((name) => `${localWallText(at)} ${name}`),
+          request.content.body
+            .split(',')
+            .filter(Boolean)
+            .map((name) => `${localWallText(at)} ${name}`),
         )
         .filter((line) => !CLOCK_CHANGE.test(line));
     const rings = phone.ringUntil(end);
@@ -151,9 +113,11 @@ export async function simulateYear(homeZone, seed) {
       if (rung.has(line)) tally.onTime++;
       else tally.missed.push(line);
     }
-    // Past the cover some are missing, but whatever rings must still be right.
     const allowed = new Set(due(end));
-    tally.unexpected.push(...[...rung].filter((line) => !allowed.has(line)));
+    const covered = lines(rings.filter(({ at }) => at <= cover));
+    tally.unexpected.push(...covered.filter((line) => !allowed.has(line)));
+    if (cover < end && !rings.some(({ request }) => request.content.title === 'Open'))
+      tally.unwarned.push(localWallText(cover));
   }
 
   while (new Date().getFullYear() === 2027) {
