@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { groupBy } from '../collections.js';
 import { lessonKey, subjectKey } from '../text.js';
 import { eventsOverlap } from '../timetable/overlap.js';
@@ -20,11 +21,27 @@ function titlesResemble(...titles) {
 
 const titleKey = ({ title }) => subjectKey(title);
 
+/** Week A and week B, two quarters, or two dates are different lessons even in one place. */
+const mayShareDates = (a, b) =>
+  a.date === b.date &&
+  !(a.from > b.until || b.from > a.until) &&
+  (!a.weeks || !b.weeks || a.weeks.some((week) => b.weeks.includes(week)));
+
+/** A source that names no room, teacher or dates does not say that they have changed. */
+const addsNothing = (row, event) =>
+  dequal(row.weeks, event.weeks) &&
+  ['location', 'teacher'].every(
+    (field) => !row[field] || subjectKey(row[field]) === subjectKey(event[field] ?? ''),
+  ) &&
+  ['from', 'until', 'allYear'].every((field) => !row[field] || row[field] === event[field]) &&
+  Object.entries(row.exceptions ?? {}).every(([week, changes]) =>
+    dequal(changes, event.exceptions?.[week]),
+  );
+
 // Closest first, so that a moved lesson never takes the event of one that stayed.
 const LIKENESSES = [
-  { kind: 'same', keyOf: (lesson) => `${lessonKey(lesson)}\n${subjectKey(lesson.location)}` },
-  // A source that names no room does not say that the room has changed.
-  { kind: 'same', keyOf: lessonKey, fits: (row) => !row.location },
+  { kind: 'same', keyOf: lessonKey, fits: (row, event) => row.location && addsNothing(row, event) },
+  { kind: 'same', keyOf: lessonKey, fits: addsNothing },
   { kind: 'similar', keyOf: lessonKey },
   {
     kind: 'similar',
@@ -37,7 +54,7 @@ const LIKENESSES = [
 
 /**
  * Pairs each row with an event that it resembles, each event at most once: row id →
- * `{ kind, event }`. The kind is `same`, `similar` (then, but with another room, end or wording)
+ * `{ kind, event }`. The kind is `same`, `similar` (then, but with another room, end, teacher or wording)
  * or `elsewhere` (its subject at another time). A pair is only shown: it changes no event.
  */
 export function pairWithEvents(rows, events) {
@@ -47,7 +64,9 @@ export function pairWithEvents(rows, events) {
     if (!free.size) break;
     const candidates = groupBy(free, keyOf);
     for (const row of rows.filter(({ id }) => !pairs.has(id))) {
-      const event = candidates.get(keyOf(row))?.find((each) => free.has(each) && fits(row, each));
+      const event = candidates
+        .get(keyOf(row))
+        ?.find((each) => free.has(each) && mayShareDates(row, each) && fits(row, each));
       if (!event) continue;
       free.delete(event);
       pairs.set(row.id, { kind, event });

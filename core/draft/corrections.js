@@ -1,9 +1,11 @@
 import { pick } from '../collections.js';
+import { addDays, weekdayOn } from '../dates/days.js';
 import { subjectKey } from '../text.js';
+import { MINUTES_PER_DAY } from '../timetable/week.js';
 import { withBells, withLessonLength } from './bells.js';
 import { appendPhotoRows, appendRows, subjectColors } from './create.js';
 import { withDoublesJoined } from './doubles.js';
-import { afternoonTimes, canShiftTimes, shiftedDay, shiftedTimes } from './moves.js';
+import { afternoonTimes, canShiftTimes, mayEndNextDay, shiftedDay, shiftedTimes } from './moves.js';
 import { keepingRepeats } from './repeats.js';
 
 const TIME_FIELDS = ['startMin', 'endMin'];
@@ -31,11 +33,16 @@ function changeRows(draft, ids, changesOf) {
 
 const settling = (row, doubts) => ({ settled: [...new Set([...row.settled, ...doubts])] });
 
-/** A field that the person has set is no longer in doubt, and no longer follows the bells. */
+/**
+ * A field that the person has set is no longer in doubt, and no longer follows the bells. A one-off
+ * that is given another day stays in its week.
+ */
 function setting(row, fields) {
   const setsTime = TIME_FIELDS.some((field) => field in fields);
   return {
     ...fields,
+    ...(row.date &&
+      fields.day && { date: fields.date ?? addDays(row.date, fields.day - weekdayOn(row.date)) }),
     ...settling(row, Object.keys(fields)),
     timedByBells: row.timedByBells && !setsTime,
   };
@@ -105,7 +112,7 @@ const CORRECTIONS = {
   replace: (draft, { ids, eventId }) =>
     changeRows(draft, ids, () => ({ replace: eventId, checked: eventId ? true : null })),
   shiftDays: (draft, { ids, days }) =>
-    changeRows(draft, ids, (row) => setting(row, { day: shiftedDay(row.day, days) })),
+    changeRows(draft, ids, (row) => setting(row, shiftedDay(row, days))),
   shiftTimes: (draft, { ids, minutes }) =>
     changeRows(
       draft,
@@ -114,6 +121,13 @@ const CORRECTIONS = {
     ),
   toAfternoon: (draft, { ids }) =>
     changeRows(draft, ids, (row) => setting(row, afternoonTimes(row) ?? {})),
+  toNextDay: (draft, { ids }) =>
+    changeRows(
+      draft,
+      ids,
+      (row) => mayEndNextDay(row) && setting(row, { endMin: row.endMin + MINUTES_PER_DAY }),
+    ),
+  keepDates: (draft, { keeps }) => ({ ...draft, keepsDates: keeps }),
   setBells: (draft, { bells }) => ({ ...draft, rows: withBells(draft.rows, bells) }),
   setLength: (draft, { minutes }) => ({ ...draft, rows: withLessonLength(draft.rows, minutes) }),
   joinDoubles: (draft, { runs }) => ({ ...draft, rows: withDoublesJoined(draft.rows, runs) }),

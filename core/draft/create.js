@@ -23,12 +23,14 @@ import { isBreakTitle } from './breaks.js';
  * @property {number} rowsMade Counts up, for row ids.
  * @property {object} [backupSettings] A backup's device-wide reminder settings.
  * @property {boolean} [restoresSettings]
+ * @property {boolean} [keepsDates] False to put the lessons under the target's term and weeks.
  */
 
 /**
  * @typedef {object} DraftRow An event's fields, of which the day and times may be null, and these.
  * @property {string} id
  * @property {number} timetable An index into the draft's `timetables`.
+ * @property {string | null} [series] Its series in a file or code.
  * @property {boolean | null} checked
  * @property {string | null} replace The id of the event that the user chose to replace with it.
  * @property {number[] | null} period The first and last, where a photo names them.
@@ -56,6 +58,9 @@ const READER_FIELDS = { start: 'startMin', end: 'endMin' };
 
 // A larger number is a room or a year that was taken for a period.
 const isPeriod = (number) => number >= 0 && number <= 24;
+
+/** Whether a row came as an event of a file or code, and was neither read nor added by hand. */
+export const isFromFile = (row) => row.series !== undefined;
 
 export function appendRows(draft, rows) {
   const made = rows.map((row, index) => ({

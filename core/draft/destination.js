@@ -4,6 +4,7 @@
  * @property {object} [active]
  * @property {object} [starter] The empty timetable of a new install. It takes an import's name,
  *   so the first import costs no free place.
+ * @property {string} today
  * @property {number} timetablesLeft
  * @property {object} reminderSettings The reminder planner's settings.
  */

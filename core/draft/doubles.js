@@ -12,7 +12,14 @@ export function findDoubles(rows) {
     (row) => row.title && row.day !== null && row.startMin !== null && fitsInDay(row),
   );
   const lessons = groupBy(timed, (row) =>
-    JSON.stringify([row.timetable, row.day, subjectKey(row.title), row.location]),
+    JSON.stringify([
+      row.timetable,
+      row.day,
+      row.weeks,
+      subjectKey(row.title),
+      row.location,
+      row.teacher,
+    ]),
   );
   const runs = [];
   for (const sameLesson of lessons.values()) {

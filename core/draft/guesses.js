@@ -1,6 +1,7 @@
 import { groupBy } from '../collections.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
 import { overlapFinder } from '../timetable/overlap.js';
+import { isFromFile } from './create.js';
 import { isPlaced } from './problems.js';
 
 const commonest = (values) =>
@@ -28,7 +29,7 @@ export function usualTimesAt(rows, day, minute) {
 
 /** Where "Add row" starts: right after the last row added by hand, as missed lessons come in runs. */
 export function nextPlace(rows) {
-  const last = rows.findLast((row) => !row.reading && row.series === undefined && isPlaced(row));
+  const last = rows.findLast((row) => !row.reading && !isFromFile(row) && isPlaced(row));
   const fits = last && last.endMin < MINUTES_PER_DAY;
   return fits ? { day: last.day, startMin: last.endMin } : { day: 1, startMin: 540 };
 }

@@ -1,3 +1,5 @@
+import { addDays } from '../dates/days.js';
+import { MINUTES_PER_DAY } from '../timetable/week.js';
 import { fitsInDay } from './bells.js';
 
 export const HALF_DAY = 720;
@@ -16,7 +18,10 @@ export function canShiftTimes(row, minutes) {
   return startMin !== null && fitsInDay({ startMin, endMin: endMin ?? startMin + 1 });
 }
 
-export const shiftedDay = (day, days) => (day === null ? null : ((day + days + 6) % 7) + 1);
+export const shiftedDay = ({ day, date }, days) => ({
+  day: day === null ? null : ((day + days + 6) % 7) + 1,
+  ...(date && { date: addDays(date, days) }),
+});
 
 /**
  * Printed timetables leave out "pm", so 1:30–2:20 and 12:10–1:00 are read as night.
@@ -31,3 +36,10 @@ export function afternoonTimes({ startMin, endMin }) {
   const pastNoon = { startMin, endMin: endMin + HALF_DAY };
   return fitsInDay(pastNoon) ? pastNoon : null;
 }
+
+/** 22:00–6:00, as a rota prints a night. */
+export const mayEndNextDay = (row) =>
+  row.endMin !== null &&
+  row.endMin <= row.startMin &&
+  row.startMin < MINUTES_PER_DAY &&
+  !afternoonTimes(row);

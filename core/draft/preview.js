@@ -1,18 +1,18 @@
 import { groupBy } from '../collections.js';
+import { likelySpellings } from '../spelling/suggestions.js';
 import { subjectKey } from '../text.js';
+import { clashFinder } from '../timetable/overlap.js';
 import { LIMITS } from '../timetable/schema.js';
 import { byWeekOrder } from '../timetable/week.js';
 import { previewBackup } from './backup.js';
-import { pairWithEvents } from './compare.js';
+import { PROBABLY_THERE, decideRows, previewDates } from './decide.js';
 import { chooseDestination } from './destination.js';
-import { overlapFinder } from '../timetable/overlap.js';
-import { isPlaced, isSharedQuestion, rowDoubts, rowErrors } from './problems.js';
-import { findRepeats } from './repeats.js';
-import { likelySpellings } from '../spelling/suggestions.js';
+import { isPlaced, isSharedQuestion, rowDoubts } from './problems.js';
 
 /**
  * @typedef {object} Entry A draft's row, as the preview judges it.
  * @property {object} row
+ * @property {object} lesson The row as it would be saved, with its dates put in the target's terms.
  * @property {'ready' | 'check' | 'fix' | 'waiting' | 'skipped'} state
  * @property {boolean} checked
  * @property {boolean} placed Its day and times are valid.
@@ -27,7 +27,12 @@ import { likelySpellings } from '../spelling/suggestions.js';
  * @property {string} [spelling] The likelier spelling of its title.
  */
 
-const byPlace = (a, b) => byWeekOrder(a, b) || (a.period?.[0] ?? 0) - (b.period?.[0] ?? 0);
+// Repeating lessons by week and weekday, and then one-offs by date.
+const byPlace = (a, b) =>
+  (a.date === b.date ? 0 : (a.date ?? '') < (b.date ?? '') ? -1 : 1) ||
+  (a.weeks?.[0] ?? 0) - (b.weeks?.[0] ?? 0) ||
+  byWeekOrder(a, b) ||
+  (a.period?.[0] ?? 0) - (b.period?.[0] ?? 0);
 
 function groupSubjects(rows, findsMisreadings) {
   const groups = groupBy(rows, (row) => `${row.timetable} ${subjectKey(row.title)}`);
@@ -57,24 +62,16 @@ function rankOf(entries) {
   return entries.some(({ row, spelling }) => spelling || row.reading?.doubts.length) ? 1 : 2;
 }
 
-const PROBABLY_THERE = ['same', 'similar', 'repeat'];
-
-function decideRows(rows, existing) {
-  // A repeat would pass for some other lesson of its subject.
-  const repeats = findRepeats(rows);
-  const comparable = rows.filter((row) => isPlaced(row) && !repeats.has(row));
-  const pairs = pairWithEvents(comparable, existing);
-  return rows.map((row) => {
-    const { kind = repeats.has(row) ? 'repeat' : null, event } = pairs.get(row.id) ?? {};
-    const checked = row.checked ?? !PROBABLY_THERE.includes(kind);
-    const replaces = checked && Boolean(event) && row.replace === event.id;
-    return { row, kind, event, checked, replaces, errors: rowErrors(row) };
-  });
+/** Finds the first of `events` that a lesson really meets, from `today` on. */
+function meetingFinder(events, calendar, today) {
+  const find = events.length > 0 && clashFinder({ ...calendar, events }, today);
+  return (lesson) => (find ? find(lesson)?.other : undefined);
 }
 
 function findBlocker(entries, included, existing) {
   if (entries.some(({ state }) => state === 'fix')) return 'errors';
-  if (entries.some(({ state }) => state === 'waiting')) return 'needsTimes';
+  const waiting = entries.find(({ state }) => state === 'waiting');
+  if (waiting) return waiting.errors[0] === 'needsWeek' ? 'needsWeek' : 'needsTimes';
   const checked = entries.filter((entry) => entry.checked);
   // An empty timetable in a backup is still worth restoring.
   if (!included.length || (included.length === 1 && entries.length && !checked.length)) {
@@ -96,13 +93,22 @@ export function previewDraft(draft, device) {
   const isPhoto = draft.source === 'photo';
   const includes = new Set(included);
   const rows = draft.rows.filter(({ timetable }) => includes.has(timetable));
-  const decided = decideRows(rows, existing);
+  const { today } = device;
+  const offered = draft.timetables[included[0]];
+  // Several timetables are each saved whole, so no lesson meets other dates.
+  const dates = included.length === 1 ? previewDates(draft, offered, target) : null;
+  const decided = decideRows(rows, { offered, dates, existing, today });
   const checked = decided.filter((entry) => entry.checked);
 
   const replaced = new Set(checked.filter(({ replaces }) => replaces).map(({ event }) => event));
   const staying = existing.filter((event) => !replaced.has(event));
-  const clashOf = overlapFinder(staying);
-  const overlapOf = overlapFinder(isPhoto ? checked.map(({ row }) => row).filter(isPlaced) : []);
+  const clashOf = meetingFinder(staying, dates?.calendar, today);
+  const read = isPhoto
+    ? checked.filter(({ row }) => isPlaced(row)).map(({ lesson }) => lesson)
+    : [];
+  // Weeks A and B do not meet, whichever of them it turns out to be now.
+  const anyRotation = { rotation: { weeks: 2, start: today } };
+  const overlapOf = meetingFinder(read, { ...anyRotation, ...dates?.calendar }, today);
 
   const decisions = new Map(decided.map((entry) => [entry.row, entry]));
   const subjects = groupSubjects(rows, isPhoto).map(({ rows: same, spelling, ...subject }) => {
@@ -110,8 +116,8 @@ export function previewDraft(draft, device) {
       const entry = decisions.get(row);
       const placed = isPlaced(row);
       const isDouble = PROBABLY_THERE.includes(entry.kind) && !entry.replaces;
-      const clash = placed && !isDouble ? clashOf(row) : undefined;
-      const overlap = placed ? overlapOf(row) : undefined;
+      const clash = placed && !isDouble ? clashOf(entry.lesson) : undefined;
+      const overlap = placed ? overlapOf(entry.lesson) : undefined;
       const doubts = rowDoubts(row, { isPhoto, spelling, overlap, clash, isDouble });
       const state = stateOf({ ...entry, doubts });
       return { ...entry, placed, clash, overlap, spelling, doubts, state };
@@ -134,6 +140,7 @@ export function previewDraft(draft, device) {
     subjects,
     entries,
     staying,
+    dates,
     counts,
     blocker: findBlocker(entries, included, existing),
     backup: previewBackup(draft, device),

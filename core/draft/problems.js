@@ -21,9 +21,10 @@ export function rowErrors(row) {
 }
 
 /** Errors that one answer for the whole timetable clears, so they are not raised row by row. */
-export const isSharedQuestion = (code) => code === 'needsBells' || code === 'needsLength';
+export const isSharedQuestion = (code) => ['needsBells', 'needsLength', 'needsWeek'].includes(code);
 
-export const isPlaced = (row) => rowErrors(row).every((code) => /^(title|location)\./.test(code));
+export const isPlaced = (row) =>
+  rowErrors(row).every((code) => /^(title|location|teacher)\./.test(code));
 
 /** What to ask about a row, leaving out whatever the person has already answered. */
 export function rowDoubts(row, { isPhoto, spelling, overlap, clash, isDouble }) {

@@ -4,7 +4,7 @@ import { lessonKey } from '../text.js';
 /** Rows that a second photo shows again. */
 export function findRepeats(rows) {
   const read = rows.filter(({ reading }) => reading);
-  const keyOf = (row) => `${row.startMin ?? row.period} ${lessonKey(row)}`;
+  const keyOf = (row) => `${row.startMin ?? row.period} ${row.weeks} ${lessonKey(row)}`;
   const repeats = [...groupBy(read, keyOf).values()].flatMap((same) =>
     same.filter(({ reading, isRepeat }) => isRepeat || reading.photoId !== same[0].reading.photoId),
   );

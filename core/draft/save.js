@@ -4,20 +4,37 @@ import { subjectKey } from '../text.js';
 import { copyEvents, createTimetable } from '../timetable/create.js';
 import { EVENT_FIELDS, TIMETABLE_FIELDS, eventSchema } from '../timetable/schema.js';
 import { keepingLead, restoredSwitches } from './backup.js';
+import { isFromFile } from './create.js';
 import { previewDraft } from './preview.js';
 
-function toEvent(row, source) {
-  const subject = `subject ${subjectKey(row.title)}`;
-  // A photo has no series of its own, and nor has a row added by hand.
-  const seriesId = source === 'photo' || row.series === undefined ? subject : row.series;
-  return { ...pick(eventSchema.parse(row), EVENT_FIELDS), seriesId };
+function toEvent(lesson) {
+  const seriesId = isFromFile(lesson) ? lesson.series : `subject ${subjectKey(lesson.title)}`;
+  return { ...pick(eventSchema.parse(lesson), EVENT_FIELDS), seriesId };
 }
 
-/** A replaced event moves, and keeps the title, colour, note and reminder that its owner gave it. */
-const toUpdate = ({ row, event }) => ({
+const REPLACED = [
+  'day',
+  'startMin',
+  'endMin',
+  'location',
+  'teacher',
+  'from',
+  'until',
+  'allYear',
+  'exceptions',
+];
+
+/**
+ * A replaced event keeps the title, colour, note and reminder that its owner gave it, and whatever
+ * the row does not name.
+ */
+const toUpdate = ({ lesson, event }) => ({
   id: event.id,
-  ...pick(row, ['day', 'startMin', 'endMin']),
-  location: row.location || event.location,
+  ...pick(
+    lesson,
+    REPLACED.filter((field) => lesson[field] !== ''),
+  ),
+  weeks: lesson.weeks ?? null,
 });
 
 /** A file or code may be a friend's, so it does not take the place of a week that has lessons. */
@@ -32,11 +49,13 @@ function timetableToShow(saved, { source }, backup, { active }) {
  * writes nothing, while anything blocks it.
  */
 export function planSave(draft, device, { newId, now }) {
-  const { blocker, entries, included, target, backup, counts } = previewDraft(draft, device);
+  const { blocker, entries, included, target, backup, dates, counts } = previewDraft(draft, device);
   if (blocker) throw new CodedError(blocker);
   const checked = entries.filter((entry) => entry.checked);
   const update = checked.filter(({ replaces }) => replaces).map(toUpdate);
-  const added = new Set(checked.filter(({ replaces }) => !replaces).map(({ row }) => row));
+  const added = new Map(
+    checked.filter(({ replaces }) => !replaces).map(({ row, lesson }) => [row, lesson]),
+  );
   const rowsOf = groupBy(
     draft.rows.filter((row) => added.has(row)),
     ({ timetable }) => timetable,
@@ -47,14 +66,14 @@ export function planSave(draft, device, { newId, now }) {
     const offered = draft.timetables[index];
     const fields = pick(offered, TIMETABLE_FIELDS);
     const rows = rowsOf.get(index) ?? [];
-    const events = rows.map((row) => keepingLead(toEvent(row, draft.source), backup));
+    const events = rows.map((row) => keepingLead(toEvent(added.get(row)), backup));
     if (!target || place > 0) {
       edit.create.push(createTimetable({ ...fields, events }, { newId, now }));
       return { ...offered, id: edit.create.at(-1).id };
     }
     const becomesIt = target === device.starter && draft.source !== 'photo';
     const add = copyEvents(events, newId);
-    edit.changes[target.id] = { fields: becomesIt ? fields : undefined, add, update };
+    edit.changes[target.id] = { fields: becomesIt ? fields : dates.adopts, add, update };
     return becomesIt ? { ...offered, id: target.id } : pick(target, ['id', 'name']);
   });
   edit.activate = timetableToShow(saved, draft, backup, device);

@@ -17,7 +17,13 @@ const SETTINGS = { defaultReminderMin: 10, quietDuringEvents: false, summaryMin:
 export function deviceWith(...timetables) {
   const context = { newId: countingIds('own'), now: new Date(0) };
   const saved = timetables.map((timetable) => createTimetable(timetable, context));
-  return { timetables: saved, active: saved[0], timetablesLeft: 1, reminderSettings: SETTINGS };
+  return {
+    timetables: saved,
+    active: saved[0],
+    today: '2027-01-04',
+    timetablesLeft: 1,
+    reminderSettings: SETTINGS,
+  };
 }
 
 const installed = deviceWith({ name: 'My timetable' });

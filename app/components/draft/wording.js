@@ -1,22 +1,42 @@
-import { LIMITS, cutText, isBreakTitle, isSharedQuestion } from '@weekly-timetable/core';
+import {
+  LIMITS,
+  MINUTES_PER_DAY,
+  cutText,
+  isBreakTitle,
+  isSharedQuestion,
+} from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { joinParts } from '../../util/joinParts';
-import { formatDay, formatDayAndTimes, formatTime, formatTimes } from '../../util/time/format';
+import {
+  formatDate,
+  formatDay,
+  formatDayAndTimes,
+  formatTime,
+  formatTimes,
+} from '../../util/time/format';
+import { describeWeeks } from './dateWording';
 
 const LONGEST_RAW = 160;
 
 export const titleOf = ({ title }) => title || i18n.t('draft.row.noTitle');
 
 function timesOf({ startMin, endMin, period }) {
-  if (startMin !== null && endMin !== null) return formatTimes({ startMin, endMin });
+  if (startMin !== null && endMin !== null) {
+    const times = formatTimes({ startMin, endMin });
+    return endMin > MINUTES_PER_DAY ? i18n.t('draft.row.nextDay', { times }) : times;
+  }
   if (startMin !== null) return `${formatTime(startMin)}–?`;
   if (!period) return i18n.t('draft.row.noTime');
   return i18n.t('draft.row.period', { period: [...new Set(period)].join('–') });
 }
 
+function dayOf({ day, date }, length) {
+  if (date) return formatDate(date);
+  return day === null ? i18n.t('draft.row.noDay') : formatDay(day, length);
+}
+
 /** A row's day and times, as far as they are known. */
-export const whenOf = (row, length) =>
-  `${row.day === null ? i18n.t('draft.row.noDay') : formatDay(row.day, length)} ${timesOf(row)}`;
+export const whenOf = (row, length) => `${dayOf(row, length)} ${timesOf(row)}`;
 
 export const startOf = ({ day, startMin }) => `${formatDay(day)} ${formatTime(startMin)}`;
 
@@ -24,7 +44,8 @@ const nameEvent = (event) => event && `${titleOf(event)} (${formatDayAndTimes(ev
 
 function comparisonNote({ kind, event, replaces, row, checked }) {
   if (kind) {
-    const was = event && joinParts(formatDayAndTimes(event), event.location);
+    const was =
+      event && joinParts(whenOf(event), describeWeeks(event), event.location, event.teacher);
     return i18n.t(`draft.note.${replaces ? 'replaces' : kind}`, { was, title: event?.title });
   }
   return !checked && row.reading && isBreakTitle(row.title) ? i18n.t('draft.note.break') : null;

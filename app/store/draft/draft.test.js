@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readExport, writeExport } from '@weekly-timetable/core';
 import storedV1 from '../../../fixtures/drafts/v1.json';
+import storedV2 from '../../../fixtures/drafts/v2.json';
 import { openTestStore } from '../../testing/openTestStore';
 import { remindersChanged, selectPlan, selectReminderSettings } from '../reminders';
 import { settingsChanged } from '../settings';
@@ -13,6 +14,7 @@ import {
   selectDraft,
   selectDraftPhotos,
   selectLastBells,
+  selectTypedTexts,
   selectWaitingDraft,
 } from '.';
 
@@ -40,6 +42,18 @@ test('a draft stored by version 1 still opens and saves', async () => {
     { title: '수학', day: 1, startMin: 600, endMin: 650 },
   ]);
   expect(selectLastBells(getState())).toEqual(storedV1.data.bells);
+});
+
+test('a draft stored by version 2 opens with its dates and its typed text', async () => {
+  await AsyncStorage.setItem(KEY, JSON.stringify(storedV2));
+  const { dispatch, getState } = await openTestStore();
+  dispatch(resumeDraft());
+  expect(selectTypedTexts(getState(), 'row-0')).toEqual({ location: 'Ward 3' });
+  dispatch(saveDraft());
+  expect(selectActiveTimetable(getState())).toMatchObject({
+    rotation: { weeks: 2, start: '2027-01-04' },
+    events: [{ title: 'Night', endMin: 1800, weeks: [2], teacher: 'Lead nurse' }],
+  });
 });
 
 test('no later import destroys a photo draft, and its photo goes when it is saved', async () => {

@@ -2,7 +2,7 @@ import { appendPhotoRows, createDraft } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { newId } from '../../util/newId';
 import { selectActiveTimetable } from '../timetables';
-import { storedSchema } from './schema';
+import { migrations, storedSchema } from './schema';
 import { selectDraft, selectWaitingDraft } from './selectors';
 import { slice } from './slice';
 
@@ -40,4 +40,4 @@ export const resumeDraft = () => (dispatch, getState) => {
   if (waiting && !selectDraft(getState())) dispatch(draftOpened(waiting));
 };
 
-export default { slice, stored: { schema: storedSchema } };
+export default { slice, stored: { schema: storedSchema, migrations } };

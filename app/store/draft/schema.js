@@ -46,3 +46,6 @@ export const storedSchema = z.object({
   sheets: z.record(z.string(), sheets).default({}),
   bells: bells.nullable().default(null),
 });
+
+// Version 2 only adds fields. It is counted so that 0.1.1, which would drop dates, refuses it.
+export const migrations = [(stored) => stored];

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { previewDraft } from '@weekly-timetable/core';
+import { hasCalendar, previewDraft, toDateText } from '@weekly-timetable/core';
 import { LANGUAGES, i18n } from '../../util/i18n';
 import { selectReminderSettings } from '../reminders';
 import { selectActiveTimetable, selectTimetables, selectTimetablesLeft } from '../timetables';
@@ -14,19 +14,27 @@ const selectSheets = (state) => state.draft.sheets[selectDraft(state)?.id];
 export const selectOpenSheet = (state) => selectSheets(state)?.open ?? null;
 export const selectTypedTexts = (state, form) => selectSheets(state)?.texts[form];
 
-const isStarter = ({ name, events, familyGroupId }) =>
+const isStarter = ({ name, events, familyGroupId, ...fields }) =>
   !events.length &&
   !familyGroupId &&
+  !hasCalendar(fields) &&
   LANGUAGES.some((lng) => name === i18n.t('timetables.first', { lng }));
 
 export const selectDevice = createSelector(
-  [selectTimetables, selectActiveTimetable, selectTimetablesLeft, selectReminderSettings],
-  (timetables, active, timetablesLeft, reminderSettings) => ({
+  [
+    selectTimetables,
+    selectActiveTimetable,
+    selectTimetablesLeft,
+    selectReminderSettings,
+    () => toDateText(new Date()),
+  ],
+  (timetables, active, timetablesLeft, reminderSettings, today) => ({
     timetables,
     active,
     starter: timetables.find(isStarter),
     timetablesLeft,
     reminderSettings,
+    today,
   }),
 );
 

@@ -2,11 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { describeProblem } from '../../../util/i18n/describeError';
 import Chip from '../../ui/Chip';
 import SwitchRow from '../../ui/SwitchRow';
+import FieldRow from './FieldRow';
+import WeekChips from './WeekChips';
 import WhenFields from './WhenFields';
 import TextField from '../../ui/TextField';
 
 /** A row's fields, with the offer to fix its subject or period once a change calls for it. */
-export default function RowFields({ entry: { row, doubts, spelling }, form }) {
+export default function RowFields({ entry: { row, doubts, spelling }, form, weekCount }) {
   const { t } = useTranslation();
   const { typed, problems, offers, reach, setReach } = form;
   const textField = (name) => ({
@@ -35,10 +37,16 @@ export default function RowFields({ entry: { row, doubts, spelling }, form }) {
       <WhenFields
         key={row.id}
         row={row}
-        typed={typed}
-        problems={problems}
+        form={form}
         asksDay={row.day === null || !row.id || doubts.includes('day')}
       />
+      {weekCount > 1 && !row.date ? (
+        <WeekChips
+          count={weekCount}
+          weeks={form.values.weeks}
+          onChange={(weeks) => typed.type('weeks', JSON.stringify(weeks))}
+        />
+      ) : null}
       {offers.period ? (
         <SwitchRow
           label={t('draft.sheet.wholePeriod', { count: offers.period })}
@@ -46,7 +54,10 @@ export default function RowFields({ entry: { row, doubts, spelling }, form }) {
           onChange={(wholePeriod) => setReach({ wholePeriod })}
         />
       ) : null}
-      <TextField {...textField('location')} />
+      <FieldRow>
+        <TextField {...textField('location')} />
+        <TextField {...textField('teacher')} />
+      </FieldRow>
     </>
   );
 }

@@ -5,16 +5,20 @@ import { StyleSheet, View } from 'react-native';
 import { describeProblem } from '../../../util/i18n/describeError';
 import { formatDay, formatTime } from '../../../util/time/format';
 import Chip from '../../ui/Chip';
+import SwitchRow from '../../ui/SwitchRow';
 import FieldRow from './FieldRow';
 import TextField from '../../ui/TextField';
 
 /** Day, start and end, typed in any way that `parseDay` and `parseTime` know. */
-export default function WhenFields({ row, typed, problems, asksDay }) {
+export default function WhenFields({ row, form, asksDay }) {
   const { t } = useTranslation();
+  const { typed, values, problems, endsNextDay } = form;
   const [hasTouchedDay, touchDay] = useReducer(() => true, false);
+  const offersNextDay =
+    endsNextDay || 'endsNextDay' in typed.texts || problems.endMin === 'endBeforeStart';
 
   const field = (name, show, example) => {
-    const value = name in typed.changes ? typed.changes[name] : row[name];
+    const value = values[name];
     const text = typed.texts[name];
     const problem = problems[name];
     const understood = text && value !== null && show(value);
@@ -38,6 +42,13 @@ export default function WhenFields({ row, typed, problems, asksDay }) {
         <TextField {...field('startMin', formatTime, '9:30')} />
         <TextField {...field('endMin', formatTime, '14:20')} />
       </FieldRow>
+      {offersNextDay ? (
+        <SwitchRow
+          label={t('draft.sheet.nextDay')}
+          value={endsNextDay}
+          onChange={(isOn) => typed.type('endsNextDay', JSON.stringify(isOn))}
+        />
+      ) : null}
       {asksDay || hasTouchedDay ? (
         <View role="radiogroup" aria-label={t('fields.days')} style={styles.days}>
           {DAYS.map((day) => (
@@ -46,7 +57,7 @@ export default function WhenFields({ row, typed, problems, asksDay }) {
               role="radio"
               label={formatDay(day)}
               aria-label={formatDay(day, 'long')}
-              selected={day === (typed.changes.day ?? row.day)}
+              selected={day === values.day}
               onPress={() => typed.type('day', formatDay(day))}
               style={styles.day}
             />

@@ -44,7 +44,7 @@ export function useTypedFields(form, kinds) {
   for (const [field, kind] of Object.entries(kinds)) {
     if (field in texts) changes[field] = kind.read(texts[field], changes);
   }
-  const inputFor = (field, value) => ({
+  const inputFor = (field, value = null) => ({
     value: texts[field] ?? (value === null ? '' : kinds[field].show(value)),
     onChangeText: (text) => type(field, text),
     autoCorrect: false,

@@ -10,23 +10,24 @@ import Checkbox from '../../ui/Checkbox';
 import SwitchRow from '../../ui/SwitchRow';
 import Tappable from '../../ui/Tappable';
 import Text from '../../ui/Text';
+import { describeRepeat, describeWeeks } from '../dateWording';
 import PhotoCutout from '../PhotoCutout';
 import RowNotes from '../RowNotes';
 import { notesOf, titleOf, whenOf } from '../wording';
 
 const FILLS = { check: 'warningTint', fix: 'errorTint' };
-const ASKED_ABOVE = ['needsBells', 'needsLength', 'spelling'];
+const ASKED_ABOVE = ['needsBells', 'needsLength', 'needsWeek', 'spelling'];
 
 /** While `selecting`, a tap marks the row for a move, and its tick gives way to a circle. */
 export default function LessonRow({ entry, isMarked, selecting, isNew, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useDispatch();
-  const { row, checked, kind, event, replaces, state } = entry;
+  const { row, lesson, checked, kind, event, replaces, state } = entry;
   const correct = (type, input) => dispatch(draftCorrected({ type, ids: [row.id], ...input }));
   const notes = notesOf(entry, { withRaw: state === 'fix', said: ASKED_ABOVE });
-  const name = `${titleOf(row)}, ${whenOf(row, 'long')}`;
-  const extras = [row.location, isNew && t('draft.note.new')];
+  const name = joinParts(`${titleOf(row)}, ${whenOf(row, 'long')}`, describeWeeks(lesson));
+  const extras = [row.location, row.teacher, describeRepeat(lesson), isNew && t('draft.note.new')];
   const detail = joinParts(...extras);
   const spoken = [
     selecting ? name : t('draft.row.edit', { name }),
@@ -68,7 +69,7 @@ export default function LessonRow({ entry, isMarked, selecting, isNew, onPress }
           <View style={styles.words}>
             <Text color={checked ? 'onBackground' : 'muted'}>{whenOf(row)}</Text>
             {detail ? (
-              <Text size="small" color="muted" numberOfLines={2}>
+              <Text size="small" color="muted" numberOfLines={3}>
                 {detail}
               </Text>
             ) : null}

@@ -5,6 +5,7 @@ import { selectDraftPhotos } from '../../../store/draft';
 import ReceivedCodeActions from '../../share/ReceivedCodeActions';
 import Notice from '../../ui/Notice';
 import BackupSettings from './BackupSettings';
+import DatesIntro from './DatesIntro';
 import SharedQuestions from './SharedQuestions';
 
 /** Unchecked rows count too: the friend is busy then, whether or not they are saved. */
@@ -32,6 +33,7 @@ export default function ListIntro({ draft, preview, view }) {
         />
       ) : null}
       {preview.backup ? <BackupSettings backup={preview.backup} /> : null}
+      <DatesIntro offered={draft.timetables[view.shown] ?? {}} preview={preview} />
       <SharedQuestions entries={view.entries} onOpen={view.open} />
       {lostPhoto ? <Notice message={t('draft.photo.gone')} /> : null}
     </View>

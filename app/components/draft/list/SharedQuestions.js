@@ -1,4 +1,4 @@
-import { likelyLengths } from '@weekly-timetable/core';
+import { likelyLengths, mayEndNextDay } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { draftCorrected, selectLastBells } from '../../../store/draft';
@@ -20,6 +20,9 @@ export default function SharedQuestions({ entries, onOpen }) {
       .map(({ row }) => row);
   const openEnded = rowsWith('needsLength');
   const ids = rowsWith('night').map(({ id }) => id);
+  const nights = rowsWith('time.endBeforeStart')
+    .filter(mayEndNextDay)
+    .map(({ id }) => id);
   const unreadable = entries
     .filter(({ row, state }) => row.reading && state === 'fix')
     .map(({ row }) => row.id);
@@ -65,6 +68,15 @@ export default function SharedQuestions({ entries, onOpen }) {
               label: t('draft.ask.nightNo'),
               onPress: correct('settle', { ids, doubts: ['night'] }),
             },
+          ]}
+        />
+      ) : null}
+      {nights.length ? (
+        <Question
+          title={t('draft.ask.nextDayTitle')}
+          message={t('draft.ask.nextDay', { count: nights.length })}
+          answers={[
+            { label: t('draft.ask.nextDayYes'), onPress: correct('toNextDay', { ids: nights }) },
           ]}
         />
       ) : null}

@@ -11,7 +11,7 @@ import { useRowForm } from '../fields/useRowForm';
 const NO_OFFERS = { subject: 0, period: 0 };
 
 /** Adds a lesson that the source missed. Closed with a title typed, it is added as far as it goes. */
-export default function AddRowSheet({ draft, timetable, slot, onClose }) {
+export default function AddRowSheet({ draft, preview, timetable, slot, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [entry] = useState(() => {
@@ -28,7 +28,7 @@ export default function AddRowSheet({ draft, timetable, slot, onClose }) {
   const form = useRowForm(draft, entry);
 
   const finish = () => {
-    const fields = { ...entry.row, ...form.typed.changes };
+    const fields = form.values;
     if (fields.title) {
       dispatch(draftCorrected({ type: 'addRow', timetable, fields }));
       form.typed.clear();
@@ -42,7 +42,11 @@ export default function AddRowSheet({ draft, timetable, slot, onClose }) {
       onClose={finish}
       footer={<Button label={t('draft.sheet.add')} disabled={!form.isValid} onPress={finish} />}
     >
-      <RowFields entry={entry} form={{ ...form, offers: NO_OFFERS }} />
+      <RowFields
+        weekCount={preview.dates?.weekCount}
+        entry={entry}
+        form={{ ...form, offers: NO_OFFERS }}
+      />
     </Sheet>
   );
 }

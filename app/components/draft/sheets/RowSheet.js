@@ -84,7 +84,7 @@ export default function RowSheet({ draft, preview, entry, onNext, onClose }) {
           </View>
         </View>
       ) : null}
-      <RowFields entry={entry} form={form} />
+      <RowFields weekCount={preview.dates?.weekCount} entry={entry} form={form} />
     </Sheet>
   );
 }
