@@ -14,6 +14,8 @@ export function withRemindersKept(before, after) {
   const settings = selectReminderSettings(after);
   const isSilenced =
     timetableReminds(left, selectReminderSettings(before)) && !timetableReminds(left, settings);
-  if (!isSilenced || !hasReminders(left, settings)) return after;
+  // A restored backup fills the empty timetable as it leaves it, and that one never rang here.
+  const hadEvents = selectTimetable(before, id)?.events.length > 0;
+  if (!isSilenced || !hadEvents || !hasReminders(left, settings)) return after;
   return { ...after, reminders: slice.reducer(after.reminders, keepAsked(id)) };
 }

@@ -77,6 +77,8 @@ export default function RowList({ draft, preview, view, tools }) {
       keyExtractor={({ key }) => key}
       getItemType={({ choice, subject }) => (choice ? 'choice' : subject ? 'subject' : 'row')}
       renderItem={({ item }) => contentOf(item)}
+      // Rows within this distance are not recycled, so a usual week keeps its order for Tab.
+      drawDistance={3000}
       // A question that appears above the rows has to be seen, not scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={<ListIntro draft={draft} preview={preview} view={view} />}
