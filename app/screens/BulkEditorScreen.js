@@ -23,13 +23,14 @@ export default function BulkEditorScreen({ route }) {
   const dispatch = useDispatch();
   const { timetable, seriesId } = useOpenedTimetable(route.params);
   const others = useSelector(selectTimetables).filter(({ id }) => id !== timetable.id);
-  const series = seriesOf(timetable, seriesId);
+  // The form shows the first event, which is to be a weekly one if there is any.
+  const series = seriesOf(timetable, seriesId).sort((a, b) => !b.date - !a.date);
   const editor = useEventForm(timetable, series, {
     days: [],
     startMin: timetable.startHour * 60,
     carried: route.params.carried,
   });
-  const { finish, confirmDelete } = useEditorActions(timetable, editor);
+  const { finish, remove } = useEditorActions(timetable, editor);
   const { preview, problems, canSave } = editor;
 
   async function copySeries() {
@@ -41,7 +42,7 @@ export default function BulkEditorScreen({ route }) {
     if (!target) return;
     const add = copiesFor(
       target,
-      preview.events.filter(({ id }) => preview.ids.includes(id)),
+      preview.timetable.events.filter(({ id }) => preview.ids.includes(id)),
       newId,
     );
     const { id, name } = target;
@@ -60,7 +61,7 @@ export default function BulkEditorScreen({ route }) {
         />
       }
     >
-      <EventFields timetable={timetable} edited={series} editor={editor} onSave={finish} />
+      <EventFields editor={editor} />
       {problems.startMin || problems.endMin ? null : <SeriesDays {...preview} />}
       {series.length > 0 ? (
         <>
@@ -75,7 +76,7 @@ export default function BulkEditorScreen({ route }) {
             kind="danger"
             icon={Trash}
             label={t('actions.delete')}
-            onPress={() => confirmDelete([{ label: t('editor.allDays'), events: series }])}
+            onPress={() => remove([{ change: { remove: series.map(({ id }) => id) } }])}
           />
         </>
       ) : null}

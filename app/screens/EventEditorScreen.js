@@ -1,68 +1,57 @@
 import { useNavigation } from '@react-navigation/native';
-import { dayOfDate, seriesOf } from '@weekly-timetable/core';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import {
+  dayOfDate,
+  deleteScopes,
+  findOccurrence,
+  joinNightsChange,
+  saveScopes,
+  shownDays,
+} from '@weekly-timetable/core';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Moon from 'lucide-react-native/icons/moon';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
 import EventFields from '../components/editor/EventFields';
-import { formatDays } from '../components/editor/wording';
+import TappedDate from '../components/editor/TappedDate';
 import { useEditorActions } from '../components/editor/useEditorActions';
 import { useEventForm } from '../components/editor/useEventForm';
 import { useOpenedTimetable } from '../components/editor/useOpenedTimetable';
 import Button from '../components/ui/Button';
+import Notice from '../components/ui/Notice';
 import Screen from '../components/ui/Screen';
-import { useChoose } from '../context/choices';
 import { newId } from '../util/newId';
 
+/** Opens on `{ eventId, date? }`, where `date` is the occurrence's original one, or on a slot. */
 export default function EventEditorScreen({ route }) {
   const { day, startMin, endMin } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const choose = useChoose();
+  const firstDay = useSelector((state) => state.settings.firstDay);
   const { timetable, eventId } = useOpenedTimetable(route.params);
-  const edited = timetable.events.filter(({ id }) => id === eventId);
-  const [event] = edited;
-  const series = event ? seriesOf(timetable, event.seriesId) : [];
-  const followers = series.filter((other) => other !== event);
-  const editor = useEventForm(timetable, edited, {
+  const event = timetable.events.find(({ id }) => id === eventId);
+  // Somebody may have moved the event off the date that was tapped.
+  const tapped = route.params.date;
+  const date = event && tapped && !findOccurrence(timetable, event, tapped) ? undefined : tapped;
+  const editor = useEventForm(timetable, event ? [event] : [], {
     days: [day ?? dayOfDate(new Date())],
+    date,
     startMin: startMin ?? timetable.startHour * 60,
     endMin,
   });
-  const { finish, confirmDelete } = useEditorActions(timetable, editor);
+  const actions = useEditorActions(timetable, editor);
+  const joining = event && !editor.hasChanges && joinNightsChange(timetable, event);
 
-  async function save() {
-    const alone = editor.toChange(newId);
-    if (!event || followers.length === 0) return finish(alone);
-    const all = editor.toChange(newId, followers);
-    const changing = series.filter(({ id }) => all.update.some((update) => update.id === id));
-    const detail = t('editor.changesDays', { days: formatDays(changing.map((each) => each.day)) });
-    if (!changing.some((other) => other !== event)) return finish(alone);
-    const change = await choose({
-      title: t('editor.scopeTitle'),
-      options: [
-        { label: t('editor.thisDay'), icon: CalendarDays, value: alone },
-        { label: t('editor.allDays'), detail, icon: CalendarRange, value: all },
-      ],
-    });
-    if (change) finish(change);
-  }
+  const save = () =>
+    event
+      ? actions.save(saveScopes(editor.editing, newId, { days: shownDays(firstDay) }))
+      : actions.finish(editor.toChange(newId));
 
   function openBulkEditor() {
     editor.markSaved();
     const params = { timetableId: timetable.id, seriesId: event.seriesId, carried: editor.input };
     navigation.replace('BulkEditor', params);
   }
-
-  const remove = () =>
-    confirmDelete(
-      followers.length
-        ? [
-            { label: t('editor.thisDay'), events: edited },
-            { label: t('editor.allDays'), events: series },
-          ]
-        : [{ label: t('actions.delete'), events: edited }],
-    );
 
   return (
     <Screen
@@ -75,16 +64,35 @@ export default function EventEditorScreen({ route }) {
         />
       }
     >
-      <EventFields timetable={timetable} edited={edited} editor={editor} onSave={finish} />
+      {event && date ? <TappedDate {...{ timetable, event, date }} onChange={actions.act} /> : null}
+      {joining ? (
+        <Notice
+          icon={Moon}
+          message={t('editor.splitNight')}
+          action={{
+            label: t('editor.joinNights', { count: joining.remove.length }),
+            onPress: () => actions.finish(joining),
+          }}
+        />
+      ) : null}
+      <EventFields editor={editor} />
       {event ? (
         <>
+          {/* One date cannot be given to a whole series. */}
+          {editor.input.touched.date ? null : (
+            <Button
+              kind="secondary"
+              icon={CalendarRange}
+              label={t('editor.openBulk')}
+              onPress={openBulkEditor}
+            />
+          )}
           <Button
-            kind="secondary"
-            icon={CalendarRange}
-            label={t('editor.openBulk')}
-            onPress={openBulkEditor}
+            kind="danger"
+            icon={Trash}
+            label={t('actions.delete')}
+            onPress={() => actions.remove(deleteScopes(timetable, event, date))}
           />
-          <Button kind="danger" icon={Trash} label={t('actions.delete')} onPress={remove} />
         </>
       ) : null}
     </Screen>

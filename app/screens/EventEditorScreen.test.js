@@ -63,7 +63,7 @@ test('a known subject brings its colour, room and series', async () => {
 });
 
 test.each([
-  ['This day', ['Lab', 'M12']],
+  ['Every Monday', ['Lab', 'M12']],
   ['All days', ['Lab', 'Lab']],
 ])('editing one block of a series for "%s"', async (scope, rooms) => {
   const { store } = await renderApp(week(maths(1), maths(3)));
@@ -80,7 +80,7 @@ test('deleting asks first, and Undo brings the event back under a new id', async
   await press(/^Maths, Monday/);
   await press('Delete');
   expect(eventsIn(store)).toHaveLength(2);
-  await press('This day');
+  await press('Every Monday');
   expect(eventsIn(store)).toMatchObject([{ day: 3 }]);
   await press('Undo');
   expect(eventsIn(store)).toMatchObject([{ day: 3 }, { day: 1, seriesId: monday.seriesId }]);

@@ -1,60 +1,59 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  TIMETABLE_DEFAULTS,
-  TIMETABLE_FIELDS,
-  cleanText,
-  fieldProblems,
-  pick,
-  timetableSchema,
-} from '@weekly-timetable/core';
+import { hiddenLessons } from '@weekly-timetable/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { useLeaveGuard } from '../components/common/useLeaveGuard';
-import HourStepper from '../components/timetables/HourStepper';
 import { useCommitEdit } from '../components/common/useCommitEdit';
+import { useLeaveGuard } from '../components/common/useLeaveGuard';
+import Holidays from '../components/timetables/Holidays';
+import RotationFields from '../components/timetables/RotationFields';
+import TermFields from '../components/timetables/TermFields';
+import { useTimetableForm } from '../components/timetables/useTimetableForm';
 import Button from '../components/ui/Button';
+import FieldPair from '../components/ui/FieldPair';
 import Screen from '../components/ui/Screen';
+import Section from '../components/ui/Section';
+import Stepper from '../components/ui/Stepper';
 import SwitchRow from '../components/ui/SwitchRow';
 import TextField from '../components/ui/TextField';
 import { selectCurrentId } from '../store/family/selectors';
-import { freshTimetable, selectTimetable } from '../store/timetables';
+import { selectTimetable } from '../store/timetables';
 import { describeProblem } from '../util/i18n/describeError';
+import { formatTime } from '../util/time/format';
 
+/** Without a `timetableId` it makes a new timetable. With `addHoliday` it opens on a new holiday. */
 export default function TimetableEditorScreen({ route }) {
-  const openedId = route.params?.timetableId;
-  const timetableId = useSelector((state) => openedId && selectCurrentId(state, openedId));
+  const { timetableId, addHoliday } = route.params ?? {};
   const { t } = useTranslation();
   const navigation = useNavigation();
   const commit = useCommitEdit();
-  const stored = useSelector((state) => selectTimetable(state, timetableId));
-  const initial = pick(stored ?? { ...TIMETABLE_DEFAULTS, name: '' }, TIMETABLE_FIELDS);
-  const [changes, setChanges] = useState({});
-  const form = { ...initial, ...changes };
-  const changed = TIMETABLE_FIELDS.filter((field) => form[field] !== initial[field]);
-  const markSaved = useLeaveGuard(changed.length > 0);
-  const problems = fieldProblems(timetableSchema, form);
-  const canSave = Object.keys(problems).length === 0;
+  const current = useSelector((state) =>
+    selectTimetable(state, selectCurrentId(state, timetableId)),
+  );
+  // One that is deleted meanwhile stays as it was opened, and Save says that it has gone.
+  const [opened] = useState(current);
+  const editor = useTimetableForm(current ?? opened);
+  const { form, problems, set, canSave, hasChanges } = editor;
+  const markSaved = useLeaveGuard(hasChanges);
+  const hidden = hiddenLessons(editor.before, form);
 
   const input = (field) => ({
     label: t(`fields.${field}`),
     value: form[field],
-    error:
-      field === 'name' && !('name' in changes)
-        ? undefined
-        : describeProblem(field, problems[field]),
+    error: describeProblem(field, problems[field]),
   });
-  const setter = (field) => (value) => setChanges({ ...changes, [field]: value });
+  const hour = (field, least, most) => (
+    <Stepper
+      {...input(field)}
+      time={formatTime(form[field] * 60)}
+      least={least}
+      most={most}
+      onChange={(value) => set({ [field]: value })}
+    />
+  );
 
   function save() {
-    if (!canSave) return;
-    const values = { ...form, name: cleanText(form.name) };
-    const created = !stored && freshTimetable(values);
-    const fields = pick(values, changed);
-    const edit = created
-      ? { create: [created], activate: created.id }
-      : { changes: { [timetableId]: { fields } } };
-    if (changed.length && !commit(edit, t('editor.saved'))) return;
+    if (!canSave || (hasChanges && !commit(editor.toEdit(), t('editor.saved')))) return;
     markSaved();
     navigation.goBack();
   }
@@ -68,16 +67,29 @@ export default function TimetableEditorScreen({ route }) {
         {...input('name')}
         placeholder={t('timetables.nameExample')}
         autoFocus={!timetableId}
-        onChangeText={setter('name')}
+        onChangeText={(name) => set({ name })}
         onSubmitEditing={save}
       />
-      <HourStepper {...input('startHour')} least={0} most={23} onChange={setter('startHour')} />
-      <HourStepper {...input('endHour')} least={1} most={24} onChange={setter('endHour')} />
+      <FieldPair>
+        {hour('startHour', 0, 23)}
+        {hour('endHour', 1, 24)}
+      </FieldPair>
       <SwitchRow
         label={t('fields.hideWeekend')}
         value={form.hideWeekend}
-        onChange={setter('hideWeekend')}
+        onChange={(hideWeekend) => set({ hideWeekend })}
       />
+      <Section title={t('timetables.dates')}>
+        <TermFields editor={editor} hidden={hidden.byTerm} />
+        <RotationFields editor={editor} hidden={hidden.byRotation} />
+      </Section>
+      <Section title={t('fields.holidays')}>
+        <Holidays
+          holidays={form.holidays}
+          startsOnNew={addHoliday}
+          onChange={(changes) => editor.setKeys('holidays', changes)}
+        />
+      </Section>
     </Screen>
   );
 }

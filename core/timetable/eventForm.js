@@ -1,51 +1,75 @@
+import { dequal } from 'dequal/lite';
 import { pick } from '../collections.js';
+import { isInRange, weekdayOn } from '../dates/days.js';
+import { withChanges } from './change.js';
 import { leastUsedColor } from './colors.js';
+import { rotaProblems } from './rota.js';
 import { EVENT_DEFAULTS, EVENT_FIELDS, eventSchema, fieldProblems } from './schema.js';
 import { findSubject } from './subjects.js';
 import { DAYS, MINUTES_PER_DAY } from './week.js';
 
 /**
- * What an editor holds. Only `touched` is its own: the rest is read from the timetable as it is
- * now, so that Save cannot put back what somebody else has changed meanwhile.
+ * What an editor holds. Only the user's input is its own: the rest is read from the timetable as it
+ * is now, so that Save cannot put back what somebody else has changed meanwhile.
  * @typedef {object} Editing
- * @property {Event[]} events All of the timetable's events.
- * @property {Event[]} edited Those that the form stands for: none, one or a series.
- * @property {object} base The form's untouched values: the first edited event, or a blank one.
- * @property {object} touched The fields that the user has set.
+ * @property {Timetable} timetable
+ * @property {Event[]} edited The events that the form stands for: none, one or a series.
+ * @property {object} base The form's untouched values: the first edited event's, or a blank one's.
+ * @property {object} touched The fields that the user has set. Null clears an optional one.
  * @property {number[]} ticked Days that the user has added.
  * @property {string[]} unticked Ids of the events whose day the user has taken away.
+ * @property {Repeat} [repeat] What the user has chosen under Repeats.
+ * @property {string} [date] The original date of the occurrence that was tapped.
  */
 
 export const FORM_FIELDS = EVENT_FIELDS.filter((field) => field !== 'day');
 export const TIME_FIELDS = ['startMin', 'endMin'];
 export const REMINDER_FIELDS = ['reminderMode', 'reminderMin'];
+export const REPEAT_FIELDS = ['date', 'weeks', 'from', 'until', 'allYear'];
 
-export const differIn = (a, b, fields) => fields.some((field) => a[field] !== b[field]);
+/** An optional field that is absent, null or empty is the same. */
+export const differIn = (a, b, fields) =>
+  fields.some((field) => !dequal(a[field] ?? '', b[field] ?? ''));
 
 export const haveSameTimes = (a, b) => !differIn(a, b, TIME_FIELDS);
 
-export function blankEvent(timetable, { startMin, endMin = startMin + 60 }) {
+export function blankEvent(timetable, { startMin, endMin }) {
   const color = leastUsedColor(timetable.events.map((event) => event.color));
-  const times = { startMin, endMin: Math.min(endMin, MINUTES_PER_DAY) };
-  return { ...EVENT_DEFAULTS, title: '', color, ...times };
+  endMin ??= Math.min(startMin + 60, MINUTES_PER_DAY);
+  return { ...EVENT_DEFAULTS, title: '', color, startMin, endMin };
 }
+
+/** The edited events that the day chips stand for. A one-off has its date instead. */
+export const weeklyEvents = ({ edited, touched }) =>
+  edited.filter((event) => !withChanges(event, touched).date);
 
 /** The values to show, with `days` for the day chips. A new lesson has its subject's colour. */
-export function formOf({ events, edited, base, touched, ticked, unticked }) {
-  const subject = !edited.length && findSubject(events, touched.title ?? '');
-  const staying = edited.filter(({ id }) => !unticked.includes(id));
-  return {
-    ...pick(base, FORM_FIELDS),
-    ...(subject && { color: subject.color }),
-    ...touched,
-    days: DAYS.filter((day) => ticked.includes(day) || staying.some((event) => event.day === day)),
-  };
+export function formOf(editing) {
+  const { timetable, edited, base, touched, ticked, unticked } = editing;
+  const subject = !edited.length && findSubject(timetable.events, touched.title ?? '');
+  const untouched = { ...pick(base, FORM_FIELDS), ...(subject && { color: subject.color }) };
+  const { day, ...form } = withChanges(untouched, touched);
+  const staying = weeklyEvents(editing).filter(({ id }) => !unticked.includes(id));
+  const isOn = (each) => ticked.includes(each) || staying.some((event) => event.day === each);
+  return { ...form, days: form.date ? [weekdayOn(form.date)] : DAYS.filter(isOn) };
 }
 
-export const formProblems = (form) => ({
-  ...fieldProblems(eventSchema, { ...form, day: 1 }),
-  ...(form.days.length === 0 && { days: 'required' }),
-});
+/** `{ field: problem code }`, which is empty when the form can be saved. */
+export function formProblems(editing) {
+  const { timetable, touched, repeat } = editing;
+  const form = formOf(editing);
+  // Stored dates outside the term are valid, so only those that are being set are refused.
+  const outside = ['from', 'until'].filter(
+    (end) => touched[end] && !form.allYear && !repeat?.rota && !isInRange(form[end], timetable),
+  );
+  return {
+    ...Object.fromEntries(outside.map((end) => [end, 'outsideTerm'])),
+    ...fieldProblems(eventSchema, { ...form, day: 1, exceptions: null }),
+    ...(form.days.length === 0 && !repeat?.rota && { days: 'required' }),
+    ...(repeat?.chosenWeeks?.length === 0 && { weeks: 'required' }),
+    ...(repeat?.rota && rotaProblems(timetable, repeat.rota)),
+  };
+}
 
 /** Whether the edited events disagree in any of `fields` that the user has not set for them all. */
 export const isMixed = ({ edited, touched }, fields) =>
@@ -56,7 +80,7 @@ export const isMixed = ({ edited, touched }, fields) =>
  * or it would spread from the day that the form shows to the others.
  */
 export function afterTyping({ edited, base, touched }, fields) {
-  const isPutBack = (field) => edited.length > 0 && fields[field] === base[field];
+  const isPutBack = (field) => edited.length > 0 && !differIn(fields, base, [field]);
   const all = { ...touched, ...fields };
   return pick(
     all,
@@ -66,8 +90,10 @@ export function afterTyping({ edited, base, touched }, fields) {
 
 /** `ticked` and `unticked` after a tap on a day's chip. */
 export function afterTogglingDay(editing, day) {
-  const { edited, ticked, unticked } = editing;
-  const ids = edited.filter((event) => event.day === day).map(({ id }) => id);
+  const { ticked, unticked } = editing;
+  const ids = weeklyEvents(editing)
+    .filter((event) => event.day === day)
+    .map(({ id }) => id);
   if (formOf(editing).days.includes(day)) {
     return { ticked: ticked.filter((other) => other !== day), unticked: [...unticked, ...ids] };
   }

@@ -1,10 +1,21 @@
 import { pick } from '../collections.js';
 import { cleanText, subjectKey } from '../text.js';
-import { FORM_FIELDS, differIn, formOf, haveSameTimes } from './eventForm.js';
-import { byWeekOrder } from './week.js';
+import { SERIES_AND_FIELDS, changesBetween, withChanges } from './change.js';
+import {
+  FORM_FIELDS,
+  REPEAT_FIELDS,
+  TIME_FIELDS,
+  differIn,
+  formOf,
+  haveSameTimes,
+  weeklyEvents,
+} from './eventForm.js';
+import { gapsOf, withRepeat } from './repeats.js';
+import { planRota, rotaProblems } from './rota.js';
 import { findSubject, isSameLesson } from './subjects.js';
+import { MINUTES_PER_DAY, byWeekOrder } from './week.js';
 
-const cleanFields = (values) =>
+export const cleanFields = (values) =>
   Object.fromEntries(
     Object.entries(values).map(([field, value]) => [
       field,
@@ -12,71 +23,93 @@ const cleanFields = (values) =>
     ]),
   );
 
-const withoutTimes = ({ startMin, endMin, ...details }) => details;
-
-/** A new start or end skips a day whose other time it does not fit. */
-function fitting(event, fields) {
-  const { startMin, endMin } = { ...event, ...fields };
-  return startMin < endMin ? fields : withoutTimes(fields);
-}
+export const without = (values, fields) =>
+  Object.fromEntries(Object.entries(values).filter(([field]) => !fields.includes(field)));
 
 /** A title decides the series: a known subject's, or a new one if the rest keep the old title. */
-function seriesAfter({ events, edited }, title, followers, newId) {
+function seriesAfter({ timetable, edited }, title, followers, newId) {
   const [first] = edited;
   if (first && subjectKey(title) === subjectKey(first.title)) return first.seriesId;
-  const others = events.filter((event) => !edited.includes(event) && !followers.includes(event));
+  const others = timetable.events.filter((event) => ![...edited, ...followers].includes(event));
   const keepsSeries = first && !others.some((event) => event.seriesId === first.seriesId);
   return findSubject(others, title)?.seriesId ?? (keepsSeries ? first.seriesId : newId());
 }
 
+/** A new start or end skips a day whose other time it does not fit. */
+function withFitting(event, fields) {
+  const { startMin, endMin } = { ...event, ...fields };
+  const fits = startMin < endMin && endMin - startMin <= MINUTES_PER_DAY;
+  return withChanges(event, fits ? fields : without(fields, TIME_FIELDS));
+}
+
 /**
- * The change that saving makes, which names only what was touched. `followers` are the rest of a
- * series, for "All days". They take a new time only if they shared the old one, since a school
- * subject meets at different hours on different days.
+ * The rest of a series takes a new time only where it shared the old one, since a school subject
+ * meets at different hours on different days. One-offs keep their dates, and pass none on.
+ */
+function asFollower(event, { edited: [leader], repeat }, fields) {
+  const followsRepeat = !event.date && !(fields.date ?? leader.date);
+  const skipped = [
+    ...(haveSameTimes(event, leader) ? [] : TIME_FIELDS),
+    ...(followsRepeat ? [] : REPEAT_FIELDS),
+  ];
+  return withRepeat(withChanges(event, without(fields, skipped)), followsRepeat && repeat);
+}
+
+/** `{ shifts, rotation? }`, where each shift says when one more event is wanted. */
+function wantedShifts({ timetable, edited, ticked, repeat }, form) {
+  if (repeat?.rota) {
+    const isValid = Object.keys(rotaProblems(timetable, repeat.rota)).length === 0;
+    return isValid ? planRota(timetable, repeat.rota) : { shifts: [] };
+  }
+  const days = form.date ? (edited.length ? [] : form.days) : [...ticked].sort();
+  return { shifts: days.map((day) => ({ day })), rotation: repeat?.rotation };
+}
+
+/**
+ * The change that saving makes to whole events, which names only what was touched. `followers` are
+ * the rest of a series, for "All days".
  * @param {Editing} editing
  */
 export function changeFromForm(editing, newId, followers = []) {
-  const { events, edited, base, touched, ticked, unticked } = editing;
-  const form = cleanFields(pick(formOf(editing), FORM_FIELDS));
+  const { timetable, edited, touched, unticked, repeat } = editing;
+  const form = cleanFields(formOf({ ...editing, base: edited[0] ?? editing.base }));
   const seriesId = seriesAfter(editing, form.title, followers, newId);
-  const fields = { ...pick(form, Object.keys(touched)), seriesId };
+  const fields = { ...cleanFields(touched), seriesId };
+  const edit = (event) => withRepeat(withFitting(event, fields), repeat);
 
-  const kept = edited.filter(({ id }) => !unticked.includes(id));
-  const dropped = edited.filter(({ id }) => unticked.includes(id)).sort(byWeekOrder);
-  const updates = [
-    ...kept.map((event) => [event, fitting(event, fields)]),
-    ...followers.map((event) => [
-      event,
-      haveSameTimes(event, base) ? fields : withoutTimes(fields),
-    ]),
-  ];
-  const updated = new Map(updates);
-  const staying = events
+  const weekly = weeklyEvents(editing);
+  const dropped = weekly.filter(({ id }) => unticked.includes(id)).sort(byWeekOrder);
+  const keptDays = weekly.filter((event) => !dropped.includes(event)).map(({ day }) => day);
+  const after = new Map([
+    ...edited.filter((event) => !dropped.includes(event)).map((event) => [event, edit(event)]),
+    ...followers.map((event) => [event, asFollower(event, editing, fields)]),
+  ]);
+  const staying = timetable.events
     .filter((event) => !dropped.includes(event))
-    .map((event) => ({ ...event, ...updated.get(event) }));
+    .map((event) => after.get(event) ?? event);
   // A lesson that would bring nothing of its own to the same subject and time is a double.
   const isDouble = (lesson, ownFields) =>
     staying.some((other) => isSameLesson(other, lesson) && !differIn(other, lesson, ownFields));
+  const typed = Object.keys(without(touched, ['title']));
 
-  const details = Object.keys(withoutTimes(touched)).filter((field) => field !== 'title');
   const add = [];
-  for (const day of ticked.filter((each) => !kept.some((event) => event.day === each)).sort()) {
+  const model = withRepeat({ ...pick(form, FORM_FIELDS), exceptions: gapsOf(form) }, repeat);
+  const { shifts, rotation } = wantedShifts(editing, form);
+  for (const shift of shifts.filter(({ day }) => !keptDays.includes(day))) {
     // A day that is swapped for another moves whole, and stays the same event for the family.
-    const [moving] = dropped;
-    if (moving) {
-      const move = { ...fitting(moving, fields), day };
-      if (!isDouble({ ...moving, ...move }, FORM_FIELDS)) updates.push([dropped.shift(), move]);
-    } else if (!isDouble({ ...form, day }, details)) {
-      add.push({ ...form, id: newId(), seriesId, day });
-    }
+    const lesson = withChanges(dropped.length ? edit(dropped[0]) : model, shift);
+    if (isDouble(lesson, dropped.length ? FORM_FIELDS : typed)) continue;
+    if (dropped.length) after.set(dropped.shift(), lesson);
+    else add.push({ ...lesson, id: newId(), seriesId });
   }
 
-  const update = updates.flatMap(([event, wanted]) => {
-    const changed = Object.keys(wanted).filter((field) => differIn(event, wanted, [field]));
-    return changed.length ? [{ id: event.id, ...pick(wanted, changed) }] : [];
+  const update = [...after].flatMap(([event, changed]) => {
+    const changes = changesBetween(event, changed, SERIES_AND_FIELDS);
+    return changes ? [{ id: event.id, ...changes }] : [];
   });
-  return { add, update, remove: dropped.map(({ id }) => id) };
+  const remove = dropped.map(({ id }) => id);
+  return { ...(rotation && !timetable.rotation && { fields: { rotation } }), add, update, remove };
 }
 
-export const isEmptyChange = ({ add = [], update = [], remove = [] }) =>
-  add.length + update.length + remove.length === 0;
+export const isEmptyChange = ({ fields, add = [], update = [], remove = [] }) =>
+  !fields && add.length + update.length + remove.length === 0;

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { countingIds } from '../testing/arbitraries.js';
+import { openEditor } from '../testing/editing.js';
 import { applyChange } from './change.js';
 import { createTimetable } from './create.js';
-import { afterTogglingDay, afterTyping, blankEvent, formOf, formProblems } from './eventForm.js';
+import { formProblems } from './eventForm.js';
 import { changeFromForm } from './formChange.js';
 import { copiesFor } from './subjects.js';
 
@@ -22,18 +23,7 @@ const timetable = createTimetable(
 );
 const [monday, ...others] = timetable.events;
 
-/** An editor after `steps`, each of which is fields to type or a day to tap. */
-function open(edited, ...steps) {
-  const base = edited[0] ?? blankEvent(timetable, { startMin: 480 });
-  const opened = { events: timetable.events, edited, base, touched: {}, ticked: [], unticked: [] };
-  return steps.reduce(
-    (editing, step) =>
-      typeof step === 'number'
-        ? { ...editing, ...afterTogglingDay(editing, step) }
-        : { ...editing, touched: afterTyping(editing, step) },
-    opened,
-  );
-}
+const open = (edited, ...steps) => openEditor({ timetable, edited }, ...steps);
 const save = (editing, followers) =>
   applyChange(timetable, changeFromForm(editing, newId, followers), {}).events;
 const column = (events, field) => events.map((event) => event[field]);
@@ -116,7 +106,7 @@ test('a known title is the same subject, and another title leaves the series', (
 });
 
 test('all of a form’s problems are reported together', () => {
-  assert.deepEqual(formProblems(formOf(open([], { endMin: 420 }))), {
+  assert.deepEqual(formProblems(open([], { endMin: 420 })), {
     title: 'required',
     endMin: 'endBeforeStart',
     days: 'required',

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { groupBy } from '../collections.js';
 import { subjectKey } from '../text.js';
 import { copyEvents } from './create.js';
@@ -20,10 +21,11 @@ export function suggestSubjects(events, typed) {
     .map(([, sameSubject]) => sameSubject.at(-1));
 }
 
-/** The same subject at the same time. */
+const WHEN = ['day', 'startMin', 'endMin', 'date', 'weeks', 'from', 'until'];
+
+/** The same subject at the same times. */
 export const isSameLesson = (a, b) =>
-  ['day', 'startMin', 'endMin'].every((field) => a[field] === b[field]) &&
-  subjectKey(a.title) === subjectKey(b.title);
+  WHEN.every((field) => dequal(a[field], b[field])) && subjectKey(a.title) === subjectKey(b.title);
 
 /** Copies of those `events` that `target` lacks. They join its series of the same subject. */
 export function copiesFor(target, events, newId) {

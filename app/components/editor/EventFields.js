@@ -1,32 +1,43 @@
-import { REMINDER_FIELDS, TIME_FIELDS, pick } from '@weekly-timetable/core';
+import { REMINDER_FIELDS, TIME_FIELDS, pick, toDateText } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { describeProblem } from '../../util/i18n/describeError';
+import { useNow } from '../../util/time/useNow';
+import { formatDays } from '../common/wording';
 import ReminderField from '../reminders/ReminderField';
+import FieldPair from '../ui/FieldPair';
 import Notice from '../ui/Notice';
 import TextField from '../ui/TextField';
 import ColorSwatches from './ColorSwatches';
 import DayChips from './DayChips';
 import MixedReminders from './MixedReminders';
 import OverlapWarning from './OverlapWarning';
-import OvernightOffer from './OvernightOffer';
+import RepeatsField from './repeats/RepeatsField';
 import SubjectSuggestions from './SubjectSuggestions';
 import TimeRange from './TimeRange';
-import { formatDays } from './wording';
 
 /** Every field of an event, for both editors. `editor` comes from `useEventForm`. */
-export default function EventFields({ timetable, edited, editor, onSave }) {
+export default function EventFields({ editor }) {
   const { t } = useTranslation();
-  const { form, type, set, problems, preview, isMixed, isDeleted, doubledDays } = editor;
+  const today = toDateText(useNow());
+  const { form, editing, type, set, problems, preview, isMixed, isDeleted } = editor;
+  const { timetable, edited, repeat, date = today } = editing;
   const textField = (field) => ({
     label: t(`fields.${field}`),
-    value: form[field],
+    value: form[field] ?? '',
+    placeholder: t('editor.optional'),
     error: describeProblem(field, problems[field]),
     hint: isMixed(field) ? t('editor.textDiffers') : undefined,
     onChangeText: (text) => type({ [field]: text }),
   });
   // A mode and its minutes only make sense together.
   const setReminder = (fields) => set({ ...pick(form, REMINDER_FIELDS), ...fields });
-  const isNew = edited.length === 0 && !isDeleted;
+  const isNew = edited.length === 0;
+  const isOneOffs = edited.length > 1 && form.date;
+  const hasTimes = !problems.startMin && !problems.endMin;
+  const saved = preview.timetable.events.filter(({ id }) => preview.ids.includes(id));
+  const doubled = repeat?.rota
+    ? []
+    : form.days.filter((day) => !saved.some((event) => event.day === day));
 
   return (
     <>
@@ -36,40 +47,48 @@ export default function EventFields({ timetable, edited, editor, onSave }) {
         placeholder={t('editor.titleExample')}
         autoFocus={isNew && !timetable.events.length}
       />
-      {isNew || 'title' in editor.input.touched ? (
+      {isNew || 'title' in editing.touched ? (
         <SubjectSuggestions events={timetable.events} form={form} onPick={set} />
       ) : null}
-      <DayChips
-        days={form.days}
-        error={describeProblem('days', problems.days)}
-        onToggle={editor.toggleDay}
-      />
-      <TimeRange form={form} problems={problems} onChange={type} />
-      {isNew ? <OvernightOffer form={form} onSave={onSave} /> : null}
+      {form.date || repeat?.rota ? null : (
+        <DayChips
+          days={form.days}
+          error={describeProblem('days', problems.days)}
+          onToggle={editor.toggleDay}
+        />
+      )}
+      <TimeRange form={form} problems={problems} onChange={type}>
+        {isOneOffs ? null : <RepeatsField editor={editor} date={date} today={today} />}
+      </TimeRange>
       {isMixed(...TIME_FIELDS) ? (
         <Notice
           message={t('editor.timesDiffer')}
           action={{ label: t('editor.useTimes'), onPress: () => set(pick(form, TIME_FIELDS)) }}
         />
       ) : null}
-      {doubledDays.length > 0 ? (
-        <Notice message={t('editor.alreadyThere', { days: formatDays(doubledDays) })} />
+      {doubled.length > 0 ? (
+        <Notice message={t('editor.alreadyThere', { days: formatDays(doubled) })} />
       ) : null}
-      {problems.startMin || problems.endMin ? null : <OverlapWarning {...preview} />}
-      <TextField {...textField('location')} placeholder={t('editor.optional')} />
+      {hasTimes ? (
+        <OverlapWarning {...preview} from={[today, date, form.date ?? date].sort()[0]} />
+      ) : null}
+      <FieldPair>
+        <TextField {...textField('location')} />
+        <TextField {...textField('teacher')} />
+      </FieldPair>
       <ColorSwatches value={form.color} onChange={(color) => set({ color })} />
       {isMixed(...REMINDER_FIELDS) ? (
         <MixedReminders onChange={set} />
       ) : (
         <ReminderField
           timetable={timetable}
-          edited={edited}
+          edited={isDeleted ? [] : edited}
           form={form}
           error={describeProblem('reminderMin', problems.reminderMin)}
           onChange={setReminder}
         />
       )}
-      <TextField {...textField('note')} placeholder={t('editor.optional')} multiline />
+      <TextField {...textField('note')} multiline />
     </>
   );
 }

@@ -1,16 +1,25 @@
-import { eventsOverlap } from '@weekly-timetable/core';
+import { REPEAT_FIELDS, clashesWith } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
-import { formatDayAndTimes } from '../../util/time/format';
+import { formatDate, formatDayAndTimes, formatTimes } from '../../util/time/format';
 import Notice from '../ui/Notice';
 
-export default function OverlapWarning({ events, ids }) {
+/** Names what the events `ids` really meet from the date `from` on: by its date, unless it is every week. */
+export default function OverlapWarning({ timetable, ids, from }) {
   const { t } = useTranslation();
-  const own = events.filter(({ id }) => ids.includes(id));
-  const [first, ...others] = events.filter((event) =>
-    own.some((mine) => mine !== event && eventsOverlap(mine, event)),
-  );
+  const [first, ...others] = clashesWith(timetable, ids, from);
   if (!first) return null;
-  const event = `${first.title} (${formatDayAndTimes(first)})`;
+  const { occurrence, other } = first;
+  const isDated = timetable.events
+    .filter(({ id }) => id === occurrence.eventId || id === other.eventId)
+    .some((event) => [...REPEAT_FIELDS, 'exceptions'].some((field) => event[field]));
+  const when = isDated
+    ? `${formatDate(occurrence.date)} ${formatTimes(occurrence)}`
+    : formatDayAndTimes(occurrence);
   const key = others.length ? 'editor.overlapsMore' : 'editor.overlaps';
-  return <Notice tone="warning" message={t(key, { event, more: others.length })} />;
+  return (
+    <Notice
+      tone="warning"
+      message={t(key, { title: occurrence.title, when, more: others.length })}
+    />
+  );
 }

@@ -5,7 +5,7 @@ import { joinParts } from '../../util/joinParts';
 import Chip from '../ui/Chip';
 
 const MOST_SHOWN = 12;
-const TAKEN = ['title', 'location', 'color'];
+const TAKEN = ['title', 'location', 'teacher', 'color'];
 
 /** Subjects that the timetable already has. One tap takes the name, colour and room. */
 export default function SubjectSuggestions({ events, form, onPick }) {

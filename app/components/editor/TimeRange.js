@@ -1,34 +1,59 @@
-import { asEndMinute } from '@weekly-timetable/core';
+import { MINUTES_PER_DAY, asEndMinute } from '@weekly-timetable/core';
+import Moon from 'lucide-react-native/icons/moon';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { TOUCH_SIZE } from '../../context/theme';
 import { describeProblem } from '../../util/i18n/describeError';
+import FieldPair from '../ui/FieldPair';
+import SwitchRow from '../ui/SwitchRow';
 import TimeField from '../ui/TimeField';
 
-/** Each time changes only itself: a wrong end is flagged and never moves the start. */
-export default function TimeRange({ form, problems, onChange }) {
+/** A wrong end is flagged, and never moves the start. */
+export default function TimeRange({ form: { startMin, endMin }, problems, onChange, children }) {
   const { t } = useTranslation();
-  // The two fields stack once larger text leaves no room for both.
-  const field = { flexGrow: 1, flexShrink: 1, flexBasis: 140 * useWindowDimensions().fontScale };
+  // Midnight and a half-typed time do not say which day they are on.
+  const [wasNight, setWasNight] = useState(false);
+  const isNight =
+    (endMin ?? MINUTES_PER_DAY) === MINUTES_PER_DAY ? wasNight : endMin > MINUTES_PER_DAY;
+  const clockEnd = endMin > MINUTES_PER_DAY ? endMin - MINUTES_PER_DAY : endMin;
+
+  function setEnd(minute, night) {
+    setWasNight(night);
+    const isNextDay = night && minute !== null;
+    onChange({
+      endMin: isNextDay ? MINUTES_PER_DAY + (minute % MINUTES_PER_DAY) : asEndMinute(minute),
+    });
+  }
+
   return (
-    <View style={styles.times}>
-      <TimeField
-        label={t('fields.startMin')}
-        value={form.startMin}
-        error={describeProblem('startMin', problems.startMin)}
-        onChange={(startMin) => onChange({ startMin })}
-        style={field}
+    <View>
+      <FieldPair>
+        <TimeField
+          label={t('fields.startMin')}
+          value={startMin}
+          error={describeProblem('startMin', problems.startMin)}
+          onChange={(minute) => onChange({ startMin: minute })}
+        />
+        <TimeField
+          label={t('fields.endMin')}
+          value={clockEnd}
+          error={describeProblem('endMin', problems.endMin)}
+          onChange={(minute) => setEnd(minute, isNight)}
+        />
+      </FieldPair>
+      <SwitchRow
+        icon={Moon}
+        label={t('editor.endsNextDay')}
+        value={isNight}
+        onChange={(night) => setEnd(clockEnd, night)}
+        style={styles.row}
       />
-      <TimeField
-        label={t('fields.endMin')}
-        value={form.endMin}
-        error={describeProblem('endMin', problems.endMin)}
-        onChange={(minute) => onChange({ endMin: asEndMinute(minute) })}
-        style={field}
-      />
+      {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  times: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  row: { minHeight: TOUCH_SIZE, marginTop: 4 },
 });

@@ -8,6 +8,7 @@ import {
   formOf,
   formProblems,
   isMixed,
+  valuesOn,
 } from '@weekly-timetable/core';
 import { useState } from 'react';
 import { shallowEqual, useSelector } from 'react-redux';
@@ -22,10 +23,11 @@ function useDeletedEvents(edited) {
 }
 
 /**
- * The state of either editor. `edited` are the stored events that it stands for. A new event starts
- * from `{ days, startMin, endMin? }`, and `carried` is the `input` of the editor that came before.
+ * The state of either editor. `edited` are the stored events that it stands for, and `date` is the
+ * one that was tapped. A new event starts from `{ days, startMin, endMin? }`. `carried` is the
+ * `input` of the editor that came before.
  */
-export function useEventForm(timetable, edited, { days, carried, ...times }) {
+export function useEventForm(timetable, edited, { days, date, carried, ...times }) {
   const [blank] = useState(() => blankEvent(timetable, times));
   const [opened] = useState({ touched: {}, ticked: edited.length ? [] : days, unticked: [] });
   const [input, setInput] = useState(carried ?? opened);
@@ -35,41 +37,40 @@ export function useEventForm(timetable, edited, { days, carried, ...times }) {
   );
   const deleted = useDeletedEvents(edited);
   const shown = deleted.length ? deleted : edited;
-  const { events } = timetable;
-  const editing = { ...input, unticked, events, edited: shown, base: shown[0] ?? blank };
+  const base = shown.length ? valuesOn(shown[0], date) : blank;
+  const editing = { ...input, unticked, timetable, edited: shown, base, date };
   const form = formOf(editing);
-  const problems = formProblems(form);
+  const problems = formProblems(editing);
 
-  const fields = Object.keys(input.touched);
-  const markSaved = useLeaveGuard(
-    (shown.length ? shown : [blank]).some((event) => differIn(event, form, fields)) ||
-      String([input.ticked, unticked]) !== String([opened.ticked, []]),
-  );
+  const hasChanges =
+    [base, ...shown.slice(1)].some((event) => differIn(event, form, Object.keys(input.touched))) ||
+    String([input.ticked, unticked]) !== String([opened.ticked, []]) ||
+    Boolean(input.repeat);
+  const markSaved = useLeaveGuard(hasChanges);
 
-  function toChange(newId, followers) {
-    const change = changeFromForm(editing, newId, followers);
+  function toChange(newId) {
+    const change = changeFromForm(editing, newId);
     if (!deleted.length) return change;
-    const { events: restored } = applyChange({ events: deleted }, change, {});
-    return { add: restored.map((event) => ({ ...event, id: newId() })), update: [], remove: [] };
+    const { events } = applyChange({ events: deleted }, change, {});
+    return { fields: change.fields, add: events.map((event) => ({ ...event, id: newId() })) };
   }
 
   // The timetable as it would be after saving, for the overlap warning and the list of days.
   const previewIds = [];
   const change = toChange(() => `preview-${previewIds.push(null)}`);
   const preview = {
-    events: applyChange(timetable, change, {}).events,
+    timetable: applyChange(timetable, change, {}),
     ids: [...change.add, ...edited].map(({ id }) => id),
   };
 
   const update = (changed) => setInput((earlier) => ({ ...earlier, ...changed(earlier) }));
   return {
+    editing,
     form,
     input,
     preview,
+    hasChanges,
     toChange,
-    doubledDays: form.days.filter(
-      (day) => !preview.events.some((event) => event.day === day && preview.ids.includes(event.id)),
-    ),
     markSaved,
     isDeleted: deleted.length > 0,
     canSave: Object.keys(problems).length === 0,
@@ -79,6 +80,7 @@ export function useEventForm(timetable, edited, { days, carried, ...times }) {
     /** Unlike typing, choosing the value that is shown gives it to every day. */
     set: (chosen) => update(({ touched }) => ({ touched: { ...touched, ...chosen } })),
     toggleDay: (day) => update(() => afterTogglingDay(editing, day)),
+    setRepeat: (repeat) => update(() => ({ repeat })),
     // A field that is still empty is not an error until it has been touched.
     problems: {
       ...problems,

@@ -46,7 +46,12 @@ export function useTimetableMenu(timetable) {
 
   const edit = () => navigation.navigate('TimetableEditor', { timetableId: id });
   const options = [
-    { label: t('timetables.rename'), icon: Pencil, value: edit },
+    {
+      label: t('timetables.rename'),
+      detail: t('timetables.renameHint'),
+      icon: Pencil,
+      value: edit,
+    },
     { label: t('timetables.duplicate'), icon: Copy, value: duplicate },
     { label: t('timetables.export'), icon: FileUp, value: () => exportFile([timetable]) },
     isShared

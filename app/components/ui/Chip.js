@@ -15,6 +15,7 @@ export default function Chip({ label, selected, dot, style, ...rest }) {
     >
       {dot ? <View style={[styles.dot, { backgroundColor: dot }]} /> : null}
       <Text
+        center
         size="small"
         bold={selected}
         color={selected ? 'onPrimary' : 'onBackground'}

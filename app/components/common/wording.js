@@ -1,4 +1,4 @@
-import { DAYS } from '@weekly-timetable/core';
+import { DAYS, weekLetter } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { formatDay } from '../../util/time/format';
 
@@ -7,3 +7,6 @@ export const formatDays = (days) =>
   DAYS.filter((day) => days.includes(day))
     .map((day) => formatDay(day))
     .join(i18n.t('editor.comma'));
+
+/** "A, C" */
+export const formatLetters = (weeks) => weeks.map(weekLetter).join(i18n.t('editor.comma'));

@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+import { changeElsewhere, eventsIn, maths, pickTime, type, week } from '../testing/editors';
+import { press, renderApp } from '../testing/renderApp';
+
+const MONDAY = '2027-01-11';
+const TUESDAY = '2027-01-12';
+
+async function withTuesday(...events) {
+  const { store, navigate } = await renderApp(week(...events));
+  const { id: timetableId } = store.getState().timetables[0];
+  const open = () =>
+    navigate('EventEditor', { timetableId, eventId: eventsIn(store)[0].id, date: TUESDAY });
+  await open();
+  return { store, open };
+}
+
+test('a lesson is cancelled for the date that was tapped, and restored', async () => {
+  const { store, open } = await withTuesday(maths(2));
+  await press('Cancel this lesson');
+  expect(eventsIn(store)[0].exceptions).toEqual({ [MONDAY]: { status: 'cancelled' } });
+  await open();
+  await press('Restore');
+  expect(eventsIn(store)[0].exceptions).toBeUndefined();
+});
+
+test('cancelling keeps what was typed, and a relative’s cancellation of another date', async () => {
+  const { store } = await withTuesday(maths(2));
+  type('Teacher', 'Mr Cover');
+  const theirs = { '2027-01-18': { status: 'cancelled' } };
+  await changeElsewhere(store, { update: [{ id: eventsIn(store)[0].id, exceptions: theirs }] });
+  await press('Cancel this lesson');
+  await press('Save');
+  await press('Only Tue 12 Jan');
+  expect(eventsIn(store)[0].exceptions).toEqual({
+    ...theirs,
+    [MONDAY]: { status: 'cancelled', teacher: 'Mr Cover' },
+  });
+});
+
+test('one date is moved on the calendar, and deleted by its new date', async () => {
+  const { store, open } = await withTuesday(maths(2));
+  await press('Move');
+  await press('Saturday 23 January 2027');
+  await open();
+  expect(screen.getByText('Moved from Tue 12 Jan')).toBeOnTheScreen();
+  await press('Delete');
+  await press('Only Sat 23 Jan');
+  expect(eventsIn(store)[0].exceptions[MONDAY].status).toBe('removed');
+});
+
+test('an end before the start is an error until "Ends next day" is on', async () => {
+  const { store } = await withTuesday(maths(2));
+  await pickTime('End', 480);
+  expect(screen.getByText('End must be after start')).toBeOnTheScreen();
+  await press('Ends next day', 'switch');
+  await pickTime('End', 0);
+  await pickTime('End', 540);
+  expect(screen.getByText('An event lasts 24 hours at most')).toBeOnTheScreen();
+  await pickTime('End', 480);
+  await press('Save');
+  await press('Every Tuesday');
+  expect(eventsIn(store)).toMatchObject([{ startMin: 480, endMin: 1920 }]);
+});
+
+test('two halves of a night are joined only when asked', async () => {
+  const { store } = await withTuesday(maths(2, 1380), maths(3, 0));
+  expect(eventsIn(store)).toHaveLength(2);
+  await press('Join into one');
+  expect(eventsIn(store)).toMatchObject([{ day: 2, startMin: 1380, endMin: 1500 }]);
+});
