@@ -3,6 +3,7 @@ export * from './errors.js';
 export * from './text.js';
 export * from './dates/index.js';
 export * from './draft/index.js';
+export * from './grid/index.js';
 export * from './parse/index.js';
 export * from './photo/index.js';
 export * from './reminders/index.js';

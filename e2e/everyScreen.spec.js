@@ -77,7 +77,7 @@ async function tour(page, t, look) {
   }
 }
 
-/** Runs in the page. Blocks are as large as their events, and open at full width from a header. */
+/** Runs in the page. Blocks are as large as their events, and an empty day's header is narrow. */
 function smallControls() {
   const controls =
     'button, input, textarea, [role=button], [role=link], [role=checkbox], [role=radio], [role=switch], [role=tab]';
@@ -86,7 +86,11 @@ function smallControls() {
       (node) =>
         node.checkVisibility() && !node.closest('[aria-hidden=true], [data-testid=event-block]'),
     )
-    .filter((node) => Math.min(node.offsetWidth, node.offsetHeight) < 44)
+    .filter(
+      (node) =>
+        node.offsetHeight < 44 ||
+        node.offsetWidth < (node.dataset.testid === 'day-header' ? 24 : 44),
+    )
     .map((node) => node.ariaLabel ?? node.textContent);
 }
 

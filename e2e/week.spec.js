@@ -132,19 +132,19 @@ test('an event saved for the evening is scrolled into view', async ({ page }) =>
   await expect(blocks(page).filter({ hasText: 'Choir' })).toBeInViewport({ ratio: 1 });
 });
 
-test('a night shift is saved in one tap, and a week of shifts fits the screen', async ({
-  page,
-}) => {
+test('a night shift is one event, and a week of shifts fits the screen', async ({ page }) => {
+  await page.clock.install({ time: '2027-01-06T12:00' });
   await openApp(page);
   await addEvent(page, { title: 'Early', days: ['Tuesday'], start: '06:00', end: '14:00' });
   await openFromAddMenu(page, 'New event');
   await fillEvent(page, { title: 'Night', days: ['Sunday'], start: '22:00', end: '06:00' });
   await expect(button(page, 'Save')).toBeDisabled();
-  await button(page, 'Save overnight').click();
+  await page.getByRole('switch', { name: 'Ends next day' }).click();
+  await button(page, 'Save').click();
   for (const name of [
-    'Night, Monday 0:00–6:00, reminder off',
+    'Night, Sunday 22:00–6:00, after midnight',
     'Early, Tuesday 6:00–14:00',
-    'Night, Sunday 22:00–24:00',
+    'Night, Sunday 22:00–6:00',
   ]) {
     await expect(button(page, name)).toBeInViewport({ ratio: 1 });
   }
@@ -163,7 +163,7 @@ test('the awkward sample fits 360 points, and each of its blocks can be tapped',
   await expect(blocks(page)).toHaveCount(events.length);
   await expect(page.getByTestId('overlap-marker')).toHaveCount(4);
   for (const { title } of events) {
-    const block = blocks(page).filter({ has: page.getByText(title, { exact: true }) });
+    const block = blocks(page).and(page.getByLabel(`${title}, `));
     const { x, width } = await block.boundingBox();
     expect(x + width).toBeLessThanOrEqual(360);
     await block.click();

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import PendingSyncBadge from '../components/family/PendingSyncBadge';
 import ReminderNotices from '../components/reminders/ReminderNotices';
 import ResumeDraftNotice from '../components/draft/ResumeDraftNotice';
 import NoTimetable from '../components/timetables/NoTimetable';
-import AddButton from '../components/ui/AddButton';
+import AddButton, { ADD_BUTTON_CLEARANCE } from '../components/ui/AddButton';
 import Screen from '../components/ui/Screen';
 import EmptyWeek from '../components/week/EmptyWeek';
 import TimetablePage from '../components/week/TimetablePage';
@@ -31,10 +32,16 @@ export default function WeekScreen() {
       <ReminderNotices />
       {timetable ? (
         <>
-          <TimetablePage key={timetable.id} timetable={timetable} />
+          <View style={styles.grid}>
+            <TimetablePage
+              key={timetable.id}
+              timetable={timetable}
+              bottomSpace={ADD_BUTTON_CLEARANCE}
+            />
+            <PendingSyncBadge floating />
+            <AddButton label={t('week.add')} onPress={openAddMenu} />
+          </View>
           {timetable.events.length === 0 ? <EmptyWeek ways={ways} /> : null}
-          <PendingSyncBadge floating />
-          <AddButton label={t('week.add')} onPress={openAddMenu} />
         </>
       ) : (
         <NoTimetable />
@@ -42,3 +49,7 @@ export default function WeekScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+});

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import * as menus from '../components/timetables/useTimetableMenu';
-import * as fitting from '../components/week/fitText';
 import { commitEdit } from '../store/timetables';
 import * as clocks from '../util/time/useNow';
 import { press, renderApp } from '../testing/renderApp';
@@ -34,15 +34,40 @@ test('a tap on a day’s header shows only that day, and another the week again'
   expect(blockNames()).toHaveLength(3);
 });
 
+/** Calls `act`, and returns the days and the blocks that were drawn again. */
+async function redrawnBy(action) {
+  const drawn = () =>
+    screen
+      .getAllByTestId(/^(day-slots|event-block)/, { includeHiddenElements: true })
+      .map(({ props }) => props);
+  const before = new Set(drawn());
+  await act(async () => action());
+  return drawn()
+    .filter((props) => !before.has(props))
+    .map((props) => props.accessibilityLabel ?? props.testID);
+}
+
 test('saving one event redraws only its day', async () => {
-  const { store } = await renderApp({ timetables: [{ name: 'Term', events }] });
-  const days = jest.spyOn(require('../../core/timetable/overlap'), 'layoutDay');
-  const drawn = jest.spyOn(fitting, 'fitText');
+  const timetables = [
+    { name: 'Term', events: [...events, lesson('PE', 1, { startMin: 600, endMin: 660 })] },
+  ];
+  const { store } = await renderApp({ timetables });
   const { id, events: stored } = store.getState().timetables[0];
-  const update = [{ id: stored[0].id, title: 'Algebra' }];
-  await act(async () => store.dispatch(commitEdit({ changes: { [id]: { update } } })));
-  expect(drawn.mock.calls.map(([title]) => title)).toEqual(['Algebra', '9:00–10:00']);
-  expect(days.mock.calls.map(([[{ day }]]) => day)).toEqual([1]);
+  const update = [{ id: stored[0].id, title: 'Music' }];
+  const save = () => store.dispatch(commitEdit({ changes: { [id]: { update } } }));
+  expect(await redrawnBy(save)).toEqual(['day-slots-1', 'Music, Monday 9:00–10:00']);
+});
+
+const swipe = (translationX) =>
+  fireGestureHandler(getByGestureTestId('week-swipe'), [{ translationX, velocityX: 0 }]);
+
+test('a swipe turns the week, which redraws no lesson that every week has', async () => {
+  await renderApp({ timetables: [{ name: 'Term', events }] });
+  await act(async () => swipe(-30));
+  expect(screen.queryByRole('button', { name: 'Today' })).toBeNull();
+  expect(await redrawnBy(() => swipe(-120))).toEqual([]);
+  await press('Today');
+  expect(screen.getByRole('button', { name: /, today$/ })).toBeOnTheScreen();
 });
 
 test('a screen that was left is not redrawn by an edit, and shows it on return', async () => {

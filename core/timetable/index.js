@@ -18,5 +18,4 @@ export * from './scopes.js';
 export * from './splitNights.js';
 export * from './subjects.js';
 export * from './termForm.js';
-export * from './timeScale.js';
 export * from './week.js';

@@ -1,46 +1,28 @@
-import { Text } from 'react-native';
-import { fitText } from './fitText';
+import { StyleSheet, Text } from 'react-native';
 
-const SIDEWAYS_BELOW_WIDTH = 24;
-
-/** A block's title and, where there is room, its details, in an area of `width` by `height`. */
-export default function BlockText({ title, details, color, width, height, largest }) {
-  // A narrow column would break every word, so the title runs down it instead.
-  const isSideways = width < SIDEWAYS_BELOW_WIDTH && height > 2 * width;
-  const area = isSideways ? { width: height, height: width } : { width, height };
-  const { type, room, needed } = fitText(title, { ...area, largest });
-  const detailLines =
-    details && !isSideways ? Math.max(room > 2 ? 1 : 0, Math.min(2, room - needed)) : 0;
-  const detailArea = {
-    width,
-    height: detailLines * type.lineHeight,
-    largest: Math.min(type.fontSize, largest - 2),
-  };
-  const turned = isSideways && {
-    width: height,
-    maxWidth: height,
-    transformOrigin: 'left top',
-    transform: `translateX(${Math.max(width, type.lineHeight)}px) rotate(90deg)`,
-  };
-
+/**
+ * A block's words, as `fitBlockText` made them for the user's text size. They are one text, so
+ * that if the estimate was short, the phone drops the last line and slices none.
+ */
+export default function BlockText({ block, color }) {
+  const { titleText, detailText, fontSize, detailSize, letterSpacing, lineHeight } = block;
+  const textDecorationLine = block.cancelled ? 'line-through' : 'none';
   return (
-    <>
-      <Text
-        allowFontScaling={false}
-        numberOfLines={room - detailLines}
-        style={{ color, fontWeight: '700', ...type, ...turned }}
-      >
-        {title}
+    <Text
+      allowFontScaling={false}
+      numberOfLines={block.lines}
+      textBreakStrategy="simple"
+      style={{ color, fontSize: detailSize, letterSpacing, lineHeight }}
+    >
+      <Text testID="block-title" style={[styles.title, { fontSize, textDecorationLine }]}>
+        {titleText}
       </Text>
-      {detailLines > 0 ? (
-        <Text
-          allowFontScaling={false}
-          numberOfLines={detailLines}
-          style={{ color, ...fitText(details, detailArea).type }}
-        >
-          {details}
-        </Text>
-      ) : null}
-    </>
+      {detailText ? `\n${detailText}` : null}
+    </Text>
   );
 }
+
+const styles = StyleSheet.create({
+  // A browser would otherwise make the line higher, to align two sizes.
+  title: { fontWeight: '600', verticalAlign: 'top' },
+});

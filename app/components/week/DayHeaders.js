@@ -1,61 +1,118 @@
+import { groupBy } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TOUCH_SIZE, useTheme } from '../../context/theme';
-import { formatDay } from '../../util/time/format';
+import { useTheme } from '../../context/theme';
+import { formatDate, formatDay } from '../../util/time/format';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
-import { HOUR_GUTTER } from './HourLines';
+import { AXIS_WIDTH } from './TimeAxis';
 
-export default function DayHeaders({ days, today, openDay, onPressDay }) {
+const CIRCLE = 26;
+
+/** The weekdays of a `layout`, with their dates unless it is `undated`, and its holidays' names. */
+export default function DayHeaders({ layout, undated, today, openDate, onPressDate }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const Header = onPressDay ? Tappable : View;
-  const asButton = (day) => ({
-    'aria-label':
-      day === today ? t('week.today', { day: formatDay(day, 'long') }) : formatDay(day, 'long'),
-    'aria-expanded': day === openDay,
-    onPress: () => onPressDay(day),
-  });
+  const Header = onPressDate ? Tappable : View;
+  const asButton = (date) => {
+    const day = formatDate(date, 'longDate');
+    return {
+      'aria-label': date === today ? t('week.dayIsToday', { day }) : day,
+      'aria-expanded': date === openDate,
+      testID: 'day-header',
+      repeats: true,
+      onPress: () => onPressDate(date),
+    };
+  };
+  const holidays = groupBy(
+    layout.columns.filter(({ holiday }) => holiday),
+    ({ holiday }) => holiday,
+  );
 
   return (
-    <View style={styles.headers}>
-      {days.map((day) => (
-        <Header
-          key={day}
-          style={[styles.header, day === openDay && { borderColor: colors.primary }]}
-          {...(onPressDay && asButton(day))}
-        >
-          <View style={[styles.circle, day === today && { backgroundColor: colors.primary }]}>
+    <View>
+      <View style={styles.headers}>
+        {layout.days.map(({ day, date, width }) => (
+          <Header
+            key={day}
+            style={[styles.header, { width }, date === openDate && { borderColor: colors.primary }]}
+            {...(onPressDate && asButton(date))}
+          >
             <Text
               size="caption"
-              bold
-              maxFontSizeMultiplier={1.3}
-              color={day === today ? 'onPrimary' : 'onBackground'}
+              bold={undated || date === today}
+              color={date === today ? 'primary' : undated ? 'onBackground' : 'muted'}
+              maxFontSizeMultiplier={Math.max(1, Math.min(1.5, width / 30))}
             >
               {formatDay(day)}
             </Text>
-          </View>
-        </Header>
-      ))}
+            {undated ? null : (
+              <View style={[styles.circle, date === today && { backgroundColor: colors.primary }]}>
+                <Text
+                  size="small"
+                  bold
+                  maxFontSizeMultiplier={1.2}
+                  color={date === today ? 'onPrimary' : 'onBackground'}
+                >
+                  {Number(date.slice(-2))}
+                </Text>
+              </View>
+            )}
+          </Header>
+        ))}
+      </View>
+      {holidays.size > 0 ? (
+        <View style={styles.headers}>
+          {[...holidays].map(([{ name }, days], index, all) => {
+            const endOf = (columns) => (columns ? columns.at(-1).left + columns.at(-1).width : 0);
+            const place = {
+              marginLeft: days[0].left - endOf(all[index - 1]?.[1]),
+              width: endOf(days) - days[0].left,
+              backgroundColor: colors.successTint,
+            };
+            return (
+              <View key={days[0].day} style={[styles.holiday, place]}>
+                <Text
+                  size="caption"
+                  bold
+                  center
+                  color="success"
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={1.3}
+                >
+                  {name || t('week.holiday')}
+                </Text>
+              </View>
+            );
+          })}
+        </View>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  headers: { flexDirection: 'row', paddingLeft: HOUR_GUTTER },
+  headers: { flexDirection: 'row', paddingLeft: AXIS_WIDTH },
   header: {
-    flex: 1,
-    minHeight: TOUCH_SIZE,
+    minHeight: CIRCLE,
     alignItems: 'center',
     justifyContent: 'center',
-    borderBottomWidth: 3,
+    paddingBottom: 2,
+    borderBottomWidth: 2,
     borderColor: 'transparent',
   },
   circle: {
-    minWidth: 34,
-    height: 34,
-    borderRadius: 17,
+    width: CIRCLE,
+    height: CIRCLE,
+    marginTop: 1,
+    borderRadius: CIRCLE / 2,
     alignItems: 'center',
     justifyContent: 'center',
+  },
+  holiday: {
+    justifyContent: 'center',
+    paddingVertical: 3,
+    borderTopLeftRadius: 6,
+    borderTopRightRadius: 6,
   },
 });

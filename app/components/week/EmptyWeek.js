@@ -1,36 +1,50 @@
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { GAP, RADIUS, useTheme } from '../../context/theme';
+import { StyleSheet, View } from 'react-native';
+import { GAP, useTheme } from '../../context/theme';
 import Button from '../ui/Button';
-import EmptyState from '../ui/EmptyState';
+import Text from '../ui/Text';
 
-/** Floats over the empty grid, whose slots can still be tapped around it. */
+const MOST_TEXT_SCALE = 1.5;
+
+/** Sits under the empty grid, which it asks the user to tap. */
 export default function EmptyWeek({ ways }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.place]}>
-      <ScrollView
-        style={[styles.card, { backgroundColor: colors.background, borderColor: colors.border }]}
-      >
-        <EmptyState icon={CalendarDays} title={t('week.empty')} message={t('week.emptyHint')}>
-          <Button {...ways.event} icon={Plus} label={t('actions.add')} />
-          <Button {...ways.photo} kind="secondary" label={t('week.photo')} />
-          <Button {...ways.scan} kind="plain" />
-        </EmptyState>
-      </ScrollView>
+    <View style={[styles.panel, { borderColor: colors.border }]}>
+      <View style={styles.words}>
+        <Text role="heading" size="heading" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+          {t('week.empty')}
+        </Text>
+        <Text size="small" color="muted" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+          {t('week.emptyHint')}
+        </Text>
+      </View>
+      <View style={styles.buttons}>
+        <Button
+          {...ways.event}
+          compact
+          icon={Plus}
+          label={t('actions.add')}
+          style={styles.button}
+        />
+        <Button
+          {...ways.photo}
+          compact
+          kind="secondary"
+          label={t('week.photo')}
+          style={styles.button}
+        />
+        <Button {...ways.scan} compact kind="secondary" style={styles.button} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  place: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: GAP,
-    pointerEvents: 'box-none',
-  },
-  card: { flexGrow: 0, width: '100%', maxWidth: 290, borderRadius: 2 * RADIUS, borderWidth: 1 },
+  panel: { gap: 12, padding: GAP, borderTopWidth: StyleSheet.hairlineWidth },
+  words: { gap: 2 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -1,110 +1,121 @@
-import { textColorOn } from '@weekly-timetable/core';
+import { OVERLAP_EDGE, textColorOn } from '@weekly-timetable/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { memo, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { moveFocus } from '../../util/focus/moveFocus';
-import { joinParts } from '../../util/joinParts';
-import { formatDayAndTimes, formatTimes } from '../../util/time/format';
+import { formatDayAndTimes } from '../../util/time/format';
 import Tappable from '../ui/Tappable';
 import BlockText from './BlockText';
+import KeptInView from './KeptInView';
 
 const OVERLAP_RED = '#D50000';
-const EDGE = 4;
-const ROOMY_WIDTH = 96;
-// Nothing legible fits below this, even on its side. The day's own view has the room.
-const LEAST_TEXT_WIDTH = 3;
+const LONG_BLOCK = 100;
 
-const describe = (event, overlaps, words) =>
+const describe = (block, t) =>
   [
-    event.title,
-    formatDayAndTimes(event, 'long'),
-    event.location,
-    overlaps && words.overlaps,
-    event.reminderMode === 'off' && words.reminderOff,
+    block.title,
+    formatDayAndTimes(block, 'long'),
+    block.startsEarlier && t('week.continued'),
+    block.location,
+    block.teacher,
+    block.cancelled ? t('week.cancelled') : block.changed && t('week.changed'),
+    block.overlaps && t('week.overlaps'),
+    block.reminderMode === 'off' && t('week.reminderOff'),
   ]
     .filter(Boolean)
     .join(', ');
 
-function EventBlock({
-  event,
-  overlaps,
-  selected,
-  takesFocus,
-  top,
-  height,
-  left,
-  width,
-  textScale,
-  words,
-  onPress,
-}) {
+/** Draws a `Block` of the layout. */
+function EventBlock({ selected, takesFocus, scrollY, repeats, onPress, ...block }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const view = useRef(null);
   useEffect(() => {
     if (takesFocus) moveFocus(view.current);
   }, [takesFocus]);
-  const ink = textColorOn(event.color);
-  const isRoomy = width >= ROOMY_WIDTH;
-  const padding = isRoomy ? 6 : 2;
-  const inset = overlaps ? EDGE + 1 : 0;
-  const textWidth = width - 2 * padding - inset;
-  const details = joinParts(isRoomy && formatTimes(event), event.location);
 
-  const frame = {
-    top,
-    height,
-    left,
-    width,
-    paddingLeft: padding + inset,
-    paddingRight: padding,
-    backgroundColor: event.color,
-  };
-  const ring = selected && { ...styles.selected, outlineColor: colors.onBackground };
+  const { top, left, width, height, inset, cancelled } = block;
+  const fill = cancelled ? colors.background : block.color;
+  const ink = cancelled ? colors.muted : textColorOn(block.color);
+  const paddingRight = inset - (block.overlaps ? OVERLAP_EDGE : 0);
+  const words = block.titleText ? <BlockText block={block} color={ink} /> : null;
+  const outline = cancelled ? block.color : block.changed && ink;
+
   return (
     <Tappable
       ref={view}
-      aria-label={describe(event, overlaps, words)}
+      aria-label={describe(block, t)}
       testID="event-block"
-      onPress={() => onPress?.(event)}
-      style={[styles.block, frame, ring]}
+      repeats={repeats}
+      onPress={() => onPress(block.name)}
+      style={[
+        styles.block,
+        { top, left, width, height, paddingLeft: inset, paddingRight, backgroundColor: fill },
+        block.startsEarlier && styles.openTop,
+        block.endsLater && styles.openBottom,
+        selected && [styles.selected, { outlineColor: colors.onBackground }],
+      ]}
     >
-      {textWidth >= LEAST_TEXT_WIDTH ? (
-        <BlockText
-          title={event.title}
-          details={details}
-          color={ink}
-          width={textWidth}
-          height={height - 4}
-          largest={(isRoomy ? 14 : 12) * textScale}
+      {scrollY && words && height >= LONG_BLOCK ? (
+        <KeptInView scrollY={scrollY} top={top} travel={block.spareLines * block.lineHeight}>
+          {words}
+        </KeptInView>
+      ) : (
+        words
+      )}
+      {outline ? (
+        <View
+          testID={cancelled ? 'cancelled-marker' : 'changed-marker'}
+          style={[styles.outline, !cancelled && styles.dashed, { borderColor: outline }]}
         />
       ) : null}
-      {event.reminderMode === 'off' ? <BellOff size={11} color={ink} style={styles.bell} /> : null}
-      {overlaps ? <View testID="overlap-marker" style={styles.edge} /> : null}
+      {block.note ? (
+        <View testID="note-marker" style={[styles.note, { borderBottomColor: ink }]} />
+      ) : null}
+      {block.reminderMode === 'off' && block.spareLines > 0 ? (
+        <BellOff size={10} color={ink} style={[styles.bell, { left: inset }]} />
+      ) : null}
+      {block.overlaps ? <View testID="overlap-marker" style={styles.edge} /> : null}
     </Tappable>
   );
 }
 
 export default memo(EventBlock);
 
+const RADIUS = 6;
+
 const styles = StyleSheet.create({
-  block: { position: 'absolute', paddingTop: 2, borderRadius: 6, overflow: 'hidden' },
+  block: { position: 'absolute', paddingTop: 2.5, borderRadius: RADIUS, overflow: 'hidden' },
+  openTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   selected: { outlineWidth: 3, outlineStyle: 'solid', zIndex: 1 },
-  bell: { position: 'absolute', right: 2, bottom: 2 },
+  outline: { position: 'absolute', inset: 0, borderRadius: RADIUS, borderWidth: 1.5 },
+  dashed: { borderStyle: 'dashed' },
+  bell: { position: 'absolute', bottom: 3, opacity: 0.7 },
+  // A folded corner.
+  note: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    borderLeftWidth: 9,
+    borderBottomWidth: 9,
+    borderLeftColor: 'transparent',
+    opacity: 0.6,
+  },
   // The white rule and the slanted ends keep the marker distinct on a red block and without colour.
   edge: {
     position: 'absolute',
     top: 0,
     bottom: 0,
     left: 0,
-    width: EDGE + 1,
+    width: OVERLAP_EDGE,
     backgroundColor: '#FFFFFF',
-    borderStyle: 'solid',
-    borderWidth: 0,
     borderColor: 'transparent',
-    borderLeftWidth: EDGE,
+    borderLeftWidth: OVERLAP_EDGE - 1,
     borderLeftColor: OVERLAP_RED,
-    borderTopWidth: 2 * EDGE,
-    borderBottomWidth: 2 * EDGE,
+    borderTopWidth: 2 * OVERLAP_EDGE,
+    borderBottomWidth: 2 * OVERLAP_EDGE,
   },
 });

@@ -1,33 +1,43 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/theme';
+import { AXIS_WIDTH } from './TimeAxis';
 
-/** Faint across the week, and bold over today's column if that is shown. */
-export default function NowLine({ top, left, todayLeft, todayWidth }) {
+const TIP = 5;
+
+/**
+ * The present time at `top`, bold across `column`, which is today's. It is drawn below the blocks,
+ * so as to strike out no text. With `tipsOnly` it is the two arrowheads that go above them.
+ */
+export default function NowLine({ top, column, tipsOnly }) {
   const { colors } = useTheme();
   const ink = { backgroundColor: colors.primary };
+  const left = AXIS_WIDTH + column.left;
+  if (tipsOnly) {
+    const place = { top: top - TIP, left: left - 1, width: column.width + 2 };
+    return (
+      <View style={[styles.tips, place]}>
+        <View style={[styles.tip, { borderLeftWidth: TIP, borderLeftColor: colors.primary }]} />
+        <View style={[styles.tip, { borderRightWidth: TIP, borderRightColor: colors.primary }]} />
+      </View>
+    );
+  }
   return (
-    <View aria-hidden testID="now-line" style={[styles.now, { top: top - 4, left }]}>
+    <View aria-hidden testID="now-line" style={[styles.now, { top: top - 1 }]}>
       <View style={[styles.faint, ink]} />
-      {todayLeft >= 0 ? (
-        <View style={[styles.today, { left: todayLeft - 4, width: todayWidth + 4 }]}>
-          <View style={[styles.dot, ink]} />
-          <View style={[styles.bold, ink]} />
-        </View>
-      ) : null}
+      <View style={[styles.bold, ink, { left, width: column.width }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  now: {
+  now: { position: 'absolute', left: 0, right: 0, height: 2 },
+  faint: { height: 1, marginTop: 0.5, marginLeft: AXIS_WIDTH, opacity: 0.35 },
+  bold: { position: 'absolute', height: 2 },
+  tips: {
     position: 'absolute',
-    right: 0,
-    height: 8,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
     pointerEvents: 'none',
   },
-  faint: { height: 1, opacity: 0.35 },
-  today: { position: 'absolute', flexDirection: 'row', alignItems: 'center' },
-  dot: { width: 8, height: 8, borderRadius: 4 },
-  bold: { flex: 1, height: 2 },
+  tip: { borderTopWidth: TIP, borderBottomWidth: TIP, borderColor: 'transparent' },
 });

@@ -1,55 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
-import { isWeekend, shownDays } from '@weekly-timetable/core';
-import { useCallback, useMemo, useState } from 'react';
+import { nextTerm, toDateText } from '@weekly-timetable/core';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import Button from '../ui/Button';
-import LiveWeek from './LiveWeek';
+import { useDispatch, useSelector } from 'react-redux';
+import { settingsChanged } from '../../store/settings';
+import { selectTimetables } from '../../store/timetables';
+import { useNow } from '../../util/time/useNow';
+import PagedWeek from './PagedWeek';
 import { useReturnFocus } from './useReturnFocus';
 
-/** One timetable on Week: its grid, under a line for any events that a hidden weekend has. */
-export default function TimetablePage({ timetable }) {
+/** The active timetable on Week, where a tap opens the editor. */
+export default function TimetablePage({ timetable, ...rest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const firstDay = useSelector((state) => state.settings.firstDay);
-  const [wantsWeekend, setWantsWeekend] = useState(false);
+  const dispatch = useDispatch();
+  const today = toDateText(useNow());
+  const next = useSelector((state) => nextTerm(selectTimetables(state), timetable, today));
+  const ownReminders = useSelector((state) => state.reminders.overrides);
   const [focusedId, rememberOpened] = useReturnFocus();
+  const shown = useMemo(() => {
+    const events = timetable.events.map((event) => ({ ...event, ...ownReminders[event.id] }));
+    return { ...timetable, events };
+  }, [timetable, ownReminders]);
 
-  const { id: timetableId, events, hideWeekend } = timetable;
-  const hiddenCount = hideWeekend ? events.filter(({ day }) => isWeekend(day)).length : 0;
-  const isPeeking = hiddenCount > 0 && wantsWeekend;
-  const hidesWeekend = hideWeekend && !isPeeking;
-  const days = useMemo(() => shownDays(firstDay, hidesWeekend), [firstDay, hidesWeekend]);
-
-  const editEvent = useCallback(
-    (event) => {
-      rememberOpened(event.id);
-      navigation.navigate('EventEditor', { timetableId, eventId: event.id });
-    },
-    [navigation, timetableId, rememberOpened],
-  );
-  const addAtSlot = useCallback(
-    (slot) => navigation.navigate('EventEditor', { timetableId, ...slot }),
-    [navigation, timetableId],
-  );
-
+  const edit = (params) =>
+    navigation.navigate('EventEditor', { timetableId: timetable.id, ...params });
   return (
-    <>
-      {hiddenCount > 0 ? (
-        <Button
-          kind="plain"
-          compact
-          label={isPeeking ? t('week.hideWeekend') : t('week.hidden', { count: hiddenCount })}
-          onPress={() => setWantsWeekend(!isPeeking)}
-        />
-      ) : null}
-      <LiveWeek
-        timetable={timetable}
-        days={days}
-        focusedId={focusedId}
-        onPressEvent={editEvent}
-        onPressSlot={addAtSlot}
-      />
-    </>
+    <PagedWeek
+      timetable={shown}
+      focusedId={focusedId}
+      afterTerm={
+        next && {
+          label: t('week.openNext', { name: next.name }),
+          onPress: () => dispatch(settingsChanged({ activeTimetableId: next.id })),
+        }
+      }
+      onPressEvent={({ eventId, originalDate }) => {
+        rememberOpened(eventId);
+        edit({ eventId, date: originalDate });
+      }}
+      onPressSlot={edit}
+      {...rest}
+    />
   );
 }

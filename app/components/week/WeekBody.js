@@ -1,61 +1,94 @@
-import { byWeekOrder, dayOfDate, groupBy, minuteOfDate } from '@weekly-timetable/core';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { minuteOfDate, slotTimes, toDateText, weekdayOn } from '@weekly-timetable/core';
 import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
+import { useTheme } from '../../context/theme';
 import DayColumn from './DayColumn';
-import HourLines, { HOUR_GUTTER } from './HourLines';
 import NowLine from './NowLine';
+import TimeAxis, { AXIS_WIDTH } from './TimeAxis';
 
-/** The hours and blocks of the grid, under its day headers. */
+/** The hours and blocks of a `layout`, under its day headers. `children` go above the days. */
 export default function WeekBody({
-  events,
-  days,
-  hours,
-  scale,
-  width,
+  layout: { hours, periods, scale, rows, columns, parts },
   now,
+  selectedIds,
   focusedId,
-  textScale = 1,
-  ...handlers
+  daysStyle,
+  onPressEvent,
+  onPressSlot,
+  children,
+  ...shared
 }) {
-  const { t } = useTranslation();
-  const words = useMemo(
-    () => ({ overlaps: t('week.overlaps'), reminderOff: t('week.reminderOff') }),
-    [t],
+  const { colors } = useTheme();
+  const columnOf = (day) => columns.find((column) => column.day === day);
+
+  // These stay the same function, so that a day is redrawn only when its blocks change.
+  const pressBlock = useLatestCallback((day, name) =>
+    onPressEvent?.(columnOf(day).occurrences.get(name)),
   );
-  const eventsByDay = groupBy([...events].sort(byWeekOrder), (event) => event.day);
-  const dayWidth = (width - HOUR_GUTTER) / days.length;
+  const pressSlot = useLatestCallback((day, y) => {
+    const spans = parts.map((part) => ({ ...part, day: weekdayOn(part.date) }));
+    const times = slotTimes({ day, minute: scale.minuteAt(y) }, periods, spans);
+    onPressSlot({ day, date: columnOf(day).date, ...times });
+  });
+  const marked = (block) => ({
+    ...block,
+    selected: Boolean(selectedIds?.includes(block.id)),
+    takesFocus: block.id === focusedId && !block.startsEarlier,
+  });
+
   const minute = now && minuteOfDate(now);
-  const showsNow = now && minute >= hours.startHour * 60 && minute < hours.endHour * 60;
+  const today = now && columns.find(({ date }) => date === toDateText(now));
+  const nowLine = today &&
+    minute >= hours.startHour * 60 &&
+    minute < hours.endHour * 60 && { top: scale.offsetOf(minute), column: today };
 
   return (
-    <View style={[styles.body, { height: scale.height }]}>
-      <HourLines hours={hours} scale={scale} />
-      {days.map((day) => (
-        <DayColumn
-          key={day}
-          day={day}
-          events={eventsByDay.get(day) ?? []}
-          width={dayWidth}
-          scale={scale}
-          textScale={textScale}
-          words={words}
-          focusedId={eventsByDay.get(day)?.find(({ id }) => id === focusedId)?.id}
-          {...handlers}
-        />
-      ))}
-      {showsNow ? (
-        <NowLine
-          top={scale.offsetOf(minute)}
-          left={HOUR_GUTTER}
-          todayLeft={days.indexOf(dayOfDate(now)) * dayWidth}
-          todayWidth={dayWidth}
-        />
-      ) : null}
+    <View style={{ height: scale.height }}>
+      {columns
+        .filter(({ holiday, isInTerm }) => holiday || !isInTerm)
+        .map(({ day, left, width }) => (
+          <View
+            key={day}
+            testID="day-off"
+            style={[
+              styles.off,
+              { left: AXIS_WIDTH + left, width, backgroundColor: colors.surface },
+            ]}
+          />
+        ))}
+      <TimeAxis rows={rows} />
+      {nowLine ? <NowLine {...nowLine} /> : null}
+      <View style={styles.window}>
+        <Animated.View style={[StyleSheet.absoluteFill, daysStyle]}>
+          {columns.map(({ day, left, width, blocks }) => (
+            <DayColumn
+              key={day}
+              day={day}
+              left={left}
+              width={width}
+              blocks={blocks.map(marked)}
+              onPressBlock={pressBlock}
+              onPressSlot={onPressSlot && pressSlot}
+              {...shared}
+            />
+          ))}
+          {children}
+        </Animated.View>
+      </View>
+      {nowLine ? <NowLine {...nowLine} tipsOnly /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { flexDirection: 'row', paddingLeft: HOUR_GUTTER },
+  off: { position: 'absolute', top: 0, bottom: 0 },
+  window: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: AXIS_WIDTH,
+    right: 0,
+    overflow: 'hidden',
+  },
 });

@@ -1,28 +1,84 @@
-import { View } from 'react-native';
+import { PLAIN_MONDAY, datesOfWeek } from '@weekly-timetable/core';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
 import { useLayoutSize } from '../ui/useLayoutSize';
 import DayHeaders from './DayHeaders';
 import WeekBody from './WeekBody';
-import { useWeekScale } from './useWeekScale';
+import { useWeekLayout } from './useWeekLayout';
+
+const HEADER_HEIGHT = { dated: 48, undated: 28 };
+const DAYBREAK = 7 * 60;
+const NO_HOURS = { startHour: 24, endHour: 0 };
+
+const withoutDates = ({ date, from, until, exceptions, ...event }) => event;
 
 /**
- * A week at its natural height, for previews and pictures. `hours` is `{ startHour, endHour }`.
- * Also takes `selectedIds`, `onPressEvent(event)` and `onPressSlot({ day, startMin })`; keep
- * those functions stable, so that unchanged blocks do not redraw.
+ * A week that does not turn, for previews and pictures. It draws the weekdays `days` of either
+ * - `timetable`, in the week that holds `date`, or
+ * - `events` and `periods`, with no dates.
+ *
+ * It shows `hours`, `{ startHour, endHour }`, or else only the hours in use. With `height` it
+ * fills that much, scrolls if it must, and brings a single one of `selectedIds` into view. It also
+ * takes `onPressEvent(occurrence)` and `onPressSlot({ day, date, startMin, endMin })`.
  */
-export default function WeekGrid({ events, days, hours: wanted, hourHeight = 52, width, ...rest }) {
+export default function WeekGrid({
+  timetable: dated,
+  date,
+  events,
+  periods,
+  days,
+  hours,
+  hourHeight = 52,
+  width,
+  height,
+  textScale,
+  onPressSlot,
+  ...rest
+}) {
+  const { i18n } = useTranslation();
   const [size, onLayout] = useLayoutSize();
-  const { hours, scale } = useWeekScale(wanted, events, { hourHeight });
+  const { startHour, endHour } = hours ?? NO_HOURS;
+  const timetable = useMemo(
+    () => ({ ...(dated ?? { events: events.map(withoutDates), periods }), startHour, endHour }),
+    [dated, events, periods, startHour, endHour],
+  );
+  const bodyHeight = height && height - HEADER_HEIGHT[dated ? 'dated' : 'undated'];
+  const layout = useWeekLayout(timetable, datesOfWeek(date ?? PLAIN_MONDAY, days), {
+    width: width ?? size.width,
+    hourHeight,
+    heightToFill: bodyHeight,
+    textScale,
+  });
+
+  const scroller = useRef(null);
+  const selectedId = rest.selectedIds?.length === 1 ? rest.selectedIds[0] : null;
+  const scrollTo = useEffectEvent((isWanted, margin, animated) => {
+    const starts = layout.parts.filter(isWanted).map(({ startMin }) => startMin);
+    if (starts.length === 0) return;
+    const y = Math.max(0, layout.scale.offsetOf(Math.min(...starts)) - margin);
+    scroller.current?.scrollTo({ y, animated });
+  });
+  useEffect(() => scrollTo(({ startMin }) => startMin >= DAYBREAK, 4, false), []);
+  useEffect(() => {
+    const isSelected = ({ date, occurrence }) =>
+      occurrence.id === selectedId && date === occurrence.date;
+    scrollTo(isSelected, bodyHeight / 3, true);
+  }, [selectedId, bodyHeight]);
+
+  const pressSlot = onPressSlot && ((slot) => onPressSlot(dated ? slot : withoutDates(slot)));
+  const body = <WeekBody layout={layout} onPressSlot={pressSlot} {...rest} />;
   return (
-    <View onLayout={onLayout} style={{ width }}>
-      <DayHeaders days={days} />
-      <WeekBody
-        events={events}
-        days={days}
-        hours={hours}
-        scale={scale}
-        width={width ?? size.width}
-        {...rest}
-      />
+    // The key redraws the labels, which are in the language.
+    <View key={i18n.language} onLayout={onLayout} style={{ width, height }}>
+      <DayHeaders layout={layout} undated={!dated} />
+      {height ? (
+        <ScrollView ref={scroller} tabIndex={0}>
+          {body}
+        </ScrollView>
+      ) : (
+        body
+      )}
     </View>
   );
 }

@@ -1,55 +1,52 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { byWeekOrder, minuteOfDate } from '@weekly-timetable/core';
+import { minuteOfDate } from '@weekly-timetable/core';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 
 // How much of a block must be inside the screen to count as seen, and is left above one scrolled to.
 const MARGIN = 40;
 
-const placeOf = ({ id, startMin }) => `${id} ${startMin}`;
+const placeOf = ({ id, date, startMin }) => `${id} ${date} ${startMin}`;
 
 /**
- * Props for the grid's ScrollView. It opens at the present time, and on return from an editor
- * shows an event that was added or moved.
+ * The grid's scroll position, and the props for its ScrollView. It opens at the present time, and
+ * on return from an editor shows an event that was added or moved, in whichever week that is.
  */
-export function useWeekScroll({ events, hours, scale, size, now, firstHour }) {
+export function useWeekScroll({ timetable, layout: { hours, scale, parts }, size, now, turnTo }) {
   const scroller = useRef(null);
-  const offset = useRef(0);
-  const eventsOnLeaving = useRef(null);
-  const scrollTo = (y) => scroller.current.scrollTo({ y: Math.max(0, y), animated: false });
+  const scrollY = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollY.set(contentOffset.y));
+  const scrollTo = (y) => scroller.current?.scrollTo({ y: Math.max(0, y), animated: false });
 
   const showNow = useEffectEvent(() => {
     const minute = minuteOfDate(now);
     const isDuringHours = minute >= hours.startHour * 60 && minute < hours.endHour * 60;
-    scrollTo(
-      isDuringHours ? scale.offsetOf(minute) - size.height / 2 : scale.offsetOf(firstHour * 60),
-    );
+    const first = scale.offsetOf(timetable.startHour * 60);
+    scrollTo(isDuringHours ? scale.offsetOf(minute) - size.height / 2 : first);
   });
   useEffect(() => showNow(), [size.width]);
 
-  const latest = useRef();
-  useEffect(() => {
-    latest.current = { events, scale, size };
+  const currentEvents = useLatestCallback(() => timetable.events);
+  const showNewSince = useLatestCallback((before) => {
+    const known = new Set(before.map(placeOf));
+    const placed = timetable.events.filter((event) => !known.has(placeOf(event)));
+    if (placed.length === 0) return;
+    const isDrawn = placed.some(({ id }) => parts.some(({ occurrence }) => occurrence.id === id));
+    if (!isDrawn && placed.length === 1 && placed[0].date) turnTo(placed[0].date);
+    const tops = placed.map(({ startMin }) => scale.offsetOf(startMin));
+    const isInView = (top) => top >= scrollY.get() && top + MARGIN <= scrollY.get() + size.height;
+    if (!tops.some(isInView)) scrollTo(Math.min(...tops) - MARGIN);
   });
+  const eventsOnLeaving = useRef(null);
   useFocusEffect(
     useCallback(() => {
-      const { events, scale, size } = latest.current;
-      const known = new Set((eventsOnLeaving.current ?? events).map(placeOf));
-      const tops = events
-        .filter((event) => !known.has(placeOf(event)))
-        .sort(byWeekOrder)
-        .map((event) => scale.offsetOf(event.startMin));
-      const isInView = (top) =>
-        top >= offset.current && top + MARGIN <= offset.current + size.height;
-      if (tops.length > 0 && !tops.some(isInView)) scrollTo(tops[0] - MARGIN);
+      if (eventsOnLeaving.current) showNewSince(eventsOnLeaving.current);
       return () => {
-        eventsOnLeaving.current = latest.current.events;
+        eventsOnLeaving.current = currentEvents();
       };
-    }, []),
+    }, [currentEvents, showNewSince]),
   );
 
-  return {
-    ref: scroller,
-    scrollEventThrottle: 100,
-    onScroll: ({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y),
-  };
+  return { scrollY, scrollProps: { ref: scroller, scrollEventThrottle: 16, onScroll } };
 }

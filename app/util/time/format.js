@@ -36,6 +36,17 @@ export function formatTime(minute) {
   return formatOnPlainWeek(1, minute, is24Hour ? 'time24' : 'time12');
 }
 
+/** For the grid's axis, where the neighbours say which half of the day it is. */
+export const formatShortTime = (minute) =>
+  is24Hour ? formatTime(minute) : formatOnPlainWeek(1, minute, 'shortTime12');
+
+/** "4–10 Jan" or "28 Dec – 3 Jan", for two dates as `YYYY-MM-DD`. */
+export function formatDateRange(from, until) {
+  return from.slice(0, 7) === until.slice(0, 7)
+    ? `${formatDate(from, 'rangeStart')}–${formatDate(until, 'rangeEnd')}`
+    : `${formatDate(from, 'monthDay')} – ${formatDate(until, 'monthDay')}`;
+}
+
 /** One of a run of hours. Korean and Japanese name the half of the day only where it is news. */
 export function formatHour(hour, firstHour) {
   const twelveHour = hour === firstHour || hour % 12 === 0 ? 'hour12' : 'hour12Plain';

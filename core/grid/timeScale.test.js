@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { SEEDED, anyTimetable } from '../testing/arbitraries.js';
 import { createTimeScale } from './timeScale.js';
-import { shownHours } from './week.js';
+import { shownHours } from '../timetable/week.js';
 
 const SIZES = { hourHeight: 60, shortestBlock: 25 };
 

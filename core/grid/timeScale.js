@@ -1,4 +1,4 @@
-import { MINUTES_PER_DAY } from './week.js';
+import { MINUTES_PER_DAY } from '../timetable/week.js';
 
 /**
  * Maps minutes to heights on the grid. The minutes of a short event are stretched until it is

@@ -1,0 +1,54 @@
+import { firstOccurrenceFrom, lastOccurrenceUntil } from '@weekly-timetable/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, useTheme } from '../../context/theme';
+import { formatDate } from '../../util/time/format';
+import Button from '../ui/Button';
+import Text from '../ui/Text';
+
+/** For a week outside the term: says so, and offers the nearest week that has lessons. */
+export default function TermNotice({ timetable, week, afterTerm, onPick }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { from, until } = timetable;
+  const isBefore = week.at(-1) < from;
+  if (!isBefore && !(week[0] > until)) return null;
+
+  const nearest = isBefore
+    ? firstOccurrenceFrom(timetable, from)
+    : lastOccurrenceUntil(timetable, until);
+  return (
+    <View role="status" style={[styles.notice, { backgroundColor: colors.surface }]}>
+      <Text size="small" style={styles.message}>
+        {t(isBefore ? 'week.termStarts' : 'week.termEnds', {
+          date: formatDate(isBefore ? from : until),
+        })}
+      </Text>
+      {nearest ? (
+        <Button
+          kind="plain"
+          compact
+          label={t(isBefore ? 'week.firstLessons' : 'week.lastLessons')}
+          onPress={() => onPick(nearest.date)}
+        />
+      ) : null}
+      {afterTerm && !isBefore ? (
+        <Button kind="plain" compact style={styles.offer} {...afterTerm} />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    marginHorizontal: 8,
+    marginBottom: 6,
+    borderRadius: RADIUS,
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 12, paddingVertical: 10 },
+  offer: { maxWidth: '100%' },
+});

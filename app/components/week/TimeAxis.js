@@ -1,0 +1,68 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/theme';
+import { formatHour, formatShortTime } from '../../util/time/format';
+import Text from '../ui/Text';
+import { sameProps } from './sameProps';
+
+export const AXIS_WIDTH = 34;
+const ROOM_FOR_END = 70;
+
+/** The lines across the grid, with their hours or periods down the left. */
+function TimeAxis({ rows }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const label = (words, props) => (
+    <Text center color="muted" allowFontScaling={false} style={styles.label} {...props}>
+      {words}
+    </Text>
+  );
+  const period = ({ name, startMin, endMin, height }, next) => (
+    <>
+      {label(formatShortTime(startMin))}
+      {label(/^\d+$/.test(name) ? t('week.period', { name }) : name, {
+        bold: true,
+        color: 'onBackground',
+        numberOfLines: 1,
+        style: [styles.label, name.length < 3 && styles.name],
+      })}
+      {label(height >= ROOM_FOR_END && next?.startMin !== endMin ? formatShortTime(endMin) : null)}
+    </>
+  );
+
+  return (
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.end, { borderColor: colors.border }]}>
+      {rows.map((row, index) => (
+        <View
+          key={index}
+          style={[
+            styles.row,
+            { top: row.top, borderColor: colors.border },
+            row.name && [styles.period, { height: row.height + StyleSheet.hairlineWidth }],
+          ]}
+        >
+          {row.name
+            ? period(row, rows[index + 1])
+            : label(formatHour(row.startMin / 60, rows[0].startMin / 60))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export default memo(TimeAxis, sameProps('rows'));
+
+const styles = StyleSheet.create({
+  end: { borderBottomWidth: StyleSheet.hairlineWidth },
+  row: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    paddingTop: 1,
+    borderTopWidth: StyleSheet.hairlineWidth,
+  },
+  period: { justifyContent: 'space-between', borderBottomWidth: StyleSheet.hairlineWidth },
+  label: { width: AXIS_WIDTH, fontSize: 10, lineHeight: 12 },
+  name: { fontSize: 11, lineHeight: 13 },
+});

@@ -1,0 +1,38 @@
+import { Gesture } from 'react-native-gesture-handler';
+import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { AXIS_WIDTH } from './TimeAxis';
+
+const SLOP = 16;
+/** A swipe turns the page if it would carry this far, with a tenth of a second of its speed. */
+const TURNING_DISTANCE = 70;
+const ARRIVES_FROM = 90;
+
+/** A sideways swipe that calls `turn(1)` or `turn(-1)`, and the style that follows the finger. */
+export function useSwipe(turn) {
+  const offset = useSharedValue(0);
+
+  const swipe = Gesture.Pan()
+    .withTestId('week-swipe')
+    // A swipe from the screen's edge opens the drawer.
+    .hitSlop({ left: -AXIS_WIDTH })
+    .activeOffsetX([-SLOP, SLOP])
+    .failOffsetY([-SLOP, SLOP])
+    .onUpdate(({ translationX }) => offset.set(translationX))
+    .onEnd(({ translationX, velocityX }, isFinished) => {
+      const distance = translationX + velocityX / 10;
+      if (isFinished && Math.abs(distance) > TURNING_DISTANCE) {
+        const step = distance < 0 ? 1 : -1;
+        offset.set(step * ARRIVES_FROM);
+        scheduleOnRN(turn, step);
+      }
+      offset.set(withTiming(0, { duration: 200 }));
+    });
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  // A mouse ends its swipe with a click on whatever it held.
+  const unlessSwiped = (onPress) =>
+    onPress && ((pressed) => offset.get() === 0 && onPress(pressed));
+
+  return { swipe, slide, unlessSwiped };
+}

@@ -1,0 +1,4 @@
+export * from './axis.js';
+export * from './dayWidths.js';
+export * from './layoutWeek.js';
+export * from './nextTerm.js';
