@@ -59,12 +59,17 @@ test('Save shows the doubts first, where titles are typed over and rows edited o
   await expect(page.getByRole('button', { name: /^Science, Monday 10:50–11:35/ })).toBeAttached();
 });
 
-test('many unreadable rows can be left out at once', async ({ page }) => {
+test('many unreadable rows are offered for fixing first, and can be left out at once', async ({
+  page,
+}) => {
   await previewRows(
     page,
     changing(({ day }) => day === 5, { start: null, error: 'unreadableTime' }),
   );
   await expect(summary(page)).toHaveText('28 ready · 7 to fix');
+  await button(page, 'Fix them').click();
+  await expect(field(page, 'Start')).toHaveValue('');
+  await button(page, 'Close').click();
   await button(page, 'Leave them all out').click();
   await button(page, 'Save').click();
   await expect(page.getByText('28 added, 7 skipped')).toBeVisible();

@@ -60,7 +60,7 @@ export function bellPeriods(rows) {
   return periods.length ? [Math.min(1, ...periods), Math.max(...periods)] : null;
 }
 
-export function withBells(rows, bells) {
+function withBells(rows, bells) {
   const times = bellTimes(bells, bellPeriods(rows)?.[1] ?? 0);
   return rows.map((row) => {
     if (!followsBells(row)) return row;
@@ -71,7 +71,7 @@ export function withBells(rows, bells) {
 }
 
 /** A cell over several periods ends one lesson after its last period starts. */
-export function withLessonLength(rows, minutes) {
+function withLessonLength(rows, minutes) {
   const timed = rows.filter(({ period, startMin }) => period && startMin !== null);
   const periodStarts = new Map(timed.map(({ period, startMin }) => [period[0], startMin]));
   return rows.map((row) => {
@@ -81,4 +81,10 @@ export function withLessonLength(rows, minutes) {
       (last > first && periodStarts.get(last)) || row.startMin + (last - first) * minutes;
     return { ...row, endMin: Math.min(MINUTES_PER_DAY, lastStart + minutes) };
   });
+}
+
+/** Gives the draft's bell times and lesson length to every row that follows or waits for them. */
+export function withAnswers(draft) {
+  const belled = draft.bells ? withBells(draft.rows, draft.bells) : draft.rows;
+  return { ...draft, rows: draft.lessonMin ? withLessonLength(belled, draft.lessonMin) : belled };
 }

@@ -1,11 +1,13 @@
 import { pick } from '../collections.js';
-import { addDays, weekdayOn } from '../dates/days.js';
+import { addDays, mondayOf, weekdayOn } from '../dates/days.js';
 import { subjectKey } from '../text.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
-import { withBells, withLessonLength } from './bells.js';
-import { appendPhotoRows, appendRows, subjectColors } from './create.js';
+import { withAnswers } from './bells.js';
+import { appendRows, subjectColors } from './create.js';
 import { withDoublesJoined } from './doubles.js';
+import { movingBells, onBells } from './followBells.js';
 import { afternoonTimes, canShiftTimes, mayEndNextDay, shiftedDay, shiftedTimes } from './moves.js';
+import { addUnused, appendReading, isRead } from './reading.js';
 import { keepingRepeats } from './repeats.js';
 
 const TIME_FIELDS = ['startMin', 'endMin'];
@@ -44,6 +46,7 @@ function setting(row, fields) {
     ...(row.date &&
       fields.day && { date: fields.date ?? addDays(row.date, fields.day - weekdayOn(row.date)) }),
     ...settling(row, Object.keys(fields)),
+    typed: [...new Set([...row.typed, ...Object.keys(fields)])],
     timedByBells: row.timedByBells && !setsTime,
   };
 }
@@ -59,9 +62,9 @@ function colorAfterRename(draft, ids, title) {
 }
 
 function setFields(draft, { ids, fields }) {
-  const recolors = draft.source === 'photo' && 'title' in fields && ids.length > 0;
+  const recolors = isRead(draft) && 'title' in fields && ids.length > 0;
   const color = recolors && { color: colorAfterRename(draft, ids, fields.title) };
-  return changeRows(draft, ids, (row) => setting(row, { ...fields, ...color }));
+  return changeRows(draft, ids, (row) => ({ ...setting(row, fields), ...color }));
 }
 
 const settle = (draft, { ids, doubts }) => changeRows(draft, ids, (row) => settling(row, doubts));
@@ -82,6 +85,7 @@ function correct(draft, { id, fields, seenDoubts = [], wholeSubject, wholePeriod
   if (wholePeriod) {
     const times = pick({ ...row, ...fields }, TIME_FIELDS);
     next = setFields(next, { ids: idsOf(othersOfPeriod(draft, row)), fields: times });
+    next = movingBells(draft, next);
   }
   return next;
 }
@@ -97,8 +101,28 @@ function confirm(draft, { renames, seen }) {
 
 function addRow(draft, { timetable, fields }) {
   const colorOf = subjectColors(draft.rows.filter((row) => row.timetable === timetable));
-  return appendRows(draft, [{ ...fields, timetable, color: colorOf(fields.title ?? '') }]);
+  return appendRows(draft, [
+    { ...fields, ...onBells(fields, draft.bells), timetable, color: colorOf(fields.title ?? '') },
+  ]);
 }
+
+/** Of the parallel options `ids`, only those that are `taken` stay checked. */
+const choose = (draft, { ids, taken }) =>
+  changeRows(draft, ids, (row) =>
+    taken.includes(row.id) ? settling(row, ['choice']) : { checked: false },
+  );
+
+/** Starts a two-week rotation in which `date` lies in `week`. */
+function setWeek(draft, { date, week }) {
+  const start = addDays(mondayOf(date), 7 * (1 - week));
+  const rotation = { weeks: 2, start, skipsHolidays: false };
+  return setTimetable(draft, { index: 0, fields: { rotation } });
+}
+
+const setTimetable = (draft, { index, fields }) => ({
+  ...draft,
+  timetables: draft.timetables.map((each, at) => (at === index ? { ...each, ...fields } : each)),
+});
 
 const CORRECTIONS = {
   setFields,
@@ -106,7 +130,10 @@ const CORRECTIONS = {
   correct,
   confirm,
   addRow,
-  addPhoto: appendPhotoRows,
+  addPhoto: appendReading,
+  addUnused,
+  choose,
+  setWeek,
   check: (draft, { ids, checked }) => changeRows(draft, ids, () => ({ checked })),
   // It names the event, so that with another target the choice reaches no other event.
   replace: (draft, { ids, eventId }) =>
@@ -114,13 +141,19 @@ const CORRECTIONS = {
   shiftDays: (draft, { ids, days }) =>
     changeRows(draft, ids, (row) => setting(row, shiftedDay(row, days))),
   shiftTimes: (draft, { ids, minutes }) =>
-    changeRows(
+    movingBells(
       draft,
-      ids,
-      (row) => canShiftTimes(row, minutes) && setting(row, shiftedTimes(row, minutes)),
+      changeRows(
+        draft,
+        ids,
+        (row) => canShiftTimes(row, minutes) && setting(row, shiftedTimes(row, minutes)),
+      ),
     ),
   toAfternoon: (draft, { ids }) =>
-    changeRows(draft, ids, (row) => setting(row, afternoonTimes(row) ?? {})),
+    movingBells(
+      draft,
+      changeRows(draft, ids, (row) => setting(row, afternoonTimes(row) ?? {})),
+    ),
   toNextDay: (draft, { ids }) =>
     changeRows(
       draft,
@@ -128,15 +161,12 @@ const CORRECTIONS = {
       (row) => mayEndNextDay(row) && setting(row, { endMin: row.endMin + MINUTES_PER_DAY }),
     ),
   keepDates: (draft, { keeps }) => ({ ...draft, keepsDates: keeps }),
-  setBells: (draft, { bells }) => ({ ...draft, rows: withBells(draft.rows, bells) }),
-  setLength: (draft, { minutes }) => ({ ...draft, rows: withLessonLength(draft.rows, minutes) }),
+  setBells: (draft, { bells }) => withAnswers({ ...draft, bells }),
+  setLength: (draft, { minutes }) => withAnswers({ ...draft, lessonMin: minutes }),
   joinDoubles: (draft, { runs }) => ({ ...draft, rows: withDoublesJoined(draft.rows, runs) }),
   restoreSettings: (draft, { restores }) => ({ ...draft, restoresSettings: restores }),
   setTarget: (draft, { target }) => ({ ...draft, target }),
-  setTimetable: (draft, { index, fields }) => ({
-    ...draft,
-    timetables: draft.timetables.map((each, at) => (at === index ? { ...each, ...fields } : each)),
-  }),
+  setTimetable,
 };
 
 /** A correction is plain data: its `type` names one of the functions above, the rest is its input. */

@@ -1,6 +1,5 @@
 import { pick } from '../collections.js';
-import { parseTime } from '../parse/index.js';
-import { cleanText, subjectKey } from '../text.js';
+import { subjectKey } from '../text.js';
 import { leastUsedColor } from '../timetable/colors.js';
 import {
   EVENT_DEFAULTS,
@@ -8,9 +7,7 @@ import {
   TIMETABLE_DEFAULTS,
   TIMETABLE_FIELDS,
 } from '../timetable/schema.js';
-import { asEndMinute } from '../timetable/week.js';
 import { asItRang, deviceWideSettings } from './backup.js';
-import { isBreakTitle } from './breaks.js';
 
 /**
  * @typedef {object} Draft What a file, a QR code or a photo offers, before anything is saved. A
@@ -21,6 +18,8 @@ import { isBreakTitle } from './breaks.js';
  * @property {object[]} timetables Each one's own fields, with the choice `included`.
  * @property {DraftRow[]} rows
  * @property {number} rowsMade Counts up, for row ids.
+ * @property {Object<string, Page>} [pages] By photo id.
+ * @property {object} [bells] The bell times that the user gave, and `lessonMin` the length.
  * @property {object} [backupSettings] A backup's device-wide reminder settings.
  * @property {boolean} [restoresSettings]
  * @property {boolean} [keepsDates] False to put the lessons under the target's term and weeks.
@@ -35,7 +34,8 @@ import { isBreakTitle } from './breaks.js';
  * @property {string | null} replace The id of the event that the user chose to replace with it.
  * @property {number[] | null} period The first and last, where a photo names them.
  * @property {boolean} timedByBells Its times follow the bell times.
- * @property {object | null} reading From a photo: `{ photoId, raw, box, textBox, error, doubts }`.
+ * @property {object | null} reading From a photo or sheet, as `toDraftRows` makes it.
+ * @property {string[]} typed The fields that the user has set.
  * @property {string[]} settled The doubts that the user has answered.
  */
 
@@ -52,12 +52,8 @@ const BLANK_ROW = {
   timedByBells: false,
   reading: null,
   settled: [],
+  typed: [],
 };
-
-const READER_FIELDS = { start: 'startMin', end: 'endMin' };
-
-// A larger number is a room or a year that was taken for a period.
-const isPeriod = (number) => number >= 0 && number <= 24;
 
 /** Whether a row came as an event of a file or code, and was neither read nor added by hand. */
 export const isFromFile = (row) => row.series !== undefined;
@@ -100,37 +96,4 @@ export function createDraft({ source, timetables, link = null, reminderSettings 
   const empty = { source, link, target: null, timetables: settings, rows: [], rowsMade: 0 };
   const backup = reminderSettings && { backupSettings: deviceWideSettings(reminderSettings) };
   return appendRows({ ...empty, ...backup }, rows);
-}
-
-function readTimes({ start, end, error }) {
-  const [startMin, endMin] = [start, end].map((text) => (text ? parseTime(text) : null));
-  // The reader's error must block Save, even where it also made a guess.
-  if (error === 'unreadableTime' && startMin !== null && endMin !== null) return {};
-  return { startMin, endMin: asEndMinute(endMin) };
-}
-
-/** Adds a reader's rows. Subjects among `knownEvents` keep the colour that the person knows. */
-export function appendPhotoRows(draft, { rows, photoId, knownEvents = [] }) {
-  const colorOf = subjectColors([...knownEvents, ...draft.rows]);
-  const read = rows.map((row) => {
-    const title = cleanText(row.title ?? '');
-    return {
-      title,
-      location: cleanText(row.location ?? ''),
-      color: colorOf(title),
-      day: row.error === 'unreadableDay' ? null : (row.day ?? null),
-      ...readTimes(row),
-      period: row.period?.every(isPeriod) ? row.period : null,
-      checked: isBreakTitle(title) ? false : null,
-      reading: {
-        photoId,
-        raw: row.raw ?? '',
-        box: row.box ?? null,
-        textBox: row.textBox ?? null,
-        error: row.error ?? null,
-        doubts: (row.doubts ?? []).map((field) => READER_FIELDS[field] ?? field),
-      },
-    };
-  });
-  return appendRows(draft, read);
 }

@@ -1,3 +1,4 @@
+import { subjectKey } from '../text.js';
 import { pairWithEvents } from './compare.js';
 import { isFromFile } from './create.js';
 import { isPlaced, rowErrors } from './problems.js';
@@ -40,8 +41,12 @@ function lessonMaker(offered, { calendar, keepsOwn }, today) {
 /** The parts of each row's `Entry` that do not depend on which other rows are checked. */
 export function decideRows(rows, { offered, dates, existing, today }) {
   const lessonOf = dates && lessonMaker(offered, dates, today);
+  const subjects = new Map(existing.map((event) => [subjectKey(event.title), event]));
   const made = rows.map((row) => {
-    const { lesson = row, error } = dates ? lessonOf(row) : {};
+    const { lesson: dated = row, error } = dates ? lessonOf(row) : {};
+    const known = subjects.get(subjectKey(row.title));
+    const color = row.typed.includes('color') ? row.color : known?.color;
+    const lesson = known ? { ...dated, color, joins: known.seriesId } : dated;
     return { row, lesson, errors: error ? [...rowErrors(row), error] : rowErrors(row) };
   });
   // A repeat would pass for some other lesson of its subject.

@@ -1,11 +1,11 @@
-import { groupBy } from '../collections.js';
+import { groupBy, pick } from '../collections.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
 import { overlapFinder } from '../timetable/overlap.js';
 import { isFromFile } from './create.js';
 import { isPlaced } from './problems.js';
 
-const commonest = (values) =>
-  [...groupBy(values, (value) => value).values()].sort((a, b) => b.length - a.length)[0]?.[0];
+export const commonest = (values, keyOf = (value) => value) =>
+  [...groupBy(values, keyOf).values()].sort((a, b) => b.length - a.length)[0]?.[0];
 
 /** Lengths to offer where only starts are printed: the usual step between them, less a break. */
 export function likelyLengths(rows) {
@@ -21,10 +21,11 @@ export function usualTimesAt(rows, day, minute) {
   const takenBy = overlapFinder(placed);
   const nearby = placed.filter((row) => row.startMin >= minute - 15 && row.startMin < minute + 60);
   const free = nearby.filter((row) => !takenBy({ ...row, day }));
-  const periods = (free.length ? free : nearby).map((row) => `${row.startMin} ${row.endMin}`);
-  const usual = commonest(periods)?.split(' ').map(Number);
-  const [startMin, endMin] = usual ?? [minute, Math.min(minute + 60, MINUTES_PER_DAY)];
-  return { startMin, endMin };
+  const usual = commonest(free.length ? free : nearby, (row) => `${row.startMin} ${row.endMin}`);
+  return pick(usual ?? { startMin: minute, endMin: Math.min(minute + 60, MINUTES_PER_DAY) }, [
+    'startMin',
+    'endMin',
+  ]);
 }
 
 /** Where "Add row" starts: right after the last row added by hand, as missed lessons come in runs. */

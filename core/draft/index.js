@@ -1,13 +1,14 @@
 export { BELL_PATTERNS, bellPeriods, bellTimes, fitsInDay } from './bells.js';
 export { isBreakTitle } from './breaks.js';
-export { appendPhotoRows, createDraft } from './create.js';
+export { createDraft } from './create.js';
 export { findDoubles } from './doubles.js';
 export { othersOfPeriod, othersOfSubject } from './corrections.js';
 export { likelyLengths, nextPlace, usualTimesAt } from './guesses.js';
 export { addCorrection, redoCorrection, startHistory, undoCorrection } from './history.js';
 export { HALF_DAY, canShiftTimes, mayEndNextDay } from './moves.js';
 export { isSharedQuestion } from './problems.js';
-export { doubtedSubjects, nextProblem, previewDraft } from './preview.js';
+export { doubtedSubjects, needsCheck, nextProblem, previewDraft } from './preview.js';
+export { appendReading, isRead } from './reading.js';
 export { planSave } from './save.js';
 export { parseTimeNear } from './typedTime.js';
 export { hasCalendar } from './targetDates.js';

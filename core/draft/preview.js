@@ -6,13 +6,17 @@ import { LIMITS } from '../timetable/schema.js';
 import { byWeekOrder } from '../timetable/week.js';
 import { previewBackup } from './backup.js';
 import { PROBABLY_THERE, decideRows, previewDates } from './decide.js';
+import { findChoices } from './choices.js';
 import { chooseDestination } from './destination.js';
+import { periodsOf } from './periods.js';
 import { isPlaced, isSharedQuestion, rowDoubts } from './problems.js';
+import { isRead, previewPages } from './reading.js';
 
 /**
  * @typedef {object} Entry A draft's row, as the preview judges it.
  * @property {object} row
- * @property {object} lesson The row as it would be saved, with its dates put in the target's terms.
+ * @property {object} lesson The row as it would be saved, in the target's dates. One of a
+ *   subject that the target has takes its colour, and names the series that it `joins`.
  * @property {'ready' | 'check' | 'fix' | 'waiting' | 'skipped'} state
  * @property {boolean} checked
  * @property {boolean} placed Its day and times are valid.
@@ -91,10 +95,14 @@ export function previewDraft(draft, device) {
   const { included, target, room, canChoose } = chooseDestination(draft, device);
   const existing = target?.events ?? [];
   const isPhoto = draft.source === 'photo';
+  const wasRead = isRead(draft);
   const includes = new Set(included);
   const rows = draft.rows.filter(({ timetable }) => includes.has(timetable));
   const { today } = device;
-  const offered = draft.timetables[included[0]];
+  const offered = {
+    ...draft.timetables[included[0]],
+    ...(wasRead && { periods: periodsOf(draft) }),
+  };
   // Several timetables are each saved whole, so no lesson meets other dates.
   const dates = included.length === 1 ? previewDates(draft, offered, target) : null;
   const decided = decideRows(rows, { offered, dates, existing, today });
@@ -103,7 +111,7 @@ export function previewDraft(draft, device) {
   const replaced = new Set(checked.filter(({ replaces }) => replaces).map(({ event }) => event));
   const staying = existing.filter((event) => !replaced.has(event));
   const clashOf = meetingFinder(staying, dates?.calendar, today);
-  const read = isPhoto
+  const read = wasRead
     ? checked.filter(({ row }) => isPlaced(row)).map(({ lesson }) => lesson)
     : [];
   // Weeks A and B do not meet, whichever of them it turns out to be now.
@@ -118,7 +126,7 @@ export function previewDraft(draft, device) {
       const isDouble = PROBABLY_THERE.includes(entry.kind) && !entry.replaces;
       const clash = placed && !isDouble ? clashOf(entry.lesson) : undefined;
       const overlap = placed ? overlapOf(entry.lesson) : undefined;
-      const doubts = rowDoubts(row, { isPhoto, spelling, overlap, clash, isDouble });
+      const doubts = rowDoubts(row, { isRead: wasRead, spelling, overlap, clash, isDouble });
       const state = stateOf({ ...entry, doubts });
       return { ...entry, placed, clash, overlap, spelling, doubts, state };
     });
@@ -140,7 +148,10 @@ export function previewDraft(draft, device) {
     subjects,
     entries,
     staying,
+    offered,
     dates,
+    choices: findChoices(entries),
+    ...previewPages(draft),
     counts,
     blocker: findBlocker(entries, included, existing),
     backup: previewBackup(draft, device),
@@ -157,11 +168,19 @@ export function doubtedSubjects({ subjects }, fromId) {
   const at = Math.max(0, subjects.findIndex(holdsRow));
   return [...subjects.slice(at), ...subjects.slice(0, at)].flatMap(({ key, entries }) => {
     const doubted = entries.filter(
-      ({ row, state, doubts }) => state === 'check' && (row.reading || doubts.includes('night')),
+      ({ row, state, doubts }) =>
+        state === 'check' &&
+        doubts.some((doubt) => (row.reading ? doubt !== 'choice' : doubt === 'night')),
     );
     return doubted.length ? [{ key, ids: doubted.map(({ row }) => row.id) }] : [];
   });
 }
+
+/** Whether Save has something to show first, so that nothing doubtful is saved unseen. */
+export const needsCheck = (preview) =>
+  [doubtedSubjects(preview), preview.choices, preview.warnings, preview.unused].some(
+    ({ length }) => length > 0,
+  );
 
 /** The next row to look at after `afterId`, errors before doubts, going round at the end. */
 export function nextProblem({ entries }, afterId) {

@@ -26,14 +26,17 @@ export const isSharedQuestion = (code) => ['needsBells', 'needsLength', 'needsWe
 export const isPlaced = (row) =>
   rowErrors(row).every((code) => /^(title|location|teacher)\./.test(code));
 
+const isOption = ({ reading }, { reading: other }) =>
+  Boolean(reading?.choice) && reading.choice === other?.choice && reading.photoId === other.photoId;
+
 /** What to ask about a row, leaving out whatever the person has already answered. */
-export function rowDoubts(row, { isPhoto, spelling, overlap, clash, isDouble }) {
+export function rowDoubts(row, { isRead, spelling, overlap, clash, isDouble }) {
   return [
     ...(row.reading?.doubts ?? []),
     // A row added by hand too: it is copied from the same sheet, which prints no "pm".
-    isPhoto && afternoonTimes(row) && 'night',
+    isRead && afternoonTimes(row) && 'night',
     spelling && 'spelling',
-    isDouble ? 'double' : overlap && 'overlap',
+    isDouble ? 'double' : overlap && (isOption(row, overlap) ? 'choice' : 'overlap'),
     clash && 'clash',
   ].filter((doubt) => doubt && !row.settled.includes(doubt));
 }

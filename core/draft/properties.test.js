@@ -97,7 +97,7 @@ test('after any corrections, Save writes exactly the checked rows, and all are v
     assert.deepEqual(
       lessons(change?.add ?? saved, EVENT_FIELDS),
       lessons(
-        checked.filter((e) => !e.replaces).map((e) => e.row),
+        checked.filter((e) => !e.replaces).map((e) => e.lesson),
         EVENT_FIELDS,
       ),
     );

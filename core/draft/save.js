@@ -3,13 +3,28 @@ import { CodedError } from '../errors.js';
 import { subjectKey } from '../text.js';
 import { copyEvents, createTimetable } from '../timetable/create.js';
 import { EVENT_FIELDS, TIMETABLE_FIELDS, eventSchema } from '../timetable/schema.js';
+import { shownHours } from '../timetable/week.js';
 import { keepingLead, restoredSwitches } from './backup.js';
 import { isFromFile } from './create.js';
 import { previewDraft } from './preview.js';
+import { isRead } from './reading.js';
 
-function toEvent(lesson) {
-  const seriesId = isFromFile(lesson) ? lesson.series : `subject ${subjectKey(lesson.title)}`;
-  return { ...pick(eventSchema.parse(lesson), EVENT_FIELDS), seriesId };
+/** A row that was read or added by hand joins the series that its subject has in the file, if any. */
+function toEvents(lessons) {
+  const inFile = new Map(
+    lessons.filter(isFromFile).map(({ title, series }) => [subjectKey(title), series]),
+  );
+  return lessons.map((lesson) => {
+    const key = subjectKey(lesson.title);
+    const seriesId = isFromFile(lesson) ? lesson.series : (inFile.get(key) ?? `subject ${key}`);
+    return { ...pick(eventSchema.parse(lesson), EVENT_FIELDS), seriesId };
+  });
+}
+
+/** A page names no hours to show, so they are those of its lessons. */
+function hoursOf(events) {
+  const { startHour, endHour } = shownHours({ startHour: 24, endHour: 0 }, events);
+  return events.length ? { startHour, endHour: Math.min(24, endHour) } : {};
 }
 
 const REPLACED = [
@@ -38,9 +53,9 @@ const toUpdate = ({ lesson, event }) => ({
 });
 
 /** A file or code may be a friend's, so it does not take the place of a week that has lessons. */
-function timetableToShow(saved, { source }, backup, { active }) {
+function timetableToShow(saved, draft, backup, { active }) {
   const first = saved.find(({ wasActive }) => wasActive) ?? saved[0];
-  return source === 'photo' || backup?.restores || !active?.events.length ? first.id : active.id;
+  return isRead(draft) || backup?.restores || !active?.events.length ? first.id : active.id;
 }
 
 /**
@@ -49,7 +64,8 @@ function timetableToShow(saved, { source }, backup, { active }) {
  * writes nothing, while anything blocks it.
  */
 export function planSave(draft, device, { newId, now }) {
-  const { blocker, entries, included, target, backup, dates, counts } = previewDraft(draft, device);
+  const preview = previewDraft(draft, device);
+  const { blocker, entries, included, target, backup, dates, counts } = preview;
   if (blocker) throw new CodedError(blocker);
   const checked = entries.filter((entry) => entry.checked);
   const update = checked.filter(({ replaces }) => replaces).map(toUpdate);
@@ -63,17 +79,23 @@ export function planSave(draft, device, { newId, now }) {
 
   const edit = { create: [], changes: {} };
   const saved = included.map((index, place) => {
-    const offered = draft.timetables[index];
-    const fields = pick(offered, TIMETABLE_FIELDS);
+    const offered = place === 0 ? preview.offered : draft.timetables[index];
     const rows = rowsOf.get(index) ?? [];
-    const events = rows.map((row) => keepingLead(toEvent(added.get(row)), backup));
+    const lessons = rows.map((row) => added.get(row));
+    const events = toEvents(lessons).map((event) => keepingLead(event, backup));
+    const hours = isRead(draft) && hoursOf(events);
+    const fields = { ...pick(offered, TIMETABLE_FIELDS), ...hours };
     if (!target || place > 0) {
       edit.create.push(createTimetable({ ...fields, events }, { newId, now }));
       return { ...offered, id: edit.create.at(-1).id };
     }
     const becomesIt = target === device.starter && draft.source !== 'photo';
-    const add = copyEvents(events, newId);
-    edit.changes[target.id] = { fields: becomesIt ? fields : dates.adopts, add, update };
+    const add = copyEvents(events, newId).map((event, at) => ({
+      ...event,
+      seriesId: lessons[at].joins ?? event.seriesId,
+    }));
+    const adopted = { ...dates?.adopts, ...(target === device.starter && hours) };
+    edit.changes[target.id] = { fields: becomesIt ? fields : adopted, add, update };
     return becomesIt ? { ...offered, id: target.id } : pick(target, ['id', 'name']);
   });
   edit.activate = timetableToShow(saved, draft, backup, device);

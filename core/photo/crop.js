@@ -38,13 +38,20 @@ function pixelSpan(low, high, length) {
 
 /**
  * Which pixels of the unturned picture to cut out, and the size to shrink them to. The budget is
- * an area and not a longest side, so that a long screenshot keeps its width.
+ * an area and a short side, not a long one, so that a long screenshot keeps its width.
  */
-export function planCut(picture, { crop = WHOLE_PICTURE, turns = 0, maxPixels }) {
+export function planCut(
+  picture,
+  { crop = WHOLE_PICTURE, turns = 0, maxPixels, maxShortSide = Infinity },
+) {
   const { left, top, right, bottom } = turnCrop(crop, 4 - (turns % 4));
   const [originX, width] = pixelSpan(left, right, picture.width);
   const [originY, height] = pixelSpan(top, bottom, picture.height);
-  const scale = Math.min(1, Math.sqrt(maxPixels / (width * height)));
+  const scale = Math.min(
+    1,
+    Math.sqrt(maxPixels / (width * height)),
+    maxShortSide / Math.min(width, height),
+  );
   const shrunk = (length) => Math.max(1, Math.floor(length * scale));
   return {
     source: { originX, originY, width, height },

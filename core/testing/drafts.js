@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { appendPhotoRows, createDraft } from '../draft/create.js';
+import { createDraft } from '../draft/create.js';
 import { correctDraft } from '../draft/corrections.js';
 import { previewDraft } from '../draft/preview.js';
+import { appendReading } from '../draft/reading.js';
 import { planSave } from '../draft/save.js';
 import { createTimetable } from '../timetable/create.js';
 import { readExport } from '../timetable/exportFile.js';
@@ -37,10 +38,11 @@ export function saving(draft, device = NEW_INSTALL) {
 
 export const read = (title, day, start, end, extra) => ({ title, day, start, end, ...extra });
 
-export const photoDraft = (rows) =>
-  appendPhotoRows(createDraft({ source: 'photo', timetables: [{ name: 'Photo' }] }), {
+export const photoDraft = (rows, page) =>
+  appendReading(createDraft({ source: 'photo', timetables: [{ name: 'Photo' }] }), {
     rows,
     photoId: 'photo-1',
+    ...page,
   });
 
 export const corrected = (draft, ...corrections) => corrections.reduce(correctDraft, draft);

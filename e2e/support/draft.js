@@ -50,14 +50,18 @@ export function sheetPicture(rows = schoolRows()) {
   return sharp(Buffer.from(svg));
 }
 
-export const answerReadWith = (page, rows) =>
-  page.route('**/import/photo', (route) => route.fulfill({ json: { rows, used: 1, limit: 5 } }), {
-    times: 1,
-  });
+export const answerReadWith = (page, rows, reply) =>
+  page.route(
+    '**/import/photo',
+    (route) => route.fulfill({ json: { rows, ...reply, used: 1, limit: 5 } }),
+    {
+      times: 1,
+    },
+  );
 
-/** From an empty Week to Import preview, with the reader answering `rows`. */
-export async function previewRows(page, rows) {
-  await answerReadWith(page, rows);
+/** From an empty Week to Import preview, with the reader answering `rows` and any more of `reply`. */
+export async function previewRows(page, rows, reply) {
+  await answerReadWith(page, rows, reply);
   await button(page, 'Photo').click();
   await readPhoto(page, await sheetPicture().png().toBuffer());
   await page.getByTestId('preview-rows').waitFor();

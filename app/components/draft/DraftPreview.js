@@ -37,16 +37,14 @@ export default function DraftPreview({ draft, preview }) {
           draftId={draft.id}
           isWide={isWide}
           entries={view.entries}
-          staying={preview.staying}
+          preview={preview}
+          onAddUnused={view.addUnused}
           markedIds={view.markedIds}
           onPick={view.pick}
           onAdd={view.shown === undefined ? undefined : view.addAt}
         />
         <View style={styles.fill}>
-          <Summary
-            counts={preview.counts}
-            onNextProblem={hasProblem && (() => view.showNextProblem())}
-          />
+          <Summary preview={preview} onNextProblem={hasProblem && (() => view.showNextProblem())} />
           <RowList draft={draft} preview={preview} view={view} tools={tools} />
         </View>
       </View>

@@ -1,4 +1,4 @@
-import { doubtedSubjects } from '@weekly-timetable/core';
+import { needsCheck } from '@weekly-timetable/core';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +24,7 @@ export default function SaveBar({ draft, preview, onOpen }) {
 
   // Doubts do not block Save, but none is saved without having been shown.
   const showDoubtsOrSave = () =>
-    doubtedSubjects(preview).length ? onOpen({ type: 'doubts', saves: true }) : save();
+    needsCheck(preview) ? onOpen({ type: 'doubts', saves: true }) : save();
 
   const isOne = included.length === 1;
   const heading = t(isOne && !target ? 'draft.target.asNew' : 'draft.target.into');

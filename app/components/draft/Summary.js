@@ -1,4 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,18 +11,26 @@ import { STATE_TONES } from './wording';
 // A line breaks between two counts, not between a number and its words.
 const unbroken = (text) => text.replaceAll(' ', '\u00a0');
 
-/** "31 ready · 3 to check · 1 to fix", with the way to the next problem while there is one. */
-export default function Summary({ counts, onNextProblem }) {
+/**
+ * "31 ready · 3 to check · 1 to fix", with the way to the next problem while there is one. Where
+ * the page as a whole is in doubt, rows are only "read".
+ */
+export default function Summary({ preview, onNextProblem }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { ready, ...others } = preview.counts;
+  const isDoubted = preview.warnings.length > 0 || preview.unused.length > 0;
+  const first = isDoubted ? 'read' : 'ready';
+  const counts = { [first]: ready, ...others, unused: preview.unused.length };
   const states = Object.keys(counts).filter(
-    (state) => counts[state] || (state === 'ready' && !counts.waiting),
+    (state) => counts[state] || (state === first && !counts.waiting),
   );
   const isClean = counts.ready > 0 && !counts.check && !counts.fix && !counts.waiting;
 
   return (
     <View style={styles.summary}>
       {isClean ? <CircleCheck size={18} color={colors.success} /> : null}
+      {isDoubted ? <TriangleAlert size={18} color={colors.warning} /> : null}
       <Text role="status" aria-live="polite" size="small" color="muted" style={styles.counts}>
         {states.map((state, index) => (
           <Fragment key={state}>
@@ -29,7 +38,7 @@ export default function Summary({ counts, onNextProblem }) {
             <Text
               size="small"
               bold={state !== 'skipped'}
-              color={counts[state] ? STATE_TONES[state] : 'muted'}
+              color={counts[state] ? (STATE_TONES[state] ?? 'warning') : 'muted'}
             >
               {unbroken(t(`draft.count.${state}`, { number: counts[state] }))}
             </Text>

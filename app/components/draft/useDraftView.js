@@ -1,7 +1,7 @@
 import { nextProblem } from '@weekly-timetable/core';
 import { useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
-import { selectOpenSheet, selectPreview, sheetOpened } from '../../store/draft';
+import { draftCorrected, selectOpenSheet, selectPreview, sheetOpened } from '../../store/draft';
 
 function toggled(selection, ids) {
   const next = new Set([...selection, ...ids]);
@@ -43,6 +43,18 @@ export function useDraftView(preview) {
     editRow(row.id);
   }
 
+  /** Makes lessons of unused text. One that needs anything more opens in the row editor. */
+  function addUnused(rows) {
+    const keys = rows.map(({ reading }) => reading.key);
+    dispatch(draftCorrected({ type: 'addUnused', keys }));
+    const added = selectPreview(getState()).entries.filter(({ row }) =>
+      keys.includes(row.reading?.key),
+    );
+    const unfinished = added.find(({ state }) => state === 'fix' || state === 'check');
+    if (unfinished && rows.length === 1) editRow(unfinished.row.id, sheet);
+    else setFocusId(added[0].row.id);
+  }
+
   return {
     shown,
     subjects,
@@ -56,6 +68,7 @@ export function useDraftView(preview) {
     setSelection,
     toggle,
     showNextProblem,
+    addUnused,
     editThenReturn: (id) => editRow(id, { ...sheet, fromId: id }),
     pressRow: (id) => press([id], () => editRow(id)),
     // The first tap on a block or a box finds its row; the second edits it.

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { bellPeriods, findDoubles } from '@weekly-timetable/core';
+import { bellPeriods, findDoubles, isRead } from '@weekly-timetable/core';
 import Bell from 'lucide-react-native/icons/bell';
 import Camera from 'lucide-react-native/icons/camera';
 import ListChecks from 'lucide-react-native/icons/list-checks';
@@ -18,7 +18,7 @@ export function useTools(draft, view) {
   const dispatch = useDispatch();
   const discard = useDiscard();
   const isPhoto = draft.source === 'photo';
-  const runs = isPhoto
+  const runs = isRead(draft)
     ? findDoubles(view.entries.filter(({ checked }) => checked).map(({ row }) => row))
     : [];
   const tool = (name, icon, onPress) => ({

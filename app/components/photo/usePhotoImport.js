@@ -1,7 +1,9 @@
 import { WHOLE_PICTURE } from '@weekly-timetable/core';
 import { useEffect, useRef, useState } from 'react';
-import { shallowEqual, useDispatch } from 'react-redux';
-import { addPhotoRows } from '../../store/draft';
+import { useTranslation } from 'react-i18next';
+import { shallowEqual, useDispatch, useSelector } from 'react-redux';
+import { useChoose } from '../../context/choices';
+import { addPhotoRows, draftClosed, resumeDraft, selectPhotoDraft } from '../../store/draft';
 import { pickPicture, readPhoto } from '../../store/photo';
 import { newId } from '../../util/newId';
 import { cutPicture } from '../../util/picture';
@@ -10,7 +12,12 @@ export const WHOLE_UPRIGHT = { crop: WHOLE_PICTURE, turns: 0 };
 
 /** From no picture to rows in the draft. `busy` is null, 'camera', 'library' or 'reading'. */
 export function usePhotoImport({ picture: firstPicture = null, join, onRead }) {
+  const { t } = useTranslation();
   const dispatch = useDispatch();
+  const choose = useChoose();
+  const waiting = useSelector(selectPhotoDraft);
+  // What to do with a waiting draft: 'join' or 'replace'. A retry does not ask again.
+  const answer = useRef(join ? 'join' : null);
   const [picture, setPicture] = useState(firstPicture);
   const [framing, setFraming] = useState(WHOLE_UPRIGHT);
   const [busy, setBusy] = useState(null);
@@ -45,14 +52,40 @@ export function usePhotoImport({ picture: firstPicture = null, join, onRead }) {
     return lastUpload.current;
   }
 
-  const read = () =>
-    attempt('reading', async () => {
+  const askAboutWaiting = () =>
+    choose({
+      title: t('photo.waiting.title'),
+      message: t('photo.waiting.message', { count: waiting.rows.length }),
+      options: ['open', 'join', 'replace'].map((value) => ({
+        value,
+        label: t(`photo.waiting.${value}`),
+        danger: value === 'replace',
+      })),
+    });
+
+  /** The waiting draft goes only now, when there is something to take its place. */
+  function openReading(reading, photo) {
+    if (answer.current === 'replace' && waiting) dispatch(draftClosed(waiting.id));
+    return dispatch(addPhotoRows({ ...reading, photo, join: answer.current === 'join' }));
+  }
+
+  async function read() {
+    if (waiting && !answer.current) {
+      const chosen = await askAboutWaiting();
+      if (chosen === 'open') {
+        dispatch(resumeDraft(waiting));
+        onRead();
+      }
+      if (!chosen || chosen === 'open') return;
+      answer.current = chosen;
+    }
+    await attempt('reading', async () => {
       const { signal } = (request.current = new AbortController());
       const { photo, key } = await prepareUpload();
-      const rows = await dispatch(readPhoto({ photo, key, signal }));
-      dispatch(addPhotoRows({ rows, photo, join }));
+      openReading(await dispatch(readPhoto({ photo, key, signal })), photo);
       onRead();
     });
+  }
 
   return { picture, framing, busy, failure, setFraming, pick, read, cancel };
 }

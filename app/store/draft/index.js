@@ -1,9 +1,9 @@
-import { appendPhotoRows, createDraft } from '@weekly-timetable/core';
+import { appendReading, createDraft } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { newId } from '../../util/newId';
 import { selectActiveTimetable } from '../timetables';
 import { migrations, storedSchema } from './schema';
-import { selectDraft, selectWaitingDraft } from './selectors';
+import { selectDraft, selectPhotoDraft, selectWaitingDraft } from './selectors';
 import { slice } from './slice';
 
 const { draftOpened, photoHeld } = slice.actions;
@@ -17,27 +17,39 @@ export const openDraft = (offer) => (dispatch) => {
   dispatch(draftOpened({ ...createDraft(offer), id: newId() }));
 };
 
-/** Starts a draft from a reader's rows, or with `join` adds them to the photo draft in hand. */
+const draftOf = (source, name, reading) => ({
+  ...appendReading(createDraft({ source, timetables: [{ name }] }), reading),
+  id: newId(),
+});
+
+/** Opens what `readSheet` gives, as a timetable called `name`. */
+export const openSheet = (name, reading) =>
+  draftOpened(draftOf('sheet', name, { ...reading, photoId: 'sheet' }));
+
+/**
+ * Starts a draft from the reader's reply to `photo`, or with `join` adds it to the photo draft
+ * that is waiting. Returns the photo's id.
+ */
 export const addPhotoRows =
-  ({ rows, photo, join }) =>
+  ({ photo, join, ...reply }) =>
   (dispatch, getState) => {
     const knownEvents = selectActiveTimetable(getState())?.events;
-    const reading = { rows, photoId: newId(), knownEvents };
-    if (join && selectWaitingDraft(getState())?.source === 'photo') {
-      dispatch(resumeDraft());
+    const reading = { ...reply, photoId: newId(), knownEvents };
+    const waiting = join && selectPhotoDraft(getState());
+    if (waiting) {
+      dispatch(resumeDraft(waiting));
       dispatch(draftCorrected({ type: 'addPhoto', ...reading }));
     } else {
-      const timetables = [{ name: i18n.t('draft.photoName') }];
-      const empty = createDraft({ source: 'photo', timetables });
-      dispatch(draftOpened({ ...appendPhotoRows(empty, reading), id: newId() }));
+      dispatch(draftOpened(draftOf('photo', i18n.t('draft.photoName'), reading)));
     }
     dispatch(photoHeld({ ...photo, id: reading.photoId, draftId: selectDraft(getState()).id }));
+    return reading.photoId;
   };
 
-/** Opens the newest kept draft, unless one is open already. */
-export const resumeDraft = () => (dispatch, getState) => {
-  const waiting = selectWaitingDraft(getState());
-  if (waiting && !selectDraft(getState())) dispatch(draftOpened(waiting));
+/** Opens a kept draft: the one given, or else the newest if none is open. */
+export const resumeDraft = (draft) => (dispatch, getState) => {
+  const wanted = draft ?? selectWaitingDraft(getState());
+  if (wanted && wanted.id !== selectDraft(getState())?.id) dispatch(draftOpened(wanted));
 };
 
 export default { slice, stored: { schema: storedSchema, migrations } };

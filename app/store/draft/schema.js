@@ -14,11 +14,12 @@ const row = z.looseObject({
   period: z.tuple([z.int(), z.int()]).nullable(),
   reading: z.looseObject({ doubts: z.array(z.string()) }).nullable(),
   settled: z.array(z.string()),
+  typed: z.array(z.string()).default([]),
 });
 
 const draft = z.looseObject({
   id: z.string(),
-  source: z.enum(['file', 'qr', 'photo']),
+  source: z.enum(['file', 'qr', 'photo', 'sheet']),
   timetables: z.array(z.looseObject({ name: z.string() })),
   rows: z.array(row),
   rowsMade: z.int(),

@@ -8,7 +8,12 @@ export const selectDraftHistory = (state) => state.draft.history;
 export const selectDraft = (state) => state.draft.history?.draft;
 export const selectWaitingDraft = (state) => selectDraft(state) ?? state.draft.kept.at(-1);
 export const selectDraftPhotos = (state) => state.draft.photos;
-export const selectLastBells = (state) => state.draft.bells;
+export const selectPhotoDraft = (state) =>
+  state.draft.kept.findLast(({ source }) => source === 'photo');
+
+/** Read from the drafts themselves while they last, so that Undo takes back bell times too. */
+export const selectLastBells = ({ draft: { kept, bells } }) =>
+  kept.findLast((draft) => draft.bells)?.bells ?? bells;
 
 const selectSheets = (state) => state.draft.sheets[selectDraft(state)?.id];
 export const selectOpenSheet = (state) => selectSheets(state)?.open ?? null;

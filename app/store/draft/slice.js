@@ -20,11 +20,6 @@ function withOpen(state, history) {
   return { ...state, history, kept: isKeepable(draft) ? [...others, draft] : others };
 }
 
-function withCorrection(state, correction) {
-  const bells = correction.type === 'setBells' ? correction.bells : state.bells;
-  return withOpen({ ...state, bells }, addCorrection(state.history, correction));
-}
-
 /** Changes the open draft's sheets, and lets go of those whose draft is no longer kept. */
 function withSheets(state, changesOf) {
   if (!state.history) return state;
@@ -44,6 +39,7 @@ function withoutDraft(state, id) {
   return {
     ...state,
     sheets,
+    bells: state.kept.find((draft) => draft.id === id)?.bells ?? state.bells,
     history: state.history?.draft.id === id ? null : state.history,
     kept: state.kept.filter((draft) => draft.id !== id),
     photos: Object.fromEntries(photos),
@@ -61,7 +57,9 @@ export const slice = createSlice({
   initialState: { ...storedSchema.parse({}), history: null, photos: {} },
   reducers: {
     draftOpened: plain((state, draft) => withOpen(state, startHistory(draft))),
-    draftCorrected: plain(withCorrection),
+    draftCorrected: plain((state, correction) =>
+      withOpen(state, addCorrection(state.history, correction)),
+    ),
     draftUndone: plain((state) => withOpen(state, undoCorrection(state.history))),
     draftRedone: plain((state) => withOpen(state, redoCorrection(state.history))),
     sheetOpened: plain((state, open) => withSheets(state, () => ({ open }))),

@@ -57,7 +57,7 @@ export const resumePicking = () => async (dispatch, getState) => {
   return picture && { ...picking, picture };
 };
 
-/** Resolves to the rows that the server reads in `photo`, and keeps the count in step with it. */
+/** Resolves to what the server reads in `photo`, and keeps the count in step with it. */
 export const readPhoto = (upload) => async (dispatch, getState) => {
   if (!getState().photo.installId) dispatch(changed({ installId: newId() }));
   const { installId } = getState().photo;
@@ -66,9 +66,9 @@ export const readPhoto = (upload) => async (dispatch, getState) => {
   const post = (headers) =>
     postPhoto({ ...upload, headers, installId, receipt, lang: i18n.language });
   try {
-    const { rows, used } = await (selectUid(getState()) ? dispatch(withToken(post)) : post());
-    dispatch(changed({ used }));
-    return rows;
+    const reading = await (selectUid(getState()) ? dispatch(withToken(post)) : post());
+    dispatch(changed({ used: reading.used }));
+    return reading;
   } catch (error) {
     if (error.code !== 'photoLimit') throw error;
     dispatch(changed({ used: error.used }));

@@ -4,7 +4,7 @@ import { http } from './client';
 /** Time to upload on a slow line, wait in the server's queue and be read. */
 const TIMEOUT_MS = 120_000;
 
-/** Resolves to `{ rows, used, limit }`. Sending again with the same `key` is not counted again. */
+/** Resolves to the reader's reply. Sending again with the same `key` is not counted again. */
 export async function postPhoto({ photo, key, installId, lang, receipt, headers, signal }) {
   const form = new FormData();
   form.append('lang', lang);

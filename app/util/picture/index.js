@@ -8,18 +8,22 @@ export { discardOldCopies } from './devicePictures';
 // and being drawn afresh it carries no location or other metadata, whatever format it came in.
 
 /** Roomy, so that a tight crop still has legible letters. */
-const FOR_CROPPING = { maxPixels: 9_000_000, quality: 0.92 };
-const FOR_READING = { maxPixels: 5_000_000, quality: 0.9 };
+const FOR_CROPPING = { maxPixels: 12_000_000, maxShortSide: 2600, quality: 0.92 };
+const FOR_READING = { maxPixels: 12_000_000, maxShortSide: 2000, quality: 0.9 };
 
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 };
 
-const unusable = () => Promise.reject(new CodedError('notAnImage'));
+/** `kind` is any text that names the file's type, so that the message can say what to do. */
+function unusable(kind = '') {
+  const [, isPdf, isHeic] = /[./](?:(pdf)|(hei[cf]))\b/i.exec(kind) ?? [];
+  return Promise.reject(new CodedError(isPdf ? 'pdfFile' : isHeic ? 'heicFile' : 'notAnImage'));
+}
 
 async function takeOver(result) {
   if (!result?.assets) return null;
-  const [{ uri }] = result.assets;
+  const [{ uri, mimeType, fileName }] = result.assets;
   return redraw(uri, FOR_CROPPING)
-    .catch(unusable)
+    .catch(() => unusable(`${mimeType} ${fileName}`))
     .finally(() => discardCopy(uri));
 }
 
@@ -32,7 +36,8 @@ async function openCamera() {
 }
 
 // The system's photo picker needs no permission.
-const openLibrary = () => ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS).catch(unusable);
+const openLibrary = () =>
+  ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS).catch(({ message }) => unusable(message));
 
 /** From the 'camera' or the 'library'. Resolves to null if the user backs out. */
 export const getPicture = async (from) =>
@@ -43,4 +48,4 @@ export const getInterruptedPicture = async () =>
   takeOver(await ImagePicker.getPendingResultAsync());
 
 export const cutPicture = ({ uri }, { crop, turns }) =>
-  redraw(uri, { crop, turns, ...FOR_READING }).catch(unusable);
+  redraw(uri, { crop, turns, ...FOR_READING }).catch(() => unusable());

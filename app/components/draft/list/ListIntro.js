@@ -5,8 +5,10 @@ import { selectDraftPhotos } from '../../../store/draft';
 import ReceivedCodeActions from '../../share/ReceivedCodeActions';
 import Notice from '../../ui/Notice';
 import BackupSettings from './BackupSettings';
+import ChoiceQuestion from './ChoiceQuestion';
 import DatesIntro from './DatesIntro';
 import SharedQuestions from './SharedQuestions';
+import Warnings from './Warnings';
 
 /** Unchecked rows count too: the friend is busy then, whether or not they are saved. */
 const asReceived = ({ timetables: [settings] }, entries) => ({
@@ -19,7 +21,13 @@ export default function ListIntro({ draft, preview, view }) {
   const { t } = useTranslation();
   const photos = useSelector(selectDraftPhotos);
   const count = draft.timetables.length;
-  const lostPhoto = draft.rows.some(({ reading }) => reading && !photos[reading.photoId]);
+  const showUnused = preview.unused.length > 0 && {
+    label: t('draft.unused.show'),
+    onPress: () => view.open({ type: 'doubts' }),
+  };
+  const lostPhoto =
+    draft.source === 'photo' &&
+    draft.rows.some(({ reading }) => reading && !photos[reading.photoId]);
 
   return (
     <View style={styles.intro}>
@@ -34,7 +42,9 @@ export default function ListIntro({ draft, preview, view }) {
       ) : null}
       {preview.backup ? <BackupSettings backup={preview.backup} /> : null}
       <DatesIntro offered={draft.timetables[view.shown] ?? {}} preview={preview} />
-      <SharedQuestions entries={view.entries} onOpen={view.open} />
+      <Warnings preview={preview} ways={[showUnused]} />
+      <SharedQuestions view={view} />
+      <ChoiceQuestion preview={preview} />
       {lostPhoto ? <Notice message={t('draft.photo.gone')} /> : null}
     </View>
   );

@@ -3,8 +3,8 @@ import { RADIUS, useTheme } from '../../../context/theme';
 import Button from '../../ui/Button';
 import Text from '../../ui/Text';
 
-/** Something to answer once for many rows. The first of `answers` is the likely one. */
-export default function Question({ title, message, answers }) {
+/** Something to answer once for many rows. The first of `answers` is the likely one, unless `isOpen`. */
+export default function Question({ title, message, answers, isOpen, children }) {
   const { colors } = useTheme();
   return (
     <View style={[styles.card, { backgroundColor: colors.warningTint }]}>
@@ -13,14 +13,15 @@ export default function Question({ title, message, answers }) {
       <View style={styles.answers}>
         {answers.map((answer, index) => (
           <Button
-            key={answer.label}
+            key={index}
             compact
-            kind={index ? 'secondary' : 'primary'}
-            style={[styles.answer, index > 0 && { backgroundColor: colors.background }]}
+            kind={index || isOpen ? 'secondary' : 'primary'}
+            style={[styles.answer, (index > 0 || isOpen) && { backgroundColor: colors.background }]}
             {...answer}
           />
         ))}
       </View>
+      {children}
     </View>
   );
 }

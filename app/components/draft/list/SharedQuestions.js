@@ -1,17 +1,19 @@
-import { likelyLengths, mayEndNextDay } from '@weekly-timetable/core';
+import { likelyLengths, mayEndNextDay, toDateText } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { draftCorrected, selectLastBells } from '../../../store/draft';
 import { formatTime } from '../../../util/time/format';
+import { describeWeeks } from '../dateWording';
 import Question from './Question';
 
 // Fewer than this are as quickly unchecked one by one.
 const MANY_ERRORS = 3;
 
 /** What the photo left open for many rows: bell times, lesson length, am or pm, stray marks. */
-export default function SharedQuestions({ entries, onOpen }) {
+export default function SharedQuestions({ view }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
+  const { entries, open: onOpen } = view;
   const lastBells = useSelector(selectLastBells);
   const correct = (type, input) => () => dispatch(draftCorrected({ type, ...input }));
   const rowsWith = (code) =>
@@ -43,6 +45,17 @@ export default function SharedQuestions({ entries, onOpen }) {
           title={t('draft.ask.bellsTitle')}
           message={t('draft.ask.bells')}
           answers={reuseBells ? [reuseBells, setBells] : [setBells]}
+        />
+      ) : null}
+      {rowsWith('needsWeek').length ? (
+        <Question
+          isOpen
+          title={t('draft.ask.weekTitle')}
+          message={t('draft.ask.week')}
+          answers={[1, 2].map((week) => ({
+            label: describeWeeks({ weeks: [week] }),
+            onPress: () => correct('setWeek', { date: toDateText(new Date()), week })(),
+          }))}
         />
       ) : null}
       {openEnded.length ? (
@@ -84,6 +97,7 @@ export default function SharedQuestions({ entries, onOpen }) {
         <Question
           message={t('draft.ask.unreadable', { number: unreadable.length })}
           answers={[
+            { label: t('draft.ask.unreadableFix'), onPress: () => view.showNextProblem() },
             {
               label: t('draft.ask.unreadableOut'),
               onPress: correct('check', { ids: unreadable, checked: false }),

@@ -35,7 +35,7 @@ export default function SubjectHeader({ subject, selecting, onPress }) {
           onPress={() => onPress(subject)}
           style={styles.name}
         >
-          <View style={[styles.dot, { backgroundColor: entries[0].row.color }]} />
+          <View style={[styles.dot, { backgroundColor: entries[0].lesson.color }]} />
           <Text bold numberOfLines={2} style={styles.title}>
             {name}
           </Text>

@@ -16,7 +16,7 @@ const ROOMY_HEIGHT = 560;
 const MOST_BLOCKS = 500;
 
 /** The week and the photo: both at once beside the rows on a tablet, one above them on a phone. */
-export default function Panes({ draftId, isWide, staying, onAdd, ...linked }) {
+export default function Panes({ draftId, isWide, preview, onAdd, onAddUnused, ...linked }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { height, fontScale } = useWindowDimensions();
@@ -26,12 +26,17 @@ export default function Panes({ draftId, isWide, staying, onAdd, ...linked }) {
   const [size, onLayout] = useLayoutSize();
   const [chosen, setChosen] = useState(null);
   const { entries } = linked;
+  const { staying, unused } = preview;
+  // Decided once, so that adding the last unused text does not turn the photo away.
+  const [opensOnPhoto] = useState(unused.length > 0 || preview.warnings.length > 0);
 
   const paneHeight = Math.round(isWide ? size.height / (photos.length ? 2 : 1) : height * 0.33);
   const week = (
     <WeekPane {...linked} staying={staying} onAdd={onAdd} width={size.width} height={paneHeight} />
   );
-  const photo = photos.length ? <PhotoPane photos={photos} {...linked} /> : null;
+  const photo = photos.length ? (
+    <PhotoPane photos={photos} unused={unused} onAddUnused={onAddUnused} {...linked} />
+  ) : null;
   if (isWide) {
     return (
       <View onLayout={onLayout} style={[styles.beside, { borderColor: colors.border }]}>
@@ -43,7 +48,7 @@ export default function Panes({ draftId, isWide, staying, onAdd, ...linked }) {
 
   const panes = { week, ...(photo && { photo }), list: null };
   const hasWeek = entries.some(({ placed }) => placed);
-  const usual = hasWeek || !photo ? 'week' : 'photo';
+  const usual = photo && (opensOnPhoto || !hasWeek) ? 'photo' : 'week';
   const isCrowded =
     height / fontScale < ROOMY_HEIGHT || entries.length + staying.length > MOST_BLOCKS;
   const shown = chosen ?? (isCrowded ? 'list' : usual);

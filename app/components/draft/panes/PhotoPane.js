@@ -5,7 +5,7 @@ import Chip from '../../ui/Chip';
 import ZoomablePhoto from './ZoomablePhoto';
 
 /** Shows the photo that the marked row came from, or the one last chosen. */
-export default function PhotoPane({ photos, entries, markedIds, onPick }) {
+export default function PhotoPane({ photos, entries, unused, markedIds, ...handlers }) {
   const { t } = useTranslation();
   const [choice, setChoice] = useState({});
   const marked = entries.find(({ row }) => row.id === markedIds.at(-1));
@@ -20,7 +20,8 @@ export default function PhotoPane({ photos, entries, markedIds, onPick }) {
         photo={photo}
         entries={boxed}
         markedIds={markedIds}
-        onPick={onPick}
+        unused={unused.filter(({ reading }) => reading.photoId === photo.id)}
+        {...handlers}
       />
       {photos.length > 1 ? (
         <View role="radiogroup" style={styles.choice}>

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useEffect, useEffectEvent, useRef } from 'react';
@@ -15,6 +16,10 @@ const MOST_ZOOM = 8;
 // A box is shown at a fifth of the frame or more, so that its neighbours stay in sight.
 const BOXES_IN_VIEW = 5;
 
+const PLUS_SIZE = 10;
+// Blue, unlike the green, amber and red of the rows' states.
+const UNUSED_INK = '#1558D6';
+
 const BORDERS = {
   ready: 'solid',
   check: 'dashed',
@@ -26,8 +31,8 @@ const BORDERS = {
 const contains = ([left, top, width, height], x, y) =>
   x >= left && x <= left + width && y >= top && y <= top + height;
 
-/** One photo, with a box round each of `entries`. */
-export default function ZoomablePhoto({ photo, entries, markedIds, onPick }) {
+/** One photo, with a box round each of `entries`, and an outline with a plus round `unused` text. */
+export default function ZoomablePhoto({ photo, entries, unused, markedIds, onPick, onAddUnused }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [{ width, height }, onLayout] = useLayoutSize();
@@ -40,10 +45,13 @@ export default function ZoomablePhoto({ photo, entries, markedIds, onPick }) {
     .maxDistance(10)
     .runOnJS(true)
     .onStart(({ x, y }) => {
-      const tapped = entries.find(({ row }) =>
-        contains(row.reading.box, x / picture.width, y / picture.height),
-      );
-      if (tapped) onPick(tapped.row.id);
+      const isAt = (box) => contains(box, x / picture.width, y / picture.height);
+      // Unused text may share its cell with a lesson, so its own words come first.
+      const ownWords = unused.find(({ reading }) => isAt(reading.textBox ?? reading.box));
+      const tapped = entries.find(({ row }) => isAt(row.reading.box));
+      const spare = ownWords ?? (!tapped && unused.find(({ reading }) => isAt(reading.box)));
+      if (spare) onAddUnused([spare]);
+      else if (tapped) onPick(tapped.row.id);
     });
 
   const reveal = useEffectEvent((id) => {
@@ -61,16 +69,30 @@ export default function ZoomablePhoto({ photo, entries, markedIds, onPick }) {
     if (markedIds.length === 1) reveal(markedIds[0]);
   }, [markedIds, width, height]);
 
+  const placeOf = ([x, y, w, h]) => ({
+    left: x * picture.width,
+    top: y * picture.height,
+    width: w * picture.width,
+    height: h * picture.height,
+  });
+  const outlineOf = ({ reading }) => (
+    <View
+      key={reading.key}
+      testID="unused-box"
+      style={[styles.box, styles.unused, placeOf(reading.textBox ?? reading.box)]}
+    >
+      <View style={styles.plus}>
+        <Plus size={PLUS_SIZE} color="white" strokeWidth={4} />
+      </View>
+    </View>
+  );
+
   function boxOf({ row, state }) {
-    const [x, y, w, h] = row.reading.box;
     const isMarked = markedIds.includes(row.id);
     // Photos are mostly of white paper, whatever the app's theme.
     const ink = PALETTES.light[STATE_TONES[state]];
     const look = {
-      left: x * picture.width,
-      top: y * picture.height,
-      width: w * picture.width,
-      height: h * picture.height,
+      ...placeOf(row.reading.box),
       borderColor: ink,
       borderStyle: BORDERS[state],
       backgroundColor: state === 'fix' || state === 'check' ? `${ink}33` : undefined,
@@ -99,6 +121,7 @@ export default function ZoomablePhoto({ photo, entries, markedIds, onPick }) {
               <View style={styles.picture}>
                 <Image source={{ uri: photo.uri }} resizeMethod="scale" style={picture} />
                 {entries.map(boxOf)}
+                {unused.map(outlineOf)}
               </View>
             </View>
           </GestureDetector>
@@ -137,6 +160,14 @@ const styles = StyleSheet.create({
   },
   picture: { pointerEvents: 'none', backgroundColor: 'white' },
   box: { position: 'absolute', borderWidth: 1, borderRadius: 2 },
+  unused: { borderWidth: 1.5, borderColor: UNUSED_INK, backgroundColor: `${UNUSED_INK}22` },
+  plus: {
+    position: 'absolute',
+    top: -PLUS_SIZE / 2,
+    left: -PLUS_SIZE / 2,
+    borderRadius: PLUS_SIZE,
+    backgroundColor: UNUSED_INK,
+  },
   marked: {
     zIndex: 1,
     borderColor: '#FFFFFF',

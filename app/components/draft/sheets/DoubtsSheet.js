@@ -7,7 +7,10 @@ import Button from '../../ui/Button';
 import Sheet from '../../ui/Sheet';
 import Text from '../../ui/Text';
 import { TYPED, useTypedFields } from '../fields/useTypedFields';
+import ChoiceQuestion from '../list/ChoiceQuestion';
+import Warnings from '../list/Warnings';
 import DoubtedSubject from './DoubtedSubject';
+import UnusedText from './UnusedText';
 import { useSave } from '../useSave';
 
 const titleProblem = (title) => eventFieldSchemas.title.safeParse(title).error?.issues[0].message;
@@ -27,7 +30,7 @@ function useDoubtedSubjects(preview, fromId) {
 }
 
 /** Every doubt about a photo on one sheet. Closing it keeps the titles typed and settles nothing. */
-export default function DoubtsSheet({ preview, saves, fromId, onEditRow, onClose }) {
+export default function DoubtsSheet({ preview, view, saves, fromId, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const save = useSave();
@@ -54,7 +57,8 @@ export default function DoubtsSheet({ preview, saves, fromId, onEditRow, onClose
   }
   function accept() {
     const entries = subjects.flatMap(({ shown }) => shown).filter(({ checked }) => checked);
-    keep(Object.fromEntries(entries.map(({ row, doubts }) => [row.id, doubts])));
+    const options = preview.choices.flatMap(({ ids }) => ids).map((id) => [id, ['choice']]);
+    keep(Object.fromEntries([...options, ...entries.map(({ row, doubts }) => [row.id, doubts])]));
     onClose();
     if (saves) save();
   }
@@ -64,9 +68,13 @@ export default function DoubtsSheet({ preview, saves, fromId, onEditRow, onClose
   }
   function editRow(id) {
     keep();
-    onEditRow(id);
+    view.editThenReturn(id);
   }
 
+  const hasPageDoubts = [preview.warnings, preview.unused, preview.choices].some(
+    ({ length }) => length > 0,
+  );
+  const saveKey = subjects.length ? 'draft.doubts.save' : 'draft.doubts.anyway';
   const isBlocked = subjects.some(problemOf) || (saves && Boolean(preview.blocker));
   return (
     <Sheet
@@ -74,15 +82,20 @@ export default function DoubtsSheet({ preview, saves, fromId, onEditRow, onClose
       onClose={close}
       footer={
         <Button
-          label={t(saves ? 'draft.doubts.save' : 'draft.doubts.right')}
+          label={t(saves ? saveKey : subjects.length ? 'draft.doubts.right' : 'actions.done')}
           disabled={isBlocked}
           onPress={accept}
         />
       }
     >
-      <Text size="small" color="muted">
-        {t(subjects.length ? 'draft.doubts.help' : 'draft.doubts.none')}
-      </Text>
+      <Warnings preview={preview} ways={[]} />
+      <UnusedText rows={preview.unused} onAdd={view.addUnused} />
+      <ChoiceQuestion preview={preview} />
+      {subjects.length || !hasPageDoubts ? (
+        <Text size="small" color="muted">
+          {t(subjects.length ? 'draft.doubts.help' : 'draft.doubts.none')}
+        </Text>
+      ) : null}
       {subjects.map((subject) => (
         <DoubtedSubject
           key={subject.key}

@@ -40,9 +40,7 @@ export default function OpenSheet({ draft, preview, view }) {
     case 'row':
       return <RowSheet {...shared} entry={entry} onNext={back ? null : view.showNextProblem} />;
     case 'doubts':
-      return (
-        <DoubtsSheet {...shared} saves={saves} fromId={fromId} onEditRow={view.editThenReturn} />
-      );
+      return <DoubtsSheet {...shared} saves={saves} fromId={fromId} view={view} />;
     case 'add':
       return <AddRowSheet {...shared} timetable={view.shown} slot={slot} />;
     case 'bells':
