@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import QRCode from 'qrcode';
 import sharp from 'sharp';
-import { decodeShareLink, encodeShareLink } from '#core';
+import { copyToShare, decodeShareLink, encodeShareLink } from '#core';
 import { contentOf, unusualWeek } from '../core/share/testing/weeks.js';
 import {
   blocks,
@@ -93,6 +93,22 @@ test('the shared picture scans by camera after a chat app has shrunk it', async 
   await expectToSave(friend, korean);
 });
 
+test('the picture of a two-week timetable scans, and its dates are saved', async ({
+  page,
+  browser,
+}) => {
+  const dated = sample('school-ab-dated');
+  const picture = await pictureAfterChat(page, dated);
+  const friend = await browser.newPage();
+  await openScan(friend);
+  await pickPicture(friend, picture);
+  await button(friend, 'Save').click();
+  await expect
+    .poll(async () => (await storedTimetables(friend)).map(contentOf))
+    .toEqual([contentOf(copyToShare(dated))]);
+  await friend.close();
+});
+
 test('the shrunk picture of 200 events opens as a saved picture, with no camera', async ({
   page,
   browser,
@@ -175,10 +191,11 @@ test('two weeks are compared at the free limit, and nothing is saved', async ({
   const timetables = [mine, { name: 'Holiday' }];
   const before = await openApp(page, { url: linkTo(school, baseURL), timetables });
   await button(page, 'When are we both free?').click();
-  await expect(page.getByText('8:00–10:00 12:00–18:00')).toBeVisible();
-  await expect(page.getByText('8:45–9:30 English')).toBeVisible();
+  await button(page, 'Next week').click();
+  await expect(page.getByRole('button', { name: /^Copy Sat .* 12:00–18:00$/ })).toBeVisible();
+  await expect(page.getByText('Classes together')).toBeVisible();
   await page.getByRole('radio', { name: 'Holiday' }).click();
-  await expect(page.getByText('No classes in common.')).toBeVisible();
+  await expect(page.getByText('Classes together')).toBeHidden();
   expect(await storedTimetables(page)).toEqual(before);
 });
 

@@ -1,3 +1,5 @@
+export * from './copy.js';
+export * from './freeTime.js';
 export * from './link.js';
+export * from './picture.js';
 export * from './qrCode.js';
-export * from './together.js';

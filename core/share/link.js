@@ -3,12 +3,13 @@ import { linkTo } from '../links.js';
 import { checkExport } from '../timetable/exportFile.js';
 import { LIMITS } from '../timetable/schema.js';
 import { byWeekOrder } from '../timetable/week.js';
+import { copyToShare } from './copy.js';
 import { FORMAT_MARK, packPayload, unpackPayload } from './payload.js';
 import { slimExport } from './slim.js';
 
 /** `<baseUrl>/s#<payload>`. Browsers never send what follows "#", so no server sees the data. */
 export function encodeShareLink(timetable, { baseUrl, withNotes = false }) {
-  const payload = packPayload(JSON.stringify(slimExport(timetable, withNotes)));
+  const payload = packPayload(JSON.stringify(slimExport(copyToShare(timetable, { withNotes }))));
   return linkTo(baseUrl, `s#${payload}`);
 }
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import QRCode from 'qrcode';
 import { encodeShareLink } from './link.js';
 import { makeQrCode } from './qrCode.js';
-import { BASE, sampleWeek, unusualWeek } from './testing/weeks.js';
+import { BASE, sampleWeek, unusualFortnight, unusualWeek } from './testing/weeks.js';
 
 const codeFor = (timetable) => makeQrCode(encodeShareLink(timetable, BASE));
 
@@ -20,6 +20,14 @@ test('weeks that the dictionary does not know stay small, and 200 events fit', (
     assert.ok(codeFor(unusualWeek(language, 60, 1)).version <= 22);
     assert.notEqual(codeFor(unusualWeek(language, 200, 1)), null);
   }
+});
+
+test('a two-week school timetable with its teachers and holidays fits version 25', () => {
+  for (const language of ['en', 'ko', 'ja']) {
+    assert.ok(codeFor(unusualFortnight(language, 30, 1)).version <= 25);
+  }
+  // The sample also has bell times, a club, an appointment and changes to single dates.
+  assert.ok(codeFor(sampleWeek('school-ab-dated')).version <= 26);
 });
 
 test('the level is the highest that does not make the code denser', () => {

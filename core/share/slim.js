@@ -9,9 +9,9 @@ import { byWeekOrder } from '../timetable/week.js';
 import { PALETTES, PALETTE_SIZE } from './dictionary.js';
 
 // Every field of the schema, in an order that lets deflate quote from the dictionary: what a
-// subject's lessons have in common, then whatever else, then the day and time.
-const FIRST_KEYS = ['title', 'location', 'note', 'color', 'seriesId'];
-const LAST_KEYS = ['day', 'startMin', 'endMin'];
+// subject's lessons have in common, then whatever else, then when it is.
+const FIRST_KEYS = ['title', 'location', 'teacher', 'note', 'color', 'seriesId'];
+const LAST_KEYS = ['day', 'startMin', 'endMin', 'weeks'];
 const OTHER_KEYS = EVENT_FIELDS.filter((key) => ![...FIRST_KEYS, ...LAST_KEYS].includes(key));
 const EVENT_KEYS = [...FIRST_KEYS, ...OTHER_KEYS, ...LAST_KEYS];
 
@@ -40,15 +40,26 @@ function numberSeries(events) {
   });
 }
 
+/** The ids of holidays and periods are random, and so cost more than their dates and times. */
+const renumbered = (map) => map && { ...Object.values(map) };
+
+const firstWeekOf = ({ weeks }) => weeks?.[0] ?? 0;
 const byTimeOfDay = (a, b) =>
-  a.startMin - b.startMin || a.endMin - b.endMin || a.seriesId - b.seriesId || a.day - b.day;
+  a.startMin - b.startMin ||
+  a.endMin - b.endMin ||
+  firstWeekOf(a) - firstWeekOf(b) ||
+  a.seriesId - b.seriesId ||
+  a.day - b.day;
 
 /** A valid export file of one timetable, without anything that an import replaces or defaults. */
-export function slimExport(timetable, withNotes) {
-  const keys = withNotes ? EVENT_KEYS : EVENT_KEYS.filter((key) => key !== 'note');
+export function slimExport(timetable) {
   const events = numberSeries([...timetable.events].sort(byWeekOrder))
     .sort(byTimeOfDay)
-    .map((event) => withoutDefaults(event, keys, OMITTED_VALUES));
-  const fields = withoutDefaults(timetable, TIMETABLE_FIELDS, TIMETABLE_DEFAULTS);
+    .map((event) => withoutDefaults(event, EVENT_KEYS, OMITTED_VALUES));
+  const fields = {
+    ...withoutDefaults(timetable, TIMETABLE_FIELDS, TIMETABLE_DEFAULTS),
+    holidays: renumbered(timetable.holidays),
+    periods: renumbered(timetable.periods),
+  };
   return { format: fileFormatOf([timetable]), timetables: [{ ...fields, events }] };
 }

@@ -1,28 +1,74 @@
-import { shownHours } from '@weekly-timetable/core';
+import {
+  FORMATS,
+  dayPartsBetween,
+  datesOfWeek,
+  fileFormatOf,
+  isWeekend,
+  rotationWeekOn,
+  shownDays,
+  toDateText,
+  weekLetter,
+  weekdayOn,
+  weeksToPicture,
+} from '@weekly-timetable/core';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { GAP } from '../../context/theme';
+import { selectSettings } from '../../store/settings';
+import { joinParts } from '../../util/joinParts';
+import { formatDateRange } from '../../util/time/format';
 import Text from '../ui/Text';
 import WeekGrid from '../week/WeekGrid';
 import Paper from './Paper';
 import ShareCode from './ShareCode';
-import { useDaysToDraw } from './useDaysToDraw';
 
-const WIDTH = 500;
+const GRID_WIDTH = 468;
 const GRID_HEIGHT = 640;
-// Over a third of the picture's height, which still scans after a chat app has shrunk it.
+// Over a third of the picture's longer side, which still scans after a chat app has shrunk it.
 const CODE_SIZE = 440;
+
+function PicturedWeek({ timetable, date }) {
+  const { t } = useTranslation();
+  const { firstDay } = useSelector(selectSettings);
+  const week = datesOfWeek(date, shownDays(firstDay));
+  const parts = dayPartsBetween(timetable, week[0], week[6]);
+  const hoursInUse =
+    Math.ceil(Math.max(0, ...parts.map(({ endMin }) => endMin)) / 60) -
+    Math.floor(Math.min(...parts.map(({ startMin }) => startMin)) / 60);
+  const cycleWeek = rotationWeekOn(timetable, date);
+  const isPlain = fileFormatOf([timetable]) === FORMATS[0];
+  // The sender's reminders are no part of the picture.
+  const events = timetable.events.map((event) => ({ ...event, reminderMode: 'default' }));
+  return (
+    <View>
+      {isPlain ? null : (
+        <Text bold center allowFontScaling={false}>
+          {joinParts(
+            cycleWeek && t('week.letter', { letter: weekLetter(cycleWeek) }),
+            formatDateRange(week[0], week[6]),
+          )}
+        </Text>
+      )}
+      <WeekGrid
+        {...(isPlain
+          ? { events, periods: timetable.periods }
+          : { timetable: { ...timetable, events }, date })}
+        days={shownDays(firstDay, !parts.some((part) => isWeekend(weekdayOn(part.date))))}
+        hourHeight={GRID_HEIGHT / Math.max(10, hoursInUse)}
+        width={GRID_WIDTH}
+      />
+    </View>
+  );
+}
 
 /** The week above its code, laid out off the screen. `onDrawn` gets the view to capture, once. */
 export default function WeekPicture({ timetable, code, onDrawn }) {
   const { t } = useTranslation();
   const view = useRef(null);
   const [isLaidOut, setLaidOut] = useState(false);
-  const days = useDaysToDraw(timetable.events);
-  // A picture has no slots to tap, so it leaves out the empty hours at each end.
-  const hours = shownHours({ startHour: 24, endHour: 0 }, timetable.events);
-  const events = timetable.events.map((event) => ({ ...event, reminderMode: 'default' }));
+  const [dates] = useState(() => weeksToPicture(timetable, toDateText(new Date())));
 
   const report = useEffectEvent(() => onDrawn(view.current));
   useEffect(() => {
@@ -36,18 +82,16 @@ export default function WeekPicture({ timetable, code, onDrawn }) {
         testID="week-picture"
         collapsable={false}
         onLayout={() => setLaidOut(true)}
-        style={styles.paper}
+        style={[styles.paper, { width: dates.length * (GRID_WIDTH + GAP) + GAP }]}
       >
         <Text size="display" center allowFontScaling={false}>
           {timetable.name}
         </Text>
-        <WeekGrid
-          events={events}
-          days={days}
-          hours={hours}
-          hourHeight={Math.min(64, GRID_HEIGHT / (hours.endHour - hours.startHour))}
-          width={WIDTH - 2 * GAP}
-        />
+        <View style={styles.weeks}>
+          {dates.map((date) => (
+            <PicturedWeek key={date} timetable={timetable} date={date} />
+          ))}
+        </View>
         <ShareCode code={code} size={CODE_SIZE} />
         <Text bold center allowFontScaling={false}>
           {t('share.pictureCaption')}
@@ -58,6 +102,7 @@ export default function WeekPicture({ timetable, code, onDrawn }) {
 }
 
 const styles = StyleSheet.create({
-  offScreen: { position: 'absolute', bottom: 0, left: -10 * WIDTH },
-  paper: { width: WIDTH, padding: GAP, gap: 4 },
+  offScreen: { position: 'absolute', bottom: 0, left: -10 * GRID_WIDTH },
+  paper: { padding: GAP, gap: 4 },
+  weeks: { flexDirection: 'row', gap: GAP },
 });

@@ -1,14 +1,18 @@
-import { encodeShareLink, groupBy, makeQrCode, subjectKey } from '@weekly-timetable/core';
+import {
+  anyHas,
+  copyToShare,
+  encodeShareLink,
+  groupBy,
+  makeQrCode,
+  subjectKey,
+} from '@weekly-timetable/core';
 import { APP_LINK_BASE, serverSettings } from '../../util/server';
 
 const subjectOf = (event) => subjectKey(event.title);
 
 /** What `choices` send of `timetable`, and its code if one holds it. */
 export function prepareCopy(timetable, { leftOut, withNotes }) {
-  const chosen = timetable.events.filter((event) => !leftOut.includes(subjectOf(event)));
-  // Notes come off here, so that the picture and the file leave them out too.
-  const events = withNotes ? chosen : chosen.map((event) => ({ ...event, note: '' }));
-  const copy = { ...timetable, events };
+  const copy = copyToShare(timetable, { leftOut, withNotes });
   const baseUrl = serverSettings.publicUrl ?? APP_LINK_BASE;
   const code = makeQrCode(encodeShareLink(copy, { baseUrl, withNotes }));
   const subjects = [...groupBy(timetable.events, subjectOf)].map(([key, lessons]) => ({
@@ -18,5 +22,5 @@ export function prepareCopy(timetable, { leftOut, withNotes }) {
     count: lessons.length,
     included: !leftOut.includes(key),
   }));
-  return { copy, code, subjects, hasNotes: chosen.some((event) => event.note) };
+  return { copy, code, subjects, hasNotes: anyHas(timetable.events, 'note') };
 }

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import fc from 'fast-check';
 import { PRESET_COLORS } from '../../timetable/colors.js';
 import { readExport } from '../../timetable/exportFile.js';
-import { EVENT_FIELDS, TIMETABLE_FIELDS } from '../../timetable/schema.js';
+import { EVENT_FIELDS, TIMETABLE_FIELDS, eventSchema } from '../../timetable/schema.js';
 import { groupBy, pick } from '../../collections.js';
 
 export const BASE = { baseUrl: 'https://timetable.example' };
@@ -15,9 +15,12 @@ export const sampleWeek = (name) => readExport(readFixture(`exports/${name}.json
 /** What a link must carry: every field that a person edits, and which events form a series. */
 export function contentOf(timetable) {
   const series = [...groupBy(timetable.events, (event) => event.seriesId ?? event).values()];
-  const describe = (event) => JSON.stringify(pick(event, EVENT_FIELDS));
+  const describe = (event) => JSON.stringify(pick(eventSchema.parse(event), EVENT_FIELDS));
   return {
     ...pick(timetable, TIMETABLE_FIELDS),
+    // Their ids are not kept.
+    holidays: Object.values(timetable.holidays ?? {}),
+    periods: Object.values(timetable.periods ?? {}),
     series: series.map((events) => events.map(describe).sort()).sort(),
   };
 }
@@ -49,4 +52,22 @@ export function unusualWeek(language, lessons, seed) {
   });
   const timetables = [{ name: `${titles[0]} ${seed}`, events }];
   return readExport(JSON.stringify({ format: 'timetable-v1', timetables })).timetables[0];
+}
+
+/** Two made-up weeks in rotation, each subject with a teacher, in the dated sample's school year. */
+export function unusualFortnight(language, lessonsAWeek, seed) {
+  const { events } = unusualWeek(language, lessonsAWeek, seed);
+  const draws = fc.sample(fc.noBias(fc.nat(9999)), { seed, numRuns: events.length });
+  const weekB = events.map((event, index) => ({
+    ...events[draws[index] % events.length],
+    ...pick(event, ['day', 'startMin', 'endMin']),
+  }));
+  const initials = (series) =>
+    [7, 11, 17].map((step) => String.fromCharCode(65 + ((series * step + seed) % 26))).join('');
+  return {
+    ...pick(sampleWeek('school-ab-dated'), ['name', 'from', 'until', 'holidays', 'rotation']),
+    events: [events, weekB].flatMap((week, index) =>
+      week.map((event) => ({ ...event, teacher: initials(event.seriesId), weeks: [index + 1] })),
+    ),
+  };
 }

@@ -1,0 +1,136 @@
+import {
+  addDays,
+  compareTimetables,
+  datesOfWeek,
+  isWeekend,
+  longestGaps,
+  minuteOfDate,
+  shownDays,
+  toDateText,
+  weekdayOn,
+} from '@weekly-timetable/core';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useChoose } from '../../context/choices';
+import { selectSettings } from '../../store/settings';
+import { joinParts } from '../../util/joinParts';
+import { formatDate, formatDateRange, formatTimes } from '../../util/time/format';
+import { useNow } from '../../util/time/useNow';
+import Button from '../ui/Button';
+import DateSheet from '../ui/DateSheet';
+import IconButton from '../ui/IconButton';
+import ListRow from '../ui/ListRow';
+import Section from '../ui/Section';
+import SwitchRow from '../ui/SwitchRow';
+import BusyChart from './BusyChart';
+import GapList from './GapList';
+
+const hoursFrom = (first, last) => ({ startMin: first * 60, endMin: last * 60 });
+const HOURS = [hoursFrom(8, 18), hoursFrom(8, 23), hoursFrom(17, 23), hoursFrom(0, 24)];
+
+/** One week of several `people`, each `{ id, name, color, timetable }`. */
+export default function FreeWeek({ people }) {
+  const { t } = useTranslation();
+  const choose = useChoose();
+  const now = useNow();
+  const { firstDay } = useSelector(selectSettings);
+  const [chosenDate, setChosenDate] = useState(null);
+  const [isPicking, setPicking] = useState(false);
+  const [hours, setHours] = useState(HOURS[0]);
+  const [withWeekend, setWithWeekend] = useState(true);
+
+  const today = toDateText(now);
+  const week = datesOfWeek(chosenDate ?? today, shownDays(firstDay));
+  const range = { from: week[0], until: week[6] };
+  const timetables = people.map(({ timetable }) => timetable);
+  const days = compareTimetables(timetables, range, hours).filter(
+    ({ date }) => withWeekend || !isWeekend(weekdayOn(date)),
+  );
+  // What is left of today starts at a time that people would name. A past week is shown whole.
+  const minute = Math.ceil(minuteOfDate(now) / 5) * 5;
+  const since = range.until < today ? { date: range.from, minute: 0 } : { date: today, minute };
+  const together = days.flatMap((day) => day.together);
+  const title = formatDateRange(range.from, range.until);
+
+  async function chooseHours() {
+    const options = HOURS.map((value) => ({
+      value,
+      label: formatTimes(value),
+      selected: value === hours,
+    }));
+    setHours((await choose({ title: t('share.free.between'), options })) ?? hours);
+  }
+
+  const arrow = (icon, label, step) => (
+    <IconButton
+      repeats
+      icon={icon}
+      label={label}
+      onPress={() => setChosenDate(addDays(week[0], step))}
+    />
+  );
+
+  return (
+    <>
+      <View>
+        <View style={styles.bar}>
+          <ListRow
+            bold
+            label={title}
+            aria-label={`${title}, ${t('week.goToDate')}`}
+            onPress={() => setPicking(true)}
+            style={styles.title}
+          />
+          {week.includes(today) ? null : (
+            <Button
+              kind="plain"
+              compact
+              label={t('week.today')}
+              onPress={() => setChosenDate(null)}
+            />
+          )}
+          {arrow(ChevronLeft, t('week.previousWeek'), -7)}
+          {arrow(ChevronRight, t('week.nextWeek'), 7)}
+        </View>
+        <BusyChart days={days} people={people} hours={hours} />
+        <ListRow label={t('share.free.between')} value={formatTimes(hours)} onPress={chooseHours} />
+        <SwitchRow label={t('share.free.weekend')} value={withWeekend} onChange={setWithWeekend} />
+      </View>
+      <GapList gaps={longestGaps(days, since)} />
+      {together.length ? (
+        <Section title={t('share.free.together')}>
+          {together.map(({ lesson, people: indexes }, place) => (
+            <ListRow
+              key={place}
+              label={joinParts(lesson.title, lesson.location)}
+              detail={joinParts(
+                `${formatDate(lesson.date)} ${formatTimes(lesson)}`,
+                ...(people.length > 2 ? indexes.map((index) => people[index].name) : []),
+              )}
+            />
+          ))}
+        </Section>
+      ) : null}
+      {isPicking ? (
+        <DateSheet
+          title={t('week.goToDate')}
+          value={chosenDate ?? today}
+          onClose={() => setPicking(false)}
+          onPick={(date) => {
+            setPicking(false);
+            setChosenDate(date);
+          }}
+        />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+});
