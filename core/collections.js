@@ -16,3 +16,6 @@ export function pick(object, keys) {
   for (const key of keys) if (object[key] !== undefined) picked[key] = object[key];
   return picked;
 }
+
+export const omit = (object, keys) =>
+  Object.fromEntries(Object.entries(object).filter(([key]) => !keys.includes(key)));

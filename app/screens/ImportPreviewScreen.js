@@ -5,10 +5,12 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useNavigation } from '@react-navigation/native';
 import DraftPreview from '../components/draft/DraftPreview';
 import { showWeek } from '../components/common/showWeek';
+import UpdatePreview from '../components/share/UpdatePreview';
 import Button from '../components/ui/Button';
 import EmptyState from '../components/ui/EmptyState';
 import Screen from '../components/ui/Screen';
 import { draftClosed, resumeDraft, selectDraft, selectPreview } from '../store/draft';
+import { selectUpdate } from '../store/share';
 
 export default function ImportPreviewScreen() {
   const { t } = useTranslation();
@@ -16,6 +18,7 @@ export default function ImportPreviewScreen() {
   const dispatch = useDispatch();
   const draft = useSelector(selectDraft);
   const preview = useSelector(selectPreview);
+  const update = useSelector(selectUpdate);
 
   useEffect(() => {
     dispatch(resumeDraft());
@@ -26,6 +29,8 @@ export default function ImportPreviewScreen() {
     showWeek(navigation);
   }
 
+  if (update)
+    return <UpdatePreview key={`${draft.id} ${update.timetable.id}`} draft={draft} {...update} />;
   if (draft?.timetables.length)
     return <DraftPreview key={draft.id} draft={draft} preview={preview} />;
   // With no draft the screen is on its way out, after Save or Discard.

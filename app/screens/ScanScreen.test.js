@@ -6,6 +6,7 @@ import { deleted } from 'expo-file-system';
 import { tapLink } from 'expo-linking';
 import { AppState, Linking } from 'react-native';
 import { selectDraft } from '../store/draft';
+import { commitEdit } from '../store/timetables';
 import { press, renderApp } from '../testing/renderApp';
 
 jest.mock('expo-camera', () => {
@@ -120,15 +121,17 @@ test('when iOS refuses the clipboard, the link can be pasted into a field', asyn
   expect(draftName(store)).toBe('Pasted');
 });
 
-test('a link opens Import preview from cold and from warm, and a bad one says why', async () => {
+test('a link opens its week from cold and from warm, and a bad one says why', async () => {
   const arrives = (url) => act(async () => tapLink(url));
   tapLink(linkTo('Cold'));
   const { store } = await renderApp();
-  expect(await screen.findByRole('button', { name: 'When are we both free?' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'When are we free?' })).toBeOnTheScreen();
   expect(screen.queryByText('Open in the app')).toBeNull();
+  await press('Save a copy');
   expect(draftName(store)).toBe('Cold');
 
   await arrives(linkTo('Warm', 'weeklytimetable://'));
+  await press('Save a copy');
   await arrives('weeklytimetable://week');
   expect(screen.queryByText(/damaged/)).toBeNull();
   await arrives('https://timetable.example/s');
@@ -136,10 +139,51 @@ test('a link opens Import preview from cold and from warm, and a bad one says wh
   expect(draftName(store)).toBe('Warm');
 });
 
+test('a scanned friend is named once however often the camera reports, and is no timetable', async () => {
+  camera.now = GRANTED;
+  const { store, navigate } = await renderApp();
+  const { timetables } = store.getState();
+  await navigate('Home', { screen: 'FreeTime' });
+  await press('Add a friend');
+  await sees({ data: linkTo('Year 9') }, { data: linkTo('Another') });
+  fireEvent.changeText(screen.getByLabelText('Friend’s name'), ' Mina ');
+  await press('Save');
+  expect(screen.getByRole('checkbox', { name: 'Mina', checked: true })).toBeOnTheScreen();
+  expect(screen.getByText('Year 9')).toBeOnTheScreen();
+  expect(store.getState().timetables).toBe(timetables);
+  expect(draftName(store)).toBeUndefined();
+});
+
+test('a newer code lists its changes, and asks where both changed the same thing', async () => {
+  const store = await openScan(GRANTED);
+  const lesson = { title: 'Maths', location: 'M12', day: 1, startMin: 540, endMin: 600 };
+  const codeOf = (at, more) => {
+    const share = { key: 'their-key', at, without: [] };
+    const timetable = { name: 'Term', share, events: [{ ...lesson, ...more }] };
+    return { data: encodeShareLink(timetable, { baseUrl: 'weeklytimetable://' }) };
+  };
+  await sees(codeOf(1));
+  await press('Save');
+  const [{ id, events }] = store.getState().timetables;
+  const update = [{ id: events[0].id, location: 'M7' }];
+  await act(async () => store.dispatch(commitEdit({ changes: { [id]: { update } } })));
+
+  await act(async () => tapLink(codeOf(2, { location: 'M4', teacher: 'Ms Park' }).data));
+  await press('Update my copy');
+  expect(screen.getByRole('checkbox', { name: /Maths, Mon: no teacher → Ms Park/ })).toBeChecked();
+  expect(screen.getByText('Maths, Mon: M7 → M4')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Keep mine' })).toBeChecked();
+  await press('Take theirs', 'radio');
+  await press('Update');
+  expect(store.getState().timetables[0].events).toMatchObject([
+    { location: 'M4', teacher: 'Ms Park' },
+  ]);
+});
+
 test('a link opens once, and not again when Android rebuilds the screens', async () => {
   tapLink(linkTo('Cold'));
   await renderApp();
   screen.unmount();
   await renderApp();
-  expect(screen.queryByText('When are we both free?')).toBeNull();
+  expect(screen.queryByText('When are we free?')).toBeNull();
 });

@@ -6,6 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import { createHash } from 'node:crypto';
 import { AppState, Platform } from 'react-native';
 import ShareCode from '../components/share/ShareCode';
+import { commitEdit, freshTimetable } from '../store/timetables';
 import { press, renderApp } from '../testing/renderApp';
 import * as deviceFiles from '../util/files/deviceFiles';
 
@@ -43,7 +44,7 @@ test('with no public address the code opens only the app, and the screen says so
   await openShare();
   expect(shownLink()).toMatch(/^weeklytimetable:\/\/s#1/);
   expect(screen.getByText('Your friend needs this app to open the code.')).toBeOnTheScreen();
-  expect(screen.getByText('3 classes · a copy, later changes are not sent')).toBeOnTheScreen();
+  expect(screen.getByText('3 classes · scan again for later changes')).toBeOnTheScreen();
   await press('Copy link');
   expect(setStringAsync).toHaveBeenCalledWith(shownLink());
 });
@@ -57,6 +58,24 @@ test('notes go only when switched on, and a subject can be left out', async () =
   await press(/Therapy/, 'checkbox');
   await press('Done');
   expect(sent('title')).toEqual(['Maths', 'Maths']);
+});
+
+test('a subject added since the choice is pointed out, and waits to be included', async () => {
+  const { store, navigate } = await renderApp({ timetables: [{ name: 'Term', events: LESSONS }] });
+  const [{ id }] = store.getState().timetables;
+  await navigate('Share', { timetableId: id });
+  await press(/Subjects/);
+  await press(/Therapy/, 'checkbox');
+  await press('Done');
+  await press('Back');
+  const { events: add } = freshTimetable({ name: 'More', events: [lesson('Chess', 4)] });
+  await act(async () => store.dispatch(commitEdit({ changes: { [id]: { add } } })));
+
+  await navigate('Share', { timetableId: id });
+  expect(screen.getByText(/left out for now: Chess/)).toBeOnTheScreen();
+  expect(sent('title')).toEqual(['Maths', 'Maths']);
+  await press('Include');
+  expect(sent('title')).toEqual(['Maths', 'Maths', 'Chess']);
 });
 
 test('the screen is bright only while the code is in front', async () => {

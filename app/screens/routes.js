@@ -2,6 +2,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Coffee from 'lucide-react-native/icons/coffee';
 import Layers from 'lucide-react-native/icons/layers';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
@@ -13,12 +14,12 @@ import MenuButton from '../components/shell/MenuButton';
 import OnlyWhileChosen from '../components/shell/OnlyWhileChosen';
 import ShareWeekButton from '../components/week/ShareWeekButton';
 import TimetableSwitcher from '../components/week/TimetableSwitcher';
-import BothFreeScreen from './BothFreeScreen';
 import BulkEditorScreen from './BulkEditorScreen';
 import CreateGroupScreen from './CreateGroupScreen';
 import DeleteAccountScreen from './DeleteAccountScreen';
 import EventEditorScreen from './EventEditorScreen';
 import FamilyScreen from './FamilyScreen';
+import FreeTimeScreen from './FreeTimeScreen';
 import ImportPreviewScreen from './ImportPreviewScreen';
 import InviteScreen from './InviteScreen';
 import PaywallScreen from './PaywallScreen';
@@ -27,6 +28,7 @@ import RemindersScreen from './RemindersScreen';
 import ScanScreen from './ScanScreen';
 import SettingsScreen from './SettingsScreen';
 import ShareScreen from './ShareScreen';
+import SharedWeekScreen from './SharedWeekScreen';
 import SignInScreen from './SignInScreen';
 import TimetableEditorScreen from './TimetableEditorScreen';
 import TimetablesScreen from './TimetablesScreen';
@@ -44,6 +46,7 @@ const MENU = [
   { route: 'Week', icon: CalendarDays, labelKey: 'week.title' },
   { route: 'Timetables', icon: Layers, labelKey: 'timetables.title' },
   { route: 'Reminders', icon: Bell, labelKey: 'menu.reminders' },
+  { route: 'FreeTime', icon: Coffee, labelKey: 'share.free.title' },
   { route: 'Family', icon: Users, labelKey: 'family.title' },
   { route: 'Widgets', icon: LayoutGrid, labelKey: 'widgets.title' },
   { route: 'Settings', icon: Settings, labelKey: 'settings.title' },
@@ -69,6 +72,7 @@ const Home = createDrawerNavigator({
     },
     Timetables: TimetablesScreen,
     Reminders: RemindersScreen,
+    FreeTime: FreeTimeScreen,
     Family: FamilyScreen,
     Widgets: WidgetsScreen,
     Settings: SettingsScreen,
@@ -94,7 +98,8 @@ export const RootStack = createNativeStackNavigator({
     PhotoImport: PhotoImportScreen,
     Share: ShareScreen,
     Scan: ScanScreen,
-    BothFree: BothFreeScreen,
+    SharedWeek: SharedWeekScreen,
+    FreeWith: FreeTimeScreen,
     Paywall: PaywallScreen,
     SignIn: SignInScreen,
     DeleteAccount: DeleteAccountScreen,

@@ -5,6 +5,7 @@ import family from './family';
 import photo from './photo';
 import reminders from './reminders';
 import settings from './settings';
+import share from './share';
 import storageStatus from './storage/status';
 import timetables from './timetables';
 import toast from './toast';
@@ -24,6 +25,7 @@ export const FEATURES = [
   account,
   family,
   draft,
+  share,
   photo,
   reminders,
   widgets,

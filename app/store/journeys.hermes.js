@@ -1,6 +1,6 @@
 // The real store and its listeners on Hermes, against the simulated phone, once for each system.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { EVENT_UPSERT, encodeShareLink, readExport } from '@weekly-timetable/core';
+import { EVENT_UPSERT, decodeShareLink, encodeShareLink, readExport } from '@weekly-timetable/core';
 import {
   expectedRings,
   localWallText,
@@ -22,7 +22,7 @@ import NAMES from '../util/widgets/names.json';
 import { signedIn } from './account/slice';
 import { addPhotoRows, openDraft, saveDraft } from './draft';
 import { joinGroup } from './family/membership';
-import { openSharedTimetable } from './share/openSharedTimetable';
+import { openReceived } from './share';
 import { commitEdit, freshTimetable } from './timetables';
 import { openStore } from '.';
 
@@ -108,7 +108,7 @@ test('the widget shows the next lesson', async () => {
 
 test('a share link brings the whole week', async () => {
   const [sent] = readExport(sampleText('university-ja-15')).timetables;
-  await act(openSharedTimetable(encodeShareLink(sent, { baseUrl: APP_LINK_BASE })));
+  await act(openReceived(decodeShareLink(encodeShareLink(sent, { baseUrl: APP_LINK_BASE }))));
   await act(saveDraft());
   const lessons = ({ events }) =>
     events.map(({ title, day, startMin, endMin }) => [title, day, startMin, endMin].join()).sort();

@@ -13,9 +13,9 @@ import { asItRang, deviceWideSettings } from './backup.js';
  * @typedef {object} Draft What a file, a QR code or a photo offers, before anything is saved. A
  *   choice is null until the user makes it, so that its default follows what is on the device.
  * @property {'file' | 'qr' | 'photo'} source
- * @property {string | null} link A code's link.
  * @property {string | null} target `new`, `active`, or the id of the timetable to add to.
- * @property {object[]} timetables Each one's own fields, with the choice `included`.
+ * @property {object[]} timetables Each one's own fields, with the choice `included`, and from a
+ *   file or code the whole timetable as it was `received`.
  * @property {DraftRow[]} rows
  * @property {number} rowsMade Counts up, for row ids.
  * @property {Object<string, Page>} [pages] By photo id.
@@ -30,6 +30,7 @@ import { asItRang, deviceWideSettings } from './backup.js';
  * @property {string} id
  * @property {number} timetable An index into the draft's `timetables`.
  * @property {string | null} [series] Its series in a file or code.
+ * @property {number} [receivedRow] Its index among the events that were received.
  * @property {boolean | null} checked
  * @property {string | null} replace The id of the event that the user chose to replace with it.
  * @property {number[] | null} period The first and last, where a photo names them.
@@ -77,23 +78,26 @@ export function subjectColors(events) {
   };
 }
 
-export function createDraft({ source, timetables, link = null, reminderSettings }) {
-  const live = timetables
-    .filter(({ deleted }) => !deleted)
-    .map((timetable) => (reminderSettings ? asItRang(timetable, reminderSettings) : timetable));
-  const settings = live.map((timetable) => ({
+export function createDraft({ source, timetables, reminderSettings }) {
+  const received = timetables.filter(({ deleted }) => !deleted);
+  const live = received.map((timetable) =>
+    reminderSettings ? asItRang(timetable, reminderSettings) : timetable,
+  );
+  const settings = live.map((timetable, index) => ({
     ...pick({ ...TIMETABLE_DEFAULTS, ...timetable }, TIMETABLE_FIELDS),
     ...timetable.rang,
+    ...(timetable.events?.length > 0 && { received: received[index] }),
     included: null,
   }));
   const rows = live.flatMap(({ events = [] }, timetable) =>
-    events.map((event) => ({
+    events.map((event, receivedRow) => ({
       ...pick({ ...EVENT_DEFAULTS, ...event }, EVENT_FIELDS),
       series: event.seriesId ?? null,
+      receivedRow,
       timetable,
     })),
   );
-  const empty = { source, link, target: null, timetables: settings, rows: [], rowsMade: 0 };
+  const empty = { source, target: null, timetables: settings, rows: [], rowsMade: 0 };
   const backup = reminderSettings && { backupSettings: deviceWideSettings(reminderSettings) };
   return appendRows({ ...empty, ...backup }, rows);
 }

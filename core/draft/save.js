@@ -1,5 +1,6 @@
 import { groupBy, pick } from '../collections.js';
 import { CodedError } from '../errors.js';
+import { sharingOfSaved } from '../share/source.js';
 import { subjectKey } from '../text.js';
 import { copyEvents, createTimetable } from '../timetable/create.js';
 import { EVENT_FIELDS, TIMETABLE_FIELDS, eventSchema } from '../timetable/schema.js';
@@ -85,9 +86,19 @@ export function planSave(draft, device, { newId, now }) {
     const events = toEvents(lessons).map((event) => keepingLead(event, backup));
     const hours = isRead(draft) && hoursOf(events);
     const fields = { ...pick(offered, TIMETABLE_FIELDS), ...hours };
+    const sharingFor = (made, addedTo) => {
+      const eventIds = [];
+      rows.forEach(({ receivedRow }, at) => (eventIds[receivedRow] = made[at].id));
+      const timetables = [...device.timetables, ...edit.create];
+      return (
+        offered.received &&
+        sharingOfSaved(offered.received, eventIds, { target: addedTo, timetables })
+      );
+    };
     if (!target || place > 0) {
-      edit.create.push(createTimetable({ ...fields, events }, { newId, now }));
-      return { ...offered, id: edit.create.at(-1).id };
+      const created = createTimetable({ ...fields, events }, { newId, now });
+      edit.create.push({ ...created, ...sharingFor(created.events) });
+      return { ...offered, id: created.id };
     }
     const becomesIt = target === device.starter && draft.source !== 'photo';
     const add = copyEvents(events, newId).map((event, at) => ({
@@ -95,7 +106,8 @@ export function planSave(draft, device, { newId, now }) {
       seriesId: lessons[at].joins ?? event.seriesId,
     }));
     const adopted = { ...dates?.adopts, ...(target === device.starter && hours) };
-    edit.changes[target.id] = { fields: becomesIt ? fields : adopted, add, update };
+    const sharing = sharingFor(add, becomesIt ? undefined : target);
+    edit.changes[target.id] = { fields: becomesIt ? fields : adopted, sharing, add, update };
     return becomesIt ? { ...offered, id: target.id } : pick(target, ['id', 'name']);
   });
   edit.activate = timetableToShow(saved, draft, backup, device);

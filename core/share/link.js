@@ -1,7 +1,9 @@
+import { omit } from '../collections.js';
 import { CodedError } from '../errors.js';
 import { linkTo } from '../links.js';
 import { checkExport } from '../timetable/exportFile.js';
 import { LIMITS } from '../timetable/schema.js';
+import { SHARING_FIELDS } from '../timetable/sharing.js';
 import { byWeekOrder } from '../timetable/week.js';
 import { copyToShare } from './copy.js';
 import { FORMAT_MARK, packPayload, unpackPayload } from './payload.js';
@@ -43,7 +45,8 @@ function readPayload(payload) {
   if (data?.timetables?.length !== 1) throw new CodedError('damagedLink');
   const [timetable] = checkExport(data).timetables;
   timetable.events.sort(byWeekOrder);
-  return timetable;
+  // Only a backup may bring these.
+  return omit(timetable, SHARING_FIELDS);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { fileFormatOf } from '../timetable/format.js';
 import {
   EVENT_DEFAULTS,
@@ -5,6 +6,7 @@ import {
   TIMETABLE_DEFAULTS,
   TIMETABLE_FIELDS,
 } from '../timetable/schema.js';
+import { USUALLY_WITHHELD } from '../timetable/sharing.js';
 import { byWeekOrder } from '../timetable/week.js';
 import { PALETTES, PALETTE_SIZE } from './dictionary.js';
 
@@ -20,7 +22,7 @@ const { color, ...OMITTED_VALUES } = EVENT_DEFAULTS;
 
 const withoutDefaults = (object, keys, defaults) =>
   Object.fromEntries(
-    keys.filter((key) => object[key] !== defaults[key]).map((key) => [key, object[key]]),
+    keys.filter((key) => !dequal(object[key], defaults[key])).map((key) => [key, object[key]]),
   );
 
 const placeInPalette = (hex) => Math.max(0, ...PALETTES.map((palette) => palette.indexOf(hex)));
@@ -61,5 +63,8 @@ export function slimExport(timetable) {
     holidays: renumbered(timetable.holidays),
     periods: renumbered(timetable.periods),
   };
-  return { format: fileFormatOf([timetable]), timetables: [{ ...fields, events }] };
+  const share =
+    timetable.share &&
+    withoutDefaults(timetable.share, ['key', 'at', 'without'], { without: USUALLY_WITHHELD });
+  return { format: fileFormatOf([timetable]), timetables: [{ ...fields, events, share }] };
 }

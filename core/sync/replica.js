@@ -2,6 +2,7 @@ import { dequal } from 'dequal/lite';
 import { pick } from '../collections.js';
 import { createTimetable } from '../timetable/create.js';
 import { LIMITS, TIMETABLE_FIELDS, eventSchema, normalizeFields } from '../timetable/schema.js';
+import { keepSharing, withMergedSharing } from '../timetable/sharing.js';
 import { hasOverfullMap, mergeFields } from './merge.js';
 import { EVENT_DELETE, TIMETABLE_UPDATE, stampOf } from './protocol.js';
 
@@ -110,7 +111,8 @@ export function rebaseReplica(base, mine, theirs) {
     ...theirs.sync.outbox.filter(({ opId }) => inMine.has(opId) || !inBase.has(opId)),
     ...mine.sync.outbox.filter(({ opId }) => !inTheirs.has(opId) && !inBase.has(opId)),
   ];
-  return withOutbox(theirs.sync.revision > mine.sync.revision ? theirs : mine, outbox);
+  const ahead = theirs.sync.revision > mine.sync.revision ? theirs : mine;
+  return withOutbox(withMergedSharing(ahead, base, mine, theirs), outbox);
 }
 
 /**
@@ -119,7 +121,10 @@ export function rebaseReplica(base, mine, theirs) {
  */
 export function localCopyOf(timetable, { newId, now, overrides = {} }) {
   const shown = timetable.events.map((event) => ({ ...event, ...overrides[event.id] }));
-  const copy = createTimetable({ ...timetable, events: shown }, { newId, now });
+  const copy = keepSharing(
+    timetable,
+    createTimetable({ ...timetable, events: shown }, { newId, now }),
+  );
   const id = timetable.sync?.copyId ?? copy.id;
   const events = copy.events.map((event) => ({ ...event, timetableId: id }));
   return { ...copy, id, createdAt: timetable.createdAt, events };

@@ -1,13 +1,15 @@
 import { dequal } from 'dequal/lite';
-import { pick } from '../collections.js';
+import { omit, pick } from '../collections.js';
 import { MAP_FIELDS } from './dateSchemas.js';
 import { EVENT_FIELDS, TIMETABLE_FIELDS, normalizeFields } from './schema.js';
+import { SHARING_FIELDS, repointSources } from './sharing.js';
 
 /**
  * What one edit does to one timetable. Editors, imports, Undo and sync all use this shape, and
  * its fields change as `withChanges` says.
  * @typedef {object} Change
  * @property {object} [fields] The timetable's own fields that change, such as `name`.
+ * @property {Sharing} [sharing] Replaced or cleared field by field, and never synced.
  * @property {Event[]} [add]
  * @property {object[]} [update] For each event, its `id` and the fields that change.
  * @property {string[]} [remove] Event ids.
@@ -56,7 +58,11 @@ export function changesBetween(before, after, fields) {
 }
 
 /** Events that the change leaves as they were keep their identity, so their blocks do not redraw. */
-export function applyChange(timetable, { fields, add = [], update = [], remove = [] }, stamp) {
+export function applyChange(
+  timetable,
+  { fields, sharing = {}, add = [], update = [], remove = [] },
+  stamp,
+) {
   const removed = new Set(remove);
   const updates = new Map(update.map((changes) => [changes.id, changes]));
   const kept = timetable.events
@@ -71,7 +77,9 @@ export function applyChange(timetable, { fields, add = [], update = [], remove =
     .filter((event) => !present.has(event.id))
     .map((event) => ({ ...normalizeFields(event), timetableId: timetable.id, ...stamp }));
   const events = [...kept, ...added];
-  return { ...withChanges(timetable, fields ?? {}), updatedAt: stamp.updatedAt, events };
+  const cleared = SHARING_FIELDS.filter((field) => sharing[field] === null);
+  const changed = omit(withChanges(timetable, { ...fields, ...sharing }), cleared);
+  return { ...changed, updatedAt: stamp.updatedAt, events };
 }
 
 /** The smallest change that turns `before` into `after`. */
@@ -88,13 +96,18 @@ export function diffTimetables(before, after) {
     else if (!earlier) add.push(event);
   }
   const fields = changesBetween(before, after, TIMETABLE_FIELDS);
-  return { fields, add, update, remove: [...unmatched.keys()] };
+  const sharing = changesBetween(before, after, SHARING_FIELDS);
+  return { fields, ...(sharing && { sharing }), add, update, remove: [...unmatched.keys()] };
 }
 
 /** A deleted event returns under a new id, because in a shared timetable a delete is final. */
 export function reverseChange(before, after, newId) {
   const change = diffTimetables(after, before);
-  return { ...change, add: change.add.map((event) => ({ ...event, id: newId() })) };
+  const renewedIds = new Map(change.add.map(({ id }) => [id, newId()]));
+  const add = change.add.map((event) => ({ ...event, id: renewedIds.get(event.id) }));
+  if (!add.length || !before.sources) return { ...change, add };
+  const sources = repointSources(before.sources, renewedIds);
+  return { ...change, add, sharing: { ...change.sharing, sources } };
 }
 
 // One side's start and the other's end might not fit together.

@@ -26,6 +26,8 @@ export function createTimetable(source, { newId, now }) {
   return {
     id,
     ...normalizeFields(pick({ ...TIMETABLE_DEFAULTS, ...source }, TIMETABLE_FIELDS)),
+    // What was left out of the original's code stays out of a duplicate's.
+    ...pick(source, ['shareChoices']),
     familyGroupId: null,
     createdAt: updatedAt,
     updatedAt,

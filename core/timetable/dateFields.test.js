@@ -31,7 +31,8 @@ test('the released file of a two-week school timetable opens whole', () => {
 
 test('any dated timetable comes back from its file the same', () => {
   const property = fc.property(anyDatedTimetable, (timetable) => {
-    assert.deepEqual(readExport(writeExport([timetable], context.now)).timetables, [timetable]);
+    const [{ share, ...read }] = readExport(writeExport([timetable], context.now)).timetables;
+    assert.deepEqual(read, timetable);
   });
   fc.assert(property, SEEDED);
 });

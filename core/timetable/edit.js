@@ -4,6 +4,7 @@ import { timetablesLeft } from './allowance.js';
 import { applyChange, reverseChange } from './change.js';
 import { createTimetable } from './create.js';
 import { LIMITS, timetableSchema } from './schema.js';
+import { keepSharing } from './sharing.js';
 
 /**
  * Everything that one action of the user does to their timetables, all or nothing.
@@ -37,7 +38,7 @@ export function applyEdit(before, edit, { purchased, newId, now }) {
     create: before
       .filter(({ id }) => discard.includes(id))
       .map((timetable) => ({
-        ...createTimetable(timetable, { newId, now }),
+        ...keepSharing(timetable, createTimetable(timetable, { newId, now })),
         createdAt: timetable.createdAt,
       })),
     changes: {},

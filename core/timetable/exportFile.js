@@ -5,6 +5,7 @@ import { backupSettingsSchema } from './backupSettings.js';
 import { MAP_FIELDS } from './dateSchemas.js';
 import { FORMATS, fileFormatOf, inNewestFormat } from './format.js';
 import { LIMITS, eventSchema, exportSchema, timetableSchema } from './schema.js';
+import { exportedTimetableSchema, shareKeyOf, shareStampOf } from './sharing.js';
 import { DAYS } from './week.js';
 
 const NESTED_FIELDS = ['rotation', ...MAP_FIELDS];
@@ -42,7 +43,7 @@ export function checkExport(data) {
   };
   // One at a time, since listing every fault of a huge file would take seconds.
   const timetables = check(exportSchema, data, []).timetables.map((timetable, index) =>
-    check(timetableSchema, inNewestFormat(timetable, data.format), ['timetables', index]),
+    check(exportedTimetableSchema, inNewestFormat(timetable, data.format), ['timetables', index]),
   );
   if (!data.reminderSettings) return { timetables };
   const reminderSettings = check(backupSettingsSchema, data.reminderSettings, ['reminderSettings']);
@@ -67,11 +68,14 @@ export function readExport(text) {
 
 /**
  * Only the format's own fields are written, whatever else the device keeps on a timetable.
- * With the device's `reminderSettings` the file is a backup.
+ * With the device's `reminderSettings` the file is a backup, and only that holds sources.
  */
 export function writeExport(timetables, now, reminderSettings) {
   const exported = timetables.map((timetable) => ({
     ...pick(timetable, Object.keys(timetableSchema.shape)),
+    shareKey: reminderSettings && shareKeyOf(timetable),
+    ...(reminderSettings && pick(timetable, ['sources', 'shareChoices'])),
+    share: shareStampOf(timetable),
     events: timetable.events.map((event) => pick(event, Object.keys(eventSchema.shape))),
   }));
   const text = JSON.stringify({

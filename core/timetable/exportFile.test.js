@@ -22,7 +22,8 @@ test('any timetable comes back from its file the same, without what only the dev
   fc.assert(
     fc.property(anyTimetable, (timetable) => {
       const text = writeExport([{ ...timetable, deviceOnly: 'secret' }], new Date(0));
-      assert.deepEqual(readExport(text).timetables, structuredClone([timetable]));
+      const [{ share, ...read }] = readExport(text).timetables;
+      assert.deepEqual(read, structuredClone(timetable));
       assert.doesNotMatch(text, /deviceOnly/);
     }),
     SEEDED,

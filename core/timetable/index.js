@@ -15,6 +15,7 @@ export * from './repeats.js';
 export * from './rota.js';
 export * from './schema.js';
 export * from './scopes.js';
+export * from './sharing.js';
 export * from './splitNights.js';
 export * from './subjects.js';
 export * from './termForm.js';

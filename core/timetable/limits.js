@@ -12,6 +12,7 @@ export const LIMITS = {
   periods: 48,
   exceptions: 260,
   weeks: 12,
+  sources: 10,
   firstDate: '1970-01-01',
   lastDate: '2199-12-31',
   timetablesPerFile: 1000,

@@ -192,6 +192,7 @@ export const timetableSchema = z
     {
       id: idSchema.optional(),
       ...withDefaults(timetableFieldSchemas, TIMETABLE_DEFAULTS),
+      shareKey: idSchema.min(1, INVALID).optional(),
       familyGroupId: idSchema.nullable().default(null),
       createdAt: instantSchema.optional(),
       updatedAt: instantSchema.optional(),

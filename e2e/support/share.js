@@ -13,6 +13,27 @@ export async function pickPicture(page, buffer) {
   await (await chooser).setFiles({ name: 'saved.jpg', mimeType: 'image/jpeg', buffer });
 }
 
+const allowClipboard = (page) =>
+  page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+
+/** From the Scan screen. */
+export async function pasteLink(page, link) {
+  await allowClipboard(page);
+  await page.evaluate((text) => navigator.clipboard.writeText(text), link);
+  await button(page, 'Paste link').click();
+}
+
+/** What a tap on `control` puts on the clipboard. */
+export async function copiedText(page, control) {
+  await allowClipboard(page);
+  await control.click();
+  await page
+    .getByRole('status')
+    .filter({ hasText: /copied/i })
+    .waitFor();
+  return page.evaluate(() => navigator.clipboard.readText());
+}
+
 export const test = base.extend({
   /** `await phoneFacing(...jpegs)` is a page of a second browser, whose camera loops the JPEGs. */
   async phoneFacing({ playwright, baseURL }, provide, testInfo) {

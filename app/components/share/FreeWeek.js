@@ -15,8 +15,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useChoose } from '../../context/choices';
 import { selectSettings } from '../../store/settings';
+import { selectScope } from '../../store/share';
 import { joinParts } from '../../util/joinParts';
 import { formatDate, formatDateRange, formatTimes } from '../../util/time/format';
 import { useNow } from '../../util/time/useNow';
@@ -25,45 +25,31 @@ import DateSheet from '../ui/DateSheet';
 import IconButton from '../ui/IconButton';
 import ListRow from '../ui/ListRow';
 import Section from '../ui/Section';
-import SwitchRow from '../ui/SwitchRow';
 import BusyChart from './BusyChart';
+import FreeTimeOptions from './FreeTimeOptions';
 import GapList from './GapList';
-
-const hoursFrom = (first, last) => ({ startMin: first * 60, endMin: last * 60 });
-const HOURS = [hoursFrom(8, 18), hoursFrom(8, 23), hoursFrom(17, 23), hoursFrom(0, 24)];
 
 /** One week of several `people`, each `{ id, name, color, timetable }`. */
 export default function FreeWeek({ people }) {
   const { t } = useTranslation();
-  const choose = useChoose();
   const now = useNow();
   const { firstDay } = useSelector(selectSettings);
   const [chosenDate, setChosenDate] = useState(null);
   const [isPicking, setPicking] = useState(false);
-  const [hours, setHours] = useState(HOURS[0]);
-  const [withWeekend, setWithWeekend] = useState(true);
+  const scope = useSelector(selectScope);
 
   const today = toDateText(now);
   const week = datesOfWeek(chosenDate ?? today, shownDays(firstDay));
   const range = { from: week[0], until: week[6] };
   const timetables = people.map(({ timetable }) => timetable);
-  const days = compareTimetables(timetables, range, hours).filter(
-    ({ date }) => withWeekend || !isWeekend(weekdayOn(date)),
+  const days = compareTimetables(timetables, range, scope).filter(
+    ({ date }) => scope.withWeekend || !isWeekend(weekdayOn(date)),
   );
   // What is left of today starts at a time that people would name. A past week is shown whole.
   const minute = Math.ceil(minuteOfDate(now) / 5) * 5;
   const since = range.until < today ? { date: range.from, minute: 0 } : { date: today, minute };
   const together = days.flatMap((day) => day.together);
   const title = formatDateRange(range.from, range.until);
-
-  async function chooseHours() {
-    const options = HOURS.map((value) => ({
-      value,
-      label: formatTimes(value),
-      selected: value === hours,
-    }));
-    setHours((await choose({ title: t('share.free.between'), options })) ?? hours);
-  }
 
   const arrow = (icon, label, step) => (
     <IconButton
@@ -96,9 +82,8 @@ export default function FreeWeek({ people }) {
           {arrow(ChevronLeft, t('week.previousWeek'), -7)}
           {arrow(ChevronRight, t('week.nextWeek'), 7)}
         </View>
-        <BusyChart days={days} people={people} hours={hours} />
-        <ListRow label={t('share.free.between')} value={formatTimes(hours)} onPress={chooseHours} />
-        <SwitchRow label={t('share.free.weekend')} value={withWeekend} onChange={setWithWeekend} />
+        <BusyChart days={days} people={people} hours={scope} />
+        <FreeTimeOptions scope={scope} />
       </View>
       <GapList gaps={longestGaps(days, since)} />
       {together.length ? (

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { CodedError } from '@weekly-timetable/core';
+import { CodedError, decodeShareLink } from '@weekly-timetable/core';
 import { useEffect, useEffectEvent } from 'react';
 import { useDispatch } from 'react-redux';
-import { openSharedTimetable } from '../../store/share/openSharedTimetable';
+import { refreshFriend } from '../../store/share';
 import { onIncomingLink } from '../../util/links/incomingLinks';
 import { useShowError } from '../common/useShowError';
 
@@ -18,8 +18,9 @@ export default function ShareLinkOpener() {
   const open = useEffectEvent((url) => {
     if (!SHARE_PATH.test(url)) return;
     try {
-      dispatch(openSharedTimetable(url));
-      navigation.navigate('ImportPreview', undefined, { pop: true });
+      const timetable = decodeShareLink(url);
+      dispatch(refreshFriend(timetable));
+      navigation.navigate('SharedWeek', { timetable }, { pop: true });
     } catch (error) {
       showError(error.code === 'notShareLink' ? new CodedError('damagedLink') : error);
     }

@@ -1,11 +1,9 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../ui/Button';
-import ListRow from '../ui/ListRow';
 import Sheet from '../ui/Sheet';
+import CheckRow from './CheckRow';
 
 /** `onDone` gets the keys of the subjects to leave out, so the code is redrawn only once. */
 export default function SubjectsSheet({ subjects, onDone }) {
@@ -32,19 +30,17 @@ export default function SubjectsSheet({ subjects, onDone }) {
           onPress={() => setLeftOut(leftOut.length ? [] : keysOf(subjects))}
           style={styles.all}
         />
-        {subjects.map(({ key, title, color, count }) => (
-          <ListRow
+        {subjects.map(({ key, title, color, count, isNew }) => (
+          <CheckRow
             key={key}
-            role="checkbox"
-            aria-checked={!leftOut.includes(key)}
-            icon={leftOut.includes(key) ? Square : SquareCheck}
-            color={leftOut.includes(key) ? 'muted' : 'onBackground'}
+            checked={!leftOut.includes(key)}
             label={title}
+            detail={isNew ? t('share.isNew') : undefined}
             value={t('share.classes', { count })}
-            onPress={() => toggle(key)}
+            onChange={() => toggle(key)}
           >
             <View style={[styles.dot, { backgroundColor: color }]} />
-          </ListRow>
+          </CheckRow>
         ))}
       </View>
     </Sheet>

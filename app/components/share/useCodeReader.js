@@ -1,28 +1,40 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { CodedError } from '@weekly-timetable/core';
+import { useNavigation } from '@react-navigation/native';
+import { CodedError, decodeShareLink } from '@weekly-timetable/core';
 import { getStringAsync } from 'expo-clipboard';
-import { useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { openSharedTimetable } from '../../store/share/openSharedTimetable';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useChoose } from '../../context/choices';
 import { pickAndReadCodes } from '../../util/camera';
+import { pickExportFile } from '../../util/files';
 import { describeError } from '../../util/i18n/describeError';
 
-/** The three ways in. The first timetable found opens; anything else is a `problem`, in words. */
-export function useCodeReader() {
+/**
+ * The ways to get someone's timetable. `onTimetable` may throw a coded error, and like any other
+ * failure that becomes the `problem`, in words. A camera is heard once until `scanAgain`.
+ */
+export function useCodeReader(onTimetable) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
+  const choose = useChoose();
   const [error, setError] = useState(null);
   const [isTyping, setTyping] = useState(false);
   const [isReadingPicture, setReadingPicture] = useState(false);
-  const hasOpened = useRef(false);
+  const hasFound = useRef(false);
   const lastCode = useRef(null);
+  // A browser's camera keeps the first handler that it is given.
+  const latest = useRef(onTimetable);
+  useEffect(() => void (latest.current = onTimetable));
+
+  function take(timetable) {
+    latest.current(timetable);
+    hasFound.current = true;
+    setTyping(false);
+  }
 
   function read(text, codeForNoLink) {
-    if (hasOpened.current || !navigation.isFocused()) return;
+    if (hasFound.current || !navigation.isFocused()) return;
     try {
-      dispatch(openSharedTimetable(text));
-      hasOpened.current = true;
-      navigation.dispatch(StackActions.replace('ImportPreview'));
+      take(decodeShareLink(text));
     } catch (failure) {
       setError(failure.code === 'notShareLink' ? new CodedError(codeForNoLink) : failure);
     }
@@ -56,14 +68,31 @@ export function useCodeReader() {
     else setTyping(true);
   }
 
+  async function readFile() {
+    setError(null);
+    const file = await pickExportFile();
+    if (!file) return;
+    const options = file.timetables
+      .filter(({ deleted, events }) => !deleted && events.length)
+      .map((value) => ({ value, label: value.name }));
+    if (!options.length) throw new CodedError('emptyFile');
+    const timetable =
+      options.length > 1
+        ? await choose({ title: t('share.scan.which'), options })
+        : options[0].value;
+    if (timetable) take(timetable);
+  }
+
   return {
     problem: error && describeError(error, 'share'),
     isReadingPicture,
     isTyping,
     stopTyping: () => setTyping(false),
+    scanAgain: () => (hasFound.current = false),
     readCode,
     readPicture,
     readClipboard,
     readText,
+    readFile: () => readFile().catch(setError),
   };
 }

@@ -2,19 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectDraftPhotos } from '../../../store/draft';
-import ReceivedCodeActions from '../../share/ReceivedCodeActions';
+import ReceivedActions from '../../share/ReceivedActions';
 import Notice from '../../ui/Notice';
 import BackupSettings from './BackupSettings';
 import ChoiceQuestion from './ChoiceQuestion';
 import DatesIntro from './DatesIntro';
 import SharedQuestions from './SharedQuestions';
 import Warnings from './Warnings';
-
-/** Unchecked rows count too: the friend is busy then, whether or not they are saved. */
-const asReceived = ({ timetables: [settings] }, entries) => ({
-  ...settings,
-  events: entries.filter(({ placed }) => placed).map(({ row }) => row),
-});
 
 /** What comes before the rows. For a clean read it is nothing. */
 export default function ListIntro({ draft, preview, view }) {
@@ -31,9 +25,7 @@ export default function ListIntro({ draft, preview, view }) {
 
   return (
     <View style={styles.intro}>
-      {draft.source === 'qr' ? (
-        <ReceivedCodeActions timetable={asReceived(draft, view.entries)} link={draft.link} />
-      ) : null}
+      <ReceivedActions draft={draft} />
       {count > 1 && count > preview.room ? (
         <Notice
           message={t('draft.backup.room', { number: count, room: preview.room })}

@@ -1,25 +1,33 @@
 import { CodedError } from '@weekly-timetable/core';
 import FileUp from 'lucide-react-native/icons/file-up';
 import ImageIcon from 'lucide-react-native/icons/image';
+import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { handOverPicture } from '../../util/files/deviceFiles';
 import { useShowError } from '../common/useShowError';
 import { useTimetableFiles } from '../timetables/useTimetableFiles';
 import Button from '../ui/Button';
+import ButtonRow from './ButtonRow';
 import WeekPicture from './WeekPicture';
+import { useCopy } from './useCopy';
 
-/** Sends `copy` as a picture with its code, or as a file when no code holds it. */
-export default function SendButton({ copy, code }) {
+/** The ways to send `copy`. With no `code` that holds it, only the file is left. */
+export default function SendButtons({ copy, code }) {
   const { t } = useTranslation();
   const showError = useShowError('share');
+  const copyText = useCopy();
   const { exportFile } = useTimetableFiles();
   const [isDrawing, setDrawing] = useState(false);
 
-  if (!code) {
-    return <Button icon={FileUp} label={t('share.asFile')} onPress={() => exportFile([copy])} />;
-  }
+  const asFile = { icon: FileUp, label: t('share.asFile'), onPress: () => exportFile([copy]) };
+  if (!code) return <Button {...asFile} />;
 
+  const asLink = {
+    icon: Link,
+    label: t('share.copyLink'),
+    onPress: () => copyText(code.link, t('share.copied')),
+  };
   const sendPicture = (view) =>
     handOverPicture(view)
       .catch(() => showError(new CodedError('noPicture')))
@@ -27,6 +35,7 @@ export default function SendButton({ copy, code }) {
 
   return (
     <>
+      <ButtonRow buttons={[asLink, asFile]} />
       <Button
         icon={ImageIcon}
         label={t('share.asPicture')}
