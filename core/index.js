@@ -11,3 +11,4 @@ export * from './share/index.js';
 export * from './sync/index.js';
 export * from './timetable/index.js';
 export * from './widget/index.js';
+export * from './files.js';

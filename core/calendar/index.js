@@ -1,0 +1,3 @@
+export { withHolidays } from './holidays.js';
+export { readCalendar } from './read.js';
+export { writeCalendar } from './write.js';

@@ -1,0 +1,81 @@
+import ICAL from 'ical.js';
+import { CodedError } from '../errors.js';
+import { LIMITS } from '../timetable/limits.js';
+import { readTime } from './entries.js';
+import { CALENDAR_LIMITS } from './limits.js';
+import { DAY, convertWall, toIcalTime, wallOfIcalTime } from './zones.js';
+
+export const WEEK = 7 * DAY;
+export const YEAR = 366 * DAY;
+
+/**
+ * An entry's RRULE. Wall times are in the zone of its start.
+ * @typedef {object} Repeat
+ * @property {object} rule As jCal, less its UNTIL.
+ * @property {number} until The last wall time that it may have, or Infinity.
+ * @property {boolean} isOpen It has no end, or one so far off that it only stands for "no end".
+ * @property {number | null} weeks The length of its cycle, if that is whole weeks.
+ */
+
+const WEEKLY_PARTS = ['freq', 'interval', 'byday', 'wkst', 'count'];
+
+function cycleWeeks(rule) {
+  if (!Object.keys(rule).every((part) => WEEKLY_PARTS.includes(part))) return null;
+  const { freq, interval = 1 } = rule;
+  if (freq === 'DAILY') return interval % 7 ? interval : interval / 7;
+  return freq === 'WEEKLY' ? interval : null;
+}
+
+function lastWall(until, { zone }) {
+  if (!until) return Infinity;
+  const time = readTime(until, zone);
+  return time.isDate ? time.wall + DAY - 1 : convertWall(time.wall, time.zone, zone);
+}
+
+/** @returns {Repeat} */
+export function readRepeat({ until: untilText, ...rule }, start) {
+  const until = lastWall(untilText, start);
+  return {
+    rule,
+    until,
+    isOpen: !rule.count && until > start.wall + 10 * YEAR,
+    weeks: cycleWeeks(rule),
+  };
+}
+
+/** Whether two zones keep the same distance all year, so that a weekly time stays one time. */
+export function keepInStep(zone, other, wall) {
+  const gap = (week) => convertWall(wall + week * WEEK, zone, other) - week * WEEK;
+  return (
+    zone.name === other.name ||
+    Array.from({ length: 53 }, (_, week) => gap(week)).every((each, _, [first]) => each === first)
+  );
+}
+
+/** The shortest rotation that holds as many of these cycles as fit, shortest first. */
+export function rotationFor(cycles) {
+  let weeks = 1;
+  for (const cycle of [...new Set(cycles)].sort((a, b) => a - b)) {
+    let common = weeks;
+    while (common % cycle && common <= LIMITS.weeks) common += weeks;
+    if (common <= LIMITS.weeks) weeks = common;
+  }
+  return weeks;
+}
+
+/** The wall times of `rule` from `start` to `last`. */
+export function expandRule(rule, start, last) {
+  const iterator = ICAL.Recur.fromData(rule).iterator(toIcalTime(start));
+  // The library calls this at each time that it tries, and tries for ever for a 30 February.
+  const matches = iterator.check_contracting_rules.bind(iterator);
+  let steps = 0;
+  iterator.check_contracting_rules = () => {
+    if (++steps > CALENDAR_LIMITS.stepsOfRepeat) throw new CodedError('tooManyOccurrences');
+    return wallOfIcalTime(iterator.last) > last || matches();
+  };
+  const walls = [];
+  for (let time; (time = iterator.next()) && wallOfIcalTime(time) <= last;) {
+    walls.push(wallOfIcalTime(time));
+  }
+  return walls;
+}
