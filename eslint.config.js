@@ -18,6 +18,7 @@ const COMPONENT_FOLDERS = [
   'family',
   'widgets',
   'week',
+  'files',
   'common',
   'ui',
 ];

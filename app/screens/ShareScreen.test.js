@@ -114,7 +114,7 @@ test('the picture goes to the share sheet once it is laid out', async () => {
 });
 
 test('a timetable too large for a code goes as a file, still without its notes', async () => {
-  const handOver = jest.spyOn(deviceFiles, 'handOverJson').mockResolvedValue();
+  const handOver = jest.spyOn(deviceFiles, 'handOverText').mockResolvedValue();
   const noise = (seed) => createHash('sha256').update(`${seed}`).digest('base64');
   await openShare(Array.from({ length: 70 }, (_, seed) => lesson(noise(seed), 1, 'Private')));
   expect(screen.getByText('Too large for QR, share as file')).toBeOnTheScreen();

@@ -5,9 +5,9 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { useImportFile } from '../components/files/useImportFile';
 import TimetableRow from '../components/timetables/TimetableRow';
 import { useCreateTimetable } from '../components/timetables/useCreateTimetable';
-import { useTimetableFiles } from '../components/timetables/useTimetableFiles';
 import Button from '../components/ui/Button';
 import ListRow from '../components/ui/ListRow';
 import Notice from '../components/ui/Notice';
@@ -21,7 +21,7 @@ export default function TimetablesScreen() {
   const timetables = useSelector(selectTimetables);
   const activeId = useSelector((state) => state.settings.activeTimetableId);
   const create = useCreateTimetable();
-  const { importFile } = useTimetableFiles();
+  const { importFile } = useImportFile();
 
   return (
     <Screen

@@ -18,6 +18,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(60),
   };
 });
+// As in metro.config.js.
+jest.mock('../../core/files.js', () => ({}));
 jest.mock('react-native-date-picker', () => 'DatePicker');
 jest.mock('expo-crypto', () => ({ getRandomBytes: require('node:crypto').randomBytes }));
 jest.mock('expo-localization', () => ({

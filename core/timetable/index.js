@@ -20,3 +20,4 @@ export * from './splitNights.js';
 export * from './subjects.js';
 export * from './termForm.js';
 export * from './week.js';
+export * from './fileKind.js';

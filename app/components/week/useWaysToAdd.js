@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Camera from 'lucide-react-native/icons/camera';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import FileDown from 'lucide-react-native/icons/file-down';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
+import { useImportFile } from '../files/useImportFile';
 
 /** The ways to fill a timetable, each `{ label, icon, onPress }`. */
 export function useWaysToAdd(timetableId) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { importFile } = useImportFile();
   const way = (key, icon, route, params) => ({
     label: t(`week.${key}`),
     icon,
@@ -19,5 +22,6 @@ export function useWaysToAdd(timetableId) {
     bulk: way('bulkAdd', CopyPlus, 'BulkEditor', { timetableId }),
     photo: way('fromPhoto', Camera, 'PhotoImport'),
     scan: way('scan', ScanLine, 'Scan'),
+    file: { label: t('timetables.importFile'), icon: FileDown, onPress: importFile },
   };
 }

@@ -1,6 +1,7 @@
 import common from './common.json';
 import editor from './editor.json';
 import family from './family.json';
+import files from './files.json';
 import paywall from './paywall.json';
 import photo from './photo.json';
 import reminders from './reminders.json';
@@ -16,6 +17,7 @@ export default {
     ...common,
     editor,
     family,
+    files,
     paywall,
     photo,
     reminders,

@@ -10,11 +10,11 @@ export async function takePickedBytes({ uri }) {
 }
 
 /** The file stays in the cache, because Android's share sheet returns before it has been read. */
-export async function handOverJson(name, text) {
+export async function handOverText(name, text, type) {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
   file.write(text);
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  await shareAsync(file.uri, type);
 }
 
 export async function handOverPicture(view) {

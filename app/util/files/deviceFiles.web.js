@@ -8,8 +8,8 @@ function download(name, blob) {
   URL.revokeObjectURL(href);
 }
 
-export async function handOverJson(name, text) {
-  download(name, new Blob([text], { type: 'application/json' }));
+export async function handOverText(name, text, { mimeType }) {
+  download(name, new Blob([text], { type: mimeType }));
 }
 
 /** view-shot's own web side would draw at the monitor's scale, which is too coarse for a code. */

@@ -1,0 +1,48 @@
+import { CodedError, toDateText } from '@weekly-timetable/core';
+import { openDraft } from '../../store/draft';
+import { currentZone, decodeUtf8, loadCalendars } from '../../util/files';
+import { i18n } from '../../util/i18n';
+import { isolate } from '../../util/joinParts';
+import { formatDate } from '../../util/time/format';
+
+const MOST_LISTED = 8;
+
+function describeHolidays(holidays) {
+  const lines = holidays.slice(0, MOST_LISTED).map(({ name, from, until }) => {
+    const dates = [...new Set([from, until])]
+      .map((date) => formatDate(date, 'calendarField'))
+      .join(' – ');
+    return name ? `${dates} (${isolate(name)})` : dates;
+  });
+  const more = holidays.length - MOST_LISTED;
+  return [...lines, ...(more > 0 ? [i18n.t('files.more', { number: more })] : [])].join('\n');
+}
+
+const askAboutHolidays = (holidays, choose) =>
+  choose({
+    title: i18n.t('files.holidays.title'),
+    message: `${i18n.t('files.holidays.message')}\n\n${describeHolidays(holidays)}`,
+    options: [
+      { value: holidays, label: i18n.t('files.holidays.yes') },
+      { value: [], label: i18n.t('files.holidays.no') },
+    ],
+  });
+
+export async function calendarDraft({ name, bytes }, choose) {
+  const { readCalendar, withHolidays } = await loadCalendars();
+  const { timetable, skipped, holidays } = readCalendar(decodeUtf8(bytes), {
+    zone: currentZone(),
+    today: toDateText(new Date()),
+    name: name || i18n.t('files.untitled'),
+  });
+  if (!timetable.events.length) {
+    throw new CodedError('noLessons', {
+      reason: i18n.t(`files.reasons.${skipped[0]?.reason ?? 'badRepeat'}`),
+    });
+  }
+  const accepted = holidays.length ? await askAboutHolidays(holidays, choose) : [];
+  return (
+    accepted &&
+    openDraft({ source: 'file', timetables: [withHolidays(timetable, accepted)], skipped })
+  );
+}
