@@ -24,10 +24,11 @@ function formatOnPlainWeek(day, minute, patternKey) {
 }
 
 /** `patternKey` names a Day.js pattern under `patterns` in the locale files. */
-export const formatDate = (date, patternKey = 'date') =>
-  dayjs(date)
-    .locale(i18n.language)
-    .format(i18n.t(`patterns.${patternKey}`));
+export function formatDate(date, patternKey = 'date') {
+  const moment = dayjs(date).locale(i18n.language);
+  // `K` is the hour from 0 to 11, as in Japanese 午後0:00 for noon. Day.js has no token for it.
+  return moment.format(i18n.t(`patterns.${patternKey}`).replace('K', moment.hour() % 12));
+}
 
 export const formatDay = (day, length = 'short') => formatOnPlainWeek(day, 0, `${length}Day`);
 
