@@ -78,7 +78,7 @@ test('acceptance 4: Bulk add makes a series, and the Bulk editor recolours it', 
     for (const day of ['Monday', 'Wednesday', 'Friday']) {
       await expect(button(page, `Math, ${day} 8:00–9:00`)).toHaveCSS(
         'background-color',
-        'rgb(147, 59, 143)',
+        'rgb(224, 149, 225)',
       );
     }
   });

@@ -14,7 +14,7 @@ test('it can give every day the colour and the times that it shows', async () =>
   await press('Blue', 'radio');
   await press('Use these times for all');
   await press('Save');
-  expect(eventsIn(store)).toMatchObject(Array(2).fill({ color: '#2F66D0', startMin: 480 }));
+  expect(eventsIn(store)).toMatchObject(Array(2).fill({ color: '#92ABFC', startMin: 480 }));
 });
 
 test('a day that somebody adds meanwhile stays, and the save can be undone', async () => {

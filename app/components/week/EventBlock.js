@@ -1,4 +1,4 @@
-import { OVERLAP_EDGE, textColorOn } from '@weekly-timetable/core';
+import { OVERLAP_EDGE, blockColors } from '@weekly-timetable/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,18 +30,18 @@ const describe = (block, t) =>
 /** Draws a `Block` of the layout. */
 function EventBlock({ selected, takesFocus, scrollY, repeats, onPress, ...block }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const view = useRef(null);
   useEffect(() => {
     if (takesFocus) moveFocus(view.current);
   }, [takesFocus]);
 
   const { top, left, width, height, inset, cancelled } = block;
-  const fill = cancelled ? colors.background : block.color;
-  const ink = cancelled ? colors.muted : textColorOn(block.color);
+  const paint = blockColors(block.color, isDark);
+  const { fill, ink } = cancelled ? { fill: colors.background, ink: colors.muted } : paint;
   const paddingRight = inset - (block.overlaps ? OVERLAP_EDGE : 0);
   const words = block.titleText ? <BlockText block={block} color={ink} /> : null;
-  const outline = cancelled ? block.color : block.changed && ink;
+  const outline = cancelled ? paint.fill : block.changed && ink;
 
   return (
     <Tappable

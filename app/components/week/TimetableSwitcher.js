@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Layers from 'lucide-react-native/icons/layers';
+import Palette from 'lucide-react-native/icons/palette';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
@@ -10,6 +12,7 @@ import { settingsChanged } from '../../store/settings';
 import { selectActiveTimetable } from '../../store/timetables';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
+import PaletteSheet from './PaletteSheet';
 
 const HEADER_BUTTONS_WIDTH = 130;
 
@@ -21,7 +24,9 @@ export default function TimetableSwitcher() {
   const navigation = useNavigation();
   const choose = useChoose();
   const store = useStore();
-  const name = useSelector((state) => selectActiveTimetable(state)?.name) ?? t('week.title');
+  const active = useSelector(selectActiveTimetable);
+  const [isRecoloring, setRecoloring] = useState(false);
+  const name = active?.name ?? t('week.title');
 
   async function open() {
     const { timetables, settings } = store.getState();
@@ -33,6 +38,9 @@ export default function TimetableSwitcher() {
           selected: id === settings.activeTimetableId,
           value: () => store.dispatch(settingsChanged({ activeTimetableId: id })),
         })),
+        ...(active?.events.length
+          ? [{ label: t('week.colors'), icon: Palette, value: () => setRecoloring(true) }]
+          : []),
         { label: t('week.manage'), icon: Layers, value: () => navigation.navigate('Timetables') },
       ],
     });
@@ -40,16 +48,21 @@ export default function TimetableSwitcher() {
   }
 
   return (
-    <Tappable
-      aria-label={`${name}, ${t('week.switch')}`}
-      onPress={open}
-      style={[styles.switcher, { maxWidth: width - HEADER_BUTTONS_WIDTH }]}
-    >
-      <Text bold numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.name}>
-        {name}
-      </Text>
-      <ChevronDown size={20} color={colors.onBackground} />
-    </Tappable>
+    <>
+      <Tappable
+        aria-label={`${name}, ${t('week.switch')}`}
+        onPress={open}
+        style={[styles.switcher, { maxWidth: width - HEADER_BUTTONS_WIDTH }]}
+      >
+        <Text bold numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.name}>
+          {name}
+        </Text>
+        <ChevronDown size={20} color={colors.onBackground} />
+      </Tappable>
+      {isRecoloring && active ? (
+        <PaletteSheet timetable={active} onClose={() => setRecoloring(false)} />
+      ) : null}
+    </>
   );
 }
 
