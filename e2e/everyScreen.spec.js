@@ -89,7 +89,7 @@ function smallControls() {
     .filter(
       (node) =>
         node.offsetHeight < 44 ||
-        node.offsetWidth < (node.dataset.testid === 'day-header' ? 24 : 44),
+        node.offsetWidth < (['day-header', 'week-letter'].includes(node.dataset.testid) ? 24 : 44),
     )
     .map((node) => node.ariaLabel ?? node.textContent);
 }

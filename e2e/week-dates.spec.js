@@ -1,4 +1,4 @@
-import { blocks, button, field, openApp, sample } from './support/app.js';
+import { blocks, button, choose, field, openApp, sample } from './support/app.js';
 import { tapDate } from './support/dates.js';
 import { expect, test } from './support/test.js';
 
@@ -18,6 +18,7 @@ const term = {
 };
 
 const titles = (page) => blocks(page).getByTestId('block-title');
+const letter = (page) => page.getByTestId('week-letter');
 const weekTitle = (page) => page.getByRole('button', { name: /Go to a date$/ });
 
 async function openOn(page, time, timetables) {
@@ -27,11 +28,13 @@ async function openOn(page, time, timetables) {
 
 test('each week has its dates, number, letter, changes and holidays', async ({ page }) => {
   await openOn(page, '2027-01-06T08:00', [term]);
-  await expect(weekTitle(page)).toHaveText('4–10 JanWeek 1 · A');
+  await expect(weekTitle(page)).toHaveText('4–10 JanWeek 1');
+  await expect(letter(page)).toHaveText('A');
   await expect(titles(page)).toHaveText(['Maths', 'Art', 'PE']);
 
   await button(page, 'Next week').click();
-  await expect(weekTitle(page)).toHaveText('11–17 JanWeek 2 · B');
+  await expect(weekTitle(page)).toHaveText('11–17 JanWeek 2');
+  await expect(letter(page)).toHaveText('B');
   await expect(titles(page)).toHaveText(['Maths', 'Music', 'PE']);
   await expect(titles(page).first()).toHaveCSS('text-decoration-line', 'line-through');
   const moved = button(page, 'PE, Thursday 9:00–10:00, Pool, Changed');
@@ -43,7 +46,8 @@ test('each week has its dates, number, letter, changes and holidays', async ({ p
   await expect(blocks(page)).toHaveCount(0);
 
   await button(page, 'Next week').click();
-  await expect(weekTitle(page)).toHaveText('25–31 JanWeek 4 · A');
+  await expect(weekTitle(page)).toHaveText('25–31 JanWeek 4');
+  await expect(letter(page)).toHaveText('A');
   await button(page, 'Today').click();
   await expect(button(page, 'Wednesday 6 January, today')).toBeVisible();
 });
@@ -65,6 +69,15 @@ test('a swipe turns the week or the day, and opens nothing that it began on', as
   await swipeLeft();
   await expect(titles(page)).toHaveText(['Music']);
   await expect(field(page, 'Title')).toHaveCount(0);
+});
+
+test('a wrong letter is corrected from the grid, for every week', async ({ page }) => {
+  await openOn(page, '2027-01-06T08:00', [term]);
+  await letter(page).click();
+  await choose(page, 'Week B');
+  await expect(titles(page)).toHaveText(['Maths', 'Music', 'PE']);
+  await button(page, 'Next week').click();
+  await expect(letter(page)).toHaveText('A');
 });
 
 test('a date is jumped to from the calendar', async ({ page }) => {

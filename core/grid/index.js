@@ -1,4 +1,5 @@
 export * from './axis.js';
 export * from './dayWidths.js';
+export * from './drag.js';
 export * from './layoutWeek.js';
 export * from './nextTerm.js';

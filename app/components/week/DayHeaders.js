@@ -9,8 +9,11 @@ import { AXIS_WIDTH } from './TimeAxis';
 
 const CIRCLE = 26;
 
-/** The weekdays of a `layout`, with their dates unless it is `undated`, and its holidays' names. */
-export default function DayHeaders({ layout, undated, today, openDate, onPressDate }) {
+/**
+ * The weekdays of a `layout`, with their dates unless it is `undated`, and its holidays' names.
+ * `children` go in the corner above the axis.
+ */
+export default function DayHeaders({ layout, undated, today, openDate, onPressDate, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const Header = onPressDate ? Tappable : View;
@@ -32,6 +35,7 @@ export default function DayHeaders({ layout, undated, today, openDate, onPressDa
   return (
     <View>
       <View style={styles.headers}>
+        <View style={styles.corner}>{children}</View>
         {layout.days.map(({ day, date, width }) => (
           <Header
             key={day}
@@ -93,6 +97,7 @@ export default function DayHeaders({ layout, undated, today, openDate, onPressDa
 
 const styles = StyleSheet.create({
   headers: { flexDirection: 'row', paddingLeft: AXIS_WIDTH },
+  corner: { position: 'absolute', top: 0, bottom: 0, left: 0, width: AXIS_WIDTH },
   header: {
     minHeight: CIRCLE,
     alignItems: 'center',

@@ -10,7 +10,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { TOUCH_SIZE } from '../../context/theme';
@@ -19,9 +19,12 @@ import Button from '../ui/Button';
 import Text from '../ui/Text';
 import { useLayoutSize } from '../ui/useLayoutSize';
 import DayHeaders from './DayHeaders';
+import DragPreview from './DragPreview';
 import TermNotice from './TermNotice';
 import WeekBar from './WeekBar';
 import WeekBody from './WeekBody';
+import WeekLetter from './WeekLetter';
+import { useDrag } from './useDrag';
 import { useSwipe } from './useSwipe';
 import { useWeekLayout } from './useWeekLayout';
 import { useWeekScroll } from './useWeekScroll';
@@ -42,7 +45,9 @@ function hourHeightFor(events, isOneDay) {
  * today, turns to other weeks, and opens one day at full width.
  * - `onPressEvent(occurrence)` and `onPressSlot({ day, date, startMin, endMin })` report taps. With
  *   `repeats`, a quick second tap counts too.
- * - `onTurn(date)` reports a date of the week that is turned to.
+ * - With `onMove(occurrence, { day, date, startMin, endMin })`, blocks can be dragged.
+ * - `onTurn(date)` reports a date of the week that is turned to, and `onPressLetter(date)` a tap
+ *   on the week's letter.
  * - `bottomSpace` is left free under the last hour, and `afterTerm` is a button's props, to offer
  *   in the weeks after the term.
  */
@@ -52,6 +57,8 @@ export default function PagedWeek({
   bottomSpace = 0,
   afterTerm,
   onTurn,
+  onMove,
+  onPressLetter,
   onPressEvent,
   onPressSlot,
   ...rest
@@ -101,7 +108,11 @@ export default function PagedWeek({
     textScale,
   });
   const { scrollY, scrollProps } = useWeekScroll({ timetable, layout, size, now, turnTo });
-  const { swipe, slide, unlessSwiped } = useSwipe(turn);
+  const { swipe, slide, isSliding } = useSwipe(turn);
+  const { drag, target } = useDrag(layout, onMove);
+  // A mouse ends a swipe or a drag with a click on whatever it held.
+  const ifTapped = (onPress) =>
+    onPress && ((pressed) => isSliding() || target.get() || onPress(pressed));
   const isCrowded =
     !isOneDay && layout.columns.some(({ blocks }) => blocks.some((block) => block.isCramped));
 
@@ -119,13 +130,19 @@ export default function PagedWeek({
         onToggleDay={() => setOneDay(!isOneDay)}
       />
       <TermNotice timetable={timetable} week={week} afterTerm={afterTerm} onPick={turnTo} />
-      <DayHeaders layout={layout} today={today} openDate={openDate} onPressDate={toggleDay} />
+      <DayHeaders layout={layout} today={today} openDate={openDate} onPressDate={toggleDay}>
+        <WeekLetter
+          timetable={timetable}
+          dates={openDate ? [openDate] : dates}
+          onPress={onPressLetter}
+        />
+      </DayHeaders>
       <Animated.ScrollView
         {...scrollProps}
         onLayout={onLayout}
         contentContainerStyle={{ paddingBottom: spaceBelow }}
       >
-        <GestureDetector touchAction="pan-y" gesture={swipe}>
+        <GestureDetector touchAction="pan-y" gesture={Gesture.Race(drag, swipe)}>
           <View collapsable={false}>
             <WeekBody
               // The key redraws the labels, which are in the language.
@@ -134,10 +151,12 @@ export default function PagedWeek({
               now={now}
               scrollY={scrollY}
               daysStyle={slide}
-              onPressEvent={unlessSwiped(onPressEvent)}
-              onPressSlot={unlessSwiped(onPressSlot)}
+              onPressEvent={ifTapped(onPressEvent)}
+              onPressSlot={ifTapped(onPressSlot)}
               {...rest}
-            />
+            >
+              {onMove ? <DragPreview target={target} layout={layout} /> : null}
+            </WeekBody>
           </View>
         </GestureDetector>
       </Animated.ScrollView>

@@ -1,11 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { nextTerm, toDateText } from '@weekly-timetable/core';
+import {
+  nextTerm,
+  rotationWeekOn,
+  rotationWithWeek,
+  toDateText,
+  weekLetter,
+} from '@weekly-timetable/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useChoose } from '../../context/choices';
 import { settingsChanged } from '../../store/settings';
 import { selectTimetables } from '../../store/timetables';
 import { useNow } from '../../util/time/useNow';
+import { useCommitEdit } from '../common/useCommitEdit';
+import { useMoveEvent } from '../common/useMoveEvent';
 import PagedWeek from './PagedWeek';
 import { useReturnFocus } from './useReturnFocus';
 
@@ -14,6 +23,9 @@ export default function TimetablePage({ timetable, ...rest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
+  const move = useMoveEvent();
+  const choose = useChoose();
+  const commit = useCommitEdit();
   const today = toDateText(useNow());
   const next = useSelector((state) => nextTerm(selectTimetables(state), timetable, today));
   const ownReminders = useSelector((state) => state.reminders.overrides);
@@ -22,6 +34,26 @@ export default function TimetablePage({ timetable, ...rest }) {
     const events = timetable.events.map((event) => ({ ...event, ...ownReminders[event.id] }));
     return { ...timetable, events };
   }, [timetable, ownReminders]);
+
+  async function correctWeek(date) {
+    const current = rotationWeekOn(timetable, date);
+    const labelOf = (week) => t('week.letter', { letter: weekLetter(week) });
+    const weeks = Array.from({ length: timetable.rotation.weeks }, (_, index) => index + 1);
+    const week = await choose({
+      title: t('week.whichWeek'),
+      options: weeks.map((value) => ({
+        value,
+        label: labelOf(value),
+        selected: value === current,
+      })),
+    });
+    if (!week || week === current) return;
+    const fields = { rotation: rotationWithWeek(timetable, date, week) };
+    commit(
+      { changes: { [timetable.id]: { fields } } },
+      t('week.corrected', { week: labelOf(week) }),
+    );
+  }
 
   const edit = (params) =>
     navigation.navigate('EventEditor', { timetableId: timetable.id, ...params });
@@ -40,6 +72,8 @@ export default function TimetablePage({ timetable, ...rest }) {
         edit({ eventId, date: originalDate });
       }}
       onPressSlot={edit}
+      onPressLetter={correctWeek}
+      onMove={(occurrence, place) => move(timetable.id, occurrence, place)}
       {...rest}
     />
   );

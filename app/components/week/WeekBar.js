@@ -1,11 +1,10 @@
-import { isInRange, rotationWeekOn, termWeekOn, weekLetter } from '@weekly-timetable/core';
+import { termWeekOn } from '@weekly-timetable/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE, useTheme } from '../../context/theme';
-import { joinParts } from '../../util/joinParts';
 import { formatDate, formatDateRange } from '../../util/time/format';
 import DateSheet from '../ui/DateSheet';
 import IconButton from '../ui/IconButton';
@@ -31,18 +30,11 @@ function Pill({ label, tone = 'onBackground', fill, ...rest }) {
 export default function WeekBar({ timetable, dates, date, isOneDay, isPresent, ...on }) {
   const { t } = useTranslation();
   const [isPicking, setPicking] = useState(false);
-  // Most of a week lies with its middle, wherever the term or the rotation turns.
-  const middle = dates[dates.length >> 1];
-  const telling = isOneDay ? [date] : [middle, dates.at(-1), dates[0]];
-  const number = telling.map((each) => termWeekOn(timetable, each)).find(Boolean);
-  const isOutside = !telling.some((each) => isInRange(each, timetable));
-  const cycleWeek = !isOutside && rotationWeekOn(timetable, telling[0]);
-  const letter = cycleWeek && weekLetter(cycleWeek);
+  const number = (isOneDay ? [date] : dates)
+    .map((each) => termWeekOn(timetable, each))
+    .findLast(Boolean);
   const title = isOneDay ? formatDate(date) : formatDateRange(dates[0], dates.at(-1));
-  const subtitle = joinParts(
-    number && t('week.number', { number }),
-    letter && (number ? letter : t('week.letter', { letter })),
-  );
+  const subtitle = number && t('week.number', { number });
   const arrow = (icon, key, step) => (
     <IconButton
       repeats

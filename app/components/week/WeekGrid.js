@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { useLayoutSize } from '../ui/useLayoutSize';
 import DayHeaders from './DayHeaders';
 import WeekBody from './WeekBody';
+import WeekLetter from './WeekLetter';
 import { useWeekLayout } from './useWeekLayout';
 
 const HEADER_HEIGHT = { dated: 48, undated: 28 };
@@ -44,7 +45,8 @@ export default function WeekGrid({
     [dated, events, periods, startHour, endHour],
   );
   const bodyHeight = height && height - HEADER_HEIGHT[dated ? 'dated' : 'undated'];
-  const layout = useWeekLayout(timetable, datesOfWeek(date ?? PLAIN_MONDAY, days), {
+  const dates = datesOfWeek(date ?? PLAIN_MONDAY, days);
+  const layout = useWeekLayout(timetable, dates, {
     width: width ?? size.width,
     hourHeight,
     heightToFill: bodyHeight,
@@ -71,7 +73,9 @@ export default function WeekGrid({
   return (
     // The key redraws the labels, which are in the language.
     <View key={i18n.language} onLayout={onLayout} style={{ width, height }}>
-      <DayHeaders layout={layout} undated={!dated} />
+      <DayHeaders layout={layout} undated={!dated}>
+        {dated ? <WeekLetter timetable={dated} dates={dates} /> : null}
+      </DayHeaders>
       {height ? (
         <ScrollView ref={scroller} tabIndex={0}>
           {body}

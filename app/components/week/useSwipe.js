@@ -30,9 +30,5 @@ export function useSwipe(turn) {
     });
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
-  // A mouse ends its swipe with a click on whatever it held.
-  const unlessSwiped = (onPress) =>
-    onPress && ((pressed) => offset.get() === 0 && onPress(pressed));
-
-  return { swipe, slide, unlessSwiped };
+  return { swipe, slide, isSliding: () => offset.get() !== 0 };
 }
