@@ -104,6 +104,7 @@ test('someone removed while offline keeps a copy, and the old link has expired',
   await setOffline(member, false);
   await button(member, 'Join').click();
   await expect(shown(member, 'Invite expired')).toBeVisible();
+  await expect(button(member, 'Join').or(shown(member, 'You are invited'))).toBeHidden();
 });
 
 test('deleting the shared timetable ends the group, and everyone keeps the events', async ({

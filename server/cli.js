@@ -3,9 +3,10 @@ import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { SETTING_HELP, readSettings } from './settings.js';
 
-const HELP = `Usage: weekly-timetable [--help] [--version]
+const HELP = `Usage: weekly-timetable [--help] [--version] [--demo]
 
-Serves the Weekly Timetable Planner and its API. Settings come from the environment:
+Serves the Weekly Timetable Planner and its API. With --demo, test purchases work on this machine.
+Settings come from the environment:
 
 ${Object.entries(SETTING_HELP)
   .map(([name, help]) => `  ${name.padEnd(21)}${help}`)
@@ -13,6 +14,7 @@ ${Object.entries(SETTING_HELP)
 
 const OPTIONS = {
   help: { type: 'boolean', short: 'h' },
+  demo: { type: 'boolean' },
   version: { type: 'boolean', short: 'v' },
 };
 
@@ -45,7 +47,7 @@ try {
   if (values.help) console.log(HELP);
   else if (values.version) {
     console.log(JSON.parse(readFileSync(new URL('../package.json', import.meta.url))).version);
-  } else await serve(readSettings(process.env));
+  } else await serve(readSettings(process.env, { isDemo: values.demo }));
 } catch (error) {
   const advice = LISTEN_PROBLEMS[error.code];
   const problem = /bindings file/.test(error.message) ? SQLITE_NOT_BUILT : error.message;

@@ -9,7 +9,7 @@ const LOOPBACK = new BlockList();
 LOOPBACK.addSubnet('127.0.0.0', 8);
 LOOPBACK.addAddress('::1', 'ipv6');
 
-const isLoopback = (host) =>
+export const isLoopback = (host) =>
   host === 'localhost' || (isIP(host) > 0 && LOOPBACK.check(host, `ipv${isIP(host)}`));
 
 function userDataFolder(env) {
@@ -59,16 +59,14 @@ const ENVIRONMENT = z.object({
   PUBLIC_URL: origin
     .optional()
     .describe('the address that people use, with no path, such as https://timetable.example'),
-  TEST_PURCHASES: onOrOff
-    .optional()
-    .describe('on or off; default is on only for a loopback HOST with no PUBLIC_URL'),
+  TEST_PURCHASES: z.enum(['on', 'off']).optional().describe('on or off; default off'),
   PHOTO_READER: z
     .enum(['ocr', 'sample'])
     .default('ocr')
     .describe('ocr, or sample for fixed rows; default ocr'),
   RATE_LIMITS: onOrOff.default(true).describe('on or off; default on'),
   TRUST_PROXY: listOf(proxy).describe(
-    'the addresses of your proxies (loopback, an IP or a CIDR range other than /0), comma-separated',
+    'the addresses of your proxies (loopback, an IP or a CIDR range other than /0), comma-separated; default loopback for a loopback HOST',
   ),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info'])
@@ -97,8 +95,13 @@ export const SETTING_HELP = Object.fromEntries(
 /** The message never repeats the value, which may hold a password. */
 const badSetting = (name) => new Error(`${name} must be ${SETTING_HELP[name]}.`);
 
+/** 'direct' honours them only for a request that no proxy forwarded. */
+function testPurchasesOf({ TEST_PURCHASES, HOST, PUBLIC_URL }, isDemo) {
+  return TEST_PURCHASES ?? (isDemo && isLoopback(HOST) && !PUBLIC_URL ? 'direct' : 'off');
+}
+
 /** Checks the environment, where an empty value counts as unset, or throws naming the bad one. */
-export function readSettings(env) {
+export function readSettings(env, { isDemo = false } = {}) {
   const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
   const { data, error } = ENVIRONMENT.safeParse(Object.fromEntries(given));
   if (error) throw badSetting(error.issues[0].path[0]);
@@ -106,16 +109,18 @@ export function readSettings(env) {
     throw badSetting(data.ANDROID_PACKAGE ? 'ANDROID_CERT_SHA256' : 'ANDROID_PACKAGE');
   }
   const dataDir = data.DATA_DIR ?? join(userDataFolder(env), 'weekly-timetable');
+  // Only this machine can reach it there, so whoever forwards a request is its own proxy.
+  const trustsLoopback = data.TRUST_PROXY.length === 0 && isLoopback(data.HOST);
   return {
     port: data.PORT,
     host: data.HOST,
     databaseFile: dataDir === IN_MEMORY ? IN_MEMORY : resolve(dataDir, 'timetable.sqlite'),
     databaseUrl: data.DATABASE_URL ?? null,
     publicUrl: data.PUBLIC_URL ?? null,
-    testPurchases: data.TEST_PURCHASES ?? (isLoopback(data.HOST) && !data.PUBLIC_URL),
+    testPurchases: testPurchasesOf(data, isDemo),
     photoReader: data.PHOTO_READER,
     rateLimits: data.RATE_LIMITS,
-    trustedProxies: data.TRUST_PROXY,
+    trustedProxies: trustsLoopback ? ['loopback'] : data.TRUST_PROXY,
     logLevel: data.LOG_LEVEL,
     iosAppIds: data.IOS_APP_IDS,
     androidPackage: data.ANDROID_PACKAGE ?? null,

@@ -9,24 +9,25 @@ test('with nothing set, it is private, reads for real and keeps data in the home
     [settings.host, settings.port, settings.photoReader, settings.rateLimits],
     ['127.0.0.1', 3000, 'ocr', true],
   );
-  assert.deepEqual(settings.trustedProxies, []);
+  assert.deepEqual([settings.trustedProxies, settings.testPurchases], [['loopback'], 'off']);
+  assert.deepEqual(readSettings({ HOST: '0.0.0.0' }).trustedProxies, []);
   assert.ok(settings.databaseFile.startsWith(homedir()));
 });
 
-test('test purchases are honoured only on a private server, or when switched on', () => {
+test('test purchases are honoured only by a private demo, or when switched on', () => {
   const PUBLIC_URL = 'https://timetable.example';
   const cases = [
-    [{}, true],
-    [{ HOST: 'localhost' }, true],
-    [{ HOST: '::1' }, true],
-    [{ HOST: '0.0.0.0' }, false],
-    [{ HOST: '127.example.com' }, false],
-    [{ PUBLIC_URL }, false],
-    [{ TEST_PURCHASES: 'off' }, false],
-    [{ HOST: '0.0.0.0', PUBLIC_URL, TEST_PURCHASES: 'on' }, true],
+    [{}, 'direct'],
+    [{ HOST: 'localhost' }, 'direct'],
+    [{ HOST: '::1' }, 'direct'],
+    [{ HOST: '0.0.0.0' }, 'off'],
+    [{ HOST: '127.example.com' }, 'off'],
+    [{ PUBLIC_URL }, 'off'],
+    [{ TEST_PURCHASES: 'off' }, 'off'],
+    [{ HOST: '0.0.0.0', PUBLIC_URL, TEST_PURCHASES: 'on' }, 'on'],
   ];
   for (const [env, honoured] of cases) {
-    assert.equal(readSettings(env).testPurchases, honoured, JSON.stringify(env));
+    assert.equal(readSettings(env, { isDemo: true }).testPurchases, honoured, JSON.stringify(env));
   }
 });
 

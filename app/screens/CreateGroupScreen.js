@@ -5,7 +5,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { useServerCall } from '../components/family/useServerCall';
 import NoTimetable from '../components/timetables/NoTimetable';
 import Button from '../components/ui/Button';
@@ -15,8 +15,15 @@ import Notice from '../components/ui/Notice';
 import Screen from '../components/ui/Screen';
 import TextField from '../components/ui/TextField';
 import { createGroup } from '../store/family/membership';
-import { selectActiveTimetable, selectTimetable, selectTimetables } from '../store/timetables';
+import { selectStoppedTimetables } from '../store/family/selectors';
+import { selectTimetableNames } from '../store/timetableNames';
 import { describeProblem } from '../util/i18n/describeError';
+
+/** Another account's family timetable may be waiting on this device, and is not this user's to share. */
+const selectOwnTimetables = (state) => {
+  const stopped = selectStoppedTimetables(state);
+  return state.timetables.filter((timetable) => !stopped.includes(timetable));
+};
 
 export default function CreateGroupScreen() {
   const { t } = useTranslation();
@@ -24,10 +31,10 @@ export default function CreateGroupScreen() {
   const { run, isBusy, error } = useServerCall();
   const [typed, setTyped] = useState(t('family.create.defaultName'));
   const [chosenId, setChosenId] = useState(null);
-  const timetables = useSelector(selectTimetables);
-  const timetable = useSelector(
-    (state) => selectTimetable(state, chosenId) ?? selectActiveTimetable(state),
-  );
+  const names = useSelector(selectTimetableNames);
+  const activeId = useSelector((state) => state.settings.activeTimetableId);
+  const timetables = useSelector(selectOwnTimetables, shallowEqual);
+  const timetable = timetables.find(({ id }) => id === (chosenId ?? activeId)) ?? timetables[0];
   const { data: name, error: problem } = timetableFieldSchemas.name.safeParse(typed);
   const title = t('family.create.action');
   const create = () =>
@@ -58,14 +65,14 @@ export default function CreateGroupScreen() {
       />
       <Field label={t('family.create.timetable')} hint={t('family.create.hint')}>
         <View role="radiogroup" aria-label={t('family.create.timetable')}>
-          {timetables.map(({ id, name: label }) => (
+          {timetables.map(({ id }) => (
             <ListRow
               key={id}
               role="radio"
               aria-checked={id === timetable.id}
               icon={id === timetable.id ? CircleCheck : Circle}
               color={id === timetable.id ? 'primary' : 'onBackground'}
-              label={label}
+              label={names[id]}
               onPress={() => setChosenId(id)}
             />
           ))}

@@ -22,6 +22,7 @@ import { selectPurchased } from '../store/entitlement';
 import { selectSettings, settingsChanged } from '../store/settings';
 import { selectActiveTimetable, selectTimetables } from '../store/timetables';
 import { formatDay } from '../util/time/format';
+import { joinParts } from '../util/joinParts';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
@@ -54,7 +55,7 @@ export default function SettingsScreen() {
           <SwitchRow
             icon={CalendarMinus}
             label={t('fields.hideWeekend')}
-            detail={active.name}
+            detail={joinParts(active.name, active.sync && t('family.forEveryone'))}
             value={active.hideWeekend}
             onChange={(hideWeekend) =>
               commit({ changes: { [active.id]: { fields: { hideWeekend } } } })

@@ -13,11 +13,11 @@ import { authenticate } from '../store/account/actions';
 
 const OTHER_FORMS = { signin: ['signup', 'recover'], signup: ['signin'], recover: ['signin'] };
 
-export default function SignInScreen() {
+export default function SignInScreen({ route }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasExpired = useSelector((state) => state.account.hasExpired);
-  const [formName, setFormName] = useState('signin');
+  const [formName, setFormName] = useState(route.params?.formName ?? 'signin');
   const [recoveryCode, setRecoveryCode] = useState(null);
   const close = () => navigation.isFocused() && navigation.goBack();
 

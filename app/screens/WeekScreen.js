@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import PendingSyncBadge from '../components/family/PendingSyncBadge';
+import SyncBadge from '../components/family/SyncBadge';
 import ReminderNotices from '../components/reminders/ReminderNotices';
 import ResumeDraftNotice from '../components/draft/ResumeDraftNotice';
 import NoTimetable from '../components/timetables/NoTimetable';
@@ -38,7 +38,7 @@ export default function WeekScreen() {
               timetable={timetable}
               bottomSpace={ADD_BUTTON_CLEARANCE}
             />
-            <PendingSyncBadge floating />
+            <SyncBadge floating />
             <AddButton label={t('week.add')} onPress={openAddMenu} />
           </View>
           {timetable.events.length === 0 ? <EmptyWeek ways={ways} /> : null}

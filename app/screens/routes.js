@@ -15,6 +15,7 @@ import OnlyWhileChosen from '../components/shell/OnlyWhileChosen';
 import ShareWeekButton from '../components/week/ShareWeekButton';
 import TimetableSwitcher from '../components/week/TimetableSwitcher';
 import BulkEditorScreen from './BulkEditorScreen';
+import ChangePasswordScreen from './ChangePasswordScreen';
 import CreateGroupScreen from './CreateGroupScreen';
 import DeleteAccountScreen from './DeleteAccountScreen';
 import EventEditorScreen from './EventEditorScreen';
@@ -22,6 +23,7 @@ import FamilyScreen from './FamilyScreen';
 import FreeTimeScreen from './FreeTimeScreen';
 import ImportPreviewScreen from './ImportPreviewScreen';
 import InviteScreen from './InviteScreen';
+import NewRecoveryCodeScreen from './NewRecoveryCodeScreen';
 import PaywallScreen from './PaywallScreen';
 import PhotoImportScreen from './PhotoImportScreen';
 import RemindersScreen from './RemindersScreen';
@@ -102,6 +104,8 @@ export const RootStack = createNativeStackNavigator({
     FreeWith: FreeTimeScreen,
     Paywall: PaywallScreen,
     SignIn: SignInScreen,
+    ChangePassword: ChangePasswordScreen,
+    NewRecoveryCode: NewRecoveryCodeScreen,
     DeleteAccount: DeleteAccountScreen,
     CreateGroup: CreateGroupScreen,
     Invite: InviteScreen,

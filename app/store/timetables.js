@@ -1,6 +1,7 @@
 import { createAction, createSlice, isAnyOf } from '@reduxjs/toolkit';
 import { applyEdit, createTimetable, diffTimetables, timetablesLeft } from '@weekly-timetable/core';
 import { newId } from '../util/newId';
+import { selectPurchased } from './entitlement';
 
 /** An edit that the user made on this device: `{ timetables, activate?, renewedIds? }`. */
 export const timetablesEdited = createAction('timetables/edited');
@@ -27,7 +28,7 @@ export const selectActiveTimetable = (state) =>
   selectTimetable(state, state.settings.activeTimetableId);
 
 export const selectTimetablesLeft = (state) =>
-  timetablesLeft(state.timetables, state.entitlement.purchased);
+  timetablesLeft(state.timetables, selectPurchased(state));
 
 /** A timetable for an edit's `create`, with new ids, from a name alone or from one with events. */
 export const freshTimetable = (source) => createTimetable(source, { newId, now: new Date() });
@@ -53,8 +54,8 @@ function idsRenewedBy(undo, before, after) {
  * `followUp` is an action, or a list of them, to dispatch once it is made.
  */
 export const commitEdit = (edit) => (dispatch, getState) => {
-  const { timetables: before, settings, entitlement } = getState();
-  const context = { purchased: entitlement.purchased, newId, now: new Date() };
+  const { timetables: before, settings } = getState();
+  const context = { purchased: selectPurchased(getState()), newId, now: new Date() };
   const { timetables, undo } = applyEdit(before, edit, context);
   dispatch(timetablesEdited({ timetables, activate: edit.activate, renewedIds: edit.renewedIds }));
   for (const action of [edit.followUp ?? []].flat()) dispatch(action);

@@ -1,9 +1,12 @@
 export * from './credentials.js';
+export * from './ended.js';
 export * from './invite.js';
 export * from './membership.js';
 export * from './merge.js';
 export { sendableOps } from './outbox.js';
 export * from './protocol.js';
-export { rebaseReplica, startReplica } from './replica.js';
+export { localCopyOf, rebaseReplica, startReplica } from './replica.js';
+export { packStamps } from './restore.js';
 export * from './session.js';
 export * from './stats.js';
+export * from './summary.js';

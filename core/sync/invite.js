@@ -3,8 +3,6 @@ import { linkTo } from '../links.js';
 import { cleanText, cutText } from '../text.js';
 import { LIMITS } from '../timetable/schema.js';
 
-export const MOST_MEMBERS = 10;
-
 // Chat apps end a link at these, and `encodeURIComponent` leaves them as they are.
 const escapeMark = (mark) => `%${mark.charCodeAt(0).toString(16)}`;
 

@@ -1,10 +1,18 @@
 import { diffTimetables } from '../timetable/change.js';
 import { byCreation } from '../timetable/edit.js';
+import { FORMATS } from '../timetable/format.js';
 import { localCopyOf, startReplica } from './replica.js';
 
-/** Whether `timetable` is this account's copy of this group's. */
-export const isReplicaOf = ({ sync, familyGroupId }, uid, group) =>
-  Boolean(sync) && sync.uid === uid && familyGroupId === group?.id;
+/** Whether `timetable` is this account's replica of one that this Group shares. */
+export const isReplicaOf = ({ id, sync, familyGroupId }, uid, group) =>
+  Boolean(sync) &&
+  sync.uid === uid &&
+  familyGroupId === group?.id &&
+  group.timetables.some((shared) => shared.id === id);
+
+/** Release 0.1.1 and its server list no timetables in a group, and have one. */
+export const withTimetableList = (group) =>
+  group && { timetables: [{ id: group.timetableId, format: FORMATS[0] }], ...group };
 
 function hasUnsharedChanges(snapshot, timetable) {
   if (timetable.sync) {
@@ -25,28 +33,41 @@ function idsInCopy(original, copy) {
 }
 
 /**
- * The device's timetables once account `uid` is known to be in `group`, or in none. `snapshot` is
- * the group's timetable, where the device lacks it. Any other shared timetable becomes a local
- * copy, and so does one that the snapshot replaces if it holds something that the server does not.
- * `copies` lists each `{ original, copy }`, and `copyIds` maps every old id to the copy's.
+ * The device's timetables, with those that `fateOf(timetable)` calls 'drop' gone, and those that it
+ * calls 'copy' turned into local copies. `copies` lists each `{ original, copy }`, and `copyIds`
+ * maps every old id to the copy's.
  */
-export function followGroup(before, { uid, group, snapshot }, context) {
-  const isNew = snapshot && !before.some((timetable) => isReplicaOf(timetable, uid, group));
+export function detachTimetables(before, fateOf, context) {
   const copies = [];
   const timetables = before.flatMap((timetable) => {
-    const isReplaced = isNew && timetable.id === snapshot.id;
-    if (isReplaced && !hasUnsharedChanges(snapshot, timetable)) return [];
-    if (!isReplaced && (!timetable.sync || isReplicaOf(timetable, uid, group))) return [timetable];
+    const fate = fateOf(timetable);
+    if (fate !== 'copy') return fate === 'drop' ? [] : [timetable];
     const fromOtherTab = before.find(({ id }) => id === timetable.sync?.copyId);
     const copy = fromOtherTab ?? localCopyOf(timetable, context);
     copies.push({ original: timetable, copy });
     return fromOtherTab ? [] : [copy];
   });
-  const replaced = before.find(({ id }) => id === snapshot?.id);
-  if (isNew) timetables.push(startReplica(snapshot, { uid, ...context }, replaced));
-  const copyIds = Object.assign(
-    {},
-    ...copies.map(({ original, copy }) => idsInCopy(original, copy)),
-  );
-  return { timetables: timetables.sort(byCreation), copies, copyIds };
+  const ids = copies.map(({ original, copy }) => idsInCopy(original, copy));
+  return { timetables, copies, copyIds: Object.assign({}, ...ids) };
+}
+
+/**
+ * The same, once account `uid` is known to be in `group`, or in none. `snapshots` are the group's
+ * timetables that the device lacks. One that the account no longer shares becomes a local copy, and
+ * so does one that a snapshot replaces if it holds something that the server does not. Another
+ * account's replicas wait for that account.
+ */
+export function followGroup(before, { uid, group, snapshots = [] }, context) {
+  const existing = ({ id }) => before.find((timetable) => timetable.id === id);
+  const isCurrent = (timetable) => isReplicaOf(timetable, uid, group);
+  const arrived = snapshots.filter((each) => !existing(each) || !isCurrent(existing(each)));
+
+  function fateOf(timetable) {
+    const snapshot = arrived.find(({ id }) => id === timetable.id);
+    if (snapshot) return hasUnsharedChanges(snapshot, timetable) ? 'copy' : 'drop';
+    return timetable.sync?.uid === uid && !isCurrent(timetable) ? 'copy' : 'keep';
+  }
+  const result = detachTimetables(before, fateOf, context);
+  const replicas = arrived.map((each) => startReplica(each, { uid, ...context }, existing(each)));
+  return { ...result, timetables: [...result.timetables, ...replicas].sort(byCreation) };
 }

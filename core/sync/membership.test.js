@@ -7,7 +7,11 @@ import { followGroup } from './membership.js';
 
 const context = { newId: countingIds(), now: new Date('2027-01-04T08:00:00Z') };
 const [MINA, ...OWN] = ['Mina', 'Work', 'Gym'].map((name) => createTimetable({ name }, context));
-const KIMS = { group: { id: 'kims' }, snapshot: { ...MINA, familyGroupId: 'kims', revision: 0 } };
+const sharing = (...timetables) => ({
+  group: { id: 'kims', timetables },
+  snapshots: timetables.map((timetable) => ({ ...timetable, familyGroupId: 'kims', revision: 0 })),
+});
+const KIMS = sharing(MINA);
 
 const follow = (timetables, uid, membership) =>
   followGroup(timetables, { uid, ...membership }, context).timetables;
@@ -39,11 +43,22 @@ test('a copy is kept past the free limit, and only once', () => {
 test('every id of a timetable that became a copy leads to the copy’s', () => {
   const events = ['Maths', 'Art'].map((title) => ({ title, day: 1, startMin: 540, endMin: 600 }));
   const snapshot = createTimetable({ name: 'Jun', events }, context);
-  const joined = follow([], 'gran', { ...KIMS, snapshot: { ...snapshot, familyGroupId: 'kims' } });
+  const joined = follow([], 'gran', sharing(snapshot));
   const { timetables, copyIds } = followGroup(joined, { uid: 'gran', group: null }, context);
   const idsOf = ({ id, events }) => [id, ...events.flatMap((event) => [event.id, event.seriesId])];
   assert.deepEqual(
     idsOf(joined[0]).map((id) => copyIds[id]),
     idsOf(timetables[0]),
   );
+});
+
+test('a withdrawn timetable becomes a copy, and the others go on syncing', () => {
+  const joined = follow([], 'gran', sharing(MINA, ...OWN));
+  const after = follow(joined, 'gran', sharing(MINA, OWN[1]));
+  assert.deepEqual(outline(after), ['Mina gran', 'Work local', 'Gym gran']);
+});
+
+test('unsent edits wait for their account while one outside the group is signed in', () => {
+  const waiting = renamed(follow([], 'mum', KIMS));
+  assert.deepEqual(follow(waiting, 'lodger', { group: null }), waiting);
 });

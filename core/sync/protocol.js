@@ -15,12 +15,16 @@ import {
  * @property {string} opId The server applies each id once.
  * @property {object} [event] `id`, `updatedAt` and the fields that changed.
  * @property {object} [timetable] `updatedAt` and the fields that changed.
+ * @property {true} [isResent] It gives a restored server what it had lost.
  */
+
+export const MOST_MEMBERS = 10;
+export const MOST_SHARED_TIMETABLES = 6;
 
 export const EVENT_UPSERT = 'event:upsert';
 export const EVENT_DELETE = 'event:delete';
 export const TIMETABLE_UPDATE = 'timetable:update';
-/** Sent by the server, with no content, when the members, the invite or a format has changed. */
+/** Sent by the server, with no content, when the members, the invite or the timetables may have changed. */
 export const GROUP_CHANGED = 'group:changed';
 
 /** A client names the newest format that it reads here, and in the socket's `auth.format`. */
@@ -34,7 +38,13 @@ export const syncIdSchema = z.string().regex(/^[\x21-\x7e]{1,64}$/, 'must be a s
 
 const someOf = (schemas) => z.object(schemas).partial().extend({ updatedAt: instantSchema });
 const message = (shape) =>
-  z.object({ opId: syncIdSchema, groupId: syncIdSchema.optional(), ...shape });
+  z.object({
+    opId: syncIdSchema,
+    groupId: syncIdSchema.optional(),
+    timetableId: syncIdSchema.optional(),
+    isResent: z.boolean().optional(),
+    ...shape,
+  });
 
 /** What a device may send. The server broadcasts each result under the same name. */
 export const SYNC_MESSAGES = {

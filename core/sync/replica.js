@@ -4,7 +4,8 @@ import { createTimetable } from '../timetable/create.js';
 import { LIMITS, TIMETABLE_FIELDS, eventSchema, normalizeFields } from '../timetable/schema.js';
 import { keepSharing, withMergedSharing } from '../timetable/sharing.js';
 import { hasOverfullMap, mergeFields } from './merge.js';
-import { EVENT_DELETE, TIMETABLE_UPDATE, stampOf } from './protocol.js';
+import { EVENT_DELETE, EVENT_UPSERT, TIMETABLE_UPDATE, stampOf } from './protocol.js';
+import { lostOps } from './restore.js';
 
 /**
  * @typedef {object} Sync A replica's `sync` field. A replica is a device's copy of a shared
@@ -13,6 +14,7 @@ import { EVENT_DELETE, TIMETABLE_UPDATE, stampOf } from './protocol.js';
  * @property {number} revision
  * @property {number} clock The latest stamp received from the server.
  * @property {Op[]} outbox
+ * @property {History} [history] Missing with a 0.1.1 server, and until the first snapshot after one.
  * @property {string} syncedAt
  * @property {string} copyId Its id if it becomes local, chosen ahead so that two tabs make one copy.
  */
@@ -55,31 +57,62 @@ function keepUnchanged(events, earlier) {
   return events.map((event) => (dequal(event, known.get(event.id)) ? known.get(event.id) : event));
 }
 
-/** `snapshot` is the reply of `GET /groups/:id/timetable`. */
-export function applySnapshot(timetable, { revision, ...snapshot }, now) {
+const withDeleted = (known = [], more) => [...new Set([...known, ...more])].slice(-LIMITS.events);
+
+/** `snapshot` is the reply of `GET /groups/:id/timetable`. What it has lost goes into the outbox. */
+export function applySnapshot(timetable, snapshot, { newId, now }) {
+  const { revision, history: served, ...fields } = snapshot;
+  const before = timetable.sync;
   const events = keepUnchanged(snapshot.events, timetable.events);
-  const clock = Math.max(...[snapshot, ...events].map((event) => stampOf({ event })));
-  const sync = { ...timetable.sync, revision, clock, syncedAt: now.toISOString() };
-  return withOutbox(withFields(timetable, { ...snapshot, events, sync }), sync.outbox);
+  const history = served && {
+    ...served,
+    deletedIds: withDeleted(before.history?.deletedIds, served.deletedIds ?? []),
+  };
+  const clock = clockAfter(
+    timetable,
+    [snapshot, ...events].map((event) => ({ event })),
+  );
+  const sync = { ...before, revision, clock, history, syncedAt: now.toISOString() };
+  const outbox = [...lostOps(timetable, snapshot, newId), ...before.outbox];
+  // The server may have forgotten a deleted event, and would refuse a change to it.
+  const ids = new Set(events.map(({ id }) => id));
+  for (const { event } of outbox) if (event?.seriesId) ids.add(event.id);
+  const useful = outbox.filter(({ type, event }) => type !== EVENT_UPSERT || ids.has(event.id));
+  return withOutbox(withFields(timetable, { ...fields, events, sync }), useful);
 }
 
 /** `local` is the timetable that it replaces, if any, whose fields for this device alone stay. */
-export const startReplica = (snapshot, { uid, newId, now }, local) =>
-  applySnapshot(
-    { ...local, events: [], sync: { uid, outbox: [], copyId: newId() } },
-    snapshot,
-    now,
-  );
+export function startReplica(snapshot, { uid, newId, now }, local) {
+  const sync = { uid, clock: 0, outbox: [], copyId: newId() };
+  return applySnapshot({ ...local, events: [], sync }, snapshot, { newId, now });
+}
 
 function withBroadcasts(timetable, broadcasts) {
   const events = new Map(timetable.events.map((event) => [event.id, event]));
   let result = timetable;
-  for (const { type, event, timetable: changed } of broadcasts) {
-    if (type === TIMETABLE_UPDATE) result = withFields(result, changed);
+  for (const { type, event, timetable: fields } of broadcasts) {
+    if (type === TIMETABLE_UPDATE) result = withFields(result, fields);
     else if (type === EVENT_DELETE) events.delete(event.id);
     else events.set(event.id, event);
   }
   return { ...result, events: [...events.values()] };
+}
+
+function historyAfter(history, broadcasts) {
+  const eventStamps = new Map(Object.entries(history.eventStamps));
+  const deleted = [];
+  let { stamps } = history;
+  for (const broadcast of broadcasts) {
+    const id = broadcast.event?.id;
+    if (broadcast.type === TIMETABLE_UPDATE) stamps = broadcast.stamps;
+    else if (broadcast.type === EVENT_UPSERT) eventStamps.set(id, broadcast.stamps);
+    else {
+      eventStamps.delete(id);
+      deleted.push(id);
+    }
+  }
+  const deletedIds = withDeleted(history.deletedIds, deleted);
+  return { stamps, eventStamps: Object.fromEntries(eventStamps), deletedIds };
 }
 
 const clockAfter = ({ sync }, messages) =>
@@ -87,19 +120,22 @@ const clockAfter = ({ sync }, messages) =>
 
 /** Each broadcast carries its `type`. The caller has checked that none was missed. */
 export function applyBroadcasts(timetable, broadcasts, now) {
-  const heard = withSync(withBroadcasts(timetable, broadcasts), {
+  const { history, outbox } = timetable.sync;
+  const applied = withSync(withBroadcasts(timetable, broadcasts), {
     revision: broadcasts.at(-1).revision,
     clock: clockAfter(timetable, broadcasts),
+    history: history && historyAfter(history, broadcasts),
     syncedAt: now.toISOString(),
   });
-  return withOutbox(heard, timetable.sync.outbox);
+  return withOutbox(applied, outbox);
 }
 
 /** Each reply carries its `op`. */
 export function removeAnsweredOps(timetable, replies) {
   const answered = new Set(replies.map(({ op }) => op.opId));
-  const outbox = timetable.sync.outbox.filter(({ opId }) => !answered.has(opId));
-  return withSync(timetable, { outbox, clock: clockAfter(timetable, replies) });
+  return withSync(timetable, {
+    outbox: timetable.sync.outbox.filter(({ opId }) => !answered.has(opId)),
+  });
 }
 
 /** Joins two tabs' copies: the one further ahead, and every op that neither has seen answered. */

@@ -40,12 +40,14 @@ test('an edit queues only the changed fields, stamped after all that a slow cloc
   assert.doesNotMatch(writeExport([edited], slow), /outbox/);
 });
 
-test('undoing a delete adds a new event, and discarding the timetable deletes nothing', () => {
+test('undoing a delete adds a new event, and a discarded timetable returns with its outbox', () => {
   const { timetables, undo } = commit(SHARED, { changes: { [SHARED.id]: { remove: [art.id] } } });
   const [deleted, added] = commit(timetables[0], undo).timetables[0].sync.outbox;
   assert.deepEqual([deleted.type, added.event.title], ['event:delete', 'Art']);
   assert.notEqual(added.event.id, art.id);
-  assert.equal(commit(SHARED, { discard: [SHARED.id] }).undo.create[0].sync, undefined);
+  const unsent = rename(SHARED, art, 'Music');
+  const discarded = commit(unsent, { discard: [SHARED.id] });
+  assert.deepEqual(applyEdit([], discarded.undo, context).timetables, [unsent]);
 });
 
 test('a waiting edit stays on top of what others change, but not of what they delete', () => {

@@ -1,6 +1,6 @@
 import { CodedError } from '../errors.js';
 import { nextBatch, sendableOps } from './outbox.js';
-import { FINAL_REFUSALS } from './protocol.js';
+import { EVENT_UPSERT, FINAL_REFUSALS } from './protocol.js';
 import { removeAnsweredOps, applyBroadcasts, applySnapshot } from './replica.js';
 
 const FIRST_RETRY_MS = 500;
@@ -9,39 +9,57 @@ const LAST_RETRY_MS = 30_000;
 const areConsecutiveFrom = (first, messages) =>
   messages.every(({ revision }, index) => revision === first + index);
 
+/** After a restore, another device may send an event that this one knows to be deleted. */
+const revivesEvent = ({ sync }, broadcasts) =>
+  broadcasts.some(
+    ({ type, event }) => type === EVENT_UPSERT && sync.history?.deletedIds.includes(event.id),
+  );
+
 /**
- * Keeps one device's copy of a shared timetable in step with the server: it fetches the whole
- * timetable whenever it may have missed something, and then sends the outbox in order.
+ * Keeps one replica in step with the server. Whenever it may have missed something it fetches the
+ * whole timetable first, which shows what a restored server lacks, and then sends the outbox in order.
  *
- * `device` is `{ read(), write(timetable), now(), pause(ms), onRefused(op, code) }`, and `server`
- * is `{ send(op), fetchTimetable(), format() }`. `read` gives nothing once the timetable has gone.
+ * @param {object} device
+ * @param {() => Timetable | undefined} device.read Gives nothing once the timetable has gone.
+ * @param {(timetable) => void} device.write
+ * @param {() => Date} device.now
+ * @param {() => string} device.newId
+ * @param {(ms) => Promise} device.pause
+ * @param {(op, code) => void} device.onRefused
+ * @param {(timetable) => void} [device.onEditsLost] Called before a replica is replaced by an older
+ *   snapshot, if there is no History by which to send the difference.
+ * @param {(isAnswering) => void} [device.onContact] Called after each exchange with the server.
+ * @param {{ send(op), fetchTimetable(since), format() }} server
  */
 export function createSyncSession(device, server) {
   let isOnline = false;
   let isBehind = true;
+  let fetchesOffline = false;
   let working = null;
   /** Broadcasts that arrive during a fetch, and may be newer than its reply. */
   let duringFetch = null;
+  /** Replies whose results the replica lacks. Their ops stay in the outbox until the next snapshot. */
+  let answered = [];
 
   function receive(broadcasts) {
     if (duringFetch) return void duringFetch.push(...broadcasts);
     const timetable = device.read();
-    if (!timetable) return;
+    if (!timetable || isBehind) return;
     const { revision } = timetable.sync;
     const unseen = broadcasts.filter((broadcast) => broadcast.revision > revision);
-    if (!areConsecutiveFrom(revision + 1, unseen)) refetch();
+    if (!areConsecutiveFrom(revision + 1, unseen) || revivesEvent(timetable, unseen)) refetch();
     else if (unseen.length) device.write(applyBroadcasts(timetable, unseen, device.now()));
   }
 
   function settle(replies) {
-    const settled = removeAnsweredOps(device.read(), replies);
-    const { revision } = settled.sync;
+    const timetable = device.read();
+    const { revision } = timetable.sync;
     // Their broadcasts may have come first. A repeat or a refusal has no revision.
     const [first, last] = [replies[0].revision, replies.at(-1).revision];
-    const follows = areConsecutiveFrom(first, replies) && first <= revision + 1 && last >= revision;
-    isBehind ||= !follows;
-    device.write(follows ? applyBroadcasts(settled, replies, device.now()) : settled);
-    for (const { ok, op, error } of replies) if (!ok) device.onRefused(op, error);
+    isBehind ||= !areConsecutiveFrom(first, replies) || first > revision + 1 || last < revision;
+    if (isBehind) answered.push(...replies);
+    else
+      device.write(applyBroadcasts(removeAnsweredOps(timetable, replies), replies, device.now()));
   }
 
   async function send(ops) {
@@ -53,12 +71,24 @@ export function createSyncSession(device, server) {
     if (replies.length < ops.length) throw new CodedError('unanswered');
   }
 
+  function takeSnapshot(snapshot, since) {
+    const timetable = device.read();
+    const canResend = timetable.sync.history && snapshot.history;
+    if (snapshot.revision < since && !canResend) device.onEditsLost?.(timetable);
+    const replies = answered.splice(0);
+    for (const { ok, op, error } of replies) if (!ok) device.onRefused(op, error);
+    const context = { newId: device.newId, now: device.now() };
+    device.write(applySnapshot(removeAnsweredOps(timetable, replies), snapshot, context));
+  }
+
   async function fetchSnapshot() {
     isBehind = false;
+    fetchesOffline = false;
     duringFetch = [];
     try {
-      const snapshot = await server.fetchTimetable();
-      if (device.read()) device.write(applySnapshot(device.read(), snapshot, device.now()));
+      const since = device.read().sync.revision;
+      const snapshot = await server.fetchTimetable(since);
+      if (device.read()) takeSnapshot(snapshot, since);
     } catch (error) {
       isBehind = true;
       throw error;
@@ -70,15 +100,18 @@ export function createSyncSession(device, server) {
   }
 
   const outbox = () => sendableOps(device.read().sync.outbox, server.format());
-  const hasWork = () => isOnline && device.read() && (isBehind || outbox().length > 0);
+  const hasWork = () =>
+    device.read() && (fetchesOffline || (isOnline && (isBehind || outbox().length > 0)));
 
   async function work() {
     let delay = FIRST_RETRY_MS;
     while (hasWork()) {
       try {
         await (isBehind ? fetchSnapshot() : send(nextBatch(outbox())));
+        device.onContact?.(true);
         delay = FIRST_RETRY_MS;
       } catch {
+        device.onContact?.(false);
         if (isOnline) await device.pause(delay);
         delay = Math.min(LAST_RETRY_MS, delay * 2);
       }
@@ -98,8 +131,15 @@ export function createSyncSession(device, server) {
     receive,
     flush,
     refetch,
+    /** Fetches once even with no socket, which a background task may not have time to open. */
+    fetchNow() {
+      fetchesOffline = true;
+      return refetch();
+    },
     setOnline(isConnected) {
       isOnline = isConnected;
+      // The server that answered them may be replaced by a backup, so they are sent again.
+      answered = [];
       return refetch();
     },
   };

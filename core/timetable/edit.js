@@ -27,7 +27,9 @@ function checkStorable(timetable, eventsBefore) {
 /** Returns the edited timetables and the edit that undoes this one, or throws and changes nothing. */
 export function applyEdit(before, edit, { purchased, newId, now }) {
   const { create = [], changes = {}, discard = [] } = edit;
-  const kept = before.filter(({ id }) => !discard.includes(id));
+  // Undo may bring back a family's timetable that has been fetched again meanwhile.
+  const gone = [...discard, ...create.map(({ id }) => id)];
+  const kept = before.filter(({ id }) => !gone.includes(id));
   const local = create.filter((timetable) => !timetable.familyGroupId);
   if (local.length > timetablesLeft(kept, purchased)) throw new CodedError('timetableLimit');
   if (Object.keys(changes).some((id) => !kept.some((timetable) => timetable.id === id))) {
@@ -37,10 +39,15 @@ export function applyEdit(before, edit, { purchased, newId, now }) {
   const undo = {
     create: before
       .filter(({ id }) => discard.includes(id))
-      .map((timetable) => ({
-        ...keepSharing(timetable, createTimetable(timetable, { newId, now })),
-        createdAt: timetable.createdAt,
-      })),
+      // A family's timetable comes back as it was, so that its unsent edits can still go.
+      .map((timetable) =>
+        timetable.sync
+          ? timetable
+          : {
+              ...keepSharing(timetable, createTimetable(timetable, { newId, now })),
+              createdAt: timetable.createdAt,
+            },
+      ),
     changes: {},
     discard: create.map(({ id }) => id),
   };

@@ -16,6 +16,10 @@ export async function submitCredentials(page, action, username, password = PASSW
 /** From the sign-in screen. Gives the recovery code. */
 export async function signUp(page, username) {
   await button(page, 'Create an account').click();
+  return createAccount(page, username);
+}
+
+async function createAccount(page, username) {
   await submitCredentials(page, 'Create account', username);
   const code = await page.getByTestId('recovery-code').textContent();
   await button(page, 'I have saved it').click();
@@ -32,13 +36,13 @@ export async function confirm(page, name) {
   await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 }
 
-const lesson = (title, day) => ({ title, day, startMin: 540, endMin: 600 });
-const MINA = { name: 'Mina', events: [lesson('Maths', 1), lesson('Art', 2)] };
+export const lesson = (title, day) => ({ title, day, startMin: 540, endMin: 600 });
+export const MINA = { name: 'Mina', events: [lesson('Maths', 1), lesson('Art', 2)] };
 
 /** Leaves both pages on Week: `owner` has bought and shared, and `member` has joined. */
-export async function startFamily(owner, member) {
+export async function startFamily(owner, member, { url, timetables = [MINA] } = {}) {
   const names = { owner: newName('mum'), member: newName('gran') };
-  await openApp(owner, { timetables: [MINA] });
+  await openApp(owner, { url, timetables });
   await openFromMenu(owner, 'Family');
   await button(owner, 'Sign in').click();
   await signUp(owner, names.owner);
@@ -56,7 +60,7 @@ export async function startFamily(owner, member) {
   await expect(shown(member, 'The Kims')).toBeVisible();
   await member.reload();
   await button(member, 'Join').click();
-  await signUp(member, names.member);
+  await createAccount(member, names.member);
   await expect(block(member, 'Maths')).toBeVisible();
   await expect(shown(owner, names.member)).toBeVisible();
   await openFromMenu(owner, 'Week');

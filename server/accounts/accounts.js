@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { groupOfMember, lockGroup } from '../family/groups.js';
+import { forgetEditor } from '../family/opLog.js';
 import { Refusal } from '../http/errors.js';
+import { forgetAccountReads } from '../photo/owners.js';
 import { hashPassword, hashRecoveryCode, newRecoveryCode, passwordMatches } from './secrets.js';
 import { startSession } from './sessions.js';
 
@@ -28,7 +31,7 @@ export async function signUp(db, { username, password }) {
  * Runs `task(transaction, uid)` for the holder of the password, or refuses with `status` and does
  * not say which half was wrong.
  */
-export async function withPassword(db, { username, password }, status, task) {
+async function withPassword(db, { username, password }, status, task) {
   const wrong = () => new Refusal(status, 'wrongPassword', 'The username or password is wrong.');
   const account = await db
     .selectFrom('accounts')
@@ -70,3 +73,45 @@ export async function recover(db, { username, password, recoveryCode: spent }) {
     return { token: await startSession(transaction, uid), uid, recoveryCode };
   });
 }
+
+/** Ends every session but the one that asks, and gives those that it ended. */
+export async function changePassword(db, { username, tokenHash }, { password, newPassword }) {
+  const passwordHash = await hashPassword(newPassword);
+  return withPassword(db, { username, password }, 403, async (transaction, uid) => {
+    await transaction
+      .updateTable('accounts')
+      .set({ passwordHash })
+      .where('uid', '=', uid)
+      .execute();
+    return transaction
+      .deleteFrom('sessions')
+      .where('uid', '=', uid)
+      .where('tokenHash', '!=', tokenHash)
+      .returning('tokenHash')
+      .execute();
+  });
+}
+
+export const renewRecoveryCode = (db, { username }, { password }) =>
+  withPassword(db, { username, password }, 403, async (transaction, uid) => {
+    const recoveryCode = newRecoveryCode();
+    const recoveryHash = hashRecoveryCode(recoveryCode);
+    await transaction
+      .updateTable('accounts')
+      .set({ recoveryHash })
+      .where('uid', '=', uid)
+      .execute();
+    return { recoveryCode };
+  });
+
+/** Its sessions, its membership and a group that it owns all go with its row. Gives its last group. */
+export const deleteAccount = (db, { username }, { password }) =>
+  withPassword(db, { username, password }, 403, async (transaction, uid) => {
+    const group = await groupOfMember(transaction, uid);
+    // Locked, so that an op on its way cannot write the id again.
+    if (group) await lockGroup(transaction, 'id', group.id);
+    await transaction.deleteFrom('accounts').where('uid', '=', uid).execute();
+    await forgetAccountReads(transaction, uid);
+    await forgetEditor(transaction, uid);
+    return group;
+  });

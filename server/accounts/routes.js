@@ -1,25 +1,20 @@
 import { ACCOUNT_FORMS, NEWEST_FORMAT } from '#core';
 import { sweepDaily } from '../database/expiry.js';
+import { eraseDeleted } from '../database/openDatabase.js';
 import { groupOfMember } from '../family/groups.js';
 import { checked } from '../http/errors.js';
 import { PER_ADDRESS, limitGuesses } from '../http/guesses.js';
+import { accountOwner, installIdOf, mergeReads, readsUsed } from '../photo/owners.js';
 import {
-  accountOwner,
-  forgetAccountReads,
-  installIdOf,
-  mergeReads,
-  readsUsed,
-} from '../photo/owners.js';
-import { recover, signIn, signUp, usernameKey, withPassword } from './accounts.js';
+  changePassword,
+  deleteAccount,
+  recover,
+  renewRecoveryCode,
+  signIn,
+  signUp,
+  usernameKey,
+} from './accounts.js';
 import { signedIn } from './sessions.js';
-
-/** Its sessions, its membership and a group that it owns all go with its row. Gives its last group. */
-async function deleteAccount(transaction, uid) {
-  const group = await groupOfMember(transaction, uid);
-  await transaction.deleteFrom('accounts').where('uid', '=', uid).execute();
-  await forgetAccountReads(transaction, uid);
-  return group;
-}
 
 export default async function accountRoutes(server) {
   const { db, sockets } = server;
@@ -60,13 +55,29 @@ export default async function accountRoutes(server) {
     return { uid, username, purchased, purchaseId, photoReads, group, format: NEWEST_FORMAT };
   });
 
-  server.delete('/auth/account', { onRequest: signedIn }, async ({ session, body }, reply) => {
-    const { uid, username } = session;
-    const { password } = checked(ACCOUNT_FORMS.delete, body);
-    const remove = () => withPassword(db, { username, password }, 403, deleteAccount);
-    const group = await guess(reply, `signin ${usernameKey(username)}`, remove);
+  /** Runs a call that takes the password again. A wrong one counts like one at sign-in. */
+  function confirmed(name, call, { session, body }, reply) {
+    const form = checked(ACCOUNT_FORMS[name], body);
+    return guess(reply, `signin ${usernameKey(session.username)}`, () => call(db, session, form));
+  }
+  const confirming = { config: PER_ADDRESS, onRequest: signedIn };
+
+  server.post('/auth/password', confirming, async (request, reply) => {
+    const ended = await confirmed('password', changePassword, request, reply);
+    for (const { tokenHash } of ended) sockets.disconnectSession(tokenHash);
+    return {};
+  });
+
+  server.post('/auth/recovery-code', confirming, (request, reply) =>
+    confirmed('recoveryCode', renewRecoveryCode, request, reply),
+  );
+
+  server.delete('/auth/account', confirming, async (request, reply) => {
+    const { uid } = request.session;
+    const group = await confirmed('delete', deleteAccount, request, reply);
     sockets.disconnectAccounts(group?.ownerUid === uid ? group.memberUids : [uid]);
     if (group) sockets.groupChanged(group);
+    await eraseDeleted(server);
     return {};
   });
 }

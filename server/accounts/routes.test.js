@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
+import { readFileSync, readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { test } from 'node:test';
-import { addPerson, caller, connect, nextMessage } from '../testing/people.js';
+import { addFamily, addPerson, caller, connect, nextMessage, sendOp } from '../testing/people.js';
 import { photoSender, repeat } from '../testing/photos.js';
 import { startRacingServer } from '../testing/startRacingServer.js';
 import { startTestServer } from '../testing/startTestServer.js';
+import { temporaryFolder } from '../testing/temporaryFolder.js';
 import { signIn } from './accounts.js';
 
 const MINA = { username: '미나Kim', password: 'correct horse' };
@@ -167,4 +170,78 @@ test('no reply of the API may be cached', async (t) => {
   const headers = { authorization: `Bearer ${token}` };
   const reply = await fetch(`${url}/auth/account`, { headers });
   assert.deepEqual([reply.status, reply.headers.get('cache-control')], [200, 'no-store']);
+});
+
+test('a demo honours a test receipt only from this machine, and one counts only while it would', async (t) => {
+  const running = await startTestServer(t, { env: { TEST_PURCHASES: '' }, isDemo: true });
+  const { call, token } = await addPerson(running);
+  const forwarded = caller(running.url, token, { 'x-forwarded-for': '192.0.2.1' });
+  assert.equal((await forwarded('POST /entitlement/verify', { receipt })).purchased, false);
+  assert.equal((await call('POST /entitlement/verify', { receipt })).purchased, true);
+  const form = { name: 'Kims', timetable: { name: 'Mina' } };
+  assert.equal((await forwarded('POST /groups', form)).error, 'purchaseNeeded');
+
+  const { id } = await call('POST /groups', form);
+  const { purchased, group } = await forwarded('GET /auth/account');
+  assert.deepEqual([purchased, group.id], [false, id]);
+  assert.equal((await forwarded(`GET /groups/${id}/timetable`)).name, 'Mina');
+  const { json } = await running.server.inject({
+    url: '/auth/account',
+    headers: { host: 'timetable.example', authorization: `Bearer ${token}` },
+  });
+  assert.equal(json().purchased, false);
+});
+
+test('the password gives a new password, which ends other sessions, or a new recovery code', async (t) => {
+  const { url } = await startTestServer(t);
+  const other = await caller(url)('POST /auth/signup', MINA);
+  const call = caller(url, (await caller(url)('POST /auth/signin', MINA)).token);
+  const fresh = { ...MINA, password: 'a new password' };
+  for (const route of ['POST /auth/password', 'POST /auth/recovery-code']) {
+    const reply = await call(route, { password: 'wrong', newPassword: fresh.password });
+    assert.deepEqual(outcome(reply), [403, 'wrongPassword']);
+  }
+  const cut = nextMessage(await connect(url, other.token), 'disconnect');
+  await call('POST /auth/password', { ...MINA, newPassword: fresh.password });
+  await cut;
+  assert.equal((await accountOf(url, other)).status, 401);
+
+  const { recoveryCode } = await call('POST /auth/recovery-code', fresh);
+  const recover = (code) => caller(url)('POST /auth/recover', { ...MINA, recoveryCode: code });
+  assert.equal((await recover(other.recoveryCode)).status, 401);
+  assert.equal((await recover(recoveryCode)).status, 200);
+});
+
+test('a username that normalising stretches past the limit is refused', async (t) => {
+  const call = caller((await startTestServer(t)).url);
+  const reply = await call('POST /auth/signup', { ...MINA, username: '㍿'.repeat(20) });
+  assert.match(reply.message, /username: tooLong/);
+});
+
+test('a deleted account leaves neither its id nor its group’s name behind', async (t) => {
+  const folder = temporaryFolder(t);
+  const env = process.env.TEST_DATABASE_URL ? {} : { DATA_DIR: folder };
+  const running = await startTestServer(t, { env });
+  const { token, uid } = await caller(running.url)('POST /auth/signup', MINA);
+  const call = caller(running.url, token);
+  const { group, read } = await addFamily(running, { size: 1 });
+  await call('POST /groups/join', group);
+  const socket = await connect(running.url, token);
+  await sendOp(socket, 'event:upsert', { id: 'maths', title: 'Algebra' });
+  await sendOp(socket, 'timetable:update', { name: 'Spring' });
+  await call(`DELETE /groups/${group.id}/members/${uid}`);
+  await call('POST /entitlement/verify', { receipt });
+  await call('POST /groups', { name: 'The Secret Ones', timetable: { name: 'Mina' } });
+  await call('DELETE /auth/account', MINA);
+
+  const { db } = running.server;
+  const tables = await db.introspection.getTables();
+  const rows = await Promise.all(
+    tables.map(({ name }) => db.selectFrom(name).selectAll().execute()),
+  );
+  const files = readdirSync(folder).map((name) => readFileSync(join(folder, name), 'latin1'));
+  for (const trace of [uid, 'The Secret Ones']) {
+    assert.ok(![JSON.stringify(rows), ...files].some((text) => text.includes(trace)), trace);
+  }
+  assert.equal((await read()).events[0].title, 'Algebra');
 });

@@ -1,9 +1,19 @@
 import { createHash, randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
+import pLimit from 'p-limit';
+import { busy } from '../http/errors.js';
 
 /** One of OWASP's equivalent settings, the one that takes 16 MB. Each hash names its own. */
 const COST = { N: 2 ** 14, r: 8, p: 5 };
-const derive = (password, salt, cost) => promisify(scrypt)(password, salt, 32, cost);
+
+// Node has four threads for this and for reading files, so a class signing up would stall the page.
+const twoAtATime = pLimit(2);
+const MOST_WAITING = 200;
+
+function derive(password, salt, cost) {
+  if (twoAtATime.pendingCount >= MOST_WAITING) throw busy();
+  return twoAtATime(() => promisify(scrypt)(password, salt, 32, cost));
+}
 
 export const randomText = (bytes) => randomBytes(bytes).toString('base64url');
 

@@ -1,10 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { FORMAT_HEADER, isNewerFormat } from '#core';
 import { daysFromNow } from '../database/expiry.js';
 import { formatNamed } from '../family/formats.js';
 import { Refusal } from '../http/errors.js';
+import { validPurchase } from '../purchase/verifyReceipt.js';
 import { digest, randomText } from './secrets.js';
 
 const IDLE_DAYS = 90;
+const RENEWAL_WAIT_MS = 100;
 const SESSIONS_PER_ACCOUNT = 20;
 
 export const unauthorized = () => new Refusal(401, 'unauthorized', 'Sign in first.');
@@ -45,11 +48,13 @@ export async function findSession(db, token, formatName) {
   const format = formatNamed(formatName);
   const hasUpdated = format && isNewerFormat(format, session.format);
   if (hasUpdated || session.expiresAt < daysFromNow(IDLE_DAYS - 1)) {
-    await db
+    // A read must not wait long for this write, nor fail with it. The next request tries again.
+    const renewal = db
       .updateTable('sessions')
       .set({ expiresAt: daysFromNow(IDLE_DAYS), ...(hasUpdated && { format }) })
       .where('tokenHash', '=', tokenHash)
       .execute();
+    await Promise.race([renewal, sleep(RENEWAL_WAIT_MS)]).catch(() => {});
   }
   return { ...session, format };
 }
@@ -57,5 +62,6 @@ export async function findSession(db, token, formatName) {
 /** A hook that sets `request.session`. It runs before a body is read. */
 export async function signedIn(request) {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-  request.session = await findSession(request.server.db, token, request.headers[FORMAT_HEADER]);
+  const session = await findSession(request.server.db, token, request.headers[FORMAT_HEADER]);
+  request.session = { ...session, purchaseId: validPurchase(session.purchaseId, request) };
 }

@@ -1,36 +1,8 @@
-import { mkdirSync } from 'node:fs';
-import { dirname } from 'node:path';
-import {
-  CamelCasePlugin,
-  Kysely,
-  Migrator,
-  PostgresDialect,
-  SqliteAdapter,
-  SqliteDialect,
-} from 'kysely';
-import { IN_MEMORY } from '../settings.js';
+import { CamelCasePlugin, Kysely, Migrator, PostgresDialect, sql } from 'kysely';
 import { MIGRATIONS } from './migrations/index.js';
 import { openPool } from './openPool.js';
 
-/** SQLite can change tables in a transaction, so a migration that is cut short leaves no trace. */
-class AtomicMigrations extends SqliteAdapter {
-  get supportsTransactionalDdl() {
-    return true;
-  }
-}
-
-async function sqlite(file) {
-  const { default: Database } = await import('better-sqlite3');
-  if (file !== IN_MEMORY) mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-  const database = new Database(file);
-  database.pragma('journal_mode = WAL');
-  // What the server has acknowledged must survive a power cut.
-  database.pragma('synchronous = FULL');
-  return Object.assign(new SqliteDialect({ database }), {
-    createAdapter: () => new AtomicMigrations(),
-  });
-}
-
+const sqlite = async (file) => (await import('./sqlite.js')).sqliteDialect(file);
 const postgres = async (url, log) => new PostgresDialect({ pool: await openPool(url, log) });
 
 async function migrate(db, migrations) {
@@ -56,4 +28,9 @@ export async function openDatabase({ databaseUrl, databaseFile }, log, migration
     const why = cause.message || cause.code;
     throw new Error(`Cannot open the database at ${where}: ${why}`, { cause });
   }
+}
+
+/** SQLite's journal holds deleted rows until it is emptied. PostgreSQL vacuums by itself. */
+export async function eraseDeleted({ db, settings }) {
+  if (!settings.databaseUrl) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

@@ -75,7 +75,7 @@ test('a group that release 0.1.1 stored is migrated on either database', async (
   const db = await openDatabase(settings, console);
   t.after(() => db.destroy().then(drop));
   const group = await db.selectFrom('familyGroups').selectAll().executeTakeFirst();
-  const { name, events } = await readTimetable(db, group.id, group.timetableId);
+  const { name, events } = await readTimetable(db, group);
   assert.deepEqual([name, events.map(({ title }) => title)], ['Mina', ['수학']]);
 });
 

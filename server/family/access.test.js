@@ -1,10 +1,22 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addFamily, addPerson, caller, connect, nextMessage, sendOp } from '../testing/people.js';
+import {
+  addFamily,
+  addPerson,
+  caller,
+  connect,
+  lesson,
+  nextMessage,
+  sendOp,
+} from '../testing/people.js';
 import { startTestServer } from '../testing/startTestServer.js';
 
 const ROUTES = [
   { route: 'GET /groups/:id/timetable' },
+  { route: 'GET /groups/:id/timetables/jun' },
+  { route: 'GET /groups/:id/changes' },
+  { route: 'POST /groups/:id/timetables', ownerOnly: true },
+  { route: 'DELETE /groups/:id/timetables/jun', ownerOnly: true },
   { route: 'POST /groups/:id/regenerate', ownerOnly: true },
   { route: 'DELETE /groups/:id/members/:member', ownerOnly: true },
   { route: 'DELETE /groups/:id/members/:owner', ownerOnly: true },
@@ -12,6 +24,8 @@ const ROUTES = [
 ];
 const FOR_ANY_ACCOUNT = [
   'POST /auth/signout',
+  'POST /auth/password',
+  'POST /auth/recovery-code',
   'GET /auth/account',
   'DELETE /auth/account',
   'POST /entitlement/verify',
@@ -28,11 +42,19 @@ test('every route and socket event refuses those who may not use it', async (t) 
   const running = await startTestServer(t);
   const { group, owner, members, read } = await addFamily(running, { size: 4 });
   const [plain, other, removed] = members;
+  const timetables = `/groups/${group.id}/timetables`;
+  for (const id of ['jun', 'withdrawn']) {
+    await owner.call(`POST ${timetables}`, {
+      timetable: { id, name: id, events: [lesson('maths')] },
+    });
+  }
+  await owner.call(`DELETE ${timetables}/withdrawn`);
   const cut = nextMessage(await removed.connect(), 'disconnect');
   await owner.call(`DELETE /groups/${group.id}/members/${removed.uid}`);
   assert.equal(await cut, 'io server disconnect');
 
-  const state = () => Promise.all([read(), owner.call('GET /auth/account')]);
+  const state = () =>
+    Promise.all([read(), owner.call(`GET ${timetables}/jun`), owner.call('GET /auth/account')]);
   const before = await state();
   const neighbour = (await addFamily(running)).owner;
   const outsiders = { stranger: await addPerson(running), removed, neighbour };
@@ -56,17 +78,30 @@ test('every route and socket event refuses those who may not use it', async (t) 
   for (const token of [undefined, 'made-up', { not: 'text' }]) {
     await assert.rejects(connect(running.url, token), /unauthorized/);
   }
+  for (const method of ['GET', 'DELETE']) {
+    await refuses('a withdrawn timetable', `${method} ${timetables}/withdrawn`, owner, 404);
+  }
+  await refuses('the first', `DELETE ${timetables}/${group.timetableId}`, owner, 409);
+
   for (const [type, edit] of Object.entries(EDITS)) {
-    for (const [name, person] of Object.entries(outsiders)) {
-      await t.test(`${type} refuses ${name}`, async () => {
-        const fields = { ...edit, updatedAt: new Date().toISOString() };
-        const message = { opId: 'op', groupId: group.id, event: fields, timetable: fields };
-        assert.equal(
-          (await (await person.connect()).emitWithAck(type, message)).error,
-          'notMember',
-        );
+    const fields = { ...edit, updatedAt: new Date().toISOString() };
+    const refusesOp = (name, person, address, error) =>
+      t.test(`${type} to ${address.timetableId ?? 'the first'} refuses ${name}`, async () => {
+        const message = { opId: 'op', ...address, event: fields, timetable: fields };
+        assert.equal((await (await person.connect()).emitWithAck(type, message)).error, error);
       });
+    for (const [name, person] of Object.entries(outsiders)) {
+      for (const timetableId of [undefined, 'jun']) {
+        await refusesOp(name, person, { groupId: group.id, timetableId }, 'notMember');
+      }
     }
+    await refusesOp(
+      'a neighbour who names no group',
+      neighbour,
+      { timetableId: 'jun' },
+      'notShared',
+    );
+    await refusesOp('a member', plain, { timetableId: 'withdrawn' }, 'notShared');
   }
   assert.equal((await removed.call('POST /groups/join', group)).status, 404);
   assert.deepEqual(await state(), before);

@@ -5,18 +5,19 @@ import {
   eventSchema,
   groupFormatOf,
   isNewerFormat,
+  packStamps,
+  summarizeEvent,
+  summarizeTimetable,
 } from '#core';
 import { unauthorized } from '../accounts/sessions.js';
 import { daysFromNow } from '../database/expiry.js';
 import { checked } from '../http/errors.js';
 import { checkFormat } from './formats.js';
 import { lockGroup } from './groups.js';
+import { logOp, wasApplied } from './opLog.js';
 import { notMember } from './refusals.js';
 import { checkRoom, eventOf, eventRow, fieldsOf, mergeOp, stampEvent } from './stampedFields.js';
-import { findTimetable, partOf } from './timetables.js';
-
-/** Long enough for a phone that lost the acknowledgement and then stayed in a drawer. */
-const OP_MEMORY_DAYS = 180;
+import { findTimetable, partOf, updateTimetableRow } from './timetables.js';
 
 const findEvent = (db, timetable, id) =>
   db
@@ -42,8 +43,8 @@ const sizeOf = (db, timetable) =>
     .where('bytes', '>', 0)
     .executeTakeFirst();
 
-// A handler's `timetable` has the revision that the op will get. It gives the op's `result`, and the
-// timetable's `fields` if they change.
+// A handler's `timetable` has the revision that the op will get. It gives the op's `result` and its
+// Summary, and the timetable's `fields` if they change.
 
 async function upsertEvent({ db, timetable, uid, isRepeat }, { event }) {
   const { id } = event;
@@ -56,19 +57,29 @@ async function upsertEvent({ db, timetable, uid, isRepeat }, { event }) {
   const row = eventRow(timetable, id, stamped);
   await saveEvent(db, row);
   if (row.bytes > (stored?.bytes ?? 0)) checkRoom(await sizeOf(db, timetable));
-  return { result: { event: eventOf(id, stamped, timetable.id) } };
+  return {
+    result: { event: eventOf(id, stamped, timetable.id), stamps: packStamps(stamped) },
+    summary: summarizeEvent(known?.values, stamped.values),
+  };
 }
 
-async function deleteEvent({ db, timetable, isRepeat }, { event: { id, updatedAt } }) {
-  if (!isRepeat) await saveEvent(db, eventRow(timetable, id, null));
+async function deleteEvent({ db, timetable }, { event: { id, updatedAt } }) {
   const stamp = Math.min(Date.parse(updatedAt), Date.now());
-  return { result: { event: { id, updatedAt: new Date(stamp).toISOString() } } };
+  const result = { event: { id, updatedAt: new Date(stamp).toISOString() } };
+  const stored = await findEvent(db, timetable, id);
+  if (stored?.fields === null) return { result: { ...result, deleted: true } };
+  await saveEvent(db, eventRow(timetable, id, null));
+  return { result, summary: summarizeEvent(stored && JSON.parse(stored.fields).values) };
 }
 
 function updateTimetable({ timetable, uid, isRepeat }, message) {
   const known = JSON.parse(timetable.fields);
   const stamped = isRepeat ? known : mergeOp(known, message.timetable, uid);
-  return { result: { timetable: fieldsOf(stamped) }, fields: JSON.stringify(stamped) };
+  return {
+    result: { timetable: fieldsOf(stamped), stamps: packStamps(stamped) },
+    summary: summarizeTimetable(known.values, stamped.values),
+    fields: JSON.stringify(stamped),
+  };
 }
 
 const HANDLERS = {
@@ -102,32 +113,23 @@ async function openGroup(db, { uid, tokenHash }, wantedId) {
  */
 export async function applyOp(db, session, type, message) {
   const { uid } = session;
-  const { opId } = message;
   const { group, listeners } = await openGroup(db, session, message.groupId);
-  const before = await findTimetable(db, group.id, group.timetableId);
+  const before = await findTimetable(db, group, message.timetableId);
   checkFormat(before, session.format);
-  const isRepeat = await db
-    .selectFrom('appliedOps')
-    .select('opId')
-    .where(partOf(before, { uid, opId }))
-    .executeTakeFirst();
+  const isRepeat = await wasApplied(db, before, uid, message.opId);
   const revision = before.revision + 1;
   const timetable = { ...before, revision };
-  const { result, fields } = await HANDLERS[type]({ db, timetable, uid, isRepeat }, message);
+  const context = { db, timetable, uid, isRepeat };
+  const { result, summary, fields } = await HANDLERS[type](context, message);
   if (isRepeat || result.deleted) return { result };
 
   const needed = groupFormatOf(result.event ?? result.timetable);
   const hasNewFormat = isNewerFormat(needed, before.format);
   const format = hasNewFormat ? needed : before.format;
-  const address = { groupId: group.id, timetableId: timetable.id, revision };
-  await db
-    .updateTable('sharedTimetables')
-    .set({ revision, format, fields })
-    .where((where) => where.and({ groupId: group.id, id: timetable.id }))
-    .execute();
-  await db
-    .insertInto('appliedOps')
-    .values({ ...address, uid, opId, expiresAt: daysFromNow(OP_MEMORY_DAYS) })
-    .execute();
-  return { result: { ...result, ...address }, audience: { listeners, format, hasNewFormat } };
+  await updateTimetableRow(db, timetable, { revision, format, fields });
+  await logOp(db, timetable, uid, message, summary);
+  return {
+    result: { ...result, groupId: group.id, timetableId: timetable.id, revision },
+    audience: { listeners, format, hasNewFormat, isFirst: timetable.id === group.timetableId },
+  };
 }

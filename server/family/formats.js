@@ -7,9 +7,12 @@ export function formatNamed(name) {
   return isNewerFormat(name, NEWEST_FORMAT) ? NEWEST_FORMAT : name;
 }
 
+export const readsFormat = (clientFormat, timetable) =>
+  !isNewerFormat(timetable.format, clientFormat ?? FORMATS[0]);
+
 /** Release 0.1.1 names no format, and would silently drop the fields that it does not know. */
 export function checkFormat(timetable, clientFormat) {
-  if (isNewerFormat(timetable.format, clientFormat ?? FORMATS[0])) {
+  if (!readsFormat(clientFormat, timetable)) {
     throw new Refusal(409, 'newerFormat', `This timetable needs ${timetable.format}.`);
   }
 }

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { MOST_MEMBERS, isNewerFormat, pick } from '#core';
+import { MOST_MEMBERS, MOST_SHARED_TIMETABLES, isNewerFormat, pick } from '#core';
 import { randomText } from '../accounts/secrets.js';
 import { DAY_MS, daysFromNow } from '../database/expiry.js';
 import { Refusal } from '../http/errors.js';
 import { inAnotherGroup, inviteExpired, notMember } from './refusals.js';
-import { insertTimetable } from './timetables.js';
+import { deleteTimetable, insertTimetable } from './timetables.js';
 
 const GROUP_FIELDS = ['id', 'ownerUid', 'name', 'inviteCode', 'timetableId'];
 
@@ -17,9 +17,9 @@ const newInviteCode = () => randomText(16);
  * @property {string} ownerUid
  * @property {string} name
  * @property {string} inviteCode
- * @property {string} timetableId
+ * @property {string} timetableId The first of `timetables`.
  * @property {string[]} memberUids
- * @property {{ uid, username, format }[]} members `format` is the newest that all their devices read.
+ * @property {{ uid, username, joinedAt, format }[]} members `format` is the newest that all their devices read.
  * @property {{ id, format }[]} timetables
  */
 
@@ -41,7 +41,7 @@ export async function groupOfMember(db, uid) {
     .innerJoin('familyGroups', 'familyGroups.id', 'me.groupId')
     .innerJoin('members', 'members.groupId', 'me.groupId')
     .innerJoin('accounts', 'accounts.uid', 'members.uid')
-    .select([...GROUP_FIELDS, 'members.uid', 'username'])
+    .select([...GROUP_FIELDS, 'members.uid', 'username', 'members.joinedAt'])
     .where('me.uid', '=', uid)
     .orderBy('members.joinedAt')
     .execute();
@@ -56,13 +56,14 @@ export async function groupOfMember(db, uid) {
     .orderBy('expiresAt', 'desc')
     .execute();
   const members = rows.map((row) => ({
-    ...pick(row, ['uid', 'username']),
+    ...pick(row, ['uid', 'username', 'joinedAt']),
     format: formatRead(sessions.filter((session) => session.uid === row.uid)),
   }));
   const timetables = await db
     .selectFrom('sharedTimetables')
     .select(['id', 'format'])
     .where('groupId', '=', group.id)
+    .orderBy((row) => row('id', '=', group.timetableId), 'desc')
     .orderBy('createdAt')
     .execute();
   return { ...group, memberUids, members, timetables };
@@ -120,6 +121,27 @@ export const joinGroup = (db, uid, inviteCode) =>
       await addMember(transaction, id, uid);
     }
     return groupOfMember(transaction, uid);
+  });
+
+/** Adding a timetable again changes nothing, so a lost reply can be retried. */
+export const shareTimetable = (db, groupId, { id = randomUUID(), ...timetable }) =>
+  db.transaction().execute(async (transaction) => {
+    const { ownerUid } = await lockGroup(transaction, 'id', groupId);
+    const { timetables } = await groupOfMember(transaction, ownerUid);
+    if (timetables.some((shared) => shared.id === id)) return;
+    if (timetables.length >= MOST_SHARED_TIMETABLES) {
+      const message = `A group shares ${MOST_SHARED_TIMETABLES} timetables.`;
+      throw new Refusal(409, 'tooManyShared', message);
+    }
+    await insertTimetable(transaction, groupId, { ...timetable, id }, ownerUid);
+  });
+
+export const withdrawTimetable = (db, groupId, id) =>
+  db.transaction().execute(async (transaction) => {
+    if ((await lockGroup(transaction, 'id', groupId)).timetableId === id) {
+      throw new Refusal(409, 'firstTimetable', 'The first timetable goes only with the group.');
+    }
+    await deleteTimetable(transaction, groupId, id);
   });
 
 export const regenerateInvite = (db, id) =>

@@ -72,6 +72,6 @@ test('a group that is deleted while it is being read is refused, and not given a
   const { db } = running.server;
   const { group, owner } = await addFamily(running);
   const deleting = running.interrupted(() => owner.call(`DELETE /groups/${group.id}`));
-  await assert.rejects(readTimetable(deleting, group.id, group.timetableId), { code: 'notMember' });
-  await assert.rejects(readTimetable(db, group.id, group.timetableId), { code: 'notMember' });
+  await assert.rejects(readTimetable(deleting, group), { code: 'notMember' });
+  await assert.rejects(readTimetable(db, group), { code: 'notMember' });
 });

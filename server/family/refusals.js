@@ -9,3 +9,5 @@ export const inAnotherGroup = () =>
   new Refusal(409, 'inAnotherGroup', 'You are already in a group.');
 
 export const inviteExpired = () => new Refusal(404, 'inviteExpired', 'This invite has expired.');
+
+export const notShared = () => new Refusal(404, 'notShared', 'The group has no such timetable.');

@@ -1,9 +1,20 @@
 import { z } from 'zod';
 import { LIMITS, syncIdSchema, timetableFieldSchemas, timetableSchema } from '#core';
 import { signedIn } from '../accounts/sessions.js';
+import { eraseDeleted } from '../database/openDatabase.js';
 import { Refusal, checked, notFound } from '../http/errors.js';
 import { PER_ADDRESS, limitGuesses } from '../http/guesses.js';
-import { createGroup, dropMember, groupOfMember, joinGroup, regenerateInvite } from './groups.js';
+import { readsFormat } from './formats.js';
+import {
+  createGroup,
+  dropMember,
+  groupOfMember,
+  joinGroup,
+  regenerateInvite,
+  shareTimetable,
+  withdrawTimetable,
+} from './groups.js';
+import { recentChanges } from './recentChanges.js';
 import { notMember, notOwner } from './refusals.js';
 import { readTimetable } from './timetables.js';
 
@@ -15,9 +26,13 @@ function hasUsableIds({ id, events }) {
 // PostgreSQL's text cannot hold a NUL. A timetable's own text is stored as JSON, which escapes it.
 const withoutNul = (text) => text.replaceAll('\0', '\ufffd');
 
-const CREATE = z.object({
-  name: timetableFieldSchemas.name.transform(withoutNul),
+const SHARE = z.object({
   timetable: timetableSchema.refine(hasUsableIds, 'ids must be short and differ'),
+});
+const CREATE = z.object({ name: timetableFieldSchemas.name.transform(withoutNul), ...SHARE.shape });
+const TIMETABLE = z.object({
+  timetableId: syncIdSchema.optional(),
+  since: z.coerce.number().pipe(z.int32().nonnegative()).optional(),
 });
 const JOIN = z.object({ inviteCode: z.string().max(100).transform(withoutNul) });
 
@@ -58,9 +73,40 @@ export default async function familyRoutes(server) {
     return announced(await guess(reply, session.uid, () => joinGroup(db, session.uid, inviteCode)));
   });
 
-  server.get('/groups/:id/timetable', async (request) => {
-    const { id, timetableId } = await joinedGroup(request);
-    return readTimetable(db, id, timetableId, { format: request.session.format });
+  async function getTimetable(request) {
+    const { params, query, session } = request;
+    const group = await joinedGroup(request);
+    const wanted = checked(TIMETABLE, { ...query, ...params });
+    return readTimetable(db, group, { ...wanted, format: session.format });
+  }
+  server.get('/groups/:id/timetable', getTimetable);
+  server.get('/groups/:id/timetables/:timetableId', getTimetable);
+
+  const sharing = {
+    ...creating,
+    onRequest: [async (request) => void (await ownedGroup(request)), hasPurchased],
+  };
+  server.post('/groups/:id/timetables', sharing, async (request) => {
+    await shareTimetable(db, request.params.id, checked(SHARE, request.body).timetable);
+    return announced(await ownedGroup(request));
+  });
+
+  server.delete('/groups/:id/timetables/:timetableId', async (request) => {
+    const { id } = await ownedGroup(request);
+    await withdrawTimetable(db, id, checked(TIMETABLE, request.params).timetableId);
+    return announced(await ownedGroup(request));
+  });
+
+  server.get('/groups/:id/changes', async (request) => {
+    const { id, timetables } = await joinedGroup(request);
+    const readable = timetables.filter((each) => readsFormat(request.session.format, each));
+    return {
+      changes: await recentChanges(
+        db,
+        id,
+        readable.map((each) => each.id),
+      ),
+    };
   });
 
   server.post('/groups/:id/regenerate', async (request) => {
@@ -86,6 +132,7 @@ export default async function familyRoutes(server) {
     const { id, memberUids } = await ownedGroup(request);
     await db.deleteFrom('familyGroups').where('id', '=', id).execute();
     sockets.disconnectAccounts(memberUids);
+    await eraseDeleted(server);
     return {};
   });
 }

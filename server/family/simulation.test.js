@@ -6,6 +6,7 @@ import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import fc from 'fast-check';
 import { EVENT_DEFAULTS, addDays, stampOf, timetableSchema } from '#core';
+import { backUp } from '../testing/backup.js';
 import { addFamily, lesson } from '../testing/people.js';
 import { simulatedDevice } from '../testing/simulatedDevice.js';
 import { freshDatabase, startTestServer } from '../testing/startTestServer.js';
@@ -22,16 +23,16 @@ function seededChance(seed) {
   return () => rolls[next++ % rolls.length] / 10_000;
 }
 
-async function fiveDevices(t, running, seed) {
+async function fiveDevices(t, running, seed, clockErrors = CLOCK_ERRORS) {
   const events = ['a', 'b', 'c', 'd'].map((id) =>
     lesson(id, { updatedAt: '2020-01-01T00:00:00Z' }),
   );
   const { owner, members, read } = await addFamily(running, { size: 5, events });
-  const { status, ...snapshot } = await read();
+  const { status, ...snapshot } = await read('?since=0');
   const log = { acknowledged: [], refused: [], replaced: new Set(), weeksCancelled: 0 };
   const world = { url: running.url, isRough: true, chance: seededChance(seed), ...log };
   const devices = [owner, ...members].map((person, index) =>
-    simulatedDevice(world, person, snapshot, CLOCK_ERRORS[index]),
+    simulatedDevice(world, person, snapshot, clockErrors[index]),
   );
   t.after(() => devices.forEach((device) => device.stop()));
   await Promise.all(devices.map((device) => device.start()));
@@ -109,9 +110,10 @@ function checkNothingLost({ acknowledged, replaced }, { events }) {
 
 async function checkOutcome({ world, devices, read }) {
   world.isRough = false;
-  // The first round empties the outboxes, and the second hears what the others sent.
+  // The first round empties the outboxes, the second deletes what a stale device sent again after a
+  // restore, and the third hears what the others sent.
   const reconnect = () => Promise.all(devices.map((device) => device.start()));
-  await reconnect().then(reconnect);
+  await reconnect().then(reconnect).then(reconnect);
   const { status, revision, ...truth } = await read();
   assert.ok(revision > 100);
   assert.equal(timetableSchema.safeParse(truth).error, undefined);
@@ -130,6 +132,46 @@ for (const seed of [10, 20, 30]) {
     await checkOutcome(family);
   });
 }
+
+for (const seed of [70, 80]) {
+  test(`the same holds when older backups are restored (seed ${seed})`, async (t) => {
+    const running = await startTestServer(t);
+    // No clock is fast. A future stamp counts from its arrival, which a restore can make the server
+    // forget while the device still waits for the acknowledgement.
+    const clockErrors = CLOCK_ERRORS.map((error) => -Math.abs(error));
+    const family = await fiveDevices(t, running, seed, clockErrors);
+    for (const round of [0, 2, 4]) {
+      const restore = await backUp(running.server.db);
+      await live(family, seed * 10 + round, 70);
+      family.devices.forEach((device) => device.stop());
+      await restore();
+      await live(family, seed * 10 + round + 1, 40);
+    }
+    await checkOutcome(family);
+  });
+}
+
+test('one device is enough to give a restored server everybody’s edits, with their stamps', async (t) => {
+  const running = await startTestServer(t);
+  const family = await fiveDevices(t, running, 90);
+  const restore = await backUp(running.server.db);
+  await live(family, 90, 200);
+  await checkOutcome(family);
+  const essence = async () => {
+    const { revision, history, events, ...fields } = await family.read('?since=0');
+    return [
+      fields,
+      history.stamps,
+      history.eventStamps,
+      events.map(({ updatedBy, ...event }) => event),
+    ];
+  };
+  const before = await essence();
+  family.devices.forEach((device) => device.stop());
+  await restore();
+  await family.devices[4].start();
+  assert.deepEqual(await essence(), before);
+});
 
 test('the same holds when the server is killed in the middle of writing', async (t) => {
   const database = await freshDatabase();

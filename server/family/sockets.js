@@ -1,10 +1,10 @@
-import fastq from 'fastq';
+import pLimit from 'p-limit';
 import { Server } from 'socket.io';
 import { FORMATS, GROUP_CHANGED, SYNC_MESSAGES } from '#core';
 import { findSession } from '../accounts/sessions.js';
 import { batchedTransactions } from '../database/batchedTransactions.js';
 import { sweepDaily } from '../database/expiry.js';
-import { Refusal, asRefusal, checked } from '../http/errors.js';
+import { Refusal, asRefusal, busy, checked } from '../http/errors.js';
 import { applyOp } from './applyOp.js';
 import { joinServers } from './joinServers.js';
 
@@ -14,41 +14,49 @@ const MESSAGE_BYTES = 64 * 1024;
 const MOST_WAITING = 500;
 
 // Broadcasts go to the sessions that the database names, so no room has to follow a group's members.
-// A socket is in its session's room for each format that it reads.
-const sessionRoom = (tokenHash, format = FORMATS[0]) => `session:${tokenHash}:${format}`;
+// A socket is in its session's room, and in one more for each format that it names or that is older.
+const sessionRoom = (tokenHash, format = '') => `session:${tokenHash}:${format}`;
 const accountRoom = (uid) => `account:${uid}`;
 
-function serve(socket, { io, transact, log }) {
+function broadcast(io, type, result, { listeners, format, hasNewFormat, isFirst }) {
+  const roomsFor = (needed) => listeners.map((tokenHash) => sessionRoom(tokenHash, needed));
+  // Release 0.1.1 names no format, and would take any broadcast for one of the first timetable.
+  io.to(roomsFor(isFirst && format === FORMATS[0] ? '' : format)).emit(type, result);
+  if (hasNewFormat) io.to(roomsFor()).emit(GROUP_CHANGED);
+}
+
+function serve(socket, { io, transact, work, log }) {
   const { session } = socket;
-  const formats = FORMATS.slice(0, FORMATS.indexOf(session.format ?? FORMATS[0]) + 1);
+  const formats = ['', ...FORMATS.slice(0, FORMATS.indexOf(session.format) + 1)];
   socket.join(formats.map((format) => sessionRoom(session.tokenHash, format)));
   socket.join(accountRoom(session.uid));
+  const inOrder = pLimit(1);
 
-  function broadcast(type, result, { listeners, format, hasNewFormat }) {
-    const readersOf = (needed) => io.to(listeners.map((hash) => sessionRoom(hash, needed)));
-    readersOf(format).emit(type, result);
-    if (hasNewFormat) readersOf(FORMATS[0]).emit(GROUP_CHANGED);
-  }
-
-  const inOrder = fastq.promise(async ({ type, payload }) => {
+  async function apply(type, payload) {
+    if (work.isClosing) throw busy();
     const message = checked(SYNC_MESSAGES[type], payload);
     const { result, audience } = await transact((db) => applyOp(db, session, type, message));
-    if (audience) broadcast(type, result, audience);
+    if (audience) broadcast(io, type, result, audience);
     return { ok: true, ...result };
-  }, 1);
+  }
 
   async function take(type, payload) {
-    if (inOrder.length() < MOST_WAITING) return inOrder.push({ type, payload });
+    if (inOrder.pendingCount < MOST_WAITING) return inOrder(apply, type, payload);
     throw new Refusal(429, 'rateLimited', 'Wait for the earlier ops to be acknowledged.');
   }
 
+  async function answer(type, parts) {
+    const reply = await take(type, parts[0]).catch((error) => {
+      const { code, message } = asRefusal(error, log);
+      return { ok: false, error: code, message };
+    });
+    if (typeof parts.at(-1) === 'function') parts.at(-1)(reply);
+  }
+
   for (const type of Object.keys(SYNC_MESSAGES)) {
-    socket.on(type, async (...parts) => {
-      const reply = await take(type, parts[0]).catch((error) => {
-        const { code, message } = asRefusal(error, log);
-        return { ok: false, error: code, message };
-      });
-      if (typeof parts.at(-1) === 'function') parts.at(-1)(reply);
+    socket.on(type, (...parts) => {
+      const answering = answer(type, parts).finally(() => work.unanswered.delete(answering));
+      work.unanswered.add(answering);
     });
   }
 }
@@ -77,10 +85,16 @@ export async function openSockets(server) {
       (error) => next(new Error(asRefusal(error, log).code)),
     ),
   );
-  io.on('connection', (socket) => serve(socket, { io, transact, log }));
+  const work = { isClosing: false, unanswered: new Set() };
+  io.on('connection', (socket) => serve(socket, { io, transact, work, log }));
 
-  // Not `io.close()`, which would also close the HTTP server under Fastify.
-  server.addHook('preClose', async () => void io.engine.close());
+  // Ops that have started finish, and the rest are refused, so that their devices send them again.
+  server.addHook('preClose', async () => {
+    work.isClosing = true;
+    await Promise.all(work.unanswered);
+    // Not `io.close()`, which would also close the HTTP server under Fastify.
+    for (const socket of io.sockets.sockets.values()) socket.conn.close();
+  });
   server.addHook('onClose', async () => {
     await io.sockets.adapter.close();
     await leave?.();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { TIMETABLE_FIELDS, groupFormatOf, pick } from '#core';
+import { TIMETABLE_FIELDS, groupFormatOf, packStamps, pick } from '#core';
 import { checkFormat } from './formats.js';
-import { notMember } from './refusals.js';
+import { notMember, notShared } from './refusals.js';
 import {
   NO_FIELDS,
   checkRoom,
@@ -18,16 +18,33 @@ export const partOf =
   (where) =>
     where.and({ groupId, timetableId: id, ...more });
 
-export const findTimetable = (db, groupId, id) =>
+const isRow = (groupId, id) => (where) => where.and({ groupId, id });
+
+/** The first timetable is missing only if the group has just been deleted. */
+export const findTimetable = (db, group, id = group.timetableId) =>
   db
     .selectFrom('sharedTimetables')
     .selectAll()
-    .where((where) => where.and({ groupId, id }))
-    .executeTakeFirstOrThrow(notMember);
+    .where(isRow(group.id, id))
+    .executeTakeFirstOrThrow(id === group.timetableId ? notMember : notShared);
+
+export const updateTimetableRow = (db, { groupId, id }, changes) =>
+  db.updateTable('sharedTimetables').set(changes).where(isRow(groupId, id)).execute();
+
+export const deleteTimetable = (db, groupId, id) =>
+  db
+    .deleteFrom('sharedTimetables')
+    .where(isRow(groupId, id))
+    .returning('id')
+    .executeTakeFirstOrThrow(notShared);
 
 /** Stores a timetable that `timetableSchema` has checked, and that has an id. */
 export async function insertTimetable(transaction, groupId, timetable, uid) {
-  const fields = mergeOp(NO_FIELDS, pick(timetable, ['updatedAt', ...TIMETABLE_FIELDS]), uid);
+  const fields = mergeOp(
+    NO_FIELDS,
+    pick(timetable, ['updatedAt', 'shareKey', ...TIMETABLE_FIELDS]),
+    uid,
+  );
   const row = {
     groupId,
     id: timetable.id,
@@ -44,25 +61,39 @@ export async function insertTimetable(transaction, groupId, timetable, uid) {
   if (events.length) await transaction.insertInto('sharedEvents').values(events).execute();
 }
 
-/** The revision is read first, so the events are at least that new. */
-export async function readTimetable(db, groupId, id, { format } = {}) {
-  const timetable = await findTimetable(db, groupId, id);
+/** With `since`, the revision that the device has, the timetable comes with its History. */
+export async function readTimetable(db, group, { timetableId, format, since } = {}) {
+  // The revision is read first, so the events are at least that new.
+  const timetable = await findTimetable(db, group, timetableId);
   const rows = await db
     .selectFrom('sharedEvents')
     .select(['id', 'fields'])
     .where(partOf(timetable))
-    .where('fields', 'is not', null)
+    .where((where) => where('bytes', '>', 0).or('revision', '>', since ?? timetable.revision))
     .orderBy('id')
     .execute();
   // Read again, since one that was deleted just now would seem empty, and a member would keep that.
-  checkFormat(await findTimetable(db, groupId, id), format);
+  const latest = await findTimetable(db, group, timetableId);
+  checkFormat(latest, format);
+
+  const stamped = JSON.parse(timetable.fields);
+  const events = rows.filter((row) => row.fields).map((row) => [row.id, JSON.parse(row.fields)]);
+  const history = since !== undefined && {
+    stamps: packStamps(stamped),
+    eventStamps: Object.fromEntries(events.map(([id, fields]) => [id, packStamps(fields)])),
+    deletedIds:
+      since < latest.forgottenRevision
+        ? null
+        : rows.filter((row) => !row.fields).map(({ id }) => id),
+  };
   return {
-    id,
-    ...fieldsOf(JSON.parse(timetable.fields)),
-    familyGroupId: groupId,
+    id: timetable.id,
+    ...fieldsOf(stamped),
+    familyGroupId: group.id,
     createdAt: timetable.createdAt,
     deleted: false,
     revision: timetable.revision,
-    events: rows.map((row) => eventOf(row.id, JSON.parse(row.fields), id)),
+    events: events.map(([id, fields]) => eventOf(id, fields, timetable.id)),
+    ...(history && { history }),
   };
 }

@@ -1,3 +1,45 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { Refusal } from '../http/errors.js';
+
+const ANSWER_WITHIN_MS = 2000;
+/** Anyone may ask, and a write waits for the disk. */
+const WRITE_EVERY_MS = 1000;
+
+/** Healthy means that the database can be read and written, which a full disk forbids. */
 export default async function healthRoutes(server) {
-  server.get('/health', async () => ({ status: 'ok' }));
+  const { db, log } = server;
+  let write = { endedAt: 0 };
+
+  function recentWrite() {
+    if (Date.now() - write.endedAt < WRITE_EVERY_MS) return write.result;
+    // Longer than an op's write, which may fail when a single page would still fit.
+    const checkedAt = new Date().toISOString().repeat(2500);
+    const result = db
+      .insertInto('healthChecks')
+      .values({ id: 1, checkedAt })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet({ checkedAt }))
+      .execute()
+      .finally(() => (write.endedAt = Date.now()));
+    write = { result, endedAt: Infinity };
+    return result;
+  }
+
+  async function timeLimit(signal) {
+    await sleep(ANSWER_WITHIN_MS, null, { signal });
+    throw new Error('The database did not answer in time.');
+  }
+
+  server.get('/health', async () => {
+    const answered = new AbortController();
+    const read = db.selectFrom('healthChecks').select('id').execute();
+    try {
+      await Promise.race([Promise.all([read, recentWrite()]), timeLimit(answered.signal)]);
+      return { status: 'ok' };
+    } catch (error) {
+      log.warn({ err: error }, 'health check failed');
+      throw new Refusal(503, 'databaseDown', 'The database cannot be read or written.');
+    } finally {
+      answered.abort();
+    }
+  });
 }

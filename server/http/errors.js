@@ -8,6 +8,9 @@ export class Refusal extends Error {
 
 export const notFound = () => new Refusal(404, 'notFound', 'There is nothing at this address.');
 
+export const busy = () =>
+  new Refusal(503, 'busy', 'The server is busy. Try again soon.', { retryAfter: 10 });
+
 /** The value as the zod schema reads it, or a 400 that names the first bad field. */
 export function checked(schema, value) {
   const { data, error } = schema.safeParse(value);
@@ -28,5 +31,6 @@ export function asRefusal(error, log) {
 
 export function sendError(error, request, reply) {
   const { statusCode, code, message, details } = asRefusal(error, request.log);
+  if (details.retryAfter) reply.header('retry-after', details.retryAfter);
   reply.code(statusCode).send({ error: code, message, ...details });
 }

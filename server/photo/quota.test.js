@@ -32,7 +32,9 @@ test('a receipt raises the limit to 50, the first five included', async (t) => {
 });
 
 test('a public server does not honour the test receipt', async (t) => {
-  const { url } = await startTestServer(t, { env: { PUBLIC_URL: 'https://timetable.example' } });
+  const { url } = await startTestServer(t, {
+    env: { PUBLIC_URL: 'https://timetable.example', TEST_PURCHASES: '' },
+  });
   assert.deepEqual(outcome(await photoSender(url)({ receipt })), [200, 1, 5]);
 });
 

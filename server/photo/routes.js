@@ -6,6 +6,7 @@ import { signedIn } from '../accounts/sessions.js';
 import { Refusal, checked } from '../http/errors.js';
 import { PER_ADDRESS } from '../http/guesses.js';
 import { verifyReceipt } from '../purchase/verifyReceipt.js';
+import { createMemoryBudget } from './memoryBudget.js';
 import { accountOwner, installIdOf, installOwner, mergeReads, uuid } from './owners.js';
 import { checkQuota, retryTicket, spendRead } from './quota.js';
 import { createReadQueue } from './readQueue.js';
@@ -19,6 +20,7 @@ const READERS = {
 const HEADERS = z.object({
   'idempotency-key': uuid.default(() => randomUUID()),
 });
+const keyOf = (request) => checked(HEADERS, request.headers)['idempotency-key'];
 const FIELDS = z.object({
   // Only a hint, so "ko-KR" counts as Korean and a language that we do not read as no hint.
   lang: z
@@ -47,34 +49,37 @@ function whileConnected(reply) {
   return connection.signal;
 }
 
-export default async function photoRoutes(server, { photoReader, photoTimeoutMs }) {
+export default async function photoRoutes(server, { photoReader, photoTimeoutMs, photoBytes }) {
   const { db, settings, log } = server;
 
   const reader = photoReader ?? (await READERS[settings.photoReader]());
   const queue = createReadQueue(reader, { log, timeoutMs: photoTimeoutMs });
+  const openBudget = createMemoryBudget(photoBytes);
   // Loading the models takes seconds, which the first picture should not wait for.
   server.addHook('onListen', async () => reader.warmUp?.());
   server.addHook('onClose', () => reader.close());
 
   await server.register(multipart);
 
+  server.get('/import/photo/queue', async (request) => ({ ahead: queue.aheadOf(keyOf(request)) }));
+
   server.post('/import/photo', { config: PER_ADDRESS }, async (request, reply) => {
     const signal = whileConnected(reply);
-    const headers = checked(HEADERS, request.headers);
+    const key = keyOf(request);
     const payer = await payerOf(request);
-    const { image, ...fields } = await readForm(request);
+    const { image, ...fields } = await readForm(request, openBudget(signal));
     const { lang, receipt } = checked(FIELDS, fields);
     await checkImage(image);
 
-    const purchased = request.session?.purchaseId || verifyReceipt(receipt, settings).purchased;
+    const purchased = request.session?.purchaseId || verifyReceipt(receipt, request).purchased;
     const claim = {
       ...payer,
       limit: photoReadLimit(Boolean(purchased)),
-      ticket: retryTicket(headers['idempotency-key'], image),
+      ticket: retryTicket(key, image),
     };
     await checkQuota(db, claim);
 
-    const rows = await queue.read({ image, lang, signal });
+    const rows = await queue.read({ image, lang, signal, key });
     if (rows.length === 0) {
       throw new Refusal(422, 'noTimetable', 'No timetable was found in the picture.');
     }

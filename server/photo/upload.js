@@ -1,4 +1,3 @@
-import { buffer } from 'node:stream/consumers';
 import sharp from 'sharp';
 import { PHOTO_LIMITS } from '#core';
 import { Refusal } from '../http/errors.js';
@@ -8,6 +7,9 @@ sharp.cache(false);
 
 const FORM_LIMITS = { fileSize: PHOTO_LIMITS.bytes, files: 1, fields: 8, fieldSize: 32 * 1024 };
 const LARGEST_FORM = FORM_LIMITS.fileSize + FORM_LIMITS.fields * FORM_LIMITS.fieldSize;
+
+/** An upload that sends nothing for this long is cut, and its memory freed. */
+const STALL_MS = 20_000;
 
 /** JPEG, PNG and WebP. sharp would also parse SVG and others, which we never need to risk. */
 const SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
@@ -20,19 +22,32 @@ const badForm = () =>
 export const notAnImage = () =>
   new Refusal(415, 'notAnImage', 'The file is not a whole JPEG, PNG or WebP picture.');
 
+async function readFile(file, takeMemory) {
+  const chunks = [];
+  for await (const chunk of file) {
+    takeMemory(chunk.length);
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks);
+}
+
 /** The form's fields, with the picture as a Buffer in `image`. Nothing touches the disk. */
-export async function readForm(request) {
+export async function readForm(request, takeMemory) {
   if (Number(request.headers['content-length']) > LARGEST_FORM) throw tooManyBytes();
   const form = {};
+  request.socket.setTimeout(STALL_MS);
   try {
     for await (const part of request.parts({ limits: FORM_LIMITS })) {
       part.file?.once('limit', () => part.file.destroy(tooManyBytes()));
       if (part.file?.truncated) throw tooManyBytes();
-      form[part.fieldname] = part.file ? await buffer(part.file) : part.value;
+      form[part.fieldname] = part.file ? await readFile(part.file, takeMemory) : part.value;
     }
   } catch (error) {
+    // The rest is read and dropped, since a browser takes no answer until it has sent everything.
+    request.raw.unpipe().resume();
     throw error instanceof Refusal ? error : badForm();
   }
+  request.socket.setTimeout(0);
   if (!Buffer.isBuffer(form.image)) throw badForm();
   return form;
 }

@@ -7,17 +7,14 @@ import { verifyReceipt } from './verifyReceipt.js';
 const BODY = z.object({ receipt: z.string() });
 
 export default async function purchaseRoutes(server) {
-  const { db, settings } = server;
+  const { db } = server;
 
   // A refused receipt takes nothing away from an account that has bought before.
   server.post(
     '/entitlement/verify',
     { config: PER_ADDRESS, onRequest: signedIn },
     async (request) => {
-      const { purchased, purchaseId } = verifyReceipt(
-        checked(BODY, request.body).receipt,
-        settings,
-      );
+      const { purchased, purchaseId } = verifyReceipt(checked(BODY, request.body).receipt, request);
       const { uid } = request.session;
       if (purchased)
         await db.updateTable('accounts').set({ purchaseId }).where('uid', '=', uid).execute();

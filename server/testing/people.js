@@ -50,11 +50,11 @@ export function connect(url, token, options) {
 
 export const nextMessage = async (socket, name) => (await once(socket, name))[0];
 
-/** Sends `fields` as one edit and gives its acknowledgement. `opId` and `updatedAt` are optional. */
-export function sendOp(socket, type, { opId = randomUUID(), ...fields }) {
+/** Sends `fields` as one op and gives its acknowledgement. `opId`, `timetableId` and `updatedAt` are optional. */
+export function sendOp(socket, type, { opId = randomUUID(), timetableId, ...fields }) {
   const part = type.split(':')[0];
   const edit = { updatedAt: new Date().toISOString(), ...fields };
-  return socket.emitWithAck(type, { opId, [part]: edit });
+  return socket.emitWithAck(type, { opId, timetableId, [part]: edit });
 }
 
 /** A signed-in account, written straight to the database because hashing a password is slow. */
@@ -83,5 +83,6 @@ export async function addFamily(running, { size = 2, events = [lesson('maths')] 
     await member.call('POST /groups/join', { inviteCode: group.inviteCode });
     members.push(member);
   }
-  return { group, owner, members, read: () => owner.call(`GET /groups/${group.id}/timetable`) };
+  const read = (query = '') => owner.call(`GET /groups/${group.id}/timetable${query}`);
+  return { group, owner, members, read };
 }

@@ -32,8 +32,8 @@ export function simulatedDevice(world, { uid, token }, snapshot, clockError) {
     return reply;
   }
 
-  async function fetchTimetable() {
-    const route = `GET /groups/${snapshot.familyGroupId}/timetable`;
+  async function fetchTimetable(since) {
+    const route = `GET /groups/${snapshot.familyGroupId}/timetable?since=${since}`;
     const { status, ...timetable } = await caller(world.url, token, CURRENT)(route);
     if (status !== 200 || fault()) throw new Error('The reply was lost.');
     return timetable;
@@ -54,6 +54,7 @@ export function simulatedDevice(world, { uid, token }, snapshot, clockError) {
         read: () => running?.socket === socket && read(),
         write,
         now,
+        newId: randomUUID,
         pause: () => sleep(2),
         onRefused: (op, code) => world.refused.push({ op, code }),
       },

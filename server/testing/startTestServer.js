@@ -3,9 +3,15 @@ import { Client } from 'pg';
 import { createServer, listen } from '../createServer.js';
 import { IN_MEMORY, readSettings } from '../settings.js';
 
-const TEST_DEFAULTS = { PORT: '0', PHOTO_READER: 'sample', RATE_LIMITS: 'off', LOG_LEVEL: 'info' };
+const TEST_DEFAULTS = {
+  PORT: '0',
+  PHOTO_READER: 'sample',
+  RATE_LIMITS: 'off',
+  LOG_LEVEL: 'info',
+  TEST_PURCHASES: 'on',
+};
 
-async function administer(statement) {
+export async function administer(statement) {
   const client = new Client(process.env.TEST_DATABASE_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());
@@ -27,9 +33,9 @@ export async function freshDatabase() {
  * The real server on a free port, stopped when the test `t` ends. It has a database of its own,
  * unless `env` names one. `logs` fills with the lines that it writes.
  */
-export async function startTestServer(t, { env = {}, webRoot, ...parts } = {}) {
+export async function startTestServer(t, { env = {}, webRoot, isDemo, ...parts } = {}) {
   const database = env.DATA_DIR || env.DATABASE_URL ? null : await freshDatabase();
-  const settings = readSettings({ ...TEST_DEFAULTS, ...database?.env, ...env });
+  const settings = readSettings({ ...TEST_DEFAULTS, ...database?.env, ...env }, { isDemo });
   const logs = [];
   const server = await createServer(
     { ...settings, webRoot: webRoot ?? settings.webRoot },

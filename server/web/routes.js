@@ -3,6 +3,7 @@ import { basename, join } from 'node:path';
 import fastifyStatic from '@fastify/static';
 import escapeHtml from 'escape-html';
 import { Refusal, notFound } from '../http/errors.js';
+import { honoursTestPurchases } from '../purchase/verifyReceipt.js';
 
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
 const API_PATH = /^\/(api|auth|entitlement|groups|health|import|stats)(\/|$)/;
@@ -19,9 +20,7 @@ function wantsPage({ method, url, headers }) {
 
 /** Serves the app's web build, and tells it the settings that it must know without a call. */
 export default async function webRoutes(server) {
-  const { webRoot, publicUrl, testPurchases } = server.settings;
-  const forTheApp = escapeHtml(JSON.stringify({ publicUrl, testPurchases }));
-  const settingsTag = `<meta name="server-settings" content="${forTheApp}">`;
+  const { webRoot, publicUrl } = server.settings;
 
   async function sendPage(request, reply) {
     const page = await readFile(join(webRoot, 'index.html'), 'utf8').catch(() => {
@@ -31,6 +30,8 @@ export default async function webRoutes(server) {
       'cache-control': 'no-cache',
       'permissions-policy': 'camera=(self), microphone=(), geolocation=()',
     });
+    const forTheApp = JSON.stringify({ publicUrl, testPurchases: honoursTestPurchases(request) });
+    const settingsTag = `<meta name="server-settings" content="${escapeHtml(forTheApp)}">`;
     return page.replace('</head>', (end) => settingsTag + end);
   }
 

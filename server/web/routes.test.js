@@ -23,7 +23,10 @@ function serveBuild(t, env) {
 }
 
 test("each of the app's paths gets the page, with the server's settings in it", async (t) => {
-  const { url } = await serveBuild(t, { PUBLIC_URL: 'https://timetable.example' });
+  const { url } = await serveBuild(t, {
+    PUBLIC_URL: 'https://timetable.example',
+    TEST_PURCHASES: '',
+  });
   const tag =
     '<meta name="server-settings" content="{&quot;publicUrl&quot;:&quot;https://timetable.example&quot;,&quot;testPurchases&quot;:false}"></head>';
   for (const path of ['/', '/index.html', '/s', '/s/', '/join', '/timetables', '/event?at=9.30']) {

@@ -1,5 +1,4 @@
 import { MOST_MEMBERS, encodeInviteLink, isNewerFormat } from '@weekly-timetable/core';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import User from 'lucide-react-native/icons/user';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectAccount } from '../../store/account/slice';
 import { regenerateInvite, removeMember } from '../../store/family/membership';
-import { selectIsOwner, selectSharedTimetable } from '../../store/family/selectors';
+import { selectIsOwner } from '../../store/family/selectors';
 import { joinParts } from '../../util/joinParts';
 import { APP_LINK_BASE, serverSettings } from '../../util/server';
 import Button from '../ui/Button';
@@ -16,19 +15,15 @@ import ListRow from '../ui/ListRow';
 import Section from '../ui/Section';
 import Text from '../ui/Text';
 import CopyButton from './CopyButton';
-import FormatNotices from './FormatNotices';
-import PendingSyncBadge from './PendingSyncBadge';
-import { describeLastSync } from './describeLastSync';
+import RecentChanges from './RecentChanges';
+import SharedTimetables from './SharedTimetables';
 import { useConfirm, useLeaveGroup } from './useConfirm';
-import { useOpenSharedTimetable } from './useOpenSharedTimetable';
 
 export default function GroupDetails() {
   const { t } = useTranslation();
-  const openTimetable = useOpenSharedTimetable();
   const confirm = useConfirm();
   const leaving = useLeaveGroup();
-  const { user, group, isLive } = useSelector(selectAccount);
-  const timetable = useSelector(selectSharedTimetable);
+  const { user, group } = useSelector(selectAccount);
   const isOwner = useSelector(selectIsOwner);
   if (!group) return null;
   const link = encodeInviteLink(group, { baseUrl: serverSettings.publicUrl ?? APP_LINK_BASE });
@@ -40,19 +35,8 @@ export default function GroupDetails() {
       <Text role="heading" size="display">
         {group.name}
       </Text>
-      <FormatNotices />
-      {timetable ? (
-        <Section title={t('family.sharedTimetable')}>
-          <ListRow
-            bold
-            icon={CalendarDays}
-            label={timetable.name}
-            detail={describeLastSync(timetable, isLive)}
-            onPress={openTimetable}
-          />
-          <PendingSyncBadge />
-        </Section>
-      ) : null}
+      <SharedTimetables group={group} />
+      <RecentChanges group={group} />
       <Section title={t('family.members', { number: group.members.length, most: MOST_MEMBERS })}>
         {group.members.map(({ uid, username, format }) => (
           <ListRow

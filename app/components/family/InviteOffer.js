@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { encodeInviteLink } from '@weekly-timetable/core';
+import Unlink from 'lucide-react-native/icons/unlink';
 import Users from 'lucide-react-native/icons/users';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
-import { selectAccount } from '../../store/account/slice';
+import { useDispatch, useSelector } from 'react-redux';
+import { inviteHeld, selectAccount } from '../../store/account/slice';
 import { joinGroup } from '../../store/family/membership';
 import { openInApp } from '../../util/installedApp/openInApp';
 import { APP_LINK_BASE } from '../../util/server';
@@ -17,22 +18,38 @@ import { useOpenSharedTimetable } from './useOpenSharedTimetable';
 export default function InviteOffer({ invite }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const openTimetable = useOpenSharedTimetable();
-  const { run, isBusy, error } = useServerCall();
-  const { user, group } = useSelector(selectAccount);
+  const { run, isBusy, error, code } = useServerCall();
+  const { user, group, hasExpired } = useSelector(selectAccount);
   const waitsForSignIn = useRef(false);
   const hasJoined = group?.inviteCode === invite.inviteCode && !isBusy;
 
   function join() {
     waitsForSignIn.current = !user;
-    if (user) run(joinGroup(invite.inviteCode), openTimetable);
-    else navigation.navigate('SignIn');
+    if (user) run(joinGroup(invite.inviteCode), () => openTimetable());
+    else navigation.navigate('SignIn', { formName: hasExpired ? 'signin' : 'signup' });
   }
 
   // Someone who pressed Join and then signed in need not press it again.
   const carryOn = useEffectEvent(() => waitsForSignIn.current && user && join());
   useEffect(() => navigation.addListener('focus', () => carryOn()), [navigation]);
 
+  if (code === 'inviteExpired') {
+    return (
+      <EmptyState
+        icon={Unlink}
+        title={t('family.invite.expired')}
+        message={t('family.invite.askAgain')}
+      >
+        <Button
+          kind="secondary"
+          label={t('family.invite.another')}
+          onPress={() => dispatch(inviteHeld(null))}
+        />
+      </EmptyState>
+    );
+  }
   return (
     <EmptyState
       icon={Users}
@@ -41,7 +58,7 @@ export default function InviteOffer({ invite }) {
     >
       {error ? <Notice tone="error" message={error} /> : null}
       {hasJoined ? (
-        <Button label={t('family.invite.open')} onPress={openTimetable} />
+        <Button label={t('family.invite.open')} onPress={() => openTimetable()} />
       ) : (
         <Button label={t('family.invite.join')} busy={isBusy} onPress={join} />
       )}

@@ -1,5 +1,7 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { accountChanged } from '../../store/account/slice';
 import { useLeaveGuard } from '../common/useLeaveGuard';
 import Button from '../ui/Button';
 import EmptyState from '../ui/EmptyState';
@@ -8,9 +10,11 @@ import CopyButton from './CopyButton';
 
 export default function RecoveryCode({ code, onDone }) {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const markSaved = useLeaveGuard(true, 'family.code.leave');
   const finish = () => {
     markSaved();
+    dispatch(accountChanged({ needsRecoveryCode: false }));
     onDone();
   };
   return (

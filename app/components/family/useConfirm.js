@@ -5,21 +5,25 @@ import { leaveGroup } from '../../store/family/membership';
 import { selectGroup, selectIsOwner } from '../../store/family/selectors';
 import { useShowError } from '../common/useShowError';
 
-/** `confirm(key, thunk, values)` asks in the words under `family.<key>`, and then runs the thunk. */
+/** `confirm(key, action, values)` asks in the words under `family.<key>`, and then dispatches. */
 export function useConfirm() {
   const { t } = useTranslation();
   const choose = useChoose();
   const dispatch = useDispatch();
   const showError = useShowError('family');
 
-  return async (key, thunk, values) => {
+  return async (key, action, values) => {
     const isConfirmed = await choose({
       title: t(`family.${key}.title`, values),
       message: t(`family.${key}.message`, values),
       options: [{ value: true, label: t(`family.${key}.action`), danger: true }],
       cancelLabel: t('actions.cancel'),
     });
-    if (isConfirmed) await dispatch(thunk).catch(showError);
+    try {
+      if (isConfirmed) await dispatch(action);
+    } catch (error) {
+      showError(error);
+    }
   };
 }
 

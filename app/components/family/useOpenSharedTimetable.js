@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
-import { showSharedTimetable } from '../../store/family/membership';
+import { useStore } from 'react-redux';
+import { selectGroup } from '../../store/family/selectors';
+import { settingsChanged } from '../../store/settings';
 import { showWeek } from '../common/showWeek';
 
+/** `open(id)` shows one of the group's timetables on Week, and `open()` the first. */
 export function useOpenSharedTimetable() {
   const navigation = useNavigation();
-  const dispatch = useDispatch();
-  return () => {
-    dispatch(showSharedTimetable());
+  const store = useStore();
+  return (id = selectGroup(store.getState())?.timetableId) => {
+    store.dispatch(settingsChanged({ activeTimetableId: id }));
     showWeek(navigation);
   };
 }

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { describeError } from '../../util/i18n/describeError';
 
-/** `run(thunk, onDone)` makes one call to the server. `error` is its failure, in words. */
+/** `run(thunk, onDone)` makes one call to the server. `error` is its failure, in words, with its `code`. */
 export function useServerCall() {
   const dispatch = useDispatch();
-  const [{ isBusy, error }, setState] = useState({});
+  const [{ isBusy, error, code }, setState] = useState({});
 
   async function run(thunk, onDone) {
     if (isBusy) return;
@@ -13,11 +13,11 @@ export function useServerCall() {
     try {
       const result = await dispatch(thunk);
       setState({});
-      onDone(result);
+      onDone?.(result);
     } catch (failure) {
-      setState({ error: describeError(failure, 'family') });
+      setState({ error: describeError(failure, 'family'), code: failure.code });
     }
   }
 
-  return { run, isBusy, error };
+  return { run, isBusy, error, code };
 }

@@ -6,12 +6,10 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
 import { useChoose } from '../../context/choices';
-import { selectSharedTimetable } from '../../store/family/selectors';
 import { freshTimetable } from '../../store/timetables';
 import { withoutIsolation } from '../../util/joinParts';
-import { useLeaveGroup } from '../family/useConfirm';
+import { useStopSharing } from '../family/useStopSharing';
 import { useCommitEdit } from '../common/useCommitEdit';
 import { useTimetableFiles } from './useTimetableFiles';
 
@@ -23,8 +21,7 @@ export function useTimetableMenu(timetable) {
   const commit = useCommitEdit();
   const { exportFile } = useTimetableFiles();
   const { id, name, events } = timetable;
-  const isShared = useSelector((state) => selectSharedTimetable(state)?.id === id);
-  const leaving = useLeaveGroup();
+  const stopping = useStopSharing(timetable);
 
   function duplicate() {
     const room = LIMITS.name - countCharacters(t('timetables.copyName', { name: '' }));
@@ -54,8 +51,8 @@ export function useTimetableMenu(timetable) {
     },
     { label: t('timetables.duplicate'), icon: Copy, value: duplicate },
     { label: t('timetables.export'), icon: FileUp, value: () => exportFile([timetable]) },
-    isShared
-      ? { label: leaving.label, icon: LogOut, danger: true, value: leaving.onPress }
+    stopping
+      ? { label: stopping.label, icon: LogOut, danger: true, value: stopping.onPress }
       : { label: t('actions.delete'), icon: Trash, danger: true, value: remove },
   ];
   return async () => (await choose({ title: name, options }))?.();

@@ -26,5 +26,5 @@ export const withToken = (request) => async (dispatch, getState) => {
   }
 };
 
-export const asUser = (method, url, data) =>
-  withToken((headers) => http.request({ method, url, data, headers }));
+export const asUser = (method, url, data, params) =>
+  withToken((headers) => http.request({ method, url, data, params, headers }));

@@ -1,103 +1,100 @@
-import { CodedError, followGroup, groupFormatOf, isNewerFormat } from '@weekly-timetable/core';
+import {
+  CodedError,
+  groupFormatOf,
+  isNewerFormat,
+  rememberLeaving,
+  timetableSchema,
+} from '@weekly-timetable/core';
 import pLimit from 'p-limit';
 import { billing } from '../../util/billing';
-import { i18n } from '../../util/i18n';
-import { newId } from '../../util/newId';
 import { asUser } from '../account/asUser';
-import { accountLoaded, groupLoaded, selectUid } from '../account/slice';
-import { purchaseVerified, selectPurchased } from '../entitlement';
-import { timetableReplaced } from '../reminders/slice';
-import { settingsChanged } from '../settings';
-import { selectTimetable, timetablesSynced } from '../timetables';
-import { toastShown } from '../toast';
-import { selectGroup, selectSharedTimetable } from './selectors';
+import { accountChanged, accountLoaded, selectUid, timetableShown } from '../account/slice';
+import { purchaseVerified, selectPurchasedHere } from '../entitlement';
+import { applyGroup } from './applyGroup';
+import {
+  deleteMember,
+  deleteMembership,
+  deleteTimetable,
+  postRegenerate,
+  postTimetable,
+} from './calls';
+import { selectGroup, selectIsOwner } from './selectors';
 
-/** One at a time, or an answer from before a group was made could arrive after it and undo it. */
-const inTurn = (task) => (dispatch, getState, services) => {
+/**
+ * Makes a call that resolves to the user's group or to null, and applies that. One runs at a time,
+ * or an answer from before a group was made could arrive after it and undo it.
+ */
+const groupCall = (call) => (dispatch, getState, services) => {
   services.groupCalls ??= pLimit(1);
-  return services.groupCalls(() => task(dispatch, getState));
-};
-
-/** Brings the device in line with the group that the server says the user is in, or with none. */
-const applyGroup = (group) => async (dispatch, getState) => {
-  const lacksTimetable = group && !selectSharedTimetable(getState(), group);
-  const snapshot =
-    lacksTimetable && (await dispatch(asUser('get', `/groups/${group.id}/timetable`)));
-  const state = getState();
-  const membership = { uid: selectUid(state), group, snapshot };
-  const { timetables, copies, copyIds } = followGroup(state.timetables, membership, {
-    newId,
-    now: new Date(),
-    overrides: state.reminders.overrides,
+  return services.groupCalls(async () => {
+    const before = getState().account;
+    await dispatch(applyGroup(await dispatch(call), before));
   });
-  if (snapshot || copies.length) {
-    const activeId = state.settings.activeTimetableId;
-    dispatch(timetablesSynced({ timetables, copyIds, activate: copyIds[activeId] }));
-  }
-  for (const { original, copy } of copies) {
-    // If another tab made the copy, it has moved the reminder settings too.
-    if (!selectTimetable(state, copy.id)) dispatch(timetableReplaced({ original, copy }));
-  }
-  dispatch(groupLoaded(group));
-  if (copies.length) {
-    const { name } = copies[0].original;
-    dispatch(toastShown({ message: i18n.t('family.copyKept', { name }) }));
-  }
 };
 
-const verifyPurchase = () => async (dispatch) => {
+const verifyPurchase = () => async (dispatch, getState) => {
   const receipt = await billing.getReceipt();
   const verdict = await dispatch(asUser('post', '/entitlement/verify', { receipt }));
-  if (verdict.purchased) dispatch(purchaseVerified(verdict.purchaseId));
+  if (verdict.purchased) dispatch(purchaseVerified(verdict.purchaseId, selectUid(getState())));
+};
+
+const loadAccount = () => async (dispatch, getState) => {
+  let account;
+  await dispatch(
+    groupCall(async () => {
+      account = await dispatch(asUser('get', '/auth/account'));
+      dispatch(accountLoaded(account));
+      if (account.purchased) dispatch(purchaseVerified(account.purchaseId, account.uid));
+      return account.group;
+    }),
+  );
+  if (!account.purchased && selectPurchasedHere(getState())) await dispatch(verifyPurchase());
 };
 
 /** Learns the purchase, the photo count and the group. A failure waits for the next occasion. */
-export const refreshAccount = () => (dispatch, getState) =>
-  dispatch(
-    inTurn(async () => {
-      const account = await dispatch(asUser('get', '/auth/account'));
-      dispatch(accountLoaded(account));
-      if (account.purchased) dispatch(purchaseVerified(account.purchaseId));
-      await dispatch(applyGroup(account.group));
-      if (!account.purchased && selectPurchased(getState())) await dispatch(verifyPurchase());
-    }),
-  ).catch(() => {});
-
-/** Makes a call that answers with the group. */
-const groupCall = (call) => inTurn(async (dispatch) => dispatch(applyGroup(await dispatch(call))));
+export const refreshAccount = () => async (dispatch, getState) => {
+  if (!selectUid(getState())) return;
+  await dispatch(loadAccount()).catch(({ code = 'unknown' }) =>
+    dispatch(accountChanged({ loadError: code })),
+  );
+};
 
 /** Makes a call after which the user is in no group. */
-export const callAndLeaveGroup = (call) =>
-  inTurn(async (dispatch) => {
-    await dispatch(call);
-    await dispatch(applyGroup(null));
-  });
+export const callAndLeaveGroup = (call) => groupCall((dispatch) => dispatch(call).then(() => null));
 
-export const showSharedTimetable = () => (dispatch, getState) =>
-  dispatch(settingsChanged({ activeTimetableId: selectGroup(getState()).timetableId }));
-
-export const createGroup = (name, timetable) => async (dispatch, getState) => {
-  await dispatch(verifyPurchase());
-  await dispatch(refreshAccount());
-  if (isNewerFormat(groupFormatOf(timetable), getState().account.serverFormat)) {
+/** The schema's fields alone, since a timetable has others that are for this device only. */
+function forServer(timetable, { account }) {
+  if (isNewerFormat(groupFormatOf(timetable), account.serverFormat)) {
     throw new CodedError('olderServer');
   }
-  await dispatch(groupCall(asUser('post', '/groups', { name, timetable })));
+  return timetableSchema.parse(timetable);
+}
+
+export const createGroup = (name, timetable) => async (dispatch, getState) => {
+  await dispatch(loadAccount());
+  // An earlier try made it, and the reply was lost.
+  if (selectIsOwner(getState())) return;
+  const body = { name, timetable: forServer(timetable, getState()) };
+  await dispatch(groupCall(asUser('post', '/groups', body)));
 };
 
 export const joinGroup = (inviteCode) => groupCall(asUser('post', '/groups/join', { inviteCode }));
+export const regenerateInvite = (group) => groupCall(postRegenerate(group));
+export const removeMember = (group, uid) => groupCall(deleteMember(group, uid));
+export const withdrawTimetable = (group, id) => groupCall(deleteTimetable(group, id));
 
-export const regenerateInvite = ({ id }) =>
-  groupCall(asUser('post', `/groups/${id}/regenerate`, {}));
+export const shareTimetable = (timetable) => async (dispatch, getState) => {
+  const state = getState();
+  await dispatch(groupCall(postTimetable(selectGroup(state), forServer(timetable, state))));
+};
 
-export const removeMember = ({ id }, uid) =>
-  groupCall(asUser('delete', `/groups/${id}/members/${uid}`));
+export const showHiddenTimetable = (id) => (dispatch) => {
+  dispatch(timetableShown(id));
+  return dispatch(loadAccount());
+};
 
-/** For the owner, this deletes the group. */
-export const leaveGroup =
-  ({ id, ownerUid }) =>
-  (dispatch, getState) => {
-    const uid = selectUid(getState());
-    const path = uid === ownerUid ? `/groups/${id}` : `/groups/${id}/members/${uid}`;
-    return dispatch(callAndLeaveGroup(asUser('delete', path)));
-  };
+export const leaveGroup = (group) => async (dispatch, getState) => {
+  const uid = selectUid(getState());
+  await dispatch(callAndLeaveGroup(deleteMembership(group, uid)));
+  dispatch(accountChanged({ ended: rememberLeaving(getState().account.ended, group, uid) }));
+};

@@ -8,6 +8,8 @@ const PURCHASE = { purchaseId: 'local-test-purchase', receipt: 'local-test-recei
  */
 export const billing = {
   isAvailable: () => serverSettings.testPurchases,
+  /** A test purchase counts only while test purchases are on. */
+  honours: (purchaseId) => purchaseId !== PURCHASE.purchaseId || serverSettings.testPurchases,
   purchase: async () => PURCHASE,
   restore: async () => PURCHASE,
   getReceipt: async () => PURCHASE.receipt,

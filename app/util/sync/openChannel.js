@@ -33,7 +33,10 @@ export function openChannel({ onConnection, onBroadcasts, onAccountChange }) {
   }
 
   socket.on('connect', () => onConnection(true));
-  socket.on('connect_error', retryIfRefused);
+  socket.on('connect_error', () => {
+    onConnection(false);
+    retryIfRefused();
+  });
   socket.on('disconnect', (reason) => {
     onConnection(false);
     if (reason === 'io server disconnect') retryIfRefused();

@@ -1,12 +1,14 @@
-import * as SecureStore from 'expo-secure-store';
+import { secret } from './secrets';
 
-const KEY = 'session-token';
-// A background task may open the store while the phone is locked.
-const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+export const tokenStore = secret('token');
 
-export const tokenStore = {
-  /** A token that cannot be decrypted, as after an Android restore, counts as none. */
-  read: () => SecureStore.getItemAsync(KEY, OPTIONS).catch(() => null),
-  write: (token) => SecureStore.setItemAsync(KEY, token, OPTIONS),
-  clear: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
+const toEnd = secret('toEnd');
+const read = async () => (await toEnd.read())?.split(' ') ?? [];
+const write = (tokens) => (tokens.length ? toEnd.write(tokens.join(' ')) : toEnd.clear());
+
+/** Tokens that were signed out here, and that the server still takes. */
+export const tokensToEnd = {
+  read,
+  add: async (token) => write([...(await read()), token]),
+  remove: async (token) => write((await read()).filter((other) => other !== token)),
 };

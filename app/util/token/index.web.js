@@ -1,8 +1,0 @@
-// A browser has no keychain. The content security policy keeps other scripts off the page.
-const KEY = 'weekly-timetable-token';
-
-export const tokenStore = {
-  read: async () => localStorage.getItem(KEY),
-  write: async (token) => localStorage.setItem(KEY, token),
-  clear: async () => localStorage.removeItem(KEY),
-};

@@ -1,0 +1,96 @@
+import { startTestServer } from '../server/testing/startTestServer.js';
+import { backUp } from '../server/testing/backup.js';
+import { blocks, button, choose, openFromMenu, shown, storedTimetables } from './support/app.js';
+import { PHONE } from './support/chromium.js';
+import { MINA, block, confirm, editEvent, lesson, startFamily } from './support/family.js';
+import { test as base, expect } from './support/test.js';
+
+const JUN = { name: 'Jun', events: [lesson('Swimming', 4), lesson('Judo', 5)] };
+
+/** A family of two children on a server of its own. Both pages are left on Family. */
+const test = base.extend({
+  async family({ page: owner, browser }, provide) {
+    let stop;
+    const { server, url } = await startTestServer({ after: (action) => (stop = action) });
+    const context = await browser.newContext(PHONE);
+    const member = await context.newPage();
+    const family = await startFamily(owner, member, { url, timetables: [MINA, JUN] });
+    await openFromMenu(owner, 'Family');
+    await button(owner, 'Share another timetable').click();
+    await choose(owner, 'Jun');
+    await expect(shown(member, '“Jun” is now shared with you')).toBeVisible();
+    await openFromMenu(member, 'Family');
+    await provide({ owner, member, server, ...family });
+    await context.close();
+    await stop();
+  },
+});
+
+const open = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
+const sharing = async (page) =>
+  (await storedTimetables(page))
+    .filter(({ events }) => events.length)
+    .map(({ name, sync }) => `${name} ${sync ? 'shared' : 'local'}`);
+
+test('a second child’s timetable syncs, can be hidden, and stays as a copy when withdrawn', async ({
+  family: { owner, member },
+}) => {
+  await open(member, 'Jun');
+  await editEvent(member, 'Judo', { title: 'Karate' });
+  await expect(shown(owner, /changed Karate, Friday/)).toBeVisible();
+
+  await openFromMenu(member, 'Family');
+  await button(member, 'Hide on this device: Jun').click();
+  await confirm(member, 'Hide on this device');
+  await member.reload();
+  await expect.poll(() => sharing(member)).toEqual(['Mina shared']);
+  await openFromMenu(member, 'Family');
+  await button(member, 'Show').click();
+  await open(member, 'Jun');
+
+  await button(owner, 'Stop sharing: Jun').click();
+  await confirm(owner, 'Stop sharing');
+  await expect(shown(member, 'no longer syncs')).toBeVisible();
+  await expect(blocks(member)).toHaveText([/Swimming/, /Karate/]);
+  for (const page of [owner, member]) {
+    await expect.poll(() => sharing(page)).toEqual(['Mina shared', 'Jun local']);
+  }
+});
+
+test('a deletion is said, listed with its author, and restored once', async ({
+  family: { owner, member, names },
+}) => {
+  await open(member, 'Jun');
+  await block(member, 'Swimming').click();
+  await button(member, 'Delete').click();
+  await member
+    .getByRole('dialog')
+    .getByRole('button', { name: /^(Delete|Every)/ })
+    .click();
+  await expect(shown(owner, '“Swimming” was deleted from “Jun”')).toBeVisible();
+  await expect(shown(owner, `${names.member} deleted Swimming, Thursday`)).toBeVisible();
+  await button(owner, 'Restore').click();
+  await expect(block(member, 'Swimming')).toBeVisible();
+  await expect(button(owner, 'Restore')).toBeHidden();
+});
+
+test('after a restore the edits return, and a removed member and the old link do not', async ({
+  family: { owner, member, server, names, link },
+}) => {
+  const restore = await backUp(server.db);
+  await open(member, 'Jun');
+  await editEvent(member, 'Judo', { title: 'Karate' });
+  await expect(shown(owner, /changed Karate/)).toBeVisible();
+  await button(owner, `Remove member ${names.member}`).click();
+  await confirm(owner, 'Remove member');
+  await expect(shown(member, 'no longer sync')).toBeVisible();
+  await member.close();
+
+  await owner.context().setOffline(true);
+  await restore();
+  await owner.context().setOffline(false);
+  const rows = (table) => server.db.selectFrom(table).selectAll().execute();
+  await expect.poll(async () => JSON.stringify(await rows('sharedEvents'))).toContain('Karate');
+  await expect.poll(() => rows('members')).toHaveLength(1);
+  expect(link).not.toContain((await rows('familyGroups'))[0].inviteCode);
+});
