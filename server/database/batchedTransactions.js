@@ -1,11 +1,15 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { sql } from 'kysely';
+import { CompiledQuery } from 'kysely';
+
+const [begin, undo, end] = ['savepoint task', 'rollback to task', 'release task'].map((text) =>
+  CompiledQuery.raw(text),
+);
 
 async function underSavepoint(transaction, task) {
-  await sql`savepoint task`.execute(transaction);
+  await transaction.executeQuery(begin);
   const [outcome] = await Promise.allSettled([task(transaction)]);
-  if (outcome.status === 'rejected') await sql`rollback to task`.execute(transaction);
-  await sql`release task`.execute(transaction);
+  if (outcome.status === 'rejected') await transaction.executeQuery(undo);
+  await transaction.executeQuery(end);
   return outcome;
 }
 

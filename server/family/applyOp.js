@@ -13,42 +13,26 @@ import { unauthorized } from '../accounts/sessions.js';
 import { daysFromNow } from '../database/expiry.js';
 import { checked } from '../http/errors.js';
 import { checkFormat } from './formats.js';
-import { lockGroup } from './groups.js';
-import { logOp, wasApplied } from './opLog.js';
+import { logOp } from './opLog.js';
+import {
+  lockOwnGroup,
+  measureEvents,
+  memberSessions,
+  saveEvent,
+  saveTimetable,
+  selectEvent,
+  selectOp,
+} from './opQueries.js';
 import { notMember } from './refusals.js';
 import { checkRoom, eventOf, eventRow, fieldsOf, mergeOp, stampEvent } from './stampedFields.js';
-import { findTimetable, partOf, updateTimetableRow } from './timetables.js';
-
-const findEvent = (db, timetable, id) =>
-  db
-    .selectFrom('sharedEvents')
-    .select(['fields', 'bytes'])
-    .where(partOf(timetable, { id }))
-    .executeTakeFirst();
-
-const saveEvent = (db, { groupId, timetableId, id, ...changed }) =>
-  db
-    .insertInto('sharedEvents')
-    .values({ groupId, timetableId, id, ...changed })
-    .onConflict((conflict) =>
-      conflict.columns(['groupId', 'timetableId', 'id']).doUpdateSet(changed),
-    )
-    .execute();
-
-const sizeOf = (db, timetable) =>
-  db
-    .selectFrom('sharedEvents')
-    .select(({ fn }) => [fn.countAll().as('events'), fn.sum('bytes').as('bytes')])
-    .where(partOf(timetable))
-    .where('bytes', '>', 0)
-    .executeTakeFirst();
+import { findTimetable } from './timetables.js';
 
 // A handler's `timetable` has the revision that the op will get. It gives the op's `result` and its
 // Summary, and the timetable's `fields` if they change.
 
-async function upsertEvent({ db, timetable, uid, isRepeat }, { event }) {
+async function upsertEvent({ db, address, timetable, uid, isRepeat }, { event }) {
   const { id } = event;
-  const stored = await findEvent(db, timetable, id);
+  const [stored] = await selectEvent(db, { ...address, id });
   if (stored?.fields === null) return { result: { deleted: true } };
   const known = stored && JSON.parse(stored.fields);
   if (known && isRepeat) return { result: { event: eventOf(id, known, timetable.id) } };
@@ -56,17 +40,17 @@ async function upsertEvent({ db, timetable, uid, isRepeat }, { event }) {
   const stamped = known ? mergeOp(known, event, uid) : stampEvent(checked(eventSchema, event), uid);
   const row = eventRow(timetable, id, stamped);
   await saveEvent(db, row);
-  if (row.bytes > (stored?.bytes ?? 0)) checkRoom(await sizeOf(db, timetable));
+  if (row.bytes > (stored?.bytes ?? 0)) checkRoom(...(await measureEvents(db, address)));
   return {
     result: { event: eventOf(id, stamped, timetable.id), stamps: packStamps(stamped) },
     summary: summarizeEvent(known?.values, stamped.values),
   };
 }
 
-async function deleteEvent({ db, timetable }, { event: { id, updatedAt } }) {
+async function deleteEvent({ db, address, timetable }, { event: { id, updatedAt } }) {
   const stamp = Math.min(Date.parse(updatedAt), Date.now());
   const result = { event: { id, updatedAt: new Date(stamp).toISOString() } };
-  const stored = await findEvent(db, timetable, id);
+  const [stored] = await selectEvent(db, { ...address, id });
   if (stored?.fields === null) return { result: { ...result, deleted: true } };
   await saveEvent(db, eventRow(timetable, id, null));
   return { result, summary: summarizeEvent(stored && JSON.parse(stored.fields).values) };
@@ -90,16 +74,9 @@ const HANDLERS = {
 
 /** The sender's group, locked, and the sessions that may receive its broadcasts at this moment. */
 async function openGroup(db, { uid, tokenHash }, wantedId) {
-  const mine = db.selectFrom('members').select('groupId').where('uid', '=', uid);
-  const group = await lockGroup(db, 'id', mine);
-  const sessions = await db
-    .selectFrom('members')
-    .leftJoin('sessions', (join) =>
-      join.onRef('sessions.uid', '=', 'members.uid').on('expiresAt', '>', daysFromNow(0)),
-    )
-    .select(['members.uid', 'tokenHash'])
-    .where('groupId', '=', group.id)
-    .execute();
+  const [group] = await lockOwnGroup(db, { uid });
+  if (!group) throw notMember();
+  const sessions = await memberSessions(db, { groupId: group.id, now: daysFromNow(0) });
   const isMember = sessions.some((session) => session.uid === uid);
   if (!isMember || (wantedId && wantedId !== group.id)) throw notMember();
   const listeners = sessions.map((session) => session.tokenHash).filter(Boolean);
@@ -116,20 +93,21 @@ export async function applyOp(db, session, type, message) {
   const { group, listeners } = await openGroup(db, session, message.groupId);
   const before = await findTimetable(db, group, message.timetableId);
   checkFormat(before, session.format);
-  const isRepeat = await wasApplied(db, before, uid, message.opId);
+  const address = { groupId: group.id, timetableId: before.id };
+  const [isRepeat] = await selectOp(db, { ...address, uid, opId: message.opId });
   const revision = before.revision + 1;
   const timetable = { ...before, revision };
-  const context = { db, timetable, uid, isRepeat };
-  const { result, summary, fields } = await HANDLERS[type](context, message);
+  const context = { db, address, timetable, uid, isRepeat };
+  const { result, summary, fields = before.fields } = await HANDLERS[type](context, message);
   if (isRepeat || result.deleted) return { result };
 
   const needed = groupFormatOf(result.event ?? result.timetable);
   const hasNewFormat = isNewerFormat(needed, before.format);
   const format = hasNewFormat ? needed : before.format;
-  await updateTimetableRow(db, timetable, { revision, format, fields });
+  await saveTimetable(db, { ...timetable, format, fields });
   await logOp(db, timetable, uid, message, summary);
   return {
-    result: { ...result, groupId: group.id, timetableId: timetable.id, revision },
+    result: { ...result, ...address, revision },
     audience: { listeners, format, hasNewFormat, isFirst: timetable.id === group.timetableId },
   };
 }

@@ -1,5 +1,6 @@
 import { LIMITS, stampOf } from '#core';
 import { daysFromNow } from '../database/expiry.js';
+import { insertOp } from './opQueries.js';
 import { partOf, updateTimetableRow } from './timetables.js';
 
 /** Long enough for a phone that lost the acknowledgement and then stayed in a drawer. */
@@ -8,13 +9,6 @@ export const OP_MEMORY_DAYS = 180;
 export const MOST_OPS = 2.5 * LIMITS.events;
 export const MOST_DELETED = 2 * LIMITS.events;
 const PRUNE_EVERY = 100;
-
-export const wasApplied = (db, timetable, uid, opId) =>
-  db
-    .selectFrom('appliedOps')
-    .select('opId')
-    .where(partOf(timetable, { uid, opId }))
-    .executeTakeFirst();
 
 async function prune(db, timetable) {
   await db
@@ -40,18 +34,15 @@ export async function logOp(db, timetable, uid, message, summary) {
   const { groupId, id: timetableId, revision } = timetable;
   const stamp = stampOf(message);
   const at = new Date(Math.min(stamp, Date.now())).toISOString();
-  await db
-    .insertInto('appliedOps')
-    .values({
-      groupId,
-      timetableId,
-      revision,
-      uid,
-      opId: message.opId,
-      expiresAt: daysFromNow(OP_MEMORY_DAYS),
-      summary: summary && !message.isResent ? JSON.stringify({ ...summary, stamp, at }) : null,
-    })
-    .execute();
+  await insertOp(db, {
+    groupId,
+    timetableId,
+    revision,
+    uid,
+    opId: message.opId,
+    expiresAt: daysFromNow(OP_MEMORY_DAYS),
+    summary: summary && !message.isResent ? JSON.stringify({ ...summary, stamp, at }) : null,
+  });
   if (revision % PRUNE_EVERY === 0) await prune(db, timetable);
 }
 

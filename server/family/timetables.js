@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { TIMETABLE_FIELDS, groupFormatOf, packStamps, pick } from '#core';
 import { checkFormat } from './formats.js';
+import { selectTimetable } from './opQueries.js';
 import { notMember, notShared } from './refusals.js';
 import {
   NO_FIELDS,
@@ -12,21 +13,20 @@ import {
   stampEvent,
 } from './stampedFields.js';
 
-/** A `where` for the rows that belong to a row of `sharedTimetables`, and match `more`. */
+/** A `where` for the rows that belong to a row of `sharedTimetables`. */
 export const partOf =
-  ({ groupId, id }, more) =>
+  ({ groupId, id }) =>
   (where) =>
-    where.and({ groupId, timetableId: id, ...more });
+    where.and({ groupId, timetableId: id });
 
 const isRow = (groupId, id) => (where) => where.and({ groupId, id });
 
 /** The first timetable is missing only if the group has just been deleted. */
-export const findTimetable = (db, group, id = group.timetableId) =>
-  db
-    .selectFrom('sharedTimetables')
-    .selectAll()
-    .where(isRow(group.id, id))
-    .executeTakeFirstOrThrow(id === group.timetableId ? notMember : notShared);
+export async function findTimetable(db, group, id = group.timetableId) {
+  const [timetable] = await selectTimetable(db, { groupId: group.id, id });
+  if (!timetable) throw id === group.timetableId ? notMember() : notShared();
+  return timetable;
+}
 
 export const updateTimetableRow = (db, { groupId, id }, changes) =>
   db.updateTable('sharedTimetables').set(changes).where(isRow(groupId, id)).execute();
