@@ -19,3 +19,18 @@ test('the preview follows an edit, and turns from Sunday into Monday', async ({ 
   await expect(medium).toHaveText(/^Monday\+3 more\s7:00.*Swim.*Class 11$/);
   expect(await accessFaults(page)).toEqual([]);
 });
+
+test('a long room takes the space that a short title leaves', async ({ page }) => {
+  await page.clock.install({ time: new Date('2027-01-11T07:00Z') });
+  const location = 'Engineering Building 2, Lab 14';
+  await openApp(page, {
+    timetables: [{ name: 'Term', events: [{ ...lesson('Art', 1, '9:00'), location }] }],
+  });
+  await openFromMenu(page, 'Widgets');
+  for (const size of ['small', 'medium']) {
+    const room = page.getByTestId(`${size}-widget`).getByText(location);
+    const isCut = (text) =>
+      text.scrollWidth > text.clientWidth || text.scrollHeight > text.clientHeight;
+    expect(await room.evaluate(isCut)).toBe(false);
+  }
+});

@@ -9,8 +9,7 @@ import Button from '../ui/Button';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
 import { useCancelOrSkip } from './useCancelOrSkip';
-
-const NOON = 12 * 60;
+import { useTimeWidth } from './useTimeWidth';
 
 /** One item of a planned reminder: when it rings, and for what. */
 export default function ReminderRow({ reminder, item, withName }) {
@@ -21,8 +20,7 @@ export default function ReminderRow({ reminder, item, withName }) {
   const { event, timetable, tomorrow } = item;
   const isSnooze = reminder.id.startsWith('snooze');
   const time = formatTime(reminder.min);
-  // Wide enough for the longest time of this clock, so that the rows line up.
-  const timeWidth = formatTime(NOON).length > 5 ? 80 : 48;
+  const timeWidth = useTimeWidth();
   const title = event?.title ?? t('reminders.summary.label');
   const detail = joinParts(
     isSnooze && t('reminders.next.snoozed'),

@@ -38,14 +38,14 @@ export default function WidgetPreview({ size, face }) {
           {line(event.when, [styles.time, styles.bold], 2)}
           <View style={[styles.underline, { backgroundColor: event.color }]} />
           {line(event.title, [styles.large, styles.bold], 2)}
-          {line(event.location, detail)}
+          {line(event.location, detail, 2)}
         </View>
       ) : null}
       {rows.map(({ color, when, title, location, isUnderWay }, index) => (
         <View key={index} style={styles.row}>
           <View style={[styles.mark, { backgroundColor: color }]} />
           {line(when, [styles.body, styles.start, isUnderWay && styles.bold])}
-          {line(title, [styles.body, styles.bold, styles.stretch])}
+          {line(title, [styles.body, styles.bold, styles.title])}
           {line(location, [detail, styles.place])}
         </View>
       ))}
@@ -67,7 +67,8 @@ const styles = StyleSheet.create({
   body: { fontSize: 14 },
   detail: { fontSize: 13 },
   bold: { fontWeight: '700' },
-  start: { fontVariant: ['tabular-nums'] },
+  start: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   stretch: { flex: 1 },
-  place: { maxWidth: '25%' },
+  title: { flexShrink: 1 },
+  place: { flex: 1, textAlign: 'right' },
 });

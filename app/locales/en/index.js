@@ -9,6 +9,7 @@ import draft from './draft.json';
 import settings from './settings.json';
 import share from './share.json';
 import timetables from './timetables.json';
+import today from './today.json';
 import week from './week.json';
 import widgets from './widgets.json';
 
@@ -25,6 +26,7 @@ export default {
     settings,
     share,
     timetables,
+    today,
     week,
     widgets,
   },

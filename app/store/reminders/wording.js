@@ -9,7 +9,7 @@ const HOUR = 60;
 
 const t = i18n.getFixedT(null, null, 'reminders');
 
-function formatDuration(total) {
+export function formatDuration(total) {
   const [hours, minutes] = [Math.floor(total / HOUR), total % HOUR];
   if (!hours) return t('duration.minutes', { minutes });
   return t(minutes ? 'duration.both' : 'duration.hours', { hours, minutes });

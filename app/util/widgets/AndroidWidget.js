@@ -41,16 +41,14 @@ export default function AndroidWidget({ face, colors, rowHeight }) {
           {line(event.when, { fontSize: 20, ...bold }, 2)}
           {mark(event.color, { width: 28, height: 4, marginVertical: 3 })}
           {line(event.title, { fontSize: 15, ...bold }, 2)}
-          {line(event.location, muted)}
+          {line(event.location, muted, 2)}
         </FlexWidget>
       ) : null}
       {rows.map(({ color, when, title, location, isUnderWay }, index) => (
         <FlexWidget key={index} style={{ ...styles.row, height: rowHeight }}>
           {mark(color, { width: 4, height: 16 })}
           {line(when, { fontSize: 14, marginHorizontal: 8, ...(isUnderWay && bold) })}
-          <FlexWidget style={{ ...styles.stretch, flex: 3 }}>
-            {line(title, { fontSize: 14, ...bold })}
-          </FlexWidget>
+          {line(title, { fontSize: 14, ...bold })}
           {location ? <FlexWidget style={styles.place}>{line(location, muted)}</FlexWidget> : null}
         </FlexWidget>
       ))}

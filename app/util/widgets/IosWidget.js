@@ -12,7 +12,7 @@ export default function IosWidget(props, environment) {
   'widget';
   const muted = foregroundStyle({ type: 'hierarchical', style: 'secondary' });
   const caption = [font({ size: 13, weight: 'semibold' }), muted, lineLimit(1)];
-  const detail = [font({ size: 13 }), muted, lineLimit(1)];
+  const detail = (lines) => [font({ size: 13 }), muted, lineLimit(lines)];
   const mark = (color, size) => <Capsule modifiers={[foregroundStyle(color), frame(size)]} />;
 
   const next = (event) => (
@@ -22,7 +22,7 @@ export default function IosWidget(props, environment) {
       </Text>
       {mark(event.color, { width: 28, height: 4 })}
       <Text modifiers={[font({ size: 15, weight: 'semibold' }), lineLimit(2)]}>{event.title}</Text>
-      {event.location ? <Text modifiers={detail}>{event.location}</Text> : []}
+      {event.location ? <Text modifiers={detail(2)}>{event.location}</Text> : []}
     </VStack>
   );
 
@@ -42,7 +42,7 @@ export default function IosWidget(props, environment) {
         {event.title}
       </Text>
       <Spacer />
-      {event.location ? <Text modifiers={detail}>{event.location}</Text> : []}
+      {event.location ? <Text modifiers={detail(1)}>{event.location}</Text> : []}
     </HStack>
   );
 

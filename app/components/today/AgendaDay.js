@@ -1,0 +1,67 @@
+import { dayAgenda, holidayOn, minuteOfDate, toDateText } from '@weekly-timetable/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { formatDuration } from '../../store/reminders/wording';
+import { joinParts } from '../../util/joinParts';
+import { formatDayHeading, formatLongDate } from '../reminders/dates';
+import { useShortList } from '../reminders/useShortList';
+import { useTimeWidth } from '../reminders/useTimeWidth';
+import Section from '../ui/Section';
+import Text from '../ui/Text';
+import AgendaLesson from './AgendaLesson';
+
+const FIRST_SHOWN = 60;
+
+/** One date's lessons and gaps. With several timetables, each row says whose it is. */
+export default function AgendaDay({ timetables, date, now }) {
+  const { t } = useTranslation();
+  const [rows, moreButton] = useShortList(dayAgenda(timetables, date), FIRST_SHOWN);
+  const timeWidth = useTimeWidth();
+  const minute = date === toDateText(now) ? minuteOfDate(now) : -1;
+  const whose = ({ name }) => timetables.length > 1 && name;
+  const headings = new Set([formatDayHeading(date, now), formatLongDate(date)]);
+  const holidays = timetables.flatMap((timetable) => {
+    const holiday = holidayOn(timetable, date);
+    return holiday ? joinParts(whose(timetable), holiday.name || t('today.holiday')) : [];
+  });
+  const notes = rows.length || holidays.length ? holidays : [t('widgets.freeDay')];
+
+  return (
+    <Section title={joinParts(...headings)}>
+      {notes.map((note, index) => (
+        <Text key={index} color="muted" style={styles.note}>
+          {note}
+        </Text>
+      ))}
+      {rows.map(({ timetable, occurrence, startMin, endMin }) =>
+        occurrence ? (
+          <AgendaLesson
+            key={`${occurrence.eventId} ${occurrence.originalDate}`}
+            timetable={timetable}
+            occurrence={occurrence}
+            whose={whose(timetable)}
+            isOver={endMin <= minute}
+            isUnderWay={startMin <= minute && minute < endMin && !occurrence.cancelled}
+          />
+        ) : (
+          <View key={`${timetable.id} ${startMin}`} testID="agenda-row" style={styles.gap}>
+            <View style={{ width: timeWidth }} />
+            <Text size="small" color="muted" style={styles.gapWords}>
+              {joinParts(
+                whose(timetable),
+                t('today.free', { duration: formatDuration(endMin - startMin) }),
+              )}
+            </Text>
+          </View>
+        ),
+      )}
+      {moreButton}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { paddingVertical: 10 },
+  gap: { flexDirection: 'row', gap: 24, paddingVertical: 6 },
+  gapWords: { flex: 1 },
+});
