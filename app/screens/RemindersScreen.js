@@ -1,7 +1,7 @@
 import { toDateText } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import KeepRingingQuestion from '../components/reminders/KeepRingingQuestion';
+import RemindingQuestion from '../components/reminders/RemindingQuestion';
 import NextReminders from '../components/reminders/NextReminders';
 import RemindingTimetables from '../components/reminders/RemindingTimetables';
 import ReminderOptions from '../components/reminders/ReminderOptions';
@@ -21,7 +21,7 @@ export default function RemindersScreen() {
   return (
     <Screen title={t('reminders.title')}>
       <ReminderStatus hasReminders={reminders.length > 0} today={today} />
-      <KeepRingingQuestion />
+      <RemindingQuestion />
       <NextReminders reminders={reminders} now={now} />
       <SilentEvents now={now} />
       <RemindingTimetables />

@@ -2,7 +2,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { lesson } from '@weekly-timetable/core/reminders/testing/builders';
 import { Linking, Modal } from 'react-native';
 import { switchTimetable } from '../store/reminders';
-import { commitEdit, timetablesEdited } from '../store/timetables';
+import {
+  commitEdit,
+  freshTimetable,
+  timetablesEdited,
+  timetablesSynced,
+} from '../store/timetables';
 import { openTestStore } from '../testing/openTestStore';
 import { press, renderApp } from '../testing/renderApp';
 import { phone } from '../util/notifier/testing/phone';
@@ -103,6 +108,25 @@ test('a pause ends on the picked day, with its first reminder already scheduled'
   expect(pendingIds().sort()[0]).toBe('2027-02-02-13:50');
   await press('Resume now');
   expect(pendingIds()).toEqual(['weekly-2-13:50']);
+});
+
+test('joining asks once which timetables should remind, the member’s own among them', async () => {
+  const { store } = await renderApp({ timetables: [term] });
+  const shared = (name, day) => ({
+    ...freshTimetable({ name, events: [lesson('Art', day, '9:00')] }),
+    familyGroupId: 'family',
+  });
+  const timetables = [...store.getState().timetables, shared('Jun', 3), shared('Mina', 4)];
+  await act(async () =>
+    store.dispatch(timetablesSynced({ timetables, activate: timetables[1].id })),
+  );
+  expect(pendingIds()).toHaveLength(3);
+  expect(screen.getByRole('checkbox', { name: 'Term' })).toBeChecked();
+  await press('Mina', 'checkbox');
+  await press('Done');
+  expect(pendingIds().sort()).toEqual(['weekly-2-13:50', 'weekly-3-08:50']);
+  await act(async () => store.dispatch(timetablesSynced({ timetables: [...timetables] })));
+  expect(screen.queryByText(/should remind you|Keep the reminders/)).toBeNull();
 });
 
 test('a member sets a shared reminder for this device alone', async () => {

@@ -1,6 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { FEATURES } from './features';
-import { withRemindersKept } from './reminders/keepRinging';
+import { withJoinedNoted, withRemindersKept } from './reminders/keepRinging';
 import { recordsLoaded, withRecords } from './storage/records';
 import { replacesTimetables, selectTimetable } from './timetables';
 
@@ -24,5 +24,5 @@ export function rootReducer(state, action) {
   const next = withActiveTimetable(combined(state, action), activate);
   // Undoing the delete of the active timetable silences only the one that stood in for it.
   const isRestored = renewedIds && Object.values(renewedIds).includes(activate);
-  return state && !isRestored ? withRemindersKept(state, next) : next;
+  return state && !isRestored ? withRemindersKept(state, withJoinedNoted(state, next)) : next;
 }

@@ -11,7 +11,7 @@ import {
 } from '../../store/reminders';
 import Notice from '../ui/Notice';
 import WeekPrompt from '../common/WeekPrompt';
-import KeepRingingQuestion from './KeepRingingQuestion';
+import RemindingQuestion from './RemindingQuestion';
 
 /** Above the week: word that scheduling has failed, or the one question that reminders have. */
 function ReminderNotices() {
@@ -38,7 +38,7 @@ function ReminderNotices() {
     />
   );
   return (
-    <KeepRingingQuestion style={styles.notice} otherwise={shouldAsk ? permissionPrompt : null} />
+    <RemindingQuestion style={styles.notice} otherwise={shouldAsk ? permissionPrompt : null} />
   );
 }
 

@@ -68,6 +68,12 @@ export function selectTimetableToAskAbout(state, today) {
   );
 }
 
+/** Shared timetables that have come to this device, until the user says which should remind. */
+export const selectJoinedTimetables = createSelector(
+  [(state) => state.timetables, (state) => state.reminders.keepRinging],
+  (timetables, keepRinging) => timetables.filter(({ id }) => keepRinging[id] === 'joined'),
+);
+
 /** Whether a reminder must say whose it is, because it may not be of the week on screen. */
 export const selectNeedsNames = (state) =>
   selectRemindingTimetables(state).some(({ id }) => id !== state.settings.activeTimetableId);

@@ -20,8 +20,11 @@ export const planOptionsSchema = z.object({
 
 export const storedSchema = planOptionsSchema.extend({
   prompt: z.enum(['unanswered', 'answered', 'refused']).default('unanswered'),
-  /** By timetable id: should it ring while another is active? A yes is kept as its switch. */
-  keepRinging: z.record(z.string(), z.enum(['asked', 'no'])).default({}),
+  /**
+   * By timetable id: should it ring while another is active? It is `asked` of one that was active and
+   * of one that was `joined`. A yes is kept as its switch.
+   */
+  keepRinging: z.record(z.string(), z.enum(['asked', 'joined', 'no'])).default({}),
 });
 
 export const NO_PAUSE = { pausedFrom: null, pausedUntil: null };
@@ -65,6 +68,10 @@ export const slice = createSlice({
     remindersChanged: (state, { payload }) => void Object.assign(state, payload),
 
     keepAsked: (state, { payload: id }) => askToKeep(state, id),
+
+    timetablesJoined(state, { payload: ids }) {
+      for (const id of ids) if (!(id in state.timetableSwitches)) state.keepRinging[id] = 'joined';
+    },
 
     /** With `isOn` null, the timetable reminds only while it is active. */
     timetableSwitched(state, { payload: { id, isOn } }) {
@@ -122,6 +129,7 @@ export const slice = createSlice({
 export const {
   remindersChanged,
   keepAsked,
+  timetablesJoined,
   timetableSwitched,
   reminderOverridden,
   reminderSkipped,
