@@ -52,16 +52,25 @@ test('Today lists every timetable that reminds, with details, changes and gaps',
   await page.getByRole('switch', { name: /^Mina/ }).click();
   await openFromMenu(page, 'Today');
   await expect(rows).toHaveText([
-    '10:0510:50FrenchNowJun · F1 · Mme RoyVocabulary test',
+    '10:0510:50FrenchNowJunF1 · Mme RoyVocabulary test',
     '10:3011:15SwimmingMina',
     'Jun · Free for 20 min',
-    '11:1011:55MathsJun · M4Room changed to M4',
+    '11:1011:55MathsJunM4Room changed to M4',
     '13:0013:45ArtJunCancelled',
-    '8:459:30MusicJun · Hall',
+    '8:459:30MusicJunHall',
   ]);
   expect(await accessFaults(page)).toEqual([]);
   await rows.getByText('Swimming').click();
   await expect(field(page, 'Title')).toHaveValue('Swimming');
+});
+
+test('in the evening the day is folded away, and tomorrow comes first', async ({ page }) => {
+  await openAt(page, '12T19:00', [jun]);
+  await page.getByTestId('now-and-next').click();
+  await expect(page.getByText('All done for today')).toBeVisible();
+  await expect(page.getByTestId('agenda-row')).toHaveText([/Music/]);
+  await page.getByRole('button', { name: /^Show/ }).click();
+  await expect(page.getByTestId('agenda-row').first()).toContainText('French');
 });
 
 test('a holiday is named, above the first day back', async ({ page }) => {

@@ -15,16 +15,20 @@ const FIRST_SHOWN = 60;
 /** One date's lessons and gaps. With several timetables, each row says whose it is. */
 export default function AgendaDay({ timetables, date, now }) {
   const { t } = useTranslation();
-  const [rows, moreButton] = useShortList(dayAgenda(timetables, date), FIRST_SHOWN);
+  const agenda = dayAgenda(timetables, date);
   const timeWidth = useTimeWidth();
   const minute = date === toDateText(now) ? minuteOfDate(now) : -1;
+  // In the evening it is the next day that matters, so a day that is over is folded away.
+  const isDone = agenda.length > 0 && agenda.every(({ endMin }) => endMin <= minute);
+  const [rows, moreButton] = useShortList(agenda, isDone ? 0 : FIRST_SHOWN);
   const whose = ({ name }) => timetables.length > 1 && name;
   const headings = new Set([formatDayHeading(date, now), formatLongDate(date)]);
   const holidays = timetables.flatMap((timetable) => {
     const holiday = holidayOn(timetable, date);
     return holiday ? joinParts(whose(timetable), holiday.name || t('today.holiday')) : [];
   });
-  const notes = rows.length || holidays.length ? holidays : [t('widgets.freeDay')];
+  const notes = [...holidays, isDone && t('widgets.dayDone')].filter(Boolean);
+  if (!agenda.length && !notes.length) notes.push(t('widgets.freeDay'));
 
   return (
     <Section title={joinParts(...headings)}>

@@ -62,8 +62,19 @@ export default function AgendaLesson({ timetable, occurrence, whose, isOver, isU
               {t('today.now')}
             </Text>
           ) : null}
+          {whose ? (
+            <Text
+              size="caption"
+              bold
+              color={ink}
+              numberOfLines={1}
+              style={[styles.whose, { backgroundColor: colors.surface }]}
+            >
+              {whose}
+            </Text>
+          ) : null}
         </View>
-        {line(joinParts(whose, location, teacher), ink)}
+        {line(joinParts(location, teacher), ink)}
         {line(joinParts(...changes), 'warning')}
         {line(note, 'muted')}
         {line(muted && !isFaded && t('today.muted'), 'muted')}
@@ -88,5 +99,6 @@ const styles = StyleSheet.create({
   words: { flex: 1, gap: 2 },
   top: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   title: { flex: 1 },
+  whose: { maxWidth: '45%', paddingHorizontal: 8, paddingVertical: 2, borderRadius: RADIUS },
   struck: { textDecorationLine: 'line-through' },
 });
