@@ -5,6 +5,7 @@ import SyncBadge from '../components/family/SyncBadge';
 import ReminderNotices from '../components/reminders/ReminderNotices';
 import ResumeDraftNotice from '../components/draft/ResumeDraftNotice';
 import NoTimetable from '../components/timetables/NoTimetable';
+import NowAndNext from '../components/today/NowAndNext';
 import AddButton, { ADD_BUTTON_CLEARANCE } from '../components/ui/AddButton';
 import Screen from '../components/ui/Screen';
 import EmptyWeek from '../components/week/EmptyWeek';
@@ -32,6 +33,7 @@ export default function WeekScreen() {
       <ReminderNotices />
       {timetable ? (
         <>
+          <NowAndNext timetable={timetable} />
           <View style={styles.grid}>
             <TimetablePage
               key={timetable.id}

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Coffee from 'lucide-react-native/icons/coffee';
+import Clock from 'lucide-react-native/icons/clock';
 import Layers from 'lucide-react-native/icons/layers';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Settings from 'lucide-react-native/icons/settings';
@@ -34,6 +35,7 @@ import SharedWeekScreen from './SharedWeekScreen';
 import SignInScreen from './SignInScreen';
 import TimetableEditorScreen from './TimetableEditorScreen';
 import TimetablesScreen from './TimetablesScreen';
+import TodayScreen from './TodayScreen';
 import WeekScreen from './WeekScreen';
 import WidgetsScreen from './WidgetsScreen';
 
@@ -46,6 +48,7 @@ const HEADER = {
 
 const MENU = [
   { route: 'Week', icon: CalendarDays, labelKey: 'week.title' },
+  { route: 'Today', icon: Clock, labelKey: 'today.title' },
   { route: 'Timetables', icon: Layers, labelKey: 'timetables.title' },
   { route: 'Reminders', icon: Bell, labelKey: 'menu.reminders' },
   { route: 'FreeTime', icon: Coffee, labelKey: 'share.free.title' },
@@ -95,6 +98,7 @@ export const RootStack = createNativeStackNavigator({
       getId: ({ params }) => params.eventId ?? 'new',
     },
     BulkEditor: BulkEditorScreen,
+    Today: TodayScreen,
     TimetableEditor: TimetableEditorScreen,
     ImportPreview: ImportPreviewScreen,
     PhotoImport: PhotoImportScreen,
