@@ -1,4 +1,4 @@
-import { mondayOf } from '@weekly-timetable/core';
+import { exceptionUpdate } from '@weekly-timetable/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
@@ -18,13 +18,11 @@ export function useCancelOrSkip() {
   const commit = useCommitEdit();
 
   return async (timetable, occurrence) => {
-    const { eventId, title, date, originalDate, exceptions } = occurrence;
+    const { eventId, title, date, originalDate } = occurrence;
     const words = { title, date: formatDate(date) };
     function cancel() {
-      const monday = mondayOf(originalDate);
-      const update = [
-        { id: eventId, exceptions: { [monday]: { ...exceptions?.[monday], status: 'cancelled' } } },
-      ];
+      const event = timetable.events.find(({ id }) => id === eventId);
+      const update = [exceptionUpdate(event, originalDate, { status: 'cancelled' })];
       commit({ changes: { [timetable.id]: { update } } }, t('reminders.cancel.done', words));
     }
     function skip() {
