@@ -22,7 +22,7 @@ test('a second tap on Undo does not reach the week below it', async ({ page }) =
   await openApp(page, { timetables: [{ name: 'Term', events: [maths(1)] }] });
   await blocks(page).click();
   await button(page, 'Delete').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Every Monday' }).click();
   await doubleTap(button(page, 'Undo'));
   await expect(blocks(page)).toHaveCount(1);
   await expect(field(page, 'Title')).toHaveCount(0);
