@@ -159,6 +159,22 @@ test('Skip offers to cancel the lesson first, with Undo', async ({ page }) => {
   await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
 });
 
+test('a holiday is offered before the pause, and moves the next reminder past it', async ({
+  page,
+}) => {
+  await openAt(page, '05T09:00', { timetables: [term] });
+  await openFromMenu(page, 'Reminders');
+  await page.getByRole('button', { name: /^Add a holiday/ }).click();
+  await tapDate(page, '2027-01-05');
+  await tapDate(page, '2027-01-15');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^(Add|Done|Save)$/ })
+    .click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Tuesday 19 January' })).toBeVisible();
+});
+
 test('blocked notifications are said to be off', async ({ page, context }) => {
   await context.clearPermissions();
   await context.grantPermissions([]);

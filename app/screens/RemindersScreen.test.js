@@ -129,6 +129,13 @@ test('joining asks once which timetables should remind, the member’s own among
   expect(screen.queryByText(/should remind you|Keep the reminders/)).toBeNull();
 });
 
+test('the editor promises no reminder once the term is over', async () => {
+  const { store, navigate } = await renderApp({ timetables: [{ ...term, until: '2026-12-18' }] });
+  const [{ id, events }] = store.getState().timetables;
+  await navigate('EventEditor', { timetableId: id, eventId: events[0].id });
+  expect(screen.getByText('No reminder: it has no date to come')).toBeOnTheScreen();
+});
+
 test('a member sets a shared reminder for this device alone', async () => {
   const { store } = await renderApp({ timetables: [term] });
   const timetables = [{ ...store.getState().timetables[0], familyGroupId: 'family' }];

@@ -1,19 +1,21 @@
-import { addDays, firstOccurrenceFrom, toDateText } from '@weekly-timetable/core';
+import { addDays, firstOccurrenceFrom, timetableReminds, toDateText } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import AgendaDay from '../components/today/AgendaDay';
 import Screen from '../components/ui/Screen';
-import { selectRemindingTimetables } from '../store/reminders';
-import { selectActiveTimetable } from '../store/timetables';
+import { selectNamedTimetables, selectReminderSettings } from '../store/reminders';
 import { useNow } from '../util/time/useNow';
 
 /** Today and the next day with lessons, of the week on screen and every timetable that reminds. */
 export default function TodayScreen() {
   const { t } = useTranslation();
   const now = useNow();
-  const active = useSelector(selectActiveTimetable);
-  const reminding = useSelector(selectRemindingTimetables);
-  const timetables = [...new Set([active, ...reminding])].filter((each) => each?.events.length);
+  const settings = useSelector(selectReminderSettings);
+  const timetables = useSelector(selectNamedTimetables).filter(
+    (each) =>
+      each.events.length > 0 &&
+      (each.id === settings.activeTimetableId || timetableReminds(each, settings)),
+  );
   const today = toDateText(now);
   const [nextDay] = timetables
     .flatMap((timetable) => firstOccurrenceFrom(timetable, addDays(today, 1))?.date ?? [])

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { blockColors } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FIELD_HEIGHT, useTheme } from '../../context/theme';
@@ -14,7 +15,7 @@ import { useTimeWidth } from './useTimeWidth';
 /** One item of a planned reminder: when it rings, and for what. */
 export default function ReminderRow({ reminder, item, withName }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const navigation = useNavigation();
   const cancelOrSkip = useCancelOrSkip();
   const { event, timetable, tomorrow } = item;
@@ -47,7 +48,12 @@ export default function ReminderRow({ reminder, item, withName }) {
         <Text bold style={[styles.time, { minWidth: timeWidth }]}>
           {time}
         </Text>
-        <View style={[styles.bar, { backgroundColor: event?.color ?? colors.outline }]} />
+        <View
+          style={[
+            styles.bar,
+            { backgroundColor: event ? blockColors(event.color, isDark).fill : colors.outline },
+          ]}
+        />
         <View style={styles.words}>
           <Text numberOfLines={2}>{title}</Text>
           <Text size="small" color="muted" numberOfLines={2}>

@@ -1,4 +1,11 @@
-import { haveSameTimes, reminderLead, reminderTime, silentEvents } from '@weekly-timetable/core';
+import {
+  firstOccurrenceFrom,
+  haveSameTimes,
+  reminderLead,
+  reminderTime,
+  silentEvents,
+  toDateText,
+} from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectReminderSettings } from '../../store/reminders';
@@ -29,6 +36,9 @@ export function useReminderOutcome(timetable, edited, form) {
   }
 
   const drafts = form.days.map((day) => ({ ...draft, day }));
+  if (!firstOccurrenceFrom({ ...timetable, events: drafts }, toDateText(new Date()))) {
+    return { isOn: false, words: t('reminders.outcome.over') };
+  }
   const times = drafts.map((event) => reminderTime(event, lead));
   const [{ min, dayBefore }] = times;
   const key = (dayBefore && (min >= EVENING_MIN ? 'eveningBefore' : 'dayBefore')) || 'sameDay';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isMuted } from '@weekly-timetable/core';
+import { blockColors, isMuted } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -14,7 +14,7 @@ import Text from '../ui/Text';
 
 export default function AgendaLesson({ timetable, occurrence, whose, isOver, isUnderWay }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const navigation = useNavigation();
   const timeWidth = useTimeWidth();
   const muted = useSelector((state) => isMuted(occurrence, selectReminderSettings(state)));
@@ -51,7 +51,13 @@ export default function AgendaLesson({ timetable, occurrence, whose, isOver, isU
           {formatTime(occurrence.endMin)}
         </Text>
       </View>
-      <View style={[styles.bar, { backgroundColor: color }, isFaded && styles.faded]} />
+      <View
+        style={[
+          styles.bar,
+          { backgroundColor: blockColors(color, isDark).fill },
+          isFaded && styles.faded,
+        ]}
+      />
       <View style={styles.words}>
         <View style={styles.top}>
           <Text bold color={ink} style={[styles.title, cancelled && styles.struck]}>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { daysBetween, nowAndNext, toDateText } from '@weekly-timetable/core';
+import { blockColors, daysBetween, nowAndNext, toDateText } from '@weekly-timetable/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,7 +25,7 @@ function describeNext({ title, location, date, day, startMin }, today, t) {
 /** One line above the week: what is on, and what comes next. A tap opens Today. */
 export default function NowAndNext({ timetable }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const navigation = useNavigation();
   const now = useNow();
   const { current, next } = nowAndNext(timetable, useSelector(selectReminderSettings), now);
@@ -41,7 +41,12 @@ export default function NowAndNext({ timetable }) {
       onPress={() => navigation.navigate('Today')}
       style={[styles.line, { backgroundColor: colors.surface }]}
     >
-      <View style={[styles.mark, { backgroundColor: (current ?? next).color }]} />
+      <View
+        style={[
+          styles.mark,
+          { backgroundColor: blockColors((current ?? next).color, isDark).fill },
+        ]}
+      />
       <Text size="small" numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.words}>
         {line}
       </Text>

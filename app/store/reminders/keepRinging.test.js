@@ -95,6 +95,12 @@ test('a term that has ended is left without a question', async () => {
   expect(askedAbout(store)).toBeUndefined();
 });
 
+test('two timetables of one name are told apart', async () => {
+  const [store, , second] = await open(JUN, { ...MINA, name: 'Jun' });
+  store.dispatch(switchTimetable(second, true));
+  expect(await pending()).toEqual(['Jun (2) · Art in 10 min', 'Jun · Maths in 10 min']);
+});
+
 test('a switch that was seen on stays on', async () => {
   const [store, , mina] = await open(JUN, MINA);
   store.dispatch(switchListedTimetable(mina, true));

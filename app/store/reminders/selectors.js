@@ -9,6 +9,7 @@ import {
 } from '@weekly-timetable/core';
 import { shallowEqual } from 'react-redux';
 import { notifier } from '../../util/notifier';
+import { selectTimetableNames } from '../timetableNames';
 import { planOptionsSchema, slice } from './slice';
 
 const OPTIONS = Object.keys(planOptionsSchema.shape);
@@ -24,8 +25,15 @@ export const selectReminderSettings = lruMemoize(
   { resultEqualityCheck: shallowEqual },
 );
 
+/** The timetables under the names that tell them apart, for reading only. */
+export const selectNamedTimetables = createSelector(
+  [(state) => state.timetables, selectTimetableNames],
+  (timetables, names) =>
+    timetables.map((timetable) => ({ ...timetable, name: names[timetable.id] })),
+);
+
 export const selectRemindingTimetables = createSelector(
-  [(state) => state.timetables, selectReminderSettings],
+  [selectNamedTimetables, selectReminderSettings],
   (timetables, settings) => timetables.filter((timetable) => timetableReminds(timetable, settings)),
 );
 
@@ -59,7 +67,7 @@ export function selectTimetableToAskAbout(state, today) {
       : timetable.from > today &&
         !timetable.familyGroupId &&
         !(timetable.id in settings.timetableSwitches);
-  return state.timetables.find(
+  return selectNamedTimetables(state).find(
     (timetable) =>
       timetable.id !== settings.activeTimetableId &&
       awaitsAnswer(timetable) &&
@@ -70,7 +78,7 @@ export function selectTimetableToAskAbout(state, today) {
 
 /** Shared timetables that have come to this device, until the user says which should remind. */
 export const selectJoinedTimetables = createSelector(
-  [(state) => state.timetables, (state) => state.reminders.keepRinging],
+  [selectNamedTimetables, (state) => state.reminders.keepRinging],
   (timetables, keepRinging) => timetables.filter(({ id }) => keepRinging[id] === 'joined'),
 );
 
@@ -84,7 +92,7 @@ export const selectNeedsNames = (state) =>
  */
 export const selectOccurrences = (state, addresses) =>
   addresses.flatMap(({ eventId, date }) =>
-    state.timetables.flatMap((timetable) =>
+    selectNamedTimetables(state).flatMap((timetable) =>
       timetable.events
         .filter(({ id }) => id === eventId)
         .map((event) => {

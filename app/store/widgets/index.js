@@ -15,21 +15,22 @@ const slice = createSlice({
 
 export const selectWidgetsFailed = (state) => state.widgets.failed;
 
+/** Resolves once the home screen has the snapshot, or its failure is in the store. */
+export const publishWidgets = (snapshot) => async (dispatch, getState) => {
+  const failed = await publishSnapshot(snapshot).then(
+    () => false,
+    () => true,
+  );
+  if (failed !== selectWidgetsFailed(getState())) dispatch(slice.actions.published({ failed }));
+};
+
 function start(store) {
   let timer;
-  function report(failed) {
-    if (failed !== selectWidgetsFailed(store.getState())) {
-      store.dispatch(slice.actions.published({ failed }));
-    }
-  }
   function publish() {
     const snapshot = snapshotOfState(store.getState());
     clearTimeout(timer);
     timer = setTimeout(publish, widgetsAt(snapshot, new Date()).changesAt - Date.now());
-    publishSnapshot(snapshot).then(
-      () => report(false),
-      () => report(true),
-    );
+    store.dispatch(publishWidgets(snapshot));
   }
 
   publish();
