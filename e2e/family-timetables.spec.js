@@ -1,6 +1,14 @@
 import { startTestServer } from '../server/testing/startTestServer.js';
 import { backUp } from '../server/testing/backup.js';
-import { blocks, button, choose, openFromMenu, shown, storedTimetables } from './support/app.js';
+import {
+  blocks,
+  button,
+  choose,
+  field,
+  openFromMenu,
+  shown,
+  storedTimetables,
+} from './support/app.js';
 import { PHONE } from './support/chromium.js';
 import { MINA, block, confirm, editEvent, lesson, startFamily } from './support/family.js';
 import { test as base, expect } from './support/test.js';
@@ -93,4 +101,25 @@ test('after a restore the edits return, and a removed member and the old link do
   await expect.poll(async () => JSON.stringify(await rows('sharedEvents'))).toContain('Karate');
   await expect.poll(() => rows('members')).toHaveLength(1);
   expect(link).not.toContain((await rows('familyGroups'))[0].inviteCode);
+});
+
+test('the family’s timetable is marked in lists, and told from one of the same name', async ({
+  family: { member },
+}) => {
+  await openFromMenu(member, 'Timetables');
+  await button(member, 'More for My timetable').click();
+  await member
+    .getByRole('dialog')
+    .getByRole('button')
+    .filter({ hasText: /Rename|Edit/ })
+    .click();
+  await field(member, 'Name').fill('Jun');
+  await button(member, 'Save').click();
+  await expect(member.getByRole('radio', { name: /^Jun/ })).toHaveText([
+    /^Jun2 events · Shared/,
+    /^Jun \(2\)/,
+  ]);
+  await openFromMenu(member, 'Week');
+  await member.getByRole('button', { name: /^Mina,/ }).click();
+  await expect(member.getByRole('dialog').getByText('Shared')).toHaveCount(2);
 });

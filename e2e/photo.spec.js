@@ -23,7 +23,7 @@ const test = base.extend({
       reader.images.push(image);
       return (reader.next.shift() ?? createSampleReader().read)(options);
     });
-    const settings = readSettings({ PORT: '0', DATA_DIR: ':memory:' });
+    const settings = readSettings({ PORT: '0', DATA_DIR: ':memory:', TEST_PURCHASES: 'on' });
     const server = await createServer(settings, { photoReader });
     await provide(await listen(server));
     server.server.closeAllConnections();
@@ -214,4 +214,24 @@ test('axe finds nothing wrong with picking or cropping', async ({ page }) => {
   await choosePicture(page);
   await page.getByRole('slider').first().waitFor();
   expect(await accessFaults(page)).toEqual([]);
+});
+
+test('a photo waits its turn, with its place shown, and goes in again if the server was full', async ({
+  page,
+  reader,
+  baseURL,
+}) => {
+  let release;
+  const isReleased = new Promise((resolve) => (release = resolve));
+  reader.next.push(() => isReleased.then(createSampleReader().read));
+  const other = photoSender(baseURL)();
+  await openPhotoImport(page);
+  const full = { status: 503, json: { error: 'busy', retryAfter: 1 } };
+  await page.route(ROUTE, (route) => route.fulfill(full), { times: 1 });
+  await readPhoto(page);
+  await expect(shown(page, 'as soon as there is room')).toBeVisible();
+  await expect(shown(page, 'Photos ahead of yours: 1')).toBeVisible({ timeout: 15_000 });
+  release();
+  await other;
+  await expectPreview(page);
 });

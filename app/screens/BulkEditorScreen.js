@@ -3,6 +3,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { useTimetableOption } from '../components/common/useTimetableOption';
 import EventFields from '../components/editor/EventFields';
 import SeriesDays from '../components/editor/SeriesDays';
 import { useEditorActions } from '../components/editor/useEditorActions';
@@ -18,6 +19,7 @@ import { newId } from '../util/newId';
 
 export default function BulkEditorScreen({ route }) {
   const { t } = useTranslation();
+  const optionFor = useTimetableOption();
   const choose = useChoose();
   const commit = useCommitEdit();
   const dispatch = useDispatch();
@@ -37,7 +39,7 @@ export default function BulkEditorScreen({ route }) {
     const target = await choose({
       title: t('editor.copyTo'),
       message: others.length ? undefined : t('editor.nowhereToCopy'),
-      options: others.map((other) => ({ label: other.name, value: other })),
+      options: others.map((other) => ({ ...optionFor(other), value: other })),
     });
     if (!target) return;
     const add = copiesFor(

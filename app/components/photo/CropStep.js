@@ -41,6 +41,11 @@ export default function CropStep({ flow, onType }) {
         <ActivityIndicator aria-hidden color={colors.primary} />
         <Text bold>{t('photo.reading')}</Text>
       </View>
+      {flow.ahead > 0 ? (
+        <Text size="small" color="muted" center>
+          {t(flow.ahead === Infinity ? 'photo.queueFull' : 'photo.queue', { number: flow.ahead })}
+        </Text>
+      ) : null}
       <ReadsLeft />
       <Button kind="secondary" label={t('actions.cancel')} onPress={flow.cancel} />
     </>

@@ -22,6 +22,7 @@ export function usePhotoImport({ picture: firstPicture = null, join, onRead }) {
   const [framing, setFraming] = useState(WHOLE_UPRIGHT);
   const [busy, setBusy] = useState(null);
   const [failure, setFailure] = useState(null);
+  const [ahead, setAhead] = useState(0);
   const lastUpload = useRef(null);
   const request = useRef(null);
 
@@ -30,6 +31,7 @@ export function usePhotoImport({ picture: firstPicture = null, join, onRead }) {
 
   async function attempt(task, action) {
     setFailure(null);
+    setAhead(0);
     setBusy(task);
     await action().catch((error) => setFailure(error.code === 'cancelled' ? null : error));
     setBusy(null);
@@ -82,10 +84,10 @@ export function usePhotoImport({ picture: firstPicture = null, join, onRead }) {
     await attempt('reading', async () => {
       const { signal } = (request.current = new AbortController());
       const { photo, key } = await prepareUpload();
-      openReading(await dispatch(readPhoto({ photo, key, signal })), photo);
+      openReading(await dispatch(readPhoto({ photo, key, signal, onWait: setAhead })), photo);
       onRead();
     });
   }
 
-  return { picture, framing, busy, failure, setFraming, pick, read, cancel };
+  return { picture, framing, busy, ahead, failure, setFraming, pick, read, cancel };
 }

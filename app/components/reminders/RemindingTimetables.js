@@ -8,12 +8,14 @@ import {
 } from '../../store/reminders';
 import { selectTimetables } from '../../store/timetables';
 import { joinParts } from '../../util/joinParts';
+import { useTimetableOption } from '../common/useTimetableOption';
 import { describeLastSync } from '../family/describeLastSync';
 import Section from '../ui/Section';
 import SwitchRow from '../ui/SwitchRow';
 
 export default function RemindingTimetables() {
   const { t } = useTranslation();
+  const optionFor = useTimetableOption();
   const dispatch = useDispatch();
   const timetables = useSelector(selectTimetables);
   const settings = useSelector(selectReminderSettings);
@@ -26,11 +28,11 @@ export default function RemindingTimetables() {
       {timetables.map((timetable) => (
         <SwitchRow
           key={timetable.id}
-          label={timetable.name}
+          label={optionFor(timetable).label}
           detail={joinParts(
             timetable.id === settings.activeTimetableId && t('timetables.active'),
             keepRinging[timetable.id] === 'no' && t('reminders.keep.whileActive'),
-            timetable.familyGroupId && t('timetables.shared'),
+            optionFor(timetable).detail,
             t('timetables.events', { count: timetable.events.length }),
             timetable.sync && describeLastSync(timetable, isLive),
           )}

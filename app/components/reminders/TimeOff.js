@@ -12,6 +12,7 @@ import {
   selectReminderSettings,
   selectRemindingTimetables,
 } from '../../store/reminders';
+import { useTimetableOption } from '../common/useTimetableOption';
 import DateField from '../ui/DateField';
 import ListRow from '../ui/ListRow';
 import SwitchRow from '../ui/SwitchRow';
@@ -21,6 +22,7 @@ const nextMonday = (date) => addDays(mondayOf(date), 7);
 /** A holiday, which takes lessons out of the timetable, and a pause, which only silences this device. */
 export default function TimeOff({ today }) {
   const { t } = useTranslation();
+  const optionFor = useTimetableOption();
   const { colors } = useTheme();
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -31,7 +33,10 @@ export default function TimeOff({ today }) {
   const from = pausedFrom > today ? pausedFrom : today;
 
   async function addHoliday() {
-    const options = timetables.map(({ id, name }) => ({ value: id, label: name }));
+    const options = timetables.map((timetable) => ({
+      ...optionFor(timetable),
+      value: timetable.id,
+    }));
     const timetableId =
       options.length > 1
         ? await choose({ title: t('reminders.holiday.which'), options })

@@ -9,20 +9,23 @@ import { useDispatch } from 'react-redux';
 import { GAP, RADIUS, useTheme } from '../../context/theme';
 import { settingsChanged } from '../../store/settings';
 import { joinParts } from '../../util/joinParts';
+import { useTimetableOption } from '../common/useTimetableOption';
 import IconButton from '../ui/IconButton';
 import ListRow from '../ui/ListRow';
 import { useTimetableMenu } from './useTimetableMenu';
 
 export default function TimetableRow({ timetable, isActive }) {
   const { t } = useTranslation();
+  const optionFor = useTimetableOption();
   const { colors } = useTheme();
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const openMenu = useTimetableMenu(timetable);
-  const { id, name, events, familyGroupId } = timetable;
+  const { id, events } = timetable;
+  const { label: name, detail: shared } = optionFor(timetable);
   const facts = [
     t('timetables.events', { count: events.length }),
-    familyGroupId && t('timetables.shared'),
+    shared,
     isActive && t('timetables.active'),
   ];
 

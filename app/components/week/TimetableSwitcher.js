@@ -10,6 +10,7 @@ import { useChoose } from '../../context/choices';
 import { TOUCH_SIZE, useTheme } from '../../context/theme';
 import { settingsChanged } from '../../store/settings';
 import { selectActiveTimetable } from '../../store/timetables';
+import { useTimetableOption } from '../common/useTimetableOption';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
 import PaletteSheet from './PaletteSheet';
@@ -19,6 +20,7 @@ const HEADER_BUTTONS_WIDTH = 130;
 /** Week's title: the active timetable's name, which drops down the others. */
 export default function TimetableSwitcher() {
   const { t } = useTranslation();
+  const optionFor = useTimetableOption();
   const { colors } = useTheme();
   const { width } = useWindowDimensions();
   const navigation = useNavigation();
@@ -26,17 +28,17 @@ export default function TimetableSwitcher() {
   const store = useStore();
   const active = useSelector(selectActiveTimetable);
   const [isRecoloring, setRecoloring] = useState(false);
-  const name = active?.name ?? t('week.title');
+  const name = active ? optionFor(active).label : t('week.title');
 
   async function open() {
     const { timetables, settings } = store.getState();
     const action = await choose({
       title: t('week.switch'),
       options: [
-        ...timetables.map(({ id, name: label }) => ({
-          label,
-          selected: id === settings.activeTimetableId,
-          value: () => store.dispatch(settingsChanged({ activeTimetableId: id })),
+        ...timetables.map((timetable) => ({
+          ...optionFor(timetable),
+          selected: timetable.id === settings.activeTimetableId,
+          value: () => store.dispatch(settingsChanged({ activeTimetableId: timetable.id })),
         })),
         ...(active?.events.length
           ? [{ label: t('week.colors'), icon: Palette, value: () => setRecoloring(true) }]

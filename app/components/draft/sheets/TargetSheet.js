@@ -6,6 +6,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { useTheme } from '../../../context/theme';
 import { draftCorrected, selectDevice } from '../../../store/draft';
 import { describeProblem } from '../../../util/i18n/describeError';
+import { joinParts } from '../../../util/joinParts';
+import { useTimetableOption } from '../../common/useTimetableOption';
 import Button from '../../ui/Button';
 import ListRow from '../../ui/ListRow';
 import Sheet from '../../ui/Sheet';
@@ -14,6 +16,7 @@ import { TYPED, useTypedFields } from '../fields/useTypedFields';
 
 export default function TargetSheet({ draft, preview: { target, included }, onClose }) {
   const { t } = useTranslation();
+  const optionFor = useTimetableOption();
   const { colors } = useTheme();
   const dispatch = useDispatch();
   const { timetables, active, starter, timetablesLeft } = useSelector(selectDevice);
@@ -61,7 +64,10 @@ export default function TargetSheet({ draft, preview: { target, included }, onCl
       }
     >
       <View role="radiogroup" aria-label={t('draft.target.into')}>
-        {timetables.map((timetable) => option(timetable.id, timetable.name, detailOf(timetable)))}
+        {timetables.map((timetable) => {
+          const { label, detail } = optionFor(timetable);
+          return option(timetable.id, label, joinParts(detailOf(timetable), detail));
+        })}
         {option('new', t('draft.target.new'), !timetablesLeft && t('draft.target.locked'))}
       </View>
       {target ? null : (
