@@ -71,10 +71,7 @@ test('a deletion is said, listed with its author, and restored once', async ({
   await open(member, 'Jun');
   await block(member, 'Swimming').click();
   await button(member, 'Delete').click();
-  await member
-    .getByRole('dialog')
-    .getByRole('button', { name: /^(Delete|Every)/ })
-    .click();
+  await confirm(member, 'Every Thursday');
   await expect(shown(owner, '“Swimming” was deleted from “Jun”')).toBeVisible();
   await expect(shown(owner, `${names.member} deleted Swimming, Thursday`)).toBeVisible();
   await button(owner, 'Restore').click();

@@ -40,7 +40,7 @@ test('an edit shows on the other phone, also one made offline (checks 10 and 11)
   await editEvent(owner, 'Algebra', { end: '09:30' });
   await block(owner, 'Art').click();
   await button(owner, 'Delete').click();
-  await confirm(owner, 'Delete');
+  await confirm(owner, 'Every Tuesday');
   await expect(badge(owner)).toBeHidden();
   await expect(block(owner, 'Geometry')).toBeHidden();
 

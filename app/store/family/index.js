@@ -17,7 +17,7 @@ const SYNC_NOW_MS = 20_000;
 export const syncNow = () => async (dispatch, getState, services) => {
   let timer;
   await Promise.race([
-    dispatch(refreshAccount()).then(() => services.sync?.fetchNow()),
+    Promise.all([dispatch(refreshAccount()), services.sync?.fetchNow()]),
     new Promise((resolve) => (timer = setTimeout(resolve, SYNC_NOW_MS))),
   ]);
   clearTimeout(timer);

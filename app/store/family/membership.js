@@ -38,10 +38,11 @@ const verifyPurchase = () => async (dispatch, getState) => {
   if (verdict.purchased) dispatch(purchaseVerified(verdict.purchaseId, selectUid(getState())));
 };
 
-const loadAccount = () => async (dispatch, getState) => {
+async function fetchAccount(dispatch, getState, services) {
   let account;
   await dispatch(
     groupCall(async () => {
+      services.waitingAccountLoad = null;
       account = await dispatch(asUser('get', '/auth/account'));
       dispatch(accountLoaded(account));
       if (account.purchased) dispatch(purchaseVerified(account.purchaseId, account.uid));
@@ -49,7 +50,11 @@ const loadAccount = () => async (dispatch, getState) => {
     }),
   );
   if (!account.purchased && selectPurchasedHere(getState())) await dispatch(verifyPurchase());
-};
+}
+
+/** Joins a load that has not started, or on a hanging network they would pile up before the user's call. */
+const loadAccount = () => (dispatch, getState, services) =>
+  (services.waitingAccountLoad ??= dispatch(fetchAccount));
 
 /** Learns the purchase, the photo count and the group. A failure waits for the next occasion. */
 export const refreshAccount = () => async (dispatch, getState) => {
