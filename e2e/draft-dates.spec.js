@@ -30,6 +30,10 @@ test('a two-week year shows its dates, and is saved with all of them', async ({ 
       .getByText(/Week A/)
       .first(),
   ).toBeVisible();
+  const week = page.getByTestId('preview-week');
+  const letter = await week.getByText(/January 2027 · Week [AB]/).textContent();
+  await button(page, 'Next week').last().click();
+  await expect(week.getByText(/January 2027 · Week [AB]/)).not.toHaveText(letter);
   await expect(summary(page)).toHaveText(`${year.events.length} ready`);
   await button(page, 'Save').click();
   await expect

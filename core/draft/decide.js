@@ -9,18 +9,19 @@ export const PROBABLY_THERE = ['same', 'similar', 'repeat'];
 
 /**
  * What dates do when the timetable `offered` goes into `target`, if any: the fields that the target
- * `adopts`, its `calendar` after that, whether the offered dates `differ` from it, and if so
+ * `adopts`, its `calendar` and `periods` after that, whether the offered dates `differ` from it, and if so
  * whether the lessons keep theirs. `weekCount` is how many weeks a row can choose from.
  */
 export function previewDates(draft, offered, target) {
   const adopts = target ? fieldsToAdopt(offered, target) : {};
-  const calendar = calendarOf(target ? { ...target, ...adopts } : offered);
+  const after = target ? { ...target, ...adopts } : offered;
+  const calendar = calendarOf(after);
   const differ = hasOtherDates(offered, calendar);
   const keepsOwn = differ && (draft.keepsDates ?? true);
   const isReadInTwoWeeks = draft.rows.some((row) => row.weeks && !isFromFile(row));
   const rotation = keepsOwn ? offered.rotation : calendar.rotation;
   const weekCount = rotation?.weeks ?? (isReadInTwoWeeks ? 2 : 1);
-  return { adopts, calendar, differ, keepsOwn, weekCount };
+  return { adopts, calendar, periods: after.periods, differ, keepsOwn, weekCount };
 }
 
 /** Gives a row as the `lesson` that the target would hold, or the error that prevents that. */

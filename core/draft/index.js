@@ -10,5 +10,6 @@ export { isSharedQuestion } from './problems.js';
 export { doubtedSubjects, needsCheck, nextProblem, previewDraft } from './preview.js';
 export { appendReading, isRead } from './reading.js';
 export { planSave } from './save.js';
+export { weekWithLessons } from './shownWeek.js';
 export { parseTimeNear } from './typedTime.js';
 export { hasCalendar } from './targetDates.js';

@@ -34,7 +34,8 @@ export default function DraftPreview({ draft, preview }) {
     <Screen title={t('draft.title')} fill footer={footer}>
       <View style={[styles.body, isWide && styles.sideBySide, { borderColor: colors.border }]}>
         <Panes
-          draftId={draft.id}
+          draft={draft}
+          shownIndex={view.shown}
           isWide={isWide}
           entries={view.entries}
           preview={preview}

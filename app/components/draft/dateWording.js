@@ -16,7 +16,7 @@ function describeRange({ from, until }, pattern) {
 }
 
 export const describeWeeks = ({ weeks }) =>
-  weeks && t('weeks', { letters: weeks.map(weekLetter).join('/') });
+  weeks && i18n.t('editor.repeats.week', { letters: weeks.map(weekLetter).join('/') });
 
 /** "Week A · Until 26 Mar · 2 cancelled". It is empty for a lesson of every week. */
 export function describeRepeat(lesson) {
@@ -35,7 +35,7 @@ export function describeRepeat(lesson) {
 /** A timetable's term, holidays, rotation and periods in one line. It is empty for a plain week. */
 export const describeCalendar = ({ holidays, rotation, periods, ...term }) =>
   joinParts(
-    describeRange(term),
+    describeRange(term, 'calendarField'),
     holidays && t('holidays', { count: sizeOf(holidays) }),
     rotation && t('rotation', rotation),
     periods && t('periods', { count: sizeOf(periods) }),

@@ -1,16 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { describeProblem } from '../../../util/i18n/describeError';
+import { weekOptions } from '../../common/CurrentWeekChoice';
 import Chip from '../../ui/Chip';
+import ChipSet from '../../ui/ChipSet';
+import FieldPair from '../../ui/FieldPair';
 import SwitchRow from '../../ui/SwitchRow';
-import FieldRow from './FieldRow';
-import WeekChips from './WeekChips';
 import WhenFields from './WhenFields';
 import TextField from '../../ui/TextField';
 
 /** A row's fields, with the offer to fix its subject or period once a change calls for it. */
-export default function RowFields({ entry: { row, doubts, spelling }, form, weekCount }) {
+export default function RowFields({ entry: { row, doubts, spelling }, form, weekCount = 1 }) {
   const { t } = useTranslation();
   const { typed, problems, offers, reach, setReach } = form;
+  const allWeeks = weekOptions(weekCount, t);
   const textField = (name) => ({
     label: t(`fields.${name}`),
     // A new row is not scolded for a title that has not been typed yet.
@@ -41,10 +43,14 @@ export default function RowFields({ entry: { row, doubts, spelling }, form, week
         asksDay={row.day === null || !row.id || doubts.includes('day')}
       />
       {weekCount > 1 && !row.date ? (
-        <WeekChips
-          count={weekCount}
-          weeks={form.values.weeks}
-          onChange={(weeks) => typed.type('weeks', JSON.stringify(weeks))}
+        <ChipSet
+          label={t('fields.weeks')}
+          options={allWeeks}
+          values={form.values.weeks ?? allWeeks.map(({ value }) => value)}
+          // All of the weeks, or none, is every week.
+          onChange={(weeks) =>
+            typed.type('weeks', JSON.stringify(weeks.length % weekCount ? weeks : null))
+          }
         />
       ) : null}
       {offers.period ? (
@@ -54,10 +60,10 @@ export default function RowFields({ entry: { row, doubts, spelling }, form, week
           onChange={(wholePeriod) => setReach({ wholePeriod })}
         />
       ) : null}
-      <FieldRow>
+      <FieldPair>
         <TextField {...textField('location')} />
         <TextField {...textField('teacher')} />
-      </FieldRow>
+      </FieldPair>
     </>
   );
 }

@@ -44,7 +44,7 @@ export default function WhenFields({ row, form, asksDay }) {
       </FieldRow>
       {offersNextDay ? (
         <SwitchRow
-          label={t('draft.sheet.nextDay')}
+          label={t('editor.endsNextDay')}
           value={endsNextDay}
           onChange={(isOn) => typed.type('endsNextDay', JSON.stringify(isOn))}
         />

@@ -16,23 +16,41 @@ const ROOMY_HEIGHT = 560;
 const MOST_BLOCKS = 500;
 
 /** The week and the photo: both at once beside the rows on a tablet, one above them on a phone. */
-export default function Panes({ draftId, isWide, preview, onAdd, onAddUnused, ...linked }) {
+export default function Panes({
+  draft,
+  shownIndex,
+  isWide,
+  preview,
+  onAdd,
+  onAddUnused,
+  ...linked
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { height, fontScale } = useWindowDimensions();
   const photos = Object.values(useSelector(selectDraftPhotos)).filter(
-    (photo) => photo.draftId === draftId,
+    (photo) => photo.draftId === draft.id,
   );
   const [size, onLayout] = useLayoutSize();
   const [chosen, setChosen] = useState(null);
   const { entries } = linked;
-  const { staying, unused } = preview;
+  const { staying, unused, dates } = preview;
+  const calendar = dates
+    ? { ...dates.calendar, periods: dates.periods }
+    : draft.timetables[shownIndex];
   // Decided once, so that adding the last unused text does not turn the photo away.
   const [opensOnPhoto] = useState(unused.length > 0 || preview.warnings.length > 0);
 
   const paneHeight = Math.round(isWide ? size.height / (photos.length ? 2 : 1) : height * 0.33);
   const week = (
-    <WeekPane {...linked} staying={staying} onAdd={onAdd} width={size.width} height={paneHeight} />
+    <WeekPane
+      {...linked}
+      calendar={calendar}
+      staying={staying}
+      onAdd={onAdd}
+      width={size.width}
+      height={paneHeight}
+    />
   );
   const photo = photos.length ? (
     <PhotoPane photos={photos} unused={unused} onAddUnused={onAddUnused} {...linked} />
@@ -49,8 +67,8 @@ export default function Panes({ draftId, isWide, preview, onAdd, onAddUnused, ..
   const panes = { week, ...(photo && { photo }), list: null };
   const hasWeek = entries.some(({ placed }) => placed);
   const usual = photo && (opensOnPhoto || !hasWeek) ? 'photo' : 'week';
-  const isCrowded =
-    height / fontScale < ROOMY_HEIGHT || entries.length + staying.length > MOST_BLOCKS;
+  const weekly = [...entries.map(({ row }) => row), ...staying].filter(({ date }) => !date);
+  const isCrowded = height / fontScale < ROOMY_HEIGHT || weekly.length > MOST_BLOCKS;
   const shown = chosen ?? (isCrowded ? 'list' : usual);
   return (
     <View onLayout={onLayout} style={[styles.above, { borderColor: colors.border }]}>

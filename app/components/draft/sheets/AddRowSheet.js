@@ -15,13 +15,13 @@ export default function AddRowSheet({ draft, preview, timetable, slot, onClose }
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const [entry] = useState(() => {
-    const { day, startMin } = slot ?? nextPlace(draft.rows);
+    const { day, startMin, endMin } = slot ?? nextPlace(draft.rows);
     const row = {
       title: '',
       location: '',
       day,
       period: null,
-      ...usualTimesAt(draft.rows, day, startMin),
+      ...(endMin ? { startMin, endMin } : usualTimesAt(draft.rows, day, startMin)),
     };
     return { row, errors: [], doubts: [] };
   });
