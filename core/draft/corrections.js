@@ -100,7 +100,10 @@ function confirm(draft, { renames, seen }) {
 }
 
 function addRow(draft, { timetable, fields }) {
-  const colorOf = subjectColors(draft.rows.filter((row) => row.timetable === timetable));
+  const colorOf = subjectColors(
+    draft.rows.filter((row) => row.timetable === timetable),
+    [{ title: '', ...fields }],
+  );
   return appendRows(draft, [
     { ...fields, ...onBells(fields, draft.bells), timetable, color: colorOf(fields.title ?? '') },
   ]);

@@ -1,6 +1,6 @@
-import { pick } from '../collections.js';
+import { groupBy, pick } from '../collections.js';
 import { subjectKey } from '../text.js';
-import { leastUsedColor } from '../timetable/colors.js';
+import { newSubjectColor } from '../timetable/colors.js';
 import {
   EVENT_DEFAULTS,
   EVENT_FIELDS,
@@ -20,6 +20,7 @@ import { asItRang, deviceWideSettings } from './backup.js';
  * @property {number} rowsMade Counts up, for row ids.
  * @property {Object<string, Page>} [pages] By photo id.
  * @property {object} [bells] The bell times that the user gave, and `lessonMin` the length.
+ * @property {object[]} [skipped] What a calendar file holds that could not be taken.
  * @property {object} [backupSettings] A backup's device-wide reminder settings.
  * @property {boolean} [restoresSettings]
  * @property {boolean} [keepsDates] False to put the lessons under the target's term and weeks.
@@ -68,17 +69,35 @@ export function appendRows(draft, rows) {
   return { ...draft, rows: [...draft.rows, ...made], rowsMade: draft.rowsMade + made.length };
 }
 
-/** Gives a title the colour that its subject has among `events`, or else the least used one. */
-export function subjectColors(events) {
+/** Until there are bell times, periods tell which lessons lie next to each other. */
+const placeOf = ({ title, color, day, startMin, endMin, period }) => ({
+  title,
+  color,
+  day,
+  startMin: startMin ?? period?.[0] * 60,
+  endMin: endMin ?? startMin ?? (period?.[1] + 1) * 60,
+});
+
+/**
+ * Gives a title the colour that its subject has among `events`, or else a new one that is unlike
+ * those round its lessons among `rows`.
+ */
+export function subjectColors(events, rows = []) {
+  const colored = events.map(placeOf);
   const colors = new Map(events.map(({ title, color }) => [subjectKey(title), color]));
+  const lessons = groupBy(rows.map(placeOf), ({ title }) => subjectKey(title));
   return (title) => {
     const key = subjectKey(title);
-    if (!colors.has(key)) colors.set(key, leastUsedColor([...colors.values()]));
-    return colors.get(key);
+    if (colors.has(key)) return colors.get(key);
+    const places = lessons.get(key) ?? [placeOf({ title })];
+    const color = newSubjectColor(colored, places);
+    colors.set(key, color);
+    colored.push(...places.map((place) => ({ ...place, color })));
+    return color;
   };
 }
 
-export function createDraft({ source, timetables, reminderSettings }) {
+export function createDraft({ source, timetables, reminderSettings, skipped }) {
   const received = timetables.filter(({ deleted }) => !deleted);
   const live = received.map((timetable) =>
     reminderSettings ? asItRang(timetable, reminderSettings) : timetable,
@@ -97,7 +116,7 @@ export function createDraft({ source, timetables, reminderSettings }) {
       timetable,
     })),
   );
-  const empty = { source, target: null, timetables: settings, rows: [], rowsMade: 0 };
+  const empty = { source, target: null, timetables: settings, rows: [], rowsMade: 0, skipped };
   const backup = reminderSettings && { backupSettings: deviceWideSettings(reminderSettings) };
   return appendRows({ ...empty, ...backup }, rows);
 }

@@ -69,7 +69,7 @@ export function withPage(draft, photoId, { warnings = [], unused = [], periods =
 
 /** Adds rows that were read. They take the colours, bell times and length that are known. */
 export function appendReadRows(draft, rows, knownEvents = []) {
-  const colorOf = subjectColors([...knownEvents, ...draft.rows]);
+  const colorOf = subjectColors([...knownEvents, ...draft.rows], rows);
   const colored = rows.map((row) => ({ ...row, color: colorOf(row.title) }));
   return withAnswers(appendRows(draft, colored));
 }

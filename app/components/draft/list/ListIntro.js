@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectDraftPhotos } from '../../../store/draft';
+import SkippedEntries from '../../files/SkippedEntries';
 import ReceivedActions from '../../share/ReceivedActions';
 import Notice from '../../ui/Notice';
 import BackupSettings from './BackupSettings';
@@ -33,6 +34,7 @@ export default function ListIntro({ draft, preview, view }) {
         />
       ) : null}
       {preview.backup ? <BackupSettings backup={preview.backup} /> : null}
+      {draft.skipped?.length ? <SkippedEntries skipped={draft.skipped} /> : null}
       <DatesIntro offered={draft.timetables[view.shown] ?? {}} preview={preview} />
       <Warnings preview={preview} ways={[showUnused]} />
       <SharedQuestions view={view} />

@@ -1,3 +1,4 @@
+import { blockColors } from '@weekly-timetable/core';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +13,7 @@ import { tickOf, titleOf } from '../wording';
 
 export default function SubjectHeader({ subject, selecting, onPress }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const dispatch = useDispatch();
   const { entries, spelling } = subject;
   const ids = entries.map(({ row }) => row.id);
@@ -35,7 +36,12 @@ export default function SubjectHeader({ subject, selecting, onPress }) {
           onPress={() => onPress(subject)}
           style={styles.name}
         >
-          <View style={[styles.dot, { backgroundColor: entries[0].lesson.color }]} />
+          <View
+            style={[
+              styles.dot,
+              { backgroundColor: blockColors(entries[0].lesson.color, isDark).fill },
+            ]}
+          />
           <Text bold numberOfLines={2} style={styles.title}>
             {name}
           </Text>
