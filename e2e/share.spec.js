@@ -187,7 +187,7 @@ test("a link's dates can be paged through, and it is saved through Import previe
   const dated = sample('school-ab-dated');
   await page.clock.install({ time: new Date('2026-12-28T09:00:00Z') });
   await openApp(page, { url: linkTo(dated, baseURL) });
-  await expect(page.getByRole('button', { name: /^4–8 Jan/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^4–10 Jan/ })).toBeVisible();
   await button(page, 'Next week').click();
   await page.getByRole('button', { name: /English.*cancelled/i }).click();
   await expect(page.getByRole('dialog')).toContainText(/Cancelled.*Mon 11 Jan 8:45–9:30.*E4.*AHB/);

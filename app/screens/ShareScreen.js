@@ -5,13 +5,16 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { useShowError } from '../components/common/useShowError';
 import BrightCode from '../components/share/BrightCode';
 import SendButtons from '../components/share/SendButtons';
 import ShareOptions from '../components/share/ShareOptions';
 import EmptyState from '../components/ui/EmptyState';
+import ListRow from '../components/ui/ListRow';
 import Notice from '../components/ui/Notice';
 import Screen from '../components/ui/Screen';
 import { selectTimetable } from '../store/timetables';
+import { shareCalendarFile } from '../util/files';
 import { APP_LINK_BASE, serverSettings } from '../util/server';
 
 function prepare(timetable, withNotes) {
@@ -26,6 +29,7 @@ function prepare(timetable, withNotes) {
 export default function ShareScreen({ route }) {
   const { t } = useTranslation();
   const timetable = useSelector((state) => selectTimetable(state, route.params.timetableId));
+  const showError = useShowError('files');
   const [withNotes, setWithNotes] = useState(false);
   const { copy, code, obstacle } = useMemo(
     () => prepare(timetable, withNotes),
@@ -47,6 +51,13 @@ export default function ShareScreen({ route }) {
       {obstacle === 'empty' ? null : (
         <ShareOptions timetable={timetable} withNotes={withNotes} onWithNotes={setWithNotes} />
       )}
+      {copy ? (
+        <ListRow
+          icon={CalendarPlus}
+          label={t('files.addToCalendar')}
+          onPress={() => shareCalendarFile(copy).catch(showError)}
+        />
+      ) : null}
       {code && !serverSettings.publicUrl ? <Notice message={t('share.needsApp')} /> : null}
     </Screen>
   );

@@ -1,5 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { encodeShareLink, findCopy, toDateText, weeksToPicture } from '@weekly-timetable/core';
+import {
+  encodeShareLink,
+  findCopy,
+  isWeekend,
+  toDateText,
+  weeksToPicture,
+} from '@weekly-timetable/core';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
 import { useMemo, useState } from 'react';
@@ -25,10 +31,11 @@ export default function SharedWeekScreen({ route }) {
   const [lesson, setLesson] = useState(null);
   // A link sent in the holidays opens on the first week of lessons.
   const [firstDate] = weeksToPicture(timetable, toDateText(new Date()));
-  // Blocks are told apart by id, and the sender's reminders are no part of the page.
+  // Blocks are told apart by id, and the sender's reminders and hidden days are no part of the page.
   const shown = useMemo(
     () => ({
       ...timetable,
+      hideWeekend: timetable.hideWeekend && !timetable.events.some(({ day }) => isWeekend(day)),
       events: timetable.events.map((event, index) => ({
         ...event,
         id: `${index}`,

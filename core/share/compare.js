@@ -87,8 +87,8 @@ export function compareWithReceived(timetable, received) {
   const source = sourceOf(timetable, received);
   const isGuess = !isOwnCode(timetable, received);
   const withheld = withheldFrom(received);
-  const partsOf = (lesson) =>
-    new Map([...lessonParts(lesson)].filter(([, { name }]) => !withheld.includes(name)));
+  const sent = (parts) => new Map([...parts].filter(([, { name }]) => !withheld.includes(name)));
+  const partsOf = (lesson) => sent(lessonParts(lesson));
 
   const ofOtherSources = new Set(
     timetable.sources?.flatMap(({ events }) => events.map(({ id }) => id)),
@@ -108,7 +108,9 @@ export function compareWithReceived(timetable, received) {
       id: `${pair.row ? index : pair.event.id} ${each.id ?? each.kind}`,
     })),
   );
-  const [base, mine, theirs] = [source ?? timetable, timetable, received].map(timetableParts);
+  const [base, mine, theirs] = [source ?? timetable, timetable, received]
+    .map(timetableParts)
+    .map(sent);
   const differences = [
     ...partDifferences({ base, mine, theirs }, isGuess && !source),
     ...ofLessons.sort((a, b) => byWeekOrder(a.lesson, b.lesson)),

@@ -25,18 +25,21 @@ const withoutDefaults = (object, keys, defaults) =>
     keys.filter((key) => !dequal(object[key], defaults[key])).map((key) => [key, object[key]]),
   );
 
-const placeInPalette = (hex) => Math.max(0, ...PALETTES.map((palette) => palette.indexOf(hex)));
-
-/** Each series takes the number that follows its colour in the dictionary, so it costs nothing. */
+/**
+ * Each series takes the number that follows its colour in the dictionary, so that it costs
+ * nothing, or else the least that is free.
+ */
 function numberSeries(events) {
   const numbers = new Map();
-  const nextNumbers = Array.from({ length: PALETTE_SIZE }, (_, place) => place);
+  const taken = new Set();
   return events.map((event) => {
     const series = event.seriesId ?? event;
     if (!numbers.has(series)) {
-      const place = placeInPalette(event.color);
-      numbers.set(series, nextNumbers[place]);
-      nextNumbers[place] += PALETTE_SIZE;
+      const place = Math.max(...PALETTES.map((palette) => palette.indexOf(event.color)));
+      let number = Math.max(0, place);
+      while (taken.has(number)) number += place < 0 ? 1 : PALETTE_SIZE;
+      taken.add(number);
+      numbers.set(series, number);
     }
     return { ...event, seriesId: numbers.get(series) };
   });

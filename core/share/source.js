@@ -22,7 +22,7 @@ export function findCopy(timetables, received) {
 export const holdsCopyOf = (timetable, { share, name }) =>
   Boolean(
     sourceWithKey(timetable, share?.key) ??
-    timetable.sources?.find((source) => !source.share && source.name === name),
+    timetable.sources?.find((source) => !source.share?.key && source.name === name),
   );
 
 /**

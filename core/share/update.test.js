@@ -249,3 +249,12 @@ test('one Undo reverses an update, which can then be made again', () => {
   assert.deepEqual(contentOf(undone), contentOf(copy));
   assert.deepEqual(listed(undone, scan(sender)), listed(copy, scan(sender)));
 });
+
+test('a newer calendar file, which has no key, colours or name of its own, lists only its lessons', () => {
+  const share = { without: ['color', 'reminder', 'name', 'hours'] };
+  const copy = saveCopy({ ...keyless(timetableOf(WEEK)), share });
+  const recolored = WEEK.map((each) => ({ ...each, color: '#112233' }));
+  const newer = editing(timetableOf(recolored, { name: 'export (2)' }), 'Art', 2, { day: 4 });
+  assert.equal(findCopy([copy], { ...keyless(newer), share }), undefined);
+  assert.deepEqual(listed(copy, { ...keyless(newer), share }), ['[x] changed Art 2 time']);
+});

@@ -8,9 +8,9 @@ import { INVALID, idSchema } from './valueSchemas.js';
 /**
  * What a code or a file says about itself. One from release 0.1.1 has none.
  * @typedef {object} ShareStamp
- * @property {string} key The share key of the sender's timetable.
+ * @property {string} [key] The share key of the sender's timetable. A calendar file has none.
  * @property {number} [at] When that last changed, in seconds since 1970.
- * @property {string[]} without What was withheld, such as 'note' or 'teacher'.
+ * @property {string[]} without The parts that it says nothing of, such as 'note' or 'teacher'.
  */
 
 /**
@@ -38,7 +38,7 @@ const words = z.array(z.string(INVALID), INVALID).max(LIMITS.events, INVALID);
 const share = z
   .object(
     {
-      key: idSchema.min(1, INVALID),
+      key: idSchema.min(1, INVALID).optional(),
       at: z.int(INVALID).min(0, INVALID).max(8e12, INVALID).optional(),
       without: words.default(() => [...USUALLY_WITHHELD]),
     },

@@ -17,17 +17,16 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectSettings } from '../../store/settings';
 import { selectScope } from '../../store/share';
-import { joinParts } from '../../util/joinParts';
-import { formatDate, formatDateRange, formatTimes } from '../../util/time/format';
+import { formatDateRange } from '../../util/time/format';
 import { useNow } from '../../util/time/useNow';
 import Button from '../ui/Button';
 import DateSheet from '../ui/DateSheet';
 import IconButton from '../ui/IconButton';
 import ListRow from '../ui/ListRow';
-import Section from '../ui/Section';
 import BusyChart from './BusyChart';
 import FreeTimeOptions from './FreeTimeOptions';
 import GapList from './GapList';
+import TogetherList from './TogetherList';
 
 /** One week of several `people`, each `{ id, name, color, timetable }`. */
 export default function FreeWeek({ people }) {
@@ -48,7 +47,6 @@ export default function FreeWeek({ people }) {
   // What is left of today starts at a time that people would name. A past week is shown whole.
   const minute = Math.ceil(minuteOfDate(now) / 5) * 5;
   const since = range.until < today ? { date: range.from, minute: 0 } : { date: today, minute };
-  const together = days.flatMap((day) => day.together);
   const title = formatDateRange(range.from, range.until);
 
   const arrow = (icon, label, step) => (
@@ -86,20 +84,7 @@ export default function FreeWeek({ people }) {
         <FreeTimeOptions scope={scope} />
       </View>
       <GapList gaps={longestGaps(days, since)} />
-      {together.length ? (
-        <Section title={t('share.free.together')}>
-          {together.map(({ lesson, people: indexes }, place) => (
-            <ListRow
-              key={place}
-              label={joinParts(lesson.title, lesson.location)}
-              detail={joinParts(
-                `${formatDate(lesson.date)} ${formatTimes(lesson)}`,
-                ...(people.length > 2 ? indexes.map((index) => people[index].name) : []),
-              )}
-            />
-          ))}
-        </Section>
-      ) : null}
+      <TogetherList days={days} people={people} />
       {isPicking ? (
         <DateSheet
           title={t('week.goToDate')}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useChoose } from '../../context/choices';
 import { chooseUpdate } from '../../store/share';
+import { selectTimetableNames } from '../../store/timetableNames';
 import { selectTimetables } from '../../store/timetables';
 import Notice from '../ui/Notice';
 import ButtonRow from './ButtonRow';
@@ -39,6 +40,7 @@ export default function ReceivedActions({ draft }) {
   const dispatch = useDispatch();
   const choose = useChoose();
   const filled = useSelector(selectTimetables).filter(({ events }) => events.length);
+  const names = useSelector(selectTimetableNames);
   const offered = draft.timetables.map(({ received }) => received);
   if (offered.length > 1) {
     return offered.map(
@@ -51,7 +53,11 @@ export default function ReceivedActions({ draft }) {
     const id = await choose({
       title: t('share.update.which'),
       message: t('share.update.whichHint'),
-      options: filled.map((each) => ({ value: each.id, label: each.name })),
+      options: filled.map((each) => ({
+        value: each.id,
+        label: names[each.id],
+        detail: each.familyGroupId ? t('timetables.shared') : undefined,
+      })),
     });
     if (id) dispatch(chooseUpdate(id));
   }

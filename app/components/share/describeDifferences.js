@@ -1,23 +1,15 @@
-import { addDays, groupBy, subjectKey, weekLetter } from '@weekly-timetable/core';
+import { addDays, groupBy, subjectKey } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { isolate, joinParts } from '../../util/joinParts';
 import { formatDate, formatDay, formatTime, formatTimes } from '../../util/time/format';
-
-const t = (key, values) => i18n.t(`share.update.${key}`, values);
+import { describeRange, describeWeeks } from '../common/dateWording';
 
 const dayOf = ({ date, day }) => (date ? formatDate(date) : formatDay(day));
 const timeOf = (lesson) => `${dayOf(lesson)} ${formatTimes(lesson)}`;
-const weeksOf = ({ weeks }) =>
-  weeks && i18n.t('week.letter', { letter: weeks.map(weekLetter).join('/') });
-
-function rangeOf({ from, until }) {
-  const [first, last] = [from, until].map((date) => date && formatDate(date, 'monthDay'));
-  if (first && last) return from === until ? first : `${first} – ${last}`;
-  return (first && t('from', { date: first })) || (last && t('until', { date: last }));
-}
+const rangeOf = (range) => describeRange(range, 'monthDay');
 
 export const describeRepeats = (lesson) =>
-  joinParts(weeksOf(lesson), rangeOf(lesson), lesson.allYear && i18n.t('fields.allYear'));
+  joinParts(describeWeeks(lesson), rangeOf(lesson), lesson.allYear && i18n.t('fields.allYear'));
 
 /** Each part's value in words. `other` is the value on the other side of the arrow. */
 const VALUES = {
@@ -28,14 +20,14 @@ const VALUES = {
   note: ({ note }) => isolate(note),
   repeats: describeRepeats,
   reminder: ({ reminderMode, reminderMin }) =>
-    t(`reminder.${reminderMode}`, { minutes: reminderMin }),
+    i18n.t(`share.update.reminder.${reminderMode}`, { minutes: reminderMin }),
   exception: ({ status, date, title, location, ...times }) =>
     joinParts(
-      status && t(status === 'cancelled' ? 'cancelled' : 'notHeld'),
-      date && t('movedTo', { date: formatDate(date) }),
+      status && i18n.t(`share.update.status.${status}`),
+      date && i18n.t('share.update.movedTo', { date: formatDate(date) }),
       times.endMin && formatTimes(times),
       title,
-      location === '' ? t('empty.location') : location,
+      location === '' ? i18n.t('share.update.empty.location') : location,
     ),
   name: ({ name }) => isolate(name),
   hours: ({ startHour, endHour, hideWeekend }) =>
@@ -46,7 +38,7 @@ const VALUES = {
   term: rangeOf,
   rotation: ({ rotation: { weeks, start, skipsHolidays } }) =>
     joinParts(
-      t('rotation', { weeks, date: formatDate(start, 'monthDay') }),
+      i18n.t('share.update.rotation', { weeks, date: formatDate(start, 'monthDay') }),
       skipsHolidays && i18n.t('fields.skipsHolidays'),
     ),
   periods: (periods, other = []) => {
@@ -62,14 +54,16 @@ function valueOf({ name, monday }, value, other) {
   const emptyKey = monday ? 'exception' : name;
   return (
     (value && VALUES[name](value, other)) ||
-    t(`empty.${emptyKey}`, { defaultValue: t('empty.other') })
+    i18n.t(`share.update.empty.${emptyKey}`, { defaultValue: i18n.t('share.update.empty.other') })
   );
 }
 
 function describeLesson(group) {
   const [{ lesson, isAbsent, isConflict, kind }] = group;
   const when = group.length > 1 ? daysOf(group) : timeOf(lesson);
-  const reason = (isAbsent && t('absent')) || (isConflict && t(`conflict.${kind}`));
+  const reason =
+    (isAbsent && i18n.t('share.update.absent')) ||
+    (isConflict && i18n.t(`share.update.conflict.${kind}`));
   return {
     label: `${isolate(lesson.title)}, ${when}`,
     detail: reason || joinParts(lesson.location, lesson.teacher, describeRepeats(lesson)),
@@ -80,7 +74,7 @@ const daysOf = (group) => [...new Set(group.map(({ lesson }) => dayOf(lesson)))]
 
 function describePart(group) {
   const [{ lesson, pair, part, before, after }] = group;
-  const partName = t(`parts.${part.name}`);
+  const partName = i18n.t(`share.update.parts.${part.name}`);
   if (part.name === 'holiday') {
     const holiday = before ?? after;
     return { label: `${isolate(holiday.name || partName)}, ${rangeOf(holiday)}`, detail: partName };
@@ -95,10 +89,13 @@ function describePart(group) {
     lesson &&
     group.length === 1 &&
     part.name !== 'time' &&
-    joinParts(formatTime(lesson.startMin), weeksOf(lesson));
+    joinParts(formatTime(lesson.startMin), describeWeeks(lesson));
   const detail = lesson && [partName, place].filter(Boolean).join(' · ');
   if (part.name === 'color')
-    return { label: `${subject}: ${t('newColor')}`, colors: [before.color, after.color] };
+    return {
+      label: `${subject}: ${i18n.t('share.update.newColor')}`,
+      colors: [before.color, after.color],
+    };
   return {
     label: `${subject}: ${valueOf(part, before, after)} → ${valueOf(part, after, before)}`,
     detail,

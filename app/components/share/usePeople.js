@@ -2,9 +2,10 @@ import { holdsCopyOf } from '@weekly-timetable/core';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { comparedChanged, selectCompared, selectFriendFor, selectFriends } from '../../store/share';
+import { selectTimetableNames } from '../../store/timetableNames';
 import { selectActiveTimetable, selectTimetables } from '../../store/timetables';
 
-// Far apart for colour-blind eyes too, and each stands out from both themes' grounds.
+// Mid tones, which show on the light and the dark ground. The lines are also in the chips' order.
 const COLORS = [
   '#2F7BE0',
   '#D9730D',
@@ -23,6 +24,7 @@ const COLORS = [
 export function usePeople(visitor, keptId) {
   const dispatch = useDispatch();
   const timetables = useSelector(selectTimetables).filter(({ events }) => events.length);
+  const names = useSelector(selectTimetableNames);
   const active = useSelector(selectActiveTimetable);
   const friends = useSelector(selectFriends);
   const remembered = useSelector(selectCompared);
@@ -39,20 +41,20 @@ export function usePeople(visitor, keptId) {
   const own = timetables.filter(
     (timetable) => !theirs.some((each) => holdsCopyOf(timetable, each)),
   );
-  const mine = own.includes(active)
-    ? active
-    : (own[0] ?? timetables.find((each) => each === active));
+  const mine = own.includes(active) ? active : own[0];
   const startsCompared = (id) =>
     id === mine?.id || (visitor ? id === visitorId : friends.some((friend) => friend.id === id));
   const chosen = visitor ? forThisVisit : remembered;
 
-  const people = [
-    ...timetables.map((timetable) => ({ id: timetable.id, name: timetable.name, timetable })),
+  const everyone = [
+    ...timetables.map((timetable) => ({ id: timetable.id, name: names[timetable.id], timetable })),
     ...others,
-  ].map((person, index) => ({
+  ];
+  const compared = everyone.filter(({ id }) => chosen[id] ?? startsCompared(id));
+  const people = everyone.map((person) => ({
     ...person,
-    color: COLORS[index % COLORS.length],
-    isCompared: chosen[person.id] ?? startsCompared(person.id),
+    isCompared: compared.includes(person),
+    color: COLORS[compared.indexOf(person) % COLORS.length],
   }));
   const toggle = (change) =>
     visitor ? setForThisVisit({ ...forThisVisit, ...change }) : dispatch(comparedChanged(change));

@@ -14,7 +14,7 @@ export const selectScope = (state) => state.share.scope;
 
 /** The friend whose timetable `received` is a version of. */
 export const selectFriendFor = (state, { share }) =>
-  share && selectFriends(state).find(({ timetable }) => timetable.share?.key === share.key);
+  share?.key && selectFriends(state).find(({ timetable }) => timetable.share?.key === share.key);
 
 export const selectFriendNamed = (state, name) =>
   selectFriends(state).find((friend) => subjectKey(friend.name) === subjectKey(name));
