@@ -1,5 +1,7 @@
 import { toDateText } from '@weekly-timetable/core';
 import Bell from 'lucide-react-native/icons/bell';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +15,6 @@ import {
 import { formatDate } from '../../util/time/format';
 import { useNow } from '../../util/time/useNow';
 import Button from '../ui/Button';
-import Chip from '../ui/Chip';
 import Notice from '../ui/Notice';
 
 /** After joining. Each is ticked, since they all ring until there is an answer. */
@@ -26,12 +27,17 @@ function WhichTimetables({ timetables }) {
   return (
     <>
       <Notice style={styles.question} icon={Bell} message={t('reminders.joined.question')} />
-      <View style={[styles.answers, styles.chips]}>
+      <View style={[styles.answers, styles.choices]}>
         {timetables.map(({ id, name }) => (
-          <Chip
+          <Button
             key={id}
+            role="checkbox"
+            aria-checked={!isOff[id]}
+            kind="secondary"
+            compact
+            icon={isOff[id] ? Square : SquareCheck}
             label={name}
-            selected={!isOff[id]}
+            style={styles.choice}
             onPress={() => setOff({ ...isOff, [id]: !isOff[id] })}
           />
         ))}
@@ -100,7 +106,8 @@ const styles = StyleSheet.create({
   card: { borderRadius: RADIUS, borderWidth: 1 },
   answers: { flexDirection: 'row', flexWrap: 'wrap' },
   buttons: { justifyContent: 'flex-end', marginTop: -6 },
-  chips: { gap: 8, paddingLeft: 12, paddingBottom: 12 },
+  choices: { gap: 8, paddingLeft: 12, paddingBottom: 12 },
+  choice: { maxWidth: '100%' },
   done: { marginLeft: 'auto' },
   question: { backgroundColor: 'transparent' },
 });
