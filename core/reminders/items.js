@@ -1,7 +1,7 @@
 import { groupBy } from '../collections.js';
 import { fromDayNumber, mondayOf, weekdayOn } from '../dates/days.js';
 import { findOccurrence, occurrencesBetween } from '../dates/occurrences.js';
-import { overlapFinder } from '../timetable/overlap.js';
+import { spanFinder } from '../timetable/overlap.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
 import { isMuted } from './mutes.js';
 import { reminderLead } from './rules.js';
@@ -45,10 +45,9 @@ export const eventItem = (timetable, { occurrence, start }, lead) => ({
 
 /** Events that start together do not silence each other's "starts now", so that ring has no length. */
 function duringEventTest(spans) {
-  const onOneDay = (startMin, endMin) => ({ day: 0, startMin, endMin });
-  const find = overlapFinder(spans.map(({ start, end }) => onOneDay(start, end)));
+  const find = spanFinder(spans.map((item) => ({ item, startMin: item.start, endMin: item.end })));
   return ({ wallMinute, lead }) =>
-    Boolean(find(onOneDay(wallMinute, wallMinute + Math.sign(lead))));
+    Boolean(find({ startMin: wallMinute, endMin: wallMinute + Math.sign(lead) }));
 }
 
 function eventItems(timetable, settings, occurrences) {

@@ -10,7 +10,7 @@ import { dayNumberOf } from './wallClock.js';
  * @typedef {{ wallMinute: number, items: ReminderItem[] }} RingTime
  */
 
-// Enough for a notification's worth of most days, so that a huge week is not read further.
+// The first stretch of days holds about this many events, so that a huge week is not read whole.
 const FIRST_STRETCH_EVENTS = 250;
 const LONGEST_STRETCH_DAYS = 64;
 

@@ -24,14 +24,17 @@ const weeklySpans = (event) =>
 export const eventsOverlap = (a, b) =>
   weeklySpans(a).some((span) => weeklySpans(b).some((other) => spansOverlap(span, other)));
 
-/** Finds another item that overlaps a span, without comparing every pair. */
-function spanFinder(spans, isSame) {
+/** Finds another `item` that overlaps a span, without comparing every pair. */
+export function spanFinder(spans, isSame = Object.is) {
   // Each start in order, with the two spans begun by then that end last.
   let latest = [];
   const starts = spans
     .sort((a, b) => a.startMin - b.startMin)
     .map((span) => {
-      latest = [...latest, span].sort((a, b) => b.endMin - a.endMin).slice(0, 2);
+      const [first, second] = latest;
+      if (!first) latest = [span];
+      else if (span.endMin > first.endMin) latest = [span, first];
+      else if (!second || span.endMin > second.endMin) latest = [first, span];
       return { startMin: span.startMin, latest };
     });
 
@@ -50,7 +53,7 @@ function spanFinder(spans, isSame) {
 
 /** Finds, for any event, another of `events` that shares a time of the week, whatever their dates. */
 export function overlapFinder(events) {
-  const find = spanFinder(events.flatMap(weeklySpans), Object.is);
+  const find = spanFinder(events.flatMap(weeklySpans));
   return (event) => weeklySpans(event).map(find).find(Boolean);
 }
 
