@@ -9,6 +9,7 @@ export * from './photo/index.js';
 export * from './reminders/index.js';
 export * from './share/index.js';
 export * from './sync/index.js';
+export * from './table/index.js';
 export * from './timetable/index.js';
 export * from './widget/index.js';
 export * from './files.js';

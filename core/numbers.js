@@ -44,3 +44,17 @@ export const interpolate = (points) => (x) => {
 
 export const colourGap = (a, b) =>
   Math.max(...a.map((value, channel) => Math.abs(value - b[channel])));
+
+/** The part of `items`, from 0 to 1, that passes a test. */
+export const shareOf = (items, test) =>
+  items.length ? items.filter(test).length / items.length : 0;
+
+export const sortedBy = (items, valueOf) => [...items].sort((a, b) => valueOf(a) - valueOf(b));
+
+export const nearest = (values, target) => best(values, (value) => -Math.abs(value - target));
+
+/** Remembers the result for each object, for work that is repeated while a grid line is dragged. */
+export function oncePer(work) {
+  const results = new WeakMap();
+  return (key) => (results.has(key) ? results : results.set(key, work(key))).get(key);
+}

@@ -22,8 +22,8 @@ const withoutLookalikes = (title) =>
     .replace(/^\((?![^(]*\))/, 'C')
     .replace(/(?<=\p{sc=Han}|[가-힣])\s?[|!]\s?$/u, 'I')
     .replace(/^\[(?!.*\])|(?<!\[.*)\]$/, '')
-    .replace(/^[^\p{L}\d([【]+|[\s.,:;'"|_-]+$/gu, '')
-    .replace(/(?<=[가-힣])[.ㆍ](?=[가-힣])/g, '·')
+    .replace(/^(?!\.[A-Z]{3})[^\p{L}\d([【]+|[\s.,:;'"|_-]+$/gu, '')
+    .replace(/(?<=[가-힣])[.ㆍ](?=[가-힣])|(?<=^기술|^사회)-/g, '·')
     .replace(/(?<=[ぁ-ヿ\p{sc=Han}])\.(?=[ぁ-ヿ\p{sc=Han}])/gu, '・')
     .replace(/(?<=[学語習験])[則皿]$/, 'Ⅱ')
     .replace(/(?<=Ⅲ)I$/, '')
@@ -37,7 +37,6 @@ const withoutLookalikes = (title) =>
       (kanji) => 'カロタニトエ'['力口夕二卜工'.indexOf(kanji)],
     )
     .replace(/(?<=[A-Z])[ノ/]+(?=[A-Z])/g, '/')
-    .replace(/(?<=\p{sc=Han}|[가-힣])8$/u, 'B')
     .replace(/(?<=[a-z]{3})[!I][Il!]{1,2}$/, (numeral) => ` ${'I'.repeat(numeral.length)}`)
     .replace(/[A-Za-z]{5,}/g, withTrueStems)
     .replace(/(?<=\s|\p{sc=Han}|[가-힣])(?:[Il|]{2,3}|[l|])$/u, (numeral) =>
@@ -86,8 +85,9 @@ function withKnownWords(title, weak, others) {
 /** Corrects the usual misreadings in a title; `weak` holds the characters that were hard to see. */
 export function correctMisreadings({ title, confidence, weak, others }) {
   const tidy = withoutLookalikes(title) || title;
-  if (confidence > 0.985 || isSubject(tidy)) return tidy;
+  if (confidence > 0.985 || (isSubject(tidy) && !tidy.endsWith('8'))) return tidy;
   return withKnownWords(tidy, weak, others)
+    .replace(/(?<=\p{sc=Han}|[가-힣])8$/u, (eight) => (confidence < 0.97 ? 'B' : eight))
     .replace(/[A-Za-z]{5,}/g, (word) => (confidence < 0.92 ? nearestWord(word, ENGLISH) : word))
     .replace(/[ァ-ー]{4,}/g, (word) => (confidence < 0.95 ? nearestWord(word, KATAKANA) : word));
 }

@@ -61,6 +61,12 @@ test('numerals, dots and zeros are put right by their neighbours', () => {
   }
 });
 
+test('a title that was read clearly is left alone', () => {
+  for (const title of ['영어8', '数学8', '.NET'])
+    assert.deepEqual(titles(cell(title, 0.99)), [title]);
+  assert.deepEqual(titles(cell('영어8', 0.8)), ['영어B']);
+});
+
 test('scrawl is doubted, however surely it was read', () => {
   assert.ok(agreeOnTitles([cell('과학^'), cell('과학^')]).every(({ doubted }) => doubted));
 });

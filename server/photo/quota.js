@@ -3,6 +3,8 @@ import { Refusal } from '../http/errors.js';
 import { addReads, readsUsed } from './owners.js';
 
 const RETRY_WINDOW_MS = 24 * 60 * 60 * 1000;
+const UNCOUNTED_READS_A_DAY = 5;
+const UNCOUNTED = 'uncounted:';
 
 /**
  * Equal only for the same picture sent again under the same random key. The key stays with the
@@ -26,21 +28,48 @@ export async function checkQuota(db, { owner, limit, ticket }) {
   if (!paidFor) throw limitReached(used, limit);
 }
 
+const forgetOldTickets = (db) =>
+  db.deleteFrom('photoRetries').where('expiresAt', '<=', new Date().toISOString()).execute();
+
+/** Keeps a ticket for a day, and gives whether it is new. */
+const keepTicket = (db, owner, ticket) =>
+  db
+    .insertInto('photoRetries')
+    .values({ owner, ticket, expiresAt: new Date(Date.now() + RETRY_WINDOW_MS).toISOString() })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('ticket')
+    .executeTakeFirst();
+
+/**
+ * Whether a read that found no timetable may still return its text. Only a few a day do, or the
+ * reader would be free to anyone who cropped the headings off.
+ */
+export async function spendUncountedRead(db, { owner, ticket }) {
+  await forgetOldTickets(db);
+  return db.transaction().execute(async (transaction) => {
+    // Locks the owner's row, so parallel requests take turns.
+    await addReads(transaction, owner, 0);
+    const others = await transaction
+      .selectFrom('photoRetries')
+      .select('ticket')
+      .where('owner', '=', owner)
+      .where('ticket', 'like', `${UNCOUNTED}%`)
+      .where('ticket', '!=', UNCOUNTED + ticket)
+      .execute();
+    if (others.length >= UNCOUNTED_READS_A_DAY) return false;
+    await keepTicket(transaction, owner, UNCOUNTED + ticket);
+    return true;
+  });
+}
+
 /**
  * Counts a read unless its ticket was counted before, and gives the number used. An account's read
  * is also noted on the `install` that it came from.
  */
 export async function spendRead(db, { owner, install, limit, ticket }) {
-  await db.deleteFrom('photoRetries').where('expiresAt', '<=', new Date().toISOString()).execute();
-
+  await forgetOldTickets(db);
   return db.transaction().execute(async (transaction) => {
-    const isNew = await transaction
-      .insertInto('photoRetries')
-      .values({ owner, ticket, expiresAt: new Date(Date.now() + RETRY_WINDOW_MS).toISOString() })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('ticket')
-      .executeTakeFirst();
-    if (!isNew) return readsUsed(transaction, owner);
+    if (!(await keepTicket(transaction, owner, ticket))) return readsUsed(transaction, owner);
 
     // One statement tests and raises the count, so parallel requests cannot pass the limit.
     const counted = await transaction

@@ -8,7 +8,7 @@ import { PER_ADDRESS } from '../http/guesses.js';
 import { verifyReceipt } from '../purchase/verifyReceipt.js';
 import { createMemoryBudget } from './memoryBudget.js';
 import { accountOwner, installIdOf, installOwner, mergeReads, uuid } from './owners.js';
-import { checkQuota, retryTicket, spendRead } from './quota.js';
+import { checkQuota, retryTicket, spendRead, spendUncountedRead } from './quota.js';
 import { createReadQueue } from './readQueue.js';
 import { checkImage, readForm } from './upload.js';
 
@@ -79,11 +79,13 @@ export default async function photoRoutes(server, { photoReader, photoTimeoutMs,
     };
     await checkQuota(db, claim);
 
-    const rows = await queue.read({ image, lang, signal, key });
-    if (rows.length === 0) {
-      throw new Refusal(422, 'noTimetable', 'No timetable was found in the picture.');
-    }
+    const reading = await queue.read({ image, lang, signal, key });
     signal.throwIfAborted();
-    return { rows, used: await spendRead(db, claim), limit: claim.limit };
+    if (reading.rows.length === 0) {
+      const table =
+        reading.table && (await spendUncountedRead(db, claim)) ? reading.table : undefined;
+      throw new Refusal(422, 'noTimetable', 'No timetable was found in the picture.', { table });
+    }
+    return { ...reading, used: await spendRead(db, claim), limit: claim.limit };
   });
 }

@@ -14,11 +14,14 @@ const ROWS = LESSONS.map(([day, title, location, start, end]) => {
   return {
     title,
     location,
+    teacher: '',
     day,
+    week: null,
     start: startMin === null ? null : toClockText(startMin),
     end,
     error: startMin === null ? 'unreadableTime' : null,
     period: null,
+    choice: null,
     raw: `${title} ${location} ${start}-${end}`,
     box: [(day - 1) / 5, (parseInt(end) - 9) / 3, 1 / 5, 1 / 3],
     doubts: [],
@@ -28,6 +31,6 @@ const ROWS = LESSONS.map(([day, title, location, start, end]) => {
 /** The same rows for every picture, titled so that nobody takes them for a real reading. */
 export const createSampleReader = () => ({
   concurrency: 4,
-  read: async () => ROWS,
+  read: async () => ({ rows: ROWS, unused: [], warnings: [], periods: [] }),
   close: async () => {},
 });

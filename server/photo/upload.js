@@ -14,6 +14,15 @@ const STALL_MS = 20_000;
 /** JPEG, PNG and WebP. sharp would also parse SVG and others, which we never need to risk. */
 const SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 
+const OTHER_FORMATS = [
+  [/^%PDF/, 'pdfFile', 'This is a PDF. Open it, take a screenshot of the timetable and send that.'],
+  [
+    /^.{4}ftyp(hei[cxms]|hev[cx]|m[is]f1)/s,
+    'heicFile',
+    'This is a HEIC photo. Save it as JPEG, or send a screenshot of it.',
+  ],
+];
+
 const tooLarge = (limit) => new Refusal(413, 'tooLarge', `The picture is over ${limit}.`);
 const tooManyBytes = () => tooLarge(`${PHOTO_LIMITS.bytes / 2 ** 20} MB`);
 const badForm = () =>
@@ -54,7 +63,10 @@ export async function readForm(request, takeMemory) {
 
 /** Reads only the header, so a small file that unpacks to a huge picture is refused at once. */
 export async function checkImage(image) {
-  if (!SIGNATURE.test(image.toString('latin1', 0, 12))) throw notAnImage();
+  const start = image.toString('latin1', 0, 12);
+  const [, code, advice] = OTHER_FORMATS.find(([signature]) => signature.test(start)) ?? [];
+  if (code) throw new Refusal(415, code, advice);
+  if (!SIGNATURE.test(start)) throw notAnImage();
   const { width, height } = await sharp(image, { limitInputPixels: false })
     .metadata()
     .catch(() => Promise.reject(notAnImage()));

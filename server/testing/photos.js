@@ -26,6 +26,11 @@ export function photoSender(url, installId = randomUUID()) {
   };
 }
 
-export const readerThat = (read, concurrency = 1) => ({ concurrency, read, close() {} });
+/** A reader whose rows come from `readRows`, with the `rest` of a reading beside them. */
+export const readerThat = (readRows, concurrency = 1, rest = {}) => ({
+  concurrency,
+  read: async (...job) => ({ rows: await readRows(...job), ...rest }),
+  close() {},
+});
 
 export const repeat = (count, action) => Promise.all(Array.from({ length: count }, () => action()));

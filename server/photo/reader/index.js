@@ -42,9 +42,9 @@ export function createOcrReader({ script = new URL('./worker.js', import.meta.ur
     idle.delete(worker);
     try {
       worker.send({ picture, lang });
-      const [{ rows }] = await once(worker, 'message', { signal });
+      const [{ reading }] = await once(worker, 'message', { signal });
       idle.add(worker);
-      return rows;
+      return reading;
     } catch (error) {
       end(worker);
       throw error;

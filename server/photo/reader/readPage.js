@@ -1,4 +1,4 @@
-import { grow, height, width } from './geometry.js';
+import { grow, height, width } from '#core/table/boxes.js';
 import { best, sum } from '#core/numbers.js';
 import { unstacked } from './ocr/frame.js';
 import { detectText } from './ocr/paddle.js';
@@ -58,6 +58,7 @@ export async function readPage(straight, lang) {
     height: picture.height,
     quarters,
     rules,
+    cut: lines.length > MOST_LINES,
     lines: await readLines(all.slice(0, MOST_LINES), lang),
   };
 }

@@ -1,6 +1,6 @@
-import { around } from './geometry.js';
-import { rowsOfPage } from './layout/index.js';
-import { straighten } from './picture/straighten.js';
+import { findTable } from '#core';
+import { findCells } from './picture/cells.js';
+import { homography, straighten } from './picture/straighten.js';
 import { readPage } from './readPage.js';
 
 /** Leads from a point of a turned page back to where it lay before. */
@@ -12,24 +12,18 @@ const unturn = ({ quarters, width, height }, x, y) =>
     [height - y, x],
   ][quarters];
 
-const fraction = (value, whole) => Math.min(1, Math.max(0, value / whole));
-
-/** Gives the rows of a decoded picture, each with its boxes as fractions of that picture. */
+/** Reads a decoded picture into its `rows`, `unused`, `warnings`, `periods` and `table`. */
 export async function readPicture(source, lang) {
   const { picture, toSource } = straighten(source);
   const page = await readPage(picture, lang);
-  const inSource = (box) => {
-    const { x0, y0, x1, y1 } = around(
-      [box.x0, box.x1]
-        .flatMap((x) => [box.y0, box.y1].map((y) => toSource(...unturn(page, x, y))))
-        .map(([x, y]) => [fraction(x, source.width), fraction(y, source.height)])
-        .map(([x, y]) => ({ x0: x, y0: y, x1: x, y1: y })),
-    );
-    return [x0, y0, x1 - x0, y1 - y0].map((part) => Math.floor(part * 1e4) / 1e4);
-  };
-  return rowsOfPage(page).map((row) => ({
-    ...row,
-    box: inSource(row.box),
-    textBox: inSource(row.textBox),
-  }));
+  const corners = [0, page.width].flatMap((x) => [0, page.height].map((y) => [x, y]));
+  const inPhoto = corners
+    .map(([x, y]) => toSource(...unturn(page, x, y)))
+    .map(([x, y]) => [x / source.width, y / source.height]);
+  const { rows, unused, warnings, periods, table } = findTable({
+    ...findCells(page),
+    toPhoto: homography(corners, inPhoto),
+    cut: page.cut,
+  });
+  return { rows, unused, warnings, periods, table };
 }

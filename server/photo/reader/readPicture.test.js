@@ -8,6 +8,7 @@ import { scoreRows } from './testing/score.js';
 
 const reader = createOcrReader();
 after(reader.close);
+const rowsIn = async (...job) => (await reader.read(...job)).rows;
 
 const needs = (font) => ({
   skip: !spawnSync('fc-list', [font]).stdout?.length && `the font ${font} is not installed`,
@@ -25,7 +26,7 @@ for (const [lang, layout, camera] of [
   test(`reads a ${layout} ${camera ? 'photo' : 'screenshot'} in ${lang}`, needs(font), async () => {
     const picture = await generateTimetable(1, { lang, layout, camera, font });
     // The hint is wrong for two of the languages, as it is for anyone studying abroad.
-    const { placed, right } = scoreRows(picture, await reader.read(picture.image, { lang: 'en' }));
+    const { placed, right } = scoreRows(picture, await rowsIn(picture.image, { lang: 'en' }));
     assert.ok(placed >= 0.9 && right >= 0.8, `placed ${placed}, right ${right}`);
   });
 }
@@ -40,8 +41,8 @@ test(
       camera: false,
       font: FONTS.en,
     });
-    const upright = await reader.read(image);
-    const turned = await reader.read(await sharp(image).rotate(90).toBuffer());
+    const upright = await rowsIn(image);
+    const turned = await rowsIn(await sharp(image).rotate(90).toBuffer());
     assert.equal(scoreRows({ rows: upright }, turned).right, 1);
     const [x, y, width, height] = upright[0].box;
     [1 - y - height, x, height, width].forEach((part, index) =>
@@ -58,6 +59,6 @@ test('blank, tiny, thin and noisy pictures give no rows', async () => {
     [300, 200, { noise }],
   ]) {
     const create = { width, height, channels: 3, background: 'white', ...rest };
-    assert.deepEqual(await reader.read(await sharp({ create }).greyscale().png().toBuffer()), []);
+    assert.deepEqual(await rowsIn(await sharp({ create }).greyscale().png().toBuffer()), []);
   }
 });

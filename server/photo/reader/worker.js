@@ -7,5 +7,5 @@ process.on('uncaughtException', (error) => process.send({ error }));
 const { readPicture } = await import('./readPicture.js');
 
 for await (const [{ picture, lang }] of on(process, 'message')) {
-  process.send({ rows: await readPicture(picture, lang) });
+  process.send({ reading: await readPicture(picture, lang) });
 }

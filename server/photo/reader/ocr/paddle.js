@@ -10,6 +10,7 @@ import { framed } from './frame.js';
 import { isTesseractBusy } from './tesseract.js';
 
 const DETECTION_PIXELS = 1_200_000;
+const LONGEST_PART = 3;
 const TEXT_LIKELY = 0.25;
 const LINE_HEIGHT = 48;
 const THREADS = Math.min(2, availableParallelism());
@@ -50,16 +51,41 @@ async function run(session, { data, width, height }) {
   return Object.values(outputs)[0];
 }
 
+/** Where text is likely. A long picture goes through the model in parts, which bounds its memory. */
+async function textMask(image) {
+  const { width, height } = image;
+  const part = (other) => Math.ceil(DETECTION_PIXELS / other / 32 + 2) * 32;
+  const [partWidth, partHeight] = width > height ? [part(height), height] : [width, part(width)];
+  const mask = new Uint8Array(width * height);
+  for (let y0 = 0; y0 < height; y0 += partHeight) {
+    for (let x0 = 0; x0 < width; x0 += partWidth) {
+      const box = {
+        x0,
+        y0,
+        x1: Math.min(width, x0 + partWidth),
+        y1: Math.min(height, y0 + partHeight),
+      };
+      const { data } = await run(detector, crop(image, box));
+      const across = box.x1 - x0;
+      data.forEach((odds, pixel) => {
+        mask[(y0 + Math.floor(pixel / across)) * width + x0 + (pixel % across)] =
+          odds > TEXT_LIKELY;
+      });
+    }
+  }
+  return { data: mask, width, height };
+}
+
 /** Boxes round the middle of each line of text. */
 export async function detectText(picture) {
-  const scale = Math.min(1, Math.sqrt(DETECTION_PIXELS / (picture.width * picture.height)));
+  const short = Math.min(picture.width, picture.height);
+  const area = Math.min(picture.width * picture.height, short * short * LONGEST_PART);
+  const scale = Math.min(1, Math.sqrt(DETECTION_PIXELS / area));
   const [width, height] = [picture.width, picture.height].map(
     (side) => Math.max(1, Math.round((side * scale) / 32)) * 32,
   );
-  const { data } = await run(detector, resize(picture, width, height));
-  const mask = new Uint8Array(data.length).map((_, pixel) => data[pixel] > TEXT_LIKELY);
   const [scaleX, scaleY] = [picture.width / width, picture.height / height];
-  return patches({ data: mask, width, height })
+  return patches(await textMask(resize(picture, width, height)))
     .filter(({ area }) => area >= 12)
     .map(({ x0, y0, x1, y1 }) => ({
       x0: Math.floor(x0 * scaleX),

@@ -1,4 +1,4 @@
-import { grow, height, midX, midY, width } from '../geometry.js';
+import { grow, height, midX, midY, width } from '#core/table/boxes.js';
 import { best, median, sum } from '#core/numbers.js';
 import { crop } from './cv.js';
 import { inkedStretches, liftInk, profiles, strokeWidth } from './ink.js';

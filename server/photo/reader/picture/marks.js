@@ -1,4 +1,4 @@
-import { grow, height, touches, width } from '../geometry.js';
+import { grow, height, touches, width } from '#core/table/boxes.js';
 import { median } from '#core/numbers.js';
 import { cv, patches, transform } from './cv.js';
 

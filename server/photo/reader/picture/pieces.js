@@ -1,5 +1,5 @@
-import { grow, height, sharedX, sharedY, transpose, width } from '../geometry.js';
-import { wallsAlong } from '../walls.js';
+import { grow, height, sharedX, sharedY, transpose, width } from '#core/table/boxes.js';
+import { wallsAlong } from './walls.js';
 import { neighbours } from '#core/numbers.js';
 
 export const SMALLEST = 6;

@@ -1,5 +1,5 @@
-import { shared, transpose } from '../geometry.js';
-import { FILL_STEP } from '../walls.js';
+import { shared, transpose } from '#core/table/boxes.js';
+import { FILL_STEP } from './walls.js';
 import { median, sum } from '#core/numbers.js';
 import { cv, transform } from './cv.js';
 

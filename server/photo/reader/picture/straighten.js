@@ -1,18 +1,36 @@
-import { best, sum } from '#core/numbers.js';
+import { best, median, sum } from '#core/numbers.js';
+import { project } from '#core/table/photo.js';
 import { cv, resize, toMat, transform, withMats } from './cv.js';
 
 const SEARCH_SIDE = 900;
+// Anything longer for its width is a scrolled screenshot, which is straight already.
+const LONGEST_PHOTO = 5;
+const CLEAR_CONTRAST = 60;
 const STEEPEST = 0.6;
 const SAME_SLOPE = 0.012;
 const STRAIGHT_ENOUGH = 0.004;
+
+/** How much the green channel varies across an edge. A monitor's bands are many, but faint. */
+function contrastAlong({ data, width }, [x0, y0, x1, y1]) {
+  const across = Math.abs(x1 - x0) > Math.abs(y1 - y0) ? width : 1;
+  const ranges = [1, 2, 3, 4, 5, 6, 7].map((eighth) => {
+    const [x, y] = [x0 + ((x1 - x0) * eighth) / 8, y0 + ((y1 - y0) * eighth) / 8].map(Math.round);
+    const shades = [-2, -1, 0, 1, 2].map(
+      (step) => data[(y * width + x + step * across) * 3 + 1] ?? 0,
+    );
+    return Math.max(...shades) - Math.min(...shades);
+  });
+  return Math.min(CLEAR_CONTRAST, median(ranges));
+}
 
 /** With `smeared`, each line of text and each dashed rule counts as one shape with straight edges. */
 function straightEdges(picture, smeared) {
   const scale = SEARCH_SIDE / Math.max(picture.width, picture.height);
   const [width, height] = [picture.width, picture.height].map((side) => Math.ceil(side * scale));
+  const small = resize(picture, width, height);
   return withMats((keep) => {
     const [soft, edges, found] = [keep(), keep(), keep()];
-    cv.GaussianBlur(keep(toMat(resize(picture, width, height))), soft, new cv.Size(3, 3), 0);
+    cv.GaussianBlur(keep(toMat(small)), soft, new cv.Size(3, 3), 0);
     cv.Canny(soft, edges, 20, 50);
     if (smeared) {
       cv.morphologyEx(edges, soft, cv.MORPH_CLOSE, keep(cv.Mat.ones(7, 9, cv.CV_8U)));
@@ -20,9 +38,10 @@ function straightEdges(picture, smeared) {
     }
     const [votes, gap] = smeared ? [45, 12] : [70, 3];
     cv.HoughLinesP(edges, found, 1, Math.PI / 720, votes, SEARCH_SIDE / 9, gap);
-    return Array.from({ length: found.data32S.length / 4 }, (_, index) =>
-      Array.from(found.data32S.subarray(index * 4, index * 4 + 4), (value) => value / scale),
-    );
+    return Array.from({ length: found.data32S.length / 4 }, (_, index) => {
+      const ends = [...found.data32S.subarray(index * 4, index * 4 + 4)];
+      return [...ends.map((value) => value / scale), contrastAlong(small, ends)];
+    });
   });
 }
 
@@ -42,26 +61,29 @@ function fitSlopes(lines) {
  */
 function findFan(edges, middle, fewest) {
   const lines = edges
-    .map(([x0, y0, x1, y1]) => {
+    .map(([x0, y0, x1, y1, contrast]) => {
       const slope = (y1 - y0) / (x1 - x0);
-      return { slope, at: y0 + slope * (middle - x0), length: Math.abs(x1 - x0) };
+      // Pictures are mostly taken about level.
+      const weight = (Math.abs(x1 - x0) * contrast ** 2) / (1 + (slope * 5) ** 2);
+      return { slope, at: y0 + slope * (middle - x0), length: Math.abs(x1 - x0), weight };
     })
     .filter((line) => Math.abs(line.slope) < STEEPEST)
-    .sort((a, b) => b.length - a.length);
+    .sort((a, b) => b.weight - a.weight);
   const seeds = lines.slice(0, 30);
   const agreeing = (fan) =>
     lines.filter((line) => Math.abs(fan(line.at) - line.slope) < SAME_SLOPE);
   const groups = seeds.flatMap((a, index) =>
     seeds.slice(index).map((b) => agreeing(fitSlopes([a, b]))),
   );
-  const group = best(groups, (members) => sum(members.map((line) => line.length)));
+  const group = best(groups, (members) => sum(members.map((line) => line.weight)));
   return group?.length >= fewest ? fitSlopes(group) : null;
 }
 
 /** The corners, clockwise from top left, of a true rectangle about as large as the picture. */
 function findCorners(picture) {
   const { width, height } = picture;
-  const swapped = (edges) => edges.map(([x0, y0, x1, y1]) => [y0, x0, y1, x1]);
+  if (Math.max(width / height, height / width) > LONGEST_PHOTO) return null;
+  const swapped = (edges) => edges.map(([x0, y0, x1, y1, ...rest]) => [y0, x0, y1, x1, ...rest]);
   const sharp = straightEdges(picture, false);
   let [horizontal, vertical] = [
     findFan(sharp, width / 2, 5),
@@ -85,10 +107,7 @@ function findCorners(picture) {
   return [meet(0, 0), meet(width, 0), meet(width, height), meet(0, height)];
 }
 
-const project = ([a, b, c, d, e, f, g, h, i], x, y) =>
-  [a * x + b * y + c, d * x + e * y + f].map((value) => value / (g * x + h * y + i));
-
-const homography = (from, to) =>
+export const homography = (from, to) =>
   withMats((keep) => {
     const quads = [from, to].map((quad) => keep(cv.matFromArray(4, 1, cv.CV_32FC2, quad.flat())));
     return [...keep(cv.getPerspectiveTransform(...quads)).data64F];
@@ -103,7 +122,7 @@ export function straighten(picture) {
   const frame = [0, 0, width, 0, width, height, 0, height];
   const forward = homography(corners, frame);
   // The result grows to keep the picture's corners, within reason.
-  const moved = [0, 2, 4, 6].map((index) => project(forward, frame[index], frame[index + 1]));
+  const moved = [0, 2, 4, 6].map((index) => project(forward, frame.slice(index)));
   const [[left, right], [top, bottom]] = [width, height].map((side, axis) => [
     Math.max(-side / 6, Math.min(...moved.map((point) => point[axis]))),
     Math.min(side * (7 / 6), Math.max(...moved.map((point) => point[axis]))),
@@ -117,6 +136,6 @@ export function straighten(picture) {
       const flags = cv.INTER_LINEAR | cv.WARP_INVERSE_MAP;
       cv.warpPerspective(source, target, matrix, size, flags, cv.BORDER_REPLICATE);
     }),
-    toSource: (x, y) => project(back, x, y),
+    toSource: (x, y) => project(back, [x, y]),
   };
 }

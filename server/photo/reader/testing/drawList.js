@@ -37,3 +37,33 @@ export function drawList(random, canvas, words, { lang }) {
   });
   return { rows, svg: canvas.svg(60 + 59 * size, 130 + (courses.length + 1) * h) };
 }
+
+/** A phone's agenda: lessons under the name of their day, each with its times beside or under it. */
+export function drawAgenda(random, canvas, words, { lang }) {
+  const size = random.whole(20, 26);
+  const clock = clockStyle(random, lang);
+  const [beside, carded] = [random.chance(0.5), random.chance(0.5)];
+  const rows = [];
+  let y = 60;
+  words.days[1].slice(0, random.whole(3, 5)).forEach((name, day) => {
+    canvas.text(name, 24, (y += size * 2), { size: size * 1.1, bold: true, anchor: 'start' });
+    y += size;
+    for (let count = random.whole(1, 3), start = random.whole(17, 20) * 30; count--; start += 150) {
+      const title = random.pick(words.courses);
+      const [from, to] = [clock(start), clock(start + 90)];
+      const small = (text) => ({ text, size: size * 0.8 });
+      const box = { x: 20, y, w: size * 28, h: size * (beside ? 3.4 : 4.4) };
+      if (carded) canvas.rect(box, { fill: canvas.theme.header, radius: 8 });
+      if (beside) canvas.lines(box, [small(from), small(to)], true);
+      const lines = [{ text: title, size, bold: true }, small(random.pick(words.rooms))];
+      canvas.lines(
+        { ...box, x: beside ? size * 7 : 20 },
+        beside ? lines : lines.toSpliced(1, 0, small(`${from} - ${to}`)),
+        true,
+      );
+      rows.push({ title, day: day + 1, start: toClockText(start), end: toClockText(start + 90) });
+      y += box.h + size * 0.7;
+    }
+  });
+  return { rows, svg: canvas.svg(size * 28 + 40, y + 60) };
+}

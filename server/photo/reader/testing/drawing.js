@@ -54,7 +54,7 @@ export function createCanvas(random, font) {
   const parts = [];
   const text = (words, x, y, { size, bold, fill = theme.ink, anchor = 'middle' }) =>
     parts.push(
-      `<text x="${x}" y="${y + size * 0.36}" font-size="${size}" font-weight="${bold ? 700 : 400}" fill="${fill}" text-anchor="${anchor}">${words}</text>`,
+      `<text x="${x}" y="${y + size * 0.36}" font-size="${size}" font-weight="${bold ? 700 : 400}" fill="${fill}" text-anchor="${anchor}">${String(words).replaceAll('&', '&amp;')}</text>`,
     );
   return {
     theme,

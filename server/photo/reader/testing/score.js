@@ -5,7 +5,7 @@ const share = (part, whole) => (whole ? part / whole : 0);
 function isPlaced(row, label, slack) {
   const near = (key) =>
     !label[key] || (row[key] && Math.abs(parseTime(row[key]) - parseTime(label[key])) <= slack);
-  if (row.day !== label.day) return false;
+  if (row.day !== label.day || (label.week && label.week !== 'AB'[row.week - 1])) return false;
   return label.start ? near('start') && near('end') : `${row.period}` === `${label.period}`;
 }
 

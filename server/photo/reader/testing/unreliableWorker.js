@@ -3,5 +3,5 @@ process.on('message', ({ lang }) => {
   if (lang === 'throw') return process.send({ error: new Error('Out of memory') });
   if (lang === 'exit') process.exit(1);
   while (lang === 'hang');
-  process.send({ rows: [process.pid] });
+  process.send({ reading: [process.pid] });
 });

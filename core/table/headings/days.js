@@ -1,0 +1,65 @@
+import { groupBy } from '../../collections.js';
+import { best, longestChain, neighbours, sortedBy } from '../../numbers.js';
+import { height, midX, midY, sideBySide, spaceAt } from '../boxes.js';
+import { dayOfHeading } from '../text/days.js';
+
+export const dayAfter = (day, count) => ((((day - 1 + count) % 7) + 7) % 7) + 1;
+export const daysAhead = (from, to) => (to - from + 7) % 7;
+
+// From Friday to Monday.
+const LONGEST_SKIP = 3;
+
+/** The longest run of headings whose days are in order. It may go on into a second week. */
+export const daysInOrder = (headings) =>
+  longestChain(headings, (a, b) => daysAhead(a.day, b.day) <= LONGEST_SKIP || b.day === 1);
+
+export const dayHeadings = (items) =>
+  items.flatMap((item) =>
+    dayOfHeading(item.line) ? [{ ...item, day: dayOfHeading(item.line) }] : [],
+  );
+
+/** The row of `items` that names the days of the most columns, and of such rows the lowest. */
+function headingRow(items, columns) {
+  const named = dayHeadings(items)
+    .map((item) => ({ ...item, column: spaceAt(columns, midX(item)) }))
+    .filter(({ column }) => column >= 0);
+  const isLevel = (a, b) => sideBySide(a, b) || Math.abs(midY(a) - midY(b)) < height(a);
+  const rows = sortedBy(named, (item) => -midY(item)).map((seed) => {
+    const row = sortedBy(
+      named.filter((other) => isLevel(seed, other)),
+      midX,
+    );
+    const own = [...groupBy(row, ({ column }) => column).values()];
+    return daysInOrder(own.map((same) => best(same, ({ line }) => line.confidence)));
+  });
+  return best(rows, (row) => row.length) ?? [];
+}
+
+/** Whether `items` hold a row of day headings, as a second table's do. */
+export const headsDays = (items, columns) =>
+  headingRow(items, columns).length >= Math.max(2, (columns.length - 1) / 2);
+
+/**
+ * The `day` of each column, from the headings among `items`. One that was not read is `guessed` from
+ * its neighbours where the order allows, and is otherwise `null`. `round` counts how often the day
+ * has come up before.
+ */
+export function readDays(items, columns, firstDay) {
+  const read = firstDay ? [] : headingRow(items, columns);
+  const known = read.length ? read : [{ column: 0, day: firstDay ?? 1 }];
+  const days = columns.slice(1).map((_, column) => {
+    const before = known.findLast((heading) => heading.column <= column);
+    const after = known.find((heading) => heading.column >= column);
+    const fits =
+      !before || !after || daysAhead(before.day, after.day) === after.column - before.column;
+    const { day, column: from } = before ?? after;
+    return fits ? dayAfter(day, column - from) : null;
+  });
+  // A day may have several columns side by side, as for two groups.
+  const starts = neighbours([null, ...days]).map(([before, day]) => (before === day ? null : day));
+  return days.map((day, column) => ({
+    day,
+    round: starts.slice(0, column + 1).filter((start) => start === day).length - 1,
+    guessed: !firstDay && read.length * 2 < days.filter(Boolean).length,
+  }));
+}

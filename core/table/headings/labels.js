@@ -1,0 +1,55 @@
+import { median, neighbours, oncePer, sortedBy, sum } from '../../numbers.js';
+import { midX, midY, sharedX } from '../boxes.js';
+import { readHeading } from '../text/times.js';
+
+export const saysWhen = ({ times, period }) => times.length > 0 || period !== null;
+
+const headingOf = oncePer(({ text, others, confidence }) => {
+  const headings = [text, ...others].map(readHeading);
+  const trusted = confidence > 0.9 && text.length > 1 ? headings.slice(0, 1) : headings;
+  const heading = trusted.find(saysWhen) ?? headings[0];
+  const alike = trusted.filter(({ times }) => times.length === heading.times.length);
+  const times = heading.times.map((time, index) => ({
+    ...time,
+    also: alike.map((other) => other.times[index]),
+  }));
+  // An icon or a speck is easily taken for a digit.
+  return heading.bare && confidence < 0.6 ? readHeading('') : { ...heading, times };
+});
+
+/** An upright dash between a start and an end reads as a 1, but there is only one first period. */
+function withoutDashes(labels) {
+  const ones = labels.filter(({ bare, period }) => bare && period === 1);
+  return ones.length > 2 ? labels.filter((label) => !ones.includes(label)) : labels;
+}
+
+/** Headings stand under one another; a number in a menu beside the table does not. */
+function inColumns(labels) {
+  const timed = labels.filter(saysWhen);
+  const peers = labels.map((label) =>
+    sum(
+      timed.filter((other) => sharedX(label, other) > -4).map(({ line }) => line.confidence ** 2),
+    ),
+  );
+  return labels.filter((_, index) => peers[index] > Math.max(...peers) * 0.3);
+}
+
+/**
+ * The headings of the time axis from `top` to `bottom`, with what each says: a list for each side
+ * of the days that has any, the left first.
+ */
+export function timeLabels(view, columns, top, bottom = Infinity) {
+  const reach = Math.max(150, median(neighbours(columns).map(([from, to]) => to - from)) * 3);
+  const beside = (from, to) =>
+    sortedBy(view.items, midY)
+      .filter(
+        (item) => midX(item) > from && midX(item) < to && midY(item) > top && midY(item) < bottom,
+      )
+      .map((item) => ({ ...item, ...headingOf(item.line) }));
+  return [
+    beside(columns[0] - reach, columns[0]),
+    beside(columns.at(-1), columns.at(-1) + reach / 3),
+  ]
+    .map((labels) => inColumns(withoutDashes(labels)))
+    .filter((labels) => labels.some(saysWhen));
+}

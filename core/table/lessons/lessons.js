@@ -1,0 +1,108 @@
+import { isBreakTitle } from '../../draft/breaks.js';
+import { groupBy } from '../../collections.js';
+import { inRows } from '../boxes.js';
+import { agreeOnTitles } from '../../spelling/vote.js';
+import { spanOf } from '../text/clock.js';
+import { fieldsOfCells, readLine } from '../text/fields.js';
+import { labelFields } from '../text/roles.js';
+import { join } from '../text/wrapping.js';
+
+/** Times printed in a lesson's own cell are better evidence than where the cell lies. */
+function withPrintedTimes({ when, lines, listed }) {
+  const times = listed
+    ? []
+    : inRows(lines)
+        .flat()
+        .flatMap((line) => readLine(line).times);
+  if (!times.length) return when;
+  const { start, end } = spanOf(times, when.start ?? undefined);
+  if (when.start === null)
+    return { period: when.counted ? null : when.period, start, end, doubts: [] };
+  const near = Math.abs(start - when.start) <= (end === null ? 20 : 90);
+  if (!near) return end === null ? when : { ...when, doubts: ['start', 'end'] };
+  return {
+    period: when.period,
+    start,
+    end: end ?? (when.end > start ? when.end : null),
+    doubts: [],
+  };
+}
+
+/** A title as the spelling vote takes it, with what else each of its lines might say. */
+function titleOf({ text, parts }) {
+  const whole = join(parts.map((part) => part.text));
+  const withLine = (index, other) =>
+    join(parts.map((part, at) => (at === index ? other : part.text)));
+  return {
+    title: text,
+    others:
+      whole === text
+        ? parts.flatMap(({ others }, index) => others.map((other) => withLine(index, other)))
+        : [],
+    confidence: Math.min(...parts.map(({ confidence }) => confidence)),
+    weak: parts.map(({ weak }) => weak).join(''),
+  };
+}
+
+const bare = (field) => field?.text.replace(/^\((.*)\)$/, '$1') ?? '';
+
+/** Where a list has a column of titles, all that it holds is the title. */
+function givenLesson({ lines, given }) {
+  const parts = inRows(lines)
+    .flat()
+    .map((line) => ({ ...line, line }));
+  const title = parts.length && { text: join(parts.map(({ text }) => text)), parts };
+  return title
+    ? [
+        {
+          title,
+          fields: [title],
+          location: { text: given.location, parts: [] },
+          teacher: { text: given.teacher, parts: [] },
+        },
+      ]
+    : [];
+}
+
+/** Marks what only fills the table: a break across the week, perhaps spelt out a letter to each day. */
+function withFillersMarked(lessons) {
+  const together = groupBy(lessons, ({ when }) => `${when.start} ${when.period}`);
+  const isLetter = ({ title }) => title.length === 1;
+  const fewLetters = lessons.filter(isLetter).length < lessons.length / 3;
+  return lessons.map((lesson) => {
+    const { title, days, when, confidence } = lesson;
+    const alongside = together.get(`${when.start} ${when.period}`);
+    const filler =
+      (days.length > 2 && !lesson.listed && (confidence < 0.8 || when.unheaded)) ||
+      (fewLetters && alongside.every(isLetter)) ||
+      (isBreakTitle(title) &&
+        (days.length !== 1 ||
+          when.start === null ||
+          when.unheaded ||
+          alongside.every((other) => isBreakTitle(other.title))));
+    return { ...lesson, filler };
+  });
+}
+
+/** Reads the text of a table's entries: one lesson for each, or several where it holds options. */
+export function lessonsOf(entries, exact) {
+  const open = entries.filter(({ given }) => !given);
+  const labelled = new Map(
+    labelFields(fieldsOfCells(open, exact)).map((lessons, index) => [open[index], lessons]),
+  );
+  const lessons = entries.flatMap((entry) =>
+    (labelled.get(entry) ?? givenLesson(entry)).map((lesson) => ({
+      ...entry,
+      ...titleOf(lesson.title),
+      titleField: lesson.title,
+      fields: lesson.fields,
+      unclear: lesson.rivalled || lesson.title.unclear,
+      location: bare(lesson.location),
+      locationField: lesson.location,
+      teacher: bare(lesson.teacher),
+      week: lesson.week,
+      when: withPrintedTimes(entry),
+    })),
+  );
+  return withFillersMarked(exact ? lessons : agreeOnTitles(lessons));
+}

@@ -1,0 +1,45 @@
+import { longestChain } from '../../numbers.js';
+import { MINUTES_PER_DAY } from '../../timetable/week.js';
+
+export const HALF_DAY = MINUTES_PER_DAY / 2;
+const EARLIEST = 5.5 * 60;
+const LONGEST_LESSON = 10 * 60;
+const LONGEST_GAP = 9 * 60;
+
+const meanings = ({ minute, fixed }) => {
+  if (fixed || minute >= HALF_DAY) return [minute];
+  return minute < EARLIEST ? [minute + HALF_DAY] : [minute, minute + HALF_DAY];
+};
+
+/** The minute at which something that began at `start` ends, or `null` if that makes no sense. */
+export const endAfter = (start, time) =>
+  (time.fixed
+    ? [time.minute]
+    : [time.minute, time.minute + HALF_DAY, time.minute + MINUTES_PER_DAY]
+  ).find((end) => end > start && end - start <= LONGEST_LESSON && end <= MINUTES_PER_DAY) ?? null;
+
+/** A lesson's own printed times as `{ start, end }`; `near` is about when it should start. */
+export function spanOf([from, to], near = 13.5 * 60) {
+  const fitting = meanings(from).filter(
+    (start) => !to?.fixed || (to.minute > start && to.minute - start <= LONGEST_LESSON),
+  );
+  const [start] = (fitting.length ? fitting : meanings(from)).sort(
+    (a, b) => Math.abs(a - near) - Math.abs(b - near),
+  );
+  return { start, end: to ? endAfter(start, to) : null };
+}
+
+/**
+ * Times rise along an axis, so 1:00 after 12:00 is the afternoon. Gives each time's minute, or
+ * `null` for one that is missing or cannot be fitted among the others.
+ */
+export function risingMinutes(times) {
+  const options = times.flatMap((time, index) =>
+    time ? [time, ...(time.also ?? [])].flatMap(meanings).map((minute) => ({ minute, index })) : [],
+  );
+  const chain = longestChain(
+    options,
+    (a, b) => a.index < b.index && a.minute < b.minute && b.minute - a.minute <= LONGEST_GAP,
+  );
+  return times.map((_, index) => chain.find((option) => option.index === index)?.minute ?? null);
+}

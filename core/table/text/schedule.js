@@ -1,0 +1,63 @@
+// The days and times in a course list.
+import { oncePer, runsOf } from '../../numbers.js';
+import { spanOf } from './clock.js';
+import { dayOfHeading, daysIn } from './days.js';
+import { timesIn } from './times.js';
+
+// One entry may hold several meetings: "Mon 10:00-11:15, Wed 13:00-14:15", "월3,4 수5".
+const NEXT_MEETING =
+  /(?<=(?:\d|[ap]m|[)\]]|교시|限)[\s,;/]*)(?=[월화수목금토月火水木金土]|\b(?:mon|tue|wed|thu|fri|sat|sun))/i;
+const PERIODS =
+  /(?:(?<![\p{L}\d])[월화수목금토月火水木金土](?:요일|曜日?)?|\b(?:mon|tue|wed|thu|fri|sat)[a-z]* p(?:eriod)?)[\s(/]*(\d\d?(?:\s?[,~・-]\s?\d\d?)*)(?![\d:/日일])/iu;
+
+const PRICE = /^\W?\d+\.\d\d$/;
+
+function whenOf(text) {
+  const { times } = timesIn(text);
+  if (times.length) return { ...spanOf(times), period: null, doubts: [] };
+  const numbers = text.match(PERIODS)?.[1].match(/\d+/g).map(Number);
+  const sound = numbers && numbers[0] <= numbers.at(-1) && numbers.at(-1) <= 16;
+  return sound
+    ? { start: null, end: null, period: [numbers[0], numbers.at(-1)], doubts: [] }
+    : null;
+}
+
+/** Whether a line gives a time, or a day with its periods. */
+export const isSchedule = oncePer(
+  (line) => !PRICE.test(line.text) && Boolean(whenOf(line.text.normalize('NFKC'))),
+);
+
+/** Whether a line names one or more days, and no time. */
+export const isDays = oncePer(
+  (line) =>
+    !isSchedule(line) &&
+    ((Boolean(dayOfHeading(line)) && (line.text.length > 1 || daysIn(line.text).length > 0)) ||
+      (/^\D{1,32}$/.test(line.text) && daysIn(line.text).length > 1)),
+);
+
+export const daysOfLine = (line) =>
+  daysIn(line.text).length ? daysIn(line.text) : [dayOfHeading(line)];
+
+/** "화5,화6" is one lesson of two periods. */
+function withRunsJoined(meetings) {
+  const followsOn = (a, b) =>
+    `${a.days}` === `${b.days}` && a.when.period?.[1] + 1 === b.when.period?.[0];
+  return runsOf(meetings, followsOn).map(([first, ...rest]) =>
+    rest.length
+      ? {
+          ...first,
+          when: { ...first.when, period: [first.when.period[0], rest.at(-1).when.period[1]] },
+        }
+      : first,
+  );
+}
+
+/** The meetings in a text, each `{ days, when }`. `days` stands in where it names none. */
+export const meetingsIn = (text, days) =>
+  withRunsJoined(
+    text
+      .normalize('NFKC')
+      .split(NEXT_MEETING)
+      .map((part) => ({ days: daysIn(part).length ? daysIn(part) : days, when: whenOf(part) }))
+      .filter(({ when }) => when),
+  );
