@@ -24,14 +24,15 @@ export function runsOf(items, together) {
   return groups;
 }
 
-/** The longest ordered selection in which each item `follows` the one before it. */
-export function longestChain(items, follows) {
+/** The ordered selection with the most weight in which each item `follows` the one before it. */
+export function longestChain(items, follows, weightOf = () => 1) {
   const chains = [];
   for (const item of items) {
-    const open = chains.filter((chain) => follows(chain.at(-1), item));
-    chains.push([...(best(open, (chain) => chain.length) ?? []), item]);
+    const open = chains.filter((chain) => follows(chain.items.at(-1), item));
+    const before = best(open, ({ weight }) => weight) ?? { items: [], weight: 0 };
+    chains.push({ items: [...before.items, item], weight: before.weight + weightOf(item) });
   }
-  return best(chains, (chain) => chain.length) ?? [];
+  return best(chains, ({ weight }) => weight)?.items ?? [];
 }
 
 /** Joins `[x, y]` points, in order of x, by straight lines that carry on past both ends. */

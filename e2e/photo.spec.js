@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import sharp from 'sharp';
 import { createServer, listen } from '../server/createServer.js';
-import { createSampleReader } from '../server/photo/sampleReader.js';
+import { SAMPLE_ROWS } from '../server/photo/sampleReader.js';
 import { readSettings } from '../server/settings.js';
 import { photoSender, readerThat } from '../server/testing/photos.js';
 import { blocks, button, field, openApp, openFromAddMenu, shown } from './support/app.js';
@@ -21,7 +21,7 @@ const test = base.extend({
   async baseURL({ reader }, provide) {
     const photoReader = readerThat((image, options) => {
       reader.images.push(image);
-      return (reader.next.shift() ?? createSampleReader().read)(options);
+      return reader.next.shift()?.(options) ?? SAMPLE_ROWS;
     });
     const settings = readSettings({ PORT: '0', DATA_DIR: ':memory:', TEST_PURCHASES: 'on' });
     const server = await createServer(settings, { photoReader });
@@ -223,7 +223,7 @@ test('a photo waits its turn, with its place shown, and goes in again if the ser
 }) => {
   let release;
   const isReleased = new Promise((resolve) => (release = resolve));
-  reader.next.push(() => isReleased.then(createSampleReader().read));
+  reader.next.push(() => isReleased.then(() => SAMPLE_ROWS));
   const other = photoSender(baseURL)();
   await openPhotoImport(page);
   const full = { status: 503, json: { error: 'busy', retryAfter: 1 } };

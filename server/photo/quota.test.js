@@ -101,3 +101,24 @@ test('the count outlives a restart, and nothing of the picture is stored or logg
   assert.equal((await send({ key })).used, 1);
   assert.equal((await send()).used, 2);
 });
+
+test('five pictures a day that hold no timetable come back with their text, uncounted', async (t) => {
+  t.mock.timers.enable({ apis: ['Date'], now: Date.now() });
+  const table = { lines: [{ text: 'Art' }] };
+  const found = [];
+  const { url } = await startTestServer(t, { photoReader: readerThat(() => found, 8, { table }) });
+  const send = photoSender(url);
+  const key = randomUUID();
+  assert.deepEqual((await send({ key })).table, table);
+
+  const replies = await repeat(7, send);
+  assert.ok(replies.every(({ status, error }) => status === 422 && error === 'noTimetable'));
+  assert.equal(replies.filter((reply) => reply.table).length, 4);
+  assert.deepEqual((await send({ key })).table, table, 'a retry is the same read');
+  assert.deepEqual((await photoSender(url)()).table, table, 'another install has its own');
+
+  t.mock.timers.tick(24 * 60 * 60 * 1000);
+  assert.deepEqual((await send()).table, table);
+  found.push({ title: 'Art' });
+  assert.equal((await send()).used, 1);
+});

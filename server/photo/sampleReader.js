@@ -9,7 +9,7 @@ const LESSONS = [
   [5, 'Sample Art', 'Studio', '1?:00', '11:50'],
 ];
 
-const ROWS = LESSONS.map(([day, title, location, start, end]) => {
+export const SAMPLE_ROWS = LESSONS.map(([day, title, location, start, end]) => {
   const startMin = parseTime(start);
   return {
     title,
@@ -31,6 +31,6 @@ const ROWS = LESSONS.map(([day, title, location, start, end]) => {
 /** The same rows for every picture, titled so that nobody takes them for a real reading. */
 export const createSampleReader = () => ({
   concurrency: 4,
-  read: async () => ({ rows: ROWS, unused: [], warnings: [], periods: [] }),
+  read: async () => ({ rows: SAMPLE_ROWS, unused: [], warnings: [], periods: [] }),
   close: async () => {},
 });

@@ -30,6 +30,8 @@ test('refuses what is too large or no picture, and counts none of it', async (t)
     [paddedTo(PHOTO_LIMITS.bytes + 1), 413, /15 MB/],
     [paddedTo(PHOTO_LIMITS.bytes * 2), 413, /15 MB/],
     [hugeHeader, 413, /50 megapixels/],
+    ['%PDF-1.7', 415, /PDF.*screenshot/],
+    ['\0\0\0\x18ftypheic', 415, /HEIC.*JPEG/],
     ['', 415, /not a whole/],
     ['Monday: Maths', 415, /not a whole/],
     ['<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>', 415, /not a whole/],

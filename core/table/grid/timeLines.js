@@ -1,4 +1,4 @@
-import { groupBy } from '../../collections.js';
+import { groupBy, pick } from '../../collections.js';
 import { isBreakTitle } from '../../draft/breaks.js';
 import {
   best,
@@ -29,6 +29,14 @@ import { alongY, edgesAround } from './edges.js';
 
 const timeCount = (labels) => labels.flatMap(({ times }) => times).length;
 const at = (labels) => midY(around(labels));
+
+/** The heights under `top` at which at least `fewest` of the lessons' outlines start or end. */
+function cellSides(body, top, fewest) {
+  const sides = [...new Set(body.map(({ cell }) => cell))].flatMap(({ y0, y1 }) => [y0, y1]);
+  return runsOf(sortedBy(sides, Number), (a, b) => b - a < 9)
+    .filter((run) => run.length >= fewest && run[0] > top + 9)
+    .map(mean);
+}
 
 /** Without lines between them, headings part where a period recurs or the times are complete. */
 function splitHeadings(labels) {
@@ -63,19 +71,33 @@ function splitHeadings(labels) {
 }
 
 /** One heading for each row of the table, from labels that may fill several columns of cells. */
-function rowHeadings(labels) {
+function rowHeadings(labels, ruled) {
   const cells = [...groupBy(labels, ({ cell }) => cell).values()];
   const lone = shareOf(cells, (group) => timeCount(group) === 1) > 0.6;
   const headings = cells.flatMap((group) => {
     const numbers = group.filter(({ period }) => period !== null).length;
     // Among headings of one time each, a pair is two headings whose line was too faint to see.
     const isOne = numbers <= 1 && timeCount(group) <= (lone ? 1 : cells.length > 1 ? 4 : 2);
-    const groups = isOne ? [group] : splitHeadings(group);
+    const groups = isOne
+      ? [group]
+      : splitHeadings(group).flatMap((own) =>
+          timeCount(own) > 2
+            ? runsOf(own, (a, b) => !ruled.some((y) => y > a.y1 && y < b.y0))
+            : [own],
+        );
     return groups.map((own) => {
-      const { period = null, lastPeriod } = own.find((label) => label.period !== null) ?? {};
+      const { period = null, lastPeriod, line } = own.find((label) => label.period !== null) ?? {};
       const { cell } = own[0];
       const extent = groups.length > 1 ? around(own) : cell;
-      return { ...around(own), cell, extent, period, lastPeriod, times: timeCount(own) };
+      return {
+        ...around(own),
+        cell,
+        extent,
+        period,
+        lastPeriod,
+        clarity: line?.confidence,
+        times: timeCount(own),
+      };
     });
   });
   const kept = [];
@@ -86,8 +108,9 @@ function rowHeadings(labels) {
       (other) =>
         sharedY(other, heading) > 0 || sharedY(other.extent, heading) > height(heading) / 2,
     );
-    if (same) same.period ??= ((same.lastPeriod = heading.lastPeriod), heading.period);
-    else kept.push(heading);
+    if (!same) kept.push(heading);
+    else if (same.period === null)
+      Object.assign(same, pick(heading, ['period', 'lastPeriod', 'clarity']));
   }
   return sortedBy(kept, midY);
 }
@@ -135,6 +158,7 @@ function withUnreadRows(headings, labels, body, top) {
 function headedRows(view, { columns, top }, labels, body) {
   const timed = labels.filter(saysWhen);
   if (timed.length < 2 && timeCount(timed) < 2) return null;
+  const sides = cellSides(body, top, (columns.length - 1) * 0.8);
   const repeats = inRows(dayHeadings(body))
     .filter((row) => headsDays(row, columns) && at(row) < midY(timed.at(-1)))
     .map((row) => ({ ...around(row), cell: row[0].cell }));
@@ -142,10 +166,10 @@ function headedRows(view, { columns, top }, labels, body) {
   const headings = [...parts].flatMap(([part, own]) => {
     const [from, to] = [repeats[part - 1]?.y1 ?? top, repeats[part]?.y0 ?? Infinity];
     const inside = body.filter((item) => midY(item) > from && midY(item) < to);
-    return withUnreadRows(rowHeadings(own), labels, inside, from);
+    return withUnreadRows(rowHeadings(own, sides), labels, inside, from);
   });
   const edges = edgesAround(sortedBy([...headings, ...repeats], midY).map(alongY), {
-    ruling: view.ruling.y,
+    ruling: [...view.ruling.y, ...sides],
     texts: body.map(alongY),
     others: labels.map(alongY),
     size: median(timed.map(({ line }) => letterSize(line))),
@@ -200,15 +224,7 @@ function hourRows(view, { top }, scale, body) {
 
 /** The rows that the lessons themselves stand in: parted by their outlines, or else by space. */
 function bodyRows({ columns, top }, body) {
-  const cells = [...new Set(body.map(({ cell }) => cell))];
-  const sides = runsOf(
-    sortedBy(
-      cells.flatMap(({ y0, y1 }) => [y0, y1]),
-      Number,
-    ),
-    (a, b) => b - a < 9,
-  );
-  const ruled = sides.filter((run) => run.length > 1 && run[0] > top + 9).map(mean);
+  const ruled = cellSides(body, top, 2);
   const together = (a, b) =>
     ruled.length > 2
       ? !ruled.some((y) => y > midY(a) && y < midY(b))

@@ -11,7 +11,11 @@ const LONGEST_SKIP = 3;
 
 /** The longest run of headings whose days are in order. It may go on into a second week. */
 export const daysInOrder = (headings) =>
-  longestChain(headings, (a, b) => daysAhead(a.day, b.day) <= LONGEST_SKIP || b.day === 1);
+  longestChain(
+    headings,
+    (a, b) => daysAhead(a.day, b.day) <= LONGEST_SKIP || b.day === 1,
+    ({ line }) => 1 + line.confidence,
+  );
 
 export const dayHeadings = (items) =>
   items.flatMap((item) =>

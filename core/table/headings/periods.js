@@ -39,13 +39,14 @@ function readLabels(all) {
     (joined.times.length === times.length &&
       joined.times.some(({ fixed }, i) => fixed !== times[i].fixed));
   const numbers = all.filter(({ period }) => period !== null);
-  const { period, lastPeriod } =
-    best(numbers, ({ bare, line }) => line.confidence - bare) ?? joined;
+  const { period, lastPeriod, line } =
+    best(numbers, (label) => label.line.confidence - label.bare) ?? joined;
   const confidences = labels.filter(({ times }) => times.length).map(({ line }) => line.confidence);
   return {
     times: saysMore ? joined.times : times,
     period,
     lastPeriod,
+    clarity: line?.confidence ?? 1,
     confidence: Math.min(1, ...confidences),
   };
 }
@@ -54,6 +55,7 @@ export const periodsInOrder = (headings) =>
   longestChain(
     headings.filter(({ period }) => period !== null && period <= LAST_PERIOD),
     (a, b) => b.period > a.lastPeriod && b.period - a.lastPeriod <= 4,
+    ({ clarity }) => clarity,
   );
 
 /** Periods count up, so misread numbers are dropped and missing ones go to the steps between. */

@@ -9,8 +9,10 @@ import {
   midY,
   shared,
   sharedX,
+  sharedY,
   spaceAt,
   transpose,
+  width,
 } from '../boxes.js';
 import { detailOf } from '../text/details.js';
 import { isOnlyTimes, timesIn } from '../text/times.js';
@@ -54,37 +56,78 @@ const areSeparate = (parts, edges) =>
  * no lines there or its text says otherwise.
  */
 function fitToRows(patches, edges) {
+  const rowCount = edges.length - 1;
   const studied = patches.map((patch) => {
     const parts = [...groupBy(sortedBy(patch.items, midY), (item) => spaceAt(edges, midY(item)))];
     const [first, last] = spanOver(edges, patch.y0, patch.y1) ?? [parts[0][0], parts[0][0]];
-    const overhang =
-      Math.max(edges[0] - patch.y0, patch.y1 - edges.at(-1)) >
-      (edges.at(-1) - edges[0]) / (edges.length - 1);
-    const separate = areSeparate(parts, edges);
-    const off = Math.abs(midY(around(patch.items)) - midY(patch)) / height(patch);
-    const headed =
-      parts.length === 2 && Math.abs(midY(around(parts[0][1])) - midY(patch)) < height(patch) * 0.1;
-    return { patch, parts, first, last, separate: separate && !headed, overhang, off };
+    const isCentred = (items) => Math.abs(midY(around(items)) - midY(patch)) < height(patch) * 0.1;
+    const separate = areSeparate(parts, edges) && !(parts.length === 2 && isCentred(parts[0][1]));
+    const open = separate || (last > first + 1 && last - first === rowCount - 1);
+    const high = around(patch.items).y0 - patch.y0 < letterSize(patch.items[0].line) * 1.5;
+    return { patch, parts, first, last, separate, open, centred: isCentred(patch.items), high };
   });
-  const isOpen = ({ separate, first, last }) =>
-    separate || (last > first + 1 && last - first === edges.length - 2);
   const unruled =
     shareOf(
       studied.flatMap((study) => study.parts.map(() => study)),
-      isOpen,
+      ({ open }) => open,
     ) > 0.6;
-  const centred = shareOf(studied, ({ off }) => off < 0.1) > 0.7;
-  return studied.flatMap(({ patch, parts, first, last, separate, overhang, off }) => {
-    const inRow = ([row, items]) => ({ ...patch, y0: edges[row], y1: edges[row + 1], items });
-    if (separate || (unruled && last > first)) return parts.map(inRow);
-    // Where text is centred, text in the middle of one row shows that a faint line was missed.
-    const [own] = parts.map(inRow);
-    const inMiddle =
-      parts.length === 1 && Math.abs(midY(around(own.items)) - midY(own)) < height(own) * 0.15;
-    if (last > first && inMiddle && ((centred && off > 0.12) || overhang)) return [own];
-    return [{ ...patch, y0: Math.max(edges[0], patch.y0), y1: Math.min(edges.at(-1), patch.y1) }];
+  const closed = studied.filter(({ open }) => !open);
+  const centred = shareOf(closed, (study) => study.centred) > 0.65;
+  const high = !centred && shareOf(closed, (study) => study.high) > 0.65;
+
+  return studied.flatMap(({ patch, parts, first, last, separate, ...own }) => {
+    const within = (from, to, items) => ({
+      ...patch,
+      y0: edges[from],
+      y1: edges[to + 1],
+      items,
+      guessed: !unruled,
+    });
+    if (separate || (unruled && last > first))
+      return parts.map(([row, items]) => within(row, row, items));
+    // Text that is not set as the page's other text is shows that a faint line was missed.
+    const [top, bottom] = [parts[0][0], parts.at(-1)[0]];
+    const middle = midY(around(patch.items));
+    const balanced =
+      Math.abs(middle - (edges[top] + edges[bottom + 1]) / 2) <
+      (edges[top + 1] - edges[top]) * 0.15;
+    const overhang =
+      Math.max(edges[0] - patch.y0, patch.y1 - edges.at(-1)) > (edges.at(-1) - edges[0]) / rowCount;
+    if (last - first > bottom - top && balanced && ((centred && !own.centred) || overhang))
+      return [within(top, bottom, patch.items)];
+    if (high && top > first && top <= last && !own.centred) return [within(top, last, patch.items)];
+    const guessed =
+      patch.guessed || (last > first && centred && !own.centred && parts.length === 1);
+    return [
+      { ...patch, guessed, y0: Math.max(edges[0], patch.y0), y1: Math.min(edges.at(-1), patch.y1) },
+    ];
   });
 }
+
+/** An outline that was taken too far runs over another lesson's, and stops at that one's row. */
+const withoutOverlaps = (patches, edges) =>
+  patches.map((patch) => {
+    const text = around(patch.items);
+    const [top, bottom] = [text.y0, text.y1].map((y) => spaceAt(edges, y));
+    const others = patches
+      .filter(
+        (other) =>
+          sharedY(other, patch) > 9 &&
+          sharedX(other, patch) > Math.min(width(other), width(patch)) / 2,
+      )
+      .map((other) => spaceAt(edges, midY(around(other.items))));
+    const y0 = Math.max(
+      patch.y0,
+      ...others.filter((row) => row < top).map((row) => edges[row + 1]),
+    );
+    const y1 = Math.min(
+      patch.y1,
+      ...others.filter((row) => row > bottom && bottom >= 0).map((row) => edges[row]),
+    );
+    return { ...patch, y0, y1, guessed: patch.guessed || y1 - y0 < height(patch) };
+  });
+
+const fitted = (patches, edges) => withoutOverlaps(fitToRows(patches, edges), edges);
 
 const mirrored = ({ items, ...box }) => ({
   ...box,
@@ -139,7 +182,7 @@ function splitAtTimes(patch) {
 /** The outlines that hold `items`, fitted to the days. */
 export const patchesByDay = (items, columns) =>
   withTimeBars(
-    fitToRows(
+    fitted(
       [...groupBy(items, ({ cell }) => cell)].map(([cell, own]) =>
         mirrored({ ...cell, items: own }),
       ),
@@ -152,7 +195,7 @@ export const patchesByDay = (items, columns) =>
  * subject has its teacher in a box below it, or parallel options.
  */
 export function tableCells(items, columns, rows) {
-  const patches = fitToRows(patchesByDay(items, columns), rows);
+  const patches = fitted(patchesByDay(items, columns), rows);
   const placeOf = (patch) =>
     `${spanOver(columns, patch.x0, patch.x1)} ${rows.length > 2 ? spanOver(rows, patch.y0, patch.y1) : patch.y0}`;
   const places = [...groupBy(patches, placeOf).values()];
@@ -183,6 +226,7 @@ export function tableCells(items, columns, rows) {
       (isDetail(b) || group.every(isDetail) || !isOption(b, group[0]));
     return runsOf(ordered, together).map((group) => ({
       ...around(group),
+      guessed: group[0].guessed,
       items: group.flatMap((patch) => patch.items),
     }));
   });

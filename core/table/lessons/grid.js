@@ -86,6 +86,7 @@ function tableAxis(periods) {
     const numbered = own.filter(({ period }) => period !== null);
     const long = height(patch) > height(first) * 1.2;
     const [start, end] = [patch.y0, patch.y1].map((y) => (long ? minuteInside(y, periods) : null));
+    const ragged = Math.max(first.y0 - patch.y0, patch.y1 - last.y1) > height(last) / 4;
     const stretched = own.length > 1 && last.start !== null ? last.start + step : null;
     return {
       start: start ?? first.start,
@@ -94,6 +95,7 @@ function tableAxis(periods) {
       doubts: [
         ...first.doubts.filter((name) => name === 'start'),
         ...last.doubts.filter((name) => name === 'end'),
+        ...(long && (patch.guessed || ragged) ? ['end'] : []),
       ],
       unreadable: first.unreadable,
       counted: first.counted,

@@ -1,11 +1,14 @@
 import { isBreakTitle } from '../../draft/breaks.js';
 import { groupBy } from '../../collections.js';
-import { inRows } from '../boxes.js';
+import { median } from '../../numbers.js';
+import { isSubject } from '../../spelling/subjects.js';
+import { height, inRows, width } from '../boxes.js';
+import { EAST_ASIAN } from '../text/details.js';
 import { agreeOnTitles } from '../../spelling/vote.js';
 import { spanOf } from '../text/clock.js';
 import { fieldsOfCells, readLine } from '../text/fields.js';
 import { labelFields } from '../text/roles.js';
-import { join } from '../text/wrapping.js';
+import { emsOf, join } from '../text/wrapping.js';
 
 /** Times printed in a lesson's own cell are better evidence than where the cell lies. */
 function withPrintedTimes({ when, lines, listed }) {
@@ -84,6 +87,23 @@ function withFillersMarked(lessons) {
   });
 }
 
+/** OCR can pass over a character with full confidence, but the line is then too wide for its text. */
+function withGapsDoubted(lessons) {
+  const linesOf = ({ titleField }) =>
+    titleField.parts.filter(
+      ({ text, line }) => text === line.text && text.length > 1 && EAST_ASIAN.test(text),
+    );
+  const pitchOf = (part) => width(part) / emsOf(part.text);
+  const usual = median(lessons.flatMap(linesOf).map(pitchOf));
+  const hasGap = (part) =>
+    width(part) - emsOf(part.text) * usual > usual * 0.45 &&
+    width(part) / height(part) > emsOf(part.text) + 0.45;
+  return lessons.map((lesson) => ({
+    ...lesson,
+    unclear: lesson.unclear || (!isSubject(lesson.title) && linesOf(lesson).some(hasGap)),
+  }));
+}
+
 /** Reads the text of a table's entries: one lesson for each, or several where it holds options. */
 export function lessonsOf(entries, exact) {
   const open = entries.filter(({ given }) => !given);
@@ -96,7 +116,7 @@ export function lessonsOf(entries, exact) {
       ...titleOf(lesson.title),
       titleField: lesson.title,
       fields: lesson.fields,
-      unclear: lesson.rivalled || lesson.title.unclear,
+      unclear: lesson.rivalled || (lesson.title.unclear && !isSubject(lesson.title.text)),
       location: bare(lesson.location),
       locationField: lesson.location,
       teacher: bare(lesson.teacher),
@@ -104,5 +124,5 @@ export function lessonsOf(entries, exact) {
       when: withPrintedTimes(entry),
     })),
   );
-  return withFillersMarked(exact ? lessons : agreeOnTitles(lessons));
+  return withFillersMarked(exact ? lessons : agreeOnTitles(withGapsDoubted(lessons)));
 }

@@ -120,7 +120,9 @@ function joinWrapped(cells) {
     return runsOf(parts, (part) => odds[parts.indexOf(part)] >= 0.5).map((own) => ({
       parts: own,
       text: join(own.map(({ text }) => text)),
-      unclear: own.some((part) => Math.abs(odds[parts.indexOf(part)] - 0.5) < 0.12),
+      unclear: [parts.indexOf(own[0]) - 1, ...own.map((part) => parts.indexOf(part))].some(
+        (gap) => Math.abs(odds[gap] - 0.5) < 0.17,
+      ),
     }));
   });
 }
@@ -206,7 +208,9 @@ export function fieldsOfCells(entries, exact) {
   const joined = exact
     ? plain.map(({ parts }) => parts.map((part) => ({ text: part.text, parts: [part] })))
     : joinWrapped(plain);
-  const firsts = joined.map(([{ text }]) => text);
+  const firsts = joined.map(
+    ([first, next]) => first.text + (next?.text.startsWith('(') ? next.text : ''),
+  );
   const usual = SEPARATORS.filter((separator) => {
     const parted = firsts.filter((text) => separator.test(text));
     return (

@@ -21,7 +21,7 @@ function titleScores(fields, soleTitles) {
     const type =
       2 * Math.log(sizes[index] / Math.max(...sizes)) +
       1.5 * Math.log(strokes[index] / Math.max(...strokes));
-    const fragment = text.length < 2 ? 1.5 : text.startsWith('(') ? 1 : 0;
+    const fragment = text.length < 2 ? 2.5 : text.startsWith('(') ? 1 : 0;
     return words + type - fragment - (1 - confidenceOf(field)) * 1.5;
   });
 }

@@ -10,6 +10,14 @@ const glue = (a, b) =>
   EAST_ASIAN.test(a.at(-1) + b[0]) || /^(-.|\d\d)$/.test(a.at(-1) + b[0]) ? '' : ' ';
 export const join = (texts) => texts.reduce((a, b) => a + glue(a, b) + b);
 
+/** About how wide a text is, in sizes of its type. */
+export const emsOf = (text) =>
+  sum(
+    [...text].map((letter) =>
+      letter > '~' ? 0.95 : /[A-Z&mw]/.test(letter) ? 0.66 : /[^iljtf\W]/.test(letter) ? 0.53 : 0.3,
+    ),
+  );
+
 /** The size of a line's type, from its height and which of its letters reach up or down. */
 export function typeSize(line) {
   const above = EAST_ASIAN.test(line.text)
@@ -20,11 +28,7 @@ export function typeSize(line) {
   const below = /[gjpqyQ()[\]]/.test(line.text) ? 0.2 : 0;
   const byHeight = letterSize(line) / Math.min(1, above + below);
   // A stroke of the cell's wall can make a line too tall, but hardly too wide.
-  const ems = sum(
-    [...line.text].map((letter) =>
-      letter > '~' ? 0.95 : /[A-Z&mw]/.test(letter) ? 0.66 : /[^iljtf\W]/.test(letter) ? 0.53 : 0.3,
-    ),
-  );
+  const ems = emsOf(line.text);
   return ems > 2 && line.text === (line.line ?? line).text && width(line) > height(line)
     ? Math.min(byHeight, (width(line) / ems) * 1.15)
     : byHeight;

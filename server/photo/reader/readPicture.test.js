@@ -24,7 +24,7 @@ for (const [lang, layout, camera] of [
 ]) {
   const font = FONTS[lang];
   test(`reads a ${layout} ${camera ? 'photo' : 'screenshot'} in ${lang}`, needs(font), async () => {
-    const picture = await generateTimetable(1, { lang, layout, camera, font });
+    const picture = await generateTimetable(3, { lang, layout, camera, font });
     // The hint is wrong for two of the languages, as it is for anyone studying abroad.
     const { placed, right } = scoreRows(picture, await rowsIn(picture.image, { lang: 'en' }));
     assert.ok(placed >= 0.9 && right >= 0.8, `placed ${placed}, right ${right}`);

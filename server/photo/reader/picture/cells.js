@@ -1,5 +1,5 @@
 import { height, letterSize, midX, midY, transpose, width } from '#core/table/boxes.js';
-import { median, sortedBy } from '#core/numbers.js';
+import { best, median, sortedBy } from '#core/numbers.js';
 import { wallAfter, wallBefore, wallsAcross, wallsAlong } from './walls.js';
 
 const LONG_RULE = 0.22;
@@ -128,8 +128,13 @@ export function findCells({ lines: all, rules, ...size }) {
   // The longest line of a cell is the least likely to take a stray stroke for a wall.
   for (const line of sortedBy(lines, (own) => -width(own) * height(own))) {
     const cell = cellAround(line, page);
-    const known = cells.findIndex((other) => holds(other, line) && holds(cell, other.line));
-    cellOf.set(line, known < 0 ? cells.push({ ...cell, line }) - 1 : known);
+    const mates = [...cellOf].filter(
+      ([other, index]) => holds(cells[index], line) && holds(cell, other),
+    );
+    const [, known] =
+      best(mates, ([other]) => -Math.hypot(midX(other) - midX(line), midY(other) - midY(line))) ??
+      [];
+    cellOf.set(line, known ?? cells.push(cell) - 1);
   }
   const long = (list, length) =>
     wallsAlong(list, 0, length, LONG_RULE).map(({ at }) => Math.round(at));
@@ -145,7 +150,7 @@ export function findCells({ lines: all, rules, ...size }) {
         cell: cellOf.get(line),
       };
     }),
-    cells: cells.map(({ line, ...cell }) => rounded(cell)),
+    cells: cells.map(rounded),
     ruling: { x: long(rules.vertical, size.height), y: long(rules.horizontal, size.width) },
   };
 }
