@@ -33,11 +33,12 @@ async function tour(page, t, look) {
     await button(page, t('family.code.saved')).waitFor();
   }
   const steps = {
-    'Import preview': () =>
+    'Shared week': () =>
       openApp(page, { url: friendsLink, timetables: [school] }).then(() =>
-        button(page, t('actions.save')).waitFor(),
+        button(page, t('share.saveCopy')).waitFor(),
       ),
-    'Both free': () => tap('share.together.title'),
+    'Free time': () => tap('share.free.question'),
+    'Import preview': () => back().then(() => tap('share.saveCopy')),
     Week: () => back().then(back),
     'Add menu': () => tap('week.add'),
     'Photo import': () => choose(page, t('week.fromPhoto')),
@@ -49,6 +50,9 @@ async function tour(page, t, look) {
     Share: () => back().then(() => tap('timetables.shareQr')),
     'Event editor': () => back().then(() => blocks(page).first().click()),
     'Bulk editor': () => tap('editor.openBulk'),
+    'Quick fill': () => back().then(() => add('week.quickFill')),
+    'Quick fill, shifts': () =>
+      page.getByRole('radio', { name: t('timetables.fill.view.shifts') }).click(),
     Drawer: () => back().then(() => tap('menu.open')),
     Timetables: () => page.getByRole('link', { name: t('timetables.title'), exact: true }).click(),
     'Timetable editor': () => tap('timetables.create'),

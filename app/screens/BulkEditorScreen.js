@@ -29,7 +29,6 @@ export default function BulkEditorScreen({ route }) {
   const series = seriesOf(timetable, seriesId).sort((a, b) => !b.date - !a.date);
   const editor = useEventForm(timetable, series, {
     days: [],
-    startMin: timetable.startHour * 60,
     carried: route.params.carried,
   });
   const { finish, remove } = useEditorActions(timetable, editor);

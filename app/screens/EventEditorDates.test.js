@@ -68,3 +68,14 @@ test('two halves of a night are joined only when asked', async () => {
   await press('Join into one');
   expect(eventsIn(store)).toMatchObject([{ day: 2, startMin: 1380, endMin: 1500 }]);
 });
+
+test('a slot in a holiday offers a one-off, since a weekly event would not show there', async () => {
+  const holidays = { a: { name: '', from: MONDAY, until: TUESDAY } };
+  const { store, navigate } = await renderApp({ timetables: [{ name: 'Term', holidays }] });
+  const timetableId = store.getState().timetables[0].id;
+  await navigate('EventEditor', { timetableId, day: 2, date: TUESDAY, startMin: 600, endMin: 645 });
+  type('Title', 'Dentist');
+  await press('Only Tue 12 Jan');
+  await press('Save');
+  expect(eventsIn(store)).toMatchObject([{ date: TUESDAY, startMin: 600, endMin: 645 }]);
+});

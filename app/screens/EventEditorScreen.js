@@ -36,7 +36,7 @@ export default function EventEditorScreen({ route }) {
   const editor = useEventForm(timetable, event ? [event] : [], {
     days: [day ?? dayOfDate(new Date())],
     date,
-    startMin: startMin ?? timetable.startHour * 60,
+    startMin,
     endMin,
   });
   const actions = useEditorActions(timetable, editor);

@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { hiddenLessons } from '@weekly-timetable/core';
+import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { useCommitEdit } from '../components/common/useCommitEdit';
 import { useLeaveGuard } from '../components/common/useLeaveGuard';
 import Holidays from '../components/timetables/Holidays';
+import PeriodFields from '../components/timetables/PeriodFields';
 import RotationFields from '../components/timetables/RotationFields';
 import TermFields from '../components/timetables/TermFields';
+import { useLessonsToMove } from '../components/timetables/useLessonsToMove';
 import { useTimetableForm } from '../components/timetables/useTimetableForm';
 import Button from '../components/ui/Button';
 import FieldPair from '../components/ui/FieldPair';
+import ListRow from '../components/ui/ListRow';
 import Screen from '../components/ui/Screen';
 import Section from '../components/ui/Section';
 import Stepper from '../components/ui/Stepper';
@@ -27,6 +31,7 @@ export default function TimetableEditorScreen({ route }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const commit = useCommitEdit();
+  const askToMove = useLessonsToMove();
   const current = useSelector((state) =>
     selectTimetable(state, selectCurrentId(state, timetableId)),
   );
@@ -34,6 +39,7 @@ export default function TimetableEditorScreen({ route }) {
   const [opened] = useState(current);
   const editor = useTimetableForm(current ?? opened);
   const { form, problems, set, canSave, hasChanges } = editor;
+  const [wantsPeriods, setWantsPeriods] = useState(false);
   const markSaved = useLeaveGuard(hasChanges);
   const hidden = hiddenLessons(editor.before, form);
 
@@ -52,8 +58,9 @@ export default function TimetableEditorScreen({ route }) {
     />
   );
 
-  function save() {
-    if (!canSave || (hasChanges && !commit(editor.toEdit(), t('editor.saved')))) return;
+  async function save() {
+    const moves = canSave && (await askToMove(editor.before, form.periods));
+    if (!moves || (hasChanges && !commit(editor.toEdit(moves), t('editor.saved')))) return;
     markSaved();
     navigation.goBack();
   }
@@ -87,8 +94,23 @@ export default function TimetableEditorScreen({ route }) {
         <Holidays
           holidays={form.holidays}
           startsOnNew={addHoliday}
-          onChange={(changes) => editor.setKeys('holidays', changes)}
+          onChange={(holidays) => editor.setMap('holidays', holidays)}
         />
+      </Section>
+      <Section title={t('draft.bells.title')}>
+        {form.periods || wantsPeriods ? (
+          <PeriodFields
+            periods={form.periods}
+            onChange={(periods) => editor.setMap('periods', periods)}
+          />
+        ) : (
+          <ListRow
+            icon={Plus}
+            color="primary"
+            label={t('timetables.periods.addAll')}
+            onPress={() => setWantsPeriods(true)}
+          />
+        )}
       </Section>
     </Screen>
   );

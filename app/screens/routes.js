@@ -27,6 +27,7 @@ import InviteScreen from './InviteScreen';
 import NewRecoveryCodeScreen from './NewRecoveryCodeScreen';
 import PaywallScreen from './PaywallScreen';
 import PhotoImportScreen from './PhotoImportScreen';
+import QuickFillScreen from './QuickFillScreen';
 import RemindersScreen from './RemindersScreen';
 import ScanScreen from './ScanScreen';
 import SettingsScreen from './SettingsScreen';
@@ -99,6 +100,7 @@ export const RootStack = createNativeStackNavigator({
     },
     BulkEditor: BulkEditorScreen,
     Today: TodayScreen,
+    QuickFill: QuickFillScreen,
     TimetableEditor: TimetableEditorScreen,
     ImportPreview: ImportPreviewScreen,
     PhotoImport: PhotoImportScreen,

@@ -6,6 +6,7 @@ import photo from './photo';
 import reminders from './reminders';
 import settings from './settings';
 import share from './share';
+import starter from './starter';
 import storageStatus from './storage/status';
 import timetables from './timetables';
 import toast from './toast';
@@ -22,6 +23,7 @@ export const FEATURES = [
   entitlement,
   storageStatus,
   toast,
+  starter,
   account,
   family,
   draft,

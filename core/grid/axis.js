@@ -4,9 +4,6 @@ import { spansOverlap } from '../timetable/overlap.js';
 /** The minutes that an hour's label needs to itself. */
 const LABEL_MINUTES = 25;
 
-export const periodsInOrder = ({ periods = {} }) =>
-  Object.values(periods).sort((a, b) => a.startMin - b.startMin);
-
 /**
  * The rows of the time axis, from the top: each period, with its `name`, and each hour that no
  * period is in the way of.

@@ -4,7 +4,8 @@ import { dayPartsBetween } from '../dates/occurrences.js';
 import { holidayOn } from '../dates/term.js';
 import { layoutDay } from '../timetable/overlap.js';
 import { MINUTES_PER_DAY, shownHours } from '../timetable/week.js';
-import { axisRows, periodsInOrder } from './axis.js';
+import { listPeriods } from '../timetable/periods.js';
+import { axisRows } from './axis.js';
 import { fitBlockText, titleSizeFor } from './blockText.js';
 import { dayWidths } from './dayWidths.js';
 import { createTimeScale } from './timeScale.js';
@@ -85,7 +86,7 @@ export function layoutWeek(timetable, dates, options) {
   const parts = dayPartsBetween(timetable, dates[0], dates.at(-1)).filter(({ date }) =>
     dates.includes(date),
   );
-  const periods = periodsInOrder(timetable);
+  const periods = listPeriods(timetable.periods);
   const hours = hoursToDraw(timetable, [...parts, ...periods]);
   const hourHeight = Math.max(
     options.hourHeight,

@@ -23,7 +23,6 @@ export const COLOR_PALETTES = Object.fromEntries(
   ]),
 );
 
-export const SUBJECT_COLORS = COLOR_PALETTES.fresh;
 export const PRESET_COLORS = Object.values(COLOR_PALETTES.fresh);
 
 const PRESETS = new Map(

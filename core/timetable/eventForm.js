@@ -2,7 +2,8 @@ import { dequal } from 'dequal/lite';
 import { pick } from '../collections.js';
 import { isInRange, weekdayOn } from '../dates/days.js';
 import { withChanges } from './change.js';
-import { leastUsedColor } from './colors.js';
+import { newSubjectColor } from './colors.js';
+import { listPeriods } from './periods.js';
 import { rotaProblems } from './rota.js';
 import { EVENT_DEFAULTS, EVENT_FIELDS, eventSchema, fieldProblems } from './schema.js';
 import { findSubject } from './subjects.js';
@@ -33,9 +34,16 @@ export const differIn = (a, b, fields) =>
 
 export const haveSameTimes = (a, b) => !differIn(a, b, TIME_FIELDS);
 
-export function blankEvent(timetable, { startMin, endMin }) {
-  const color = leastUsedColor(timetable.events.map((event) => event.color));
-  endMin ??= Math.min(startMin + 60, MINUTES_PER_DAY);
+const endAfter = (startMin, length, { periods }) =>
+  listPeriods(periods).find((period) => period.startMin === startMin)?.endMin ??
+  Math.min(startMin + length, MINUTES_PER_DAY);
+
+/** With no `startMin` it begins the day, in the first period if there are periods. */
+export function blankEvent(timetable, { days = [], startMin, endMin }) {
+  startMin ??= listPeriods(timetable.periods)[0]?.startMin ?? timetable.startHour * 60;
+  endMin ??= endAfter(startMin, 60, timetable);
+  const places = days.map((day) => ({ day, startMin, endMin }));
+  const color = newSubjectColor(timetable.events, places);
   return { ...EVENT_DEFAULTS, title: '', color, startMin, endMin };
 }
 
@@ -43,11 +51,17 @@ export function blankEvent(timetable, { startMin, endMin }) {
 export const weeklyEvents = ({ edited, touched }) =>
   edited.filter((event) => !withChanges(event, touched).date);
 
-/** The values to show, with `days` for the day chips. A new lesson has its subject's colour. */
+/**
+ * The values to show, with `days` for the day chips. Until they are touched, a new
+ * event has its subject's colour and an end that follows its start.
+ */
 export function formOf(editing) {
   const { timetable, edited, base, touched, ticked, unticked } = editing;
   const subject = !edited.length && findSubject(timetable.events, touched.title ?? '');
   const untouched = { ...pick(base, FORM_FIELDS), ...(subject && { color: subject.color }) };
+  if (!edited.length && Number.isInteger(touched.startMin)) {
+    untouched.endMin = endAfter(touched.startMin, base.endMin - base.startMin, timetable);
+  }
   const { day, ...form } = withChanges(untouched, touched);
   const staying = weeklyEvents(editing).filter(({ id }) => !unticked.includes(id));
   const isOn = (each) => ticked.includes(each) || staying.some((event) => event.day === each);

@@ -1,7 +1,17 @@
-import { addDays } from '../dates/days.js';
+import { addDays, mondayOf } from '../dates/days.js';
 import { occurrencesBetween } from '../dates/occurrences.js';
 
 const MOST_DAYS_COUNTED = 2 * 366;
+
+/** The date that people can say the week of: `today`, or the start of a term that lies ahead. */
+export const dateToAskAbout = ({ from }, today) => (from > today ? from : today);
+
+/** Weeks A and B, beginning with A, until the user says which week it is. */
+export const newRotation = (timetable, today) => ({
+  weeks: 2,
+  start: mondayOf(dateToAskAbout(timetable, today)),
+  skipsHolidays: true,
+});
 
 const isOutsideTerm = (event, { from, until }) =>
   !event.allYear && !event.date && (event.from > until || event.until < from);

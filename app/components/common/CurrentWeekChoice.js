@@ -1,4 +1,10 @@
-import { readRotation, toDateText, toDayNumber, weekLetter } from '@weekly-timetable/core';
+import {
+  dateToAskAbout,
+  readRotation,
+  toDateText,
+  toDayNumber,
+  weekLetter,
+} from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../util/time/useNow';
 import ChipChoice from '../ui/ChipChoice';
@@ -9,9 +15,6 @@ export const weekOptions = (count, t) =>
     value: index + 1,
     label: t('editor.repeats.week', { letters: weekLetter(index + 1) }),
   }));
-
-/** The date that people can say the week of: today, or the start of a term that lies ahead. */
-export const dateToAskAbout = ({ from }, today) => (from > today ? from : today);
 
 /** Asks which week of the rotation it is, which people know, and not when the rotation began. */
 export default function CurrentWeekChoice({ timetable, onChange }) {

@@ -10,3 +10,6 @@ export const formatDays = (days) =>
 
 /** "A, C" */
 export const formatLetters = (weeks) => weeks.map(weekLetter).join(i18n.t('editor.comma'));
+
+/** "P1", "1교시" or "1限" for a bare number, and any other name as it is. */
+export const formatPeriod = (name) => (/^\d+$/.test(name) ? i18n.t('week.period', { name }) : name);

@@ -1,51 +1,58 @@
-import { PRESET_COLORS, SUBJECT_COLORS, textColorOn } from '@weekly-timetable/core';
+import { paletteOf, textColorOn } from '@weekly-timetable/core';
 import Check from 'lucide-react-native/icons/check';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { RADIUS, TOUCH_SIZE } from '../../context/theme';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { TOUCH_SIZE } from '../../context/theme';
 import Field from '../ui/Field';
 import Tappable from '../ui/Tappable';
 
-export default function ColorSwatches({ value, onChange }) {
+/** The presets of the palette that `events` use, in one row that opens on the chosen one. */
+export default function ColorSwatches({ events, value, onChange }) {
   const { t } = useTranslation();
-  // A file or a code can bring any colour, which stays on offer beside the presets.
-  const [opened] = useState(value);
-  const colors = PRESET_COLORS.includes(opened)
-    ? SUBJECT_COLORS
-    : { ...SUBJECT_COLORS, imported: opened };
+  const row = useRef(null);
+  const presets = paletteOf(events);
+  // A file, a code or a subject can bring any colour, which stays on offer beside the presets.
+  const [other, setOther] = useState(null);
+  if (value !== other && !Object.values(presets).includes(value)) setOther(value);
+  const swatches = Object.entries({ ...(other && { imported: other }), ...presets });
+  const place = swatches.findIndex(([, color]) => color === value);
+
   return (
-    <Field label={t('fields.color')}>
-      <View role="radiogroup" aria-label={t('fields.color')} style={styles.swatches}>
-        {Object.entries(colors).map(([name, color]) => (
+    <Field inline label={t('fields.color')}>
+      <ScrollView
+        ref={row}
+        horizontal
+        role="radiogroup"
+        aria-label={t('fields.color')}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        onContentSizeChange={() =>
+          row.current?.scrollTo({ x: Math.max(0, place - 3.5) * TOUCH_SIZE, animated: false })
+        }
+      >
+        {swatches.map(([name, color]) => (
           <Tappable
             key={name}
             role="radio"
             aria-label={t(`colors.${name}`)}
             aria-checked={color === value}
             onPress={() => onChange(color)}
-            style={[styles.swatch, { backgroundColor: color }]}
+            style={styles.target}
           >
-            {color === value ? (
-              <Check size={24} strokeWidth={3} color={textColorOn(color)} />
-            ) : null}
+            <View style={[styles.swatch, { backgroundColor: color }]}>
+              {color === value ? (
+                <Check size={22} strokeWidth={3} color={textColorOn(color)} />
+              ) : null}
+            </View>
           </Tappable>
         ))}
-      </View>
+      </ScrollView>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  swatches: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  swatch: {
-    flexGrow: 1,
-    flexBasis: '14%',
-    maxWidth: '16%',
-    minWidth: TOUCH_SIZE,
-    height: TOUCH_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS,
-  },
+  target: { width: TOUCH_SIZE, height: TOUCH_SIZE, padding: 3 },
+  swatch: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: TOUCH_SIZE / 2 },
 });

@@ -1,5 +1,7 @@
 import { REMINDER_FIELDS, TIME_FIELDS, pick, toDateText } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FIELD_HEIGHT } from '../../context/theme';
 import { describeProblem } from '../../util/i18n/describeError';
 import { useNow } from '../../util/time/useNow';
 import { formatDays } from '../common/wording';
@@ -9,7 +11,7 @@ import Notice from '../ui/Notice';
 import TextField from '../ui/TextField';
 import ColorSwatches from './ColorSwatches';
 import DayChips from './DayChips';
-import MixedReminders from './MixedReminders';
+import NotOnDate from './NotOnDate';
 import OverlapWarning from './OverlapWarning';
 import RepeatsField from './repeats/RepeatsField';
 import SubjectSuggestions from './SubjectSuggestions';
@@ -40,7 +42,7 @@ export default function EventFields({ editor }) {
     : form.days.filter((day) => !saved.some((event) => event.day === day));
 
   return (
-    <>
+    <View style={styles.fields}>
       {isDeleted ? <Notice tone="warning" message={t('editor.deletedMeanwhile')} /> : null}
       <TextField
         {...textField('title')}
@@ -66,6 +68,7 @@ export default function EventFields({ editor }) {
           action={{ label: t('editor.useTimes'), onPress: () => set(pick(form, TIME_FIELDS)) }}
         />
       ) : null}
+      <NotOnDate editor={editor} />
       {doubled.length > 0 ? (
         <Notice message={t('editor.alreadyThere', { days: formatDays(doubled) })} />
       ) : null}
@@ -76,19 +79,25 @@ export default function EventFields({ editor }) {
         <TextField {...textField('location')} />
         <TextField {...textField('teacher')} />
       </FieldPair>
-      <ColorSwatches value={form.color} onChange={(color) => set({ color })} />
-      {isMixed(...REMINDER_FIELDS) ? (
-        <MixedReminders onChange={set} />
-      ) : (
-        <ReminderField
-          timetable={timetable}
-          edited={isDeleted ? [] : edited}
-          form={form}
-          error={describeProblem('reminderMin', problems.reminderMin)}
-          onChange={setReminder}
-        />
-      )}
-      <TextField {...textField('note')} multiline />
-    </>
+      <TextField {...textField('note')} multiline inputStyle={styles.note} />
+      <ColorSwatches
+        events={timetable.events}
+        value={form.color}
+        onChange={(color) => set({ color })}
+      />
+      <ReminderField
+        isMixed={isMixed(...REMINDER_FIELDS)}
+        timetable={timetable}
+        edited={isDeleted ? [] : edited}
+        form={form}
+        error={describeProblem('reminderMin', problems.reminderMin)}
+        onChange={setReminder}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { gap: 10 },
+  note: { minHeight: FIELD_HEIGHT },
+});

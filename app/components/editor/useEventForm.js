@@ -24,11 +24,11 @@ function useDeletedEvents(edited) {
 
 /**
  * The state of either editor. `edited` are the stored events that it stands for, and `date` is the
- * one that was tapped. A new event starts from `{ days, startMin, endMin? }`. `carried` is the
+ * one that was tapped. A new event starts from `{ days, startMin?, endMin? }`. `carried` is the
  * `input` of the editor that came before.
  */
 export function useEventForm(timetable, edited, { days, date, carried, ...times }) {
-  const [blank] = useState(() => blankEvent(timetable, times));
+  const [blank] = useState(() => blankEvent(timetable, { days, ...times }));
   const [opened] = useState({ touched: {}, ticked: edited.length ? [] : days, unticked: [] });
   const [input, setInput] = useState(carried ?? opened);
   const unticked = useSelector(

@@ -14,7 +14,7 @@ import SkipOnce from './SkipOnce';
 import { useReminderOutcome } from './useReminderOutcome';
 
 /** The reminder of the editors' `form`. `edited` are the stored events that the form stands for. */
-export default function ReminderField({ timetable, edited, form, error, onChange }) {
+export default function ReminderField({ timetable, edited, form, isMixed, error, onChange }) {
   const { t } = useTranslation();
   const defaultMin = useSelector((state) => state.settings.defaultReminderMin);
   const outcome = useReminderOutcome(timetable, edited, form);
@@ -23,12 +23,15 @@ export default function ReminderField({ timetable, edited, form, error, onChange
   // This device's own reminder is the answer, so the family's is folded away until asked for.
   const isOverridden = useSelector((state) => Boolean(state.reminders.overrides[edited[0]?.id]));
   const isFolded = isOverridden && !editsFamily && !error;
-  const isCustom = form.reminderMode === 'custom';
-  const hint = error || isOverridden ? undefined : outcome.words;
+  // While the days of a series remind differently, none of the choices is the answer.
+  const mode = isMixed ? null : form.reminderMode;
+  const isCustom = mode === 'custom';
+  const words = isMixed ? t('editor.remindersDiffer') : outcome.words;
+  const hint = error || isOverridden ? undefined : words;
   const formLead = reminderLead(form, { defaultReminderMin: defaultMin });
 
   function setMode(reminderMode) {
-    if (reminderMode === form.reminderMode) return;
+    if (reminderMode === mode) return;
     setTyped(null);
     onChange({ reminderMode, reminderMin: reminderMode === 'custom' ? defaultMin : null });
   }
@@ -52,13 +55,14 @@ export default function ReminderField({ timetable, edited, form, error, onChange
         />
       ) : (
         <ChipChoice
+          inline
           label={t(isOverridden ? 'reminders.override.family' : 'fields.reminderMode')}
           hint={isCustom ? undefined : hint}
           options={['default', 'off', 'custom'].map((value) => ({
             value,
             label: t(`editor.reminder.${value}`),
           }))}
-          value={form.reminderMode}
+          value={mode}
           onChange={setMode}
         />
       )}

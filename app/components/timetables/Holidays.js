@@ -10,7 +10,7 @@ import ListRow from '../ui/ListRow';
 import HolidaySheet from './HolidaySheet';
 
 // Short, since every id goes into a QR code.
-export const newKey = () => newId().slice(0, 8);
+const newKey = () => newId().slice(0, 8);
 
 export default function Holidays({ holidays = {}, startsOnNew, onChange }) {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export default function Holidays({ holidays = {}, startsOnNew, onChange }) {
   const listed = Object.entries(holidays).sort(([, a], [, b]) => a.from.localeCompare(b.from));
 
   function close(holiday) {
-    if (holiday !== undefined) onChange({ [openId]: holiday });
+    if (holiday !== undefined) onChange({ ...holidays, [openId]: holiday });
     setOpenId(null);
   }
 

@@ -1,7 +1,8 @@
 import {
   LIMITS,
+  dateToAskAbout,
   keepWeekChange,
-  mondayOf,
+  newRotation,
   readRotation,
   toDateText,
   toDayNumber,
@@ -10,7 +11,8 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useChoose } from '../../context/choices';
-import CurrentWeekChoice, { dateToAskAbout, weekOptions } from '../common/CurrentWeekChoice';
+import { useNow } from '../../util/time/useNow';
+import CurrentWeekChoice, { weekOptions } from '../common/CurrentWeekChoice';
 import Notice from '../ui/Notice';
 import Stepper from '../ui/Stepper';
 import SwitchRow from '../ui/SwitchRow';
@@ -20,13 +22,10 @@ export default function RotationFields({ editor, hidden }) {
   const choose = useChoose();
   const { form, before, set, keptWeek, setKeptWeek, setCurrentWeek } = editor;
   const { rotation } = form;
-  const askedDate = () => dateToAskAbout(form, toDateText(new Date()));
+  const today = toDateText(useNow());
   const deletedBy = (week) => keepWeekChange(before, week).remove.length;
 
-  function turnOn() {
-    const start = mondayOf(askedDate());
-    set({ rotation: before.rotation ?? { weeks: 2, start, skipsHolidays: true } });
-  }
+  const turnOn = () => set({ rotation: before.rotation ?? newRotation(form, today) });
 
   async function turnOff() {
     if (before.rotation && before.events.some(({ weeks, date }) => weeks && !date)) {
@@ -47,7 +46,7 @@ export default function RotationFields({ editor, hidden }) {
 
   /** The present week keeps its letter, which counting differently from the start would change. */
   function recount(changes) {
-    const date = askedDate();
+    const date = dateToAskAbout(form, today);
     const { week } = readRotation(form)(toDayNumber(date));
     setCurrentWeek({ date, week });
     set({ rotation: { ...rotation, ...changes } });

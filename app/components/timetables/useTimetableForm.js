@@ -2,9 +2,10 @@ import {
   TIMETABLE_DEFAULTS,
   TIMETABLE_FIELDS,
   changesBetween,
-  cleanText,
   fieldProblems,
+  groupBy,
   keepWeekChange,
+  periodProblems,
   rotationWithWeek,
   timetableSchema,
   withChanges,
@@ -30,30 +31,37 @@ export function useTimetableForm(stored) {
     changed.rotation && currentWeek
       ? { ...changed, rotation: rotationWithWeek(changed, currentWeek.date, currentWeek.week) }
       : changed;
-  const cleaned = { ...form, name: cleanText(form.name) };
+  const cleaned = timetableSchema.safeParse({ ...form, events: [] }).data ?? form;
   const fields = changesBetween(before, cleaned, TIMETABLE_FIELDS);
   const problems = fieldProblems(timetableSchema, { ...form, events: [] });
+  const hasWrongPeriods = fields?.periods && Object.keys(periodProblems(form.periods)).length > 0;
 
-  function toEdit() {
+  /** `moves` are the updates of lessons that follow their periods. */
+  function toEdit(moves) {
     if (!stored) {
       const created = freshTimetable(cleaned);
       return { create: [created], activate: created.id };
     }
-    const events = keptWeek && !form.rotation && keepWeekChange(stored, keptWeek);
-    return { changes: { [stored.id]: { fields, ...events } } };
+    const kept = keptWeek && !form.rotation ? keepWeekChange(stored, keptWeek) : { update: [] };
+    const update = [...groupBy([...kept.update, ...moves], ({ id }) => id).values()].map((same) =>
+      Object.assign({}, ...same),
+    );
+    return { changes: { [stored.id]: { ...kept, fields, update } } };
   }
 
   return {
     before,
     form,
     hasChanges: Boolean(fields),
-    canSave: Object.keys(problems).length === 0,
+    canSave: Object.keys(problems).length === 0 && !hasWrongPeriods,
     // A name that is still empty is not an error until it has been touched.
     problems: { ...problems, name: 'name' in changes ? problems.name : undefined },
     set: (values) => setChanges((earlier) => ({ ...earlier, ...values })),
-    /** Sets keys of a map, such as `holidays`. Null deletes one. */
-    setKeys: (field, values) =>
-      setChanges((earlier) => ({ ...earlier, [field]: { ...earlier[field], ...values } })),
+    /** Sets a map, such as `holidays`, but keeps only the keys that this changes. */
+    setMap: (field, map) => {
+      const keys = changesBetween(form, { [field]: map }, [field])?.[field];
+      setChanges((earlier) => ({ ...earlier, [field]: { ...earlier[field], ...keys } }));
+    },
     setCurrentWeek,
     keptWeek,
     setKeptWeek,

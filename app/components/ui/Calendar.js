@@ -54,13 +54,15 @@ function Header({ month, addMonth }) {
 
 function Day({ date: { dateString: date, day } }) {
   const { colors } = useTheme();
-  const { from, until, earliest, today, onPick } = useContext(Picking);
+  const { from, until, earliest, today, markOn, onPick } = useContext(Picking);
+  const mark = markOn?.(date);
   const isEnd = date === from || date === until;
   const isInside = from <= date && date <= until;
   return (
     <Tappable
-      aria-label={formatDate(date, 'calendarDay')}
-      aria-pressed={isEnd || isInside}
+      repeats={Boolean(markOn)}
+      aria-label={[formatDate(date, 'calendarDay'), mark?.label].filter(Boolean).join(': ')}
+      aria-pressed={isEnd || isInside || Boolean(mark)}
       disabled={date < earliest}
       onPress={() => onPick(date)}
       style={[
@@ -75,22 +77,41 @@ function Day({ date: { dateString: date, day } }) {
           styles.circle,
           { borderColor: date === today ? colors.primary : 'transparent' },
           isEnd && { backgroundColor: colors.primary },
+          mark && [styles.marked, { backgroundColor: mark.fill }],
         ]}
       >
-        <Text bold={isEnd} color={isEnd ? 'onPrimary' : 'onBackground'} maxFontSizeMultiplier={1.5}>
+        <Text
+          bold={isEnd}
+          color={isEnd ? 'onPrimary' : 'onBackground'}
+          maxFontSizeMultiplier={mark ? 1 : 1.5}
+          style={mark && { color: mark.ink }}
+        >
           {day}
         </Text>
+        {mark ? (
+          <Text
+            bold
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={[styles.mark, { color: mark.ink }]}
+          >
+            {mark.label}
+          </Text>
+        ) : null}
       </View>
     </Tappable>
   );
 }
 
-/** A month to pick from, with `from` to `until` marked. Dates are `YYYY-MM-DD`. */
-export default function Calendar({ from, until = from, opensAt = from, earliest, onPick }) {
+/**
+ * A month to pick from, with `from` to `until` marked. Dates are `YYYY-MM-DD`. For stamping dates,
+ * `markOn(date)` gives a date's `{ label, fill, ink }`, if it has one.
+ */
+export default function Calendar({ from, until = from, opensAt = from, earliest, markOn, onPick }) {
   const firstDay = useSelector((state) => state.settings.firstDay);
   const today = toDateText(new Date());
   return (
-    <Picking value={{ from, until, earliest, today, firstDay, onPick }}>
+    <Picking value={{ from, until, earliest, today, firstDay, markOn, onPick }}>
       <MonthGrid
         hideExtraDays
         current={opensAt ?? earliest ?? today}
@@ -112,6 +133,8 @@ const styles = StyleSheet.create({
   day: { height: TOUCH_SIZE, alignItems: 'center' },
   first: { borderTopLeftRadius: ROUND, borderBottomLeftRadius: ROUND },
   last: { borderTopRightRadius: ROUND, borderBottomRightRadius: ROUND },
+  marked: { borderRadius: 8 },
+  mark: { fontSize: 10 },
   circle: {
     width: TOUCH_SIZE,
     maxWidth: '100%',

@@ -17,7 +17,7 @@ const fromPickerDate = (date) => date.getUTCHours() * 60 + date.getUTCMinutes();
 const pickerLocale = (language) =>
   Platform.OS === 'ios' ? `${language}-u-hc-${uses24HourClock() ? 'h23' : 'h12'}` : language;
 
-export default function TimeInput({ label, error, value, onChange }) {
+export default function TimeInput({ label, error, value, style, onChange }) {
   const { t, i18n } = useTranslation();
   const { isDark } = useTheme();
   const box = useInputStyle(error);
@@ -35,7 +35,12 @@ export default function TimeInput({ label, error, value, onChange }) {
 
   return (
     <>
-      <Tappable aria-label={label} aria-valuetext={text} onPress={open} style={[box, styles.box]}>
+      <Tappable
+        aria-label={label}
+        aria-valuetext={text}
+        onPress={open}
+        style={[box, styles.box, style]}
+      >
         <Text color={error ? 'error' : 'onBackground'}>{text}</Text>
       </Tappable>
       {/* Mounted only while open: each picker that redraws removes the listeners of all others. */}

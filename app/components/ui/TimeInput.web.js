@@ -4,7 +4,7 @@ import { useTheme } from '../../context/theme';
 import { useInputStyle } from './useInputStyle';
 
 /** A half-typed time is reported as null, so that it cannot be saved as the time it replaced. */
-export default function TimeInput({ label, error, value, onChange }) {
+export default function TimeInput({ label, error, value, style, onChange }) {
   const { isDark } = useTheme();
   const box = useInputStyle(error);
   return createElement('input', {
@@ -13,7 +13,7 @@ export default function TimeInput({ label, error, value, onChange }) {
     'aria-invalid': Boolean(error),
     value: value === null ? '' : toClockText(value % MINUTES_PER_DAY),
     onChange: (event) => onChange(parseTime(event.target.value)),
-    style: [box, styles.input, { colorScheme: isDark ? 'dark' : 'light' }],
+    style: [box, styles.input, style, { colorScheme: isDark ? 'dark' : 'light' }],
   });
 }
 

@@ -29,6 +29,7 @@ export default function EmptyWeek({ ways }) {
           label={t('actions.add')}
           style={styles.button}
         />
+        <Button {...ways.fill} compact kind="secondary" style={styles.button} />
         <Button
           {...ways.photo}
           compact

@@ -1,8 +1,8 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { formatHour, formatShortTime } from '../../util/time/format';
+import { formatPeriod } from '../common/wording';
 import Text from '../ui/Text';
 import { sameProps } from './sameProps';
 
@@ -11,7 +11,6 @@ const ROOM_FOR_END = 70;
 
 /** The lines across the grid, with their hours or periods down the left. */
 function TimeAxis({ rows }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const label = (words, props) => (
     <Text center color="muted" allowFontScaling={false} style={styles.label} {...props}>
@@ -21,7 +20,7 @@ function TimeAxis({ rows }) {
   const period = ({ name, startMin, endMin, height }, next) => (
     <>
       {label(formatShortTime(startMin))}
-      {label(/^\d+$/.test(name) ? t('week.period', { name }) : name, {
+      {label(formatPeriod(name), {
         bold: true,
         color: 'onBackground',
         numberOfLines: 1,

@@ -3,6 +3,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Camera from 'lucide-react-native/icons/camera';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import FileDown from 'lucide-react-native/icons/file-down';
+import Paintbrush from 'lucide-react-native/icons/paintbrush';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useTranslation } from 'react-i18next';
 import { useImportFile } from '../files/useImportFile';
@@ -19,6 +20,7 @@ export function useWaysToAdd(timetableId) {
   });
   return {
     event: way('newEvent', CalendarPlus, 'EventEditor', { timetableId }),
+    fill: way('quickFill', Paintbrush, 'QuickFill', { timetableId }),
     bulk: way('bulkAdd', CopyPlus, 'BulkEditor', { timetableId }),
     photo: way('fromPhoto', Camera, 'PhotoImport'),
     scan: way('scan', ScanLine, 'Scan'),

@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { hasCalendar, previewDraft, toDateText } from '@weekly-timetable/core';
-import { LANGUAGES, i18n } from '../../util/i18n';
 import { selectReminderSettings } from '../reminders';
+import { isStarterName } from '../starter';
 import { selectActiveTimetable, selectTimetables, selectTimetablesLeft } from '../timetables';
 
 export const selectDraftHistory = (state) => state.draft.history;
@@ -20,10 +20,7 @@ export const selectOpenSheet = (state) => selectSheets(state)?.open ?? null;
 export const selectTypedTexts = (state, form) => selectSheets(state)?.texts[form];
 
 const isStarter = ({ name, events, familyGroupId, ...fields }) =>
-  !events.length &&
-  !familyGroupId &&
-  !hasCalendar(fields) &&
-  LANGUAGES.some((lng) => name === i18n.t('timetables.first', { lng }));
+  !events.length && !familyGroupId && !hasCalendar(fields) && isStarterName(name);
 
 export const selectDevice = createSelector(
   [

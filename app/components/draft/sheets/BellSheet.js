@@ -1,10 +1,9 @@
 import { BELL_PATTERNS, bellPeriods, bellTimes, fitsInDay } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { draftCorrected, selectLastBells } from '../../../store/draft';
+import BellPatterns, { nearestPatterns } from '../../common/BellPatterns';
 import Button from '../../ui/Button';
-import Chip from '../../ui/Chip';
 import Sheet from '../../ui/Sheet';
 import Text from '../../ui/Text';
 import BellPeriod from './BellPeriod';
@@ -36,8 +35,7 @@ export default function BellSheet({ draft, onClose }) {
   const dispatch = useDispatch();
   const last = useSelector(selectLastBells);
   const patterns = { ...(last && { last }), ...BELL_PATTERNS };
-  const isNear = (name) => name === 'last' || name.startsWith(i18n.language);
-  const names = Object.keys(patterns).sort((a, b) => isNear(b) - isNear(a));
+  const names = nearestPatterns(patterns, i18n.language);
   const choice = useTypedFields('bell pattern', { name: TYPED.text });
   const chosen = names.find((name) => name === choice.changes.name) ?? names[0];
 
@@ -87,24 +85,7 @@ export default function BellSheet({ draft, onClose }) {
       onClose={typedValues.length && isValid ? apply : onClose}
       footer={<Button label={t('draft.bells.apply')} disabled={!isValid} onPress={apply} />}
     >
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={t('draft.bells.patterns')}
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.patterns}
-      >
-        {names.map((name) => (
-          <Chip
-            key={name}
-            role="radio"
-            label={t(`draft.bells.pattern.${name}`)}
-            selected={name === chosen}
-            onPress={() => choose(name)}
-          />
-        ))}
-      </ScrollView>
+      <BellPatterns names={names} chosen={chosen} onChoose={choose} />
       <FieldRow>
         <TextField {...field('firstStart')} />
         <TextField {...field('lessonMin')} />
@@ -123,7 +104,3 @@ export default function BellSheet({ draft, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  patterns: { gap: 8 },
-});

@@ -56,7 +56,11 @@ export default function OpenSheet({ draft, preview, view }) {
           value={entry.row.title}
           {...eventField('title')}
         >
-          <ColorSwatches value={entry.row.color} onChange={(color) => setFields({ color })} />
+          <ColorSwatches
+            events={draft.rows}
+            value={entry.row.color}
+            onChange={(color) => setFields({ color })}
+          />
         </AnswerSheet>
       );
     default:

@@ -1,6 +1,8 @@
 import {
   addDays,
+  dateToAskAbout,
   mondayOf,
+  newRotation,
   plannedWeeks,
   repeatKindOf,
   weeksToChooseFrom,
@@ -12,7 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { useChoose } from '../../../context/choices';
 import { TOUCH_SIZE, useTheme } from '../../../context/theme';
 import { joinParts } from '../../../util/joinParts';
-import { dateToAskAbout, weekOptions } from '../../common/CurrentWeekChoice';
+import { weekOptions } from '../../common/CurrentWeekChoice';
 import { formatLetters } from '../../common/wording';
 import ListRow from '../../ui/ListRow';
 import RepeatDetails from './RepeatDetails';
@@ -41,15 +43,17 @@ export default function RepeatsField({ editor, date, today }) {
       weeks: [
         { weeks: [week] },
         !timetable.rotation && {
-          rotation: repeat?.rotation ?? {
-            weeks: 2,
-            start: mondayOf(dateToAskAbout(timetable, today)),
-            skipsHolidays: true,
-          },
+          rotation: repeat?.rotation ?? newRotation(timetable, today),
         },
       ],
       chosen: [{}, { chosenWeeks: form.date ? [mondayOf(form.date)] : chosenWeeks }],
-      between: [{ from: form.from ?? inTerm, until: form.until ?? timetable.until ?? null }],
+      between: [
+        {
+          weeks: (timetable.rotation && form.weeks) || null,
+          from: form.from ?? inTerm,
+          until: form.until ?? timetable.until ?? null,
+        },
+      ],
       once: [{ date: addDays(mondayOf(date), day - 1) }],
       rota: [{}, { rota: { ...FOUR_ON_FOUR_OFF, from: date } }],
     }[chosen];
