@@ -160,3 +160,22 @@ test('a Sunday night gives its morning to the next week', () => {
     ],
   );
 });
+
+test('a one-off takes its weekday from its date, whatever `day` it comes with', () => {
+  const moved = { '2027-01-04': { date: '2027-01-12' } };
+  for (const day of [undefined, 1]) {
+    const once = { ...MATHS, day, date: '2027-01-09' };
+    const events = [once, { ...once, exceptions: moved }];
+    assert.deepEqual(
+      occurrencesBetween({ events }, '2027-01-01', '2027-01-31').map((each) => [
+        each.date,
+        each.day,
+        each.originalDate,
+      ]),
+      [
+        ['2027-01-09', 6, '2027-01-09'],
+        ['2027-01-12', 2, '2027-01-09'],
+      ],
+    );
+  }
+});

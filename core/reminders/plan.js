@@ -67,15 +67,22 @@ function triggersWithNotice(timetables, settings, present, capacity, reserved = 
   return [...triggers, { id: 'cover-ends', wallMinute, items: [{ kind: 'coverEnds' }], endsCover }];
 }
 
+/** Lessons are told apart by id, so one that comes without, as from a file, is named by its place. */
+function withIds(timetable, place) {
+  if (timetable.events.every(({ id }) => id !== undefined)) return timetable;
+  const named = (event, index) => ({ ...event, id: event.id ?? `${place}.${index}` });
+  return { ...timetable, events: timetable.events.map(named) };
+}
+
 /**
  * The notifications that stay right longest within `capacity`, nearest first. docs/reminders.md
  * describes the optional settings.
  * @returns {Reminder[]}
  */
 export function planReminders(timetables, settings, now, { capacity = REMINDER_CAPACITY } = {}) {
-  const reminding = timetables.filter(
-    (timetable) => timetableReminds(timetable, settings) && timetable.events.length > 0,
-  );
+  const reminding = timetables
+    .map(withIds)
+    .filter((timetable) => timetableReminds(timetable, settings) && timetable.events.length > 0);
   const extras = snoozesAndTest(reminding, settings, now).slice(0, capacity - 1);
   const triggers = triggersWithNotice(
     reminding,

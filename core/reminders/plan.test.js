@@ -115,3 +115,27 @@ test('a snooze is dropped once its class has moved away or ended', () => {
   assert.equal(rings(lesson('Maths', 5, '14:00')), false);
   assert.equal(rings(lesson('Maths', 2, '13:15')), false);
 });
+
+test('events without ids are told apart, and named by their place', () => {
+  const bare = (title, more) => ({ title, day: 2, startMin: 840, endMin: 900, ...more });
+  const successive = plan([
+    bare('Art', { until: '2027-01-13' }),
+    bare('Music', { from: '2027-01-14', until: '2027-01-20' }),
+  ]);
+  assert.deepEqual(
+    successive.map(({ items, repeats }) => [items[0].event.title, repeats]),
+    [
+      ['Art', false],
+      ['Art', false],
+      ['Music', false],
+    ],
+  );
+  const withOneOff = plan([bare('Art'), bare('Dentist', { date: '2027-01-07' })]);
+  assert.deepEqual(
+    withOneOff.map(({ eventIds, repeats }) => [eventIds, repeats]),
+    [
+      [['0.0'], true],
+      [['0.1'], false],
+    ],
+  );
+});
