@@ -135,7 +135,20 @@ test('"Export all" keeps a copy updatable on a new device, also from a file', as
   await tablet.close();
 });
 
-test('what is left out stays out of the link and the file after a restart', async ({ page }) => {
+test('a newer file of several timetables updates them one at a time', async ({ page }) => {
+  const [mine, theirs] = await openApp(page, { timetables: [MINE, first] });
+  const newer = { ...theirs, updatedAt: new Date().toISOString(), events: second.events };
+  await openFromMenu(page, 'Timetables');
+  await pickFile(page, asFile(writeExport([mine, newer], new Date())));
+  await expect(shown(page, '“Mine” is up to date')).toBeVisible();
+  await button(page, 'Update').click();
+  await expect(line(page, 'Maths, Mon: M12 → M4')).toBeChecked();
+  await button(page, 'Update').click();
+  await expect(shown(page, '“Year 9” is up to date')).toBeVisible();
+  await expect.poll(lessonsIn(page, 1)).toEqual(['Art 2 M12', 'Drama 4 M12', 'Maths 1 M4']);
+});
+
+test('what is left out stays out of the link and the files after a restart', async ({ page }) => {
   await openApp(page, {
     timetables: [{ ...first, events: [...first.events, lesson('Counselling', 5)] }],
   });
@@ -151,10 +164,8 @@ test('what is left out stays out of the link and the file after a restart', asyn
 
   await button(page, 'Share by QR code').click();
   const link = await copiedText(page, button(page, 'Copy link'));
-  for (const sent of [
-    JSON.stringify(decodeShareLink(link)),
-    await download(page, 'Share as file'),
-  ]) {
+  const files = [await download(page, 'Share as file'), await download(page, 'Add to a calendar')];
+  for (const sent of [JSON.stringify(decodeShareLink(link)), ...files]) {
     expect(sent).toContain('Maths');
     expect(sent).not.toMatch(/counselling|Park|Apron/i);
   }

@@ -187,6 +187,7 @@ test("a link's dates can be paged through, and it is saved through Import previe
   const dated = sample('school-ab-dated');
   await page.clock.install({ time: new Date('2026-12-28T09:00:00Z') });
   await openApp(page, { url: linkTo(dated, baseURL) });
+  await page.reload();
   await expect(page.getByRole('button', { name: /^4–10 Jan/ })).toBeVisible();
   await button(page, 'Next week').click();
   await page.getByRole('button', { name: /English.*cancelled/i }).click();
@@ -196,6 +197,9 @@ test("a link's dates can be paged through, and it is saved through Import previe
   await button(page, 'Save a copy').click();
   await button(page, 'Save').click();
   await expect.poll(async () => (await storedTimetables(page))[0].events.length).toBe(60);
+  await page.reload();
+  await expect(button(page, 'Add to the week')).toBeVisible();
+  await expect(button(page, 'Update my copy')).toBeHidden();
 });
 
 test('a cut link says so, and leaves the app usable', async ({ page, baseURL }) => {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { decodeShareLink, readExport } from '@weekly-timetable/core';
 import * as Brightness from 'expo-brightness';
 import { setStringAsync } from 'expo-clipboard';
@@ -58,6 +58,11 @@ test('notes go only when switched on, and a subject can be left out', async () =
   await press(/Therapy/, 'checkbox');
   await press('Done');
   expect(sent('title')).toEqual(['Maths', 'Maths']);
+  await press('Share as picture');
+  const hidden = { includeHiddenElements: true };
+  const picture = within(screen.getByTestId('week-picture', hidden));
+  expect(picture.getAllByText('Maths', hidden)).toHaveLength(2);
+  expect(picture.queryByText('Therapy', hidden)).toBeNull();
 });
 
 test('a subject added since the choice is pointed out, and waits to be included', async () => {

@@ -8,7 +8,7 @@ import {
 } from '@weekly-timetable/core';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import ButtonRow from '../components/share/ButtonRow';
@@ -19,6 +19,7 @@ import PagedWeek from '../components/week/PagedWeek';
 import { openReceived } from '../store/share';
 import { selectTimetables } from '../store/timetables';
 import { openInApp } from '../util/installedApp/openInApp';
+import { shownLink } from '../util/links/shownLink';
 import { APP_LINK_BASE } from '../util/server';
 
 /** The week that a link holds, to look through. Nothing is stored until it is saved. */
@@ -45,6 +46,16 @@ export default function SharedWeekScreen({ route }) {
     [timetable],
   );
 
+  // Made afresh, so that the address that was scanned is never kept or opened.
+  const link = useMemo(
+    () => encodeShareLink(timetable, { baseUrl: APP_LINK_BASE, withNotes: true }),
+    [timetable],
+  );
+  useEffect(() => {
+    shownLink.keep(link);
+    return shownLink.forget;
+  }, [link]);
+
   function save() {
     dispatch(openReceived(timetable));
     navigation.navigate('ImportPreview');
@@ -59,9 +70,7 @@ export default function SharedWeekScreen({ route }) {
     openInApp && {
       icon: Smartphone,
       label: t('share.openInApp'),
-      // Made afresh, so that the address that was scanned is never opened.
-      onPress: () =>
-        openInApp(encodeShareLink(timetable, { baseUrl: APP_LINK_BASE, withNotes: true })),
+      onPress: () => openInApp(link),
     },
   ];
   const footer = (

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useDispatch } from 'react-redux';
 import { refreshFriend } from '../../store/share';
 import { onIncomingLink } from '../../util/links/incomingLinks';
+import { shownLink } from '../../util/links/shownLink';
 import { useShowError } from '../common/useShowError';
 
 // Also with nothing after it: some apps drop a link's "#" part, or write the "#" as "%23".
@@ -15,8 +16,9 @@ export default function ShareLinkOpener() {
   const dispatch = useDispatch();
   const showError = useShowError('share');
 
-  const open = useEffectEvent((url) => {
-    if (!SHARE_PATH.test(url)) return;
+  const open = useEffectEvent((incoming) => {
+    const url = SHARE_PATH.test(incoming) ? incoming : shownLink.read();
+    if (!url) return;
     try {
       const timetable = decodeShareLink(url);
       dispatch(refreshFriend(timetable));
