@@ -89,6 +89,8 @@ export function planSave(draft, device, { newId, now }) {
     const sharingFor = (made, addedTo) => {
       const eventIds = [];
       rows.forEach(({ receivedRow }, at) => (eventIds[receivedRow] = made[at].id));
+      for (const { row, event, replaces } of checked)
+        if (replaces) eventIds[row.receivedRow] = event.id;
       const timetables = [...device.timetables, ...edit.create];
       return (
         offered.received &&

@@ -1,4 +1,5 @@
 import { dequal } from 'dequal/lite';
+import { groupBy } from '../collections.js';
 import { subjectKey } from '../text.js';
 import { lastChangeOf } from '../timetable/sharing.js';
 import { byWeekOrder } from '../timetable/week.js';
@@ -19,6 +20,7 @@ import { isOwnCode, sourceOf } from './source.js';
  * @property {object} [after]
  * @property {boolean} [isConflict] The user has changed the same thing.
  * @property {boolean} [isAbsent] The code has no lesson of this subject.
+ * @property {boolean} [isUnwanted] The user took no lesson of this subject before.
  * @property {boolean} ticked Whether it starts accepted.
  */
 
@@ -47,10 +49,11 @@ function partDifferences({ base, mine, theirs }, isGuess) {
   });
 }
 
-function lessonDifferences(pair, { partsOf, isGuess, subjects, absent }) {
+function lessonDifferences(pair, { partsOf, isGuess, subjects, absent, isUnwanted }) {
   const { base, row, event } = pair;
   const isChanged = (a, b) => differingParts(a, b).some(([, { name }]) => !TASTE.includes(name));
-  if (!base) return [{ kind: 'added', lesson: row, ticked: true }];
+  if (!base)
+    return [{ kind: 'added', lesson: row, isUnwanted: isUnwanted(row), ticked: !isUnwanted(row) }];
   if (!row) {
     const subject = subjectKey(base.title);
     const isAbsent = !subjects.has(subject);
@@ -70,6 +73,15 @@ function lessonDifferences(pair, { partsOf, isGuess, subjects, absent }) {
     ...each,
     lesson: event,
   }));
+}
+
+/** Whether a row's subject came before and none of it is in the timetable, like another group's class. */
+function unwantedFinder(pairs) {
+  const bySubject = groupBy(
+    pairs.filter(({ base }) => base),
+    ({ base }) => subjectKey(base.title),
+  );
+  return ({ title }) => bySubject.get(subjectKey(title))?.every(({ event }) => !event) ?? false;
 }
 
 function isOlderThanHeld(timetable, source, received) {
@@ -100,7 +112,13 @@ export function compareWithReceived(timetable, received) {
   );
 
   const subjects = new Set(received.events.map(({ title }) => subjectKey(title)));
-  const context = { partsOf, isGuess, subjects, absent: source?.absent ?? [] };
+  const context = {
+    partsOf,
+    isGuess,
+    subjects,
+    absent: source?.absent ?? [],
+    isUnwanted: unwantedFinder(pairs),
+  };
   const ofLessons = pairs.flatMap((pair, index) =>
     lessonDifferences(pair, context).map((each) => ({
       ...each,

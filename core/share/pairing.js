@@ -11,7 +11,7 @@ import { lessonKey, subjectKey } from '../text.js';
 
 const titleKey = ({ title }) => subjectKey(title);
 const dayKey = (lesson) => `${lesson.date ?? lesson.day} ${lesson.weeks} ${titleKey(lesson)}`;
-const placeKey = (lesson) => `${lesson.date} ${lesson.weeks} ${lessonKey(lesson)}`;
+export const placeKey = (lesson) => `${lesson.date} ${lesson.weeks} ${lessonKey(lesson)}`;
 
 /**
  * Pairs the rows of a new code with those last received, since codes have no ids. `contentKey` is

@@ -1,7 +1,8 @@
-import { pick } from '../collections.js';
+import { groupBy, pick } from '../collections.js';
 import { subjectKey } from '../text.js';
 import { EVENT_FIELDS, LIMITS, TIMETABLE_FIELDS } from '../timetable/schema.js';
 import { SHARING_FIELDS, repointSources, shareKeyOf } from '../timetable/sharing.js';
+import { placeKey } from './pairing.js';
 
 const sourceWithKey = ({ sources }, key) => key && sources?.find(({ share }) => share?.key === key);
 
@@ -66,6 +67,11 @@ export function sharingOfSaved(received, eventIds, { target, timetables }) {
   }
   // Adding some rows to a copy is no update, so the copy keeps the source that it has.
   if (target && sourceWithKey(target, received.share?.key)) return undefined;
-  const rows = received.events.map((row, index) => ({ ...row, id: eventIds[index] }));
+  // A row that was not saved because the target has that very lesson has not been declined.
+  const twins = groupBy(target?.events.filter(({ id }) => !eventIds.includes(id)) ?? [], placeKey);
+  const rows = received.events.map((row, index) => ({
+    ...row,
+    id: eventIds[index] ?? twins.get(placeKey(row))?.shift()?.id,
+  }));
   return { sources: sourcesWith(target ?? {}, asSource(received, rows)) };
 }

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { createDraft } from '../draft/create.js';
 import { localCopyOf, rebaseReplica } from '../sync/replica.js';
+import { deviceWith, saving } from '../testing/drafts.js';
 import { rebaseTimetable } from '../timetable/change.js';
 import { createTimetable } from '../timetable/create.js';
 import { applyEdit } from '../timetable/edit.js';
@@ -99,6 +101,17 @@ test("a newer export of one's own timetable brings its notes, colours and remind
 test("a family member's edit or delete makes the code newer", () => {
   const clock = later().now.getTime();
   assert.ok(scan({ ...sender, sync: { clock } }).share.at > scan(sender).share.at);
+});
+
+test('a code added to a timetable that has some of it follows those lessons too', () => {
+  const device = deviceWith({ name: 'Mine', events: [lesson('Maths', 1), lesson('Tennis', 6)] });
+  const draft = createDraft({ source: 'qr', timetables: [scan(sender)] });
+  const { change } = saving({ ...draft, target: device.active.id }, device);
+  const after = updated(changed(device.active, change), scan(newer));
+  assert.deepEqual(
+    after.events.map(({ title, location }) => title + location),
+    ['MathsM4', 'Tennis', 'Art'],
+  );
 });
 
 test('two codes in one timetable are each updated by itself', () => {

@@ -166,6 +166,13 @@ test('notes and teachers that are withheld clear nothing, but the last one that 
   ]);
 });
 
+test('a new lesson of a subject that the friend did not take starts unticked', () => {
+  let { sender, copy } = start();
+  copy = deleting(copy, 'Art', 2);
+  sender = changed(sender, adding(lesson('Art', 4), lesson('Maths', 5)));
+  assert.deepEqual(listed(copy, scan(sender)), ['[ ] added Art 4', '[x] added Maths 5']);
+});
+
 test('an older code says so, and starts with nothing ticked', () => {
   const { sender, copy } = start();
   const newer = editing(sender, 'Art', 2, { location: 'A1' });

@@ -59,10 +59,11 @@ function valueOf({ name, monday }, value, other) {
 }
 
 function describeLesson(group) {
-  const [{ lesson, isAbsent, isConflict, kind }] = group;
+  const [{ lesson, isAbsent, isUnwanted, isConflict, kind }] = group;
   const when = group.length > 1 ? daysOf(group) : timeOf(lesson);
   const reason =
     (isAbsent && i18n.t('share.update.absent')) ||
+    (isUnwanted && i18n.t('share.update.unwanted')) ||
     (isConflict && i18n.t(`share.update.conflict.${kind}`));
   return {
     label: `${isolate(lesson.title)}, ${when}`,
