@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import { groupBy } from '../collections.js';
 import { best } from '../numbers.js';
 import { isSubject, SUBJECTS } from './subjects.js';
 
@@ -39,7 +40,7 @@ const withoutLookalikes = (title) =>
     .replace(/(?<=[A-Z])[ノ/]+(?=[A-Z])/g, '/')
     .replace(/(?<=[a-z]{3})[!I][Il!]{1,2}$/, (numeral) => ` ${'I'.repeat(numeral.length)}`)
     .replace(/[A-Za-z]{5,}/g, withTrueStems)
-    .replace(/(?<=\s|\p{sc=Han}|[가-힣])(?:[Il|]{2,3}|[l|])$/u, (numeral) =>
+    .replace(/(?<=[\s-]|\p{sc=Han}|[가-힣])(?:[Il|][Il|!/]{1,2}|[l|])$/u, (numeral) =>
       'I'.repeat(numeral.length),
     )
     .replace(/(?<=[A-Z]{2})0(?=\d{4})|(?<=^|[A-Z])0(?=[A-Z]{2})/g, 'O')
@@ -53,15 +54,24 @@ function nearestWord(word, list) {
   return /[a-z]/.test(word) ? near[0] : near[0].toUpperCase();
 }
 
+// Each word with one character blanked, and the characters that it may have there.
+const GAPPED = groupBy(
+  SYLLABIC.flatMap((word) => [...word].map((character, offset) => ({ word, character, offset }))),
+  ({ word, offset }) => `${word.slice(0, offset)}_${word.slice(offset + 1)}`,
+);
+const LONGEST_WORD = Math.max(...SYLLABIC.map((word) => word.length));
+
 /** The known words that would cover position `at` of a title, given the right character there. */
-const wordsAt = (title, at) =>
-  SYLLABIC.flatMap((word) =>
-    [...word].flatMap((character, offset) => {
-      const before = at >= offset && title.startsWith(word.slice(0, offset), at - offset);
-      const whole = before && title.startsWith(word.slice(offset + 1), at + 1);
-      return whole ? [{ word, character, from: at - offset }] : [];
-    }),
-  );
+function wordsAt(title, at) {
+  const found = [];
+  for (let from = Math.max(0, at - LONGEST_WORD + 1); from <= at; from++) {
+    for (let to = at + 1; to <= Math.min(title.length, from + LONGEST_WORD); to++) {
+      const fitting = GAPPED.get(`${title.slice(from, at)}_${title.slice(at + 1, to)}`) ?? [];
+      found.push(...fitting.map((fit) => ({ ...fit, from })));
+    }
+  }
+  return found;
+}
 
 /** Replaces a character that was hard to see by the one that makes a known word with its neighbours. */
 function withKnownWords(title, weak, others) {

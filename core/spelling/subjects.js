@@ -2,7 +2,7 @@ import { subjectKey } from '../text.js';
 
 const ENGLISH = `Accounting, Algebra, Art, Assembly, Biology, Business, Calculus, Chemistry, Chinese,
 Citizenship, Civics, Computing, Dance, Design, Drama, Economics, Engineering, English, French,
-Games, Geography, Geometry, German, Grammar, Gym, Handwriting, Health, Hindi, History, Homeroom,
+Games, Geography, Geometry, German, Grammar, Handwriting, Health, Hindi, History, Homeroom,
 Humanities, Italian, Japanese, Korean, Language, Latin, Library, Literacy, Literature, Math,
 Mathematics, Maths, Music, Numeracy, Philosophy, Phonics, Physics, Politics, Programming, Project,
 Psychology, Reading, Registration, Religion, Science, Seminar, Skills, Sociology, Spanish, Spelling,
@@ -12,7 +12,8 @@ Advanced, Algorithms, Analysis, Anatomy, Applied, Architecture, Artificial, Circ
 Database, Development, Differential, Digital, Discrete, Electrical, Electronics, Environmental,
 Equations, Ethics, Finance, Foundations, Fundamentals, Information, Intelligence, Learning, Linear,
 Logic, Machine, Marketing, Mechanics, Methods, Networks, Operating, Organic, Practical, Probability,
-Religious, Research, Security, Software, Structures, Technical, Theory, Training, Pilates, Yoga`;
+Religious, Research, Security, Software, Structures, Technical, Theory, Training, Pilates, Yoga,
+PE, RE, DT, ICT, PSHE`;
 
 const KOREAN = `국어 수학 영어 과학 사회 역사 도덕 체육 음악 미술 기술 가정 기가 정보 한문 진로 창체 자율
 동아리 봉사 보건 실과 통합 안전 독서 문학 화법 작문 언어 매체 화작 언매 미적분 미적 기하 확통 물리 화학 생물

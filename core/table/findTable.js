@@ -78,7 +78,7 @@ export function findTable(page, layouts = LAYOUTS) {
     return { rows: [], unused: [], warnings: [], periods: [], days: [], times: [], table };
   }
   const close = others.some(
-    ({ score, reading }) => score > first.score * 0.8 && disagree(first.reading, reading),
+    ({ score, reading }) => score > first.score * 0.88 && disagree(first.reading, reading),
   );
   const warnings = [...first.reading.warnings, ...(close ? ['closeLayout'] : [])];
   return { ...first.reading, warnings, columns: first.columns, table };

@@ -48,3 +48,35 @@ test('a week may start on Saturday', () => {
     ['1 Music', '2 Drama', '6 Art', '6 Yoga', '7 Latin'],
   );
 });
+
+test('days may be single letters, of which T says nothing by itself', () => {
+  const page = tablePage(
+    [
+      ['', ...'MTWTF'],
+      ['1', ...TITLES, 'Drama', 'Yoga'],
+      ['2', '', '', '', '', ''],
+    ],
+    { ruled: false },
+  );
+  assert.deepEqual(
+    rowsOfPage(page).map(({ day }) => day),
+    [1, 2, 3, 4, 5],
+  );
+});
+
+test('with no time axis, each lesson goes by its own times, and 06:30 is in the morning', () => {
+  const page = tablePage(
+    [
+      ['Mon', 'Tue'],
+      ['06:30-07:15/Spin', '9:00am/Yoga'],
+      ['18:00-19:00/Zumba', '5:30pm/Spin'],
+    ],
+    { ruled: false },
+  );
+  assert.deepEqual(rowsOfPage(page).map(brief), [
+    '1 06:30-07:15 Spin',
+    '1 18:00-19:00 Zumba',
+    '2 09:00- Yoga',
+    '2 17:30- Spin',
+  ]);
+});

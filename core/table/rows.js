@@ -115,7 +115,7 @@ export function readTable(table) {
   const { entries, days, periods, columns } = hasGrid
     ? read(table)
     : { entries: [], days: [], periods: [] };
-  const all = lessonsOf(entries, table.exact);
+  const all = lessonsOf(entries, table);
   const isPlaced = ({ listed, days: own, when }) =>
     listed || (own.length && !(when.unheaded && when.start === null));
   const lessons = all.filter((lesson) => !lesson.filler && isPlaced(lesson));

@@ -85,6 +85,26 @@ test('columns without headings are guessed, and the person may say otherwise', (
   );
 });
 
+test('columns may come in any order, in a list and in a grid', () => {
+  const list = [
+    ['Room', 'End', 'Start', 'Day', 'Subject'],
+    ['M12', '09:50', '09:00', 'T', 'Maths'],
+    ['M12', '10:50', '10:00', '5', 'Art'],
+  ];
+  assert.deepEqual(read(list).rows.map(brief), ['2 09:00-09:50 Maths', '5 10:00-10:50 Art']);
+  const grid = [
+    ['금', '수', '월', ''],
+    ['국어', '수학', '영어', '1교시'],
+    ['체육', '', '', '2교시'],
+  ];
+  assert.deepEqual(read(grid).rows.map(brief), [
+    '1 p1-1 영어',
+    '3 p1-1 수학',
+    '5 p1-1 국어',
+    '5 p2-2 체육',
+  ]);
+});
+
 test('a sheet that is no timetable gives no rows and no layout', () => {
   for (const rows of [
     [],

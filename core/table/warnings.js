@@ -30,6 +30,7 @@ export function unusedLessons(all, used) {
       .filter(
         (field) =>
           field !== lesson.titleField &&
+          field !== lesson.locationField &&
           !field.detail &&
           subjectKey(field.text) !== subjectKey(lesson.title) &&
           (titles.has(subjectKey(field.text)) ||
@@ -91,7 +92,7 @@ export function warningsOf({ table, rows, unused, lessons, cut }) {
     emptyDay: unused.some(({ day }) => day && !days.has(day)),
     weakLayout:
       mean(lessons.map(senseOf)) < (table.exact ? 0.5 : 0.72) ||
-      shareOf(rows, guessed) > 0.2 ||
+      shareOf(rows, guessed) > 0.3 ||
       countLeftOutside(table, rows) > Math.max(2, rows.length / 6),
     hardToRead: shareOf(lessons, ({ confidence, doubted }) => doubted && confidence < 0.7) > 0.3,
     tooMuchText: cut || Boolean(table.cut),

@@ -10,7 +10,7 @@ import {
   sharedY,
   width,
 } from '../boxes.js';
-import { dayAfter, dayHeadings, daysAhead, daysInOrder } from '../headings/days.js';
+import { countDays, dayAfter, dayHeadings, daysAhead, daysInOrder } from '../headings/days.js';
 import { saysWhen } from '../headings/labels.js';
 import { readHeading } from '../text/times.js';
 import { alongX, edgesAround } from './edges.js';
@@ -26,6 +26,7 @@ function withUnreadDays(read, view) {
   const steps = neighbours(read).filter(([a, b]) => a.day !== b.day);
   const gaps = steps.map(([a, b]) => midX(b) - midX(a));
   const pitch = median(steps.map(([a, b], index) => gaps[index] / daysAhead(a.day, b.day)));
+  if (view.exact) return read;
   const strip = around(read);
   const near = (x) => view.items.filter((item) => Math.abs(midX(item) - x) < pitch * 0.4);
   const headingAt = (x) => near(x).find((item) => sharedY(item, strip) > 0);
@@ -34,9 +35,11 @@ function withUnreadDays(read, view) {
   const headings = read.flatMap((a, index) => {
     const b = read[index + 1];
     const count = b ? daysAhead(a.day, b.day) : 1;
-    const room = b && midX(b) - midX(a) > Math.max(pitch * (count - 0.5), Math.min(...gaps) * 1.4);
-    if (count < 2 || !room || dayAfter(a.day, 1) > FRIDAY) return [a];
+    if (count < 2 || a.day >= FRIDAY) return [a];
     const x = (step) => midX(a) + ((midX(b) - midX(a)) * step) / count;
+    // A table for Monday, Wednesday and Friday leaves no room for the days between.
+    const room = midX(b) - midX(a) > Math.max(pitch * (count - 0.5), Math.min(...gaps) * 1.4);
+    if (!room && !headingAt(x(1))) return [a];
     return [
       a,
       ...Array.from({ length: count - 1 }, (_, i) => unread(x(i + 1), dayAfter(a.day, i + 1))),
@@ -116,7 +119,11 @@ function namedRows(view) {
     .filter(isWeek);
   return sortedBy(
     rows,
-    (row) => -row.length - width(around(row)) / view.width / 2 + row[0].y0 / view.height / 10,
+    (row) =>
+      -countDays(row) -
+      row.length / 10 -
+      width(around(row)) / view.width / 2 +
+      row[0].y0 / view.height / 10,
   );
 }
 

@@ -9,13 +9,17 @@ export const daysAhead = (from, to) => (to - from + 7) % 7;
 // From Friday to Monday.
 const LONGEST_SKIP = 3;
 
-/** The longest run of headings whose days are in order. It may go on into a second week. */
+export const countDays = (headings) => new Set(headings.map(({ day }) => day)).size;
+
+/** The longest run of headings in the order of the week, or of two. Typed ones may be in any order. */
 export const daysInOrder = (headings) =>
-  longestChain(
-    headings,
-    (a, b) => daysAhead(a.day, b.day) <= LONGEST_SKIP || b.day === 1,
-    ({ line }) => 1 + line.confidence,
-  );
+  headings.every(({ line }) => line.confidence === 1) && countDays(headings) === headings.length
+    ? headings
+    : longestChain(
+        headings,
+        (a, b) => daysAhead(a.day, b.day) <= LONGEST_SKIP || b.day === 1,
+        ({ line }) => 1 + line.confidence,
+      );
 
 export const dayHeadings = (items) =>
   items.flatMap((item) =>
@@ -36,12 +40,12 @@ function headingRow(items, columns) {
     const own = [...groupBy(row, ({ column }) => column).values()];
     return daysInOrder(own.map((same) => best(same, ({ line }) => line.confidence)));
   });
-  return best(rows, (row) => row.length) ?? [];
+  return best(rows, countDays) ?? [];
 }
 
 /** Whether `items` hold a row of day headings, as a second table's do. */
 export const headsDays = (items, columns) =>
-  headingRow(items, columns).length >= Math.max(2, (columns.length - 1) / 2);
+  countDays(headingRow(items, columns)) >= Math.max(2, Math.min(7, columns.length - 1) / 2);
 
 /**
  * The `day` of each column, from the headings among `items`. One that was not read is `guessed` from

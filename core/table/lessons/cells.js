@@ -161,14 +161,20 @@ function withTimeBars(patches) {
     );
 }
 
-/** Where one outline holds several printed ranges of time, each belongs to a lesson of its own. */
+/** Where one outline holds several printed times, each belongs to a lesson of its own. */
 function splitAtTimes(patch) {
   const items = sortedBy(patch.items, midY);
-  const isTime = ({ line }) => timesIn(line.text).times.length > 1;
-  if (items.filter(isTime).length < 2) return [patch];
+  const count = ({ line }) => timesIn(line.text).times.length;
+  const least = items.some((item) => count(item) > 1) ? 2 : 1;
+  const isTime = (item) => count(item) >= least;
+  if (
+    runsOf(items, (a, b) => isTime(a) === isTime(b)).filter(([item]) => isTime(item)).length < 2 ||
+    (least < 2 && items.length < 4)
+  )
+    return [patch];
   const groups = runsOf(items, (a, b, group) =>
     isTime(items[0])
-      ? !isTime(b)
+      ? !isTime(b) || isTime(a)
       : !group.some(isTime) || (!isTime(b) && b.y0 - a.y1 < height(a) * 0.8),
   );
   return groups.map((group) => ({

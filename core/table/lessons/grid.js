@@ -35,7 +35,7 @@ function rulerAxis(table, rows, sides) {
   const distinct = runsOf(points, ([a], [b]) => a === b).map((run) => run.at(-1));
   if (distinct.length < 2 || Number.isNaN(distinct[0][1])) return null;
   const minuteAt = interpolate(distinct);
-  const slack = Math.min(5, minuteAt(rows[0] + 4) - minuteAt(rows[0]));
+  const slack = Math.min(5, Math.max(4, minuteAt(rows[0] + 4) - minuteAt(rows[0])));
   const whenOf = ({ y0, y1 }) => {
     const overrun = y1 > rows.at(-1) + (rows.at(-1) - rows.at(-2));
     const [start, end] = [y0, overrun ? rows.at(-1) : y1].map((y) =>

@@ -1,6 +1,6 @@
 import { isBreakTitle } from '../../draft/breaks.js';
 import { groupBy } from '../../collections.js';
-import { median } from '../../numbers.js';
+import { median, oncePer } from '../../numbers.js';
 import { isSubject } from '../../spelling/subjects.js';
 import { height, inRows, width } from '../boxes.js';
 import { EAST_ASIAN } from '../text/details.js';
@@ -104,15 +104,14 @@ function withGapsDoubted(lessons) {
   }));
 }
 
-/** Reads the text of a table's entries: one lesson for each, or several where it holds options. */
-export function lessonsOf(entries, exact) {
+function readTexts(entries, exact) {
   const open = entries.filter(({ given }) => !given);
   const labelled = new Map(
     labelFields(fieldsOfCells(open, exact)).map((lessons, index) => [open[index], lessons]),
   );
-  const lessons = entries.flatMap((entry) =>
+  const texts = entries.flatMap((entry, place) =>
     (labelled.get(entry) ?? givenLesson(entry)).map((lesson) => ({
-      ...entry,
+      place,
       ...titleOf(lesson.title),
       titleField: lesson.title,
       fields: lesson.fields,
@@ -121,8 +120,32 @@ export function lessonsOf(entries, exact) {
       locationField: lesson.location,
       teacher: bare(lesson.teacher),
       week: lesson.week,
-      when: withPrintedTimes(entry),
     })),
   );
-  return withFillersMarked(exact ? lessons : agreeOnTitles(withGapsDoubted(lessons)));
+  return exact ? texts : agreeOnTitles(withGapsDoubted(texts));
+}
+
+const lastRead = oncePer(() => ({}));
+
+/**
+ * Reads the text of a table's entries: one lesson for each, or several where it holds options. Most
+ * steps of a drag leave the same lines together, so the last result for a page is kept.
+ */
+export function lessonsOf(entries, { lines, exact }) {
+  const last = lastRead(lines);
+  const key = JSON.stringify(
+    entries.map((entry) => [
+      entry.lines.map(({ x0, y0 }) => [x0, y0]),
+      Math.round(width(entry.box) / 20),
+      entry.given,
+    ]),
+  );
+  if (last.key !== key) Object.assign(last, { key, texts: readTexts(entries, exact) });
+  return withFillersMarked(
+    last.texts.map(({ place, ...text }) => ({
+      ...entries[place],
+      ...text,
+      when: withPrintedTimes(entries[place]),
+    })),
+  );
 }

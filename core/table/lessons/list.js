@@ -120,22 +120,22 @@ export function readList(table) {
   const columnOf = (line) => columns[spaceAt(table.columns, midX(line))];
   const roleOf = (line) => columnOf(line)?.role;
   const has = (role) => columns.some((own) => own.role === role);
-  const timeRoles = has('start') ? ['start', 'end'] : has('time') ? ['time'] : null;
+  const timeRoles = has('start') ? ['day', 'start', 'end'] : has('time') ? ['day', 'time'] : null;
   const daysAt = dayFinder(table);
   let titleBefore = [];
 
   const entries = neighbours(table.rows).flatMap(([y0, y1], row) => {
     const lines = inRows(records.get(row) ?? []).flat();
     const byRole = groupBy(lines, roleOf);
-    const timed = lines.filter(
-      (line) => isSchedule(line) && (!timeRoles || [...timeRoles, 'day'].includes(roleOf(line))),
+    const timed = (timeRoles?.flatMap((role) => byRole.get(role) ?? []) ?? lines).filter(
+      isSchedule,
     );
     const periods = periodsIn(textOf(byRole.get('period') ?? byRole.get('time')));
     if (!timed.length && !periods && !byRole.has('title')) return [];
-    const own = (byRole.get('day') ?? []).filter(isDays).flatMap(daysOfLine);
+    const own = (byRole.get('day') ?? []).flatMap(daysOfLine);
     const anchor = around(timed.length ? timed : lines);
     const dated = timed.some(({ text }) => daysIn(text).length);
-    const days = own.length || dated ? own : daysAt(anchor);
+    const days = own.length || dated || (table.exact && byRole.has('day')) ? own : daysAt(anchor);
     const period = periods && [Number(periods[1]), Number(periods[2] ?? periods[1])];
     const meetings = meetingsIn(timed.map(({ text }) => text).join(' '), days);
     if (!meetings.length)
@@ -148,7 +148,10 @@ export function readList(table) {
       .filter(({ text }) => !isOnlyTimes(text))
       .map((line) => ({ ...line, line, text: withoutDays(line.text) }));
     const free = lines.filter((line) => !timed.includes(line) && !isDays(line) && !roleOf(line));
-    const spare = lines.filter((line) => columnOf(line)?.named?.role === 'title').slice(0, 1);
+    const spare = sortedBy(
+      lines.filter((line) => columnOf(line)?.named?.role === 'title'),
+      (line) => columnOf(line).named.rank,
+    ).slice(0, 1);
     const named = has('title')
       ? (byRole.get('title') ?? spare)
       : [...inline.filter(({ text }) => /\p{L}{3}/u.test(text)), ...free];

@@ -19,7 +19,7 @@ export const endAfter = (start, time) =>
   ).find((end) => end > start && end - start <= LONGEST_LESSON && end <= MINUTES_PER_DAY) ?? null;
 
 /** A lesson's own printed times as `{ start, end }`; `near` is about when it should start. */
-export function spanOf([from, to], near = 13.5 * 60) {
+export function spanOf([from, to], near = from.padded ? from.minute : 13.5 * 60) {
   const fitting = meanings(from).filter(
     (start) => !to?.fixed || (to.minute > start && to.minute - start <= LONGEST_LESSON),
   );

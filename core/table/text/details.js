@@ -42,6 +42,7 @@ const KINDS = [
     /^(lec|tut|rec|sem|dis|lecture|tutorial|seminar|workshop|practical|lab|laboratory)\W*([A-Z]?\d*[A-Z]?)\W*$|^(対面|遠隔|必修|選択|前期|後期|전필|전선|교필|교선|교양)$/i,
   ],
   ['code', 0.8, /^[A-Z]{2,5}[- ]?\d{3,5}[A-Z]?([-.]\w{1,3})?$/],
+  ['code', 1.5, /^\d\d?[A-Za-z]{1,3}\d?[/-]\w{1,4}$/],
   ['code', 3, /^\d{5,}(-\d+)?$/],
   [
     'location',
@@ -53,7 +54,11 @@ const KINDS = [
     1.5,
     /^.{0,6}[가-힣\p{sc=Han}][A-Z]?[\s-]?(\d{3,4}|\d-\d+)$|[가-힣]{2}[실관]$|(체육관|운동장|강당)$|^(体育館|校庭|運動場|オンライン)$|\p{sc=Han}室$/u,
   ],
-  ['location', 0.8, /\b(auditorium|theat(re|er)|hall|building|bldg|room|campus|cent(re|er))\b/i],
+  [
+    'location',
+    0.8,
+    /\b(gym|auditorium|theat(re|er)|hall|building|bldg|room|campus|cent(re|er))\b/i,
+  ],
   [
     'teacher',
     0.8,

@@ -26,7 +26,7 @@ export const readLine = oncePer((line) => {
   // A numeral that wraps to a line of its own reads as "1", but is too thin to have a flag.
   const thin = line.text === '1' && width(line) < height(line) * 0.25;
   const text = (thin ? 'I' : times.length ? rest.replace(/^[^\p{L}\d]+/u, '') : rest)
-    .replace(/^[|•●◆■]\s?|\s?\|$/g, '')
+    .replace(/^[|•●◆■]\s?|(?<=[ -~])\|$/g, '')
     .replace(/^[ぁ-ゖ](?=[^ぁ-ゖ]{2})/, (bullet) =>
       line.weak.startsWith(bullet) && bullet !== 'お' && line.confidence < 0.8 ? '' : bullet,
     );

@@ -14,6 +14,7 @@ const readCells = (cells, width = 130) =>
       days: [],
       when: { start: null },
     })),
+    { lines: [] },
   );
 
 function read(texts, width) {

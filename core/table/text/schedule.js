@@ -35,8 +35,13 @@ export const isDays = oncePer(
       (/^\D{1,32}$/.test(line.text) && daysIn(line.text).length > 1)),
 );
 
-export const daysOfLine = (line) =>
-  daysIn(line.text).length ? daysIn(line.text) : [dayOfHeading(line)];
+/** The days of a line that is known to name some. In a column of days, 1 is Monday. */
+export function daysOfLine(line) {
+  const days = daysIn(line.text);
+  return days.length
+    ? days
+    : [dayOfHeading(line) ?? Number(line.text.match(/^[1-7]$/))].filter(Boolean);
+}
 
 /** "화5,화6" is one lesson of two periods. */
 function withRunsJoined(meetings) {

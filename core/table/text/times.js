@@ -50,7 +50,7 @@ function findTimes(text) {
   return [...text.matchAll(TIME)].flatMap(([written]) => {
     const minute = parseTime(written.replace(/^([ap]m)(.*)[ap]m$/, '$1$2'));
     const fixed = /[ap]|오[전후]|午/.test(written) || minute >= 13 * 60;
-    return minute === null ? [] : [{ minute, fixed }];
+    return minute === null ? [] : [{ minute, fixed, padded: /^0[5-9]/.test(written) }];
   });
 }
 

@@ -88,7 +88,15 @@ export function wrapOdds(line, next, before, box) {
       ? 0.5
       : 0;
   if (FOLLOWS_ON.test(next.text) || (LEADS_ON.test(line.text) && !(detail?.weight > 2))) return 1;
-  if (/^lab(oratory)?$/i.test(next.text)) return 0.7;
+  if (/^lab(oratory)?(?![a-z]|[\s-]?\w?\d)/i.test(next.text)) return 0.7;
+  if (
+    detailOf(`${line.text} ${next.text}`) &&
+    /^[A-Z]{2,5}$/.test(line.text) &&
+    /^\d/.test(next.text) &&
+    !isSubject(line.text) &&
+    full > 0.9
+  )
+    return 0.9;
   if (/^\d\d$/.test(next.text) && /^[A-Z\W\d]+$/.test(line.text) && full > 0.85) return 0.8;
   if (/^[A-Z]?\d{3,4}\S?$/.test(next.text) && /[관동館棟]$/.test(line.text)) return 1;
   // Only a line that is full to its last letter can have broken inside a word.

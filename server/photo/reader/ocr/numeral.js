@@ -61,21 +61,34 @@ export function trailingNumeral(ink) {
 /** PaddleOCR makes "1" or "!" of the numeral in "Chemistry I", and miscounts its bars. */
 export function withBars(reading, ink) {
   const bars = textOf(reading)
-    .match(/(?<=[A-Za-z][ -])[Il1!| ]+$/)?.[0]
+    .match(/(?<=[A-Za-z][ -])[Il1!|/ ]*$/)?.[0]
     .replaceAll(' ', '');
-  const numeral = bars && trailingNumeral(ink);
+  const numeral = bars !== undefined && trailingNumeral(ink);
   if (!numeral) return reading;
-  const own = reading.at(-bars.length);
+  const stem = reading.slice(0, reading.length - bars.length);
+  const own = reading[stem.length] ?? {};
   if (own.text === '1' && own.confidence > 0.97) return reading;
   const read = [...numeral.text.normalize('NFKC')].map((text, index) => ({
     text,
     confidence: 0.97,
     spaced: own.spaced && !index,
   }));
-  return [...reading.slice(0, -bars.length), ...read];
+  return [...stem, ...read];
 }
 
 /** Whether PaddleOCR has `seen` a bar set close after the last kanji of a reading. */
 export const endsInBar = (reading, seen) =>
   /^\p{sc=Han}[|!lI]$/u.test(lettersOf(seen.slice(-2))) &&
   seen.at(-2).text === reading.at(-1)?.text;
+
+/** Whether a thin bar ends the ink well past the last kanji that PaddleOCR has `seen`. */
+export function hasUnreadBar(seen, ink) {
+  const last = seen.at(-1);
+  const [from, to] = inkedStretches(profiles(ink).columns).at(-1) ?? [];
+  const bar =
+    to - from < ink.height * 0.25 &&
+    profiles(ink)
+      .columns.slice(from, to)
+      .some((count) => count > ink.height * 0.6);
+  return bar && /\p{sc=Han}/u.test(last?.text) && from - last.place * ink.width > ink.height * 0.55;
+}

@@ -2,7 +2,7 @@ import { isAllLatin, leavesNothingOut } from './coverage.js';
 import { paddle, tesseract } from './firstReading.js';
 import { asKanji } from './kanji.js';
 import { latinPart, unreadTail } from './latinPart.js';
-import { endsInBar, trailingNumeral, withBars } from './numeral.js';
+import { endsInBar, hasUnreadBar, trailingNumeral, withBars } from './numeral.js';
 import { readWithPaddle } from './paddle.js';
 import { withSpaces } from './spaces.js';
 import { readWithTesseract } from './tesseract.js';
@@ -55,7 +55,8 @@ async function withLatin(reading, seen, ink) {
 
 /** Both engines can pass over the level that ends "영어A" or "数学I". */
 async function withLevel(reading, seen, ink) {
-  if (endsInBar(reading, seen)) return [...reading, { text: 'Ⅰ', confidence: 0.9 }];
+  const unread = hasUnreadBar(seen, ink) && seen.at(-1).text === reading.at(-1)?.text;
+  if (unread || endsInBar(reading, seen)) return [...reading, { text: 'Ⅰ', confidence: 0.9 }];
   const tail = unreadTail(reading, ink);
   const alone = tail ? await readWithPaddle(tail) : [];
   return /^[A-E]$/.test(lettersOf(alone)) && confidenceOf(alone) > 0.8
@@ -99,7 +100,7 @@ export async function readInk(ink, script, budget) {
   // A line of nothing but kanji and Latin letters is one that PaddleOCR can read by itself.
   const plain = kanji.every(({ text }) => LATIN.test(text) || (script === 'ja' && asKanji(text)));
   if (plain && confidenceOf(seen) > CERTAIN && leavesNothingOut(seen, ink)) {
-    return isAllLatin(seen, ink) ? readLatin(ink, budget) : [kanji];
+    return isAllLatin(seen, ink) ? readLatin(ink, budget) : [await withLevel(kanji, kanji, ink)];
   }
 
   const first = await tesseract[script](ink);
@@ -121,6 +122,6 @@ export async function readInk(ink, script, budget) {
   const paddleWins =
     whole && plain && confidenceOf(kanji) > Math.min(0.9, confidenceOf(merged) + 0.05);
   return paddleWins
-    ? [kanji, merged, ...readings]
+    ? [await withLevel(kanji, kanji, ink), merged, ...readings]
     : [await withLevel(merged, kanji, ink), ...readings, kanji];
 }
