@@ -143,3 +143,30 @@ test('four nights on and four off are entered from the pattern and the first day
     .toEqual(['01-16', '01-17', '01-18', '01-19', '01-24', '01-25']);
   expect((await stored(page)).events[0]).toMatchObject({ startMin: 1320, endMin: 1800 });
 });
+
+test('one date is changed from Week, changed again after a restart, and restored', async ({
+  page,
+}) => {
+  await openApp(page, {
+    timetables: [{ name: 'Term', events: [lesson('Maths', 4, { location: 'M12' })] }],
+  });
+  const maths = named(page, 'Maths, Thursday');
+  await maths.click();
+  await field(page, 'Location').fill('Lab');
+  await button(page, 'Save').click();
+  await choose(page, 'Only Thu 14 Jan');
+  await expect(maths).toHaveAccessibleName(/Lab/);
+  await button(page, 'Next week').click();
+  await expect(maths).toHaveAccessibleName(/M12/);
+
+  await page.reload();
+  await maths.click();
+  await expect(field(page, 'Location')).toHaveValue('Lab');
+  await button(page, 'Cancel this lesson').click();
+  await expect(page.getByTestId('cancelled-marker')).toBeVisible();
+  for (const left of [{ '2027-01-11': { location: 'Lab' } }, undefined]) {
+    await maths.click();
+    await button(page, 'Restore').click();
+    await expect.poll(async () => (await stored(page)).events[0].exceptions).toEqual(left);
+  }
+});

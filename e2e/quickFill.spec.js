@@ -85,7 +85,7 @@ test('weeks A and B are filled apart, a second tap clears, and Undo takes a tap 
 }) => {
   await openApp(page);
   await openFromAddMenu(page, 'Quick fill');
-  await button(page, 'Use whole hours').click();
+  await button(page, 'Go on without bell times').click();
   await field(page, 'Subject').fill('Art');
   await cell(page, 'Monday 9:00').click();
   await doubleTap(cell(page, 'Tuesday 9:00'));

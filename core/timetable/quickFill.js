@@ -1,9 +1,10 @@
-import { pick } from '../collections.js';
+import { groupBy, pick } from '../collections.js';
 import { weekdayOn } from '../dates/days.js';
 import { occurrencesBetween } from '../dates/occurrences.js';
 import { subjectKey } from '../text.js';
 import { newSubjectColor } from './colors.js';
 import { haveSameTimes } from './eventForm.js';
+import { spansOverlap } from './overlap.js';
 import { EVENT_DEFAULTS } from './schema.js';
 import { exceptionUpdate } from './scopes.js';
 import { findSubject } from './subjects.js';
@@ -25,6 +26,24 @@ const isSameSubject = (a, b) => subjectKey(a.title) === subjectKey(b.title);
 function mostlyCoincide(a, b) {
   const shared = Math.min(a.endMin, b.endMin) - Math.max(a.startMin, b.startMin);
   return 2 * shared > Math.min(a.endMin - a.startMin, b.endMin - b.startMin);
+}
+
+/** The rows for a timetable with no periods: its lessons' commonest times, and the hours left free. */
+export function usualTimes({ events, startHour, endHour }) {
+  const weekly = events.filter(({ date }) => !date);
+  const used = [...groupBy(weekly, ({ startMin, endMin }) => `${startMin} ${endMin}`).values()]
+    .filter((same) => same.length > 1)
+    .sort((a, b) => b.length - a.length)
+    .map(([event]) => pick(event, ['startMin', 'endMin']));
+  const hours = Array.from({ length: endHour - startHour }, (_, index) => ({
+    startMin: (startHour + index) * 60,
+    endMin: (startHour + index + 1) * 60,
+  }));
+  const rows = [];
+  for (const times of [...used, ...hours]) {
+    if (!rows.some((row) => spansOverlap(row, times))) rows.push(times);
+  }
+  return rows.sort((a, b) => a.startMin - b.startMin);
 }
 
 const weeklyAt = ({ events }, cell) =>

@@ -5,7 +5,7 @@ import { occurrencesBetween } from '../dates/index.js';
 import { countingIds } from '../testing/arbitraries.js';
 import { applyChange } from './change.js';
 import { createTimetable } from './create.js';
-import { SHIFTS, toggleLesson, toggleShift } from './quickFill.js';
+import { SHIFTS, toggleLesson, toggleShift, usualTimes } from './quickFill.js';
 import { timetableSchema } from './schema.js';
 
 const newId = countingIds();
@@ -70,4 +70,12 @@ test('a stamp replaces the date’s shift, also one of a rota, and a second clea
   const swapped = stamp(timetableOf({ events: [{ ...early, day: 2 }] }), night);
   assert.deepEqual(titles(swapped), ['night', 'early']);
   assert.deepEqual(titles(stamp(swapped, night)), ['early']);
+});
+
+test('with no periods, the rows are the lessons’ own times and the free hours', () => {
+  const events = [1, 2].map((day) => ({ title: 'Art', day, startMin: 525, endMin: 570 }));
+  assert.deepEqual(usualTimes({ events, startHour: 8, endHour: 11 }), [
+    { startMin: 525, endMin: 570 },
+    { startMin: 600, endMin: 660 },
+  ]);
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 import Chip from '../ui/Chip';
+import ChipStrip from '../ui/ChipStrip';
 
 /** The names of `patterns`, with the last used and those of the language's country first. */
 export function nearestPatterns(patterns, language) {
@@ -11,15 +11,7 @@ export function nearestPatterns(patterns, language) {
 export default function BellPatterns({ names, chosen, onChoose }) {
   const { t } = useTranslation();
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={t('draft.bells.patterns')}
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipStrip label={t('draft.bells.patterns')}>
       {names.map((name) => (
         <Chip
           key={name}
@@ -29,11 +21,6 @@ export default function BellPatterns({ names, chosen, onChoose }) {
           onPress={() => onChoose(name)}
         />
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexGrow: 0 },
-  chips: { gap: 8 },
-});

@@ -6,12 +6,9 @@ import { formatDay } from '../../util/time/format';
 import Chip from '../ui/Chip';
 import Field from '../ui/Field';
 
-// Seven fit on a 320-point phone, and wrap with larger text.
-const LEAST_WIDTH = 38;
-
 export default function DayChips({ days, error, onToggle }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useWindowDimensions().width < 360;
   const firstDay = useSelector((state) => state.settings.firstDay);
   return (
     <Field error={error}>
@@ -23,7 +20,7 @@ export default function DayChips({ days, error, onToggle }) {
             aria-label={formatDay(day, 'long')}
             selected={days.includes(day)}
             onPress={() => onToggle(day)}
-            style={[styles.chip, { minWidth: LEAST_WIDTH * fontScale }]}
+            style={[styles.chip, isNarrow && styles.narrow]}
           />
         ))}
       </View>
@@ -33,5 +30,7 @@ export default function DayChips({ days, error, onToggle }) {
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
-  chip: { flexGrow: 1, flexBasis: 0, paddingHorizontal: 2 },
+  chip: { flexGrow: 1, paddingHorizontal: 2 },
+  // So that all seven fit on a 320-point phone.
+  narrow: { minWidth: 38 },
 });

@@ -4,6 +4,7 @@ import {
   lessonsInCell,
   listPeriods,
   shownDays,
+  usualTimes,
 } from '@weekly-timetable/core';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -19,12 +20,6 @@ import Tappable from '../../ui/Tappable';
 import Text from '../../ui/Text';
 
 const MOST_TEXT_SCALE = 1.3;
-
-const hoursOf = ({ startHour, endHour }) =>
-  Array.from({ length: endHour - startHour }, (_, index) => ({
-    startMin: (startHour + index) * 60,
-    endMin: (startHour + index + 1) * 60,
-  }));
 
 function Cell({ label, lessons, showsLetters, onPress }) {
   const { t } = useTranslation();
@@ -60,15 +55,16 @@ function Cell({ label, lessons, showsLetters, onPress }) {
   );
 }
 
-/** A cell for each period of each day, or for each hour. Unlike Week's blocks, none moves as they fill. */
+/** A cell for each period of each day. Unlike Week's blocks, none moves as they fill. */
 export default function CellGrid({ timetable, week, onPress }) {
   const { t } = useTranslation();
   const firstDay = useSelector((state) => state.settings.firstDay);
   const [hasWeekend, setWeekend] = useState(() =>
     timetable.events.some(({ day, date }) => !date && isWeekend(day)),
   );
+  const [usualRows] = useState(() => usualTimes(timetable));
   const days = shownDays(firstDay, !hasWeekend);
-  const rows = timetable.periods ? listPeriods(timetable.periods) : hoursOf(timetable);
+  const rows = timetable.periods ? listPeriods(timetable.periods) : usualRows;
   const small = {
     size: 'caption',
     center: true,

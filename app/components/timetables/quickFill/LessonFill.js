@@ -11,12 +11,13 @@ import {
 } from '@weekly-timetable/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../../../context/theme';
 import { describeProblem } from '../../../util/i18n/describeError';
 import { joinParts } from '../../../util/joinParts';
 import { newId } from '../../../util/newId';
 import Chip from '../../ui/Chip';
+import ChipStrip from '../../ui/ChipStrip';
 import FieldPair from '../../ui/FieldPair';
 import Notice from '../../ui/Notice';
 import Text from '../../ui/Text';
@@ -92,15 +93,7 @@ export default function LessonFill({ timetable, onChange }) {
         />
       </FieldPair>
       {subjects.length && !isTyping ? (
-        <ScrollView
-          horizontal
-          role="radiogroup"
-          aria-label={t('timetables.fill.subjects')}
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={styles.strip}
-          contentContainerStyle={styles.chips}
-        >
+        <ChipStrip label={t('timetables.fill.subjects')}>
           {subjects.map((each) => (
             <Chip
               key={keyOf(each)}
@@ -111,7 +104,7 @@ export default function LessonFill({ timetable, onChange }) {
               onPress={() => choose(each)}
             />
           ))}
-        </ScrollView>
+        </ChipStrip>
       ) : (
         <Text size="small" color="muted" aria-live="polite" style={styles.hint}>
           {isTyping
@@ -127,8 +120,6 @@ export default function LessonFill({ timetable, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
-  chips: { gap: 6 },
   // As high as the chips that take its place, so that the cells do not move between two taps.
   hint: { minHeight: TOUCH_SIZE },
 });

@@ -1,0 +1,23 @@
+import { ScrollView, StyleSheet } from 'react-native';
+
+/** Radio chips in one row that scrolls sideways, and so keeps its height. */
+export default function ChipStrip({ label, children }) {
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.chips}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexGrow: 0 },
+  chips: { gap: 8 },
+});
