@@ -1,4 +1,5 @@
 import { memo, useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { shielded } from '../ui/TapShield';
@@ -6,6 +7,7 @@ import EventBlock from './EventBlock';
 import { sameProps } from './sameProps';
 
 function DayColumn({ day, left, width, blocks, scrollY, repeats, onPressSlot, onPressBlock }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const pressBlock = useCallback((name) => onPressBlock(day, name), [day, onPressBlock]);
   // A browser reports a tap as a click, which names the same distance differently.
@@ -33,6 +35,7 @@ function DayColumn({ day, left, width, blocks, scrollY, repeats, onPressSlot, on
           {...block}
           scrollY={scrollY}
           repeats={repeats}
+          t={t}
           onPress={pressBlock}
         />
       ))}

@@ -1,7 +1,6 @@
 import { OVERLAP_EDGE, blockColors } from '@weekly-timetable/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { memo, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { moveFocus } from '../../util/focus/moveFocus';
@@ -11,7 +10,7 @@ import BlockText from './BlockText';
 import KeptInView from './KeptInView';
 
 const OVERLAP_RED = '#D50000';
-const LONG_BLOCK = 100;
+const LONG_BLOCK = 140;
 
 const describe = (block, t) =>
   [
@@ -27,9 +26,8 @@ const describe = (block, t) =>
     .filter(Boolean)
     .join(', ');
 
-/** Draws a `Block` of the layout. */
-function EventBlock({ selected, takesFocus, scrollY, repeats, onPress, ...block }) {
-  const { t } = useTranslation();
+/** Draws a `Block` of the layout. `t` is handed down, since a hook in each block costs 6% of a week. */
+function EventBlock({ selected, takesFocus, scrollY, repeats, t, onPress, ...block }) {
   const { colors, isDark } = useTheme();
   const view = useRef(null);
   useEffect(() => {

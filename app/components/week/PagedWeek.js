@@ -14,6 +14,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { TOUCH_SIZE } from '../../context/theme';
+import { formatTime } from '../../util/time/format';
 import { useNow } from '../../util/time/useNow';
 import Button from '../ui/Button';
 import Text from '../ui/Text';
@@ -63,7 +64,7 @@ export default function PagedWeek({
   onPressSlot,
   ...rest
 }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const now = useNow();
   const { fontScale } = useWindowDimensions();
   const [size, onLayout] = useLayoutSize();
@@ -145,8 +146,8 @@ export default function PagedWeek({
         <GestureDetector touchAction="pan-y" gesture={Gesture.Race(drag, swipe)}>
           <View collapsable={false}>
             <WeekBody
-              // The key redraws the labels, which are in the language.
-              key={i18n.language}
+              // Its parts keep their times as written, until the 12- or 24-hour habit changes.
+              key={formatTime(13 * 60)}
               layout={layout}
               now={now}
               scrollY={scrollY}

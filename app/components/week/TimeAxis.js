@@ -32,20 +32,19 @@ function TimeAxis({ rows }) {
 
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.end, { borderColor: colors.border }]}>
-      {rows.map((row, index) => (
-        <View
-          key={index}
-          style={[
-            styles.row,
-            { top: row.top, borderColor: colors.border },
-            row.name && [styles.period, { height: row.height + StyleSheet.hairlineWidth }],
-          ]}
-        >
-          {row.name
-            ? period(row, rows[index + 1])
-            : label(formatHour(row.startMin / 60, rows[0].startMin / 60))}
-        </View>
-      ))}
+      {rows.map((row, index) => {
+        const line = [styles.row, { top: row.top, borderColor: colors.border }];
+        const height = row.height + StyleSheet.hairlineWidth;
+        return row.name ? (
+          <View key={index} style={[line, styles.period, { height }]}>
+            {period(row, rows[index + 1])}
+          </View>
+        ) : (
+          <Text key={index} color="muted" allowFontScaling={false} style={[line, styles.hour]}>
+            {formatHour(row.startMin / 60, rows[0].startMin / 60)}
+          </Text>
+        );
+      })}
     </View>
   );
 }
@@ -62,6 +61,7 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
   },
   period: { justifyContent: 'space-between', borderBottomWidth: StyleSheet.hairlineWidth },
+  hour: { paddingLeft: 4, fontSize: 10, lineHeight: 12 },
   label: { width: AXIS_WIDTH, fontSize: 10, lineHeight: 12 },
   name: { fontSize: 11, lineHeight: 13 },
 });

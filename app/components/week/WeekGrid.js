@@ -1,6 +1,5 @@
 import { PLAIN_MONDAY, datesOfWeek } from '@weekly-timetable/core';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useLayoutSize } from '../ui/useLayoutSize';
 import DayHeaders from './DayHeaders';
@@ -37,7 +36,6 @@ export default function WeekGrid({
   onPressSlot,
   ...rest
 }) {
-  const { i18n } = useTranslation();
   const [size, onLayout] = useLayoutSize();
   const { startHour, endHour } = hours ?? NO_HOURS;
   const timetable = useMemo(
@@ -71,8 +69,7 @@ export default function WeekGrid({
   const pressSlot = onPressSlot && ((slot) => onPressSlot(dated ? slot : withoutDates(slot)));
   const body = <WeekBody layout={layout} onPressSlot={pressSlot} {...rest} />;
   return (
-    // The key redraws the labels, which are in the language.
-    <View key={i18n.language} onLayout={onLayout} style={{ width, height }}>
+    <View onLayout={onLayout} style={{ width, height }}>
       <DayHeaders layout={layout} undated={!dated}>
         {dated ? <WeekLetter timetable={dated} dates={dates} /> : null}
       </DayHeaders>
