@@ -8,6 +8,8 @@ import Text from '../ui/Text';
 import { AXIS_WIDTH } from './TimeAxis';
 
 const CIRCLE = 26;
+/** At most, at the usual text size and with no holiday. */
+export const HEADER_HEIGHT = { dated: 48, undated: 28 };
 
 /**
  * The weekdays of a `layout`, with their dates unless it is `undated`, and its holidays' names.

@@ -9,37 +9,15 @@ import {
 } from '@weekly-timetable/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { TOUCH_SIZE } from '../../context/theme';
-import { formatTime } from '../../util/time/format';
 import { useNow } from '../../util/time/useNow';
 import Button from '../ui/Button';
-import Text from '../ui/Text';
-import { useLayoutSize } from '../ui/useLayoutSize';
-import DayHeaders from './DayHeaders';
-import DragPreview from './DragPreview';
+import Measured from './Measured';
+import ScrollingWeek from './ScrollingWeek';
 import TermNotice from './TermNotice';
 import WeekBar from './WeekBar';
-import WeekBody from './WeekBody';
-import WeekLetter from './WeekLetter';
-import { useDrag } from './useDrag';
-import { useSwipe } from './useSwipe';
-import { useWeekLayout } from './useWeekLayout';
-import { useWeekScroll } from './useWeekScroll';
-
-const HOUR_HEIGHT = { usual: 60, least: 24, openDay: 84 };
-const AMPLE_BLOCK = 150;
-
-/** A week of long shifts has shorter hours, so that more of its day is on the screen. */
-function hourHeightFor(events, isOneDay) {
-  const lengths = events.map(({ startMin, endMin }) => endMin - startMin).sort((a, b) => a - b);
-  const typicalHours = (lengths[lengths.length >> 1] ?? 60) / 60;
-  const ample = Math.max(HOUR_HEIGHT.least, Math.floor(AMPLE_BLOCK / typicalHours));
-  return Math.min(isOneDay ? HOUR_HEIGHT.openDay : HOUR_HEIGHT.usual, ample);
-}
 
 /**
  * A timetable on real dates, filling its parent. It opens on the week of `initialDate` or of
@@ -58,16 +36,10 @@ export default function PagedWeek({
   bottomSpace = 0,
   afterTerm,
   onTurn,
-  onMove,
-  onPressLetter,
-  onPressEvent,
-  onPressSlot,
   ...rest
 }) {
   const { t } = useTranslation();
   const now = useNow();
-  const { fontScale } = useWindowDimensions();
-  const [size, onLayout] = useLayoutSize();
   const firstDay = useSelector((state) => state.settings.firstDay);
   // With no date chosen, the week follows the clock.
   const [chosenDate, setChosenDate] = useState(initialDate);
@@ -100,22 +72,6 @@ export default function PagedWeek({
   }
 
   const spaceBelow = Math.max(0, bottomSpace - (hiddenCount > 0 ? TOUCH_SIZE : 0));
-  const textScale = Math.max(1, fontScale);
-  const layout = useWeekLayout(timetable, dates, {
-    width: size.width,
-    openDate,
-    hourHeight: hourHeightFor(timetable.events, isOneDay) * textScale,
-    heightToFill: size.height - spaceBelow,
-    textScale,
-  });
-  const { scrollY, scrollProps } = useWeekScroll({ timetable, layout, size, now, turnTo });
-  const { swipe, slide, isSliding } = useSwipe(turn);
-  const { drag, target } = useDrag(layout, onMove);
-  // A mouse ends a swipe or a drag with a click on whatever it held.
-  const ifTapped = (onPress) =>
-    onPress && ((pressed) => isSliding() || target.get() || onPress(pressed));
-  const isCrowded =
-    !isOneDay && layout.columns.some(({ blocks }) => blocks.some((block) => block.isCramped));
 
   return (
     <View style={styles.fill}>
@@ -131,41 +87,22 @@ export default function PagedWeek({
         onToggleDay={() => setOneDay(!isOneDay)}
       />
       <TermNotice timetable={timetable} week={week} afterTerm={afterTerm} onPick={turnTo} />
-      <DayHeaders layout={layout} today={today} openDate={openDate} onPressDate={toggleDay}>
-        <WeekLetter
-          timetable={timetable}
-          dates={openDate ? [openDate] : dates}
-          onPress={onPressLetter}
-        />
-      </DayHeaders>
-      <Animated.ScrollView
-        {...scrollProps}
-        onLayout={onLayout}
-        contentContainerStyle={{ paddingBottom: spaceBelow }}
-      >
-        <GestureDetector touchAction="pan-y" gesture={Gesture.Race(drag, swipe)}>
-          <View collapsable={false}>
-            <WeekBody
-              // Its parts keep their times as written, until the 12- or 24-hour habit changes.
-              key={formatTime(13 * 60)}
-              layout={layout}
-              now={now}
-              scrollY={scrollY}
-              daysStyle={slide}
-              onPressEvent={ifTapped(onPressEvent)}
-              onPressSlot={ifTapped(onPressSlot)}
-              {...rest}
-            >
-              {onMove ? <DragPreview target={target} layout={layout} /> : null}
-            </WeekBody>
-          </View>
-        </GestureDetector>
-      </Animated.ScrollView>
-      {isCrowded ? (
-        <Text size="caption" color="muted" style={[styles.hint, { marginRight: bottomSpace }]}>
-          {t('week.crowded')}
-        </Text>
-      ) : null}
+      <Measured style={styles.fill}>
+        {(area) => (
+          <ScrollingWeek
+            timetable={timetable}
+            dates={dates}
+            openDate={openDate}
+            now={now}
+            area={area}
+            spaceBelow={spaceBelow}
+            onStep={turn}
+            onPick={turnTo}
+            onPressDate={toggleDay}
+            {...rest}
+          />
+        )}
+      </Measured>
       {hiddenCount > 0 ? (
         <Button
           kind="plain"
@@ -181,6 +118,5 @@ export default function PagedWeek({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hint: { paddingVertical: 6, paddingLeft: 12 },
   weekend: { alignSelf: 'flex-start' },
 });

@@ -27,7 +27,9 @@ export default function WeekBody({
     onPressEvent?.(columnOf(day).occurrences.get(name)),
   );
   const pressSlot = useLatestCallback((day, y) => {
-    const spans = parts.map((part) => ({ ...part, day: weekdayOn(part.date) }));
+    const spans = parts.map((part) =>
+      part.date === part.occurrence.date ? part.occurrence : { ...part, day: weekdayOn(part.date) },
+    );
     const times = slotTimes({ day, minute: scale.minuteAt(y) }, periods, spans);
     onPressSlot({ day, date: columnOf(day).date, ...times });
   });

@@ -2,12 +2,11 @@ import { PLAIN_MONDAY, datesOfWeek } from '@weekly-timetable/core';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useLayoutSize } from '../ui/useLayoutSize';
-import DayHeaders from './DayHeaders';
+import DayHeaders, { HEADER_HEIGHT } from './DayHeaders';
 import WeekBody from './WeekBody';
 import WeekLetter from './WeekLetter';
 import { useWeekLayout } from './useWeekLayout';
 
-const HEADER_HEIGHT = { dated: 48, undated: 28 };
 const DAYBREAK = 7 * 60;
 const NO_HOURS = { startHour: 24, endHour: 0 };
 

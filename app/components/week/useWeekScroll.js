@@ -13,7 +13,14 @@ const placeOf = ({ id, date, startMin }) => `${id} ${date} ${startMin}`;
  * The grid's scroll position, and the props for its ScrollView. It opens at the present time, and
  * on return from an editor shows an event that was added or moved, in whichever week that is.
  */
-export function useWeekScroll({ timetable, layout: { hours, scale, parts }, size, now, turnTo }) {
+export function useWeekScroll({
+  timetable,
+  layout: { hours, scale, parts },
+  size,
+  now,
+  isOneDay,
+  turnTo,
+}) {
   const scroller = useRef(null);
   const scrollY = useSharedValue(0);
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollY.set(contentOffset.y));
@@ -25,7 +32,7 @@ export function useWeekScroll({ timetable, layout: { hours, scale, parts }, size
     const first = scale.offsetOf(timetable.startHour * 60);
     scrollTo(isDuringHours ? scale.offsetOf(minute) - size.height / 2 : first);
   });
-  useEffect(() => showNow(), [size.width]);
+  useEffect(() => showNow(), [size.width, isOneDay]);
 
   const currentEvents = useLatestCallback(() => timetable.events);
   const showNewSince = useLatestCallback((before) => {
