@@ -17,7 +17,7 @@ import { createTimeScale } from './timeScale.js';
  * @typedef {object} Block
  * @property {string} name Tells it from the others of its day, and is the same in every week.
  * @property {number} top With `left`, `width` and `height`: points within its column.
- * @property {number} inset Where its text starts, from the left.
+ * @property {number} inset Where its text starts from the left, and `insetTop` from the top.
  * @property {boolean} overlaps
  * @property {boolean} startsEarlier It is the morning of a night.
  * @property {boolean} endsLater It is the evening of a night.
@@ -31,7 +31,9 @@ const BLOCK_GAP = 1.5;
 export const OVERLAP_EDGE = 4;
 /** From this width a block has padding to spare, and room for its times and note. */
 const ROOMY_WIDTH = 110;
+const ROOMY_HEIGHT = 60;
 const SMALL_PHONE_GRID = 300;
+const NARROW_TEXT_SCALE = 1.3;
 const TEXT_MARGIN = 3;
 
 const paddingFor = (width) => (width >= ROOMY_WIDTH ? 8 : width >= 66 ? 3.5 : width >= 36 ? 2 : 1);
@@ -53,8 +55,9 @@ function gridTitleSize(events, { dayWidth, gridWidth, hourHeight, textScale }) {
     height: Math.max(SHORTEST_BLOCK, ((endMin - startMin) * hourHeight) / 60) - TEXT_MARGIN - 1,
   }));
   // Large text grows only as far as the columns can take it. The full-width day takes all of it.
-  const scaled = (size) => Math.round(Math.min(size * textScale, Math.max(size, width / 4.4)));
-  if (width >= 2 * ROOMY_WIDTH) return scaled(14);
+  const scaled = (size) =>
+    Math.round(Math.min(size * textScale, Math.max(size * NARROW_TEXT_SCALE, width / 4.4)));
+  if (width >= 2 * ROOMY_WIDTH) return scaled(15);
   const least = scaled(gridWidth < SMALL_PHONE_GRID && dayWidth < 42 ? 10 : 11);
   return titleSizeFor(blocks, { least, most: scaled(width >= ROOMY_WIDTH ? 14 : 13) });
 }
@@ -112,11 +115,11 @@ export function layoutWeek(timetable, dates, options) {
 
   // A subject's lessons mostly have the same words and the same size.
   const fitted = new Map();
-  function textOf(occurrence, { width, height, inset }) {
+  function textOf(occurrence, { width, height, inset, insetTop }) {
     const details = detailsOf(occurrence, width >= ROOMY_WIDTH).filter(Boolean);
     const area = {
       width: width - inset - paddingFor(width),
-      height: height - TEXT_MARGIN,
+      height: height - insetTop - 0.5,
       fontSize,
     };
     const key = [occurrence.title, area.width, area.height, ...details].join('\n');
@@ -131,11 +134,13 @@ export function layoutWeek(timetable, dates, options) {
   ) {
     const top = scale.offsetOf(startMin) + 1;
     const width = Math.max(1, dayWidth / columns - BLOCK_GAP);
+    const height = scale.offsetOf(endMin) - top;
     const frame = {
       top,
       left: (column * dayWidth) / columns + BLOCK_GAP / 2,
       width,
-      height: scale.offsetOf(endMin) - top,
+      height,
+      insetTop: width >= ROOMY_WIDTH && height >= ROOMY_HEIGHT ? 6 : TEXT_MARGIN - 0.5,
       inset: paddingFor(width) + (overlaps ? OVERLAP_EDGE : 0),
     };
     const startsEarlier = date !== occurrence.date;

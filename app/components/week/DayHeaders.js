@@ -35,7 +35,7 @@ export default function DayHeaders({ layout, undated, today, openDate, onPressDa
   );
 
   return (
-    <View>
+    <View style={[styles.all, { borderColor: colors.border }]}>
       <View style={styles.headers}>
         <View style={styles.corner}>{children}</View>
         {layout.days.map(({ day, date, width }) => (
@@ -98,6 +98,8 @@ export default function DayHeaders({ layout, undated, today, openDate, onPressDa
 }
 
 const styles = StyleSheet.create({
+  // Its line lies on the grid's first, and stays when that scrolls away.
+  all: { borderBottomWidth: StyleSheet.hairlineWidth, marginBottom: -StyleSheet.hairlineWidth },
   headers: { flexDirection: 'row', paddingLeft: AXIS_WIDTH },
   corner: { position: 'absolute', top: 0, bottom: 0, left: 0, width: AXIS_WIDTH },
   header: {

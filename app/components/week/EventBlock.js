@@ -34,7 +34,7 @@ function EventBlock({ selected, takesFocus, scrollY, repeats, t, onPress, ...blo
     if (takesFocus) moveFocus(view.current);
   }, [takesFocus]);
 
-  const { top, left, width, height, inset, cancelled } = block;
+  const { top, left, width, height, inset, insetTop, cancelled } = block;
   const paint = blockColors(block.color, isDark);
   const { fill, ink } = cancelled ? { fill: colors.background, ink: colors.muted } : paint;
   const paddingRight = inset - (block.overlaps ? OVERLAP_EDGE : 0);
@@ -50,7 +50,16 @@ function EventBlock({ selected, takesFocus, scrollY, repeats, t, onPress, ...blo
       onPress={() => onPress(block.name)}
       style={[
         styles.block,
-        { top, left, width, height, paddingLeft: inset, paddingRight, backgroundColor: fill },
+        {
+          top,
+          left,
+          width,
+          height,
+          paddingTop: insetTop,
+          paddingLeft: inset,
+          paddingRight,
+          backgroundColor: fill,
+        },
         block.startsEarlier && styles.openTop,
         block.endsLater && styles.openBottom,
         selected && [styles.selected, { outlineColor: colors.onBackground }],
@@ -85,7 +94,7 @@ export default memo(EventBlock);
 const RADIUS = 6;
 
 const styles = StyleSheet.create({
-  block: { position: 'absolute', paddingTop: 2.5, borderRadius: RADIUS, overflow: 'hidden' },
+  block: { position: 'absolute', borderRadius: RADIUS, overflow: 'hidden' },
   openTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   openBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   selected: { outlineWidth: 3, outlineStyle: 'solid', zIndex: 1 },

@@ -9,15 +9,17 @@ const TIP = 5;
  * so as to strike out no text. With `tipsOnly` it is the two arrowheads that go above them.
  */
 export default function NowLine({ top, column, tipsOnly }) {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const ink = { backgroundColor: colors.primary };
   const left = AXIS_WIDTH + column.left;
   if (tipsOnly) {
+    // The dark theme's blue would be lost on a blue block.
+    const tip = isDark ? colors.onBackground : colors.primary;
     const place = { top: top - TIP, left: left - 1, width: column.width + 2 };
     return (
       <View style={[styles.tips, place]}>
-        <View style={[styles.tip, { borderLeftWidth: TIP, borderLeftColor: colors.primary }]} />
-        <View style={[styles.tip, { borderRightWidth: TIP, borderRightColor: colors.primary }]} />
+        <View style={[styles.tip, { borderLeftWidth: TIP, borderLeftColor: tip }]} />
+        <View style={[styles.tip, { borderRightWidth: TIP, borderRightColor: tip }]} />
       </View>
     );
   }

@@ -86,7 +86,13 @@ export default function PagedWeek({
         onToday={() => turnTo(today)}
         onToggleDay={() => setOneDay(!isOneDay)}
       />
-      <TermNotice timetable={timetable} week={week} afterTerm={afterTerm} onPick={turnTo} />
+      <TermNotice
+        timetable={timetable}
+        week={week}
+        today={today}
+        afterTerm={afterTerm}
+        onPick={turnTo}
+      />
       <Measured style={styles.fill}>
         {(area) => (
           <ScrollingWeek

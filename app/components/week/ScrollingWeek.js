@@ -50,7 +50,7 @@ export default function ScrollingWeek({
   const layout = useWeekLayout(timetable, dates, {
     width: size.width,
     openDate,
-    hourHeight: hourHeightFor(timetable.events, isOneDay) * textScale,
+    hourHeight: hourHeightFor(timetable.events, isOneDay) * Math.min(textScale, isOneDay ? 2 : 1.5),
     heightToFill: size.height - spaceBelow,
     textScale,
   });

@@ -7,7 +7,7 @@ import Button from '../ui/Button';
 import Text from '../ui/Text';
 
 /** For a week outside the term: says so, and offers the nearest week that has lessons. */
-export default function TermNotice({ timetable, week, afterTerm, onPick }) {
+export default function TermNotice({ timetable, week, today, afterTerm, onPick }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { from, until } = timetable;
@@ -17,11 +17,14 @@ export default function TermNotice({ timetable, week, afterTerm, onPick }) {
   const nearest = isBefore
     ? firstOccurrenceFrom(timetable, from)
     : lastOccurrenceUntil(timetable, until);
+  const tenses = isBefore ? ['starts', 'started'] : ['ends', 'ended'];
+  const date = isBefore ? from : until;
+  const tense = tenses[Number(date < today)];
   return (
     <View role="status" style={[styles.notice, { backgroundColor: colors.surface }]}>
       <Text size="small" style={styles.message}>
-        {t(isBefore ? 'week.termStarts' : 'week.termEnds', {
-          date: formatDate(isBefore ? from : until),
+        {t(`week.term.${tense}`, {
+          date: formatDate(date),
         })}
       </Text>
       {nearest ? (
