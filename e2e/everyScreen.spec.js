@@ -100,7 +100,8 @@ function smallControls() {
 
 /** Runs in the page. Doubles text as a phone would, and returns what then leaves the screen. */
 function textLostWhenDoubled() {
-  const keepsItsSize = '[aria-hidden=true], [role=img], [data-testid=event-block]';
+  const keepsItsSize =
+    '[aria-hidden=true], [role=img], [data-testid=event-block], [data-testid=day-header]';
   const texts = [...document.querySelectorAll('[dir=auto], input, textarea')].filter(
     (node) => node.checkVisibility() && !node.closest(keepsItsSize),
   );

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import * as menus from '../components/timetables/useTimetableMenu';
 import { commitEdit } from '../store/timetables';
@@ -68,6 +69,16 @@ test('a swipe turns the week, which redraws no lesson that every week has', asyn
   expect(await redrawnBy(() => swipe(-120))).toEqual([]);
   await press('Today');
   expect(screen.getByRole('button', { name: /, today$/ })).toBeOnTheScreen();
+});
+
+test('a dragged block asks how far the move goes, and moves', async () => {
+  await renderApp({ timetables: [{ name: 'Term', events }] });
+  const { top, height } = StyleSheet.flatten(screen.getByLabelText(/^Maths, /).props.style);
+  const held = { x: 50, y: top + 5 };
+  const dropped = { x: 50, y: held.y + 2 * (height + 1) };
+  await act(async () => fireGestureHandler(getByGestureTestId('week-drag'), [held, held, dropped]));
+  await press('Every Monday');
+  expect(blockNames()).toContain('Maths, Monday 11:00–12:00');
 });
 
 test('a screen that was left is not redrawn by an edit, and shows it on return', async () => {
