@@ -4,6 +4,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { formatTime } from '../../util/time/format';
+import { ADD_BUTTON_CLEARANCE } from '../ui/AddButton';
 import Text from '../ui/Text';
 import DayHeaders, { HEADER_HEIGHT } from './DayHeaders';
 import DragPreview from './DragPreview';
@@ -104,7 +105,12 @@ export default function ScrollingWeek({
         </GestureDetector>
       </Animated.ScrollView>
       {isCrowded ? (
-        <Text size="caption" color="muted" style={[styles.hint, { marginRight: spaceBelow }]}>
+        <Text
+          size="caption"
+          color="muted"
+          maxFontSizeMultiplier={1.5}
+          style={[styles.hint, spaceBelow > 0 && styles.besideButton]}
+        >
           {t('week.crowded')}
         </Text>
       ) : null}
@@ -113,5 +119,6 @@ export default function ScrollingWeek({
 }
 
 const styles = StyleSheet.create({
+  besideButton: { marginRight: ADD_BUTTON_CLEARANCE },
   hint: { paddingVertical: 6, paddingLeft: 12 },
 });
