@@ -12,4 +12,5 @@ export * from './sync/index.js';
 export * from './table/index.js';
 export * from './timetable/index.js';
 export * from './widget/index.js';
+export * from './sheet/answers.js';
 export * from './files.js';

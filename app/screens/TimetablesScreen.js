@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanLine from 'lucide-react-native/icons/scan-line';
@@ -21,7 +22,7 @@ export default function TimetablesScreen() {
   const timetables = useSelector(selectTimetables);
   const activeId = useSelector((state) => state.settings.activeTimetableId);
   const create = useCreateTimetable();
-  const { importFile } = useImportFile();
+  const { importFile, pasteCells } = useImportFile();
 
   return (
     <Screen
@@ -45,6 +46,7 @@ export default function TimetablesScreen() {
           onPress={() => navigation.navigate('Scan')}
         />
         <ListRow icon={FileDown} label={t('timetables.importFile')} onPress={importFile} />
+        <ListRow icon={ClipboardPaste} label={t('files.paste')} onPress={pasteCells} />
       </Section>
     </Screen>
   );

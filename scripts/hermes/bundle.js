@@ -95,7 +95,11 @@ const forHermes = {
       contents: path === 'hermes:fixtures' ? fixturesModule() : absentModule(path),
       resolveDir: ROOT,
     }));
-    onLoad({ filter: /\.([cm]?js|ts)$/ }, ({ path }) => ({ contents: lower(path) }));
+    onLoad({ filter: /\.([cm]?js|ts)$/ }, ({ path }) => {
+      // Metro prefers a package's file for React Native, where esbuild has taken the browser's.
+      const native = path.replace(/\.browser\.js$/, '.native.js');
+      return { contents: lower(existsSync(native) ? native : path) };
+    });
   },
 };
 

@@ -1,32 +1,48 @@
 import { useNavigation } from '@react-navigation/native';
-import { kindOfFile, readExport } from '@weekly-timetable/core';
+import { CodedError, kindOfFile, readExport } from '@weekly-timetable/core';
+import { getStringAsync } from 'expo-clipboard';
 import { useDispatch } from 'react-redux';
 import { useChoose } from '../../context/choices';
 import { openDraft } from '../../store/draft';
 import { decodeUtf8, pickFile } from '../../util/files';
 import { useShowError } from '../common/useShowError';
 import { calendarDraft } from './calendarDraft';
+import { sheetDraft } from './sheetDraft';
 
 /** Each gives the action that opens a file's draft, or nothing if the user backs out. */
 const DRAFT_OF = {
   export: ({ bytes }) => openDraft({ source: 'file', ...readExport(decodeUtf8(bytes)) }),
   calendar: calendarDraft,
+  workbook: sheetDraft,
+  cells: sheetDraft,
 };
 
-/** Brings any file that we read to Import preview. Failures are shown to the user. */
+/** Brings a file, or copied cells, to Import preview. Failures are shown to the user. */
 export function useImportFile() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const choose = useChoose();
   const showError = useShowError('files');
 
-  async function open(file) {
-    const action =
-      file && (await (DRAFT_OF[kindOfFile(file.bytes)] ?? DRAFT_OF.export)(file, choose));
+  function show(action) {
     if (!action) return;
     dispatch(action);
     navigation.navigate('ImportPreview');
   }
 
-  return { importFile: () => pickFile().then(open).catch(showError) };
+  async function importFile() {
+    const file = await pickFile();
+    if (file) show(await DRAFT_OF[kindOfFile(file.bytes)](file, choose));
+  }
+
+  async function pasteCells() {
+    const text = await getStringAsync().catch(() => '');
+    if (!text.trim()) throw new CodedError('nothingCopied');
+    show(await sheetDraft({ text }, choose));
+  }
+
+  return {
+    importFile: () => importFile().catch(showError),
+    pasteCells: () => pasteCells().catch(showError),
+  };
 }

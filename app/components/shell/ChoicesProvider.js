@@ -37,8 +37,12 @@ export default function ChoicesProvider({ children }) {
           onClose={() => answer()}
           onDismiss={() => !question.isOpen && finish(question.value)}
           footer={
-            question.cancelLabel && (
-              <Button kind="secondary" label={question.cancelLabel} onPress={() => answer()} />
+            question.confirmLabel ? (
+              <Button label={question.confirmLabel} onPress={() => answer(true)} />
+            ) : (
+              question.cancelLabel && (
+                <Button kind="secondary" label={question.cancelLabel} onPress={() => answer()} />
+              )
             )
           }
         >

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Camera from 'lucide-react-native/icons/camera';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Paintbrush from 'lucide-react-native/icons/paintbrush';
@@ -12,7 +13,7 @@ import { useImportFile } from '../files/useImportFile';
 export function useWaysToAdd(timetableId) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { importFile } = useImportFile();
+  const { importFile, pasteCells } = useImportFile();
   const way = (key, icon, route, params) => ({
     label: t(`week.${key}`),
     icon,
@@ -25,5 +26,6 @@ export function useWaysToAdd(timetableId) {
     photo: way('fromPhoto', Camera, 'PhotoImport'),
     scan: way('scan', ScanLine, 'Scan'),
     file: { label: t('timetables.importFile'), icon: FileDown, onPress: importFile },
+    cells: { label: t('files.paste'), icon: ClipboardPaste, onPress: pasteCells },
   };
 }

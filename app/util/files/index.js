@@ -9,6 +9,7 @@ const CALENDAR_FILE = { ending: 'ics', mimeType: 'text/calendar', UTI: 'com.appl
 // These are large, so they load when first used. In a browser that takes the network.
 const loaded = (module) => module.catch(() => Promise.reject(new CodedError('readerNotLoaded')));
 export const loadCalendars = () => loaded(import('@weekly-timetable/core/calendar/index.js'));
+export const loadSheets = () => loaded(import('@weekly-timetable/core/sheet/index.js'));
 
 export const currentZone = () => getCalendars()[0].timeZone;
 

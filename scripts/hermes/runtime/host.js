@@ -32,6 +32,7 @@ Object.assign(globalThis, timers, {
   Intl,
   TextDecoder,
   TextEncoder,
+  atob: (text) => Buffer.from(text, 'base64').toString('latin1'),
   console: { log, info: log, warn: log, error: log },
   performance: { now: Date.now },
   process: { env },

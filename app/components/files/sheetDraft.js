@@ -1,0 +1,94 @@
+import { CodedError, joinSheets, missingRoles, sheetToRows } from '@weekly-timetable/core';
+import { openSheet } from '../../store/draft';
+import { loadSheets } from '../../util/files';
+import { i18n } from '../../util/i18n';
+import { joinParts } from '../../util/joinParts';
+
+const ROLES = [
+  'title',
+  'day',
+  'start',
+  'end',
+  'time',
+  'period',
+  'location',
+  'teacher',
+  'week',
+  'none',
+];
+const MOST_COLUMNS = 26;
+
+const t = (key, values) => i18n.t(`files.${key}`, values);
+
+function askWhichSheet(sheets, choose) {
+  const understood = sheets.filter(({ rows }) => rows.length);
+  const offered = understood.length ? understood : sheets;
+  if (offered.length === 1) return offered[0];
+  const options = offered.map((sheet) => ({
+    value: sheet,
+    label: sheet.name,
+    detail: sheet.rows.length
+      ? t('sheets.lessons', { count: sheet.rows.length })
+      : t('sheets.unclear'),
+  }));
+  const all = understood.length ? [{ value: joinSheets(understood), label: t('sheets.all') }] : [];
+  return choose({ title: t('sheets.title'), options: [...options, ...all] });
+}
+
+const nameOf = ({ column, heading }) => heading || t('columns.column', { number: column + 1 });
+
+/** Lets the user change one column at a time. Gives the roles by column, or nothing if they leave. */
+async function askForRoles(columns, choose) {
+  const roles = Object.fromEntries(columns.map(({ column, role }) => [column, role ?? 'none']));
+  for (;;) {
+    const missing = missingRoles(Object.values(roles)).map((role) => t(`roles.${role}`));
+    const answer = await choose({
+      title: t('columns.title'),
+      message: missing.length
+        ? t('columns.missing', { roles: missing.join(', ') })
+        : t('columns.message'),
+      confirmLabel: missing.length ? undefined : t('columns.read'),
+      options: columns.map((each) => ({
+        value: each,
+        label: t(`roles.${roles[each.column]}`),
+        color: roles[each.column] === 'none' ? 'muted' : 'onBackground',
+        detail: joinParts(nameOf(each), each.sample),
+      })),
+    });
+    if (!answer) return undefined;
+    if (answer === true) return roles;
+    const role = await choose({
+      title: nameOf(answer),
+      message: answer.sample,
+      options: ROLES.map((value) => ({
+        value,
+        label: t(`roles.${value}`),
+        selected: value === roles[answer.column],
+      })),
+    });
+    if (!role) continue;
+    for (const column in roles) if (roles[column] === role) roles[column] = 'none';
+    roles[answer.column] = role;
+  }
+}
+
+/** For a file's `bytes`, or for pasted `text`. */
+export async function sheetDraft({ name, bytes, text }, choose) {
+  const { readSheet } = await loadSheets();
+  let sheet = await askWhichSheet(readSheet(text ?? bytes).sheets, choose);
+  if (!sheet) return undefined;
+
+  const columns = sheet.columns.filter(({ sample }) => sample).slice(0, MOST_COLUMNS);
+  const isUnclear = !sheet.rows.length || columns.some(({ guessed }) => guessed);
+  if (isUnclear && columns.length > 1) {
+    const roles = await askForRoles(columns, choose);
+    if (!roles) return undefined;
+    const used = Object.entries(roles).map(([column, role]) => [
+      column,
+      role === 'none' ? null : role,
+    ]);
+    sheet = sheetToRows(sheet.cells, { roles: Object.fromEntries(used) });
+  }
+  if (!sheet.rows.length) throw new CodedError('noTable');
+  return openSheet(name || t('untitled'), sheet);
+}
