@@ -4,7 +4,7 @@ import { CodedError } from '../errors.js';
 import { LIMITS } from '../timetable/limits.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
 import { CALENDAR_LIMITS } from './limits.js';
-import { WEEK, YEAR, expandRule, keepInStep, readRepeat, rotationFor } from './repeats.js';
+import { WEEK, expandRule, planRepeats, readRepeat } from './repeats.js';
 import { DAY, MINUTE, convertWall, dayOf, midnightOf } from './zones.js';
 
 /**
@@ -54,10 +54,10 @@ function matcher(times, zone) {
 }
 
 /** Each wall time of a repeating entry, with the RDATE or the `repeat` that gives it. */
-function startsOf({ start, added }, repeats) {
+function startsOf({ start, added }, repeats, spend) {
   const starts = new Map();
   for (const repeat of repeats) {
-    for (const wall of expandRule(repeat.rule, start.wall, repeat.last))
+    for (const wall of expandRule(repeat.rule, start.wall, repeat.last, spend))
       starts.set(wall, { repeat });
   }
   const startsInTime = !repeats.length || repeats.some(({ until }) => until >= start.wall);
@@ -71,7 +71,7 @@ function startsOf({ start, added }, repeats) {
   return starts;
 }
 
-function expandSeries({ entry, repeats, changes }, zone, { firstDay, lastDay }) {
+function expandSeries({ entry, repeats, changes }, zone, { firstDay, lastDay }, spend) {
   const ownZone = entry.start.zone;
   const isTakenOut = matcher(
     [...entry.excluded, ...changes.map(({ replaces }) => replaces)],
@@ -85,7 +85,7 @@ function expandSeries({ entry, repeats, changes }, zone, { firstDay, lastDay }) 
     }))
     .sort((a, b) => b.from - a.from);
   const instances = [];
-  for (const [wall, { repeat, own }] of startsOf(entry, repeats)) {
+  for (const [wall, { repeat, own }] of startsOf(entry, repeats, spend)) {
     if (isTakenOut(wall)) continue;
     const { change, from } = lasting.find((each) => each.from <= wall) ?? {};
     const instance = change
@@ -102,40 +102,6 @@ function expandSeries({ entry, repeats, changes }, zone, { firstDay, lastDay }) 
 }
 
 /**
- * Decides how far each repeat is expanded, as its `last`. The endless ones stop after one whole
- * cycle past every date that a series names: that `cycle` then stands for all that follow.
- */
-function planRepeats(series, zone, today) {
-  const named = series
-    .flatMap(({ entry, changes }) => [
-      entry.start,
-      ...entry.excluded,
-      ...changes.flatMap((change) => [change.replaces, change.start]),
-    ])
-    .reduce((latest, { wall }) => Math.max(latest, wall), 0);
-  const all = series.flatMap(({ entry, repeats }) => repeats.map((repeat) => ({ entry, repeat })));
-  const weekly = all.filter(
-    ({ entry, repeat }) =>
-      repeat.isOpen && repeat.weeks && keepInStep(entry.start.zone, zone, Math.max(named, today)),
-  );
-  const weeks = rotationFor(weekly.map(({ repeat }) => repeat.weeks));
-  // Two days more, for the distance between zones.
-  const firstDay = dayOf(named) + 2;
-  const cycle = { weeks, firstDay, lastDay: firstDay + 7 * weeks - 1 };
-  for (const { repeat } of weekly) repeat.isEndless = weeks % repeat.weeks === 0;
-  for (const { entry, repeat } of all) {
-    const cutAt = Math.max(entry.start.wall, today) + CALENDAR_LIMITS.openYears * YEAR;
-    const last = repeat.isEndless
-      ? midnightOf(cycle.lastDay + 7)
-      : repeat.isOpen
-        ? cutAt
-        : Infinity;
-    repeat.last = Math.min(repeat.until, last);
-  }
-  return cycle;
-}
-
-/**
  * The `instances` of all entries in `zone`, and the `cycle` in which the endless ones repeat.
  * `skip(entry, reason, day)` hears of what is left out. `today` is a wall time.
  */
@@ -148,9 +114,13 @@ export function expandEntries(entries, { zone, today, skip }) {
   const series = [];
   let count = 0;
 
-  function take(found) {
-    count += found.length;
+  // Every date that is looked at counts, so that a repeat that never matches is refused too.
+  function spend(dates) {
+    count += dates;
     if (count > CALENDAR_LIMITS.occurrences) throw new CodedError('tooManyOccurrences');
+  }
+
+  function take(found) {
     for (const instance of found) {
       const problem = problemOf(instance);
       if (problem) skip(instance.entry, problem, instance.day);
@@ -169,29 +139,27 @@ export function expandEntries(entries, { zone, today, skip }) {
   }
 
   for (const entry of entries) {
-    if (entry.problem) skip(entry, entry.problem);
-    else if (entry.start.isDate) skip(entry, 'allDay', dayOf(entry.start.wall));
-    else if (
-      entry.replaces ||
-      !(
-        entry.rules.length ||
-        entry.added.length ||
-        entry.excluded.length ||
-        changesOf.has(entry.uid)
-      )
-    ) {
+    if (entry.problem) {
+      skip(entry, entry.problem);
+      continue;
+    }
+    const changes = (!entry.replaces && changesOf.get(entry.uid)) || [];
+    const named = entry.added.length + entry.excluded.length + changes.length;
+    spend(1 + named);
+    if (entry.start.isDate) skip(entry, 'allDay', dayOf(entry.start.wall));
+    else if (entry.replaces || !(named || entry.rules.length)) {
       take([placeInstance(entry, entry.start.wall, zone)]);
     } else {
       attempt(entry, () => {
         const repeats = entry.rules.map((rule) => readRepeat(rule, entry.start));
-        series.push({ entry, repeats, changes: changesOf.get(entry.uid) ?? [] });
+        series.push({ entry, repeats, changes });
       });
     }
   }
 
   const cycle = planRepeats(series, zone, today);
   for (const each of series) {
-    attempt(each.entry, () => take(expandSeries(each, zone, cycle)));
+    attempt(each.entry, () => take(expandSeries(each, zone, cycle, spend)));
     const cut = each.repeats.find(({ isEndless, last, until }) => !isEndless && last < until);
     if (cut) skip(each.entry, 'cutShort', dayOf(cut.last));
   }

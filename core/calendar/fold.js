@@ -38,8 +38,8 @@ function mostCommon(values) {
 }
 
 /**
- * One weekly event from as many of a lesson's `instances` as it can hold, latest first, and the
- * `rest`: a second one on the same date, or those from before an endless lesson's present pattern.
+ * One weekly event from as many of a lesson's `instances` as it can hold, latest first, and those
+ * `left`: a second one on the same date, or those from before an endless lesson's present pattern.
  */
 function foldLatest(instances, { weeks, weekOf }) {
   const until = instances.find(({ goesOnUntil }) => goesOnUntil)?.goesOnUntil;
@@ -52,13 +52,13 @@ function foldLatest(instances, { weeks, weekOf }) {
   const last = until ? goingOn[0].day : instances[0].day;
 
   const byDay = new Map(goingOn.map((instance) => [instance.day, instance]));
-  const rest = [];
+  const left = [];
   for (const instance of instances) {
     const { day, goesOnUntil } = instance;
     const fits =
       !goesOnUntil && isOwnWeek(day) && day <= last && day > last - 7 * LIMITS.exceptions;
     if (fits && !byDay.has(day)) byDay.set(day, instance);
-    else if (byDay.get(day) !== instance) rest.push(instance);
+    else if (byDay.get(day) !== instance) left.push(instance);
   }
 
   const first = Math.min(...byDay.keys());
@@ -87,7 +87,7 @@ function foldLatest(instances, { weeks, weekOf }) {
   if (Object.keys(exceptions).length) event.exceptions = exceptions;
   if (until && ownWeeks.size < weeks) event.weeks = [...ownWeeks].sort((a, b) => a - b);
   const end = until ? Math.max(...goingOn.map(({ goesOnUntil }) => goesOnUntil)) : last;
-  return { event, first, last: end > toDayNumber(LIMITS.lastDate) ? Infinity : end, rest };
+  return { event, first, last: end > toDayNumber(LIMITS.lastDate) ? Infinity : end, left };
 }
 
 /** Leaves out what repeats another word for word, and lessons that are only ever cancelled. */
@@ -123,9 +123,12 @@ export function foldInstances(instances, cycle, skip) {
   for (const lesson of lessons.values()) {
     let rest = usable(lesson, skip).sort((a, b) => b.day - a.day);
     while (rest.length) {
-      folded.push(foldLatest(rest, { weeks: cycle.weeks, weekOf }));
-      if (folded.length > LIMITS.events) throw new CodedError('tooManyLessons');
-      rest = folded.at(-1).rest;
+      const { left, ...one } = foldLatest(rest, { weeks: cycle.weeks, weekOf });
+      folded.push(one);
+      // An event takes each date once, so what is left needs at least this many more.
+      const needed = left.length && left.length / new Set(left.map(({ day }) => day)).size;
+      if (folded.length + needed > LIMITS.events) throw new CodedError('tooManyLessons');
+      rest = left;
     }
   }
   if (!folded.length) return { events: [] };

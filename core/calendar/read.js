@@ -37,10 +37,14 @@ export function readCalendar(text, { zone: zoneName, today, name = 'Calendar' })
   const calendar = readEntries(text, zone);
   if (!calendar.entries.length) throw new CodedError('emptyCalendar');
 
-  const skipped = new Map();
+  const skipped = [];
+  const reasonsOf = new Map();
   function skip(entry, reason, day) {
+    const reasons = reasonsOf.get(entry) ?? [];
+    if (reasons.includes(reason)) return;
+    reasonsOf.set(entry, [...reasons, reason]);
     const date = day === undefined ? undefined : fromDayNumber(day);
-    if (!skipped.has(entry)) skipped.set(entry, { title: textsOf(entry).title, reason, date });
+    skipped.push({ title: textsOf(entry).title, reason, date });
   }
   const { instances, cycle } = expandEntries(calendar.entries, {
     zone,
@@ -55,7 +59,7 @@ export function readCalendar(text, { zone: zoneName, today, name = 'Calendar' })
   const allDay = calendar.entries.filter(({ start, cancelled }) => start?.isDate && !cancelled);
   return {
     timetable,
-    skipped: [...skipped.values()],
+    skipped: skipped,
     holidays: findHolidays(timetable, allDay.map(allDayRange)),
   };
 }

@@ -205,6 +205,7 @@ test('what cannot be taken is listed with its reason, and the rest arrives', () 
     lesson('20270230'),
     entry('SUMMARY:No time'),
     lesson('20270106', 'STATUS:CANCELLED'),
+    lesson('20270108', 'RRULE:FREQ=DAILY;INTERVAL=2000000000'),
     lesson('20270107', 'RRULE:FREQ=WEEKLY;BYMONTHDAY=1'),
   ]);
   assert.deepEqual(listOf(result.timetable), ['01-04 09:00 60']);
@@ -214,6 +215,7 @@ test('what cannot be taken is listed with its reason, and the rest arrives', () 
     date: '2027-01-05',
   });
   assert.deepEqual(reasons(result).slice(1).sort(), [
+    'badRepeat',
     'badRepeat',
     'badTime',
     'badTime',
@@ -249,6 +251,10 @@ test('a file that cannot be read is refused with its cause', () => {
     [
       'tooManyOccurrences',
       calendar(maths('20270104', 'RRULE:FREQ=MINUTELY;BYMONTH=2;BYMONTHDAY=30')),
+    ],
+    [
+      'tooManyOccurrences',
+      calendar(...Array(80).fill(maths('20270104', 'RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30'))),
     ],
     ['tooManyLessons', calendar(...manyLessons)],
     ['fileTooLarge', calendar().padEnd(6e6)],

@@ -1,9 +1,10 @@
 import ICAL from 'ical.js';
+import { groupBy } from '../collections.js';
 import { CodedError } from '../errors.js';
 import { LIMITS } from '../timetable/limits.js';
 import { readTime } from './entries.js';
 import { CALENDAR_LIMITS } from './limits.js';
-import { DAY, convertWall, toIcalTime, wallOfIcalTime } from './zones.js';
+import { DAY, convertWall, dayOf, midnightOf, toIcalTime, wallOfIcalTime } from './zones.js';
 
 export const WEEK = 7 * DAY;
 export const YEAR = 366 * DAY;
@@ -44,7 +45,7 @@ export function readRepeat({ until: untilText, ...rule }, start) {
 }
 
 /** Whether two zones keep the same distance all year, so that a weekly time stays one time. */
-export function keepInStep(zone, other, wall) {
+function keepInStep(zone, other, wall) {
   const gap = (week) => convertWall(wall + week * WEEK, zone, other) - week * WEEK;
   return (
     zone.name === other.name ||
@@ -53,7 +54,7 @@ export function keepInStep(zone, other, wall) {
 }
 
 /** The shortest rotation that holds as many of these cycles as fit, shortest first. */
-export function rotationFor(cycles) {
+function rotationFor(cycles) {
   let weeks = 1;
   for (const cycle of [...new Set(cycles)].sort((a, b) => a - b)) {
     let common = weeks;
@@ -63,14 +64,50 @@ export function rotationFor(cycles) {
   return weeks;
 }
 
-/** The wall times of `rule` from `start` to `last`. */
-export function expandRule(rule, start, last) {
+/**
+ * Decides how far each repeat is expanded, as its `last`. The endless ones stop one whole cycle
+ * past every date that a series names. That cycle, which is returned, stands for all that follow.
+ */
+export function planRepeats(series, zone, today) {
+  const named = series
+    .flatMap(({ entry, changes }) => [
+      entry.start,
+      ...entry.added,
+      ...entry.excluded,
+      ...changes.flatMap((change) => [change.replaces, change.start]),
+    ])
+    .reduce((latest, { wall }) => Math.max(latest, wall), 0);
+  const all = series.flatMap(({ entry, repeats }) =>
+    repeats.map((repeat) => ({ start: entry.start, repeat })),
+  );
+  const open = all.filter(({ repeat }) => repeat.isOpen && repeat.weeks);
+  const weekly = [...groupBy(open, ({ start }) => start.zone)].flatMap(([ownZone, some]) =>
+    keepInStep(ownZone, zone, Math.max(named, today)) ? some : [],
+  );
+  const weeks = rotationFor(weekly.map(({ repeat }) => repeat.weeks));
+  // Two days more, for the distance between zones.
+  const firstDay = dayOf(named) + 2;
+  const cycle = { weeks, firstDay, lastDay: firstDay + 7 * weeks - 1 };
+  for (const { repeat } of weekly) repeat.isEndless = weeks % repeat.weeks === 0;
+  for (const { start, repeat } of all) {
+    const cutAt = Math.max(start.wall, today) + CALENDAR_LIMITS.openYears * YEAR;
+    const end = repeat.isEndless ? midnightOf(cycle.lastDay + 7) : cutAt;
+    repeat.last = Math.min(repeat.until, repeat.isOpen ? end : Date.parse(LIMITS.lastDate));
+  }
+  return cycle;
+}
+
+/** The wall times of `rule` from `start` to `last`. `spend(1)` hears of each one that is tried. */
+export function expandRule(rule, start, last, spend) {
+  // The library counts its way through an interval.
+  if (rule.interval > 366) throw new CodedError('badRepeat');
   const iterator = ICAL.Recur.fromData(rule).iterator(toIcalTime(start));
   // The library calls this at each time that it tries, and tries for ever for a 30 February.
   const matches = iterator.check_contracting_rules.bind(iterator);
   let steps = 0;
   iterator.check_contracting_rules = () => {
     if (++steps > CALENDAR_LIMITS.stepsOfRepeat) throw new CodedError('tooManyOccurrences');
+    spend(1);
     return wallOfIcalTime(iterator.last) > last || matches();
   };
   const walls = [];
