@@ -159,9 +159,11 @@ export function expandEntries(entries, { zone, today, skip }) {
 
   const cycle = planRepeats(series, zone, today);
   for (const each of series) {
-    attempt(each.entry, () => take(expandSeries(each, zone, cycle, spend)));
-    const cut = each.repeats.find(({ isEndless, last, until }) => !isEndless && last < until);
-    if (cut) skip(each.entry, 'cutShort', dayOf(cut.last));
+    attempt(each.entry, () => {
+      take(expandSeries(each, zone, cycle, spend));
+      const cut = each.repeats.find(({ isOpen, isEndless }) => isOpen && !isEndless);
+      if (cut) skip(each.entry, 'cutShort', dayOf(cut.last));
+    });
   }
   return { instances, cycle };
 }

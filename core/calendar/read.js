@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import { fromDayNumber } from '../dates/days.js';
 import { CodedError } from '../errors.js';
 import { LIMITS } from '../timetable/limits.js';
@@ -16,6 +17,9 @@ import { DAY, dayOf, deviceZone } from './zones.js';
  *   'unknownZone' | 'badTime' | 'badRepeat'} reason
  * @property {string} [date] The first date left out. For `cutShort`, the last one that is covered.
  */
+
+// The colours and reminders are ours, so a newer file is never said to have changed them.
+const NOT_IN_A_CALENDAR = ['color', 'reminder', 'teacher', 'name', 'hours'];
 
 function allDayRange({ title, start, end, duration }) {
   const last = Math.max(start.wall, (end?.wall ?? start.wall + duration) - 1);
@@ -53,6 +57,8 @@ export function readCalendar(text, { zone: zoneName, today, name = 'Calendar' })
   });
   const timetable = {
     name: fitText(calendar.name, LIMITS.name) || fitText(name, LIMITS.name),
+    // Nothing tells whose calendar a file is, so only the very same file has the same key.
+    share: { key: `ics-${CRC32.str(text) >>> 0}`, without: NOT_IN_A_CALENDAR },
     ...TIMETABLE_DEFAULTS,
     ...foldInstances(instances, cycle, skip),
   };

@@ -22,5 +22,5 @@ export function joinSheets(sheets) {
     })),
   );
   const warnings = [...new Set(sheets.flatMap((sheet) => sheet.warnings))];
-  return { rows, warnings, periods: sheets[0].periods, columns: [] };
+  return { rows, warnings, periods: sheets[0].periods, columns: [], cells: [] };
 }

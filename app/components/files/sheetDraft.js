@@ -1,4 +1,11 @@
-import { CodedError, joinSheets, missingRoles, sheetToRows } from '@weekly-timetable/core';
+import {
+  CodedError,
+  cutText,
+  groupBy,
+  joinSheets,
+  missingRoles,
+  sheetToRows,
+} from '@weekly-timetable/core';
 import { openSheet } from '../../store/draft';
 import { loadSheets } from '../../util/files';
 import { i18n } from '../../util/i18n';
@@ -35,7 +42,19 @@ function askWhichSheet(sheets, choose) {
   return choose({ title: t('sheets.title'), options: [...options, ...all] });
 }
 
-const nameOf = ({ column, heading }) => heading || t('columns.column', { number: column + 1 });
+/** Each filled column with its `role` so far, and as its `sample` the first things in it. */
+function columnsOf({ cells, columns }) {
+  const byColumn = groupBy(cells, ({ column }) => column);
+  return columns
+    .filter(({ column }) => byColumn.has(column))
+    .slice(0, MOST_COLUMNS)
+    .map((each) => {
+      const texts = byColumn
+        .get(each.column)
+        .map(({ text }) => cutText(text.replace(/\s+/g, ' '), 24));
+      return { ...each, sample: joinParts(...[...new Set(texts)].slice(0, 3)) };
+    });
+}
 
 /** Lets the user change one column at a time. Gives the roles by column, or nothing if they leave. */
 async function askForRoles(columns, choose) {
@@ -52,13 +71,13 @@ async function askForRoles(columns, choose) {
         value: each,
         label: t(`roles.${roles[each.column]}`),
         color: roles[each.column] === 'none' ? 'muted' : 'onBackground',
-        detail: joinParts(nameOf(each), each.sample),
+        detail: each.sample,
       })),
     });
     if (!answer) return undefined;
     if (answer === true) return roles;
     const role = await choose({
-      title: nameOf(answer),
+      title: t('columns.column', { number: answer.column + 1 }),
       message: answer.sample,
       options: ROLES.map((value) => ({
         value,
@@ -78,7 +97,7 @@ export async function sheetDraft({ name, bytes, text }, choose) {
   let sheet = await askWhichSheet(readSheet(text ?? bytes).sheets, choose);
   if (!sheet) return undefined;
 
-  const columns = sheet.columns.filter(({ sample }) => sample).slice(0, MOST_COLUMNS);
+  const columns = columnsOf(sheet);
   const isUnclear = !sheet.rows.length || columns.some(({ guessed }) => guessed);
   if (isUnclear && columns.length > 1) {
     const roles = await askForRoles(columns, choose);

@@ -1,0 +1,80 @@
+import XLSX from '@e965/xlsx/dist/xlsx.mini.min.js';
+import {
+  button,
+  choose,
+  openApp,
+  openFromAddMenu,
+  openFromMenu,
+  pickFile,
+  storedTimetables,
+} from './support/app.js';
+import { expect, test } from './support/test.js';
+
+const fileOf = (name, content) => ({
+  name,
+  mimeType: 'application/octet-stream',
+  buffer: Buffer.from(content),
+});
+const GRID = [
+  ['', 'Monday', 'Tuesday', 'Wednesday'],
+  ['9:00-10:00', 'Maths', 'Art', 'Music'],
+  ['10:00-11:00', 'Physics', 'Drama', 'Maths'],
+];
+
+async function save(page) {
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await storedTimetables(page))[0].events.length).toBeGreaterThan(0);
+  const [{ name, events }] = await storedTimetables(page);
+  return {
+    name,
+    lessons: events.map(({ day, startMin, title }) => `${day} ${startMin} ${title}`).sort(),
+  };
+}
+
+test('copied cells are pasted from the + menu', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openApp(page);
+  await page.evaluate(() => navigator.clipboard.writeText(''));
+  await openFromAddMenu(page, 'Paste cells');
+  await expect(page.getByRole('alert')).toContainText('Copy the timetable’s cells');
+
+  await page.evaluate(
+    (text) => navigator.clipboard.writeText(text),
+    GRID.map((row) => row.join('\t')).join('\r\n'),
+  );
+  await openFromAddMenu(page, 'Paste cells');
+  const { lessons } = await save(page);
+  expect([lessons[0], lessons.length]).toEqual(['1 540 Maths', 6]);
+});
+
+test('a workbook with two timetables asks which', async ({ page }) => {
+  const book = XLSX.utils.book_new();
+  XLSX.utils.book_append_sheet(book, XLSX.utils.aoa_to_sheet(GRID), '7A');
+  XLSX.utils.book_append_sheet(
+    book,
+    XLSX.utils.aoa_to_sheet(GRID.with(1, ['9:00-10:00', 'Latin'])),
+    '7B',
+  );
+  await openApp(page);
+  await openFromMenu(page, 'Timetables');
+  await pickFile(page, fileOf('Year 7.xlsx', XLSX.write(book, { type: 'array' })));
+  await choose(page, '7B');
+  const { name, lessons } = await save(page);
+  expect([name, lessons[0], lessons.length]).toEqual(['Year 7', '1 540 Latin', 4]);
+});
+
+test('a list with unclear columns asks what they hold, and follows the answer', async ({
+  page,
+}) => {
+  const rows = [
+    'Algebra II;Logic;Mon;9:00;10:00',
+    'Statistics;Rings;Tue;9:00;10:00',
+  ];
+  await openApp(page);
+  await openFromMenu(page, 'Timetables');
+  await pickFile(page, fileOf('plan.csv', rows.join('\n')));
+  await page.getByRole('dialog').getByText(/Algebra II/).click();
+  await page.getByRole('radio', { name: 'Subject' }).click();
+  await button(page, 'Read the lessons').click();
+  expect((await save(page)).lessons).toEqual(['1 540 Algebra II', '2 540 Statistics']);
+});
