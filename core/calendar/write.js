@@ -88,7 +88,7 @@ function entriesOf(event, { occurrences, weeks, isEndless, suffix }, { zone, sta
       ...exclusions,
     ),
     ...occurrences
-      .filter((each) => each.changed || meetsClockChange(each))
+      .filter((each) => each.changed || each.note !== event.note || meetsClockChange(each))
       .map((each) => entry(each, time('recurrence-id', usualStart(usualDay(each))))),
   ];
 }

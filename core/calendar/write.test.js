@@ -97,6 +97,20 @@ test('a night in which the clocks change has its own end', () => {
   assert.equal(linesOf(text, 'DTEND')[1], 'DTEND;TZID=America/New_York:20270314T060000');
 });
 
+test('a note for one date goes out and comes back, and does not mark the lesson as changed', () => {
+  const exceptions = { '2027-01-11': { note: 'Chapter 2' } };
+  const text = write({ from: FIRST_DATE, until: '2027-01-18' }, { ...maths, exceptions });
+  const back = occurrencesBetween(readCalendar(text, { zone }).timetable, FIRST_DATE, '2027-01-18');
+  assert.deepEqual(
+    back.map(({ note, changed }) => [note, changed]),
+    [
+      ['', false],
+      ['Chapter 2', false],
+      ['', false],
+    ],
+  );
+});
+
 test('a later export has the same UIDs and a higher SEQUENCE', () => {
   const moved = { name: 'Term', events: [{ ...maths, day: 3, location: 'M4' }] };
   const [first, second] = [

@@ -17,7 +17,8 @@ import { holidayOn, readRotation } from './term.js';
  * @property {string} date The date on which it starts, after any move. `day` is its weekday.
  * @property {string} originalDate The date before any move. With `eventId` it names the occurrence.
  * @property {boolean} cancelled
- * @property {boolean} changed Whether its date, time or text differs from the event's.
+ * @property {boolean} changed Whether it differs from the event in more than its note. Many
+ *   calendar files give every date a note of its own.
  */
 
 /** A one-off's weekday is its date's, whether or not the caller has set `day`. */
@@ -51,7 +52,9 @@ function changedOccurrence(event, originalDate, { status, ...changes }) {
     ...changes,
     day: weekdayOn(changes.date ?? originalDate),
     cancelled: status === 'cancelled',
-    changed: Object.keys(changes).some((field) => changes[field] !== (usual[field] ?? '')),
+    changed: Object.keys(changes).some(
+      (field) => field !== 'note' && changes[field] !== (usual[field] ?? ''),
+    ),
   };
 }
 
