@@ -1,4 +1,5 @@
-import { occurrencesBetween } from '#core';
+import { readFileSync } from 'node:fs';
+import { occurrencesBetween, readCalendar } from '#core';
 import {
   button,
   choose,
@@ -45,6 +46,9 @@ test('a calendar from the + menu is saved as one weekly lesson, with its holiday
   await expect(shown(page, 'Mon 18 Mar 2030 – Sun 24 Mar 2030')).toBeVisible();
   expect(chunks, 'the reader loads only now').not.toEqual([]);
   await choose(page, 'Mark them as holidays');
+  await button(page, 'See why').click();
+  await expect(page.getByRole('dialog')).toContainText(/Open day.*All day · Sat 9 Mar 2030/);
+  await button(page, 'Close').click();
   await button(page, 'Save').click();
 
   await expect.poll(async () => (await storedTimetables(page))[0].name).toBe('Spring');
@@ -71,4 +75,46 @@ test('a calendar that gives no lessons is refused with the cause', async ({ page
     await expect(page.getByRole('alert')).toContainText(words);
   }
   expect(await storedTimetables(page)).toEqual(stored);
+});
+
+test('a newer file updates the timetable that the user picks, and lists only what changed', async ({
+  page,
+}) => {
+  await openApp(page);
+  await openFromMenu(page, 'Timetables');
+  await pickFile(page, calendarFile(...MATHS.slice(0, 2)));
+  await button(page, 'Save').click();
+  await openFromMenu(page, 'Timetables');
+  const art = entry('Art', null, 'DTSTART:20300304T080000', 'DURATION:PT1H');
+  await pickFile(page, calendarFile(art, ...MATHS.slice(0, 2)));
+  await button(page, 'Update a timetable').click();
+  await choose(page, 'Spring');
+  await expect(page.getByRole('checkbox', { name: /^Art/ })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: /Maths/ })).toHaveCount(0);
+  await button(page, 'Update').click();
+  await expect
+    .poll(async () => (await storedTimetables(page)).map(datesOf))
+    .toEqual([['2030-03-04 480 Art', '2030-03-04 540 Maths', '2030-03-11 540 Maths']]);
+});
+
+test('Add to a calendar gives a file with the lessons, and no notes unless asked', async ({
+  page,
+}) => {
+  const events = [{ title: 'Maths', note: 'Private', day: 1, startMin: 540, endMin: 600 }];
+  const [stored] = await openApp(page, {
+    timetables: [{ name: 'Term', from: '2030-03-04', until: '2030-03-31', events }],
+  });
+  await page
+    .getByRole('button', { name: /^Share/ })
+    .first()
+    .click();
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Add to a calendar').click(),
+  ]);
+  const text = readFileSync(await download.path(), 'utf8');
+  expect(download.suggestedFilename()).toMatch(/^Term-.*\.ics$/);
+  expect(text).toContain(`UID:${stored.events[0].id}@`);
+  expect(text).not.toContain('Private');
+  expect(datesOf(readCalendar(text, { zone: 'Asia/Seoul' }).timetable)).toEqual(datesOf(stored));
 });

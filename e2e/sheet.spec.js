@@ -66,15 +66,18 @@ test('a workbook with two timetables asks which', async ({ page }) => {
 test('a list with unclear columns asks what they hold, and follows the answer', async ({
   page,
 }) => {
-  const rows = [
-    'Algebra II;Logic;Mon;9:00;10:00',
-    'Statistics;Rings;Tue;9:00;10:00',
-  ];
+  const rows = ['Algebra II;Logic;Mon;9:00;10:00', 'Statistics;Rings;Tue;9:00;10:00'];
   await openApp(page);
   await openFromMenu(page, 'Timetables');
   await pickFile(page, fileOf('plan.csv', rows.join('\n')));
-  await page.getByRole('dialog').getByText(/Algebra II/).click();
-  await page.getByRole('radio', { name: 'Subject' }).click();
+  for (const [sample, role] of [
+    ['Logic · Rings', 'Subject'],
+    ['9:00', 'Start'],
+    ['10:00', 'End'],
+  ]) {
+    await choose(page, sample);
+    await page.getByRole('radio', { name: role, exact: true }).click();
+  }
   await button(page, 'Read the lessons').click();
-  expect((await save(page)).lessons).toEqual(['1 540 Algebra II', '2 540 Statistics']);
+  expect((await save(page)).lessons).toEqual(['1 540 Logic', '2 540 Rings']);
 });

@@ -13,6 +13,7 @@ import { setTimeout as wait } from 'node:timers/promises';
 import { Platform } from 'react-native';
 import { drawn } from 'react-native-android-widget';
 import { server } from 'socket.io-client';
+import { calendarDraft } from '../components/files/calendarDraft';
 import { http } from '../util/http/client';
 import { phone } from '../util/notifier/testing/phone';
 import '../util/schemaSetup';
@@ -95,6 +96,21 @@ test('a photo’s lesson is saved and rings, and an edit moves its reminder', as
   assert.deepEqual([localWallText(ring.at), others], ['2027-03-10T08:50', []]);
   assert.match(ring.request.content.title, /Maths/);
   assert.match(ring.request.content.body, /M12/);
+});
+
+test('a calendar file in UTC rings by this phone’s clock, until its last lesson', async () => {
+  const lines = [
+    'SUMMARY:Maths',
+    'DTSTART:20270308T000000Z',
+    'DURATION:PT1H',
+    'RRULE:FREQ=DAILY;COUNT=2',
+  ];
+  const text = ['BEGIN:VCALENDAR', 'BEGIN:VEVENT', ...lines, 'END:VEVENT', 'END:VCALENDAR'].join(
+    '\n',
+  );
+  await act(await calendarDraft({ name: 'Term', bytes: new TextEncoder().encode(text) }));
+  await act(saveDraft());
+  assert.deepEqual(timesOfWeek(), ['2027-03-08T08:50', '2027-03-09T08:50']);
 });
 
 test('the widget shows the next lesson', async () => {
