@@ -79,3 +79,38 @@ test('a slot in a holiday offers a one-off, since a weekly event would not show 
   await press('Save');
   expect(eventsIn(store)).toMatchObject([{ date: TUESDAY, startMin: 600, endMin: 645 }]);
 });
+
+async function chooseRepeat(answer) {
+  await press(/^Repeats/);
+  await press(answer, 'radio');
+}
+
+test('a changed date that is made a one-off stays as it was shown', async () => {
+  const changes = { date: '2027-01-22', location: 'Hall', startMin: 600, endMin: 660 };
+  const { store } = await withTuesday({ ...maths(2), exceptions: { [MONDAY]: changes } });
+  await chooseRepeat('Once');
+  expect(screen.getByText('Reminds Fri 22 Jan 9:50')).toBeOnTheScreen();
+  await press('Save');
+  expect(eventsIn(store)).toMatchObject([changes]);
+  expect(eventsIn(store)[0].exceptions).toBeUndefined();
+});
+
+test('a cancelled one-off that is given another date is on again', async () => {
+  const exceptions = { [MONDAY]: { status: 'cancelled' } };
+  const { store } = await withTuesday({ ...maths(2), date: TUESDAY, exceptions });
+  await press(/^Date/);
+  await press('Thursday 14 January 2027');
+  await press('Save');
+  expect(eventsIn(store)[0].date).toBe('2027-01-14');
+  expect(eventsIn(store)[0].exceptions).toBeUndefined();
+});
+
+test('a new one-off starts on a date to come, and a rota says that each shift reminds', async () => {
+  const { store, navigate } = await renderApp(week());
+  const timetableId = store.getState().timetables[0].id;
+  await navigate('EventEditor', { timetableId, day: 1, date: '2027-01-13', startMin: 600 });
+  await chooseRepeat('Once');
+  expect(screen.getByText('Reminds Mon 18 Jan 9:50')).toBeOnTheScreen();
+  await chooseRepeat(/^Rota/);
+  expect(screen.getByText('Reminds Mon, Tue, Wed, Thu, Fri, Sat, Sun 9:50')).toBeOnTheScreen();
+});

@@ -17,6 +17,9 @@ const DATE_FIELDS = Object.keys(without(exceptionSchema.shape, ['date', 'status'
 
 export const exceptionOn = (event, date) => date && event.exceptions?.[mondayOf(date)];
 
+/** Where the occurrence of its original `date` is, after any move. */
+export const shownDate = (event, date) => exceptionOn(event, date)?.date ?? date;
+
 /** The event's values as they are on its original `date`. */
 export const valuesOn = (event, date) => ({
   ...event,
@@ -34,14 +37,20 @@ export function exceptionUpdate(event, originalDate, changes) {
 
 const happensOnce = ({ date, from, until }) => date || daysBetween(from, until) < 7;
 
+/** `change`, with `fields` also set on `event`. */
+function withFields(change, event, fields) {
+  const earlier = change.update.find(({ id }) => id === event.id);
+  const others = change.update.filter((update) => update !== earlier);
+  return { ...change, update: [{ id: event.id, ...earlier, ...fields }, ...others] };
+}
+
 /** `change`, with `changes` also made to one occurrence. */
 function withException(change, event, date, changes) {
   const own = exceptionUpdate(event, date, changes);
   const isSame = dequal(own.exceptions[mondayOf(date)], exceptionOn(event, date) ?? null);
   const earlier = change.update.find(({ id }) => id === event.id);
   if (isSame || change.remove.includes(event.id) || earlier?.exceptions) return change;
-  const others = change.update.filter((update) => update !== earlier);
-  return { ...change, update: [{ ...earlier, ...own }, ...others] };
+  return withFields(change, event, own);
 }
 
 /** What the user changed that can hold for one date. An exception has both times or neither. */
@@ -63,9 +72,12 @@ function forOneDate(editing, newId, movedTo) {
   return withException(changeFromForm(rest, newId), edited[0], date, changes);
 }
 
-/** The tapped date gives up its own value of whatever was changed, or it would not show the change. */
+/**
+ * The tapped date gives up its own value of whatever was changed, or it would not show the change.
+ * Made into a one-off, it keeps the rest of its own values, which the form shows.
+ */
 function forWholeEvent(editing, newId, { followers, movedTo }) {
-  const { edited, touched, date } = editing;
+  const { edited, touched, repeat, date } = editing;
   const exception = exceptionOn(edited[0], date);
   if (!exception) return changeFromForm(editing, newId, followers);
   const changes = { ...dateChanges(editing), ...(movedTo && { date: movedTo }) };
@@ -75,6 +87,10 @@ function forWholeEvent(editing, newId, { followers, movedTo }) {
     newId,
     followers,
   );
+  if (repeat?.kind === 'once') {
+    const own = without(pick(exception, DATE_FIELDS), Object.keys(changes));
+    return withFields(change, edited[0], own);
+  }
   const cleared = Object.fromEntries(Object.keys(changes).map((field) => [field, null]));
   return withException(change, edited[0], date, cleared);
 }
@@ -82,7 +98,8 @@ function forWholeEvent(editing, newId, { followers, movedTo }) {
 /** Where swapping the day chip takes the tapped date, within the week as it is shown. */
 function swappedDate({ edited: [event], ticked, unticked, date }, days) {
   if (!date || ticked.length !== 1 || unticked.length !== 1) return undefined;
-  return addDays(date, days.indexOf(ticked[0]) - days.indexOf(event.day));
+  const shown = shownDate(event, date);
+  return addDays(shown, days.indexOf(ticked[0]) - days.indexOf(weekdayOn(shown)));
 }
 
 /**

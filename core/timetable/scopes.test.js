@@ -132,3 +132,11 @@ test('however often a lesson is dragged, and with any answer, it lands where it 
   });
   fc.assert(property, { seed: 12, numRuns: 300 });
 });
+
+test('a swapped day keeps a moved date in the week that it was moved to', () => {
+  const term = termOf(maths(2, { exceptions: { [MONDAY]: { date: '2027-01-22' } } }));
+  assert.deepEqual(fortnight(after(term, scopesOf(term, [2, 6]), 'date'), 'date'), [
+    '2027-01-19',
+    '2027-01-23',
+  ]);
+});

@@ -1,4 +1,4 @@
-import { findOccurrence, seriesOf } from '@weekly-timetable/core';
+import { seriesOf, shownDate } from '@weekly-timetable/core';
 import Calendar1 from 'lucide-react-native/icons/calendar-1';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -16,8 +16,10 @@ function describeScope({ scope, change }, { timetable, event, date }, t) {
   if (scope === 'date') {
     // An update holds its id and its exceptions, and more only for what no single date can have.
     const goesFurther = change.update.some((update) => Object.keys(update).length > 2);
-    const shown = findOccurrence(timetable, event, date)?.date ?? date;
-    return { ...only(shown), detail: goesFurther ? t('editor.scope.restToAll') : undefined };
+    return {
+      ...only(shownDate(event, date)),
+      detail: goesFurther ? t('editor.scope.restToAll') : undefined,
+    };
   }
   if (scope === 'series') {
     const ids = [...(change.remove ?? []), ...(change.update ?? []).map(({ id }) => id)];

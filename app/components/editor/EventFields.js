@@ -89,6 +89,7 @@ export default function EventFields({ editor }) {
         isMixed={isMixed(...REMINDER_FIELDS)}
         timetable={timetable}
         edited={isDeleted ? [] : edited}
+        saved={{ ...preview.timetable, events: saved }}
         form={form}
         error={describeProblem('reminderMin', problems.reminderMin)}
         onChange={setReminder}

@@ -13,11 +13,22 @@ import ReminderObstacle from './ReminderObstacle';
 import SkipOnce from './SkipOnce';
 import { useReminderOutcome } from './useReminderOutcome';
 
-/** The reminder of the editors' `form`. `edited` are the stored events that the form stands for. */
-export default function ReminderField({ timetable, edited, form, isMixed, error, onChange }) {
+/**
+ * The reminder of the editors' `form`. `edited` are the stored events that the form stands for, and
+ * `saved` is the timetable with only those that Save would leave.
+ */
+export default function ReminderField({
+  timetable,
+  edited,
+  saved,
+  form,
+  isMixed,
+  error,
+  onChange,
+}) {
   const { t } = useTranslation();
   const defaultMin = useSelector((state) => state.settings.defaultReminderMin);
-  const outcome = useReminderOutcome(timetable, edited, form);
+  const outcome = useReminderOutcome(timetable, edited, saved, form);
   const [typed, setTyped] = useState(null);
   const [editsFamily, setEditsFamily] = useState(false);
   // This device's own reminder is the answer, so the family's is folded away until asked for.

@@ -1,6 +1,7 @@
 import {
+  DAYS,
+  addDays,
   firstOccurrenceFrom,
-  haveSameTimes,
   reminderLead,
   reminderTime,
   silentEvents,
@@ -10,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectReminderSettings } from '../../store/reminders';
 import { formatLead } from '../../store/reminders/wording';
-import { formatDay, formatTime } from '../../util/time/format';
+import { formatDate, formatDay, formatTime } from '../../util/time/format';
 
 const EVENING_MIN = 17 * 60;
 
@@ -23,26 +24,29 @@ function wouldBeMuted(timetable, edited, drafts, settings) {
 }
 
 /** What the form's reminder would do on this device, were it saved as it stands. */
-export function useReminderOutcome(timetable, edited, form) {
+export function useReminderOutcome(timetable, edited, saved, form) {
   const { t } = useTranslation();
   const settings = useSelector(selectReminderSettings);
   const draft = { ...form, id: edited[0]?.id ?? 'new' };
   const lead = reminderLead(draft, settings);
   if (lead === null) return { isOn: false, words: t('reminders.outcome.off') };
-  if (form.startMin === null || !form.days.length) return { isOn: true, isMoved: true };
-
-  if (edited.some((event) => !haveSameTimes(event, edited[0])) && haveSameTimes(form, edited[0])) {
+  const { events } = saved;
+  if (form.startMin === null || !events.length) return { isOn: true, isMoved: true };
+  if (!firstOccurrenceFrom(saved, toDateText(new Date()))) {
+    return { isOn: false, words: t('reminders.outcome.over') };
+  }
+  if (events.length > 1 && events.some((event) => event.date || event.startMin !== form.startMin)) {
     return { isOn: true, words: t('reminders.outcome.each', { lead: formatLead(lead) }) };
   }
 
-  const drafts = form.days.map((day) => ({ ...draft, day }));
-  if (!firstOccurrenceFrom({ ...timetable, events: drafts }, toDateText(new Date()))) {
-    return { isOn: false, words: t('reminders.outcome.over') };
-  }
+  const weekdays = DAYS.filter((day) => events.some((event) => event.day === day));
+  const drafts = weekdays.map((day) => ({ ...draft, day }));
   const times = drafts.map((event) => reminderTime(event, lead));
   const [{ min, dayBefore }] = times;
   const key = (dayBefore && (min >= EVENING_MIN ? 'eveningBefore' : 'dayBefore')) || 'sameDay';
-  const days = times.map(({ weekday }) => formatDay(weekday)).join(t('reminders.outcome.comma'));
+  const days = form.date
+    ? formatDate(addDays(form.date, dayBefore ? -1 : 0))
+    : times.map(({ weekday }) => formatDay(weekday)).join(t('reminders.outcome.comma'));
   return {
     isOn: true,
     isMoved: edited.some(({ day }) => !form.days.includes(day)),

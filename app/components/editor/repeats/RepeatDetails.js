@@ -18,7 +18,15 @@ export default function RepeatDetails({ editor, kind, mondays, chosenWeeks }) {
 
   if (kind === 'once') {
     return (
-      <DateField label={t('fields.date')} value={form.date} onChange={(date) => set({ date })} />
+      <DateField
+        label={t('fields.date')}
+        value={form.date}
+        onChange={(date) => {
+          set({ date });
+          // A cancellation was for the old date.
+          updateRepeat();
+        }}
+      />
     );
   }
   if (kind === 'rota') {

@@ -1,10 +1,13 @@
 import {
   addDays,
   dateToAskAbout,
+  modulo,
   mondayOf,
   newRotation,
   plannedWeeks,
   repeatKindOf,
+  shownDate,
+  weekdayOn,
   weeksToChooseFrom,
 } from '@weekly-timetable/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -36,6 +39,12 @@ export default function RepeatsField({ editor, date, today }) {
   const mondays = weeksToChooseFrom(timetable, base, date);
   const chosenWeeks = repeat?.chosenWeeks ?? plannedWeeks(timetable, { ...form, day }, mondays);
 
+  /** The tapped lesson's date, or else the next that falls on the ticked day. */
+  function onceDate() {
+    if (edited.length && editing.date && day === base.day) return shownDate(base, date);
+    return addDays(date, modulo(day - weekdayOn(date), 7));
+  }
+
   function start({ kind: chosen, week }) {
     const inTerm = dateToAskAbout(timetable, date);
     const [fields, more] = {
@@ -54,7 +63,7 @@ export default function RepeatsField({ editor, date, today }) {
           until: form.until ?? timetable.until ?? null,
         },
       ],
-      once: [{ date: addDays(mondayOf(date), day - 1) }],
+      once: [{ date: onceDate() }],
       rota: [{}, { rota: { ...FOUR_ON_FOUR_OFF, from: date } }],
     }[chosen];
     set({ ...EVERY_WEEK, ...fields });
