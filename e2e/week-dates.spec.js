@@ -1,4 +1,13 @@
-import { blocks, button, choose, field, openApp, sample } from './support/app.js';
+import {
+  blocks,
+  button,
+  choose,
+  field,
+  fillEvent,
+  openApp,
+  openFromAddMenu,
+  sample,
+} from './support/app.js';
 import { tapDate } from './support/dates.js';
 import { expect, test } from './support/test.js';
 
@@ -102,6 +111,23 @@ test('after the term, Week offers its last lessons and the next timetable', asyn
   await button(page, 'Today').click();
   await button(page, 'Switch to “Summer”').click();
   await expect(titles(page)).toHaveText(['Cricket']);
+});
+
+test('the day after a term that has no next, Week offers to create one', async ({ page }) => {
+  await openOn(page, '2027-03-27T08:00', [term]);
+  await button(page, 'Create timetable').click();
+  await expect(field(page, 'Name')).toHaveValue('');
+});
+
+test('a lesson that is saved for the other week is shown there', async ({ page }) => {
+  await openOn(page, '2027-01-06T08:00', [term]);
+  await openFromAddMenu(page, 'New event');
+  await fillEvent(page, { title: 'Drama', days: ['Friday'] });
+  await page.getByRole('button', { name: /^Repeats/ }).click();
+  await choose(page, 'Week B');
+  await button(page, 'Save').click();
+  await expect(letter(page)).toHaveText('B');
+  await expect(titles(page).last()).toHaveText('Drama');
 });
 
 test('a Sunday night is drawn on into the next week, and both parts open it', async ({ page }) => {

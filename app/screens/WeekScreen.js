@@ -5,6 +5,7 @@ import SyncBadge from '../components/family/SyncBadge';
 import ReminderNotices from '../components/reminders/ReminderNotices';
 import ResumeDraftNotice from '../components/draft/ResumeDraftNotice';
 import NoTimetable from '../components/timetables/NoTimetable';
+import { useCreateTimetable } from '../components/timetables/useCreateTimetable';
 import NowAndNext from '../components/today/NowAndNext';
 import AddButton, { ADD_BUTTON_CLEARANCE } from '../components/ui/AddButton';
 import Screen from '../components/ui/Screen';
@@ -20,6 +21,7 @@ export default function WeekScreen() {
   const choose = useChoose();
   const timetable = useSelector(selectActiveTimetable);
   const ways = useWaysToAdd(timetable?.id);
+  const create = useCreateTimetable();
   useFollowTimeZone();
 
   async function openAddMenu() {
@@ -39,6 +41,7 @@ export default function WeekScreen() {
               key={timetable.id}
               timetable={timetable}
               bottomSpace={ADD_BUTTON_CLEARANCE}
+              onCreate={create}
             />
             <SyncBadge floating />
             <AddButton label={t('week.add')} onPress={openAddMenu} />

@@ -12,11 +12,13 @@ export default function TermNotice({ timetable, week, today, afterTerm, onPick }
   const { colors } = useTheme();
   const { from, until } = timetable;
   const isBefore = week.at(-1) < from;
-  if (!isBefore && !(week[0] > until)) return null;
+  const isAfter = week[0] > until;
+  // A term can end in the middle of this week.
+  if (!isBefore && !isAfter && !(afterTerm && week.includes(today))) return null;
 
   const nearest = isBefore
     ? firstOccurrenceFrom(timetable, from)
-    : lastOccurrenceUntil(timetable, until);
+    : isAfter && lastOccurrenceUntil(timetable, until);
   const tenses = isBefore ? ['starts', 'started'] : ['ends', 'ended'];
   const date = isBefore ? from : until;
   const tense = tenses[Number(date < today)];

@@ -18,8 +18,8 @@ import { useMoveEvent } from '../common/useMoveEvent';
 import PagedWeek from './PagedWeek';
 import { useReturnFocus } from './useReturnFocus';
 
-/** The active timetable on Week, where a tap opens the editor. */
-export default function TimetablePage({ timetable, ...rest }) {
+/** The active timetable on Week, where a tap opens the editor. `onCreate` starts another. */
+export default function TimetablePage({ timetable, onCreate, ...rest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -62,10 +62,12 @@ export default function TimetablePage({ timetable, ...rest }) {
       timetable={shown}
       focusedId={focusedId}
       afterTerm={
-        next && {
-          label: t('week.openNext', { name: next.name }),
-          onPress: () => dispatch(settingsChanged({ activeTimetableId: next.id })),
-        }
+        next
+          ? {
+              label: t('week.openNext', { name: next.name }),
+              onPress: () => dispatch(settingsChanged({ activeTimetableId: next.id })),
+            }
+          : timetable.until < today && { label: t('timetables.create'), onPress: onCreate }
       }
       onPressEvent={({ eventId, originalDate }) => {
         rememberOpened(eventId);

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { minuteOfDate } from '@weekly-timetable/core';
+import { firstOccurrenceFrom, minuteOfDate } from '@weekly-timetable/core';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
@@ -15,7 +15,7 @@ const placeOf = ({ id, date, startMin }) => `${id} ${date} ${startMin}`;
  */
 export function useWeekScroll({
   timetable,
-  layout: { hours, scale, parts },
+  layout: { hours, scale, days, parts },
   size,
   now,
   isOneDay,
@@ -40,7 +40,11 @@ export function useWeekScroll({
     const placed = timetable.events.filter((event) => !known.has(placeOf(event)));
     if (placed.length === 0) return;
     const isDrawn = placed.some(({ id }) => parts.some(({ occurrence }) => occurrence.id === id));
-    if (!isDrawn && placed.length === 1 && placed[0].date) turnTo(placed[0].date);
+    const firstDate =
+      placed.length === 1 && placed[0].date
+        ? placed[0].date
+        : firstOccurrenceFrom({ ...timetable, events: placed }, days[0].date)?.date;
+    if (!isDrawn && firstDate) turnTo(firstDate);
     const tops = placed.map(({ startMin }) => scale.offsetOf(startMin));
     const isInView = (top) => top >= scrollY.get() && top + MARGIN <= scrollY.get() + size.height;
     if (!tops.some(isInView)) scrollTo(Math.min(...tops) - MARGIN);
