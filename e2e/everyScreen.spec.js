@@ -56,6 +56,7 @@ async function tour(page, t, look) {
     Drawer: () => back().then(() => tap('menu.open')),
     Timetables: () => page.getByRole('link', { name: t('timetables.title'), exact: true }).click(),
     'Timetable editor': () => tap('timetables.create'),
+    Today: () => back().then(() => menu('today.title')),
     Reminders: () => back().then(() => menu('menu.reminders')),
     Settings: () => menu('settings.title'),
     Paywall: () => tap('paywall.title'),

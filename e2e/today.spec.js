@@ -1,5 +1,5 @@
 import { lesson } from '../core/reminders/testing/builders.js';
-import { field, openApp, openFromMenu } from './support/app.js';
+import { field, openApp, openFromMenu, shown } from './support/app.js';
 import { accessFaults } from './support/axe.js';
 import { expect, test } from './support/test.js';
 
@@ -55,7 +55,7 @@ test('Today lists every timetable that reminds, with details, changes and gaps',
     '10:0510:50FrenchNowJunF1 · Mme RoyVocabulary test',
     '10:3011:15SwimmingMina',
     'Jun · Free for 20 min',
-    '11:1011:55MathsJunM4Room changed to M4',
+    '11:1011:55MathsJunRoom changed to M4',
     '13:0013:45ArtJunCancelled',
     '8:459:30MusicJunHall',
   ]);
@@ -79,4 +79,22 @@ test('a holiday is named, above the first day back', async ({ page }) => {
   await page.getByTestId('now-and-next').getByText('Next French Tue 26 Jan 10:05, F1').click();
   await expect(page.getByText('Half-term').filter({ visible: true })).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Tuesday 26 January' })).toBeVisible();
+});
+
+test('last night’s shift is told from tonight’s', async ({ page }) => {
+  const night = (day) => ({ ...lesson('Night', day, '20:00'), endMin: 1920 });
+  await openAt(page, '12T03:00', [{ name: 'Rota', events: [night(1), night(2)] }]);
+  await openFromMenu(page, 'Today');
+  const nights = page.getByTestId('agenda-row').filter({ hasText: 'Night' });
+  await expect(nights.nth(0)).toHaveText('20:008:00NightNowBegan on Monday');
+  await expect(nights.nth(1)).toHaveText('20:008:00NightEnds next day');
+});
+
+test('after the term, Today and Reminders say why there is nothing', async ({ page, context }) => {
+  await context.grantPermissions(['notifications']);
+  await openAt(page, '12T10:20', [{ ...jun, until: '2027-01-08' }]);
+  await openFromMenu(page, 'Reminders');
+  await expect(page.getByText('The last reminder has passed')).toBeVisible();
+  await openFromMenu(page, 'Today');
+  await expect(shown(page, 'Term ended on Fri 8 Jan')).toBeVisible();
 });

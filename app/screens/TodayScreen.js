@@ -6,17 +6,18 @@ import Screen from '../components/ui/Screen';
 import { selectNamedTimetables, selectReminderSettings } from '../store/reminders';
 import { useNow } from '../util/time/useNow';
 
-/** Today and the next day with lessons, of the week on screen and every timetable that reminds. */
+/** Today and the next day with lessons, of the week on screen and every timetable that still reminds. */
 export default function TodayScreen() {
   const { t } = useTranslation();
   const now = useNow();
   const settings = useSelector(selectReminderSettings);
+  const today = toDateText(now);
   const timetables = useSelector(selectNamedTimetables).filter(
     (each) =>
       each.events.length > 0 &&
-      (each.id === settings.activeTimetableId || timetableReminds(each, settings)),
+      (each.id === settings.activeTimetableId ||
+        (timetableReminds(each, settings) && firstOccurrenceFrom(each, addDays(today, -1)))),
   );
-  const today = toDateText(now);
   const [nextDay] = timetables
     .flatMap((timetable) => firstOccurrenceFrom(timetable, addDays(today, 1))?.date ?? [])
     .sort();

@@ -25,26 +25,30 @@ import { settingsShortcut } from './settingsShortcut';
 const LOOKS = {
   on: { icon: BellRing, ink: 'success', fill: 'successTint' },
   none: { icon: Bell, ink: 'muted', fill: 'surface' },
+  over: { icon: Bell, ink: 'muted', fill: 'surface' },
   paused: { icon: CirclePause, ink: 'warning', fill: 'warningTint' },
   askable: { icon: BellOff, ink: 'warning', fill: 'warningTint' },
   denied: { icon: BellOff, ink: 'error', fill: 'errorTint' },
   failed: { icon: CircleAlert, ink: 'error', fill: 'errorTint' },
 };
 
-function statusOf(reminders, permission, hasReminders, today) {
+function statusOf(reminders, permission, ringing, today) {
   if (permission === 'denied' || permission === 'askable') return permission;
   if (reminders.failed) return 'failed';
   if (isPausedOn(today, reminders)) return 'paused';
-  return hasReminders ? 'on' : 'none';
+  return ringing;
 }
 
-/** Whether reminders work, and until when. The cover is what the system was really left with. */
-export default function ReminderStatus({ hasReminders, today }) {
+/**
+ * Whether reminders work, and until when. The cover is what the system was really left with.
+ * `ringing` is `on`, `none`, or `over` when every lesson has had its last date.
+ */
+export default function ReminderStatus({ ringing, today }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useDispatch();
   const reminders = useSelector(selectReminders);
-  const status = statusOf(reminders, useSelector(selectPermission), hasReminders, today);
+  const status = statusOf(reminders, useSelector(selectPermission), ringing, today);
   const { icon: Icon, ink, fill } = LOOKS[status];
 
   function describeCover() {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../store/reminders/wording';
 import { joinParts } from '../../util/joinParts';
+import { formatDate } from '../../util/time/format';
 import { formatDayHeading, formatLongDate } from '../reminders/dates';
 import { useShortList } from '../reminders/useShortList';
 import { useTimeWidth } from '../reminders/useTimeWidth';
@@ -11,6 +12,12 @@ import Text from '../ui/Text';
 import AgendaLesson from './AgendaLesson';
 
 const FIRST_SHOWN = 60;
+
+/** Says why today has no lessons, if it lies outside the term. */
+function describeTerm({ from, until }, date, t) {
+  if (date < from) return t('week.term.starts', { date: formatDate(from) });
+  return date > until && t('week.term.ended', { date: formatDate(until) });
+}
 
 /** One date's lessons and gaps. With several timetables, each row says whose it is. */
 export default function AgendaDay({ timetables, date, now }) {
@@ -23,11 +30,14 @@ export default function AgendaDay({ timetables, date, now }) {
   const [rows, moreButton] = useShortList(agenda, isDone ? 0 : FIRST_SHOWN);
   const whose = ({ name }) => timetables.length > 1 && name;
   const headings = new Set([formatDayHeading(date, now), formatLongDate(date)]);
-  const holidays = timetables.flatMap((timetable) => {
+  const daysOff = timetables.flatMap((timetable) => {
     const holiday = holidayOn(timetable, date);
-    return holiday ? joinParts(whose(timetable), holiday.name || t('today.holiday')) : [];
+    const note = holiday
+      ? holiday.name || t('today.holiday')
+      : minute >= 0 && describeTerm(timetable, date, t);
+    return note ? joinParts(whose(timetable), note) : [];
   });
-  const notes = [...holidays, isDone && t('widgets.dayDone')].filter(Boolean);
+  const notes = [...daysOff, isDone && t('widgets.dayDone')].filter(Boolean);
   if (!agenda.length && !notes.length) notes.push(t('widgets.freeDay'));
 
   return (
@@ -43,6 +53,7 @@ export default function AgendaDay({ timetables, date, now }) {
             key={`${occurrence.eventId} ${occurrence.originalDate}`}
             timetable={timetable}
             occurrence={occurrence}
+            date={date}
             whose={whose(timetable)}
             isOver={endMin <= minute}
             isUnderWay={startMin <= minute && minute < endMin && !occurrence.cancelled}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { blockColors, isMuted } from '@weekly-timetable/core';
+import { MINUTES_PER_DAY, blockColors, changesOf, isMuted } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -7,12 +7,12 @@ import { FIELD_HEIGHT, RADIUS, useTheme } from '../../context/theme';
 import { selectReminderSettings } from '../../store/reminders';
 import { describeChanges } from '../../store/reminders/wording';
 import { joinParts } from '../../util/joinParts';
-import { formatTime } from '../../util/time/format';
+import { formatDay, formatTime } from '../../util/time/format';
 import { useTimeWidth } from '../reminders/useTimeWidth';
 import Tappable from '../ui/Tappable';
 import Text from '../ui/Text';
 
-export default function AgendaLesson({ timetable, occurrence, whose, isOver, isUnderWay }) {
+export default function AgendaLesson({ timetable, occurrence, date, whose, isOver, isUnderWay }) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const navigation = useNavigation();
@@ -24,6 +24,12 @@ export default function AgendaLesson({ timetable, occurrence, whose, isOver, isU
   const changes = cancelled
     ? [t('reminders.change.cancelled')]
     : describeChanges(occurrence, timetable);
+  // A changed room is named among the changes.
+  const isRoomNamed = !cancelled && changesOf(occurrence, timetable).includes('location');
+  const night =
+    occurrence.date < date
+      ? t('today.beganOn', { day: formatDay(occurrence.day, 'long') })
+      : occurrence.endMin > MINUTES_PER_DAY && t('editor.endsNextDay');
   const line = (words, role) =>
     words ? (
       <Text size="small" color={role}>
@@ -80,7 +86,8 @@ export default function AgendaLesson({ timetable, occurrence, whose, isOver, isU
             </Text>
           ) : null}
         </View>
-        {line(joinParts(location, teacher), ink)}
+        {line(joinParts(!isRoomNamed && location, teacher), ink)}
+        {line(night, 'muted')}
         {line(joinParts(...changes), 'warning')}
         {line(note, 'muted')}
         {line(muted && !isFaded && t('today.muted'), 'muted')}
