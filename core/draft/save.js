@@ -98,7 +98,9 @@ export function planSave(draft, device, { newId, now }) {
       );
     };
     if (!target || place > 0) {
-      const created = createTimetable({ ...fields, events }, { newId, now });
+      // Timetables are listed by creation, so a millisecond between them keeps the file's order.
+      const createdAt = new Date(now.getTime() + place);
+      const created = createTimetable({ ...fields, events }, { newId, now: createdAt });
       edit.create.push({ ...created, ...sharingFor(created.events) });
       return { ...offered, id: created.id };
     }

@@ -3,6 +3,7 @@ import { readExport, writeExport } from '@weekly-timetable/core';
 import storedV1 from '../../../fixtures/drafts/v1.json';
 import storedV2 from '../../../fixtures/drafts/v2.json';
 import { openTestStore } from '../../testing/openTestStore';
+import { unlock } from '../entitlement';
 import { remindersChanged, selectPlan, selectReminderSettings } from '../reminders';
 import { settingsChanged } from '../settings';
 import { commitEdit, selectActiveTimetable } from '../timetables';
@@ -153,4 +154,24 @@ test('beside lessons that are here, a backup rings as it did and moves no other 
     [5, 590],
   ]);
   expect(selectActiveTimetable(store.getState()).name).toBe('Mine');
+});
+
+test('a friend’s week of the same name is reported under the name that tells it apart', async () => {
+  const { dispatch, getState } = await openTestStore({ timetables: [week('File', 5)] });
+  dispatch(openDraft(file(1)));
+  dispatch(saveDraft());
+  expect(getState().toast.message).toBe('1 added in “File (2)”');
+});
+
+test('the timetables of one file keep its order after a restart', async () => {
+  const names = [...'FBDAEC'];
+  const store = await openTestStore({ timetables: [week('Mine', 5)] });
+  await store.dispatch(unlock('purchase'));
+  store.dispatch(openDraft({ source: 'file', timetables: names.map((name) => week(name, 1)) }));
+  store.dispatch(saveDraft());
+  await store.saved();
+  const { timetables } = (await openTestStore()).getState();
+  expect(timetables.map(({ name }) => name)).toEqual(['Mine', ...names]);
+  const times = timetables.slice(1).map(({ createdAt }) => createdAt);
+  expect(new Set(times).size).toBe(names.length);
 });

@@ -4,6 +4,7 @@ import { newId } from '../../util/newId';
 import { remindersChanged } from '../reminders';
 import { formatLead } from '../reminders/wording';
 import { settingsChanged } from '../settings';
+import { selectTimetableNames } from '../timetableNames';
 import { commitEdit } from '../timetables';
 import { toastShown } from '../toast';
 import { selectDevice, selectDraft } from './selectors';
@@ -11,12 +12,12 @@ import { slice } from './slice';
 
 const { draftOpened, draftClosed } = slice.actions;
 
-function describeSave({ unseen, settings, ...plan }) {
+function describeSave({ unseen, settings, ...plan }, names) {
   const counts = ['added', 'replaced', 'skipped']
     .filter((outcome) => plan[outcome] || (outcome === 'added' && !plan.replaced))
     .map((outcome) => i18n.t(`draft.saved.${outcome}`, { number: plan[outcome] }))
     .join(i18n.t('draft.saved.separator'));
-  const summary = unseen ? i18n.t('draft.saved.into', { counts, name: unseen.name }) : counts;
+  const summary = unseen ? i18n.t('draft.saved.into', { counts, name: names[unseen.id] }) : counts;
   const lead = settings?.defaultReminderMin;
   if (lead === undefined) return summary;
   return i18n.t('draft.saved.withDefault', { summary, lead: formatLead(lead) });
@@ -45,7 +46,7 @@ export const saveDraft = () => (dispatch, getState) => {
   dispatch(draftClosed(draft.id));
   dispatch(
     toastShown({
-      message: describeSave(plan),
+      message: describeSave(plan, selectTimetableNames(getState())),
       undo: { ...undo, followUp: [...putBack, draftOpened(draft)] },
       offer: plan.unseen && {
         label: i18n.t('draft.saved.open'),
