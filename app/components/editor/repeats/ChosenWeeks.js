@@ -34,6 +34,6 @@ export default function ChosenWeeks({ timetable, day, mondays, values, error, on
 }
 
 const styles = StyleSheet.create({
-  chip: { flexGrow: 0, minWidth: '23.5%', paddingHorizontal: 4, paddingVertical: 4 },
+  chip: { flexGrow: 0, minWidth: '23%', paddingHorizontal: 4, paddingVertical: 4 },
   buttons: { flexDirection: 'row', justifyContent: 'flex-end', marginTop: -10 },
 });
