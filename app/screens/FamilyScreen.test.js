@@ -86,7 +86,7 @@ test('signing in brings the group’s timetable and the photo count, and edits a
     revision: 1,
     event: { ...MATHS, title: 'Algebra' },
   });
-  expect(await screen.findByRole('button', { name: /Algebra/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /^Algebra/ })).toBeOnTheScreen();
 });
 
 test('a refused edit is reported and undone, and the next one is still sent', async () => {

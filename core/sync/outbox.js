@@ -40,13 +40,14 @@ export function opsFor({ fields, add = [], update = [], remove = [] }, updatedAt
 
 /**
  * Adds what an edit changed to a shared timetable's outbox, which is stored with it. The stamp is
- * later than any that the device has seen, so a slow clock does not lose.
+ * later than any that the device has seen, so a slow clock does not lose, and a fast clock's lead is
+ * taken off, so that an op has the same stamp whenever it arrives.
  */
 export function queueEdit(before, after, { newId, now }) {
   const { sync } = before;
   if (!sync) return after;
   const seen = Math.max(sync.clock, stampOf(sync.outbox.at(-1) ?? {}));
-  const updatedAt = new Date(Math.max(now.getTime(), seen + 1)).toISOString();
+  const updatedAt = new Date(Math.max(now - (sync.clockLead ?? 0), seen + 1)).toISOString();
   const ops = opsFor(diffTimetables(before, after), updatedAt, newId);
   return { ...after, sync: { ...sync, outbox: [...sync.outbox, ...ops] } };
 }

@@ -16,6 +16,7 @@ import {
  * @property {object} [event] `id`, `updatedAt` and the fields that changed.
  * @property {object} [timetable] `updatedAt` and the fields that changed.
  * @property {true} [isResent] It gives a restored server what it had lost.
+ * @property {Object<string, number>} [stamps] For fields of such an event, in place of `updatedAt`.
  */
 
 export const MOST_MEMBERS = 10;
@@ -49,6 +50,7 @@ const message = (shape) =>
 /** What a device may send. The server broadcasts each result under the same name. */
 export const SYNC_MESSAGES = {
   [EVENT_UPSERT]: message({
+    stamps: z.record(z.string(), z.int().nonnegative()).optional(),
     event: someOf({ ...eventChangeSchemas, seriesId: idSchema })
       .extend({ id: syncIdSchema })
       .check(...EVENT_RULES),

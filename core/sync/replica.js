@@ -13,6 +13,7 @@ import { lostOps } from './restore.js';
  * @property {string} uid The account that it syncs as.
  * @property {number} revision
  * @property {number} clock The latest stamp received from the server.
+ * @property {number} [clockLead] How far this device's clock is ahead of the server's.
  * @property {Op[]} outbox
  * @property {History} [history] Missing with a 0.1.1 server, and until the first snapshot after one.
  * @property {string} syncedAt
@@ -60,8 +61,8 @@ function keepUnchanged(events, earlier) {
 const withDeleted = (known = [], more) => [...new Set([...known, ...more])].slice(-LIMITS.events);
 
 /** `snapshot` is the reply of `GET /groups/:id/timetable`. What it has lost goes into the outbox. */
-export function applySnapshot(timetable, snapshot, { newId, now }) {
-  const { revision, history: served, ...fields } = snapshot;
+export function applySnapshot(timetable, snapshot, { newId, now, askedAt }) {
+  const { revision, history: served, servedAt, ...fields } = snapshot;
   const before = timetable.sync;
   const events = keepUnchanged(snapshot.events, timetable.events);
   const history = served && {
@@ -72,7 +73,9 @@ export function applySnapshot(timetable, snapshot, { newId, now }) {
     timetable,
     [snapshot, ...events].map((event) => ({ event })),
   );
-  const sync = { ...before, revision, clock, history, syncedAt: now.toISOString() };
+  // A clock is surely fast if it was past the server's answer before it had asked.
+  const clockLead = askedAt > new Date(servedAt) ? now - new Date(servedAt) : 0;
+  const sync = { ...before, revision, clock, clockLead, history, syncedAt: now.toISOString() };
   const outbox = [...lostOps(timetable, snapshot, newId), ...before.outbox];
   // The server may have forgotten a deleted event, and would refuse a change to it.
   const ids = new Set(events.map(({ id }) => id));

@@ -1,8 +1,10 @@
+import { dequal } from 'dequal/lite';
 import { groupBy, pick } from '../collections.js';
 import { SERIES_AND_FIELDS } from '../timetable/change.js';
 import { MAP_FIELDS } from '../timetable/dateSchemas.js';
 import { TIMETABLE_FIELDS } from '../timetable/schema.js';
 import { opsFor } from './outbox.js';
+import { stampOf } from './protocol.js';
 
 // A server that was restored from a backup lacks what came after it. Each device keeps the stamps
 // that the server gave it, so that it can tell, and send those fields again.
@@ -33,11 +35,19 @@ export function packStamps({ values, stamps }) {
 const stampAt = ({ values, stamps }, path) =>
   stamps[path] ?? (valueAt(values, path) === undefined ? 0 : stamps[OLDEST]);
 
-function pathsOf({ values, stamps }, fields) {
-  const set = Object.entries(pick(values, fields)).flatMap(([field, value]) =>
-    MAP_FIELDS.includes(field) ? Object.keys(value).map((key) => `${field}/${key}`) : [field],
+const pathsIn = (values, fields) =>
+  Object.entries(pick(values, fields)).flatMap(([field, value]) =>
+    value && MAP_FIELDS.includes(field)
+      ? Object.keys(value).map((key) => `${field}/${key}`)
+      : [field],
   );
-  return [...new Set([...set, ...Object.keys(stamps)])].filter((path) => path !== OLDEST);
+
+/** When the outbox sets each path of the event `id`, or with no id of the timetable itself. */
+function unsentStamps(outbox, id, fields) {
+  const ops = outbox.filter(({ event }) => event?.id === id);
+  const entries = (op) =>
+    pathsIn(op.event ?? op.timetable, fields).map((path) => [path, stampOf(op)]);
+  return Object.fromEntries(ops.flatMap(entries));
 }
 
 function changesAt(values, paths) {
@@ -51,52 +61,77 @@ function changesAt(values, paths) {
   return changes;
 }
 
-/** `[stamp, changes]` for what is newer in `mine` than in `theirs`, oldest first. */
-function newerChanges(mine, theirs, fields) {
-  const stampsOf = ({ stamps }) => JSON.stringify(stamps);
-  if (stampsOf(mine) === stampsOf(theirs)) return [];
-  const newer = pathsOf(mine, fields).filter((path) => stampAt(mine, path) > stampAt(theirs, path));
+/**
+ * `[stamp, changes]` for what is newer in `mine` than in `theirs`, oldest first. A value that the
+ * outbox has replaced is not the one that had the stamp, and goes with its own op.
+ */
+function newerChanges(mine, theirs, fields, outbox) {
+  if (dequal(mine.stamps, theirs.stamps)) return [];
+  const unsent = unsentStamps(outbox, mine.id, fields);
+  const paths = new Set([...pathsIn(mine.values, fields), ...Object.keys(mine.stamps)]);
+  const newer = [...paths].filter(
+    (path) => path !== OLDEST && !(path in unsent) && stampAt(mine, path) > stampAt(theirs, path),
+  );
   return [...groupBy(newer, (path) => stampAt(mine, path))]
     .sort(([a], [b]) => a - b)
-    .map(([stamp, paths]) => [stamp, changesAt(mine.values, paths)]);
+    .map(([stamp, newerPaths]) => [stamp, changesAt(mine.values, newerPaths)]);
+}
+
+/**
+ * An event without its maps, and a stamp for each field. They go in one op, or a member with a slow
+ * clock could replace a value before its true stamp had arrived, and lose.
+ */
+function withOwnStamps(event, outbox) {
+  const fields = SERIES_AND_FIELDS.filter((field) => !MAP_FIELDS.includes(field));
+  const values = pick(event.values, fields);
+  const unsent = unsentStamps(outbox, event.id, fields);
+  const stamps = Object.keys(values).map((field) => [
+    field,
+    unsent[field] ?? stampAt(event, field),
+  ]);
+  return { values, stamps: Object.fromEntries(stamps) };
 }
 
 function stampedEvents(events, { eventStamps }) {
   const stamps = new Map(Object.entries(eventStamps));
   const stamped = events.filter(({ id }) => stamps.has(id));
-  return new Map(stamped.map((values) => [values.id, { values, stamps: stamps.get(values.id) }]));
-}
-
-/** `[stamp, Change]` for each thing that the server once had and `snapshot` lacks. */
-function lostChanges(timetable, snapshot) {
-  const [mine, theirs] = [timetable.sync.history, snapshot.history];
-  const onServer = stampedEvents(snapshot.events, theirs);
-  const deletedSince = new Set(theirs.deletedIds);
-  const lost = newerChanges(
-    { values: timetable, stamps: mine.stamps },
-    { values: snapshot, stamps: theirs.stamps },
-    TIMETABLE_FIELDS,
-  ).map(([stamp, fields]) => [stamp, { fields }]);
-  lost.push([timetable.sync.clock, { remove: mine.deletedIds.filter((id) => onServer.has(id)) }]);
-
-  for (const [id, event] of stampedEvents(timetable.events, mine)) {
-    let known = onServer.get(id);
-    if (!known) {
-      if (!theirs.deletedIds || deletedSince.has(id)) continue;
-      known = { values: event.values, stamps: pick(event.stamps, [OLDEST]) };
-      lost.push([event.stamps[OLDEST], { add: [event.values] }]);
-    }
-    for (const [stamp, changes] of newerChanges(event, known, SERIES_AND_FIELDS)) {
-      lost.push([stamp, { update: [{ id, ...changes }] }]);
-    }
-  }
-  return lost;
+  return new Map(
+    stamped.map((values) => [values.id, { id: values.id, values, stamps: stamps.get(values.id) }]),
+  );
 }
 
 /** The ops that give a restored server what it lacks, with their original stamps. Usually none. */
 export function lostOps(timetable, snapshot, newId) {
-  if (!timetable.sync.history || !snapshot.history) return [];
-  return lostChanges(timetable, snapshot)
-    .flatMap(([stamp, change]) => opsFor(change, new Date(stamp).toISOString(), newId))
-    .map((op) => ({ ...op, isResent: true }));
+  const { history: mine, outbox, clock } = timetable.sync;
+  const theirs = snapshot.history;
+  if (!mine || !theirs) return [];
+  const ops = [];
+  function resend(stamp, change, more) {
+    const made = opsFor(change, new Date(stamp).toISOString(), newId);
+    ops.push(...made.map((op) => ({ ...op, ...more, isResent: true })));
+  }
+
+  const onServer = stampedEvents(snapshot.events, theirs);
+  resend(clock, { remove: mine.deletedIds.filter((id) => onServer.has(id)) });
+  const [ours, served] = [
+    { values: timetable, stamps: mine.stamps },
+    { values: snapshot, stamps: theirs.stamps },
+  ];
+  for (const [stamp, fields] of newerChanges(ours, served, TIMETABLE_FIELDS, outbox)) {
+    resend(stamp, { fields });
+  }
+
+  const deletedSince = new Set(theirs.deletedIds);
+  for (const [id, event] of stampedEvents(timetable.events, mine)) {
+    let known = onServer.get(id);
+    if (!known) {
+      if (!theirs.deletedIds || deletedSince.has(id)) continue;
+      known = withOwnStamps(event, outbox);
+      resend(event.stamps[OLDEST], { add: [{ id, ...known.values }] }, { stamps: known.stamps });
+    }
+    for (const [stamp, changes] of newerChanges(event, known, SERIES_AND_FIELDS, outbox)) {
+      resend(stamp, { update: [{ id, ...changes }] });
+    }
+  }
+  return ops;
 }

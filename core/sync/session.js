@@ -71,13 +71,13 @@ export function createSyncSession(device, server) {
     if (replies.length < ops.length) throw new CodedError('unanswered');
   }
 
-  function takeSnapshot(snapshot, since) {
+  function takeSnapshot(snapshot, since, askedAt) {
     const timetable = device.read();
     const canResend = timetable.sync.history && snapshot.history;
     if (snapshot.revision < since && !canResend) device.onEditsLost?.(timetable);
     const replies = answered.splice(0);
     for (const { ok, op, error } of replies) if (!ok) device.onRefused(op, error);
-    const context = { newId: device.newId, now: device.now() };
+    const context = { newId: device.newId, now: device.now(), askedAt };
     device.write(applySnapshot(removeAnsweredOps(timetable, replies), snapshot, context));
   }
 
@@ -87,8 +87,9 @@ export function createSyncSession(device, server) {
     duringFetch = [];
     try {
       const since = device.read().sync.revision;
+      const askedAt = device.now();
       const snapshot = await server.fetchTimetable(since);
-      if (device.read()) takeSnapshot(snapshot, since);
+      if (device.read()) takeSnapshot(snapshot, since, askedAt);
     } catch (error) {
       isBehind = true;
       throw error;

@@ -94,6 +94,37 @@ test('what a restored server lacks is queued with its stamps, and stays on scree
   );
 });
 
+test('an unsent value is never sent under an older stamp', async () => {
+  const known = snapshotOf(9, [
+    [maths, { title: 5 }],
+    [art, { day: 6 }],
+  ]);
+  const { seen, session } = deviceWith(known, snapshotOf(1, [[maths]]));
+  const update = [maths, art].map(({ id }) => ({ id, title: 'Unsent' }));
+  [seen.timetable] = applyEdit(
+    [seen.timetable],
+    { changes: { [MINA.id]: { update } } },
+    context,
+  ).timetables;
+  const unsent = seen.timetable.sync.outbox;
+  await session.fetchNow();
+  const [{ event, stamps }, ...rest] = seen.timetable.sync.outbox;
+  assert.deepEqual(
+    [event.id, stamps.title, stamps.day, stamps.color, rest],
+    [art.id, Date.parse(unsent[0].event.updatedAt), 6, 1, unsent],
+  );
+});
+
+test('a fast clock’s lead is taken off its stamps', async () => {
+  const snapshot = snapshotOf(1, [[maths]]);
+  const { seen, session } = deviceWith(snapshot, { ...snapshot, servedAt: '2027-01-04T07:00:00Z' });
+  await session.fetchNow();
+  const edit = { changes: { [MINA.id]: { remove: [maths.id] } } };
+  const now = new Date('2027-01-04T12:00:00Z');
+  const [{ sync }] = applyEdit([seen.timetable], edit, { ...context, now }).timetables;
+  assert.equal(sync.outbox[0].event.updatedAt, '2027-01-04T11:00:00.000Z');
+});
+
 test('an event that was deleted meanwhile is not sent again, even once the server has forgotten it', async () => {
   for (const deletedIds of [[art.id], null]) {
     const { seen, session } = deviceWith(

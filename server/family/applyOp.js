@@ -30,14 +30,16 @@ import { findTimetable } from './timetables.js';
 // A handler's `timetable` has the revision that the op will get. It gives the op's `result` and its
 // Summary, and the timetable's `fields` if they change.
 
-async function upsertEvent({ db, address, timetable, uid, isRepeat }, { event }) {
+async function upsertEvent({ db, address, timetable, uid, isRepeat }, { event, stamps }) {
   const { id } = event;
   const [stored] = await selectEvent(db, { ...address, id });
   if (stored?.fields === null) return { result: { deleted: true } };
   const known = stored && JSON.parse(stored.fields);
   if (known && isRepeat) return { result: { event: eventOf(id, known, timetable.id) } };
 
-  const stamped = known ? mergeOp(known, event, uid) : stampEvent(checked(eventSchema, event), uid);
+  const stamped = known
+    ? mergeOp(known, event, uid, stamps)
+    : stampEvent(checked(eventSchema, event), uid, stamps);
   const row = eventRow(timetable, id, stamped);
   await saveEvent(db, row);
   if (row.bytes > (stored?.bytes ?? 0)) checkRoom(...(await measureEvents(db, address)));

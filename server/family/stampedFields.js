@@ -1,5 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { EVENT_FIELDS, LIMITS, hasOverfullMap, latestStamp, mergeFields, pick } from '#core';
+import {
+  EVENT_FIELDS,
+  LIMITS,
+  groupBy,
+  hasOverfullMap,
+  latestStamp,
+  mergeFields,
+  pick,
+} from '#core';
 import { Refusal } from '../http/errors.js';
 
 /** Every member fetches the whole timetable on each connection, and rewrites it on each edit. */
@@ -9,20 +17,27 @@ export const NO_FIELDS = { values: {}, stamps: {} };
 
 const tooLarge = () => new Refusal(413, 'timetableTooLarge', 'The timetable is full.');
 
-/** Another server's clock may be ahead of ours, so a stamp may always pass the stored ones. */
-export function mergeOp(stamped, { id, updatedAt, ...changes }, uid) {
+/** `stamps` gives some fields a stamp of their own, in place of `updatedAt`. */
+export function mergeOp(stamped, { id, updatedAt, ...changes }, uid, stamps = {}) {
   const latest = latestStamp(stamped);
+  // Another server's clock may be ahead of ours, so a stamp may always pass the stored ones.
   const ceiling = Math.max(Date.now(), latest + 1);
-  const stamp = Math.min(updatedAt ? Date.parse(updatedAt) : ceiling, ceiling);
-  const merged = mergeFields(stamped, changes, stamp);
+  const common = updatedAt ? Date.parse(updatedAt) : ceiling;
+  const stampOf = (field) => Math.min(stamps[field] ?? common, ceiling);
+  const steps = [...groupBy(Object.keys(changes), stampOf)].sort(([a], [b]) => a - b);
+  const merged = steps.reduce(
+    (before, [stamp, fields]) => mergeFields(before, pick(changes, fields), stamp),
+    stamped,
+  );
   if (hasOverfullMap(merged.values)) throw tooLarge();
-  return { ...merged, updatedBy: stamp >= latest ? uid : stamped.updatedBy };
+  return { ...merged, updatedBy: steps.at(-1)?.[0] >= latest ? uid : stamped.updatedBy };
 }
 
 /** The StampedFields of a new event, which `eventSchema` has checked. */
-export function stampEvent(event, uid) {
+export function stampEvent(event, uid, stamps) {
   const seriesId = String(event.seriesId ?? randomUUID());
-  return mergeOp(NO_FIELDS, { ...pick(event, ['updatedAt', ...EVENT_FIELDS]), seriesId }, uid);
+  const fields = { ...pick(event, ['updatedAt', ...EVENT_FIELDS]), seriesId };
+  return mergeOp(NO_FIELDS, fields, uid, stamps);
 }
 
 export const fieldsOf = (stamped) => ({

@@ -94,6 +94,6 @@ export async function readTimetable(db, group, { timetableId, format, since } = 
     deleted: false,
     revision: timetable.revision,
     events: events.map(([id, fields]) => eventOf(id, fields, timetable.id)),
-    ...(history && { history }),
+    ...(history && { history, servedAt: new Date().toISOString() }),
   };
 }
