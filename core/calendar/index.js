@@ -1,3 +1,4 @@
 export { withHolidays } from './holidays.js';
 export { readCalendar } from './read.js';
+export { unfoldBytes } from './unfold.js';
 export { writeCalendar } from './write.js';

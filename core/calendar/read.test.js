@@ -6,7 +6,7 @@ import { occurrencesBetween } from '../dates/occurrences.js';
 import { toClockText } from '../timetable/week.js';
 import { SEEDED } from '../testing/arbitraries.js';
 import { timetableSchema } from '../timetable/schema.js';
-import { readCalendar, withHolidays } from './index.js';
+import { readCalendar, unfoldBytes, withHolidays } from './index.js';
 
 // No result may depend on it.
 process.env.TZ = 'America/Los_Angeles';
@@ -236,6 +236,21 @@ test('every kind of line end gives the same, as do a byte-order mark and two cal
     'Maths',
     'Art',
   ]);
+});
+
+test('a line that is folded inside a character is whole again', () => {
+  const bytes = [...new TextEncoder().encode('SUMMARY:수학 A\r\nEND')];
+  const folded = new Uint8Array([
+    ...bytes.slice(0, 9),
+    13,
+    10,
+    32,
+    ...bytes.slice(9, 14),
+    10,
+    9,
+    ...bytes.slice(14),
+  ]);
+  assert.deepEqual([...unfoldBytes(folded)], bytes);
 });
 
 test('a file that cannot be read is refused with its cause', () => {

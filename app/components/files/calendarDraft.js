@@ -29,8 +29,8 @@ const askAboutHolidays = (holidays, choose) =>
   });
 
 export async function calendarDraft({ name, bytes }, choose) {
-  const { readCalendar, withHolidays } = await loadCalendars();
-  const { timetable, skipped, holidays } = readCalendar(decodeUtf8(bytes), {
+  const { readCalendar, unfoldBytes, withHolidays } = await loadCalendars();
+  const { timetable, skipped, holidays } = readCalendar(decodeUtf8(unfoldBytes(bytes)), {
     zone: currentZone(),
     today: toDateText(new Date()),
     name: name || i18n.t('files.untitled'),
