@@ -24,12 +24,15 @@ import { UTC, wallText, zoneFinder } from './zones.js';
 /** @typedef {{ wall: number, zone: Zone, isDate: boolean }} Time */
 
 function parse(text) {
-  // The library takes no bare CR, and no blank line inside a folded one.
-  const lines = text.trim().replace(/[\r\n]+/g, '\r\n');
+  // The library takes no bare CR, no blank line inside a folded one and no space after a value.
+  const lines = text
+    .trim()
+    .replace(/[\r\n]+/g, '\r\n')
+    .replace(/(?<![ \t])[ \t]+(?=\r\n\S)/g, '');
   if (!lines) throw new CodedError('emptyFile');
   if (!/^BEGIN:VCALENDAR/i.test(lines)) throw new CodedError('notCalendar');
   try {
-    const jCal = ICAL.parse(lines.replace(/^((?:BEGIN|END):\w+)[ \t]+\r/gim, '$1\r'));
+    const jCal = ICAL.parse(lines);
     return typeof jCal[0] === 'string' ? [jCal] : jCal;
   } catch {
     throw new CodedError('damagedCalendar');

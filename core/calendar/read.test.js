@@ -232,6 +232,7 @@ test('every kind of line end gives the same, as do a byte-order mark and two cal
     readCalendar(variant, { zone: 'UTC' }).timetable.events.map(({ title }) => title);
   for (const end of ['\n', '\r', '\r\r\n'])
     assert.deepEqual(titles(`\ufeff${text.replaceAll('\r\n', end)}`), ['Maths']);
+  assert.deepEqual(titles(calendar(maths('20270104')).replaceAll('\r\n', ' \r\n')), ['Maths']);
   assert.deepEqual(titles(`${text}\n${calendar(lesson('20270105', 'SUMMARY:Art'))}`), [
     'Maths',
     'Art',
