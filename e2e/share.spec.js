@@ -93,11 +93,12 @@ test('the shared picture scans by camera after a chat app has shrunk it', async 
   await expectToSave(friend, korean);
 });
 
-test('the picture of a two-week timetable scans, and its dates are saved', async ({
+test('the picture of a two-week timetable scans despite forced colours, and its dates are saved', async ({
   page,
   browser,
 }) => {
   const dated = sample('school-ab-dated');
+  await page.emulateMedia({ colorScheme: 'dark', forcedColors: 'active' });
   const picture = await pictureAfterChat(page, dated);
   const friend = await browser.newPage();
   await openScan(friend);

@@ -11,7 +11,8 @@ import { lessonKey, subjectKey } from '../text.js';
 
 const titleKey = ({ title }) => subjectKey(title);
 const dayKey = (lesson) => `${lesson.date ?? lesson.day} ${lesson.weeks} ${titleKey(lesson)}`;
-export const placeKey = (lesson) => `${lesson.date} ${lesson.weeks} ${lessonKey(lesson)}`;
+const timeKey = (lesson) => `${lesson.date} ${lessonKey(lesson)}`;
+export const placeKey = (lesson) => `${lesson.weeks} ${timeKey(lesson)}`;
 
 /**
  * Pairs the rows of a new code with those last received, since codes have no ids. `contentKey` is
@@ -64,6 +65,8 @@ export function pairRows(bases, rows, events, contentKey) {
   pairBy(placeKey, { onlyUnique: false });
   takeTwins();
   pairBy(dayKey, { onlyUnique: true });
+  // The same for a lesson that stays at its time when the sender takes up a rotation.
+  pairBy(timeKey, { onlyUnique: false });
   pairBy(titleKey, { onlyUnique: true });
   return [...pairs, ...leftOver];
 }

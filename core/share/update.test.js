@@ -206,6 +206,17 @@ test('both halves of a double lesson are followed to a new room', () => {
   );
 });
 
+test('lessons are followed into the weeks of a new rotation', () => {
+  const { sender, copy } = start();
+  const rotating = changed(sender, {
+    update: sender.events.slice(0, 2).map(({ id }) => ({ id, weeks: [1] })),
+  });
+  assert.deepEqual(listed(copy, scan(rotating)), [
+    '[x] changed Maths 1 repeats',
+    '[x] changed Maths 3 repeats',
+  ]);
+});
+
 test('dates are updated one by one, beside the friend’s own', () => {
   let sender = timetableOf([], sampleWeek('school-ab-dated'));
   sender = changed(sender, adding(...WEEK));

@@ -68,7 +68,6 @@ function DayRow({ day: { date, busy, gaps }, people, hours }) {
               {busy[index].map((span) => (
                 <View
                   key={span.startMin}
-                  testID="busy-span"
                   style={[
                     styles.layer,
                     styles.bar,

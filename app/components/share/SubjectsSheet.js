@@ -1,6 +1,8 @@
+import { blockColors } from '@weekly-timetable/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../context/theme';
 import Button from '../ui/Button';
 import Sheet from '../ui/Sheet';
 import CheckRow from './CheckRow';
@@ -8,6 +10,7 @@ import CheckRow from './CheckRow';
 /** `onDone` gets the keys of the subjects to leave out, so the code is redrawn only once. */
 export default function SubjectsSheet({ subjects, onDone }) {
   const { t } = useTranslation();
+  const { isDark } = useTheme();
   const keysOf = (some) => some.map(({ key }) => key);
   const [leftOut, setLeftOut] = useState(keysOf(subjects.filter(({ included }) => !included)));
   const finish = () => onDone(leftOut);
@@ -39,7 +42,7 @@ export default function SubjectsSheet({ subjects, onDone }) {
             value={t('share.classes', { count })}
             onChange={() => toggle(key)}
           >
-            <View style={[styles.dot, { backgroundColor: color }]} />
+            <View style={[styles.dot, { backgroundColor: blockColors(color, isDark).fill }]} />
           </CheckRow>
         ))}
       </View>

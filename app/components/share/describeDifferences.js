@@ -35,7 +35,7 @@ const VALUES = {
       formatTimes({ startMin: startHour * 60, endMin: endHour * 60 }),
       hideWeekend && i18n.t('fields.hideWeekend'),
     ),
-  term: rangeOf,
+  term: (term) => describeRange(term, 'calendarField'),
   rotation: ({ rotation: { weeks, start, skipsHolidays } }) =>
     joinParts(
       i18n.t('share.update.rotation', { weeks, date: formatDate(start, 'monthDay') }),
