@@ -1,5 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
+import sharp from 'sharp';
 import { button } from './app.js';
 import { PHONE, launchOptions } from './chromium.js';
 import { test as base } from './test.js';
@@ -34,6 +35,13 @@ export async function copiedText(page, control) {
   return page.evaluate(() => navigator.clipboard.readText());
 }
 
+/** Chromium's fake camera gives nothing to read from a frame with an odd side. */
+async function withEvenSides(jpeg) {
+  const { width, height } = await sharp(jpeg).metadata();
+  const padding = { right: width % 2, bottom: height % 2, background: 'white' };
+  return sharp(jpeg).extend(padding).jpeg({ quality: 95 }).toBuffer();
+}
+
 export const test = base.extend({
   /** `await phoneFacing(...jpegs)` is a page of a second browser, whose camera loops the JPEGs. */
   async phoneFacing({ playwright, baseURL }, provide, testInfo) {
@@ -45,7 +53,7 @@ export const test = base.extend({
     let browser;
     await provide(async (...frames) => {
       mkdirSync(dirname(film), { recursive: true });
-      writeFileSync(film, Buffer.concat(frames));
+      writeFileSync(film, Buffer.concat(await Promise.all(frames.map(withEvenSides))));
       browser = await playwright.chromium.launch(launchOptions(args));
       return browser.newPage({ ...PHONE, baseURL, permissions: ['camera'] });
     });
