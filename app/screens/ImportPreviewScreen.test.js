@@ -2,6 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { Dimensions } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { ruledPage } from '../../core/testing/pages';
 import { addPhotoRows } from '../store/draft';
 import { selectActiveTimetable } from '../store/timetables';
 import { press, renderApp } from '../testing/renderApp';
@@ -36,12 +38,12 @@ function manipulate() {
   return context;
 }
 
-async function preview(window, rows = ROWS) {
+async function preview(window, rows = ROWS, table) {
   files = [];
   ImageManipulator.manipulate.mockImplementation(manipulate);
   Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1, ...window } });
   const { store, navigate } = await renderApp();
-  await act(async () => store.dispatch(addPhotoRows({ rows, photo })));
+  await act(async () => store.dispatch(addPhotoRows({ rows, photo, table })));
   await navigate('ImportPreview');
   await screen.findAllByTestId('cutout', { includeHiddenElements: true });
   return store;
@@ -116,4 +118,34 @@ test('a length typed in hours is refused, and not taken for minutes', async () =
   };
   expect(['1h', '1 hour', '1시간', '１時間', '1時間半'].filter(accepts)).toEqual([]);
   expect([' 60 ', '60 Mins', '60분', '６０分'].every(accepts)).toBe(true);
+});
+
+test('on a sideways photo the grid stands upright, and its edge is dragged over a missing day', async () => {
+  const page = ruledPage([
+    ['', 'Mon', 'Tue'],
+    ['9:00-9:50', 'Maths', 'Art'],
+    ['10:00-10:50', 'Music', 'Drama'],
+  ]);
+  const toPhoto = [0, -1 / page.height, 1, 1 / page.width, 0, 0, 0, 0, 1];
+  const table = {
+    ...page,
+    toPhoto,
+    layout: 'daysAcross',
+    columns: [250, 500],
+    rows: [150, 300, 450],
+  };
+  await preview({}, ROWS, table);
+  await press('Fix the grid');
+  // The upright picture is then 400 points wide from x = 42, and 500 high from y = 22.
+  const layout = { width: 454, height: 534 };
+  const stage = screen.getByRole('img', { name: /^Your photo under/ });
+  await act(async () => fireEvent(stage, 'layout', { nativeEvent: { layout } }));
+  await act(async () => {
+    const at = (x) => ({ x, y: 300, translationX: x - 308, translationY: 0 });
+    fireGestureHandler(getByGestureTestId('grid-drag'), [at(308), at(320), at(400), at(440)]);
+  });
+  expect(screen.getByText('4 lessons on 2 days')).toBeOnTheScreen();
+  await press('Lines', 'tab');
+  await press('Remove');
+  expect(screen.getByText('2 lessons on 1 day')).toBeOnTheScreen();
 });

@@ -15,7 +15,11 @@ export default function PhotoImportScreen({ route }) {
   const { left, purchased } = useSelector(selectPhotoUsage, shallowEqual);
   const { activeTimetableId: timetableId } = useSelector(selectSettings);
   const showDraft = () => navigation.popTo('ImportPreview');
-  const flow = usePhotoImport({ picture, join, onRead: showDraft });
+  function showGrid(photoId) {
+    showDraft();
+    navigation.navigate('FixGrid', { photoId });
+  }
+  const flow = usePhotoImport({ picture, join, onRead: showDraft, onGrid: showGrid });
   const openEditor = () =>
     navigation.navigate(timetableId ? 'EventEditor' : 'TimetableEditor', { timetableId });
   const typeInstead = join ? showDraft : openEditor;

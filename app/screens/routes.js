@@ -22,6 +22,7 @@ import DeleteAccountScreen from './DeleteAccountScreen';
 import EventEditorScreen from './EventEditorScreen';
 import FamilyScreen from './FamilyScreen';
 import FreeTimeScreen from './FreeTimeScreen';
+import FixGridScreen from './FixGridScreen';
 import ImportPreviewScreen from './ImportPreviewScreen';
 import InviteScreen from './InviteScreen';
 import NewRecoveryCodeScreen from './NewRecoveryCodeScreen';
@@ -103,6 +104,7 @@ export const RootStack = createNativeStackNavigator({
     QuickFill: QuickFillScreen,
     TimetableEditor: TimetableEditorScreen,
     ImportPreview: ImportPreviewScreen,
+    FixGrid: FixGridScreen,
     PhotoImport: PhotoImportScreen,
     Share: ShareScreen,
     Scan: ScanScreen,

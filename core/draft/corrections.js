@@ -9,6 +9,7 @@ import { movingBells, onBells } from './followBells.js';
 import { afternoonTimes, canShiftTimes, mayEndNextDay, shiftedDay, shiftedTimes } from './moves.js';
 import { addUnused, appendReading, isRead } from './reading.js';
 import { keepingRepeats } from './repeats.js';
+import { reread } from './reread.js';
 
 const TIME_FIELDS = ['startMin', 'endMin'];
 
@@ -135,6 +136,7 @@ const CORRECTIONS = {
   addRow,
   addPhoto: appendReading,
   addUnused,
+  reread,
   choose,
   setWeek,
   check: (draft, { ids, checked }) => changeRows(draft, ids, () => ({ checked })),

@@ -12,8 +12,8 @@ export const PROBABLY_THERE = ['same', 'similar', 'repeat'];
  * `adopts`, its `calendar` and `periods` after that, whether the offered dates `differ` from it, and if so
  * whether the lessons keep theirs. `weekCount` is how many weeks a row can choose from.
  */
-export function previewDates(draft, offered, target) {
-  const adopts = target ? fieldsToAdopt(offered, target) : {};
+export function previewDates(draft, offered, target, today) {
+  const adopts = target ? fieldsToAdopt(offered, target, today) : {};
   const after = target ? { ...target, ...adopts } : offered;
   const calendar = calendarOf(after);
   const differ = hasOtherDates(offered, calendar);

@@ -1,13 +1,13 @@
 import { groupBy } from '../collections.js';
 import { likelySpellings } from '../spelling/suggestions.js';
 import { subjectKey } from '../text.js';
-import { clashFinder } from '../timetable/overlap.js';
 import { LIMITS } from '../timetable/schema.js';
 import { byWeekOrder } from '../timetable/week.js';
 import { previewBackup } from './backup.js';
 import { PROBABLY_THERE, decideRows, previewDates } from './decide.js';
 import { findChoices } from './choices.js';
 import { chooseDestination } from './destination.js';
+import { meetingFinder } from './meetings.js';
 import { periodsOf } from './periods.js';
 import { isPlaced, isSharedQuestion, rowDoubts } from './problems.js';
 import { isRead, previewPages } from './reading.js';
@@ -66,12 +66,6 @@ function rankOf(entries) {
   return entries.some(({ row, spelling }) => spelling || row.reading?.doubts.length) ? 1 : 2;
 }
 
-/** Finds the first of `events` that a lesson really meets, from `today` on. */
-function meetingFinder(events, calendar, today) {
-  const find = events.length > 0 && clashFinder({ ...calendar, events }, today);
-  return (lesson) => (find ? find(lesson)?.other : undefined);
-}
-
 function findBlocker(entries, included, existing) {
   if (entries.some(({ state }) => state === 'fix')) return 'errors';
   const waiting = entries.find(({ state }) => state === 'waiting');
@@ -104,7 +98,7 @@ export function previewDraft(draft, device) {
     ...(wasRead && { periods: periodsOf(draft) }),
   };
   // Several timetables are each saved whole, so no lesson meets other dates.
-  const dates = included.length === 1 ? previewDates(draft, offered, target) : null;
+  const dates = included.length === 1 ? previewDates(draft, offered, target, today) : null;
   const decided = decideRows(rows, { offered, dates, existing, today });
   const checked = decided.filter((entry) => entry.checked);
 
@@ -153,7 +147,8 @@ export function previewDraft(draft, device) {
     choices: findChoices(entries),
     ...previewPages(draft),
     counts,
-    blocker: findBlocker(entries, included, existing),
+    blocker:
+      wasRead && !entries.length ? 'nothingChecked' : findBlocker(entries, included, existing),
     backup: previewBackup(draft, device),
     needsPurchase: newTimetables > device.timetablesLeft,
   };

@@ -11,6 +11,7 @@ import { appendRows, subjectColors } from './create.js';
  * @property {string[]} warnings
  * @property {object[]} unused Text that no row used, each as the draft row that it would be.
  * @property {object[]} periods The bell times that it prints.
+ * @property {object[]} days What each step of its day axis is taken for, and `times` the other's.
  * @property {object} [table] Its lines and grid, to read it again by another grid.
  */
 
@@ -62,8 +63,9 @@ export function toDraftRows(rows, photoId) {
   });
 }
 
-export function withPage(draft, photoId, { warnings = [], unused = [], periods = [], table }) {
-  const page = { warnings, unused: toDraftRows(unused, photoId), periods, table };
+export function withPage(draft, photoId, reply) {
+  const { warnings = [], unused = [], periods = [], days = [], times = [], table } = reply;
+  const page = { warnings, unused: toDraftRows(unused, photoId), periods, days, times, table };
   return { ...draft, pages: { ...draft.pages, [photoId]: page } };
 }
 
@@ -84,7 +86,9 @@ export function previewPages({ pages = {}, rows }) {
   const left = Object.values(pages).map(({ warnings, unused }) => {
     const rest = unused.filter(({ reading }) => !taken.has(reading.key));
     const isAllTaken = unused.length > 0 && rest.length === 0;
-    const holding = warnings.filter((code) => !(isAllTaken && ABOUT_UNUSED.includes(code)));
+    const holding = (rows.length ? warnings : ['noLessons']).filter(
+      (code) => !(isAllTaken && ABOUT_UNUSED.includes(code)),
+    );
     return { rest, holding };
   });
   return {

@@ -3,6 +3,7 @@ import { pick } from '../collections.js';
 import { addDays, mondayOf } from '../dates/days.js';
 import { occurrencesBetween } from '../dates/occurrences.js';
 import { namedDates } from '../dates/search.js';
+import { rotationWeekOn, rotationWithWeek } from '../dates/term.js';
 import { LIMITS, normalizeFields } from '../timetable/schema.js';
 
 // A timetable's calendar is what decides on which dates its weekly lessons fall.
@@ -28,15 +29,21 @@ const withoutNames = ({ holidays = {}, ...calendar }) => ({
 export const hasOtherDates = (offered, calendar) =>
   hasCalendar(offered) && !dequal(withoutNames(calendarOf(offered)), withoutNames(calendar));
 
+/** With other holidays to skip, a rotation is restarted so that this week keeps its letter. */
+function rotationUnder(target, offered, today) {
+  const { rotation } = offered;
+  const week = rotationWeekOn(offered, today);
+  const keepsLetter = !week || week === rotationWeekOn({ ...target, rotation }, today);
+  return keepsLetter ? rotation : rotationWithWeek({ ...target, rotation }, today, week);
+}
+
 /** The fields of `offered` that `target` lacks, and can take with no effect on its own events. */
-export function fieldsToAdopt(offered, target) {
-  const isBlank = !target.events.length && !hasCalendar(target);
-  const canRotate = !target.rotation && !target.events.some(({ weeks }) => weeks);
-  return pick(offered, [
-    ...(isBlank ? CALENDAR : []),
-    ...(canRotate ? ['rotation'] : []),
-    ...(target.periods ? [] : ['periods']),
-  ]);
+export function fieldsToAdopt(offered, target, today) {
+  const periods = pick(offered, target.periods ? [] : ['periods']);
+  if (!target.events.length && !hasCalendar(target)) return { ...calendarOf(offered), ...periods };
+  const canRotate =
+    offered.rotation && !target.rotation && !target.events.some(({ weeks }) => weeks);
+  return canRotate ? { rotation: rotationUnder(target, offered, today), ...periods } : periods;
 }
 
 /** The same set of weeks under every naming of the rotation's weeks, and then every week. */

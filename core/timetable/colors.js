@@ -127,9 +127,3 @@ export function recolorEvents(events, paletteName) {
   }
   return done.map(({ id, color }) => ({ id, color }));
 }
-
-/** The first preset that these colours use least, so that a new subject stands out. */
-export function leastUsedColor(usedColors) {
-  const uses = PRESET_COLORS.map((preset) => usedColors.filter((used) => used === preset).length);
-  return PRESET_COLORS[uses.indexOf(Math.min(...uses))];
-}

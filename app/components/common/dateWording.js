@@ -13,4 +13,4 @@ export function describeRange({ from, until }, pattern) {
 }
 
 export const describeWeeks = ({ weeks }) =>
-  weeks && i18n.t('draft.dates.weeks', { letters: weeks.map(weekLetter).join('/') });
+  weeks && i18n.t('editor.repeats.week', { letters: weeks.map(weekLetter).join('/') });

@@ -21,9 +21,13 @@ export default function Summary({ preview, onNextProblem }) {
   const { ready, ...others } = preview.counts;
   const isDoubted = preview.warnings.length > 0 || preview.unused.length > 0;
   const first = isDoubted ? 'read' : 'ready';
-  const counts = { [first]: ready, ...others, unused: preview.unused.length };
+  const counts = {
+    [first]: isDoubted ? preview.entries.length : ready,
+    ...others,
+    unused: preview.unused.length,
+  };
   const states = Object.keys(counts).filter(
-    (state) => counts[state] || (state === first && !counts.waiting),
+    (state) => counts[state] || (state === 'ready' && !counts.waiting),
   );
   const isClean = counts.ready > 0 && !counts.check && !counts.fix && !counts.waiting;
 

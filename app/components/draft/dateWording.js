@@ -1,22 +1,9 @@
-import { groupBy, weekLetter } from '@weekly-timetable/core';
+import { groupBy } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { joinParts } from '../../util/joinParts';
-import { formatDate } from '../../util/time/format';
+import { describeRange, describeWeeks } from '../common/dateWording';
 
-const t = (key, values) => i18n.t(`draft.dates.${key}`, values);
 const sizeOf = (map) => Object.keys(map ?? {}).length;
-
-function describeRange({ from, until }, pattern) {
-  if (!from && !until) return null;
-  const ends = {
-    from: from && formatDate(from, pattern),
-    until: until && formatDate(until, pattern),
-  };
-  return t(from && until ? 'range' : from ? 'from' : 'until', ends);
-}
-
-export const describeWeeks = ({ weeks }) =>
-  weeks && i18n.t('editor.repeats.week', { letters: weeks.map(weekLetter).join('/') });
 
 /** "Week A · Until 26 Mar · 2 cancelled". It is empty for a lesson of every week. */
 export function describeRepeat(lesson) {
@@ -28,7 +15,9 @@ export function describeRepeat(lesson) {
     describeWeeks(lesson),
     describeRange(lesson),
     lesson.allYear && i18n.t('fields.allYear'),
-    ...[...exceptions].map(([kind, { length }]) => t(kind, { count: length })),
+    ...[...exceptions].map(([kind, { length }]) =>
+      i18n.t(`draft.dates.${kind}`, { count: length }),
+    ),
   );
 }
 
@@ -36,7 +25,7 @@ export function describeRepeat(lesson) {
 export const describeCalendar = ({ holidays, rotation, periods, ...term }) =>
   joinParts(
     describeRange(term, 'calendarField'),
-    holidays && t('holidays', { count: sizeOf(holidays) }),
-    rotation && t('rotation', rotation),
-    periods && t('periods', { count: sizeOf(periods) }),
+    holidays && i18n.t('draft.dates.holidays', { count: sizeOf(holidays) }),
+    rotation && i18n.t('draft.dates.rotation', rotation),
+    periods && i18n.t('draft.dates.periods', { count: sizeOf(periods) }),
   );

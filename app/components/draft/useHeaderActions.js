@@ -10,7 +10,7 @@ import { useChoose } from '../../context/choices';
 import { draftRedone, draftUndone, selectDraftHistory } from '../../store/draft';
 import IconButton from '../ui/IconButton';
 
-/** Puts the tools in the header, and undo and redo too from the first correction on. */
+/** Puts any `tools` in the header, and undo and redo too from the first correction on. */
 export function useHeaderActions(tools) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -27,8 +27,10 @@ export function useHeaderActions(tools) {
     navigation.setOptions({
       // Three buttons would run into a centred title on a phone.
       headerTitleAlign: canUndo || canRedo ? 'left' : 'center',
-      // From iOS 26 a swipe anywhere goes back, which a drag on the photo would set off.
+      // From iOS 26 a swipe anywhere goes back, which a drag on the photo would set off. So would
+      // a drag from the edge on Fix the grid, which has no tools.
       fullScreenGestureEnabled: false,
+      gestureEnabled: Boolean(tools),
       headerRight: () => (
         <View style={styles.actions}>
           {canUndo || canRedo ? (
@@ -49,7 +51,9 @@ export function useHeaderActions(tools) {
               />
             </>
           ) : null}
-          <IconButton icon={Ellipsis} label={t('draft.tools.title')} onPress={showTools} />
+          {tools ? (
+            <IconButton icon={Ellipsis} label={t('draft.tools.title')} onPress={showTools} />
+          ) : null}
         </View>
       ),
     });

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { draftCorrected } from '../../store/draft';
 import { useDiscard } from './useDiscard';
+import { useFixGrid } from './useFixGrid';
 
 /** The tools that apply to this draft, each `{ label, icon, onPress }`. */
 export function useTools(draft, view) {
@@ -17,6 +18,7 @@ export function useTools(draft, view) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const discard = useDiscard();
+  const fixGrid = useFixGrid(draft);
   const isPhoto = draft.source === 'photo';
   const runs = isRead(draft)
     ? findDoubles(view.entries.filter(({ checked }) => checked).map(({ row }) => row))
@@ -28,6 +30,7 @@ export function useTools(draft, view) {
   });
 
   return [
+    fixGrid,
     view.shown !== undefined && tool('addRow', Plus, () => view.open({ type: 'add' })),
     isPhoto && tool('addPhoto', Camera, () => navigation.navigate('PhotoImport', { join: true })),
     view.entries.length > 1 && tool('select', ListChecks, () => view.setSelection([])),

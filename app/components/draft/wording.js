@@ -14,7 +14,7 @@ import {
   formatTime,
   formatTimes,
 } from '../../util/time/format';
-import { describeWeeks } from './dateWording';
+import { describeWeeks } from '../common/dateWording';
 
 const LONGEST_RAW = 160;
 

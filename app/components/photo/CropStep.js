@@ -1,4 +1,5 @@
 import { turnCrop } from '@weekly-timetable/core';
+import Grid from 'lucide-react-native/icons/grid-3x3';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Maximize from 'lucide-react-native/icons/maximize';
@@ -53,7 +54,11 @@ export default function CropStep({ flow, onType }) {
   const whileCropping = (
     <>
       <ReadsLeft />
+      {failure?.table ? (
+        <Button icon={Grid} label={t('draft.grid.title')} onPress={flow.drawGrid} />
+      ) : null}
       <Button
+        kind={failure?.table ? 'secondary' : 'primary'}
         label={t(failure ? 'actions.retry' : 'photo.read')}
         busy={busy !== null}
         onPress={flow.read}

@@ -1,4 +1,4 @@
-import { WHOLE_PICTURE } from '@weekly-timetable/core';
+import { WHOLE_PICTURE, tableToRows, withSomeGrid } from '@weekly-timetable/core';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
@@ -11,7 +11,7 @@ import { cutPicture } from '../../util/picture';
 export const WHOLE_UPRIGHT = { crop: WHOLE_PICTURE, turns: 0 };
 
 /** From no picture to rows in the draft. `busy` is null, 'camera', 'library' or 'reading'. */
-export function usePhotoImport({ picture: firstPicture = null, join, onRead }) {
+export function usePhotoImport({ picture: firstPicture = null, join, onRead, onGrid }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const choose = useChoose();
@@ -89,5 +89,11 @@ export function usePhotoImport({ picture: firstPicture = null, join, onRead }) {
     });
   }
 
-  return { picture, framing, busy, ahead, failure, setFraming, pick, read, cancel };
+  /** Where no timetable was found, the text that was read can still be put in a grid by hand. */
+  function drawGrid() {
+    const table = withSomeGrid(failure.table);
+    onGrid(openReading({ ...tableToRows(table), table }, lastUpload.current.photo));
+  }
+
+  return { picture, framing, busy, ahead, failure, setFraming, pick, read, cancel, drawGrid };
 }

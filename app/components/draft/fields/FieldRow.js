@@ -6,9 +6,11 @@ export default function FieldRow({ children }) {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.row}>
-      {Children.map(children, (field) => (
-        <View style={[styles.cell, { flexBasis: 96 * fontScale }]}>{field}</View>
-      ))}
+      {Children.map(
+        children,
+        (field) =>
+          field && <View style={[styles.cell, { flexBasis: 96 * fontScale }]}>{field}</View>,
+      )}
     </View>
   );
 }

@@ -28,6 +28,7 @@ export const TYPED = {
   length: whole(5, 480),
   pause: whole(0, 240),
   period: whole(0, 20),
+  count: (most) => whole(1, most),
 };
 
 /**

@@ -4,10 +4,11 @@ import { useDispatch } from 'react-redux';
 import { draftCorrected } from '../../../store/draft';
 import { joinParts } from '../../../util/joinParts';
 import Button from '../../ui/Button';
+import { describeWeeks } from '../../common/dateWording';
 import { titleOf, whenOf } from '../wording';
 import Question from './Question';
 
-const MOST_TIMES_NAMED = 3;
+const MOST_TIMES_NAMED = 2;
 
 /** "Which do you take?", for one set of parallel options at a time. */
 export default function ChoiceQuestion({ preview: { choices, entries } }) {
@@ -20,7 +21,7 @@ export default function ChoiceQuestion({ preview: { choices, entries } }) {
     dispatch(draftCorrected({ type: 'choose', ids: among, taken }));
   const times = entries
     .filter(({ row }) => options[0].ids.includes(row.id))
-    .map(({ row }) => whenOf(row));
+    .map(({ row }) => [describeWeeks(row), whenOf(row)].filter(Boolean).join(' '));
   const allIds = choices.flatMap((choice) => choice.ids);
   const plain = (key, among, taken) => (
     <Button kind="plain" compact label={t(`draft.ask.${key}`)} onPress={choose(among, taken)} />

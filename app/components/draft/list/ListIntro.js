@@ -5,6 +5,7 @@ import { selectDraftPhotos } from '../../../store/draft';
 import SkippedEntries from '../../files/SkippedEntries';
 import ReceivedActions from '../../share/ReceivedActions';
 import Notice from '../../ui/Notice';
+import { useFixGrid } from '../useFixGrid';
 import BackupSettings from './BackupSettings';
 import ChoiceQuestion from './ChoiceQuestion';
 import DatesIntro from './DatesIntro';
@@ -15,6 +16,7 @@ import Warnings from './Warnings';
 export default function ListIntro({ draft, preview, view }) {
   const { t } = useTranslation();
   const photos = useSelector(selectDraftPhotos);
+  const fixGrid = useFixGrid(draft);
   const count = draft.timetables.length;
   const showUnused = preview.unused.length > 0 && {
     label: t('draft.unused.show'),
@@ -36,8 +38,8 @@ export default function ListIntro({ draft, preview, view }) {
       {preview.backup ? <BackupSettings backup={preview.backup} /> : null}
       {draft.skipped?.length ? <SkippedEntries skipped={draft.skipped} /> : null}
       <DatesIntro offered={draft.timetables[view.shown] ?? {}} preview={preview} />
-      <Warnings preview={preview} ways={[showUnused]} />
-      <SharedQuestions view={view} />
+      <Warnings preview={preview} ways={[showUnused, fixGrid]} />
+      <SharedQuestions view={view} fixGrid={!preview.warnings.length && fixGrid} />
       <ChoiceQuestion preview={preview} />
       {lostPhoto ? <Notice message={t('draft.photo.gone')} /> : null}
     </View>

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { draftCorrected, selectLastBells } from '../../../store/draft';
 import { formatTime } from '../../../util/time/format';
-import { describeWeeks } from '../dateWording';
+import { describeWeeks } from '../../common/dateWording';
 import Question from './Question';
 
 // Fewer than this are as quickly unchecked one by one.
 const MANY_ERRORS = 3;
 
 /** What the photo left open for many rows: bell times, lesson length, am or pm, stray marks. */
-export default function SharedQuestions({ view }) {
+export default function SharedQuestions({ view, fixGrid }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const { entries, open: onOpen } = view;
@@ -98,6 +98,7 @@ export default function SharedQuestions({ view }) {
           message={t('draft.ask.unreadable', { number: unreadable.length })}
           answers={[
             { label: t('draft.ask.unreadableFix'), onPress: () => view.showNextProblem() },
+            ...(fixGrid ? [fixGrid] : []),
             {
               label: t('draft.ask.unreadableOut'),
               onPress: correct('check', { ids: unreadable, checked: false }),

@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
-import { GAP, TOUCH_SIZE, useTheme } from '../../../context/theme';
+import { useTheme } from '../../../context/theme';
 import { selectDraftPhotos } from '../../../store/draft';
-import Tappable from '../../ui/Tappable';
-import Text from '../../ui/Text';
 import { useLayoutSize } from '../../ui/useLayoutSize';
+import Tabs from '../Tabs';
 import PhotoPane from './PhotoPane';
 import WeekPane from './WeekPane';
 
@@ -72,21 +71,12 @@ export default function Panes({
   const shown = chosen ?? (isCrowded ? 'list' : usual);
   return (
     <View onLayout={onLayout} style={[styles.above, { borderColor: colors.border }]}>
-      <View role="tablist" style={styles.tabs}>
-        {Object.keys(panes).map((name) => (
-          <Tappable
-            key={name}
-            role="tab"
-            aria-selected={name === shown}
-            onPress={() => setChosen(name)}
-            style={[styles.tab, name === shown && { borderColor: colors.primary }]}
-          >
-            <Text size="small" bold center color={name === shown ? 'primary' : 'muted'}>
-              {t(`draft.pane.${name}`)}
-            </Text>
-          </Tappable>
-        ))}
-      </View>
+      <Tabs
+        names={Object.keys(panes)}
+        labelOf={(name) => t(`draft.pane.${name}`)}
+        value={shown}
+        onChange={setChosen}
+      />
       {panes[shown] ? <View style={{ height: paneHeight }}>{panes[shown]}</View> : null}
     </View>
   );
@@ -95,12 +85,4 @@ export default function Panes({
 const styles = StyleSheet.create({
   beside: { flex: 1.2, borderRightWidth: StyleSheet.hairlineWidth },
   above: { borderBottomWidth: StyleSheet.hairlineWidth },
-  tabs: { flexDirection: 'row', paddingHorizontal: GAP },
-  tab: {
-    flex: 1,
-    minHeight: TOUCH_SIZE,
-    justifyContent: 'center',
-    borderBottomWidth: 2,
-    borderColor: 'transparent',
-  },
 });

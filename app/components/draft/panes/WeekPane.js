@@ -20,7 +20,7 @@ import { useNow } from '../../../util/time/useNow';
 import IconButton from '../../ui/IconButton';
 import Text from '../../ui/Text';
 import WeekGrid from '../../week/WeekGrid';
-import { describeWeeks } from '../dateWording';
+import { describeWeeks } from '../../common/dateWording';
 
 const HOUR_HEIGHT = 28;
 

@@ -11,6 +11,7 @@ import ChoiceQuestion from '../list/ChoiceQuestion';
 import Warnings from '../list/Warnings';
 import DoubtedSubject from './DoubtedSubject';
 import UnusedText from './UnusedText';
+import { useFixGrid } from '../useFixGrid';
 import { useSave } from '../useSave';
 
 const titleProblem = (title) => eventFieldSchemas.title.safeParse(title).error?.issues[0].message;
@@ -30,10 +31,11 @@ function useDoubtedSubjects(preview, fromId) {
 }
 
 /** Every doubt about a photo on one sheet. Closing it keeps the titles typed and settles nothing. */
-export default function DoubtsSheet({ preview, view, saves, fromId, onClose }) {
+export default function DoubtsSheet({ draft, preview, view, saves, fromId, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
   const save = useSave();
+  const fixGrid = useFixGrid(draft);
   const subjects = useDoubtedSubjects(preview, fromId);
   const typed = useTypedFields(
     'titles',
@@ -66,6 +68,10 @@ export default function DoubtsSheet({ preview, view, saves, fromId, onClose }) {
     keep();
     onClose();
   }
+  function leaveForGrid() {
+    close();
+    fixGrid.onPress();
+  }
   function editRow(id) {
     keep();
     view.editThenReturn(id);
@@ -88,7 +94,7 @@ export default function DoubtsSheet({ preview, view, saves, fromId, onClose }) {
         />
       }
     >
-      <Warnings preview={preview} ways={[]} />
+      <Warnings preview={preview} ways={[fixGrid && { ...fixGrid, onPress: leaveForGrid }]} />
       <UnusedText rows={preview.unused} onAdd={view.addUnused} />
       <ChoiceQuestion preview={preview} />
       {subjects.length || !hasPageDoubts ? (

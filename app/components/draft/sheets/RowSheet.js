@@ -5,11 +5,11 @@ import { useDispatch } from 'react-redux';
 import { draftCorrected } from '../../../store/draft';
 import Button from '../../ui/Button';
 import Sheet from '../../ui/Sheet';
-import PhotoCutout from '../PhotoCutout';
 import RowNotes from '../RowNotes';
 import { notesOf } from '../wording';
 import RowFields from '../fields/RowFields';
 import { useRowForm } from '../fields/useRowForm';
+import RowInPhoto from './RowInPhoto';
 
 /** Edits one row. Closing it keeps what was validly typed; only its buttons settle the doubts. */
 export default function RowSheet({ draft, preview, entry, onNext, onClose }) {
@@ -78,7 +78,9 @@ export default function RowSheet({ draft, preview, entry, onNext, onClose }) {
     >
       {notes.length || row.reading ? (
         <View style={styles.evidence}>
-          <PhotoCutout reading={row.reading} width={150} height={88} />
+          {row.reading ? (
+            <RowInPhoto reading={row.reading} table={draft.pages?.[row.reading.photoId]?.table} />
+          ) : null}
           <View style={styles.notes}>
             <RowNotes notes={notes} />
           </View>
@@ -91,7 +93,7 @@ export default function RowSheet({ draft, preview, entry, onNext, onClose }) {
 
 const styles = StyleSheet.create({
   evidence: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
-  notes: { flexGrow: 1, flexBasis: 150, gap: 4 },
+  notes: { flexGrow: 1, flexBasis: 120, gap: 4 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   leaveOut: { flexGrow: 1 },
   accept: { flexGrow: 4, maxWidth: '100%' },

@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { GAP } from '../../../context/theme';
+import { draftCorrected, selectDraftPhotos } from '../../../store/draft';
+import Button from '../../ui/Button';
+import Screen from '../../ui/Screen';
+import Text from '../../ui/Text';
+import { useKeepFocusInView } from '../../ui/useKeepFocusInView';
+import Tabs from '../Tabs';
+import { useHeaderActions } from '../useHeaderActions';
+import GridSettings from './GridSettings';
+import GridStage from './GridStage';
+import LineTools from './LineTools';
+import { heightFor } from './stageOf';
+
+const FIRST_LINE = { axis: 'columns', index: 0 };
+
+/** Fix the grid. Each change is a correction of the draft, so its rows follow and Undo works. */
+export default function GridEditor({ draft, photoId, table }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const window = useWindowDimensions();
+  const keepFocusInView = useKeepFocusInView();
+  const photo = useSelector(selectDraftPhotos)[photoId];
+  const [chosen, setSelection] = useState(null);
+  useHeaderActions();
+
+  // Undo or Remove may have taken the chosen line away.
+  const selection = chosen?.axis
+    ? { ...chosen, index: Math.min(chosen.index, table[chosen.axis].length - 1) }
+    : chosen;
+  const reading = draft.pages[photoId];
+  const rows = draft.rows.filter((row) => row.reading?.photoId === photoId && row.reading.box);
+  const days = new Set(rows.map(({ day }) => day).filter(Boolean)).size;
+  const change = (next) => dispatch(draftCorrected({ type: 'reread', photoId, table: next }));
+  const tools = { table, selection, reading, onChange: change, onSelect: setSelection };
+  const isWide = window.width > window.height;
+
+  const footer = (
+    <View style={styles.footer}>
+      <Text role="status" aria-live="polite" bold style={styles.fill}>
+        {rows.length
+          ? t('draft.grid.found', {
+              count: rows.length,
+              days: t('draft.grid.dayCount', { count: days }),
+            })
+          : t('draft.grid.nothing')}
+      </Text>
+      <Button label={t('actions.done')} onPress={() => navigation.goBack()} style={styles.done} />
+    </View>
+  );
+  return (
+    <Screen title={t('draft.grid.title')} fill footer={footer}>
+      <View style={[styles.fill, isWide && styles.sideBySide]}>
+        <View
+          style={isWide ? styles.wide : [styles.above, { height: heightFor(table, window.width) }]}
+        >
+          <GridStage {...tools} photo={photo} rows={rows} />
+        </View>
+        <View style={styles.fill}>
+          <Tabs
+            names={['table', 'lines']}
+            labelOf={(name) => t(`draft.grid.tab.${name}`)}
+            value={selection ? 'lines' : 'table'}
+            onChange={(name) => setSelection(name === 'lines' ? FIRST_LINE : null)}
+          />
+          <ScrollView
+            {...keepFocusInView}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.tools}
+          >
+            <Text size="small" color="muted">
+              {t(selection ? 'draft.grid.linesHelp' : 'draft.grid.help')}
+            </Text>
+            {selection ? <LineTools {...tools} /> : <GridSettings {...tools} />}
+          </ScrollView>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  wide: { flex: 1.5 },
+  above: { minHeight: '25%', maxHeight: '58%' },
+  tools: { paddingHorizontal: GAP, paddingVertical: 8, gap: 8 },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  done: { minWidth: '36%' },
+});

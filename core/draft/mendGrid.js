@@ -1,0 +1,173 @@
+import { median } from '../numbers.js';
+import { findGrid } from '../table/findTable.js';
+
+// An axis is `columns` or `rows`, the list of a table's lines that run down or across.
+const AXES = {
+  columns: { size: 'width', ruling: 'x', low: 'x0', high: 'x1', other: 'rows' },
+  rows: { size: 'height', ruling: 'y', low: 'y0', high: 'y1', other: 'columns' },
+};
+
+export const MOST_GRID_STEPS = 48;
+const FIRST_GUESS = { columns: 5, rows: 6 };
+
+const gapsOf = (lines) => lines.slice(1).map((line, index) => line - lines[index]);
+const usualStep = (lines) => median(gapsOf(lines));
+const narrowest = (table, axis) => table[AXES[axis].size] / 200;
+const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
+
+function closest(places, at, reach) {
+  const near = places.filter((place) => Math.abs(place - at) <= reach);
+  return near.sort((a, b) => Math.abs(a - at) - Math.abs(b - at))[0];
+}
+
+/** The stretches of an axis that text covers, within the grid's other axis. */
+function textRuns(table, axis) {
+  const { low, high, other } = AXES[axis];
+  const across = AXES[other];
+  const spans = table.lines
+    .filter((line) => line[across.high] > table[other][0] && line[across.low] < table[other].at(-1))
+    .map((line) => [line[low], line[high]])
+    .sort((a, b) => a[0] - b[0]);
+  const runs = [];
+  for (const [start, end] of spans) {
+    if (start < runs.at(-1)?.[1]) runs.at(-1)[1] = Math.max(end, runs.at(-1)[1]);
+    else runs.push([start, end]);
+  }
+  return runs;
+}
+
+/** A printed line within `reach`, or else, for a place in the middle of text, the gap beside it. */
+function snap(table, axis, at, reach) {
+  const printed = closest(table.ruling[AXES[axis].ruling], at, reach);
+  if (printed !== undefined) return printed;
+  const runs = textRuns(table, axis);
+  if (!runs.some(([start, end]) => start < at && at < end)) return at;
+  const gaps = runs.slice(1).map(([start], index) => (runs[index][1] + start) / 2);
+  return closest(gaps, at, reach) ?? at;
+}
+
+/** `count` steps from `first` to `last`: the printed ones if they are that many, or else even ones. */
+function divide(table, axis, first, last, count) {
+  const step = (last - first) / count;
+  const printed = table.ruling[AXES[axis].ruling].filter(
+    (at) => at > first + step / 4 && at < last - step / 4,
+  );
+  const even = Array.from({ length: count - 1 }, (_, index) =>
+    snap(table, axis, first + (index + 1) * step, 0.4 * step),
+  );
+  return [first, ...(printed.length === count - 1 ? printed : even), last];
+}
+
+/** `even` names the axes whose lines came from a count, and so are spread again when an edge moves. */
+const withLines = (table, axis, lines, isEven = false) => ({
+  ...table,
+  [axis]: lines,
+  even: { ...table.even, [axis]: isEven },
+});
+
+export function setStepCount(table, axis, count) {
+  const lines = table[axis];
+  return withLines(table, axis, divide(table, axis, lines[0], lines.at(-1), count), true);
+}
+
+/** A table with a grid: its own, or a school week over the whole crop, less room for headings. */
+export function withSomeGrid(table) {
+  if (table.layout && table.columns.length > 1 && table.rows.length > 1) return table;
+  const span = (axis) => {
+    const size = table[AXES[axis].size];
+    const step = size / (FIRST_GUESS[axis] + 1);
+    return [closest(table.ruling[AXES[axis].ruling], step, step / 2) ?? step, size];
+  };
+  const framed = { ...table, layout: 'daysAcross', columns: span('columns'), rows: span('rows') };
+  return Object.entries(FIRST_GUESS).reduce(
+    (grid, [axis, count]) => setStepCount(grid, axis, count),
+    framed,
+  );
+}
+
+/** Lines that the user has placed stay. Otherwise the reader looks again, in that direction. */
+export function setLayout(table, layout) {
+  const found = !table.even && findGrid(table, layout);
+  return { ...table, ...found, layout };
+}
+
+/** An edge that moves out by a step or more takes in whole steps, and one that moves in drops them. */
+function moveEdge(table, axis, isFirst, to) {
+  const lines = table[axis];
+  const step = usualStep(lines);
+  const [was, far] = isFirst ? [lines[0], lines.at(-1)] : [lines.at(-1), lines[0]];
+  const outward = isFirst ? -1 : 1;
+  const least = far + outward * narrowest(table, axis) * (lines.length - 1);
+  const at = isFirst ? Math.min(to, least) : Math.max(to, least);
+  const rising = (list) => list.sort((a, b) => a - b);
+  if (table.even?.[axis]) {
+    return withLines(
+      table,
+      axis,
+      divide(table, axis, ...rising([at, far]), lines.length - 1),
+      true,
+    );
+  }
+  const gained = Math.min(
+    Math.round(((at - was) * outward) / step - 0.1),
+    MOST_GRID_STEPS + 1 - lines.length,
+  );
+  const inner = lines.filter(
+    (line) => line !== was && (line === far || (at - line) * outward > step / 4),
+  );
+  const added = gained > 0 ? divide(table, axis, ...rising([was, at]), gained) : [at];
+  return withLines(table, axis, rising([...inner, ...added]));
+}
+
+function placeLine(table, axis, index, to) {
+  const lines = table[axis];
+  const at = clamp(to, 0, table[AXES[axis].size]);
+  if (index === 0 || index === lines.length - 1) return moveEdge(table, axis, index === 0, at);
+  const room = Math.min(narrowest(table, axis), (lines[index + 1] - lines[index - 1]) / 2);
+  const between = clamp(at, lines[index - 1] + room, lines[index + 1] - room);
+  return withLines(
+    table,
+    axis,
+    lines.map((line, each) => (each === index ? between : line)),
+  );
+}
+
+/** Drags a line to `to`, in page pixels. It settles on a printed line that is near. */
+export const moveLine = (table, axis, index, to) =>
+  placeLine(table, axis, index, snap(table, axis, to, usualStep(table[axis]) / 4));
+
+/** Moves a line by a button: to the next printed line in that `direction`, or else a little way. */
+export function nudgeLine(table, axis, index, direction) {
+  const lines = table[axis];
+  const [at, step] = [lines[index], usualStep(lines)];
+  const ahead = table.ruling[AXES[axis].ruling].filter(
+    (place) =>
+      (place - at) * direction > narrowest(table, axis) &&
+      (index % (lines.length - 1) === 0 ||
+        closest(lines, place, narrowest(table, axis)) === undefined),
+  );
+  return placeLine(
+    table,
+    axis,
+    index,
+    closest(ahead, at, 1.5 * step) ?? at + (direction * step) / 6,
+  );
+}
+
+/** Adds a line at `at`, or on a printed line near it. A place that has one already adds none. */
+export function addLine(table, axis, at) {
+  const lines = table[axis];
+  const isFree = (place) => closest(lines, place, narrowest(table, axis)) === undefined;
+  const place = [snap(table, axis, at, usualStep(lines) / 3), at].find(isFree);
+  if (place === undefined || lines.length > MOST_GRID_STEPS) return table;
+  return withLines(
+    table,
+    axis,
+    [...lines, place].sort((a, b) => a - b),
+  );
+}
+
+export function removeLine(table, axis, index) {
+  const lines = table[axis].filter((_, each) => each !== index);
+  return lines.length > 1 ? withLines(table, axis, lines) : table;
+}
