@@ -40,9 +40,12 @@ test('a buyer on another’s phone sees the family’s week, and leaves nothing 
   const page = await context.newPage();
   await openApp(page);
   await openSignIn(page);
-  await page.route('**/auth/account', (route) => route.abort());
+  let failures = 0;
+  await page.route('**/auth/account', (route) => route.abort().then(() => failures++));
   await submitCredentials(page, 'Sign in', names.owner);
   await expect(shown(page, 'Your family has not loaded yet')).toBeVisible();
+  // Signing in asks, and so does Family on coming back into view.
+  await expect.poll(() => failures).toBe(2);
   await page.unroute('**/auth/account');
   await button(page, 'Try again').click();
   await expect(shown(page, 'The Kims')).toBeVisible();
