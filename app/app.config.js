@@ -2,6 +2,7 @@ const { BLOCKED_PERMISSIONS, PERMISSIONS } = require('./config/permissions');
 const { serverConfig } = require('./config/server');
 const { LANGUAGES, TEXTS } = require('./config/texts');
 const { widgetPlugins } = require('./config/widgets');
+const { version } = require('./package.json');
 
 const APP_ID = 'app.weeklytimetable.planner';
 const BRAND_COLOR = '#BA1A20';
@@ -15,7 +16,7 @@ const photosPermission = TEXTS.en.ios.NSPhotoLibraryUsageDescription;
 module.exports = {
   name: 'Weekly Timetable',
   slug: 'weekly-timetable',
-  version: '0.1.1',
+  version,
   scheme: 'weeklytimetable',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
