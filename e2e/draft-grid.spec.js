@@ -21,7 +21,7 @@ const { x, y } = printed.ruling;
 const noFriday = { ...printed, layout: 'daysAcross', columns: x.slice(1, -1), rows: y.slice(1) };
 
 async function previewTable(page, table) {
-  const { rows, ...reading } = tableToRows(table);
+  const { rows, days, times, ...reading } = tableToRows(table);
   await previewRows(page, rows, { ...reading, table, warnings: ['weakLayout'] });
 }
 
@@ -59,6 +59,7 @@ test('a drag takes in a missing day with no second read, and typed corrections s
   await button(page, 'More tools').click();
   await choose(page, 'Fix the grid');
   await found(page, '28 lessons on 4 days');
+  await expect(page.getByTestId('grid-headings')).toContainText('MonTueWedThu9:00');
   await dragCorner(page, 2, 1, 0);
   await found(page, '35 lessons on 5 days');
   await button(page, 'Undo').last().click();

@@ -108,10 +108,10 @@ function moveEdge(table, axis, isFirst, to) {
       true,
     );
   }
-  const gained = Math.min(
-    Math.round(((at - was) * outward) / step - 0.1),
-    MOST_GRID_STEPS + 1 - lines.length,
-  );
+  // A printed line is a border, so even a short stretch beyond it, cut off by the photo, is a step.
+  const isPrinted = closest(table.ruling[AXES[axis].ruling], was, step / 10) !== undefined;
+  const steps = Math.floor(((at - was) * outward) / step + (isPrinted ? 0.75 : 0.4));
+  const gained = Math.min(steps, MOST_GRID_STEPS + 1 - lines.length);
   const inner = lines.filter(
     (line) => line !== was && (line === far || (at - line) * outward > step / 4),
   );

@@ -50,6 +50,7 @@ test('with no table found, two counts and a corner reach the printed grid', () =
 test('an edge takes in a missing day and drops one, by a drag or by a button', () => {
   assert.deepEqual(moveLine(noThursday, 'columns', 3, 1230).columns, right.columns);
   assert.deepEqual(nudgeLine(noThursday, 'columns', 3, 1).columns, right.columns);
+  assert.deepEqual(moveLine(noThursday, 'columns', 3, 1090).columns.slice(3, 4), [1000]);
   assert.deepEqual(moveLine(right, 'columns', 4, 1020).columns, noThursday.columns);
   assert.deepEqual(addLine(removeLine(right, 'rows', 1), 'rows', 320).rows, right.rows);
 });

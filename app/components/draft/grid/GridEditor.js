@@ -1,11 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { tableToRows } from '@weekly-timetable/core';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { GAP } from '../../../context/theme';
 import { draftCorrected, selectDraftPhotos } from '../../../store/draft';
 import Button from '../../ui/Button';
+import IconButton from '../../ui/IconButton';
 import Screen from '../../ui/Screen';
 import Text from '../../ui/Text';
 import { useKeepFocusInView } from '../../ui/useKeepFocusInView';
@@ -14,7 +18,7 @@ import { useHeaderActions } from '../useHeaderActions';
 import GridSettings from './GridSettings';
 import GridStage from './GridStage';
 import LineTools from './LineTools';
-import { heightFor } from './stageOf';
+import { aroundGrid, heightFor, wholePage } from './stageOf';
 
 const FIRST_LINE = { axis: 'columns', index: 0 };
 
@@ -27,13 +31,17 @@ export default function GridEditor({ draft, photoId, table }) {
   const keepFocusInView = useKeepFocusInView();
   const photo = useSelector(selectDraftPhotos)[photoId];
   const [chosen, setSelection] = useState(null);
+  const [zoomedOn, setZoomedOn] = useState(null);
   useHeaderActions();
 
   // Undo or Remove may have taken the chosen line away.
   const selection = chosen?.axis
     ? { ...chosen, index: Math.min(chosen.index, table[chosen.axis].length - 1) }
     : chosen;
-  const reading = draft.pages[photoId];
+  // The server's reply leaves out the headings, which only a change of the grid then keeps.
+  const page = draft.pages[photoId];
+  const reading = useMemo(() => (page.days.length ? page : tableToRows(table)), [page, table]);
+  const frame = zoomedOn ?? wholePage(table);
   const rows = draft.rows.filter((row) => row.reading?.photoId === photoId && row.reading.box);
   const days = new Set(rows.map(({ day }) => day).filter(Boolean)).size;
   const change = (next) => dispatch(draftCorrected({ type: 'reread', photoId, table: next }));
@@ -57,17 +65,27 @@ export default function GridEditor({ draft, photoId, table }) {
     <Screen title={t('draft.grid.title')} fill footer={footer}>
       <View style={[styles.fill, isWide && styles.sideBySide]}>
         <View
-          style={isWide ? styles.wide : [styles.above, { height: heightFor(table, window.width) }]}
+          style={isWide ? styles.wide : [styles.above, { height: heightFor(frame, window.width) }]}
         >
-          <GridStage {...tools} photo={photo} rows={rows} />
+          <GridStage {...tools} photo={photo} frame={frame} rows={rows} />
         </View>
         <View style={styles.fill}>
-          <Tabs
-            names={['table', 'lines']}
-            labelOf={(name) => t(`draft.grid.tab.${name}`)}
-            value={selection ? 'lines' : 'table'}
-            onChange={(name) => setSelection(name === 'lines' ? FIRST_LINE : null)}
-          />
+          <View style={styles.bar}>
+            <View style={styles.fill}>
+              <Tabs
+                names={['table', 'lines']}
+                labelOf={(name) => t(`draft.grid.tab.${name}`)}
+                value={selection ? 'lines' : 'table'}
+                onChange={(name) => setSelection(name === 'lines' ? FIRST_LINE : null)}
+              />
+            </View>
+            <IconButton
+              icon={zoomedOn ? ZoomOut : ZoomIn}
+              label={t(zoomedOn ? 'draft.photo.zoomOut' : 'draft.photo.zoomIn')}
+              onPress={() => setZoomedOn(zoomedOn ? null : aroundGrid(table))}
+              size={20}
+            />
+          </View>
           <ScrollView
             {...keepFocusInView}
             keyboardShouldPersistTaps="handled"
@@ -87,6 +105,7 @@ export default function GridEditor({ draft, photoId, table }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
+  bar: { flexDirection: 'row', paddingRight: 4 },
   wide: { flex: 1.5 },
   above: { minHeight: '25%', maxHeight: '58%' },
   tools: { paddingHorizontal: GAP, paddingVertical: 8, gap: 8 },

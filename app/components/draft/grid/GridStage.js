@@ -7,28 +7,30 @@ import Svg, { Circle, Path, Polygon, Polyline, Text as SvgText } from 'react-nat
 import { useTheme } from '../../../context/theme';
 import { useLayoutSize } from '../../ui/useLayoutSize';
 import GridHeadings from './GridHeadings';
-import { cornersOf, endsOf, stageOf } from './stageOf';
+import { cornersOf, cornersOfBox, endsOf, stageOf, wholePage } from './stageOf';
 import { useGridGestures } from './useGridGestures';
 
 // Photos are mostly of white paper, whatever the app's theme.
 const INK = { line: '#1558D6', selected: '#E0009C', paper: '#FFFFFF', text: '#1F1A1A' };
 
-const cornersOfBox = (x0, y0, x1, y1) => [
-  [x0, y0],
-  [x1, y0],
-  [x1, y1],
-  [x0, y1],
-];
-
 /**
  * The photo under its grid, with each of `rows` tinted in its subject's colour. Once the photo is
  * gone, the text that was read stands in for it.
  */
-export default function GridStage({ table, photo, reading, rows, selection, onChange, onSelect }) {
+export default function GridStage({
+  table,
+  photo,
+  frame,
+  reading,
+  rows,
+  selection,
+  onChange,
+  onSelect,
+}) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [size, onLayout] = useLayoutSize();
-  const stage = stageOf(table, photo, size);
+  const stage = stageOf(table, photo, frame, size);
   const { gesture, dragged } = useGridGestures(table, stage, { onChange, onSelect });
   const shown = dragged ?? table;
   const pointsOf = (points) => points.map((point) => stage.toStage(point).join()).join(' ');
@@ -68,7 +70,9 @@ export default function GridStage({ table, photo, reading, rows, selection, onCh
       box: [x, y, w, h],
     },
   }) {
-    const corners = cornersOfBox(x, y, x + w, y + h).map((point) => photoToPage(table, point));
+    const corners = cornersOfBox({ x0: x, y0: y, x1: x + w, y1: y + h }).map((point) =>
+      photoToPage(table, point),
+    );
     return <Polygon key={id} points={pointsOf(corners)} fill={color} fillOpacity={0.35} />;
   }
   const lineOf = (axis, at, props) => (
@@ -84,7 +88,7 @@ export default function GridStage({ table, photo, reading, rows, selection, onCh
     shown.columns[columns],
     shown.rows[row],
   ]);
-  const page = cornersOfBox(0, 0, table.width, table.height);
+  const page = cornersOfBox(wholePage(table));
   const marked = { stroke: INK.selected, strokeWidth: 3.5 };
 
   return (

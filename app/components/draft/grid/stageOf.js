@@ -1,21 +1,46 @@
-import { pageToPhoto, photoToPage, turnSize } from '@weekly-timetable/core';
+import { pageToPhoto, photoToPage } from '@weekly-timetable/core';
 
 // Room round the picture: for the headings' tags above and to the left, and for corner handles.
 const MARGIN = { left: 42, top: 22, right: 12, bottom: 12 };
 
-/** The height at which a table's picture fills a stage of this width. */
-export const heightFor = (table, width) =>
-  ((width - MARGIN.left - MARGIN.right) * table.height) / table.width + MARGIN.top + MARGIN.bottom;
+// How much of the page is seen round a grid that is zoomed in on, as a share of the grid's size.
+const SURROUNDINGS = 0.15;
+
+export const wholePage = ({ width, height }) => ({ x0: 0, y0: 0, x1: width, y1: height });
+
+/** The part of the page round a table's grid, with its headings and room to drag an edge out. */
+export function aroundGrid({ columns, rows, width, height }) {
+  const [[x0, x1], [y0, y1]] = [
+    [columns, width],
+    [rows, height],
+  ].map(([lines, size]) => {
+    const room = SURROUNDINGS * (lines.at(-1) - lines[0]);
+    return [Math.max(0, lines[0] - room), Math.min(size, lines.at(-1) + room)];
+  });
+  return { x0, y0, x1, y1 };
+}
+
+/** The height at which a `frame` of the page fills a stage of this width. */
+export const heightFor = ({ x0, y0, x1, y1 }, width) =>
+  ((width - MARGIN.left - MARGIN.right) * (y1 - y0)) / (x1 - x0) + MARGIN.top + MARGIN.bottom;
+
+export const cornersOfBox = ({ x0, y0, x1, y1 }) => [
+  [x0, y0],
+  [x1, y0],
+  [x1, y1],
+  [x0, y1],
+];
 
 function turned([x, y], turns) {
   return turns % 4 ? turned([-y, x], (turns % 4) - 1) : [x, y];
 }
 
 /**
- * How a table lies in a view of `size`: its photo is fitted, and turned until the text is upright.
- * `toStage` and `toPage` convert points. With no photo, the page itself is fitted.
+ * How a table lies in a view of `size`: its photo is turned until the text is upright, and the
+ * `frame` of its page is fitted.
+ * `toStage` and `toPage` convert points. With no photo, the page stands in for it.
  */
-export function stageOf(table, photo, size) {
+export function stageOf(table, photo, frame, size) {
   const source = photo ?? table;
   const page = photo
     ? table
@@ -23,27 +48,33 @@ export function stageOf(table, photo, size) {
   const [[x0, y0], [x1, y1]] = [0, table.width].map((x) => pageToPhoto(page, [x, 0]));
   const slant = Math.atan2((y1 - y0) * source.height, (x1 - x0) * source.width);
   const turns = (4 - Math.round(slant / (Math.PI / 2))) % 4;
-  const upright = turnSize(source, turns);
-  const fit = Math.min(
-    (size.width - MARGIN.left - MARGIN.right) / upright.width,
-    (size.height - MARGIN.top - MARGIN.bottom) / upright.height,
+  // In the photo's own pixels, upright, from its middle.
+  const offsetOf = ([x, y]) => turned([(x - 0.5) * source.width, (y - 0.5) * source.height], turns);
+  const corners = cornersOfBox(frame).map((corner) =>
+    offsetOf(pageToPhoto(page, corner).map((part) => Math.min(1, Math.max(0, part)))),
   );
+  const [[left, right], [top, bottom]] = [0, 1].map((side) =>
+    [Math.min, Math.max].map((extreme) => extreme(...corners.map((corner) => corner[side]))),
+  );
+  const room = {
+    width: size.width - MARGIN.left - MARGIN.right,
+    height: size.height - MARGIN.top - MARGIN.bottom,
+  };
+  const fit = Math.min(room.width / (right - left), room.height / (bottom - top));
   const picture = { width: source.width * fit, height: source.height * fit };
-
   const middle = {
-    x: (size.width + MARGIN.left - MARGIN.right) / 2,
-    y: (size.height + MARGIN.top - MARGIN.bottom) / 2,
+    x: MARGIN.left + (room.width - fit * (left + right)) / 2,
+    y: MARGIN.top + (room.height - fit * (top + bottom)) / 2,
   };
 
   return {
     picture: { ...picture, left: middle.x - picture.width / 2, top: middle.y - picture.height / 2 },
-    left: middle.x - (upright.width * fit) / 2,
-    top: middle.y - (upright.height * fit) / 2,
+    left: middle.x + fit * left,
+    top: middle.y + fit * top,
     turns,
     toStage(point) {
-      const [x, y] = pageToPhoto(page, point);
-      const [dx, dy] = turned([(x - 0.5) * picture.width, (y - 0.5) * picture.height], turns);
-      return [middle.x + dx, middle.y + dy];
+      const [dx, dy] = offsetOf(pageToPhoto(page, point));
+      return [middle.x + fit * dx, middle.y + fit * dy];
     },
     toPage([x, y]) {
       const [dx, dy] = turned([x - middle.x, y - middle.y], 4 - turns);
