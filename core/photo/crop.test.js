@@ -53,3 +53,10 @@ test('the cut lies inside the picture, and is shrunk to the budget but never enl
     SEEDED,
   );
 });
+
+test('a photo is shrunk by its short side, and a long screenshot keeps most of its width', () => {
+  const sizeOf = (width, height) =>
+    planCut({ width, height }, { maxPixels: 12_000_000, maxShortSide: 2000 }).size;
+  assert.deepEqual(sizeOf(4000, 3000), { width: 2666, height: 2000 });
+  assert.equal(sizeOf(1170, 16_000).width, 936);
+});
