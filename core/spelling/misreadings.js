@@ -44,7 +44,9 @@ const withoutLookalikes = (title) =>
       'I'.repeat(numeral.length),
     )
     .replace(/(?<=[A-Z]{2})0(?=\d{4})|(?<=^|[A-Z])0(?=[A-Z]{2})/g, 'O')
-    .replace(/\bAl\b(?![ -][A-Z])/, 'AI')
+    .replace(/\bAl\b|^시(?=기초|개론|입문|프로그래밍|융합|활용|윤리)/, 'AI')
+    .replace(/\bloT\b/, 'IoT')
+    .replace(/(?<=\s)[Il]{2,3}(?=[\s(])/, (numeral) => 'I'.repeat(numeral.length))
     .replace(/\(\s/g, '(')
     .replace(/[ㄱ-ㅣ]/g, '');
 

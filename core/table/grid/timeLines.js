@@ -270,6 +270,7 @@ export function findTimeLines(view, days) {
     { rows: sides.length && headedRows(view, days, sides[0], body), likely: isRuler ? 0.7 : 1 },
     { rows: hours?.rows, ruler: true, likely: isRuler ? 1 : 0.9 },
     { rows: bodyRows(days, body), likely: isRuler ? 0.6 : 0.8 },
+    { rows: !sides.length && view.ruling.y.filter((y) => y > top - 9), likely: 0.7 },
     // Each lesson may print its own times.
     { rows: [top, around(body).y1 + 1], likely: 0.8 },
   ].filter(({ rows }) => rows?.length > 1);

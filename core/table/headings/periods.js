@@ -154,18 +154,20 @@ function timed(steps) {
 }
 
 /**
- * Reads the time axis of a table. Each of `steps` has its `y0` and `y1`, the `labels` beside it and
- * the `items` in it.
+ * Reads the time axis of a table. Each of `steps` has its `y0` and `y1`, the `labels` beside it, the
+ * `items` in it, and whether those are one `isBanner` across the week.
  * @returns {Period[]}
  */
 export function readPeriods(steps, { firstPeriod, firstStart, step: minutes = 60 }) {
-  const read = steps.map(({ labels, items, y0, y1 }) => {
+  const read = steps.map(({ labels, items, isBanner, y0, y1 }) => {
     const heading = readLabels(labels);
     const isBreak =
       isBreakTitle(textOf(labels)) ||
       (heading.period === null &&
         items.length > 0 &&
-        (isBreakTitle(textOf(items)) || items.every(({ line }) => isBreakTitle(line.text))));
+        (isBanner ||
+          isBreakTitle(textOf(items)) ||
+          items.every(({ line }) => isBreakTitle(line.text))));
     const garbled = labels.some(({ line }) => line.confidence < 0.8 && !line.stray);
     // A row headed "Homework" or "Notes" is no period.
     const worded =

@@ -1,6 +1,6 @@
 import { groupBy } from '../../collections.js';
 import { interpolate, median, nearest, neighbours, runsOf, sortedBy } from '../../numbers.js';
-import { height, midX, midY, spaceAt } from '../boxes.js';
+import { height, midX, midY, spaceAt, width } from '../boxes.js';
 import { headsDays, readDays } from '../headings/days.js';
 import { timeLabels } from '../headings/labels.js';
 import { readPeriods } from '../headings/periods.js';
@@ -55,12 +55,12 @@ function rulerAxis(table, rows, sides) {
 }
 
 /** A long block may start or end part of the way through a period, and its edge then tells the minute. */
-function minuteInside(y, periods) {
+function minuteInside(y, periods, reach) {
   const index = periods.findIndex(({ y0, y1 }) => y > y0 && y < y1);
   const [period, next] = [periods[index], periods[index + 1]];
   const end = period?.end ?? next?.start;
   const share = period && (y - period.y0) / height(period);
-  if (!period?.start || !end || Math.abs(share - 0.5) > 0.3) return null;
+  if (!period?.start || !end || Math.abs(share - 0.5) > reach) return null;
   const length = next?.start - period.start === 60 ? 60 : end - period.start;
   return length % 30 || length < 60 ? null : roundMinute(period.start + share * length, 5);
 }
@@ -85,7 +85,9 @@ function tableAxis(periods) {
     const [first, last] = [own[0], own.at(-1)];
     const numbered = own.filter(({ period }) => period !== null);
     const long = height(patch) > height(first) * 1.2;
-    const [start, end] = [patch.y0, patch.y1].map((y) => (long ? minuteInside(y, periods) : null));
+    const [start, end] = long
+      ? [minuteInside(patch.y0, periods, 0.12), minuteInside(patch.y1, periods, 0.3)]
+      : [];
     const ragged = Math.max(first.y0 - patch.y0, patch.y1 - last.y1) > height(last) / 4;
     const stretched = own.length > 1 && last.start !== null ? last.start + step : null;
     return {
@@ -125,7 +127,19 @@ function partsOf(view, columns, rows, labels) {
     const items = itemsIn.get(row) ?? [];
     if (rows.length > 2 && headsDays(items, columns))
       parts.push({ headings: items, steps: [], skipped: true });
-    else parts.at(-1).steps.push({ y0, y1, items, labels: labelsIn.get(row) ?? [] });
+    else
+      parts
+        .at(-1)
+        .steps.push({
+          y0,
+          y1,
+          items,
+          isBanner:
+            items.length === 1 &&
+            width(items[0].cell) > (columns.at(-1) - columns[0]) * 0.9 &&
+            height(items[0].cell) < (y1 - y0) * 1.5,
+          labels: labelsIn.get(row) ?? [],
+        });
   });
   return parts;
 }

@@ -16,7 +16,7 @@ function exactDay(text) {
     .replace(WEEK_LETTER, '');
   // "18日" is a date, not Sunday.
   if (!word || /^\d+\s*[日일]$/.test(text)) return null;
-  const bilingual = word.match(/^([^a-z]+)([a-z]{3,})$/);
+  const bilingual = word.match(/^([^a-z]+)([a-z]{3,})$/) ?? word.match(/^([a-z]{3,})([^a-z]+)$/);
   return (
     parseDay(word.replace(/(?<=^.[曜요]).$/u, (last) => (/[가-힣]/.test(last) ? '일' : ''))) ??
     (bilingual && (parseDay(bilingual[2]) ?? parseDay(bilingual[1])))

@@ -47,7 +47,7 @@ const KINDS = [
   [
     'location',
     1.5,
-    /^[A-Z]{1,3}[- ]?\d{2,4}[A-Z]?$|^[A-Z\d]{1,6}( ?\d)?([-./] ?[A-Z]{0,3}\d{1,4}[A-Z]?)+$|^[A-Z]{0,2}\d{3,}|^[A-Z]{1,2}\d$|^[A-Z][a-z]+ \d{3}$/,
+    /^[A-Z]{1,3}[- ]?\d{2,4}[A-Z]?$|^[A-Z\d]{1,6}( ?\d)?([-./] ?[A-Z]{0,3}\d{1,4}[A-Z]?)+$|^[A-Z]{0,2}\d{3,}|^[A-Z]{1,2}\d$|^([A-Z][a-z]+ ){1,3}([A-Z]?\d{3}|[A-Z]\d\d)$/,
   ],
   [
     'location',
@@ -73,7 +73,9 @@ export function detailOf(text) {
     whole[0] === '(' ? inner : whole,
   );
   const [kind, weight] = KINDS.find(([, , pattern]) => pattern.test(plain)) ?? [];
-  return kind && (weight >= 2 || !isSubject(plain)) ? { kind, weight } : null;
+  return kind && (weight >= 2 || !isSubject(plain.replace(/ \d{3}$/, '')))
+    ? { kind, weight }
+    : null;
 }
 
 /** What is printed in a cell that holds no lesson. */

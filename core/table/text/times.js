@@ -20,11 +20,12 @@ const BARE_START = new RegExp(`(?<![\\d:.])(\\d\\d?)(?=${TO}[\\d:]+\\s?[ap]m)`);
 // "1400-1515", but not the years "2020-2025".
 const WITHOUT_COLONS = /\b(0[6-9]|1\d)([0-5][05])\s?[-–~]\s?([01]\d|2[0-3])([0-5][05])\b/g;
 const PERIOD =
-  /^(?:제|第)?\s?(\d\d?)[\s.,]?(?:교시|[교고]\S?|時限目?|時間[目日]|校時|講時|限目?|コマ|st|nd|rd|th)|^(?:period|lesson|slot|hour|lecture|session|class|block|per|pd|p|l)[\s.-]*(\d\d?)(?!\d)/;
+  /^(?:제|第)?\s?(\d\d?)[\s.,]?(?:교시|[교고]\S?|時限目?|時間[目日]?|じかんめ?|校時|講時|限目?|コマ|st|nd|rd|th)|^(?:period|lesson|slot|hour|lecture|session|class|block|per|pd|p|l)[\s.-]*(\d\d?)(?!\d)/;
 // The space in "1 08:00" is easily lost.
 const NUMBERED =
   /^[#(]?(\d\d?)\)?\.?$|^#?(\d\d?)(?:(?:\s?\(|\s)(?=\d\d?[:.]\d\d)|(?=[012]\d:\d\d))/;
-const DOUBLE_PERIOD = /^(\d\d?)\s?[-~・,.]\s?(\d\d?)\s?(?:교시|時限|講時|校時|限)/;
+const DOUBLE_PERIOD =
+  /^(\d\d?)\s?[-~・,.]\s?(\d\d?)\s?(?:교시|時限|講時|校時|限)|^(\d)\s?[・·,.]\s?(\d|(?<=[・·,])10)$/;
 const ROMAN = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii', 'viii', 'ix', 'x'];
 
 const tidy = (text) =>
@@ -85,7 +86,12 @@ export function readHeading(text) {
   const period = named ?? numbered;
   const times = findTimes(withColons(period ? plain.slice(period[0].length) : plain));
   const roman = ROMAN.indexOf(plain.replace(/[l|]/g, 'i')) + 1;
-  const number = period ? Number(period[1] ?? period[2]) : roman || null;
+  const number = period ? Number(period[1] ?? period[2] ?? period[3]) : roman || null;
   const bare = !named && !times.length && number !== null;
-  return { times, period: number, lastPeriod: double ? Number(double[2]) : number, bare };
+  return {
+    times,
+    period: number,
+    lastPeriod: double ? Number(double[2] ?? double[4]) : number,
+    bare,
+  };
 }

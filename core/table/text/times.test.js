@@ -11,6 +11,8 @@ test('headings give their period and times, also as OCR garbles them', () => {
     ['1(09:00)', 1, '09:00'],
     ['第2限', 2, ''],
     ['5時間目', 5, ''],
+    ['3・4', 3, ''],
+    ['2じかんめ', 2, ''],
     ['Period 4', 4, ''],
     ['IV', 4, ''],
     ['9.10 to 10.00', null, '09:10 10:00'],

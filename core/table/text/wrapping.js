@@ -111,6 +111,7 @@ export function wrapOdds(line, next, before, box) {
   const evidence = [
     [knownShare(next.text) > 0.5, 0.2],
     [Boolean(detail), -0.25],
+    [/^[A-Z][a-z]+ [A-Z][a-z]+$/.test(next.text) && knownShare(next.text) < 0.3, -0.15],
     [isSubject(line.text) && EAST_ASIAN.test(line.text), -0.3],
     [isInitials.test(next.text) && !brimming, -0.3],
     [Boolean(own) && !brimming, -0.3],

@@ -1,94 +1,88 @@
-import { neighbours } from '#core/numbers.js';
+import { best, mean, neighbours } from '#core/numbers.js';
 import { crop } from '../picture/cv.js';
 import { inkedStretches, profiles } from '../picture/ink.js';
-import { lettersOf, textOf } from './vote.js';
 
 const NUMERALS = ['Ⅰ', 'Ⅱ', 'Ⅲ'];
+// Shades of ink, out of 255.
+const SHADE = { blank: 60, bar: 110, uneven: 75 };
+// In heights of a bar: the most between the middles of two, and the least before a separate word.
+const BAR_PITCH = 0.64;
+const WORD_GAP = 0.3;
 
-/** Serif type draws the cross strokes of 日 so finely that only its two sides count as ink. */
-function isBridged(ink, from, to) {
-  const rows = Array.from(
-    { length: Math.ceil(ink.height * 0.4) },
-    (_, y) => y + Math.floor(ink.height * 0.3),
+const range = (from, to) => Array.from({ length: Math.max(0, to - from) }, (_, i) => from + i);
+
+/** The top and bottom of the ink between two columns. */
+function extent(ink, x0, x1) {
+  const rows = inkedStretches(
+    profiles(crop(ink, { x0: Math.max(0, x0), x1, y0: 0, y1: ink.height })).rows,
+    Infinity,
   );
-  const faintest = (y) => Math.min(...ink.data.subarray(y * ink.width + from, y * ink.width + to));
-  return to - from > ink.height * 0.2 && rows.some((y) => faintest(y) > 30);
+  return rows[0] ?? [0, 0];
+}
+
+/** The middles of the even upright bars that end a line, left to right, and where the first `start`s. */
+function trailingBars(ink, top, bottom) {
+  const shade = (x, from, to) => {
+    const [y0, y1] = [from, to].map((share) => Math.round(top + share * (bottom - top)));
+    return mean(range(y0, Math.max(y0 + 1, y1)).map((y) => ink.data[y * ink.width + x]));
+  };
+  const column = (x) => range(0, ink.height).map((y) => ink.data[y * ink.width + x]);
+  // True of a bar, of its serifs and of blank paper, but not of the flag of a 1 or the top of a T.
+  const isEven = (x) => {
+    const body = [shade(x, 0.15, 0.35), shade(x, 0.4, 0.6), shade(x, 0.65, 0.85)];
+    const inside = column(x).every(
+      (value, y) => value < SHADE.bar || (y >= top - 1 && y <= bottom),
+    );
+    return (
+      inside &&
+      Math.max(...body) - Math.min(...body) < SHADE.uneven &&
+      Math.abs(shade(x, 0, 0.1) - shade(x, 0.9, 1)) < SHADE.bar
+    );
+  };
+  const even = range(range(0, ink.width).findLastIndex((x) => !isEven(x)) + 1, ink.width);
+  const middle = (x) => (x < ink.width ? shade(x, 0.3, 0.7) : 0);
+  const darkest = Math.max(SHADE.bar, ...even.map(middle));
+  const bars = inkedStretches(
+    range(0, ink.width).map((x) => x >= even[0] && middle(x) > darkest * 0.72),
+  );
+  const centres = bars.map(([from, to]) => (from + to) / 2);
+  const own = centres.slice(
+    neighbours(centres).findLastIndex(([a, b]) => b - a > (bottom - top) * BAR_PITCH) + 1,
+  );
+  const blanks = even.filter((x) => Math.max(...column(x)) < SHADE.blank);
+  // A bar with no blank before it is the side of a letter.
+  const free = own.filter((centre) => blanks[0] < centre);
+  const slim = bars.slice(-free.length).every(([from, to]) => to - from < (bottom - top) * 0.33);
+  return { count: slim ? free.length : 0, start: blanks.findLast((x) => x < free[0]) + 1 };
 }
 
 /**
- * Many subjects end in Ⅰ, Ⅱ or Ⅲ, which Tesseract does not know. They are told by their shape:
- * even upright bars that stand apart. Gives the numeral's `text` and the `ink` before it.
+ * Many subjects end in Ⅰ, Ⅱ or Ⅲ, which both engines drop or misread. They are told by their shape.
+ * Gives the numeral's `text`, the `ink` before it, the `gap` between in heights of a bar, and whether
+ * that holds a `hyphen`. Set close, it must be lower than the character before it, as the bar of 기 or 利 is not.
  */
 export function trailingNumeral(ink) {
-  const size = ink.height;
-  const columns = (from, to) => {
-    const [y0, y1] = [from, to].map((share) => Math.round(share * size));
-    return profiles(crop(ink, { x0: 0, x1: ink.width, y0, y1 })).columns.map((n) => n / (y1 - y0));
-  };
-  const glyphs = inkedStretches(columns(0, 1), size * 0.2);
-  const bars = [];
-  const middle = columns(0.27, 0.73);
-  for (const [from, to] of inkedStretches(middle).reverse()) {
-    const solid = middle.slice(from, to).filter((share) => share > 0.9).length;
-    const near = !bars.length || bars[0][0] - to < size * 0.4;
-    if (!near || !solid || to - from > Math.min(solid + 2, size * 0.25)) break;
-    bars.unshift([from, to]);
-  }
-  // The bar of a Hangul vowel just before the numeral belongs to its own syllable.
-  const start = glyphs.find(([from]) =>
-    bars.some(([bar]) => bar >= from && bar - from < size * 0.22),
-  )?.[0];
-  const own = bars.filter(([from]) => from >= start);
-  if (!own.length || own.length > NUMERALS.length || start < size * 1.5) return null;
+  const { columns } = profiles(ink);
+  const [left, right] = inkedStretches(columns).at(-1) ?? [0, 1];
+  const last = best(
+    range(Math.max(left, right - Math.ceil(ink.height * 0.4)), right),
+    (x) => columns[x] + x / ink.width,
+  );
+  const [top, bottom] = extent(ink, last, last + 1);
+  const size = bottom - top;
+  if (size < ink.height * 0.55 || columns[last] < size * 0.9) return null;
+  const { count, start } = trailingBars(ink, top, bottom);
+  const [from, end] = inkedStretches(columns.slice(0, start || 0)).at(-1) ?? [];
+  if (!count || count > NUMERALS.length || !(end > ink.height * 0.8)) return null;
 
-  const end = glyphs.findLast(([from]) => from < start)[1];
-  // A "1" has its flag on one side only.
-  const top = inkedStretches(
-    columns(0, 0.3).map((share, x) => (x >= start ? share : 0)),
-    size,
-  )[0];
-  const lopsided =
-    !top || Math.abs(own[0][0] - top[0] - (top[1] - own.at(-1)[1])) > Math.max(1, size * 0.07);
-  const gaps = neighbours([[0, end], ...own]).map(([[, from], [to]]) => [from, to]);
-  if (gaps.some(([from, to]) => isBridged(ink, from, to))) return null;
-  if (lopsided || (own.length === 1 && start - end < size * 0.27)) return null;
+  const heightOf = (x0) => extent(ink, x0, end).reduce((y0, y1) => y1 - y0);
+  const hyphen = heightOf(from) < size * 0.25;
+  const apart = hyphen || start - end >= size * WORD_GAP;
+  if (!apart && size > heightOf(end - ink.height) * 0.93) return null;
   return {
-    text: NUMERALS[own.length - 1],
-    ink: crop(ink, { x0: 0, y0: 0, x1: end + 1, y1: size }),
+    text: NUMERALS[count - 1],
+    gap: hyphen ? Infinity : (start - end) / size,
+    hyphen,
+    ink: crop(ink, { x0: 0, y0: 0, x1: end + 1, y1: ink.height }),
   };
-}
-
-/** PaddleOCR makes "1" or "!" of the numeral in "Chemistry I", and miscounts its bars. */
-export function withBars(reading, ink) {
-  const bars = textOf(reading)
-    .match(/(?<=[A-Za-z][ -])[Il1!|/ ]*$/)?.[0]
-    .replaceAll(' ', '');
-  const numeral = bars !== undefined && trailingNumeral(ink);
-  if (!numeral) return reading;
-  const stem = reading.slice(0, reading.length - bars.length);
-  const own = reading[stem.length] ?? {};
-  if (own.text === '1' && own.confidence > 0.97) return reading;
-  const read = [...numeral.text.normalize('NFKC')].map((text, index) => ({
-    text,
-    confidence: 0.97,
-    spaced: own.spaced && !index,
-  }));
-  return [...stem, ...read];
-}
-
-/** Whether PaddleOCR has `seen` a bar set close after the last kanji of a reading. */
-export const endsInBar = (reading, seen) =>
-  /^\p{sc=Han}[|!lI]$/u.test(lettersOf(seen.slice(-2))) &&
-  seen.at(-2).text === reading.at(-1)?.text;
-
-/** Whether a thin bar ends the ink well past the last kanji that PaddleOCR has `seen`. */
-export function hasUnreadBar(seen, ink) {
-  const last = seen.at(-1);
-  const [from, to] = inkedStretches(profiles(ink).columns).at(-1) ?? [];
-  const bar =
-    to - from < ink.height * 0.25 &&
-    profiles(ink)
-      .columns.slice(from, to)
-      .some((count) => count > ink.height * 0.6);
-  return bar && /\p{sc=Han}/u.test(last?.text) && from - last.place * ink.width > ink.height * 0.55;
 }

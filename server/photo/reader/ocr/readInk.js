@@ -2,7 +2,7 @@ import { isAllLatin, leavesNothingOut } from './coverage.js';
 import { paddle, tesseract } from './firstReading.js';
 import { asKanji } from './kanji.js';
 import { latinPart, unreadTail } from './latinPart.js';
-import { endsInBar, hasUnreadBar, trailingNumeral, withBars } from './numeral.js';
+import { trailingNumeral } from './numeral.js';
 import { readWithPaddle } from './paddle.js';
 import { withSpaces } from './spaces.js';
 import { readWithTesseract } from './tesseract.js';
@@ -34,7 +34,7 @@ async function readLatin(ink, budget) {
     if (readings.every((reading) => confidenceOf(reading) < 0.85) && budget.spend(ink))
       readings.push(await readWithPaddle(ink, attempt));
   }
-  return [withBars(withSpaces(consensus(readings), ink), ink), ...readings];
+  return [withSpaces(consensus(readings), ink), ...readings];
 }
 
 /** Puts right the Latin letters and digits in a Korean or Japanese reading. */
@@ -53,13 +53,15 @@ async function withLatin(reading, seen, ink) {
   return [...before, { ...alone[0], spaced: own[0].spaced }, ...alone.slice(1), ...after];
 }
 
-/** Both engines can pass over the level that ends "영어A" or "数学I". */
+/** Both engines can pass over the level that ends "영어A". */
 async function withLevel(reading, seen, ink) {
-  const unread = hasUnreadBar(seen, ink) && seen.at(-1).text === reading.at(-1)?.text;
-  if (unread || endsInBar(reading, seen)) return [...reading, { text: 'Ⅰ', confidence: 0.9 }];
+  const barred =
+    /^\p{sc=Han}[|!lI]$/u.test(lettersOf(seen.slice(-2))) &&
+    seen.at(-2).text === reading.at(-1)?.text;
+  if (barred) return [...reading, { text: 'Ⅰ', confidence: 0.9 }];
   const tail = unreadTail(reading, ink);
   const alone = tail ? await readWithPaddle(tail) : [];
-  return /^[A-E]$/.test(lettersOf(alone)) && confidenceOf(alone) > 0.8
+  return /^[A-E\d]$/.test(lettersOf(alone)) && confidenceOf(alone) > 0.8
     ? [...reading, ...alone]
     : reading;
 }
@@ -68,10 +70,21 @@ async function withLevel(reading, seen, ink) {
 async function readNumbered(ink, script, budget) {
   const numeral = trailingNumeral(ink);
   if (!numeral) return null;
-  const stems = await readInk(numeral.ink, script, budget);
-  const last = stems[0].at(-1)?.text;
-  if (stems[0].length < 2 || !EAST_ASIAN.test(last) || last === '曜') return null;
-  return stems.map((stem) => [...stem, { text: numeral.text, confidence: 0.97 }]);
+  const stems = await readPlain(numeral.ink, script, budget);
+  const stem = lettersOf(stems[0]);
+  // Capitals stand further apart, and "FRI" is no numbered subject.
+  const latin = /[A-Za-z]-?$/.test(stem) && numeral.gap >= (/[A-Z]$/.test(stem) ? 0.5 : 0.3);
+  const native =
+    stem.length > 1 && EAST_ASIAN.test(stem.replace(/[-ー一]$/, '').at(-1)) && !stem.endsWith('曜');
+  // A plain 1 is a bar in some typefaces, which PaddleOCR can tell.
+  const last = latin && (await paddle(ink)).at(-1);
+  if (!(latin || native) || (last?.text === '1' && last.confidence > 0.97)) return null;
+  const hyphen = numeral.hyphen && latin && !stem.endsWith('-') ? '-' : '';
+  const text = hyphen + (latin ? numeral.text.normalize('NFKC') : numeral.text);
+  return stems.map((reading) => [
+    ...reading,
+    { text, confidence: 0.97, spaced: latin && !numeral.hyphen },
+  ]);
 }
 
 /** Tesseract's first attempt and, until two sure ones agree, others at different sizes. */
@@ -86,11 +99,8 @@ async function retryTesseract(first, ink, script, budget) {
   return readings;
 }
 
-/** Gives the readings of one line, the best first. Each second attempt must be paid from `budget`. */
-export async function readInk(ink, script, budget) {
+async function readPlain(ink, script, budget) {
   if (script === 'en') return readLatin(ink, budget);
-  const numbered = await readNumbered(ink, script, budget);
-  if (numbered) return numbered;
 
   const seen = await paddle(ink);
   const kanji = seen.map((character) => ({
@@ -100,7 +110,7 @@ export async function readInk(ink, script, budget) {
   // A line of nothing but kanji and Latin letters is one that PaddleOCR can read by itself.
   const plain = kanji.every(({ text }) => LATIN.test(text) || (script === 'ja' && asKanji(text)));
   if (plain && confidenceOf(seen) > CERTAIN && leavesNothingOut(seen, ink)) {
-    return isAllLatin(seen, ink) ? readLatin(ink, budget) : [await withLevel(kanji, kanji, ink)];
+    return isAllLatin(seen, ink) ? readLatin(ink, budget) : [kanji];
   }
 
   const first = await tesseract[script](ink);
@@ -122,6 +132,10 @@ export async function readInk(ink, script, budget) {
   const paddleWins =
     whole && plain && confidenceOf(kanji) > Math.min(0.9, confidenceOf(merged) + 0.05);
   return paddleWins
-    ? [await withLevel(kanji, kanji, ink), merged, ...readings]
+    ? [kanji, merged, ...readings]
     : [await withLevel(merged, kanji, ink), ...readings, kanji];
 }
+
+/** Gives the readings of one line, the best first. Each retry must be paid from `budget`. */
+export const readInk = async (ink, script, budget) =>
+  (await readNumbered(ink, script, budget)) ?? readPlain(ink, script, budget);
