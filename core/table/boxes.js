@@ -49,3 +49,5 @@ export function spaceAt(edges, place) {
   }
   return low;
 }
+
+export const inReadingOrder = (boxes) => inRows(boxes).flat();

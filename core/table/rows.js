@@ -1,5 +1,5 @@
 import { groupBy } from '../collections.js';
-import { median, oncePer, runsOf, sortedBy } from '../numbers.js';
+import { median, oncePer, runsOf, shareOf, sortedBy } from '../numbers.js';
 import { isSubject } from '../spelling/subjects.js';
 import { cutText } from '../text.js';
 import { LIMITS } from '../timetable/schema.js';
@@ -13,8 +13,7 @@ import { boxInPhoto } from './photo.js';
 import { detailOf } from './text/details.js';
 import { unusedLessons, warningsOf } from './warnings.js';
 
-export const MOST_ROWS = 200;
-const TEACHER_LIMIT = 60;
+const MOST_ROWS = 200;
 const USUAL_MINUTES = { least: 15, most: 240 };
 const LABEL_MARKS = /[[\]【】^*_=|]/;
 
@@ -22,7 +21,7 @@ const indexesOf = oncePer((lines) => new Map(lines.map((line, index) => [line, i
 const isInDay = (minute) => minute !== null && minute >= 0 && minute <= MINUTES_PER_DAY;
 const clockText = (minute) => (isInDay(minute) ? toClockText(minute % MINUTES_PER_DAY) : null);
 
-function rowsOf(lesson, table, usualLength) {
+function rowsOf(lesson, table, { usualLength, mostEnd }) {
   const { when, title, titleField, locationField } = lesson;
   const start = clockText(when.start);
   const length = when.end && when.end - when.start;
@@ -33,6 +32,7 @@ function rowsOf(lesson, table, usualLength) {
     (lesson.doubted || lesson.unclear || (oddTitle && !table.exact)) && 'title',
     locationField?.parts.some(({ confidence }) => confidence < 0.5) && 'location',
     ...when.doubts,
+    mostEnd && start && !length && 'end',
     length &&
       (length < USUAL_MINUTES.least || length > Math.max(USUAL_MINUTES.most, usualLength * 2)) &&
       'end',
@@ -50,7 +50,7 @@ function rowsOf(lesson, table, usualLength) {
     ({ day, week, doubts: dayDoubts }) => ({
       title: cutText(title, LIMITS.title),
       location: cutText(lesson.location, LIMITS.location),
-      teacher: cutText(lesson.teacher, TEACHER_LIMIT),
+      teacher: cutText(lesson.teacher, LIMITS.teacher),
       day,
       week: week ?? lesson.week ?? null,
       start,
@@ -122,8 +122,9 @@ export function readTable(table) {
   const usualLength = median(
     lessons.map(({ when }) => when.end - when.start).filter((length) => length > 0),
   );
+  const mostEnd = shareOf(lessons, ({ when }) => when.end) > 0.7;
   const toRows = (list) =>
-    list.flatMap((lesson) => rowsOf(lesson, table, usualLength)).sort(inWeekOrder);
+    list.flatMap((lesson) => rowsOf(lesson, table, { usualLength, mostEnd })).sort(inWeekOrder);
   const distinct = groupBy(toRows(lessons), ({ title, day, week, start, period, location }) =>
     [title, day, week, start, period, location].join(),
   );

@@ -7,6 +7,8 @@ import { readTable } from './rows.js';
 const COLUMN = 200;
 const ROW = 120;
 const MARGIN = 20;
+// A fortnight in quarter hours has fewer. Finding a grid among more would take seconds.
+const MOST_GRID_CELLS = 1000;
 const LOOKS = { confidence: 1, others: [], weak: '', stroke: 2, colour: [0, 0, 0] };
 
 /** Lays cells out as a page, leaving out the rows and columns that no cell starts in. */
@@ -83,7 +85,8 @@ export function sheetToRows(filled, { roles } = {}) {
     roles: roles && columns.map((column) => roles[column]),
   };
   const asList = readTable(list);
-  const grid = roles ? null : findTable(page, ['daysAcross', 'daysDown']);
+  const grid =
+    roles || cells.length > MOST_GRID_CELLS ? null : findTable(page, ['daysAcross', 'daysDown']);
   const placed = (reading) => reading.rows.filter(({ error }) => !error).length;
   const isList =
     !grid?.rows.length || placed(asList) * 2 >= Math.max(asList.rows.length + 1, placed(grid));

@@ -1,11 +1,11 @@
 import { isBreakTitle } from '../../draft/breaks.js';
 import { best, longestChain, median, neighbours, sortedBy } from '../../numbers.js';
-import { inRows } from '../boxes.js';
+import { inReadingOrder } from '../boxes.js';
 import { endAfter, risingMinutes } from '../text/clock.js';
 import { readHeading } from '../text/times.js';
 import { linesOf } from '../view.js';
 
-export const LAST_PERIOD = 24;
+const LAST_PERIOD = 24;
 
 /**
  * @typedef {object} Period One step of the time axis. Unknown values are null.
@@ -20,8 +20,7 @@ export const LAST_PERIOD = 24;
  */
 
 const textOf = (items) =>
-  inRows(linesOf(items))
-    .flat()
+  inReadingOrder(linesOf(items))
     .map(({ text }) => text)
     .join(' ');
 
@@ -30,9 +29,9 @@ function readLabels(all) {
   // "(Sat 9:30)" under a time is an exception to it.
   const plain = all.filter(({ line }) => !/^\(\D|^[^(]*\)$/.test(line.text));
   const labels = plain.some(({ times }) => times.length) ? plain : all;
-  const times = inRows(linesOf(labels))
-    .flat()
-    .flatMap((line) => labels.find((label) => label.line === line).times);
+  const times = inReadingOrder(linesOf(labels)).flatMap(
+    (line) => labels.find((label) => label.line === line).times,
+  );
   const joined = readHeading(textOf(labels.filter(({ bare }) => !bare)));
   const saysMore =
     joined.times.length > times.length ||

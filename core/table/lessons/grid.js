@@ -128,18 +128,16 @@ function partsOf(view, columns, rows, labels) {
     if (rows.length > 2 && headsDays(items, columns))
       parts.push({ headings: items, steps: [], skipped: true });
     else
-      parts
-        .at(-1)
-        .steps.push({
-          y0,
-          y1,
-          items,
-          isBanner:
-            items.length === 1 &&
-            width(items[0].cell) > (columns.at(-1) - columns[0]) * 0.9 &&
-            height(items[0].cell) < (y1 - y0) * 1.5,
-          labels: labelsIn.get(row) ?? [],
-        });
+      parts.at(-1).steps.push({
+        y0,
+        y1,
+        items,
+        isBanner:
+          items.length === 1 &&
+          width(items[0].cell) > (columns.at(-1) - columns[0]) * 0.9 &&
+          height(items[0].cell) < (y1 - y0) * 1.5,
+        labels: labelsIn.get(row) ?? [],
+      });
   });
   return parts;
 }

@@ -2,7 +2,7 @@ import { isBreakTitle } from '../../draft/breaks.js';
 import { groupBy } from '../../collections.js';
 import { median, oncePer } from '../../numbers.js';
 import { isSubject } from '../../spelling/subjects.js';
-import { height, inRows, width } from '../boxes.js';
+import { height, inReadingOrder, width } from '../boxes.js';
 import { EAST_ASIAN } from '../text/details.js';
 import { agreeOnTitles } from '../../spelling/vote.js';
 import { spanOf } from '../text/clock.js';
@@ -12,11 +12,7 @@ import { emsOf, join } from '../text/wrapping.js';
 
 /** Times printed in a lesson's own cell are better evidence than where the cell lies. */
 function withPrintedTimes({ when, lines, listed }) {
-  const times = listed
-    ? []
-    : inRows(lines)
-        .flat()
-        .flatMap((line) => readLine(line).times);
+  const times = listed ? [] : inReadingOrder(lines).flatMap((line) => readLine(line).times);
   if (!times.length) return when;
   const { start, end } = spanOf(times, when.start ?? undefined);
   if (when.start === null)
@@ -51,9 +47,7 @@ const bare = (field) => field?.text.replace(/^\((.*)\)$/, '$1') ?? '';
 
 /** Where a list has a column of titles, all that it holds is the title. */
 function givenLesson({ lines, given }) {
-  const parts = inRows(lines)
-    .flat()
-    .map((line) => ({ ...line, line }));
+  const parts = inReadingOrder(lines).map((line) => ({ ...line, line }));
   const title = parts.length && { text: join(parts.map(({ text }) => text)), parts };
   return title
     ? [

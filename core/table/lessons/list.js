@@ -1,7 +1,7 @@
 import { groupBy } from '../../collections.js';
 import { best, mean, neighbours, shareOf, sortedBy } from '../../numbers.js';
 import { knownShare } from '../../spelling/subjects.js';
-import { around, height, inRows, midX, midY, spaceAt } from '../boxes.js';
+import { around, height, inReadingOrder, inRows, midX, midY, spaceAt } from '../boxes.js';
 import { roleOfHeading } from '../headings/roles.js';
 import { daysIn, weekIn, withoutDays } from '../text/days.js';
 import { detailOf } from '../text/details.js';
@@ -10,13 +10,7 @@ import { isOnlyTimes } from '../text/times.js';
 import { join } from '../text/wrapping.js';
 
 const textOf = (lines = []) =>
-  lines.length
-    ? join(
-        inRows(lines)
-          .flat()
-          .map(({ text }) => text),
-      )
-    : '';
+  lines.length ? join(inReadingOrder(lines).map(({ text }) => text)) : '';
 const periodsIn = (text) =>
   text
     .normalize('NFKC')
@@ -125,7 +119,7 @@ export function readList(table) {
   let titleBefore = [];
 
   const entries = neighbours(table.rows).flatMap(([y0, y1], row) => {
-    const lines = inRows(records.get(row) ?? []).flat();
+    const lines = inReadingOrder(records.get(row) ?? []);
     const byRole = groupBy(lines, roleOf);
     const timed = (timeRoles?.flatMap((role) => byRole.get(role) ?? []) ?? lines).filter(
       isSchedule,

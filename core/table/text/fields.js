@@ -2,7 +2,7 @@ import { groupBy } from '../../collections.js';
 import { best, colourGap, neighbours, oncePer, runsOf, shareOf, sortedBy } from '../../numbers.js';
 import { lettersApart } from '../../spelling/compare.js';
 import { isSubject, knownShare } from '../../spelling/subjects.js';
-import { height, inRows, sharedX, width } from '../boxes.js';
+import { height, inReadingOrder, sharedX, width } from '../boxes.js';
 import { detailOf, isVacant } from './details.js';
 import { timesIn } from './times.js';
 import { join, looksAlike, wrapOdds } from './wrapping.js';
@@ -194,8 +194,7 @@ function parallelLines(parts) {
 export function fieldsOfCells(entries, exact) {
   const cells = entries.map(({ lines, box }) => {
     const parts = withoutMarks(
-      inRows(lines)
-        .flat()
+      inReadingOrder(lines)
         .map((line) => readLine(line).part)
         .filter(Boolean),
     );

@@ -2,9 +2,13 @@ import assert from 'node:assert/strict';
 import { spawnSync } from 'node:child_process';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
+import { toClockText } from '#core';
 import { createOcrReader } from './index.js';
+import { createCanvas } from './testing/drawing.js';
 import { generateTimetable } from './testing/generate.js';
+import { seeded } from './testing/random.js';
 import { scoreRows } from './testing/score.js';
+import { VOCABULARY } from './testing/vocabulary.js';
 
 const reader = createOcrReader();
 after(reader.close);
@@ -61,4 +65,42 @@ test('blank, tiny, thin and noisy pictures give no rows', async () => {
     const create = { width, height, channels: 3, background: 'white', ...rest };
     assert.deepEqual(await rowsIn(await sharp({ create }).greyscale().png().toBuffer()), []);
   }
+});
+
+test(
+  'a picture reads the same when it is resized, saved again or tilted',
+  needs(FONTS.en),
+  async () => {
+    const choices = { lang: 'en', layout: 'ruled', camera: false, font: FONTS.en };
+    const { image } = await generateTimetable(2, choices);
+    const rows = await rowsIn(image);
+    assert.ok(rows.length > 10);
+    const { width } = await sharp(image).metadata();
+    for (const changed of [
+      sharp(image).resize(Math.round(width * 0.8)),
+      sharp(image).jpeg({ quality: 50 }),
+      sharp(image).rotate(3, { background: 'white' }),
+    ]) {
+      assert.equal(scoreRows({ rows }, await rowsIn(await changed.toBuffer())).right, 1);
+    }
+  },
+);
+
+test('a screenshot of 1,170 by 16,000 pixels is read whole', needs(FONTS.en), async () => {
+  const { days, school } = VOCABULARY.en;
+  const canvas = createCanvas(seeded(1), FONTS.en);
+  const style = { size: 44, anchor: 'start' };
+  const rows = days[1].slice(0, 5).flatMap((name, day) => {
+    canvas.text(name, 60, 150 + day * 3180, { ...style, size: 60, bold: true });
+    return school.slice(0, 7).map((title, index) => {
+      const [start, end] = [0, 50].map((minute) => toClockText(540 + index * 60 + minute));
+      canvas.text(title, 60, 400 + day * 3180 + index * 420, { ...style, bold: true });
+      canvas.text(`${start} - ${end}`, 60, 470 + day * 3180 + index * 420, style);
+      return { title, day: day + 1, start, end };
+    });
+  });
+  const image = await sharp(Buffer.from(canvas.svg(1170, 16_000)))
+    .png()
+    .toBuffer();
+  assert.equal(scoreRows({ rows }, await rowsIn(image)).right, 1);
 });

@@ -11,6 +11,7 @@ import { isTesseractBusy } from './tesseract.js';
 
 const DETECTION_PIXELS = 1_200_000;
 const LONGEST_PART = 3;
+const OVERLAP = 96;
 const TEXT_LIKELY = 0.25;
 const LINE_HEIGHT = 48;
 const THREADS = Math.min(2, availableParallelism());
@@ -51,26 +52,27 @@ async function run(session, { data, width, height }) {
   return Object.values(outputs)[0];
 }
 
-/** Where text is likely. A long picture goes through the model in parts, which bounds its memory. */
+/**
+ * Where text is likely. A long picture goes through the model in parts, which bounds its memory.
+ * They overlap, so a line that one part cuts is whole in the next.
+ */
 async function textMask(image) {
   const { width, height } = image;
-  const part = (other) => Math.ceil(DETECTION_PIXELS / other / 32 + 2) * 32;
-  const [partWidth, partHeight] = width > height ? [part(height), height] : [width, part(width)];
+  const tall = height > width;
+  const step = Math.ceil(DETECTION_PIXELS / Math.min(width, height) / 32) * 32;
   const mask = new Uint8Array(width * height);
-  for (let y0 = 0; y0 < height; y0 += partHeight) {
-    for (let x0 = 0; x0 < width; x0 += partWidth) {
-      const box = {
-        x0,
-        y0,
-        x1: Math.min(width, x0 + partWidth),
-        y1: Math.min(height, y0 + partHeight),
-      };
-      const { data } = await run(detector, crop(image, box));
-      const across = box.x1 - x0;
-      data.forEach((odds, pixel) => {
-        mask[(y0 + Math.floor(pixel / across)) * width + x0 + (pixel % across)] =
-          odds > TEXT_LIKELY;
-      });
+  for (let from = 0; !from || from + OVERLAP < Math.max(width, height); from += step) {
+    const [x0, y0] = tall ? [0, from] : [from, 0];
+    const part = crop(image, {
+      x0,
+      y0,
+      x1: tall ? width : Math.min(width, from + step + OVERLAP),
+      y1: tall ? Math.min(height, from + step + OVERLAP) : height,
+    });
+    const { data } = await run(detector, part);
+    for (let pixel = 0; pixel < data.length; pixel++) {
+      if (data[pixel] <= TEXT_LIKELY) continue;
+      mask[(y0 + Math.floor(pixel / part.width)) * width + x0 + (pixel % part.width)] = 1;
     }
   }
   return { data: mask, width, height };
