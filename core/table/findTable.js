@@ -43,7 +43,8 @@ function ranked(page, layouts) {
       const clashing = shareOf(reading.rows, ({ choice }) => choice);
       const distinct = (key) => new Set(reading.rows.map((row) => row[key])).size;
       const isThin =
-        (grid.layout === 'list' && distinct('day') < 2) ||
+        (grid.layout === 'list' &&
+          (distinct('day') < 2 || (lessons.length < 3 && mean(senses) < 0.9))) ||
         (reading.rows.every(({ title }) => title.length < 2) && distinct('title') < 4);
       const placed = lessons.length / (lessons.length + unplaced / 2 || 1);
       const sense = mean(senses) * (1 - clashing / 3) * placed * (isThin ? 0.5 : 1);

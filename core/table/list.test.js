@@ -148,3 +148,24 @@ test('a title may share its line with the days and times', () => {
     '5 09:00-10:15 Art & Craft',
   ]);
 });
+
+test('a receipt with opening hours, and a list of chats, are no timetable', () => {
+  assert.deepEqual(
+    read([
+      ['Wed 06 Jan', '12:45'],
+      ['Milk', '2.10'],
+      ['Bread', '1.45'],
+      ['Open Mon-Sat 8:00-20:00'],
+    ]),
+    [],
+  );
+  assert.deepEqual(
+    read([
+      ['Mum', 'Mon 18:02'],
+      ['Alex', 'Tue 09:17'],
+      ['Sam', 'Tue 21:40'],
+      ['Dentist', 'Wed 11:31'],
+    ]),
+    [],
+  );
+});

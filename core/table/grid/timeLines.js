@@ -51,14 +51,7 @@ function splitHeadings(labels) {
           : best(numbered, (number) => -Math.abs(at(number) - at(row)));
       return Math.abs(at(other) - at(row)) < pitch * 0.7 ? other : row;
     };
-    const groups = [...groupBy(rows, owner).values()];
-    return runsOf(
-      groups,
-      (a, b) =>
-        !numbered.includes(owner(a[0])) &&
-        !numbered.includes(owner(b[0])) &&
-        timeCount([a, b].flat(2)) <= 2,
-    ).map((run) => run.flat(2));
+    return [...groupBy(rows, owner).values()].map((group) => group.flat());
   }
   const gaps = neighbours(rows).map(([a, b]) => at(b) - at(a));
   const paired = (a, b, group) => {
@@ -169,7 +162,7 @@ function headedRows(view, { columns, top }, labels, body) {
     return withUnreadRows(rowHeadings(own, sides), labels, inside, from);
   });
   const edges = edgesAround(sortedBy([...headings, ...repeats], midY).map(alongY), {
-    ruling: [...view.ruling.y, ...sides],
+    ruling: view.ruling.y,
     texts: body.map(alongY),
     others: labels.map(alongY),
     size: median(timed.map(({ line }) => letterSize(line))),

@@ -33,16 +33,12 @@ function readLabels(all) {
     (line) => labels.find((label) => label.line === line).times,
   );
   const joined = readHeading(textOf(labels.filter(({ bare }) => !bare)));
-  const saysMore =
-    joined.times.length > times.length ||
-    (joined.times.length === times.length &&
-      joined.times.some(({ fixed }, i) => fixed !== times[i].fixed));
   const numbers = all.filter(({ period }) => period !== null);
   const { period, lastPeriod, line } =
     best(numbers, (label) => label.line.confidence - label.bare) ?? joined;
   const confidences = labels.filter(({ times }) => times.length).map(({ line }) => line.confidence);
   return {
-    times: saysMore ? joined.times : times,
+    times: joined.times.length > times.length ? joined.times : times,
     period,
     lastPeriod,
     clarity: line?.confidence ?? 1,

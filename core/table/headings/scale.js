@@ -26,22 +26,14 @@ function evenMarks(labels) {
     y: midY(label),
     ...(label.times[0] ?? { minute: label.period * 60 }),
   }));
-  // Near neighbours give the rate, and the ends of their scale then give it more exactly.
   const scales = marks.flatMap((a, index) =>
     marks
-      .slice(index + 1, index + 5)
+      .slice(index + 1, index + 9)
       .filter((b) => b.y > a.y + 5 && onClockFace(b.minute - a.minute))
       .map((b) => onScaleOf(a, b, marks)),
   );
-  const rough = best(scales, (scale) => scale.length) ?? [];
-  if (rough.length < 3) return [];
-  const fine = onScaleOf(
-    rough[0],
-    rough.findLast(({ minute }) => minute < rough[0].minute + HALF_DAY),
-    marks,
-  );
-  const even = fine.length > rough.length ? fine : rough;
-  return even.length >= marks.length * 0.6 ? even : [];
+  const even = best(scales, (scale) => scale.length) ?? [];
+  return even.length >= Math.max(3, marks.length * 0.6) ? even : [];
 }
 
 /**

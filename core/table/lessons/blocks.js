@@ -1,6 +1,6 @@
 import { groupBy } from '../../collections.js';
 import { runsOf, sortedBy } from '../../numbers.js';
-import { around, height, letterSize, midX, midY, spaceAt, width } from '../boxes.js';
+import { around, height, letterSize, midX, midY, sharedX, spaceAt, width } from '../boxes.js';
 import { patchesByDay } from './cells.js';
 
 /** The hour lines may show through a block, which then reaches on to where its colour ends. */
@@ -72,4 +72,8 @@ export const calendarBlocks = (items, columns, view) =>
         patch.items.some(({ cell }) => width(cell) < (columns.at(-1) - columns[0]) * 0.75) ||
         columns.length < 4,
     )
-    .flatMap((patch) => (view.down ? [patch] : splitAtTitles(patch)));
+    .flatMap((patch) => (view.down ? [patch] : splitAtTitles(patch)))
+    .map((block, _, all) => ({
+      ...block,
+      touching: all.some((next) => Math.abs(next.y0 - block.y1) < 4 && sharedX(next, block) > 9),
+    }));

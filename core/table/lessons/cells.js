@@ -15,7 +15,8 @@ import {
   width,
 } from '../boxes.js';
 import { detailOf } from '../text/details.js';
-import { isOnlyTimes, timesIn } from '../text/times.js';
+import { readLine } from '../text/fields.js';
+import { isOnlyTimes } from '../text/times.js';
 import { looksAlike } from '../text/wrapping.js';
 
 /** @typedef {Box & { items: Item[] }} Patch The part of a view that one lesson takes up. */
@@ -86,15 +87,7 @@ function fitToRows(patches, edges) {
     if (separate || (unruled && last > first))
       return parts.map(([row, items]) => within(row, row, items));
     // Text that is not set as the page's other text is shows that a faint line was missed.
-    const [top, bottom] = [parts[0][0], parts.at(-1)[0]];
-    const middle = midY(around(patch.items));
-    const balanced =
-      Math.abs(middle - (edges[top] + edges[bottom + 1]) / 2) <
-      (edges[top + 1] - edges[top]) * 0.15;
-    const overhang =
-      Math.max(edges[0] - patch.y0, patch.y1 - edges.at(-1)) > (edges.at(-1) - edges[0]) / rowCount;
-    if (last - first > bottom - top && balanced && ((centred && !own.centred) || overhang))
-      return [within(top, bottom, patch.items)];
+    const [[top]] = parts;
     if (high && top > first && top <= last && !own.centred) return [within(top, last, patch.items)];
     const guessed =
       patch.guessed || (last > first && centred && !own.centred && parts.length === 1);
@@ -164,7 +157,7 @@ function withTimeBars(patches) {
 /** Where one outline holds several printed times, each belongs to a lesson of its own. */
 function splitAtTimes(patch) {
   const items = sortedBy(patch.items, midY);
-  const count = ({ line }) => timesIn(line.text).times.length;
+  const count = ({ line }) => readLine(line).times.length;
   const least = items.some((item) => count(item) > 1) ? 2 : 1;
   const isTime = (item) => count(item) >= least;
   if (
@@ -213,7 +206,7 @@ export function tableCells(items, columns, rows) {
       ({ line }) =>
         line.stray ||
         line.confidence < 0.6 ||
-        !/\p{L}{2}/u.test(timesIn(line.text).rest) ||
+        !/\p{L}{2}/u.test(readLine(line).part?.text ?? '') ||
         detailOf(line.text),
     );
   const heads = places.map((place) => firstLine(place.flatMap((patch) => patch.items)).text);
@@ -224,7 +217,7 @@ export function tableCells(items, columns, rows) {
       return !fielded || (!detailOf(line.text) && isSubject(firstLine(first.items).text));
     return !fielded && !amongSubjects && looksAlike(firstLine(first.items), line);
   };
-  const isTimed = (patch) => patch.items.some(({ line }) => timesIn(line.text).times.length);
+  const isTimed = (patch) => patch.items.some(({ line }) => readLine(line).times.length);
   return places.flatMap((place) => {
     const ordered = sortedBy(place, (patch) => midY(firstLine(patch.items)));
     const together = (a, b, group) =>

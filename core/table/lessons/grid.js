@@ -20,10 +20,11 @@ import { spanOver, tableCells } from './cells.js';
  * @property {{ start, end, period, doubts: string[], unreadable?: boolean }} when In minutes.
  */
 
-/** Blocks are drawn a little inside their times, and most times are round ones. */
-function roundMinute(minute, slack) {
+/** Blocks are drawn a little inside their times, so an edge is rounded outwards, to a quarter hour if one is near. */
+function roundMinute(minute, outwards) {
   const quarter = Math.round(minute / 15) * 15;
-  return Math.abs(quarter - minute) <= slack ? quarter : Math.round(minute / 5) * 5;
+  const beyond = (quarter - minute) * outwards;
+  return beyond >= -2 && beyond <= 5 ? quarter : Math.round((minute + outwards) / 5) * 5;
 }
 
 function rulerAxis(table, rows, sides) {
@@ -35,11 +36,10 @@ function rulerAxis(table, rows, sides) {
   const distinct = runsOf(points, ([a], [b]) => a === b).map((run) => run.at(-1));
   if (distinct.length < 2 || Number.isNaN(distinct[0][1])) return null;
   const minuteAt = interpolate(distinct);
-  const slack = Math.min(5, Math.max(4, minuteAt(rows[0] + 4) - minuteAt(rows[0])));
-  const whenOf = ({ y0, y1 }) => {
+  const whenOf = ({ y0, y1, touching }) => {
     const overrun = y1 > rows.at(-1) + (rows.at(-1) - rows.at(-2));
-    const [start, end] = [y0, overrun ? rows.at(-1) : y1].map((y) =>
-      roundMinute(minuteAt(y), slack),
+    const [start, end] = [y0, overrun ? rows.at(-1) : y1].map((y, side) =>
+      roundMinute(minuteAt(y), side && !touching ? 1 : -1),
     );
     return {
       start,
@@ -50,19 +50,8 @@ function rulerAxis(table, rows, sides) {
   };
   return {
     whenOf,
-    periods: neighbours(rows).map(([y0, y1]) => ({ ...whenOf({ y0, y1 }), scaled: true })),
+    periods: neighbours(rows).map(([y0, y1]) => whenOf({ y0, y1 })),
   };
-}
-
-/** A long block may start or end part of the way through a period, and its edge then tells the minute. */
-function minuteInside(y, periods, reach) {
-  const index = periods.findIndex(({ y0, y1 }) => y > y0 && y < y1);
-  const [period, next] = [periods[index], periods[index + 1]];
-  const end = period?.end ?? next?.start;
-  const share = period && (y - period.y0) / height(period);
-  if (!period?.start || !end || Math.abs(share - 0.5) > reach) return null;
-  const length = next?.start - period.start === 60 ? 60 : end - period.start;
-  return length % 30 || length < 60 ? null : roundMinute(period.start + share * length, 5);
 }
 
 // One row that holds a whole day says nothing of when its lessons are.
@@ -85,14 +74,11 @@ function tableAxis(periods) {
     const [first, last] = [own[0], own.at(-1)];
     const numbered = own.filter(({ period }) => period !== null);
     const long = height(patch) > height(first) * 1.2;
-    const [start, end] = long
-      ? [minuteInside(patch.y0, periods, 0.12), minuteInside(patch.y1, periods, 0.3)]
-      : [];
     const ragged = Math.max(first.y0 - patch.y0, patch.y1 - last.y1) > height(last) / 4;
     const stretched = own.length > 1 && last.start !== null ? last.start + step : null;
     return {
-      start: start ?? first.start,
-      end: first.start === null ? null : (end ?? last.end ?? stretched),
+      start: first.start,
+      end: first.start === null ? null : (last.end ?? stretched),
       period: numbered.length ? [numbered[0].period, numbered.at(-1).lastPeriod] : null,
       doubts: [
         ...first.doubts.filter((name) => name === 'start'),

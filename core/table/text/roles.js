@@ -126,13 +126,10 @@ export function labelFields(cells) {
         others.find(
           (field) => usualKind(field) === kind && (!field.detail || field.detail.kind === 'code'),
         );
-      // A room and a course may have codes of one shape, but the room comes last.
-      const last =
-        others.at(-1) === fields.at(-1) &&
-        fields.at(-1).detail?.weight < 1 &&
-        fields.at(-1).detail.kind === 'code'
-          ? fields.at(-1)
-          : undefined;
+      // A room and a course may have codes of one shape, but the room comes later.
+      const last = fields
+        .slice(place + 1)
+        .findLast(({ detail }) => detail?.kind === 'code' && detail.weight < 1);
       const week = others.map(({ text }) => text.length < 12 && weekIn(text)).find(Boolean) ?? null;
       return {
         fields,
