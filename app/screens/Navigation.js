@@ -3,7 +3,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { useMemo } from 'react';
 import { useTheme } from '../context/theme';
 import { i18n } from '../util/i18n';
-import { RootStack } from './routes';
+import { RootStack, loadTheRest } from './routes';
 
 const StaticNavigation = createStaticNavigation(RootStack);
 
@@ -18,6 +18,12 @@ const LINKING = {
 };
 
 const DOCUMENT_TITLE = { formatter: () => i18n.t('appName') };
+
+function onReady() {
+  hideAsync();
+  // After the first frame. If it fails, the screen that needs it tries again and says so.
+  requestAnimationFrame(() => setTimeout(() => loadTheRest().catch(() => {})));
+}
 
 export default function Navigation(props) {
   const { colors, isDark } = useTheme();
@@ -34,7 +40,7 @@ export default function Navigation(props) {
       theme={theme}
       linking={LINKING}
       documentTitle={DOCUMENT_TITLE}
-      onReady={hideAsync}
+      onReady={onReady}
       {...props}
     />
   );

@@ -13,33 +13,16 @@ import BackButton from '../components/shell/BackButton';
 import DrawerMenu from '../components/shell/DrawerMenu';
 import MenuButton from '../components/shell/MenuButton';
 import OnlyWhileChosen from '../components/shell/OnlyWhileChosen';
+import { loadCalendar } from '../components/ui/Calendar';
+import { lazyModule } from '../components/ui/lazyModule';
 import ShareWeekButton from '../components/week/ShareWeekButton';
 import TimetableSwitcher from '../components/week/TimetableSwitcher';
-import BulkEditorScreen from './BulkEditorScreen';
-import ChangePasswordScreen from './ChangePasswordScreen';
-import CreateGroupScreen from './CreateGroupScreen';
-import DeleteAccountScreen from './DeleteAccountScreen';
-import EventEditorScreen from './EventEditorScreen';
-import FamilyScreen from './FamilyScreen';
-import FreeTimeScreen from './FreeTimeScreen';
-import FixGridScreen from './FixGridScreen';
-import ImportPreviewScreen from './ImportPreviewScreen';
-import InviteScreen from './InviteScreen';
-import NewRecoveryCodeScreen from './NewRecoveryCodeScreen';
-import PaywallScreen from './PaywallScreen';
-import PhotoImportScreen from './PhotoImportScreen';
-import QuickFillScreen from './QuickFillScreen';
-import RemindersScreen from './RemindersScreen';
-import ScanScreen from './ScanScreen';
-import SettingsScreen from './SettingsScreen';
-import ShareScreen from './ShareScreen';
-import SharedWeekScreen from './SharedWeekScreen';
-import SignInScreen from './SignInScreen';
-import TimetableEditorScreen from './TimetableEditorScreen';
-import TimetablesScreen from './TimetablesScreen';
-import TodayScreen from './TodayScreen';
 import WeekScreen from './WeekScreen';
-import WidgetsScreen from './WidgetsScreen';
+
+const { load, component: lazy } = lazyModule(() => import('./lazyScreens'));
+
+/** All that Week does without. */
+export const loadTheRest = () => Promise.all([load(), loadCalendar()]);
 
 const HEADER = {
   title: '',
@@ -77,12 +60,12 @@ const Home = createDrawerNavigator({
       layout: ({ children }) => children,
       options: { headerTitle: () => <TimetableSwitcher />, headerRight: () => <ShareWeekButton /> },
     },
-    Timetables: TimetablesScreen,
-    Reminders: RemindersScreen,
-    FreeTime: FreeTimeScreen,
-    Family: FamilyScreen,
-    Widgets: WidgetsScreen,
-    Settings: SettingsScreen,
+    Timetables: lazy('TimetablesScreen'),
+    Reminders: lazy('RemindersScreen'),
+    FreeTime: lazy('FreeTimeScreen'),
+    Family: lazy('FamilyScreen'),
+    Widgets: lazy('WidgetsScreen'),
+    Settings: lazy('SettingsScreen'),
   },
 });
 
@@ -96,26 +79,26 @@ export const RootStack = createNativeStackNavigator({
     Home: { screen: Home, linking: '', options: { headerShown: false } },
     // An id for each event, so that a reminder tapped during an edit opens its own editor.
     EventEditor: {
-      screen: EventEditorScreen,
+      screen: lazy('EventEditorScreen'),
       getId: ({ params }) => params.eventId ?? 'new',
     },
-    BulkEditor: BulkEditorScreen,
-    Today: TodayScreen,
-    QuickFill: QuickFillScreen,
-    TimetableEditor: TimetableEditorScreen,
-    ImportPreview: ImportPreviewScreen,
-    FixGrid: FixGridScreen,
-    PhotoImport: PhotoImportScreen,
-    Share: ShareScreen,
-    Scan: ScanScreen,
-    SharedWeek: SharedWeekScreen,
-    FreeWith: FreeTimeScreen,
-    Paywall: PaywallScreen,
-    SignIn: SignInScreen,
-    ChangePassword: ChangePasswordScreen,
-    NewRecoveryCode: NewRecoveryCodeScreen,
-    DeleteAccount: DeleteAccountScreen,
-    CreateGroup: CreateGroupScreen,
-    Invite: InviteScreen,
+    BulkEditor: lazy('BulkEditorScreen'),
+    Today: lazy('TodayScreen'),
+    QuickFill: lazy('QuickFillScreen'),
+    TimetableEditor: lazy('TimetableEditorScreen'),
+    ImportPreview: lazy('ImportPreviewScreen'),
+    FixGrid: lazy('FixGridScreen'),
+    PhotoImport: lazy('PhotoImportScreen'),
+    Share: lazy('ShareScreen'),
+    Scan: lazy('ScanScreen'),
+    SharedWeek: lazy('SharedWeekScreen'),
+    FreeWith: lazy('FreeTimeScreen'),
+    Paywall: lazy('PaywallScreen'),
+    SignIn: lazy('SignInScreen'),
+    ChangePassword: lazy('ChangePasswordScreen'),
+    NewRecoveryCode: lazy('NewRecoveryCodeScreen'),
+    DeleteAccount: lazy('DeleteAccountScreen'),
+    CreateGroup: lazy('CreateGroupScreen'),
+    Invite: lazy('InviteScreen'),
   },
 });

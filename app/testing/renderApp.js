@@ -1,6 +1,7 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../App';
+import { loadTheRest } from '../screens/routes';
 import { openTestStore } from './openTestStore';
 import { phoneFaults } from './phoneFaults';
 
@@ -13,6 +14,7 @@ async function step(action) {
 /** The whole app on a real store. Takes the options of `openTestStore`. */
 export async function renderApp(options) {
   const store = await openTestStore(options);
+  await loadTheRest();
   const navigation = createNavigationContainerRef();
   render(<App store={store} navigationRef={navigation} />);
   await step(store.saved);

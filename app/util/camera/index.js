@@ -2,6 +2,7 @@ import { CodedError } from '@weekly-timetable/core';
 import { scanFromURLAsync, useCameraPermissions } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useEffect, useState } from 'react';
+import { loaded } from '../loaded';
 import { onForeground } from '../onForeground';
 import { discardPickedPicture, loadDecoder } from './device';
 
@@ -40,9 +41,10 @@ export async function pickAndReadCodes() {
   if (canceled) return null;
   const [{ uri }] = assets;
   try {
-    await loadDecoder();
+    await loaded(loadDecoder());
     return (await scanFromURLAsync(uri, ['qr'])).map(textOfCode);
   } catch (error) {
+    if (error instanceof CodedError) throw error;
     throw new CodedError(error.code === NO_PLAY_STORE ? 'needsPlayStore' : 'unreadablePicture');
   } finally {
     discardPickedPicture(uri);

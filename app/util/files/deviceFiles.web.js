@@ -1,3 +1,5 @@
+import { loaded } from '../loaded';
+
 const PIXELS_PER_POINT = 3;
 
 export const takePickedBytes = ({ file }) => file.arrayBuffer();
@@ -14,7 +16,7 @@ export async function handOverText(name, text, { mimeType }) {
 
 /** view-shot's own web side would draw at the monitor's scale, which is too coarse for a code. */
 export async function handOverPicture(view) {
-  const { default: drawElement } = await import('html2canvas');
+  const { default: drawElement } = await loaded(import('html2canvas'));
   const canvas = await drawElement(view, { scale: PIXELS_PER_POINT, logging: false });
   download('timetable.png', await new Promise((resolve) => canvas.toBlob(resolve)));
 }

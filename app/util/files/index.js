@@ -1,13 +1,13 @@
 import { CodedError, LIMITS, readExport, toDateText, writeExport } from '@weekly-timetable/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import { getCalendars } from 'expo-localization';
+import { loaded } from '../loaded';
 import { handOverText, takePickedBytes } from './deviceFiles';
 
 const JSON_FILE = { ending: 'json', mimeType: 'application/json', UTI: 'public.json' };
 const CALENDAR_FILE = { ending: 'ics', mimeType: 'text/calendar', UTI: 'com.apple.ical.ics' };
 
-// These are large, so they load when first used. In a browser that takes the network.
-const loaded = (module) => module.catch(() => Promise.reject(new CodedError('readerNotLoaded')));
+// These are large, so they load when first used.
 export const loadCalendars = () => loaded(import('@weekly-timetable/core/calendar/index.js'));
 export const loadSheets = () => loaded(import('@weekly-timetable/core/sheet/index.js'));
 

@@ -1,0 +1,25 @@
+// Every screen but Week, loaded once Week is drawn.
+export { default as BulkEditorScreen } from './BulkEditorScreen';
+export { default as ChangePasswordScreen } from './ChangePasswordScreen';
+export { default as CreateGroupScreen } from './CreateGroupScreen';
+export { default as DeleteAccountScreen } from './DeleteAccountScreen';
+export { default as EventEditorScreen } from './EventEditorScreen';
+export { default as FamilyScreen } from './FamilyScreen';
+export { default as FixGridScreen } from './FixGridScreen';
+export { default as FreeTimeScreen } from './FreeTimeScreen';
+export { default as ImportPreviewScreen } from './ImportPreviewScreen';
+export { default as InviteScreen } from './InviteScreen';
+export { default as NewRecoveryCodeScreen } from './NewRecoveryCodeScreen';
+export { default as PaywallScreen } from './PaywallScreen';
+export { default as PhotoImportScreen } from './PhotoImportScreen';
+export { default as QuickFillScreen } from './QuickFillScreen';
+export { default as RemindersScreen } from './RemindersScreen';
+export { default as ScanScreen } from './ScanScreen';
+export { default as SettingsScreen } from './SettingsScreen';
+export { default as ShareScreen } from './ShareScreen';
+export { default as SharedWeekScreen } from './SharedWeekScreen';
+export { default as SignInScreen } from './SignInScreen';
+export { default as TimetableEditorScreen } from './TimetableEditorScreen';
+export { default as TimetablesScreen } from './TimetablesScreen';
+export { default as TodayScreen } from './TodayScreen';
+export { default as WidgetsScreen } from './WidgetsScreen';
