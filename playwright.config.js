@@ -9,5 +9,6 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 20_000 },
+  // The worker would copy the whole app for every test, and hide requests from `page.route`.
+  use: { ...PHONE, launchOptions: launchOptions(), actionTimeout: 20_000, serviceWorkers: 'block' },
 });

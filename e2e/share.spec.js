@@ -61,7 +61,7 @@ function watchRequests(page, baseURL) {
     for (const request of requests.filter((each) => !each.url().startsWith('blob:'))) {
       const { origin, pathname, search } = new URL(request.url());
       expect([origin, search]).toEqual([baseURL, '']);
-      expect(pathname).toMatch(/^\/(s|stats|favicon\.ico|.*\.(js|wasm|png))?$/);
+      expect(pathname).toMatch(/^\/(s|stats|favicon\.ico|.*\.(js|wasm|png|webmanifest))?$/);
       expect(request.postData() ?? '').toMatch(/^(\{"event":"\w+"\})?$/);
       expect((await request.allHeaders()).referer ?? '').not.toContain('#');
     }

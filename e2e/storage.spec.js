@@ -12,7 +12,7 @@ test('two tabs see and keep each other’s events', async ({ page, context }) =>
   await expect(blocks(page)).toHaveText(['Maths', 'Art']);
 });
 
-test('full storage is reported, and the event is saved once there is room', async ({ page }) => {
+test('full storage is reported, leaving asks first, and room lets it save', async ({ page }) => {
   await openApp(page, { timetables: [{ name: 'Term' }] });
   await page.evaluate(() => {
     for (let size = 2 ** 23, filler = ''; size >= 1; size /= 2) {
@@ -26,6 +26,9 @@ test('full storage is reported, and the event is saved once there is room', asyn
   });
   await addEvent(page, { title: 'Maths' });
   await expect(page.getByRole('alert')).toContainText('not saved yet');
+  const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await page.evaluate(() => location.reload());
+  await asked;
   await page.evaluate(() => localStorage.removeItem('filler'));
   await expect(page.getByRole('alert')).toBeHidden();
   expect((await storedTimetables(page))[0].events).toMatchObject([{ title: 'Maths' }]);

@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { ROOT } from './freshness.js';
 
 const asset = (name) => join(ROOT, 'app/assets', name);
+const served = (name) => join(ROOT, 'app/public', name);
 const square = readFileSync(asset('icon.svg'), 'utf8');
 const rounded = square.replace('id="ground"', 'rx="220"');
 // Android masks away the outer third of an adaptive icon.
@@ -20,3 +21,6 @@ await draw(blocksOnly, 1024).toFile(asset('adaptive-icon.png'));
 await draw(rounded, 512).toFile(asset('splash-icon.png'));
 await draw(rounded, 96).toFile(asset('favicon.png'));
 await draw(silhouette, 96).toFile(asset('notification-icon.png'));
+await draw(rounded, 192).toFile(served('icon-192.png'));
+await draw(rounded, 512).toFile(served('icon-512.png'));
+await draw(square, 512).removeAlpha().toFile(served('icon-square.png'));

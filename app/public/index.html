@@ -7,6 +7,10 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <title>%WEB_TITLE%</title>
+    <meta name="theme-color" content="#fffbff" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#121212" media="(prefers-color-scheme: dark)" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icon-square.png" />
     <style>
       html,
       body,
@@ -15,7 +19,8 @@
       }
       body {
         overflow: hidden;
-        background: #fffbff;
+        /* The phones' splash screen. The app covers it. */
+        background: #fffbff url('/icon-192.png') center / 96px no-repeat;
       }
       #root {
         display: flex;
@@ -27,7 +32,7 @@
       }
       @media (prefers-color-scheme: dark) {
         body {
-          background: #121212;
+          background-color: #121212;
         }
       }
     </style>

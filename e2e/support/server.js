@@ -9,8 +9,10 @@ const DEFAULTS = {
   TEST_PURCHASES: 'on',
 };
 
+export const testSettings = (env) => readSettings({ ...DEFAULTS, ...env });
+
 /** The real server with the web build, on a free loopback port. */
 export async function startServer(env = {}) {
-  const server = await createServer(readSettings({ ...DEFAULTS, ...env }));
+  const server = await createServer(testSettings(env));
   return { url: await listen(server), close: () => server.close() };
 }

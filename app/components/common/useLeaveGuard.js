@@ -3,6 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChoose } from '../../context/choices';
+import { useAskBeforeUnload } from '../../util/leaving/useAskBeforeUnload';
 
 /**
  * Asks before a screen with unsaved changes is left, in the words under the key `words`. Call what
@@ -14,6 +15,7 @@ export function useLeaveGuard(hasChanges, words = 'leave') {
   const choose = useChoose();
   const isSaved = useRef(false);
 
+  useAskBeforeUnload(hasChanges);
   usePreventRemove(hasChanges, async ({ data }) => {
     const mayLeave =
       isSaved.current ||

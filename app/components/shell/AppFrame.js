@@ -10,6 +10,7 @@ import WidgetOpener from '../widgets/WidgetOpener';
 import ChoicesProvider from './ChoicesProvider';
 import StorageNotices from './StorageNotices';
 import Toast from './Toast';
+import UpdateNotice from './UpdateNotice';
 
 /** What surrounds every screen, including the parts that open one when asked from outside. */
 export default function AppFrame({ children }) {
@@ -31,6 +32,7 @@ export default function AppFrame({ children }) {
             <ReminderOpener />
             <PendingPhotoOpener />
             <WidgetOpener />
+            <UpdateNotice />
           </>
         ) : null}
       </ChoicesProvider>

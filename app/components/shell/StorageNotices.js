@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { saveNow, selectStorageStatus, setAsideDamaged } from '../../store/storage/status';
+import { useAskBeforeUnload } from '../../util/leaving/useAskBeforeUnload';
 import Notice from '../ui/Notice';
 import { useShowError } from '../common/useShowError';
 
@@ -13,6 +14,7 @@ export default function StorageNotices() {
   const dispatch = useDispatch();
   const showError = useShowError();
   const { writeFailed, unreadable } = useSelector(selectStorageStatus);
+  useAskBeforeUnload(writeFailed);
   const reasons = Object.values(unreadable);
   if (!writeFailed && !reasons.length) return null;
 

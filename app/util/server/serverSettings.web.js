@@ -5,4 +5,5 @@ export const serverSettings = {
   url: location.origin,
   publicUrl: served.publicUrl ?? location.origin,
   testPurchases: served.testPurchases,
+  revision: served.revision,
 };

@@ -1,0 +1,2 @@
+/** A phone ends an app without letting it ask. */
+export function useAskBeforeUnload() {}

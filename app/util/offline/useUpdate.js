@@ -1,0 +1,2 @@
+/** An installed app holds all of itself, and its store updates it. */
+export const useUpdate = () => null;
