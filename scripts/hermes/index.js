@@ -18,6 +18,7 @@ const FLAGS = ['-w', '-lazy', '-Xmicrotask-queue'];
 const TIME_LIMIT_MS = 300_000;
 
 export const hasHermes = Boolean(BINARY);
+export const HERMES = hasHermes && join(ROOT, 'node_modules/hermes-engine-cli', BINARY);
 
 /** Hermes keeps the zone that it starts in, so a module's own setting of it is read ahead. */
 const zoneOf = (file) =>
@@ -38,9 +39,8 @@ function tidyStacks(output, script) {
 
 function execute(script, zone) {
   const options = { env: { TZ: zone }, timeout: TIME_LIMIT_MS, maxBuffer: Infinity };
-  const binary = join(ROOT, 'node_modules/hermes-engine-cli', BINARY);
   return new Promise((done) => {
-    execFile(binary, [...FLAGS, script], options, (error, stdout, stderr) =>
+    execFile(HERMES, [...FLAGS, script], options, (error, stdout, stderr) =>
       done({
         ok: !error,
         output: tidyStacks(stdout + stderr, script) + (error?.killed ? 'Timed out\n' : ''),
