@@ -38,3 +38,13 @@ test('a stepper takes both taps, and Save does not go on to the Paywall', async 
   await expect(button(page, 'Create timetable')).toBeVisible();
   expect((await storedTimetables(page))[1]).toMatchObject({ name: 'Holiday', startHour: 10 });
 });
+
+test('a second tap on Skip neither answers its sheet nor reaches another lesson', async ({
+  page,
+}) => {
+  await openApp(page, { timetables: [term] });
+  await openFromMenu(page, 'Reminders');
+  await doubleTap(page.getByRole('button', { name: /^Skip Maths/ }).first());
+  await expect(page.getByRole('dialog').getByText('Cancel this lesson')).toBeVisible();
+  expect((await storedEvents(page)).filter(({ exceptions }) => exceptions)).toEqual([]);
+});
