@@ -25,7 +25,7 @@ const ROLES = [
 ];
 const MOST_COLUMNS = 26;
 
-const t = (key, values) => i18n.t(`files.${key}`, values);
+const t = i18n.getFixedT(null, null, 'files');
 
 function askWhichSheet(sheets, choose) {
   const understood = sheets.filter(({ rows }) => rows.length);
