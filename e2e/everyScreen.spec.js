@@ -47,6 +47,10 @@ async function tour(page, t, look) {
         button(page, t('photo.read')).waitFor(),
       ),
     Scan: () => page.reload().then(() => add('week.scan')),
+    'Save as a picture': () =>
+      back()
+        .then(() => page.getByRole('button', { name: t('week.switch') }).click())
+        .then(() => choose(page, t('week.picture.title'))),
     Share: () => back().then(() => tap('timetables.shareQr')),
     'Event editor': () => back().then(() => blocks(page).first().click()),
     'Bulk editor': () => tap('editor.openBulk'),

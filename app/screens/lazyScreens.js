@@ -14,6 +14,7 @@ export { default as PaywallScreen } from './PaywallScreen';
 export { default as PhotoImportScreen } from './PhotoImportScreen';
 export { default as QuickFillScreen } from './QuickFillScreen';
 export { default as RemindersScreen } from './RemindersScreen';
+export { default as SavePictureScreen } from './SavePictureScreen';
 export { default as ScanScreen } from './ScanScreen';
 export { default as SettingsScreen } from './SettingsScreen';
 export { default as ShareScreen } from './ShareScreen';

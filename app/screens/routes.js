@@ -90,6 +90,7 @@ export const RootStack = createNativeStackNavigator({
     FixGrid: lazy('FixGridScreen'),
     PhotoImport: lazy('PhotoImportScreen'),
     Share: lazy('ShareScreen'),
+    SavePicture: lazy('SavePictureScreen'),
     Scan: lazy('ScanScreen'),
     SharedWeek: lazy('SharedWeekScreen'),
     FreeWith: lazy('FreeTimeScreen'),

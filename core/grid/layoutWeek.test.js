@@ -7,6 +7,7 @@ import { slotTimes } from './axis.js';
 import { lanesByWeekday } from './dayWidths.js';
 import { datesOfWeek, layoutWeek } from './layoutWeek.js';
 import { nextTerm } from './nextTerm.js';
+import { usualWeek } from './usualWeek.js';
 
 const lesson = (id, day, fields) => ({ id, title: id, day, startMin: 540, endMin: 600, ...fields });
 
@@ -113,6 +114,28 @@ test('any week fills its width with one title size, and no block leaves its day'
       }
     }),
     SEEDED,
+  );
+});
+
+test('a usual week has its letter’s lessons, whatever happens on those dates', () => {
+  const timetable = {
+    rotation: { weeks: 2, start: '2027-01-04' },
+    holidays: { h: { from: '2027-01-04', until: '2027-01-08' } },
+    events: [
+      lesson('Maths', 1, { exceptions: { '2027-01-04': { status: 'removed' } } }),
+      lesson('A', 2, { weeks: [1] }),
+      lesson('B', 2, { weeks: [2] }),
+      lesson('Over', 3, { until: '2026-12-18' }),
+      lesson('Dentist', 4, { date: '2027-01-07' }),
+    ],
+  };
+  const titles = (week) => usualWeek(timetable, '2027-01-06', week).map(({ title }) => title);
+  assert.deepEqual(
+    [titles(1), titles(2)],
+    [
+      ['Maths', 'A'],
+      ['Maths', 'B'],
+    ],
   );
 });
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ImageDown from 'lucide-react-native/icons/image-down';
 import Layers from 'lucide-react-native/icons/layers';
 import Palette from 'lucide-react-native/icons/palette';
 import { useState } from 'react';
@@ -41,7 +42,14 @@ export default function TimetableSwitcher() {
           value: () => store.dispatch(settingsChanged({ activeTimetableId: timetable.id })),
         })),
         ...(active?.events.length
-          ? [{ label: t('week.colors'), icon: Palette, value: () => setRecoloring(true) }]
+          ? [
+              { label: t('week.colors'), icon: Palette, value: () => setRecoloring(true) },
+              {
+                label: t('week.picture.title'),
+                icon: ImageDown,
+                value: () => navigation.navigate('SavePicture', { timetableId: active.id }),
+              },
+            ]
           : []),
         { label: t('week.manage'), icon: Layers, value: () => navigation.navigate('Timetables') },
       ],
