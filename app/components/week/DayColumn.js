@@ -36,7 +36,7 @@ function DayColumn({ day, left, width, blocks, scrollY, repeats, onPressSlot, on
           scrollY={scrollY}
           repeats={repeats}
           t={t}
-          onPress={pressBlock}
+          onPress={onPressBlock && pressBlock}
         />
       ))}
     </View>

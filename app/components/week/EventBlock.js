@@ -39,15 +39,17 @@ function EventBlock({ selected, takesFocus, scrollY, repeats, t, onPress, ...blo
   const { fill, ink } = cancelled ? { fill: colors.background, ink: colors.muted } : paint;
   const paddingRight = inset - (block.overlaps ? OVERLAP_EDGE : 0);
   const words = block.titleText ? <BlockText block={block} color={ink} /> : null;
+  const Box = onPress ? Tappable : View;
   const outline = cancelled ? paint.fill : block.changed && ink;
 
   return (
-    <Tappable
+    <Box
       ref={view}
       aria-label={describe(block, t)}
       testID="event-block"
-      repeats={repeats}
-      onPress={() => onPress(block.name)}
+      {...(onPress
+        ? { repeats, onPress: () => onPress(block.name) }
+        : { role: 'img', accessible: true })}
       style={[
         styles.block,
         {
@@ -85,7 +87,7 @@ function EventBlock({ selected, takesFocus, scrollY, repeats, t, onPress, ...blo
         <BellOff size={10} color={ink} style={[styles.bell, { left: inset }]} />
       ) : null}
       {block.overlaps ? <View testID="overlap-marker" style={styles.edge} /> : null}
-    </Tappable>
+    </Box>
   );
 }
 

@@ -24,7 +24,7 @@ export default function WeekBody({
 
   // These stay the same function, so that a day is redrawn only when its blocks change.
   const pressBlock = useLatestCallback((day, name) =>
-    onPressEvent?.(columnOf(day).occurrences.get(name)),
+    onPressEvent(columnOf(day).occurrences.get(name)),
   );
   const pressSlot = useLatestCallback((day, y) => {
     const spans = parts.map((part) =>
@@ -70,7 +70,7 @@ export default function WeekBody({
               left={left}
               width={width}
               blocks={blocks.map(marked)}
-              onPressBlock={pressBlock}
+              onPressBlock={onPressEvent && pressBlock}
               onPressSlot={onPressSlot && pressSlot}
               {...shared}
             />
