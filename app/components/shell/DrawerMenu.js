@@ -1,11 +1,12 @@
 import { DrawerContentScrollView, useDrawerStatus } from '@react-navigation/drawer';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GAP, RADIUS, useTheme } from '../../context/theme';
 import ListRow from '../ui/ListRow';
 import Text from '../ui/Text';
 
-export default function DrawerMenu({ entries, state, navigation }) {
+function DrawerMenu({ entries, state, navigation }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   // Closed, it only lies off the screen, where a keyboard or screen reader could still reach it.
@@ -36,6 +37,9 @@ export default function DrawerMenu({ entries, state, navigation }) {
     </DrawerContentScrollView>
   );
 }
+
+// The navigator passes new props whenever any screen opens or closes above it.
+export default memo(DrawerMenu, (before, after) => before.state.index === after.state.index);
 
 const styles = StyleSheet.create({
   name: { padding: GAP },
