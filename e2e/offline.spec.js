@@ -180,10 +180,15 @@ test('a decoder that fails to load is not blamed on the picture', async ({ page 
   await expect(shown(page, 'This part of the app could not be loaded')).toBeVisible();
 });
 
-test('a link whose screen fails to load is kept for another try', async ({ page, site }) => {
+test('a link whose screen fails to load is kept for a reload or a retry', async ({
+  page,
+  site,
+}) => {
   const friend = sample('school-ko-60');
   await page.route('**/lazyScreens-*', (route) => route.abort());
   await openApp(page, { url: encodeShareLink(friend, { baseUrl: site.url }) });
+  await expect(page.getByRole('alert')).toContainText('could not be loaded');
+  await page.reload();
   await expect(page.getByRole('alert')).toContainText('could not be loaded');
   await page.unrouteAll();
   await button(page, 'Try again').click();

@@ -21,6 +21,8 @@ export default function ShareLinkOpener() {
     if (!url) return;
     try {
       const timetable = decodeShareLink(url);
+      // The screen keeps it too, but a reload may come before the screen has loaded.
+      shownLink.keep(url);
       dispatch(refreshFriend(timetable));
       navigation.navigate('SharedWeek', { timetable }, { pop: true });
     } catch (error) {
