@@ -1,5 +1,9 @@
+const { readdirSync } = require('node:fs');
+const { dirname, join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { isLeftOut } = require('./config/leftOut');
+
+const CORE = dirname(require.resolve('@weekly-timetable/core'));
 
 const CONDITIONS = {
   // Its default build needs Node.
@@ -21,8 +25,12 @@ config.resolver.resolveRequest = (context, name, platform) => {
 };
 
 // A module runs when one of its exports is first used. One imported for its effect alone runs at once.
+// Core's index runs all of core anyway, and its loops would pay for a `require` at every call.
+const blockList = Object.fromEntries(
+  readdirSync(CORE, { recursive: true }).map((file) => [join(CORE, file), true]),
+);
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: true, inlineRequires: { blockList } },
 });
 
 // Korean and Japanese stay as they are, at half the length of their escapes.

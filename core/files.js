@@ -1,4 +1,5 @@
-// The readers and writers of other programs' files. Their libraries are large, so the app's builds
-// leave this module empty, and the app loads each folder when it needs it.
+// The readers and writers of other programs' files, and of QR codes. Their libraries are large, so
+// the app's builds leave this module empty, and the app imports each where it needs it.
 export * from './calendar/index.js';
+export * from './share/qrCode.js';
 export * from './sheet/index.js';

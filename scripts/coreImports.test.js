@@ -4,6 +4,7 @@ import { readFileSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import * as core from '#core';
+import * as leftOut from '#core/files.js';
 import { ROOT } from './freshness.js';
 
 const FROM_CORE = /^(?:import|export) \{([^}]*)\} from '@weekly-timetable\/core'/gm;
@@ -14,13 +15,13 @@ const namesIn = (file) =>
     .map((item) => item.trim().split(' ')[0])
     .filter(Boolean);
 
-test('core exports every name that the app imports from it', () => {
+test('core, less the part that builds leave out, exports every name that the app imports from it', () => {
   const imports = readdirSync(join(ROOT, 'app'), { recursive: true })
     .filter((file) => file.endsWith('.js') && !file.includes('node_modules'))
     .flatMap((file) => namesIn(file).map((name) => ({ file, name })));
   assert.ok(imports.length > 100);
   assert.deepEqual(
-    imports.filter(({ name }) => !(name in core)),
+    imports.filter(({ name }) => !(name in core) || name in leftOut),
     [],
   );
 });

@@ -6,6 +6,7 @@ const LEFT_OUT = {
   // Zod imports its English messages apart from the other languages.
   'zod/v4/core/index': /locales|compile|serialize|json-schema-generator/,
   'zod/v4/classic/external': /locales|serialize|from-json-schema|deep-partial/,
+  'react-i18next/dist/es/index': /Trans(WithoutContext)?\.js$/,
   'react-native-gesture-handler/index':
     /components\/(DrawerLayout|GestureButtons|GestureComponents|Pressable|Swipeable|Text|touchables)$/,
   // The legacy engine, which only `enableLegacyWebImplementation` starts.

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { copyToShare, encodeShareLink, makeQrCode } from '@weekly-timetable/core';
+import { copyToShare, encodeShareLink } from '@weekly-timetable/core';
+import { makeQrCode } from '@weekly-timetable/core/share/qrCode.js';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useMemo, useState } from 'react';

@@ -3,6 +3,5 @@ export * from './copy.js';
 export * from './freeTime.js';
 export * from './link.js';
 export * from './picture.js';
-export * from './qrCode.js';
 export { findCopy, holdsCopyOf, isOwnCode } from './source.js';
 export * from './update.js';

@@ -1,4 +1,4 @@
-import { QUIET_MODULES } from '@weekly-timetable/core';
+import { QUIET_MODULES } from '@weekly-timetable/core/share/qrCode.js';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
