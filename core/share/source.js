@@ -6,6 +6,9 @@ import { placeKey } from './pairing.js';
 
 const sourceWithKey = ({ sources }, key) => key && sources?.find(({ share }) => share?.key === key);
 
+/** Of all that has a stamp, only a calendar file has no time of its last change. */
+export const isCalendar = ({ share }) => Boolean(share) && share.at === undefined;
+
 /** Whether `received` is a code or a file of that very timetable, and not of its source. */
 export const isOwnCode = (timetable, { share }) => share?.key === shareKeyOf(timetable);
 

@@ -4,7 +4,7 @@ import { changesBetween } from '../timetable/change.js';
 import { EVENT_FIELDS, TIMETABLE_FIELDS } from '../timetable/schema.js';
 import { compareWithReceived } from './compare.js';
 import { lessonParts, withLessonPart, withTimetablePart } from './parts.js';
-import { asSource, sourcesWith } from './source.js';
+import { asSource, isCalendar, sourcesWith } from './source.js';
 
 const subjectOf = ({ title }) => subjectKey(title);
 
@@ -27,6 +27,26 @@ function withWithheldParts({ base, row, event }, withheld) {
   return [...lessonParts(base).values()]
     .filter(({ name }) => withheld.includes(name))
     .reduce((lesson, part) => withLessonPart(lesson, part, part.value), row);
+}
+
+/**
+ * A calendar's lessons take their first and last dates from the term. One that the new rows lack is
+ * given the old term's, or last term's lessons would run on through the next.
+ */
+function dateKeeper(timetable, term, pairs) {
+  const ofCalendars = new Set(
+    timetable.sources?.filter(isCalendar).flatMap(({ events }) => events.map(({ id }) => id)),
+  );
+  for (const { row, event } of pairs) if (row) ofCalendars.delete(event?.id);
+  const outgrown = pick(timetable, [
+    ...(term.from >= timetable.from ? [] : ['from']),
+    ...(term.until <= timetable.until ? [] : ['until']),
+  ]);
+  return (lesson) => {
+    const followsTerm = lesson.id && ofCalendars.has(lesson.id) && !lesson.date && !lesson.allYear;
+    const dated = { ...outgrown, ...lesson };
+    return followsTerm && !(dated.from > dated.until) ? dated : lesson;
+  };
 }
 
 /**
@@ -78,20 +98,27 @@ export function planUpdate(timetable, received, choices, newId) {
     .map(({ base }) => base);
   const absentSubjects = absent.length ? [...new Set(absent.map(subjectOf))] : undefined;
 
+  const remove = dropped.filter((pair) => accepted.has(pair)).map(({ event }) => event.id);
+  const keepDates = dateKeeper(timetable, fields, pairs);
+  const kept = timetable.events
+    .filter(({ id }) => !remove.includes(id))
+    .map((was) => ({ was, event: keepDates(was) }))
+    .filter(({ was, event }) => was !== event);
+  const sources = sourcesWith(
+    timetable,
+    asSource(received, [...rows, ...absent], absentSubjects),
+    source,
+  );
+
   return {
     fields: changesBetween(timetable, fields, TIMETABLE_FIELDS),
     add: [...added.values()],
-    update: updated.flatMap(({ was, event }) => {
+    update: [...updated, ...kept].flatMap(({ was, event }) => {
       const changes = changesBetween(was, event, EVENT_FIELDS);
       return changes ? { id: event.id, ...changes } : [];
     }),
-    remove: dropped.filter((pair) => accepted.has(pair)).map(({ event }) => event.id),
-    sharing: {
-      sources: sourcesWith(
-        timetable,
-        asSource(received, [...rows, ...absent], absentSubjects),
-        source,
-      ),
-    },
+    remove,
+    // The rows get the same dates, so that a lesson which returns is offered its new ones.
+    sharing: { sources: sources.map((each) => ({ ...each, events: each.events.map(keepDates) })) },
   };
 }

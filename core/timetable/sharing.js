@@ -8,8 +8,8 @@ import { INVALID, idSchema } from './valueSchemas.js';
 /**
  * What a code or a file says about itself. One from release 0.1.1 has none.
  * @typedef {object} ShareStamp
- * @property {string} [key] The share key of the sender's timetable. A calendar file has none.
- * @property {number} [at] When that last changed, in seconds since 1970.
+ * @property {string} [key] The share key of the sender's timetable, or a hash of a calendar file.
+ * @property {number} [at] When that last changed, in seconds since 1970. A calendar file has none.
  * @property {string[]} without The parts that it says nothing of, such as 'note' or 'teacher'.
  */
 

@@ -40,14 +40,12 @@ export async function calendarDraft({ name, bytes }, choose) {
       reason: i18n.t(`files.reasons.${skipped[0]?.reason ?? 'badRepeat'}`),
     });
   }
-  // These are ours and not the file's, so a newer file cannot have changed them.
-  const share = { without: ['color', 'reminder', 'name', 'hours'] };
   const accepted = holidays.length ? await askAboutHolidays(holidays, choose) : [];
   return (
     accepted &&
     openDraft({
       source: 'file',
-      timetables: [{ ...withHolidays(timetable, accepted), share }],
+      timetables: [withHolidays(timetable, accepted)],
       skipped,
     })
   );
