@@ -180,3 +180,16 @@ test('on a small phone the whole code and every way to send it are in view', asy
     await expect(button(page, name)).toBeInViewport({ ratio: 1 });
   }
 });
+
+test('a message does not cover the buttons of a tall footer', async ({ page }) => {
+  await openApp(page, { timetables: [first] });
+  await button(page, 'Share by QR code').click();
+  await copiedText(page, button(page, 'Copy link'));
+  const toast = await page
+    .getByRole('status')
+    .filter({ hasText: /copied/i })
+    .boundingBox();
+  expect(toast.y + toast.height).toBeLessThanOrEqual(
+    (await button(page, 'Copy link').boundingBox()).y,
+  );
+});

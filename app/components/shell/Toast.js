@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,10 +16,25 @@ import Text from '../ui/Text';
 
 const SHOWN_MS = { plain: 4000, undo: 10_000 };
 
+/** How much of the screen's bottom holds buttons: its footer, or the add button. */
+function useClearance() {
+  const navigation = useNavigation();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useEffect(
+    () =>
+      navigation.addListener('options', ({ data }) =>
+        setFooterHeight(data.options?.footerHeight ?? 0),
+      ),
+    [navigation],
+  );
+  return Math.max(footerHeight, ADD_BUTTON_CLEARANCE);
+}
+
 export default function Toast() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
+  const clearance = useClearance();
   const dispatch = useDispatch();
   const commit = useCommitEdit();
   const toast = useSelector(selectToast);
@@ -39,7 +55,7 @@ export default function Toast() {
   const undo = toast.undo && { label: t('actions.undo'), edit: toast.undo };
   const buttons = [toast.offer, undo].filter(Boolean);
   return (
-    <View style={[styles.place, { bottom: bottom + ADD_BUTTON_CLEARANCE }]}>
+    <View style={[styles.place, { bottom: bottom + clearance }]}>
       <View
         role={toast.isError ? 'alert' : 'status'}
         style={[styles.toast, { backgroundColor: colors.inverse }]}

@@ -19,6 +19,9 @@ export default function Screen({ title, footer, fill, children }) {
   useLayoutEffect(() => {
     if (title) navigation.setOptions({ title });
   }, [navigation, title]);
+  // The toast reads this, to stay clear of the footer's buttons.
+  const reportFooter = ({ nativeEvent }) =>
+    navigation.setOptions({ footerHeight: nativeEvent.layout.height });
 
   return (
     <KeyboardAvoidingView
@@ -38,7 +41,11 @@ export default function Screen({ title, footer, fill, children }) {
             {children}
           </ScrollView>
         )}
-        {footer ? <View style={[styles.column, styles.footer]}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.column, styles.footer]} onLayout={reportFooter}>
+            {footer}
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );
