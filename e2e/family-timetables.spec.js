@@ -1,3 +1,4 @@
+import { decodeShareLink } from '#core';
 import { startTestServer } from '../server/testing/startTestServer.js';
 import { backUp } from '../server/testing/backup.js';
 import {
@@ -10,7 +11,16 @@ import {
   storedTimetables,
 } from './support/app.js';
 import { PHONE } from './support/chromium.js';
-import { MINA, block, confirm, editEvent, lesson, startFamily } from './support/family.js';
+import {
+  MINA,
+  block,
+  confirm,
+  editEvent,
+  lesson,
+  startFamily,
+  submitCredentials,
+} from './support/family.js';
+import { copiedText } from './support/share.js';
 import { test as base, expect } from './support/test.js';
 
 const JUN = { name: 'Jun', events: [lesson('Swimming', 4), lesson('Judo', 5)] };
@@ -119,4 +129,34 @@ test('the family’s timetable is marked in lists, and told from one of the same
   await openFromMenu(member, 'Week');
   await member.getByRole('button', { name: /^Mina,/ }).click();
   await expect(member.getByRole('dialog').getByText('Shared')).toHaveCount(2);
+});
+
+test('what a member chose to be reminded of, and to leave out of a code, outlasts signing out', async ({
+  family: { member, names },
+}) => {
+  await open(member, 'Jun');
+  await member.getByRole('checkbox', { name: 'Mina' }).click();
+  await button(member, 'Done').click();
+  await button(member, 'Share by QR code').click();
+  await member.getByRole('button', { name: /^Subjects/ }).click();
+  await member.getByRole('checkbox', { name: 'Judo' }).click();
+  await button(member, 'Done').click();
+  await button(member, 'Back').click();
+
+  await openFromMenu(member, 'Settings');
+  await member.getByRole('button', { name: 'Sign out' }).click();
+  await confirm(member, 'Sign out');
+  await expect.poll(() => sharing(member)).toEqual([]);
+  await member.reload();
+  await openFromMenu(member, 'Family');
+  await button(member, 'Sign in').click();
+  await submitCredentials(member, 'Sign in', names.member);
+  await open(member, 'Jun');
+  await button(member, 'Share by QR code').click();
+  const { events } = decodeShareLink(await copiedText(member, button(member, 'Copy link')));
+  expect(events.map(({ title }) => title)).toEqual(['Swimming']);
+  await button(member, 'Back').click();
+  await openFromMenu(member, 'Reminders');
+  await expect(member.getByRole('switch', { name: /^Jun/ })).toBeChecked();
+  await expect(member.getByRole('switch', { name: /^Mina/ })).not.toBeChecked();
 });

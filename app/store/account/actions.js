@@ -75,6 +75,6 @@ export const signOut =
 
 export const deleteAccount = (form) => async (dispatch) => {
   await dispatch(callAndLeaveGroup(asUser('delete', '/auth/account', form)));
-  dispatch(signedOut({ ended: [] }));
+  dispatch(signedOut({ ended: [], shareChoices: {} }));
   await tokenStore.clear();
 };

@@ -1,5 +1,5 @@
 import { createAction, createSlice } from '@reduxjs/toolkit';
-import { FORMATS, withTimetableList } from '@weekly-timetable/core';
+import { FORMATS, exportedTimetableSchema, withTimetableList } from '@weekly-timetable/core';
 import * as z from 'zod';
 
 const person = z.looseObject({ uid: z.string(), username: z.string() });
@@ -16,6 +16,8 @@ const schema = z.object({
   isGroupKnown: z.boolean().default(true),
   /** The names, by id, of shared timetables that the member keeps off this device. */
   hidden: z.record(z.string(), z.string()).default({}),
+  /** By id, what was left out of the codes of shared timetables that have left this device. */
+  shareChoices: z.record(z.string(), exportedTimetableSchema.shape.shareChoices).default({}),
   /** What a restored server must not bring back: see core/sync/ended.js. */
   ended: z.array(z.string()).default([]),
   /** The newest format that the server can hold. */

@@ -5,6 +5,7 @@ import {
   followGroup,
   groupFormatOf,
   isNewerFormat,
+  omit,
   rememberEnded,
   withTimetableList,
 } from '@weekly-timetable/core';
@@ -67,11 +68,25 @@ export const applyGroup = (reply, before) => async (dispatch, getState) => {
   const state = getState();
   const uid = selectUid(state);
   const kept = state.timetables.filter((timetable) => !isEmptyNamesake(timetable, snapshots));
-  const result = followGroup(kept, { uid, group, snapshots }, copyContext(state));
+  const { shareChoices } = state.account;
+  const arriving = snapshots.map((each) =>
+    shareChoices[each.id] ? { ...each, shareChoices: shareChoices[each.id] } : each,
+  );
+  const result = followGroup(kept, { uid, group, snapshots: arriving }, copyContext(state));
   const isFirstSight = before.group?.id !== group?.id;
   const showsNothing = !selectActiveTimetable(state)?.events.length;
   if (snapshots.length || result.copies.length) {
     dispatch(storeDetached(result, isFirstSight && showsNothing ? snapshots[0]?.id : undefined));
+  }
+  if (snapshots.length) {
+    dispatch(
+      accountChanged({
+        shareChoices: omit(
+          shareChoices,
+          snapshots.map(({ id }) => id),
+        ),
+      }),
+    );
   }
   dispatch(groupLoaded(group ?? null));
 
