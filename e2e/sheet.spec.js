@@ -81,3 +81,16 @@ test('a list with unclear columns asks what they hold, and follows the answer', 
   await button(page, 'Read the lessons').click();
   expect((await save(page)).lessons).toEqual(['1 540 Logic', '2 540 Rings']);
 });
+
+test('a doubted cell is shown as the spreadsheet has it, with no word of a photo', async ({
+  page,
+}) => {
+  const cells = GRID.with(1, ['9:00-10:00', '"COS216\nInformatorium\nBrown7"', 'Art', 'Music']);
+  await openApp(page);
+  await openFromMenu(page, 'Timetables');
+  await pickFile(page, fileOf('plan.csv', cells.map((row) => row.join(',')).join('\n')));
+  await button(page, 'Save').click();
+  const doubts = page.getByRole('dialog', { name: 'Do these match the spreadsheet?' });
+  await expect(doubts).toContainText('COS216 Informatorium Brown7');
+  await expect(doubts).not.toContainText(/photo|picture/);
+});

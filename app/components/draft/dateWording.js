@@ -7,8 +7,9 @@ const sizeOf = (map) => Object.keys(map ?? {}).length;
 
 /** "Week A · Until 26 Mar · 2 cancelled". It is empty for a lesson of every week. */
 export function describeRepeat(lesson) {
+  // Many calendars give each date its own description, which is no change to the lesson.
   const exceptions = groupBy(
-    Object.values(lesson.exceptions ?? {}),
+    Object.values(lesson.exceptions ?? {}).filter((each) => Object.keys(each).join() !== 'note'),
     ({ status }) => status ?? 'changed',
   );
   return joinParts(

@@ -11,8 +11,10 @@ import { TITLE_DOUBTS, hasOnlyTitleDoubts, notesOf, startOf, titleOf, whenOf } f
 export default function DoubtedRow({ entry, isAlone, onPress }) {
   const { t } = useTranslation();
   const { row, checked, doubts } = entry;
-  const notes = notesOf(entry, { said: TITLE_DOUBTS });
-  const isTile = !isAlone && hasOnlyTitleDoubts(entry);
+  // With no cut-out, as from a spreadsheet, the cell's own text is what to compare with.
+  const hasCutout = Boolean(row.reading?.box);
+  const notes = notesOf(entry, { said: TITLE_DOUBTS, withRaw: !hasCutout });
+  const isTile = hasCutout && !isAlone && hasOnlyTitleDoubts(entry);
   const spoken = [
     t('draft.row.edit', { name: `${titleOf(row)}, ${whenOf(row, 'long')}` }),
     ...notesOf(entry, { withRaw: true }).map(({ text }) => text),

@@ -30,7 +30,7 @@ function useDoubtedSubjects(preview, fromId) {
   );
 }
 
-/** Every doubt about a photo on one sheet. Closing it keeps the titles typed and settles nothing. */
+/** Every doubt about a photo or a spreadsheet on one sheet. Closing it keeps the titles typed and settles nothing. */
 export default function DoubtsSheet({ draft, preview, view, saves, fromId, onClose }) {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -81,10 +81,12 @@ export default function DoubtsSheet({ draft, preview, view, saves, fromId, onClo
     ({ length }) => length > 0,
   );
   const saveKey = subjects.length ? 'draft.doubts.save' : 'draft.doubts.anyway';
+  const isSheet = draft.source === 'sheet';
+  const helpKey = isSheet ? 'draft.doubts.sheetHelp' : 'draft.doubts.help';
   const isBlocked = subjects.some(problemOf) || (saves && Boolean(preview.blocker));
   return (
     <Sheet
-      title={t('draft.doubts.title')}
+      title={t(isSheet ? 'draft.doubts.sheetTitle' : 'draft.doubts.title')}
       onClose={close}
       footer={
         <Button
@@ -99,7 +101,7 @@ export default function DoubtsSheet({ draft, preview, view, saves, fromId, onClo
       <ChoiceQuestion preview={preview} />
       {subjects.length || !hasPageDoubts ? (
         <Text size="small" color="muted">
-          {t(subjects.length ? 'draft.doubts.help' : 'draft.doubts.none')}
+          {t(subjects.length ? helpKey : 'draft.doubts.none')}
         </Text>
       ) : null}
       {subjects.map((subject) => (
