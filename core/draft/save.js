@@ -1,6 +1,6 @@
 import { groupBy, pick } from '../collections.js';
 import { CodedError } from '../errors.js';
-import { sharingOfSaved } from '../share/source.js';
+import { sharingOfSaved, underCalendar } from '../share/source.js';
 import { subjectKey } from '../text.js';
 import { copyEvents, createTimetable } from '../timetable/create.js';
 import { EVENT_FIELDS, TIMETABLE_FIELDS, eventSchema } from '../timetable/schema.js';
@@ -92,10 +92,12 @@ export function planSave(draft, device, { newId, now }) {
       for (const { row, event, replaces } of checked)
         if (replaces) eventIds[row.receivedRow] = event.id;
       const timetables = [...device.timetables, ...edit.create];
-      return (
-        offered.received &&
-        sharingOfSaved(offered.received, eventIds, { target: addedTo, timetables })
-      );
+      if (!offered.received) return undefined;
+      const received =
+        addedTo && dates?.keepsOwn
+          ? underCalendar(offered.received, dates.calendar)
+          : offered.received;
+      return sharingOfSaved(received, eventIds, { target: addedTo, timetables });
     };
     if (!target || place > 0) {
       // Timetables are listed by creation, so a millisecond between them keeps the file's order.

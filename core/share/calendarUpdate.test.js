@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readCalendar } from '../calendar/read.js';
 import { occurrencesBetween } from '../dates/occurrences.js';
+import { createDraft } from '../draft/create.js';
+import { deviceWith, saving } from '../testing/drafts.js';
+import { readExport, writeExport } from '../timetable/exportFile.js';
 import { compareWithReceived } from './compare.js';
 import { findCopy } from './source.js';
 import { adding, changed, saveCopy, updated } from './testing/copies.js';
@@ -49,5 +52,23 @@ test("next term's calendar does not carry last term's lessons into it", () => {
     assert.deepEqual(datesOf(next, 'Art'), []);
     const earlier = updated(next, calendar([lessons[0][0], '20300826', 4]));
     assert.deepEqual(datesOf(earlier, 'Art'), []);
+  }
+});
+
+test('a calendar added to a week with other dates is updated on its own dates', () => {
+  const gym = { title: 'Gym', day: 3, startMin: 540, endMin: 600 };
+  for (const term of [{}, { from: '2030-02-01', until: '2030-03-12' }]) {
+    const device = deviceWith({ name: 'Mine', ...term, events: [gym] });
+    const draft = { ...createDraft({ source: 'file', timetables: [march] }), target: 'active' };
+    const mine = changed(device.active, saving(draft, device).change);
+    assert.deepEqual(compareWithReceived(mine, march).differences, []);
+
+    const newer = updated(mine, calendar(['Maths', '20300304', 3], ['Drama', '20300307', 3]));
+    assert.deepEqual(datesOf(newer, 'Maths'), ['03-04', '03-11', '03-18']);
+    assert.deepEqual(datesOf(newer, 'Drama'), ['03-07', '03-14', '03-21']);
+    assert.deepEqual(datesOf(newer, 'Art'), ['03-05', '03-12']);
+    assert.deepEqual(datesOf(newer, 'Gym'), datesOf(mine, 'Gym'));
+    const backup = writeExport([newer], new Date(0), { defaultReminderMin: 10 });
+    assert.equal(readExport(backup).timetables[0].sources[0].keepsDates, true);
   }
 });

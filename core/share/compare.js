@@ -1,12 +1,13 @@
 import { dequal } from 'dequal/lite';
 import { groupBy } from '../collections.js';
+import { calendarOf } from '../draft/targetDates.js';
 import { subjectKey } from '../text.js';
 import { lastChangeOf } from '../timetable/sharing.js';
 import { byWeekOrder } from '../timetable/week.js';
 import { anyHas } from './copy.js';
 import { pairRows } from './pairing.js';
 import { lessonParts, timetableParts } from './parts.js';
-import { isOwnCode, sourceOf } from './source.js';
+import { isOwnCode, sourceOf, underCalendar } from './source.js';
 
 /**
  * One line of an update, which the user accepts or declines.
@@ -91,12 +92,13 @@ function isOlderThanHeld(timetable, source, received) {
 }
 
 /**
- * What `received` would change in `timetable`. It is compared with the rows last received, so the
+ * What `arrived` would change in `timetable`. It is compared with the rows last received, so the
  * user's own changes are no difference. With no such rows it is compared with the events.
- * @returns {{ differences: Difference[], isOlder: boolean, source?: Source, pairs: Pair[], withheld: string[] }}
+ * @returns {{ differences: Difference[], isOlder: boolean, source?: Source, received: Timetable, pairs: Pair[], withheld: string[] }}
  */
-export function compareWithReceived(timetable, received) {
-  const source = sourceOf(timetable, received);
+export function compareWithReceived(timetable, arrived) {
+  const source = sourceOf(timetable, arrived);
+  const received = source?.keepsDates ? underCalendar(arrived, calendarOf(source)) : arrived;
   const isGuess = !isOwnCode(timetable, received);
   const withheld = withheldFrom(received);
   const sent = (parts) => new Map([...parts].filter(([, { name }]) => !withheld.includes(name)));
@@ -140,6 +142,7 @@ export function compareWithReceived(timetable, received) {
     differences: isOlder ? differences.map(unticked) : differences,
     isOlder,
     source,
+    received,
     pairs,
     withheld,
   };

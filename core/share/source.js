@@ -1,4 +1,6 @@
-import { groupBy, pick } from '../collections.js';
+import { groupBy, omit, pick } from '../collections.js';
+import { namedDates } from '../dates/search.js';
+import { calendarOf, hasCalendar, keepingDates } from '../draft/targetDates.js';
 import { subjectKey } from '../text.js';
 import { EVENT_FIELDS, LIMITS, TIMETABLE_FIELDS } from '../timetable/schema.js';
 import { SHARING_FIELDS, repointSources, shareKeyOf } from '../timetable/sharing.js';
@@ -42,9 +44,22 @@ export function sourceOf(timetable, received) {
   );
 }
 
+/** `received` as a timetable with another `calendar` holds it, with each lesson on the same dates. */
+export function underCalendar(received, calendar) {
+  const keep = hasCalendar(received)
+    ? keepingDates(received, calendar, namedDates(received).first ?? received.rotation.start)
+    : (row) => row;
+  return {
+    ...omit(received, Object.keys(calendarOf(received))),
+    ...calendar,
+    events: received.events.map((row) => keep(row) ?? row),
+    keepsDates: true,
+  };
+}
+
 /** @returns {Source} `rows` carry the ids of their local events. */
 export const asSource = (received, rows, absent) => ({
-  ...pick({ ...received, absent }, [...TIMETABLE_FIELDS, 'share', 'absent']),
+  ...pick({ ...received, absent }, [...TIMETABLE_FIELDS, 'share', 'absent', 'keepsDates']),
   events: rows.slice(0, LIMITS.events).map((row) => pick(row, ['id', ...EVENT_FIELDS])),
 });
 

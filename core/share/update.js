@@ -50,13 +50,16 @@ function dateKeeper(timetable, term, pairs) {
 }
 
 /**
- * The change that updates `timetable` from `received`. `choices` says by a difference's id whether
+ * The change that updates `timetable` from `arrived`. `choices` says by a difference's id whether
  * it is accepted, where that is not as it starts. The new rows become the source whatever was
  * accepted, so a declined difference is from then on the user's own, and is not offered again.
  * @returns {Change}
  */
-export function planUpdate(timetable, received, choices, newId) {
-  const { differences, pairs, source, withheld } = compareWithReceived(timetable, received);
+export function planUpdate(timetable, arrived, choices, newId) {
+  const { differences, pairs, source, received, withheld } = compareWithReceived(
+    timetable,
+    arrived,
+  );
   const accepted = groupBy(
     differences.filter(({ id, ticked }) => choices[id] ?? ticked),
     ({ pair }) => pair,

@@ -19,6 +19,8 @@ import { INVALID, idSchema } from './valueSchemas.js';
  * @typedef {Timetable & object} Source
  * @property {ShareStamp} [share]
  * @property {string[]} [absent] Subjects that the last code lacked and that the user kept.
+ * @property {boolean} [keepsDates] It was added under another term, holidays or rotation. It has
+ *   those, and its rows have their own dates.
  */
 
 /**
@@ -51,7 +53,16 @@ export const exportedTimetableSchema = timetableSchema.safeExtend({
   share,
   sources: z
     .custom((list) => !(list?.length > LIMITS.sources), INVALID)
-    .pipe(z.array(timetableSchema.safeExtend({ share, absent: words.optional() }), INVALID))
+    .pipe(
+      z.array(
+        timetableSchema.safeExtend({
+          share,
+          absent: words.optional(),
+          keepsDates: z.boolean(INVALID).optional(),
+        }),
+        INVALID,
+      ),
+    )
     .optional(),
   shareChoices: z
     .object({ leftOut: words, shared: words, withoutTeachers: z.boolean(INVALID) }, INVALID)
