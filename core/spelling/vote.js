@@ -7,6 +7,8 @@ import { isSubject, knownShare } from './subjects.js';
 
 // What OCR makes of a character that it does not know.
 const GARBLED = /[!^|"`_=<>%{}\\]|一(?!般)|^[^(]*\)|\([^)]*$/;
+// The engines take turns on such a title, and letters are lost between them.
+const MIXED_SCRIPTS = /\P{ASCII}[!-~]+\P{ASCII}|\P{ASCII}[!-~]{2}|[!-~]{2}\P{ASCII}/u;
 
 const same = (a, b) => subjectKey(a) === subjectKey(b);
 const levelOf = (title) => splitLevel(title).level;
@@ -62,8 +64,17 @@ function isDoubtful(spelling, spellings) {
   const speck =
     group.length === 1 &&
     spellings.some((other) => other.group.length > 2 && same(other.title, title.slice(0, -1)));
-  if (GARBLED.test(title)) return true;
-  if (familiar) return confidence < 0.6 || speck;
+  const cutShort = spellings.some(
+    (other) =>
+      other !== spelling &&
+      other.group.length >= group.length &&
+      subjectKey(other.title).startsWith(subjectKey(title)) &&
+      levelOf(other.title) === undefined &&
+      !isSubject(title),
+  );
+  if (GARBLED.test(title) || cutShort) return true;
+  if (familiar) return confidence < (isSubject(title) ? 0.6 : 0.88) || speck;
+  if (MIXED_SCRIPTS.test(title) && confidence < 0.99) return true;
   const disputed = group.filter(({ others }) =>
     others.some((other) => !same(other, title) && lettersApart(other, title) <= 2),
   );

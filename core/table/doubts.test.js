@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { findTable } from './findTable.js';
+import { tableToRows } from './rows.js';
 import { brief, tablePage } from './testing/page.js';
 
 const DAYS = ['', 'Mon', 'Tue', 'Wed'];
 const TIMES = ['9:00-9:50', '10:00-10:50', '11:00-11:50'];
 const week = (body, times = TIMES) =>
-  findTable(tablePage([DAYS, ...body.map((row, index) => [times[index], ...row])]));
+  findTable(tablePage([DAYS, ...body.map((row, index) => [times[index] ?? '', ...row])]));
 const full = ['Maths', 'Art', 'Robotics'];
 const doubted = ({ rows }) =>
   rows.filter(({ doubts }) => doubts.length).map(({ title, doubts }) => `${title} ${doubts}`);
@@ -70,4 +71,27 @@ test('rows past the limit are cut, and that is said', () => {
     findTable({ ...tablePage([DAYS, ['1', ...full], ['2', ...full]]), cut: true }).warnings,
     ['tooMuchText'],
   );
+});
+
+test('a title that another one goes on from is doubted', () => {
+  const taught = ['Corporate Tax Law', 'Art', 'Music'];
+  assert.deepEqual(doubted(week([taught, taught, ['Corporate Tax', '', '']])), [
+    'Corporate Tax title',
+  ]);
+});
+
+test('a grid that leaves a day of lessons outside is weak, but not one with a legend under it', () => {
+  const known = ['Maths', 'Art', 'Music'];
+  const { table, warnings } = week([
+    known,
+    known,
+    known,
+    ['Maths', '', ''],
+    ['Art', '', ''],
+    ['Music', '', ''],
+  ]);
+  assert.deepEqual(warnings, []);
+  assert.deepEqual(tableToRows({ ...table, columns: table.columns.slice(0, -1) }).warnings, [
+    'weakLayout',
+  ]);
 });

@@ -79,7 +79,10 @@ export function findTable(page, layouts = LAYOUTS) {
     return { rows: [], unused: [], warnings: [], periods: [], days: [], times: [], table };
   }
   const close = others.some(
-    ({ score, reading }) => score > first.score * 0.88 && disagree(first.reading, reading),
+    ({ score, reading, grid }) =>
+      (grid.ruler || !first.grid.ruler) &&
+      score > first.score * 0.88 &&
+      disagree(first.reading, reading),
   );
   const warnings = [...first.reading.warnings, ...(close ? ['closeLayout'] : [])];
   return { ...first.reading, warnings, columns: first.columns, table };

@@ -73,7 +73,7 @@ function rowsOf(lesson, table, { usualLength, mostEnd }) {
 }
 
 /** Lessons at the same time are options, of which a person takes one. */
-function withChoices(rows) {
+function withChoices(rows, exact) {
   const days = groupBy(
     rows.filter(({ error }) => !error),
     ({ day, week, start }) => `${day} ${week} ${!start}`,
@@ -89,7 +89,19 @@ function withChoices(rows) {
   const choices = new Map(
     clusters.flatMap((cluster, index) => cluster.map((row) => [row, index + 1])),
   );
-  return rows.map((row) => ({ ...row, choice: choices.get(row) ?? null }));
+  // Two that only partly overlap more likely have a wrong time.
+  const ragged = new Set(
+    clusters
+      .filter(
+        (cluster) => new Set(cluster.map(({ span }) => `${span.startMin} ${span.endMin}`)).size > 1,
+      )
+      .flat(),
+  );
+  return rows.map((row) => ({
+    ...row,
+    choice: choices.get(row) ?? null,
+    doubts: ragged.has(row) && !exact ? [...new Set([...row.doubts, 'end'])] : row.doubts,
+  }));
 }
 
 const inWeekOrder = (a, b) =>
@@ -128,7 +140,10 @@ export function readTable(table) {
   const distinct = groupBy(toRows(lessons), ({ title, day, week, start, period, location }) =>
     [title, day, week, start, period, location].join(),
   );
-  const rows = withChoices([...distinct.values()].map(([row]) => row)).map(withoutSpan);
+  const rows = withChoices(
+    [...distinct.values()].map(([row]) => row),
+    table.exact,
+  ).map(withoutSpan);
   const unused = toRows(unusedLessons(all, lessons)).map(withoutSpan);
   return {
     rows: table.exact ? rows : rows.slice(0, MOST_ROWS),

@@ -70,15 +70,30 @@ export function senseOf({ title, when, days, fields, listed, confidence }) {
   return faults.reduce((sense, [found, factor]) => (found ? sense * factor : sense), 1);
 }
 
-/** Subjects that stand beside the grid, or under it, show that it covers only part of the table. */
-function countLeftOutside(table, rows) {
-  const titles = new Set(rows.map(({ title }) => subjectKey(title)));
-  return table.lines.filter(
-    (line) =>
-      (spaceAt(table.columns, midX(line)) < 0 || spaceAt(table.rows, midY(line)) < 0) &&
-      line.text.length > 1 &&
-      (titles.has(subjectKey(line.text)) || (isSubject(line.text) && !detailOf(line.text))),
-  ).length;
+/**
+ * Subjects all along one side of the grid show that it covers only part of the table. A legend also
+ * names them, but stands further off or in a column or two.
+ */
+function leavesLessonsOutside({ lines, columns, rows }, lessons) {
+  const titles = new Set(lessons.map(({ title }) => subjectKey(title)));
+  const subjects = lines.filter(
+    ({ text }) =>
+      text.length > 1 && (titles.has(subjectKey(text)) || (isSubject(text) && !detailOf(text))),
+  );
+  const isLined = (edges, across, placeOf, placeAcross) => {
+    const reach = (edges.at(-1) - edges[0]) / (edges.length - 1);
+    const beside = subjects.filter(
+      (line) =>
+        spaceAt(edges, placeOf(line)) < 0 &&
+        spaceAt([edges[0] - reach, edges.at(-1) + reach], placeOf(line)) === 0,
+    );
+    return (
+      new Set(
+        beside.map((line) => spaceAt(across, placeAcross(line))).filter((space) => space >= 0),
+      ).size > 2
+    );
+  };
+  return isLined(rows, columns, midY, midX) || isLined(columns, rows, midX, midY);
 }
 
 /** The codes for what is wrong with a table's reading as a whole. */
@@ -93,7 +108,7 @@ export function warningsOf({ table, rows, unused, lessons, cut }) {
     weakLayout:
       mean(lessons.map(senseOf)) < (table.exact ? 0.5 : 0.72) ||
       shareOf(rows, guessed) > 0.3 ||
-      countLeftOutside(table, rows) > Math.max(2, rows.length / 6),
+      leavesLessonsOutside(table, lessons),
     hardToRead: shareOf(lessons, ({ confidence, doubted }) => doubted && confidence < 0.7) > 0.3,
     tooMuchText: cut || Boolean(table.cut),
   };

@@ -8,7 +8,7 @@ import { agreeOnTitles } from '../../spelling/vote.js';
 import { spanOf } from '../text/clock.js';
 import { fieldsOfCells, readLine } from '../text/fields.js';
 import { labelFields } from '../text/roles.js';
-import { emsOf, join } from '../text/wrapping.js';
+import { emsOf, join, looksAlike } from '../text/wrapping.js';
 
 /** Times printed in a lesson's own cell are better evidence than where the cell lies. */
 function withPrintedTimes({ when, lines, listed }) {
@@ -98,18 +98,34 @@ function withGapsDoubted(lessons) {
   }));
 }
 
+/** Whether the text after a title is in the same type and is nothing that we can name. */
+function mayGoOn({ title, fields, location, teacher }) {
+  const next = fields[fields.indexOf(title) + 1];
+  return (
+    Boolean(next) &&
+    !(next.detail?.weight > 1) &&
+    next !== location &&
+    next !== teacher &&
+    looksAlike(title.parts.at(-1), next.parts[0])
+  );
+}
+
 function readTexts(entries, exact) {
   const open = entries.filter(({ given }) => !given);
   const labelled = new Map(
     labelFields(fieldsOfCells(open, exact)).map((lessons, index) => [open[index], lessons]),
   );
+  const usualCount = median([...labelled.values()].flat().map(({ fields }) => fields.length));
   const texts = entries.flatMap((entry, place) =>
     (labelled.get(entry) ?? givenLesson(entry)).map((lesson) => ({
       place,
       ...titleOf(lesson.title),
       titleField: lesson.title,
       fields: lesson.fields,
-      unclear: lesson.rivalled || (lesson.title.unclear && !isSubject(lesson.title.text)),
+      unclear:
+        lesson.rivalled ||
+        (!isSubject(lesson.title.text) &&
+          (lesson.title.unclear || (lesson.fields.length > usualCount && mayGoOn(lesson)))),
       location: bare(lesson.location),
       locationField: lesson.location,
       teacher: bare(lesson.teacher),
