@@ -43,7 +43,7 @@ module.exports = {
     blockedPermissions: BLOCKED_PERMISSIONS,
     intentFilters: server.intentFilters,
   },
-  web: { favicon: './assets/favicon.png', output: 'single' },
+  web: { output: 'single' },
   plugins: [
     // The first plugin edits each file last, so it can take back what the others add.
     './config/withNativeEdits',

@@ -19,7 +19,6 @@ const draw = (svg, size) => sharp(Buffer.from(svg)).resize(size, size).png({ pal
 await draw(square, 1024).removeAlpha().toFile(asset('icon.png'));
 await draw(blocksOnly, 1024).toFile(asset('adaptive-icon.png'));
 await draw(rounded, 512).toFile(asset('splash-icon.png'));
-await draw(rounded, 96).toFile(asset('favicon.png'));
 await draw(silhouette, 96).toFile(asset('notification-icon.png'));
 await draw(rounded, 192).toFile(served('icon-192.png'));
 await draw(rounded, 512).toFile(served('icon-512.png'));
