@@ -165,7 +165,9 @@ test('a retry keeps its key, and a changed picture gets a new one', async () => 
 test('leaving while it reads hangs up', async () => {
   const { navigate } = await open();
   await press('Choose a picture');
-  server.mockReturnValueOnce(new Promise(() => {}));
+  server.mockImplementationOnce(
+    ({ signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
+  );
   await press('Read timetable');
   expect(await screen.findByText('Reading…')).toBeOnTheScreen();
   await navigate('Home', undefined, { pop: true });
