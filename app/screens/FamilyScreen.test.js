@@ -3,6 +3,7 @@ import { AxiosError } from 'axios';
 import { io } from 'socket.io-client';
 import { reminderOverridden, reminderSkipped } from '../store/reminders/slice';
 import { commitEdit, freshTimetable, selectActiveTimetable } from '../store/timetables';
+import { toastShown } from '../store/toast';
 import { press, renderApp } from '../testing/renderApp';
 import { http } from '../util/http/client';
 import { tokenStore } from '../util/token';
@@ -149,6 +150,31 @@ test('a 401 leads to sign-in, closes the socket and leaves the timetables alone'
   expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
   expect(socket.disconnect).toHaveBeenCalled();
   expect(store.getState().timetables).toBe(timetables);
+});
+
+test('Undo of a delete goes once another member has restored the lesson', async () => {
+  const { store, shown } = await signedInMember();
+  await socket.receive('connect');
+  socket.emitWithAck.mockResolvedValue({ ok: true, revision: 1, event: { id: MATHS.id } });
+  await act(async () => {
+    const undo = store.dispatch(commitEdit({ changes: { [SHARED.id]: { remove: [MATHS.id] } } }));
+    store.dispatch(toastShown({ message: 'Deleted', undo }));
+  });
+  await waitFor(() => expect(shown().sync.revision).toBe(1));
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+  const event = { ...MATHS, id: 'restored' };
+  await socket.receive('event:upsert', { groupId: 'kims', revision: 2, event });
+  await waitFor(() => expect(shown().events).toEqual([event]));
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+});
+
+test('another member hiding the weekend is said', async () => {
+  await signedInMember();
+  await socket.receive('connect');
+  const { name, startHour, endHour, updatedAt } = SHARED;
+  const timetable = { name, startHour, endHour, updatedAt, hideWeekend: true };
+  await socket.receive('timetable:update', { groupId: 'kims', revision: 1, timetable });
+  expect(await screen.findByText(/weekend.*Mina|Mina.*weekend/i)).toBeOnTheScreen();
 });
 
 test('a refused sign-in is not shown again on another form', async () => {

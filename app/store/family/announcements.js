@@ -1,6 +1,7 @@
+import { stillMissing } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { describeError } from '../../util/i18n/describeError';
-import { toastShown } from '../toast';
+import { toastDismissed, toastShown } from '../toast';
 
 export function announceRefusal(timetable, { event }, code) {
   const name = timetable.events.find(({ id }) => id === event?.id)?.title ?? timetable.name;
@@ -23,4 +24,12 @@ export const announceVanished = (before, after) => (dispatch, getState) => {
   const { toast } = getState();
   // The user's own Undo, or an error, matters more. Family lists the change in any case.
   if (message && !toast?.undo && !toast?.isError) dispatch(toastShown({ message }));
+};
+
+/** Once another member has restored what this device deleted, Undo would add it a second time. */
+export const withdrawStaleUndo = (before, after) => (dispatch, getState) => {
+  const deleted = getState().toast?.undo?.changes[after.id]?.add;
+  if (deleted && stillMissing(deleted, after).length < stillMissing(deleted, before).length) {
+    dispatch(toastDismissed());
+  }
 };

@@ -4,7 +4,7 @@ import { openChannel } from '../../util/sync/openChannel';
 import { accountChanged } from '../account/slice';
 import { timetablesSynced } from '../timetables';
 import { watch } from '../watch';
-import { announceRefusal, announceVanished } from './announcements';
+import { announceRefusal, announceVanished, withdrawStaleUndo } from './announcements';
 import { getTimetable } from './calls';
 import { keepLostEdits } from './copies';
 import { refreshAccount } from './membership';
@@ -47,6 +47,7 @@ export function startSync(store, group) {
       const before = read();
       const timetables = getState().timetables.map((each) => (each === before ? replica : each));
       dispatch(timetablesSynced({ timetables }));
+      dispatch(withdrawStaleUndo(before, replica));
       dispatch(announceVanished(before, replica));
     }
 
