@@ -1,3 +1,4 @@
+export const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
 export const sum = (values) => values.reduce((total, value) => total + value, 0);
 export const mean = (values) => (values.length ? sum(values) / values.length : 0);
 export const quantile = (values, share) =>

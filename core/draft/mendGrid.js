@@ -1,4 +1,4 @@
-import { median } from '../numbers.js';
+import { clamp, median } from '../numbers.js';
 import { findGrid } from '../table/findTable.js';
 
 // An axis is `columns` or `rows`, the list of a table's lines that run down or across.
@@ -13,7 +13,6 @@ const FIRST_GUESS = { columns: 5, rows: 6 };
 const gapsOf = (lines) => lines.slice(1).map((line, index) => line - lines[index]);
 const usualStep = (lines) => median(gapsOf(lines));
 const narrowest = (table, axis) => table[AXES[axis].size] / 200;
-const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
 
 function closest(places, at, reach) {
   const near = places.filter((place) => Math.abs(place - at) <= reach);

@@ -1,9 +1,9 @@
+import { clamp } from '../numbers.js';
+
 // A crop is `{ left, top, right, bottom }`, each a fraction of the picture as it is shown.
 export const WHOLE_PICTURE = { left: 0, top: 0, right: 1, bottom: 1 };
 
 const SMALLEST_SIDE = 0.1;
-
-const clamp = (value, lowest, highest) => Math.min(Math.max(value, lowest), highest);
 
 function dragAxis(low, high, movesLow, movesHigh, distance) {
   if (!movesLow && !movesHigh) return [low, high];

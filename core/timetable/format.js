@@ -1,3 +1,4 @@
+import { omit } from '../collections.js';
 import { MINUTES_PER_DAY } from './week.js';
 
 /** Every format that this release reads, oldest first. */
@@ -33,7 +34,7 @@ export const groupFormatOf = (values) => formatFor(values, GROUP_FIELDS);
 
 function withoutDateFields(values) {
   if (!DATE_FIELDS.some((field) => values?.[field] !== undefined)) return values;
-  return Object.fromEntries(Object.entries(values).filter(([key]) => !DATE_FIELDS.includes(key)));
+  return omit(values, DATE_FIELDS);
 }
 
 /** An unchecked timetable of `format`, in the newest. In v1, fields named like dates are unknown. */

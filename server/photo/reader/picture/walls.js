@@ -56,4 +56,3 @@ export function wallsAcross(rules, from, to) {
 
 export const wallBefore = (walls, place) => walls.findLast((wall) => wall.at <= place);
 export const wallAfter = (walls, place) => walls.find((wall) => wall.at > place);
-export const hasWallBetween = (walls, from, to) => walls.some(({ at }) => at > from && at < to);
