@@ -4,6 +4,7 @@ export * from './text.js';
 export * from './dates/index.js';
 export * from './draft/index.js';
 export * from './grid/index.js';
+export * from './mend/index.js';
 export * from './parse/index.js';
 export * from './photo/index.js';
 export * from './reminders/index.js';

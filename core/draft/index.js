@@ -4,8 +4,6 @@ export { createDraft } from './create.js';
 export { findDoubles } from './doubles.js';
 export { othersOfPeriod, othersOfSubject } from './corrections.js';
 export { likelyLengths, nextPlace, usualTimesAt } from './guesses.js';
-export { headingBoxes } from './headingBoxes.js';
-export * from './mendGrid.js';
 export { addCorrection, redoCorrection, startHistory, undoCorrection } from './history.js';
 export { HALF_DAY, canShiftTimes, mayEndNextDay } from './moves.js';
 export { isSharedQuestion } from './problems.js';

@@ -1,4 +1,3 @@
-import { tableToRows } from '../table/rows.js';
 import { subjectKey } from '../text.js';
 import { appendReadRows, toDraftRows, withPage } from './reading.js';
 
@@ -24,12 +23,11 @@ function carriedOver(old, read) {
 }
 
 /**
- * Reads a photo's text again by the grid of `table`. A row stays itself while the same title
+ * Takes what a photo's text gives by another grid. A row stays itself while the same title
  * starts on the same line, and for as long as the user has typed in it.
  */
-export function reread(draft, { photoId, table }) {
-  const { rows, ...page } = tableToRows(table);
-  const next = withPage(draft, photoId, { ...page, table });
+export function reread(draft, { photoId, rows, ...page }) {
+  const next = withPage(draft, photoId, page);
   const read = toDraftRows(rows, photoId);
   // Unused text that the user has made a row stays one.
   const wasUnused = new Set(draft.pages[photoId].unused.map(keyOf));

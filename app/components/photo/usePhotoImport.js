@@ -1,4 +1,4 @@
-import { WHOLE_PICTURE, tableToRows, withSomeGrid } from '@weekly-timetable/core';
+import { WHOLE_PICTURE, readingOf, withSomeGrid } from '@weekly-timetable/core';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
@@ -91,8 +91,7 @@ export function usePhotoImport({ picture: firstPicture = null, join, onRead, onG
 
   /** Where no timetable was found, the text that was read can still be put in a grid by hand. */
   function drawGrid() {
-    const table = withSomeGrid(failure.table);
-    onGrid(openReading({ ...tableToRows(table), table }, lastUpload.current.photo));
+    onGrid(openReading(readingOf(withSomeGrid(failure.table)), lastUpload.current.photo));
   }
 
   return { picture, framing, busy, ahead, failure, setFraming, pick, read, cancel, drawGrid };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { tableToRows } from '@weekly-timetable/core';
+import { readingOf } from '@weekly-timetable/core';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { useMemo, useState } from 'react';
@@ -40,11 +40,12 @@ export default function GridEditor({ draft, photoId, table }) {
     : chosen;
   // The server's reply leaves out the headings, which only a change of the grid then keeps.
   const page = draft.pages[photoId];
-  const reading = useMemo(() => (page.days.length ? page : tableToRows(table)), [page, table]);
+  const reading = useMemo(() => (page.days.length ? page : readingOf(table)), [page, table]);
   const frame = zoomedOn ?? wholePage(table);
   const rows = draft.rows.filter((row) => row.reading?.photoId === photoId && row.reading.box);
   const days = new Set(rows.map(({ day }) => day).filter(Boolean)).size;
-  const change = (next) => dispatch(draftCorrected({ type: 'reread', photoId, table: next }));
+  const change = (next) =>
+    dispatch(draftCorrected({ type: 'reread', photoId, ...readingOf(next) }));
   const tools = { table, selection, reading, onChange: change, onSelect: setSelection };
   const isWide = window.width > window.height;
 

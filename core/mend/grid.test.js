@@ -1,22 +1,22 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { BELL_PATTERNS, previewDraft } from '../draft/index.js';
 import { tableToRows } from '../table/rows.js';
 import { SEEDED } from '../testing/arbitraries.js';
 import { NEW_INSTALL, corrected, photoDraft } from '../testing/drafts.js';
 import { ruledPage } from '../testing/pages.js';
-import { BELL_PATTERNS } from './bells.js';
 import { headingBoxes } from './headingBoxes.js';
 import {
   addLine,
   moveLine,
   nudgeLine,
+  readingOf,
   removeLine,
   setLayout,
   setStepCount,
   withSomeGrid,
-} from './mendGrid.js';
-import { previewDraft } from './preview.js';
+} from './grid.js';
 
 const TEXTS = [
   ['', 'Mon', 'Tue', 'Wed', 'Thu'],
@@ -37,7 +37,7 @@ const draftOf = (table) => {
   const { rows, ...reading } = tableToRows(table);
   return photoDraft(rows, { ...reading, table });
 };
-const by = (table) => ({ type: 'reread', photoId: 'photo-1', table });
+const by = (table) => ({ type: 'reread', photoId: 'photo-1', ...readingOf(table) });
 const lessonsOf = ({ rows }) =>
   rows.map(({ day, startMin, title }) => `${day} ${startMin} ${title}`).sort();
 

@@ -1,5 +1,6 @@
 import { clamp, median } from '../numbers.js';
 import { findGrid } from '../table/findTable.js';
+import { tableToRows } from '../table/rows.js';
 
 // An axis is `columns` or `rows`, the list of a table's lines that run down or across.
 const AXES = {
@@ -9,6 +10,9 @@ const AXES = {
 
 export const MOST_GRID_STEPS = 48;
 const FIRST_GUESS = { columns: 5, rows: 6 };
+
+/** What the server would have replied, had it found this grid. */
+export const readingOf = (table) => ({ ...tableToRows(table), table });
 
 const gapsOf = (lines) => lines.slice(1).map((line, index) => line - lines[index]);
 const usualStep = (lines) => median(gapsOf(lines));

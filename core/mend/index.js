@@ -1,0 +1,2 @@
+export * from './grid.js';
+export { headingBoxes } from './headingBoxes.js';
