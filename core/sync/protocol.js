@@ -65,3 +65,6 @@ export const SYNC_MESSAGES = {
 export const FINAL_REFUSALS = ['badRequest', 'tooManyEvents', 'timetableTooLarge'];
 
 export const stampOf = ({ event, timetable }) => Date.parse((event ?? timetable)?.updatedAt) || 0;
+
+export const latestStampOf = (messages, atLeast) =>
+  messages.reduce((latest, message) => Math.max(latest, stampOf(message)), atLeast);

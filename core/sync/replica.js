@@ -3,8 +3,9 @@ import { pick } from '../collections.js';
 import { createTimetable } from '../timetable/create.js';
 import { LIMITS, TIMETABLE_FIELDS, eventSchema, normalizeFields } from '../timetable/schema.js';
 import { keepSharing, withMergedSharing } from '../timetable/sharing.js';
+import { clockLeadAfter, withoutFutureStamps } from './clock.js';
 import { hasOverfullMap, mergeFields } from './merge.js';
-import { EVENT_DELETE, EVENT_UPSERT, TIMETABLE_UPDATE, stampOf } from './protocol.js';
+import { EVENT_DELETE, EVENT_UPSERT, TIMETABLE_UPDATE, latestStampOf } from './protocol.js';
 import { lostOps } from './restore.js';
 
 /**
@@ -13,7 +14,7 @@ import { lostOps } from './restore.js';
  * @property {string} uid The account that it syncs as.
  * @property {number} revision
  * @property {number} clock The latest stamp received from the server.
- * @property {number} [clockLead] How far this device's clock is ahead of the server's.
+ * @property {number} [clockLead] How far this device's clock may be ahead of the server's.
  * @property {Op[]} outbox
  * @property {History} [history] Missing with a 0.1.1 server, and until the first snapshot after one.
  * @property {string} syncedAt
@@ -60,8 +61,20 @@ function keepUnchanged(events, earlier) {
 
 const withDeleted = (known = [], more) => [...new Set([...known, ...more])].slice(-LIMITS.events);
 
+/** A 0.1.1 server does not give its time. */
+function withServerTime(timetable, { servedAt: instant }, { now, askedAt = now }) {
+  if (!instant) return timetable;
+  const { clock, clockLead, outbox } = timetable.sync;
+  const servedAt = Date.parse(instant);
+  return withSync(timetable, {
+    clockLead: clockLeadAfter(clockLead, { askedAt, servedAt, now }),
+    outbox: withoutFutureStamps(outbox, clock, servedAt),
+  });
+}
+
 /** `snapshot` is the reply of `GET /groups/:id/timetable`. What it has lost goes into the outbox. */
-export function applySnapshot(timetable, snapshot, { newId, now, askedAt }) {
+export function applySnapshot(replica, snapshot, { newId, now, askedAt }) {
+  const timetable = withServerTime(replica, snapshot, { now, askedAt });
   const { revision, history: served, servedAt, ...fields } = snapshot;
   const before = timetable.sync;
   const events = keepUnchanged(snapshot.events, timetable.events);
@@ -69,13 +82,11 @@ export function applySnapshot(timetable, snapshot, { newId, now, askedAt }) {
     ...served,
     deletedIds: withDeleted(before.history?.deletedIds, served.deletedIds ?? []),
   };
-  const clock = clockAfter(
-    timetable,
+  const clock = latestStampOf(
     [snapshot, ...events].map((event) => ({ event })),
+    before.clock,
   );
-  // A clock is surely fast if it was past the server's answer before it had asked.
-  const clockLead = askedAt > new Date(servedAt) ? now - new Date(servedAt) : 0;
-  const sync = { ...before, revision, clock, clockLead, history, syncedAt: now.toISOString() };
+  const sync = { ...before, revision, clock, history, syncedAt: now.toISOString() };
   const outbox = [...lostOps(timetable, snapshot, newId), ...before.outbox];
   // The server may have forgotten a deleted event, and would refuse a change to it.
   const ids = new Set(events.map(({ id }) => id));
@@ -118,15 +129,12 @@ function historyAfter(history, broadcasts) {
   return { stamps, eventStamps: Object.fromEntries(eventStamps), deletedIds };
 }
 
-const clockAfter = ({ sync }, messages) =>
-  messages.reduce((clock, message) => Math.max(clock, stampOf(message)), sync.clock);
-
 /** Each broadcast carries its `type`. The caller has checked that none was missed. */
 export function applyBroadcasts(timetable, broadcasts, now) {
-  const { history, outbox } = timetable.sync;
+  const { clock, history, outbox } = timetable.sync;
   const applied = withSync(withBroadcasts(timetable, broadcasts), {
     revision: broadcasts.at(-1).revision,
-    clock: clockAfter(timetable, broadcasts),
+    clock: latestStampOf(broadcasts, clock),
     history: history && historyAfter(history, broadcasts),
     syncedAt: now.toISOString(),
   });

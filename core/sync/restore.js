@@ -42,9 +42,8 @@ const pathsIn = (values, fields) =>
       : [field],
   );
 
-/** When the outbox sets each path of the event `id`, or with no id of the timetable itself. */
-function unsentStamps(outbox, id, fields) {
-  const ops = outbox.filter(({ event }) => event?.id === id);
+/** When the unsent `ops` of one event, or of the timetable itself, set each path. */
+function unsentStamps(ops = [], fields) {
   const entries = (op) =>
     pathsIn(op.event ?? op.timetable, fields).map((path) => [path, stampOf(op)]);
   return Object.fromEntries(ops.flatMap(entries));
@@ -65,9 +64,9 @@ function changesAt(values, paths) {
  * `[stamp, changes]` for what is newer in `mine` than in `theirs`, oldest first. A value that the
  * outbox has replaced is not the one that had the stamp, and goes with its own op.
  */
-function newerChanges(mine, theirs, fields, outbox) {
+function newerChanges(mine, theirs, fields, unsentOps) {
   if (dequal(mine.stamps, theirs.stamps)) return [];
-  const unsent = unsentStamps(outbox, mine.id, fields);
+  const unsent = unsentStamps(unsentOps, fields);
   const paths = new Set([...pathsIn(mine.values, fields), ...Object.keys(mine.stamps)]);
   const newer = [...paths].filter(
     (path) => path !== OLDEST && !(path in unsent) && stampAt(mine, path) > stampAt(theirs, path),
@@ -81,10 +80,10 @@ function newerChanges(mine, theirs, fields, outbox) {
  * An event without its maps, and a stamp for each field. They go in one op, or a member with a slow
  * clock could replace a value before its true stamp had arrived, and lose.
  */
-function withOwnStamps(event, outbox) {
+function withOwnStamps(event, unsentOps) {
   const fields = SERIES_AND_FIELDS.filter((field) => !MAP_FIELDS.includes(field));
   const values = pick(event.values, fields);
-  const unsent = unsentStamps(outbox, event.id, fields);
+  const unsent = unsentStamps(unsentOps, fields);
   const stamps = Object.keys(values).map((field) => [
     field,
     unsent[field] ?? stampAt(event, field),
@@ -95,9 +94,7 @@ function withOwnStamps(event, outbox) {
 function stampedEvents(events, { eventStamps }) {
   const stamps = new Map(Object.entries(eventStamps));
   const stamped = events.filter(({ id }) => stamps.has(id));
-  return new Map(
-    stamped.map((values) => [values.id, { id: values.id, values, stamps: stamps.get(values.id) }]),
-  );
+  return new Map(stamped.map((values) => [values.id, { values, stamps: stamps.get(values.id) }]));
 }
 
 /** The ops that give a restored server what it lacks, with their original stamps. Usually none. */
@@ -105,6 +102,7 @@ export function lostOps(timetable, snapshot, newId) {
   const { history: mine, outbox, clock } = timetable.sync;
   const theirs = snapshot.history;
   if (!mine || !theirs) return [];
+  const unsent = groupBy(outbox, ({ event }) => event?.id);
   const ops = [];
   function resend(stamp, change, more) {
     const made = opsFor(change, new Date(stamp).toISOString(), newId);
@@ -117,7 +115,12 @@ export function lostOps(timetable, snapshot, newId) {
     { values: timetable, stamps: mine.stamps },
     { values: snapshot, stamps: theirs.stamps },
   ];
-  for (const [stamp, fields] of newerChanges(ours, served, TIMETABLE_FIELDS, outbox)) {
+  for (const [stamp, fields] of newerChanges(
+    ours,
+    served,
+    TIMETABLE_FIELDS,
+    unsent.get(undefined),
+  )) {
     resend(stamp, { fields });
   }
 
@@ -126,10 +129,10 @@ export function lostOps(timetable, snapshot, newId) {
     let known = onServer.get(id);
     if (!known) {
       if (!theirs.deletedIds || deletedSince.has(id)) continue;
-      known = withOwnStamps(event, outbox);
+      known = withOwnStamps(event, unsent.get(id));
       resend(event.stamps[OLDEST], { add: [{ id, ...known.values }] }, { stamps: known.stamps });
     }
-    for (const [stamp, changes] of newerChanges(event, known, SERIES_AND_FIELDS, outbox)) {
+    for (const [stamp, changes] of newerChanges(event, known, SERIES_AND_FIELDS, unsent.get(id))) {
       resend(stamp, { update: [{ id, ...changes }] });
     }
   }

@@ -51,23 +51,25 @@ export function createSyncSession(device, server) {
     else if (unseen.length) device.write(applyBroadcasts(timetable, unseen, device.now()));
   }
 
-  function settle(replies) {
+  function settle(replies, answeredThen) {
     const timetable = device.read();
     const { revision } = timetable.sync;
     // Their broadcasts may have come first. A repeat or a refusal has no revision.
     const [first, last] = [replies[0].revision, replies.at(-1).revision];
     isBehind ||= !areConsecutiveFrom(first, replies) || first > revision + 1 || last < revision;
-    if (isBehind) answered.push(...replies);
+    if (isBehind) answeredThen.push(...replies);
     else
       device.write(applyBroadcasts(removeAnsweredOps(timetable, replies), replies, device.now()));
   }
 
   async function send(ops) {
+    // Replies that outlive their connection go with its list.
+    const answeredThen = answered;
     const outcomes = await Promise.allSettled(ops.map((op) => server.send(op)));
     const replies = outcomes
       .map(({ value }, index) => ({ ...value, op: ops[index], type: ops[index].type }))
       .filter(({ ok, error }) => ok || FINAL_REFUSALS.includes(error));
-    if (replies.length && device.read()) settle(replies);
+    if (replies.length && device.read()) settle(replies, answeredThen);
     if (replies.length < ops.length) throw new CodedError('unanswered');
   }
 
