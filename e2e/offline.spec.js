@@ -185,7 +185,7 @@ test('a link whose screen fails to load is kept for a reload or a retry', async 
   site,
 }) => {
   const friend = sample('school-ko-60');
-  await page.route('**/lazyScreens-*', (route) => route.abort());
+  await page.route('**/deferred-*', (route) => route.abort());
   await openApp(page, { url: encodeShareLink(friend, { baseUrl: site.url }) });
   await expect(page.getByRole('alert')).toContainText('could not be loaded');
   await page.reload();

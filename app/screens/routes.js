@@ -19,7 +19,7 @@ import ShareWeekButton from '../components/week/ShareWeekButton';
 import TimetableSwitcher from '../components/week/TimetableSwitcher';
 import WeekScreen from './WeekScreen';
 
-const { load, component: lazy } = lazyModule(() => import('./lazyScreens'));
+const { load, component: lazy } = lazyModule(() => import('../deferred'));
 
 /** All that Week does without. */
 export const loadTheRest = () => Promise.all([load(), loadCalendar()]);

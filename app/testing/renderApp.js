@@ -2,8 +2,7 @@ import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../App';
 // Compiled here, where no test's time limit runs.
-import '../components/ui/MonthCalendar';
-import '../screens/lazyScreens';
+import '../deferred';
 import { loadTheRest } from '../screens/routes';
 import { openTestStore } from './openTestStore';
 import { phoneFaults } from './phoneFaults';

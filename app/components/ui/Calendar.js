@@ -1,7 +1,7 @@
 import { lazyModule } from './lazyModule';
 
-const calendar = lazyModule(() => import('./MonthCalendar'));
+const calendar = lazyModule(() => import('../../deferred'));
 
 export const loadCalendar = calendar.load;
 
-export default calendar.component('default');
+export default calendar.component('MonthCalendar');

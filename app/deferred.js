@@ -1,0 +1,4 @@
+// All of the app's own code that Week does without. It is one chunk, because Expo adds whatever two
+// chunks share to the first load.
+export * from './screens/lazyScreens';
+export { default as MonthCalendar } from './components/ui/MonthCalendar';
