@@ -6,6 +6,7 @@ import { LIMITS } from '../timetable/schema.js';
 import { SHARING_FIELDS } from '../timetable/sharing.js';
 import { byWeekOrder } from '../timetable/week.js';
 import { copyToShare } from './copy.js';
+import { withPaletteColors } from './palette.js';
 import { FORMAT_MARK, packPayload, unpackPayload } from './payload.js';
 import { slimExport } from './slim.js';
 
@@ -46,7 +47,7 @@ function readPayload(payload) {
   const [timetable] = checkExport(data).timetables;
   timetable.events.sort(byWeekOrder);
   // Only a backup may bring these.
-  return omit(timetable, SHARING_FIELDS);
+  return omit(withPaletteColors(timetable, data.palette), SHARING_FIELDS);
 }
 
 /**

@@ -7,9 +7,10 @@ import { pick } from '../collections.js';
 import { occurrencesBetween } from '../dates/occurrences.js';
 import { SEEDED, anyTimetable } from '../testing/arbitraries.js';
 import { anyDatedTimetable } from '../testing/datedArbitraries.js';
+import { COLOR_PALETTES } from '../timetable/colors.js';
 import { readExport } from '../timetable/exportFile.js';
 import { LIMITS } from '../timetable/schema.js';
-import { DICTIONARY } from './dictionary.js';
+import { DICTIONARY, PALETTES } from './dictionary.js';
 import { decodeShareLink, encodeShareLink } from './link.js';
 import { packPayload, unpackPayload } from './payload.js';
 import { BASE, contentOf, readFixture, sampleWeek } from './testing/weeks.js';
@@ -39,6 +40,35 @@ for (const name of [
     assert.deepEqual(contentOf(opened), contentOf(sampleWeek(name)));
   });
 }
+
+const weekIn = (colors) => ({
+  name: 'Colours',
+  events: colors.map((color, index) => ({
+    title: 'Art',
+    color,
+    day: 1,
+    startMin: index,
+    endMin: 60,
+  })),
+});
+const colorsOf = ({ events }) => events.map(({ color }) => color);
+
+test('a printed link that names a palette keeps its shades, and has the same hues without it', () => {
+  for (const { link: printed, colors } of JSON.parse(readFixture('links/palettes.json'))) {
+    assert.deepEqual(colorsOf(decodeShareLink(printed)), colors);
+    const asOlderReleases = readExport(unpackPayload(printed.split('#')[1])).timetables[0];
+    assert.deepEqual(colorsOf(asOlderReleases), PALETTES[1]);
+  }
+});
+
+test('any mix of colours comes back, and a palette costs only its name', () => {
+  const palettes = Object.values(COLOR_PALETTES).map(Object.values);
+  const linkIn = (colors) => encodeShareLink(weekIn(colors), BASE);
+  const anyColors = fc.array(fc.constantFrom(...palettes.flat(), ...PALETTES.flat(), '#abc'));
+  const check = (colors) => assert.deepEqual(colorsOf(decodeShareLink(linkIn(colors))), colors);
+  fc.assert(fc.property(anyColors, check), SEEDED);
+  for (const colors of palettes) assert.ok(linkIn(colors).length < linkIn(PALETTES[1]).length + 30);
+});
 
 test('zlib alone turns a payload into an export file, with no ids or times in it', () => {
   const bytes = Buffer.from(link.split('#1')[1], 'base64url');
