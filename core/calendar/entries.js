@@ -1,4 +1,5 @@
 import ICAL from 'ical.js';
+import { groupBy } from '../collections.js';
 import { CodedError } from '../errors.js';
 import { UTC, wallText, zoneFinder } from './zones.js';
 
@@ -40,56 +41,68 @@ function parse(text) {
 }
 
 // The library passes a time on unchecked, and makes "2027-01-04T::" of a date that is not marked.
-const TIME = /^(\d{4}-\d\d-\d\d)(?:T(\d\d:\d\d):(\d\d)?(Z?)|T::)?$/;
+const TIME = /^(\d{4}-\d\d-(\d\d))(?:T(\d\d:\d\d):(\d\d)?(Z?)|T::)?$/;
 
 /** Throws an Entry's `problem` if `value` is no time. */
 export function readTime(value, zone) {
-  const [, date, clock, seconds = '00', isUtc] = TIME.exec(value) ?? [];
+  const { 1: date, 2: day, 3: clock, 4: seconds = '00', 5: isUtc } = TIME.exec(value) ?? {};
   const wall = Date.parse(`${date}T${clock ?? '00:00'}:${seconds}Z`);
-  const isReal = !Number.isNaN(wall) && (clock === '24:00' || wallText(wall).startsWith(date));
-  if (!isReal) throw new CodedError('badTime');
+  // A 30 February runs on into March.
+  const runsOn = day > 28 && wall && clock !== '24:00' && !wallText(wall).startsWith(date);
+  if (Number.isNaN(wall) || runsOn) throw new CodedError('badTime');
   return { wall, zone: isUtc ? UTC : zone, isDate: !clock };
 }
 
-const valueOf = (properties, name) => properties.find(([key]) => key === name)?.[3];
-const textOf = (properties, name) => String(valueOf(properties, name) ?? '');
+// A jCal property is `[name, parameters, type, ...values]`.
+const byName = (properties) => groupBy(properties, (property) => property[0]);
+const textOf = (properties, name) => String(properties.get(name)?.[0][3] ?? '');
+
+const readEnd = (value, zone) =>
+  /^[+-]?P/.test(value)
+    ? { duration: ICAL.Duration.fromString(value).toSeconds() * 1000 }
+    : { end: readTime(value, zone) };
+
+function timesOf(properties, ownZone, findZone) {
+  const times = [];
+  properties?.forEach((property) => {
+    const { tzid, range } = property[1];
+    const zone = tzid ? findZone(tzid) : ownZone;
+    for (const value of property.slice(3)) {
+      const isPeriod = Array.isArray(value);
+      const time = readTime(isPeriod ? value[0] : value, zone);
+      if (!time.zone && !time.isDate) throw new CodedError('unknownZone');
+      if (range) time.andLater = true;
+      if (isPeriod) time.own = readEnd(value[1], zone);
+      times.push(time);
+    }
+  });
+  return times;
+}
 
 function readTimes(properties, floatingZone, findZone) {
-  const all = (name) => properties.filter(([key]) => key === name);
-  const timesOf = (name, ownZone) =>
-    all(name).flatMap(([, { tzid, range }, , ...values]) => {
-      const zone = tzid ? findZone(tzid) : ownZone;
-      return values.map((value) => {
-        const [first, last] = Array.isArray(value) ? value : [value];
-        const time = readTime(first, zone);
-        if (!time.zone && !time.isDate) throw new CodedError('unknownZone');
-        return Object.assign(time, { andLater: Boolean(range), own: last && readEnd(last, zone) });
-      });
-    });
-  const readEnd = (value, zone) =>
-    /^[+-]?P/.test(value)
-      ? { duration: ICAL.Duration.fromString(value).toSeconds() * 1000 }
-      : { end: readTime(value, zone) };
-
-  const [start] = timesOf('dtstart', floatingZone);
+  const start = timesOf(properties.get('dtstart'), floatingZone, findZone)[0];
   if (!start) throw new CodedError('badTime');
-  const [end] = timesOf('dtend', start.zone);
-  return {
+  const named = (name) => timesOf(properties.get(name), start.zone, findZone);
+  const end = named('dtend')[0];
+  const times = {
     start,
-    ...(end
-      ? { end }
-      : readEnd(valueOf(properties, 'duration') ?? (start.isDate ? 'P1D' : 'PT0S'))),
-    rules: all('rrule').map(([, , , rule]) => rule),
-    added: timesOf('rdate', start.zone),
-    excluded: timesOf('exdate', start.zone),
-    replaces: timesOf('recurrence-id', start.zone)[0],
+    end,
+    rules: properties.get('rrule')?.map((property) => property[3]) ?? [],
+    added: named('rdate'),
+    excluded: named('exdate'),
+    replaces: named('recurrence-id')[0],
   };
+  if (end) return times;
+  return Object.assign(
+    times,
+    readEnd(textOf(properties, 'duration') || (start.isDate ? 'P1D' : 'PT0S')),
+  );
 }
 
 function readEntry(properties, floatingZone, findZone) {
   const entry = {
     uid: textOf(properties, 'uid'),
-    sequence: Number(valueOf(properties, 'sequence')) || 0,
+    sequence: Number(textOf(properties, 'sequence')) || 0,
     title: textOf(properties, 'summary'),
     location: textOf(properties, 'location'),
     note: textOf(properties, 'description'),
@@ -121,12 +134,14 @@ export function readEntries(text, floatingZone) {
   const parts = (kind) =>
     calendars.flatMap(([, , inner]) => inner).filter(([name]) => name === kind);
   const findZone = zoneFinder(
-    new Map(parts('vtimezone').map((zone) => [textOf(zone[1], 'tzid'), zone])),
+    new Map(parts('vtimezone').map((zone) => [textOf(byName(zone[1]), 'tzid'), zone])),
   );
   const entries = parts('vevent').map(([, properties]) =>
-    readEntry(properties, floatingZone, findZone),
+    readEntry(byName(properties), floatingZone, findZone),
   );
   // The library leaves a property that it does not know as it is written.
-  const name = ICAL.design.icalendar.value.text.fromICAL(textOf(calendars[0][1], 'x-wr-calname'));
+  const name = ICAL.design.icalendar.value.text.fromICAL(
+    textOf(byName(calendars[0][1]), 'x-wr-calname'),
+  );
   return { name, entries: withoutOutdated(entries) };
 }

@@ -4,13 +4,14 @@ import { CodedError } from '../errors.js';
 import { LIMITS } from '../timetable/limits.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
 import { CALENDAR_LIMITS } from './limits.js';
-import { WEEK, expandRule, planRepeats, readRepeat } from './repeats.js';
+import { WEEK, expandRepeat, planRepeats, readRepeat } from './repeats.js';
 import { DAY, MINUTE, convertWall, dayOf, midnightOf } from './zones.js';
 
 /**
  * One time that an entry happens, on the user's wall clock.
  * @typedef {object} Instance
- * @property {Entry} entry The one that gives its texts.
+ * @property {Entry} entry
+ * @property {object} texts The entry's, within our limits.
  * @property {number} day A day number, as in core/dates.
  * @property {number} startMin
  * @property {number} endMin
@@ -34,7 +35,7 @@ function placeInstance(entry, wall, zone, { end, duration } = entry) {
   }
   const day = dayOf(start);
   const minuteOf = (time) => Math.floor((time - midnightOf(day)) / MINUTE);
-  return { entry, day, startMin: minuteOf(start), endMin: minuteOf(finish) };
+  return { entry, texts: entry.texts, day, startMin: minuteOf(start), endMin: minuteOf(finish) };
 }
 
 function problemOf({ day, startMin, endMin }) {
@@ -57,8 +58,7 @@ function matcher(times, zone) {
 function startsOf({ start, added }, repeats, spend) {
   const starts = new Map();
   for (const repeat of repeats) {
-    for (const wall of expandRule(repeat.rule, start.wall, repeat.last, spend))
-      starts.set(wall, { repeat });
+    for (const wall of expandRepeat(repeat, start.wall, spend)) starts.set(wall, { repeat });
   }
   const startsInTime = !repeats.length || repeats.some(({ until }) => until >= start.wall);
   if (startsInTime && !starts.has(start.wall)) starts.set(start.wall, {});

@@ -15,7 +15,7 @@ export const fitText = (text, limit) => {
 };
 
 /** An entry's texts within our limits. What is cut from a title or a place is whole in the note. */
-export function textsOf(entry) {
+function textsOf(entry) {
   const [fullTitle, fullPlace] = [
     fitText(entry.title, LIMITS.note) || UNTITLED,
     fitText(entry.location, LIMITS.note),
@@ -28,6 +28,15 @@ export function textsOf(entry) {
   ];
   const note = fitText(lines.filter(Boolean).join('\n'), LIMITS.note);
   return { title, location, note, key: `${fullTitle}\n${fullPlace}` };
+}
+
+/** `textsOf`, worked out once for the many entries that have the same texts. */
+export function textReader() {
+  const known = new Map();
+  return (entry) => {
+    const key = `${entry.title}\0${entry.location}\0${entry.note}`;
+    return known.get(key) ?? known.set(key, textsOf(entry)).get(key);
+  };
 }
 
 const mondayNumber = (day) => day - modulo(day, 7);
@@ -105,13 +114,8 @@ function usable(instances, skip) {
   });
 }
 
-/** The `events`, term and rotation whose occurrences are exactly these instances. */
+/** The `events`, term and rotation whose occurrences are exactly these instances, each with its `texts`. */
 export function foldInstances(instances, cycle, skip) {
-  const texts = new Map();
-  for (const instance of instances) {
-    if (!texts.has(instance.entry)) texts.set(instance.entry, textsOf(instance.entry));
-    instance.texts = texts.get(instance.entry);
-  }
   const lessons = groupBy(
     instances,
     ({ day, startMin, endMin, texts: { key } }) => `${modulo(day, 7)} ${startMin} ${endMin} ${key}`,

@@ -5,7 +5,7 @@ import { LIMITS } from '../timetable/limits.js';
 import { TIMETABLE_DEFAULTS } from '../timetable/schema.js';
 import { readEntries } from './entries.js';
 import { expandEntries } from './expand.js';
-import { fitText, foldInstances, textsOf } from './fold.js';
+import { fitText, foldInstances, textReader } from './fold.js';
 import { findHolidays } from './holidays.js';
 import { DAY, dayOf, deviceZone } from './zones.js';
 
@@ -41,6 +41,9 @@ export function readCalendar(text, { zone: zoneName, today, name = 'Calendar' })
   const calendar = readEntries(text, zone);
   if (!calendar.entries.length) throw new CodedError('emptyCalendar');
 
+  const readTexts = textReader();
+  for (const entry of calendar.entries) entry.texts = readTexts(entry);
+
   const skipped = [];
   const reasonsOf = new Map();
   function skip(entry, reason, day) {
@@ -48,7 +51,7 @@ export function readCalendar(text, { zone: zoneName, today, name = 'Calendar' })
     if (reasons.includes(reason)) return;
     reasonsOf.set(entry, [...reasons, reason]);
     const date = day === undefined ? undefined : fromDayNumber(day);
-    skipped.push({ title: textsOf(entry).title, reason, date });
+    skipped.push({ title: entry.texts.title, reason, date });
   }
   const { instances, cycle } = expandEntries(calendar.entries, {
     zone,
@@ -65,7 +68,7 @@ export function readCalendar(text, { zone: zoneName, today, name = 'Calendar' })
   const allDay = calendar.entries.filter(({ start, cancelled }) => start?.isDate && !cancelled);
   return {
     timetable,
-    skipped: skipped,
+    skipped,
     holidays: findHolidays(timetable, allDay.map(allDayRange)),
   };
 }

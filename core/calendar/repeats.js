@@ -97,22 +97,37 @@ export function planRepeats(series, zone, today) {
   return cycle;
 }
 
-/** The wall times of `rule` from `start` to `last`. `spend(1)` hears of each one that is tried. */
-export function expandRule(rule, start, last, spend) {
+function wallsOfRule(rule, start, last, step) {
   // The library counts its way through an interval.
   if (rule.interval > 366) throw new CodedError('badRepeat');
   const iterator = ICAL.Recur.fromData(rule).iterator(toIcalTime(start));
   // The library calls this at each time that it tries, and tries for ever for a 30 February.
   const matches = iterator.check_contracting_rules.bind(iterator);
-  let steps = 0;
   iterator.check_contracting_rules = () => {
-    if (++steps > CALENDAR_LIMITS.stepsOfRepeat) throw new CodedError('tooManyOccurrences');
-    spend(1);
+    step();
     return wallOfIcalTime(iterator.last) > last || matches();
   };
   const walls = [];
   for (let time; (time = iterator.next()) && wallOfIcalTime(time) <= last;) {
     walls.push(wallOfIcalTime(time));
+  }
+  return walls;
+}
+
+/** The wall times of a repeat from `start` to its `last`. `spend(1)` hears of each one that is tried. */
+export function expandRepeat({ rule, weeks, last }, start, spend) {
+  let steps = 0;
+  function step() {
+    if (++steps > CALENDAR_LIMITS.stepsOfRepeat) throw new CodedError('tooManyOccurrences');
+    spend(1);
+  }
+  const cycle = weeks > 0 ? weeks * WEEK : Infinity;
+  const walls = wallsOfRule(rule, start, Math.min(last, start + cycle), step);
+  // Each time after the start, which may not fit the rule, comes again a cycle later.
+  let index = walls.findIndex((wall) => wall > start);
+  while (walls[index] + cycle <= last && !(rule.count && walls.length >= rule.count)) {
+    step();
+    walls.push(walls[index++] + cycle);
   }
   return walls;
 }
