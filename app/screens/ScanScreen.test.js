@@ -3,6 +3,7 @@ import { encodeShareLink } from '@weekly-timetable/core';
 import { camera, scanFromURLAsync } from 'expo-camera';
 import { getStringAsync } from 'expo-clipboard';
 import { deleted } from 'expo-file-system';
+import { launchImageLibraryAsync } from 'expo-image-picker';
 import { tapLink } from 'expo-linking';
 import { AppState, Linking } from 'react-native';
 import { selectDraft } from '../store/draft';
@@ -24,7 +25,7 @@ jest.mock('expo-camera', () => {
 jest.mock('expo-clipboard', () => ({ getStringAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: async () => null,
-  launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///cache/picked.jpg' }] }),
+  launchImageLibraryAsync: jest.fn(async () => ({ assets: [{ uri: 'file:///cache/picked.jpg' }] })),
 }));
 jest.mock('expo-file-system', () => {
   const deleted = [];
@@ -100,6 +101,21 @@ test('with the camera blocked a saved picture works, and its copy is deleted', a
   await press('From a saved picture');
   expect(draftName(store)).toBe('Saved');
   expect(deleted).toEqual(['file:///cache/picked.jpg']);
+});
+
+test('a camera that fails to start, and a picture that is cancelled or of no use, leave a way on', async () => {
+  await openScan(GRANTED);
+  await act(async () => viewfinder().onMountError({ message: 'In use' }));
+  expect(screen.getByText('The camera did not start')).toBeOnTheScreen();
+  launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  await press('From a saved picture');
+  expect(screen.queryByText(/No QR code found|could not be opened|didn’t work/)).toBeNull();
+  scanFromURLAsync.mockResolvedValue([]);
+  await press('From a saved picture');
+  expect(screen.getByText(/No QR code found/)).toBeOnTheScreen();
+  scanFromURLAsync.mockRejectedValue({ code: 'ERR_IMAGE_RETRIEVAL' });
+  await press('From a saved picture');
+  expect(screen.getByText(/could not be opened/)).toBeOnTheScreen();
 });
 
 test('without the Play Store a saved picture says why, and the link can be pasted', async () => {

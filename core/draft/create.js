@@ -22,6 +22,7 @@ import { asItRang, deviceWideSettings } from './backup.js';
  * @property {object} [bells] The bell times that the user gave, and `lessonMin` the length.
  * @property {object[]} [skipped] What a calendar file holds that could not be taken.
  * @property {object} [backupSettings] A backup's device-wide reminder settings.
+ * @property {object[]} [friends] A backup's friends, with `preferences` its other settings.
  * @property {boolean} [restoresSettings]
  * @property {boolean} [keepsDates] False to put the lessons under the target's term and weeks.
  */
@@ -97,7 +98,14 @@ export function subjectColors(events, rows = []) {
   };
 }
 
-export function createDraft({ source, timetables, reminderSettings, skipped }) {
+export function createDraft({
+  source,
+  timetables,
+  reminderSettings,
+  skipped,
+  friends,
+  preferences,
+}) {
   const received = timetables.filter(({ deleted }) => !deleted);
   const live = received.map((timetable) =>
     reminderSettings ? asItRang(timetable, reminderSettings) : timetable,
@@ -117,6 +125,10 @@ export function createDraft({ source, timetables, reminderSettings, skipped }) {
     })),
   );
   const empty = { source, target: null, timetables: settings, rows: [], rowsMade: 0, skipped };
-  const backup = reminderSettings && { backupSettings: deviceWideSettings(reminderSettings) };
+  const backup = reminderSettings && {
+    backupSettings: deviceWideSettings(reminderSettings),
+    friends,
+    preferences,
+  };
   return appendRows({ ...empty, ...backup }, rows);
 }

@@ -6,8 +6,10 @@ import { createDraft } from '../draft/create.js';
 import { deviceWith, saving } from '../testing/drafts.js';
 import { readExport, writeExport } from '../timetable/exportFile.js';
 import { compareWithReceived } from './compare.js';
+import { withDroppedPast } from './feed.js';
 import { findCopy } from './source.js';
 import { adding, changed, saveCopy, updated } from './testing/copies.js';
+import { sampleWeek } from './testing/weeks.js';
 
 const weekly = ([title, date, count]) => [
   'BEGIN:VEVENT',
@@ -71,4 +73,43 @@ test('a calendar added to a week with other dates is updated on its own dates', 
     const backup = writeExport([newer], new Date(0), { defaultReminderMin: 10 });
     assert.equal(readExport(backup).timetables[0].sources[0].keepsDates, true);
   }
+});
+
+const changesOf = (timetable, received) =>
+  compareWithReceived(timetable, received).differences.map(({ kind, part, lesson }) =>
+    [lesson?.title, part?.name ?? kind].join(' ').trim(),
+  );
+const term = calendar(['Maths', '20300304', 6], ['Art', '20300305', 2], ['Trip', '20300306', 1]);
+
+test('the past that a feed has dropped is no change, and stays', () => {
+  const device = deviceWith({ name: 'Mine', events: copy.events.slice(-1) });
+  const draft = { ...createDraft({ source: 'file', timetables: [term] }), target: 'active' };
+  for (let mine of [saveCopy(term), changed(device.active, saving(draft, device).change)]) {
+    const rolled = withDroppedPast(mine, calendar(['Maths', '20300318', 4]), '2030-03-15');
+    assert.deepEqual(changesOf(mine, rolled), []);
+    mine = updated(mine, rolled);
+
+    const longer = withDroppedPast(mine, calendar(['Maths', '20300408', 2]), '2030-04-05');
+    assert.equal(changesOf(mine, longer).length, 1);
+    mine = updated(mine, longer);
+    assert.deepEqual(datesOf(mine, 'Maths'), [...datesOf(term, 'Maths'), '04-15']);
+    assert.deepEqual(datesOf(mine, 'Art'), ['03-05', '03-12']);
+    assert.deepEqual(datesOf(mine, 'Trip'), ['03-06']);
+  }
+});
+
+test('a coming lesson that a feed has dropped is a change', () => {
+  const mine = saveCopy(term);
+  const rolled = withDroppedPast(mine, calendar(['Maths', '20300325', 3]), '2030-03-15');
+  assert.deepEqual(changesOf(mine, rolled), ['Maths exception']);
+  assert.deepEqual(datesOf(updated(mine, rolled), 'Maths').slice(1, 3), ['03-11', '03-25']);
+});
+
+test('a stored source that keeps its dates still does', () => {
+  const stored = sampleWeek('backup');
+  assert.deepEqual(changesOf(stored, march), []);
+  assert.deepEqual(changesOf(stored, calendar(['Maths', '20300304', 3], ['Art', '20300305', 3])), [
+    'Maths repeats',
+    'Art repeats',
+  ]);
 });

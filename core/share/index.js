@@ -1,5 +1,6 @@
 export * from './compare.js';
 export * from './copy.js';
+export * from './feed.js';
 export * from './freeTime.js';
 export * from './link.js';
 export * from './picture.js';

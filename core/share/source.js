@@ -1,6 +1,7 @@
 import { groupBy, omit, pick } from '../collections.js';
 import { namedDates } from '../dates/search.js';
 import { calendarOf, hasCalendar, keepingDates } from '../draft/targetDates.js';
+import { best } from '../numbers.js';
 import { subjectKey } from '../text.js';
 import { EVENT_FIELDS, LIMITS, TIMETABLE_FIELDS } from '../timetable/schema.js';
 import { SHARING_FIELDS, repointSources, shareKeyOf } from '../timetable/sharing.js';
@@ -33,15 +34,15 @@ export const holdsCopyOf = (timetable, { share, name }) =>
 
 /**
  * The source that `received` is a version of. With no key in common, the user has asked for this
- * update, so it is the first that has one of its subjects.
+ * update, so it is the one with most lessons of its subjects.
  */
 export function sourceOf(timetable, received) {
   const keyed = sourceWithKey(timetable, received.share?.key);
   if (keyed || isOwnCode(timetable, received)) return keyed;
   const subjects = new Set(received.events.map(({ title }) => subjectKey(title)));
-  return timetable.sources?.find(({ events }) =>
-    events.some(({ title }) => subjects.has(subjectKey(title))),
-  );
+  const inCommon = ({ events }) =>
+    events.filter(({ title }) => subjects.has(subjectKey(title))).length;
+  return best(timetable.sources?.filter(inCommon) ?? [], inCommon);
 }
 
 /** `received` as a timetable with another `calendar` holds it, with each lesson on the same dates. */

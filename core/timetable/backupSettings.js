@@ -1,10 +1,17 @@
 import * as z from 'zod';
-import { customHasMinutes, eventFieldSchemas, idSchema } from './schema.js';
+import {
+  LIMITS,
+  customHasMinutes,
+  eventFieldSchemas,
+  idSchema,
+  timetableFieldSchemas,
+} from './schema.js';
+import { exportedTimetableSchema } from './sharing.js';
+import { INVALID } from './valueSchemas.js';
 import { MINUTES_PER_DAY } from './week.js';
 
 export const DEFAULT_REMINDER_CHOICES = [0, 5, 10, 15, 30, 60];
 
-const INVALID = 'invalid';
 const { reminderMode, reminderMin } = eventFieldSchemas;
 const byId = (schema) => z.record(idSchema, schema, INVALID).default({});
 
@@ -32,3 +39,18 @@ export const backupSettingsSchema = z.object(
   },
   INVALID,
 );
+
+const friendSchema = z.object(
+  { name: timetableFieldSchemas.name, timetable: exportedTimetableSchema },
+  INVALID,
+);
+
+/** What "Export all" holds besides timetables. The app knows which `preferences` it can use. */
+export const backupSchema = z.object({
+  reminderSettings: backupSettingsSchema.nullish(),
+  friends: z
+    .custom((list) => !(list?.length > LIMITS.friends), INVALID)
+    .pipe(z.array(friendSchema, INVALID))
+    .optional(),
+  preferences: z.record(z.string(), z.unknown(), INVALID).optional(),
+});

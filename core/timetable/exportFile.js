@@ -1,7 +1,7 @@
 import { pick } from '../collections.js';
 import { CodedError } from '../errors.js';
 import { cutText, utf8Length } from '../text.js';
-import { backupSettingsSchema } from './backupSettings.js';
+import { backupSchema } from './backupSettings.js';
 import { MAP_FIELDS } from './dateSchemas.js';
 import { FORMATS, fileFormatOf, inNewestFormat } from './format.js';
 import { LIMITS, eventSchema, exportSchema, timetableSchema } from './schema.js';
@@ -45,9 +45,7 @@ export function checkExport(data) {
   const timetables = check(exportSchema, data, []).timetables.map((timetable, index) =>
     check(exportedTimetableSchema, inNewestFormat(timetable, data.format), ['timetables', index]),
   );
-  if (!data.reminderSettings) return { timetables };
-  const reminderSettings = check(backupSettingsSchema, data.reminderSettings, ['reminderSettings']);
-  return { timetables, reminderSettings };
+  return { timetables, ...check(backupSchema, data, []) };
 }
 
 const isTooLarge = (text) =>
@@ -70,7 +68,7 @@ export function readExport(text) {
  * Only the format's own fields are written, whatever else the device keeps on a timetable.
  * With the device's `reminderSettings` the file is a backup, and only that holds sources.
  */
-export function writeExport(timetables, now, reminderSettings) {
+export function writeExport(timetables, now, reminderSettings, { friends, preferences } = {}) {
   const exported = timetables.map((timetable) => ({
     ...pick(timetable, Object.keys(timetableSchema.shape)),
     shareKey: reminderSettings && shareKeyOf(timetable),
@@ -82,7 +80,7 @@ export function writeExport(timetables, now, reminderSettings) {
     format: fileFormatOf(timetables),
     exportedAt: now.toISOString(),
     timetables: exported,
-    reminderSettings: backupSettingsSchema.optional().parse(reminderSettings),
+    ...backupSchema.parse({ reminderSettings, friends, preferences }),
   });
   // A backup that cannot be imported again is worse than a refusal.
   if (isTooLarge(text) || timetables.length > LIMITS.timetablesPerFile)

@@ -13,6 +13,7 @@ export const LIMITS = {
   exceptions: 260,
   weeks: 12,
   sources: 10,
+  friends: 30,
   firstDate: '1970-01-01',
   lastDate: '2199-12-31',
   timetablesPerFile: 1000,

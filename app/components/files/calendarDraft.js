@@ -1,6 +1,6 @@
-import { CodedError, toDateText } from '@weekly-timetable/core';
+import { CodedError } from '@weekly-timetable/core';
 import { openDraft } from '../../store/draft';
-import { currentZone, decodeUtf8, loadCalendars } from '../../util/files';
+import { loadCalendars, readCalendarFile } from '../../util/files';
 import { i18n } from '../../util/i18n';
 import { isolate } from '../../util/joinParts';
 import { formatDate } from '../../util/time/format';
@@ -28,13 +28,9 @@ const askAboutHolidays = (holidays, choose) =>
     ],
   });
 
-export async function calendarDraft({ name, bytes }, choose) {
-  const { readCalendar, unfoldBytes, withHolidays } = await loadCalendars();
-  const { timetable, skipped, holidays } = readCalendar(decodeUtf8(unfoldBytes(bytes)), {
-    zone: currentZone(),
-    today: toDateText(new Date()),
-    name: name || i18n.t('files.untitled'),
-  });
+export async function calendarDraft(file, choose) {
+  const { withHolidays } = await loadCalendars();
+  const { timetable, skipped, holidays } = await readCalendarFile(file);
   if (!timetable.events.length) {
     throw new CodedError('noLessons', {
       reason: i18n.t(`files.reasons.${skipped[0]?.reason ?? 'badRepeat'}`),

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { CodedError, kindOfFile, readExport } from '@weekly-timetable/core';
+import { CodedError, kindOfFile } from '@weekly-timetable/core';
 import { getStringAsync } from 'expo-clipboard';
 import { useDispatch } from 'react-redux';
 import { useChoose } from '../../context/choices';
 import { openDraft } from '../../store/draft';
-import { decodeUtf8, pickFile } from '../../util/files';
+import { pickFile, readExportFile } from '../../util/files';
 import { useShowError } from '../common/useShowError';
 import { calendarDraft } from './calendarDraft';
 import { sheetDraft } from './sheetDraft';
 
 /** Each gives the action that opens a file's draft, or nothing if the user backs out. */
 const DRAFT_OF = {
-  export: ({ bytes }) => openDraft({ source: 'file', ...readExport(decodeUtf8(bytes)) }),
+  export: (file) => openDraft({ source: 'file', ...readExportFile(file) }),
   calendar: calendarDraft,
   workbook: sheetDraft,
   cells: sheetDraft,

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { GAP, READABLE_WIDTH, useTheme } from '../../context/theme';
@@ -20,7 +21,7 @@ function Colors({ colors }) {
 export default function DifferenceList({ differences, choices, onChange, header }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const lines = describeDifferences(differences);
+  const lines = useMemo(() => describeDifferences(differences), [differences]);
   const sections = SECTIONS.map((key) => ({
     key,
     data: lines.filter(({ section }) => section === key),

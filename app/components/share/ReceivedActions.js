@@ -6,9 +6,10 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { useChoose } from '../../context/choices';
-import { chooseUpdate } from '../../store/share';
+import { chooseUpdate, selectFriendsToRestore } from '../../store/share';
 import { selectTimetableNames } from '../../store/timetableNames';
 import { selectTimetables } from '../../store/timetables';
+import { joinParts } from '../../util/joinParts';
 import Notice from '../ui/Notice';
 import ButtonRow from './ButtonRow';
 
@@ -33,8 +34,7 @@ function CopyNotice({ received, index }) {
   );
 }
 
-/** What else can be done with the timetables of a code or a file, besides saving them. */
-export default function ReceivedActions({ draft }) {
+function OtherUses({ draft }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
@@ -75,4 +75,18 @@ export default function ReceivedActions({ draft }) {
     },
   ].filter(Boolean);
   return buttons.length ? <ButtonRow buttons={buttons} /> : null;
+}
+
+/** What else can be done with a code or a file besides saving it, and what else Save brings. */
+export default function ReceivedActions({ draft }) {
+  const { t } = useTranslation();
+  const names = useSelector((state) =>
+    joinParts(...selectFriendsToRestore(state, draft).map(({ name }) => name)),
+  );
+  return (
+    <>
+      <OtherUses draft={draft} />
+      {names ? <Notice message={t('share.friends.inBackup', { names })} /> : null}
+    </>
+  );
 }

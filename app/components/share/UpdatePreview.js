@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { compareWithReceived } from '@weekly-timetable/core';
+import { compareWithReceived, toDateText, withDroppedPast } from '@weekly-timetable/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useEffect, useLayoutEffect, useMemo, useState } from 'react';
+import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -18,12 +18,16 @@ import Screen from '../ui/Screen';
 import DifferenceList from './DifferenceList';
 
 /** Import preview for a code or file that updates `timetable`. The props are `selectUpdate`'s. */
-export default function UpdatePreview({ draft, received, timetable, isChosen }) {
+export default function UpdatePreview({ draft, received: arrived, timetable, ...update }) {
+  const { isChosen, index, choices } = update;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const showError = useShowError();
-  const [choices, setChoices] = useState({});
+  const received = useMemo(
+    () => withDroppedPast(timetable, arrived, toDateText(new Date())),
+    [timetable, arrived],
+  );
   const comparison = useMemo(() => compareWithReceived(timetable, received), [timetable, received]);
   const { differences, isOlder } = comparison;
   const accepted = differences.filter(({ id, ticked }) => choices[id] ?? ticked).length;
@@ -35,7 +39,7 @@ export default function UpdatePreview({ draft, received, timetable, isChosen }) 
     () => navigation.setOptions({ headerRight: undefined, headerTitleAlign: 'center' }),
     [navigation],
   );
-  // Nothing has been typed, so leaving needs no "Continue your import" on Week.
+  // Nothing has been chosen, so leaving needs no "Continue your import" on Week.
   useEffect(() => {
     if (!isChosen)
       return navigation.addListener('beforeRemove', () => dispatch(draftClosed(draft.id)));
@@ -43,7 +47,7 @@ export default function UpdatePreview({ draft, received, timetable, isChosen }) 
 
   function save() {
     try {
-      if (dispatch(saveUpdate(choices, comparison))) showWeek(navigation);
+      if (dispatch(saveUpdate(received, comparison))) showWeek(navigation);
     } catch (error) {
       showError(error);
     }
@@ -92,7 +96,7 @@ export default function UpdatePreview({ draft, received, timetable, isChosen }) 
         <DifferenceList
           differences={differences}
           choices={choices}
-          onChange={setChoices}
+          onChange={(next) => dispatch(chooseUpdate(timetable.id, index, next))}
           header={header}
         />
       ) : (

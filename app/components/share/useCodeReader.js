@@ -1,19 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
-import { CodedError, decodeShareLink } from '@weekly-timetable/core';
+import { CodedError, decodeShareLink, kindOfFile } from '@weekly-timetable/core';
 import { getStringAsync } from 'expo-clipboard';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChoose } from '../../context/choices';
 import { pickAndReadCodes } from '../../util/camera';
-import { pickExportFile } from '../../util/files';
+import { pickFile, readCalendarFile, readExportFile } from '../../util/files';
 import { describeError } from '../../util/i18n/describeError';
+
+async function timetablesIn(file) {
+  const kind = kindOfFile(file.bytes);
+  if (kind === 'export') return readExportFile(file).timetables;
+  if (kind === 'calendar') return [(await readCalendarFile(file)).timetable];
+  throw new CodedError('sheetOfFriend');
+}
 
 /**
  * The ways to get someone's timetable. `onTimetable` may throw a coded error, and like any other
  * failure that becomes the `problem`, in words. A camera is heard once until `scanAgain`.
  */
 export function useCodeReader(onTimetable) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const choose = useChoose();
   const [error, setError] = useState(null);
@@ -70,9 +77,9 @@ export function useCodeReader(onTimetable) {
 
   async function readFile() {
     setError(null);
-    const file = await pickExportFile();
+    const file = await pickFile();
     if (!file) return;
-    const options = file.timetables
+    const options = (await timetablesIn(file))
       .filter(({ deleted, events }) => !deleted && events.length)
       .map((value) => ({ value, label: value.name }));
     if (!options.length) throw new CodedError('emptyFile');
@@ -84,7 +91,8 @@ export function useCodeReader(onTimetable) {
   }
 
   return {
-    problem: error && describeError(error, 'share'),
+    problem:
+      error && describeError(error, i18n.exists(`share.errors.${error.code}`) ? 'share' : 'files'),
     isReadingPicture,
     isTyping,
     stopTyping: () => setTyping(false),

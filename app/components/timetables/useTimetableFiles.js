@@ -1,5 +1,6 @@
 import { useStore } from 'react-redux';
 import { selectReminderSettings } from '../../store/reminders';
+import { selectBackupExtras } from '../../store/share';
 import { shareExportFile } from '../../util/files';
 import { useShowError } from '../common/useShowError';
 
@@ -11,6 +12,10 @@ export function useTimetableFiles() {
   return {
     exportFile: (timetables) => shareExportFile(timetables).catch(showError),
     exportAll: () =>
-      shareExportFile(getState().timetables, selectReminderSettings(getState())).catch(showError),
+      shareExportFile(
+        getState().timetables,
+        selectReminderSettings(getState()),
+        selectBackupExtras(getState()),
+      ).catch(showError),
   };
 }

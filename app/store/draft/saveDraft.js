@@ -4,10 +4,11 @@ import { newId } from '../../util/newId';
 import { remindersChanged } from '../reminders';
 import { formatLead } from '../reminders/wording';
 import { settingsChanged } from '../settings';
+import { restoreBackupExtras } from '../share/backup';
 import { selectTimetableNames } from '../timetableNames';
 import { commitEdit } from '../timetables';
 import { toastShown } from '../toast';
-import { selectDevice, selectDraft } from './selectors';
+import { selectDevice, selectDraft, selectPreview } from './selectors';
 import { slice } from './slice';
 
 const { draftOpened, draftClosed } = slice.actions;
@@ -41,8 +42,10 @@ const restoreSettings = (settings) => (dispatch, getState) => {
 export const saveDraft = () => (dispatch, getState) => {
   const draft = selectDraft(getState());
   const plan = planSave(draft, selectDevice(getState()), { newId, now: new Date() });
+  const withPreferences = selectPreview(getState()).backup?.restores;
   const undo = dispatch(commitEdit(plan.edit));
   const putBack = plan.settings ? dispatch(restoreSettings(plan.settings)) : [];
+  putBack.push(...dispatch(restoreBackupExtras(draft, { withPreferences })));
   dispatch(draftClosed(draft.id));
   dispatch(
     toastShown({

@@ -1,10 +1,8 @@
-import { CodedError, copyToShare, omit, subjectKey } from '@weekly-timetable/core';
+import { CodedError, LIMITS, copyToShare, omit, subjectKey } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { newId } from '../../util/newId';
 import { toastShown } from '../toast';
 import { slice } from './slice';
-
-const MOST_FRIENDS = 30;
 
 const { friendKept, comparedChanged } = slice.actions;
 
@@ -25,8 +23,8 @@ const forComparing = (received) => copyToShare(omit(received, ['id', 'shareChoic
 /** Adds a friend, or replaces the week of the one who has this name. Returns their id. */
 export const keepFriend = (name, received) => (dispatch, getState) => {
   const namesake = selectFriendNamed(getState(), name);
-  if (!namesake && selectFriends(getState()).length >= MOST_FRIENDS) {
-    throw new CodedError('tooManyFriends', { limit: MOST_FRIENDS });
+  if (!namesake && selectFriends(getState()).length >= LIMITS.friends) {
+    throw new CodedError('tooManyFriends', { limit: LIMITS.friends });
   }
   const id = namesake?.id ?? newId();
   dispatch(friendKept({ id, name, timetable: forComparing(received) }));

@@ -3,6 +3,7 @@ import { refreshFriend } from './friends';
 import { slice, storedSchema } from './slice';
 
 export const { friendKept, friendRemoved, comparedChanged, scopeChanged } = slice.actions;
+export * from './backup';
 export * from './friends';
 export * from './update';
 

@@ -17,11 +17,21 @@ export const storedSchema = z.object({
   scope: z
     .object({ startMin: z.int(), endMin: z.int(), withWeekend: z.boolean() })
     .default({ startMin: 8 * 60, endMin: 18 * 60, withWeekend: true }),
+  /** Which timetable a draft's `index`th updates, or none, and by id the lines that the user set. */
+  updateChoice: z
+    .object({
+      draftId: z.string(),
+      index: z.int(),
+      timetableId: z.string().nullable(),
+      choices: z.record(z.string(), z.boolean()),
+    })
+    .nullable()
+    .default(null),
 });
 
 export const slice = createSlice({
   name: 'share',
-  initialState: { ...storedSchema.parse({}), updateChoice: null },
+  initialState: storedSchema.parse({}),
   reducers: {
     friendKept(state, { payload: friend }) {
       const index = state.friends.findIndex(({ id }) => id === friend.id);
@@ -37,7 +47,6 @@ export const slice = createSlice({
     scopeChanged(state, { payload }) {
       Object.assign(state.scope, payload);
     },
-    /** `{ draftId, index, timetableId }`: which timetable a draft's `index`th updates, or none. */
     updateChosen(state, { payload }) {
       state.updateChoice = payload;
     },

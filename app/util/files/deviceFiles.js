@@ -2,11 +2,21 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
 
-export async function takePickedBytes({ uri }) {
+export const readPickedFile = ({ uri }) => new File(uri).bytes();
+
+/** The picker hands over a copy, which would stay in the cache. */
+export function discardPickedFile({ uri }) {
   const copy = new File(uri);
-  const bytes = await copy.bytes();
-  copy.delete();
-  return bytes;
+  if (copy.exists) copy.delete();
+}
+
+async function openShareSheet(uri, type) {
+  try {
+    await shareAsync(uri, type);
+  } catch (error) {
+    // Android's answer to a second tap, while the sheet opens for the first.
+    if (error.code !== 'ERR_SHARING_IN_PROGRESS') throw error;
+  }
 }
 
 /** The file stays in the cache, because Android's share sheet returns before it has been read. */
@@ -14,10 +24,10 @@ export async function handOverText(name, text, type) {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
   file.write(text);
-  await shareAsync(file.uri, type);
+  await openShareSheet(file.uri, type);
 }
 
 export async function handOverPicture(view) {
   const uri = await captureRef(view, { format: 'png' });
-  await shareAsync(uri, { mimeType: 'image/png', UTI: 'public.png' });
+  await openShareSheet(uri, { mimeType: 'image/png', UTI: 'public.png' });
 }

@@ -2,7 +2,9 @@ import { loaded } from '../loaded';
 
 const PIXELS_PER_POINT = 3;
 
-export const takePickedBytes = ({ file }) => file.arrayBuffer();
+export const readPickedFile = ({ file }) => file.arrayBuffer();
+
+export const discardPickedFile = ({ uri }) => URL.revokeObjectURL(uri);
 
 function download(name, blob) {
   const href = URL.createObjectURL(blob);

@@ -1,8 +1,9 @@
 import { CodedError, LIMITS, readExport, toDateText, writeExport } from '@weekly-timetable/core';
 import { getDocumentAsync } from 'expo-document-picker';
 import { getCalendars } from 'expo-localization';
+import { i18n } from '../i18n';
 import { loaded } from '../loaded';
-import { handOverText, takePickedBytes } from './deviceFiles';
+import { discardPickedFile, handOverText, readPickedFile } from './deviceFiles';
 
 const JSON_FILE = { ending: 'json', mimeType: 'application/json', UTI: 'public.json' };
 const CALENDAR_FILE = { ending: 'ics', mimeType: 'text/calendar', UTI: 'com.apple.ical.ics' };
@@ -11,9 +12,9 @@ const CALENDAR_FILE = { ending: 'ics', mimeType: 'text/calendar', UTI: 'com.appl
 export const loadCalendars = () => loaded(import('@weekly-timetable/core/calendar/index.js'));
 export const loadSheets = () => loaded(import('@weekly-timetable/core/sheet/index.js'));
 
-export const currentZone = () => getCalendars()[0].timeZone;
+const currentZone = () => getCalendars()[0].timeZone;
 
-export function decodeUtf8(bytes) {
+function decodeUtf8(bytes) {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
@@ -23,19 +24,33 @@ export function decodeUtf8(bytes) {
 
 /** The `bytes` of a file that the user picks and its `name` less the ending, or null if they cancel. */
 export async function pickFile() {
-  // Any type may be picked, because chat apps often relabel a file.
-  const { canceled, assets } = await getDocumentAsync({ base64: false });
-  if (canceled) return null;
-  const [asset] = assets;
-  if (asset.size > LIMITS.fileBytes) throw new CodedError('fileTooLarge');
-  const name = (asset.name ?? '').replace(/(\.\w{2,4})+$/, '');
-  return { name, bytes: new Uint8Array(await takePickedBytes(asset)) };
+  let asset;
+  try {
+    // Any type may be picked, because chat apps often relabel a file.
+    asset = (await getDocumentAsync({ base64: false })).assets?.[0];
+    if (!asset) return null;
+    if (asset.size > LIMITS.fileBytes) throw new CodedError('fileTooLarge');
+    const name = (asset.name ?? '').replace(/(\.[a-z]{2,4})+$/i, '');
+    return { name, bytes: new Uint8Array(await readPickedFile(asset)) };
+  } catch (error) {
+    // A second tap, while the picker opens for the first.
+    if (error.code === 'ERR_PICKING_IN_PROGRESS') return null;
+    throw error instanceof CodedError ? error : new CodedError('unreadableFile');
+  } finally {
+    if (asset) discardPickedFile(asset);
+  }
 }
 
-/** What `readExport` finds in a file that the user picks, or null if they cancel. */
-export async function pickExportFile() {
-  const file = await pickFile();
-  return file && readExport(decodeUtf8(file.bytes));
+export const readExportFile = ({ bytes }) => readExport(decodeUtf8(bytes));
+
+/** What `readCalendar` finds in a picked file, on this device's clock. */
+export async function readCalendarFile({ name, bytes }) {
+  const { readCalendar, unfoldBytes } = await loadCalendars();
+  return readCalendar(decodeUtf8(unfoldBytes(bytes)), {
+    zone: currentZone(),
+    today: toDateText(new Date()),
+    name: name || i18n.t('files.untitled'),
+  });
 }
 
 function shareText(label, text, { ending, ...type }) {
@@ -43,9 +58,9 @@ function shareText(label, text, { ending, ...type }) {
   return handOverText(`${words.join('-')}.${ending}`, text, type);
 }
 
-export async function shareExportFile(timetables, reminderSettings) {
+export async function shareExportFile(timetables, ...backup) {
   const label = timetables.length === 1 ? timetables[0].name : 'timetables';
-  await shareText(label, writeExport(timetables, new Date(), reminderSettings), JSON_FILE);
+  await shareText(label, writeExport(timetables, new Date(), ...backup), JSON_FILE);
 }
 
 export async function shareCalendarFile(timetable) {
