@@ -15,7 +15,7 @@ export function findDoubles(rows) {
     JSON.stringify([
       row.timetable,
       row.day,
-      row.weeks,
+      [row.weeks, row.date, row.from, row.until, row.exceptions],
       subjectKey(row.title),
       row.location,
       row.teacher,

@@ -1,4 +1,4 @@
-import { groupBy } from '../collections.js';
+import { groupBy, pick } from '../collections.js';
 import { parseTime } from '../parse/index.js';
 import { cleanText } from '../text.js';
 import { asEndMinute } from '../timetable/week.js';
@@ -45,6 +45,7 @@ export function toDraftRows(rows, photoId) {
       teacher: cleanText(row.teacher ?? '') || undefined,
       day: row.error === 'unreadableDay' ? null : (row.day ?? null),
       weeks: row.week ? [row.week] : undefined,
+      ...pick(row, ['date', 'from', 'until', 'exceptions']),
       ...readTimes(row),
       period: row.period?.every(isPeriod) ? row.period : null,
       checked: isBreakTitle(title) ? false : null,

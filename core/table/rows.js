@@ -57,6 +57,7 @@ function rowsOf(lesson, table, { usualLength, mostEnd }) {
       end: start && when.end > when.start ? clockText(when.end) : null,
       period: when.period,
       choice: null,
+      ...(table.keepsRecords && { record: lesson.record }),
       error: day === null ? 'unreadableDay' : timeless ? 'unreadableTime' : null,
       doubts: [...new Set([...doubts, ...dayDoubts].filter(Boolean))],
       raw: inRows(lesson.listed ?? lesson.lines)
@@ -137,8 +138,10 @@ export function readTable(table) {
   const mostEnd = shareOf(lessons, ({ when }) => when.end) > 0.7;
   const toRows = (list) =>
     list.flatMap((lesson) => rowsOf(lesson, table, { usualLength, mostEnd })).sort(inWeekOrder);
-  const distinct = groupBy(toRows(lessons), ({ title, day, week, start, period, location }) =>
-    [title, day, week, start, period, location].join(),
+  const distinct = groupBy(
+    toRows(lessons),
+    ({ title, day, week, start, period, location, record }) =>
+      [title, day, week, start, period, location, record].join(),
   );
   const rows = withChoices(
     [...distinct.values()].map(([row]) => row),

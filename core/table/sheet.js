@@ -1,5 +1,6 @@
 import { groupBy } from '../collections.js';
 import { sortedBy } from '../numbers.js';
+import { takeDates, withDates } from '../sheet/listDates.js';
 import { findTable } from './findTable.js';
 import { roleOfHeading } from './headings/roles.js';
 import { readTable } from './rows.js';
@@ -9,6 +10,7 @@ const ROW = 120;
 const MARGIN = 20;
 // A fortnight in quarter hours has fewer. Finding a grid among more would take seconds.
 const MOST_GRID_CELLS = 1000;
+const MOST_PERIODS = 16;
 const LOOKS = { confidence: 1, others: [], weak: '', stroke: 2, colour: [0, 0, 0] };
 
 /** Lays cells out as a page, leaving out the rows and columns that no cell starts in. */
@@ -63,42 +65,108 @@ function pageOf(cells) {
   };
 }
 
+const isNumber = ({ text }) => /^\d+$/.test(text.normalize('NFKC').trim());
+const placedIn = (rows) => rows.filter(({ error }) => !error).length;
+
+/** The row of a list's headings, or -1. One in another language is a full row with no digit. */
+function headerRowOf(cells) {
+  const rows = sortedBy([...groupBy(cells, ({ row }) => row).values()], ([{ row }]) => row).slice(
+    0,
+    10,
+  );
+  const isKnown = (own) =>
+    own.filter(({ text }) => roleOfHeading(text)?.role).length > 1 && !own.some(isNumber);
+  const hasDigit = (own) => own.some(({ text }) => /\d/.test(text.normalize('NFKC')));
+  const first = rows.findIndex((own) => own.length > 2 && hasDigit(own));
+  const unknown = rows[first - 1]?.length >= rows[first]?.length ? rows[first - 1] : undefined;
+  return (rows.find(isKnown) ?? unknown)?.[0].row ?? -1;
+}
+
+/** Timetabling programs number both days and periods. Of two such columns, the days end sooner. */
+function rolesWithNumberedDays(body, columns) {
+  const byColumn = groupBy(body, ({ column }) => column);
+  const highest = ({ column }) =>
+    byColumn.get(column).reduce((most, { text }) => Math.max(most, text.normalize('NFKC')), 0);
+  const numbered = columns.filter(
+    ({ column, role, guessed }) => (guessed || !role) && byColumn.get(column)?.every(isNumber),
+  );
+  const [day, period] = sortedBy(numbered, highest);
+  if (!day || highest(day) > 7 || columns.some(({ role }) => role === 'day')) return null;
+  const kept = columns.filter((own) => !numbered.includes(own));
+  return {
+    ...Object.fromEntries(kept.map(({ column, role }) => [column, role])),
+    ...(period && highest(period) <= MOST_PERIODS && { [period.column]: 'period' }),
+    [day.column]: 'day',
+  };
+}
+
+function readAsList(filled, { roles, ...answers }) {
+  const headerRow = headerRowOf(filled);
+  const { cells, printed } = takeDates(filled, headerRow);
+  const { page, columns, rows } = pageOf(cells);
+  const first = rows.indexOf(headerRow) + 1;
+  function readWith(chosen) {
+    const reading = readTable({
+      ...page,
+      layout: 'list',
+      columns: page.ruling.x,
+      rows: page.ruling.y.slice(first),
+      roles: chosen && columns.map((column) => chosen[column]),
+      keepsRecords: printed.size > 0,
+    });
+    const inSheet = (row) => ({ ...row, record: rows[first + row.record] });
+    const dated = printed.size ? withDates(reading.rows.map(inSheet), printed, answers) : reading;
+    // Counted before dated rows are folded, and whichever way round their dates are read.
+    const isPlaced = ({ error, start, period }) => !error || (printed.size && (start || period));
+    return {
+      ...reading,
+      ...dated,
+      layout: 'list',
+      found: reading.rows.length,
+      placed: reading.rows.filter(isPlaced).length,
+      columns: (reading.columns ?? []).map((own) => ({ ...own, column: columns[own.column] })),
+    };
+  }
+  const plain = readWith(roles);
+  const body = cells.filter(({ row }) => row > headerRow);
+  const numbered = !roles && rolesWithNumberedDays(body, plain.columns);
+  if (!numbered) return plain;
+  const guess = readWith(numbered);
+  if (guess.placed / guess.found <= plain.placed / plain.found || !guess.placed) return plain;
+  return { ...guess, columns: guess.columns.map((own) => ({ ...own, guessed: true })) };
+}
+
+function readAsGrid(cells) {
+  const grid = findTable(pageOf(cells).page, ['daysAcross', 'daysDown']);
+  if (!grid?.rows.length) return null;
+  const { rows, table } = grid;
+  return { ...grid, layout: table.layout, found: rows.length, placed: placedIn(rows), columns: [] };
+}
+
 /**
  * The lessons in one sheet of a spreadsheet: a grid either way round, or a list with a lesson in
  * each row. `layout` is null where it is neither. For a list, and then too, `columns` says what each
- * was taken to hold; `roles`, by column number, overrides that and makes it a list.
+ * was taken to hold; `roles`, by column number, overrides that and makes it a list. The other
+ * options, and any `question`, are those of `withDates`.
  * @param {SheetCell[]} filled
  */
-export function sheetToRows(filled, { roles } = {}) {
+export function sheetToRows(filled, options = {}) {
   const cells = filled.filter(({ text }) => text.trim());
   if (!cells.length) return { rows: [], warnings: [], periods: [], layout: null, columns: [] };
-  const { page, columns, rows } = pageOf(cells);
-  const byRow = groupBy(cells, ({ row }) => row);
-  const isHeader = (row) =>
-    byRow.get(row).filter(({ text }) => roleOfHeading(text)?.role).length > 1 &&
-    !byRow.get(row).some(({ text }) => /^\d+$/.test(text.normalize('NFKC')));
-  const list = {
-    ...page,
-    layout: 'list',
-    columns: page.ruling.x,
-    rows: page.ruling.y.slice(rows.slice(0, 10).findIndex(isHeader) + 1),
-    roles: roles && columns.map((column) => roles[column]),
-  };
-  const asList = readTable(list);
-  const grid =
-    roles || cells.length > MOST_GRID_CELLS ? null : findTable(page, ['daysAcross', 'daysDown']);
-  const placed = (reading) => reading.rows.filter(({ error }) => !error).length;
-  const isList =
-    !grid?.rows.length || placed(asList) * 2 >= Math.max(asList.rows.length + 1, placed(grid));
-  const { rows: lessons, warnings, periods } = isList ? asList : grid;
-  const understood = roles || placed({ rows: lessons }) > lessons.length / 2;
+  const list = readAsList(cells, options);
+  const grid = options.roles || cells.length > MOST_GRID_CELLS ? null : readAsGrid(cells);
+  const isList = !grid || list.placed * 2 >= Math.max(list.found + 1, grid.placed);
+  const { rows, warnings, periods, layout, columns, question, found, placed } = isList
+    ? list
+    : grid;
+  if (!options.roles && placed <= found / 2)
+    return { rows: [], warnings: [], periods, layout: null, columns };
   return {
-    rows: understood ? lessons.map(({ lines, box, textBox, ...row }) => row) : [],
-    warnings: understood ? warnings : [],
+    rows: rows.map(({ lines, box, textBox, ...row }) => row),
+    warnings,
     periods,
-    layout: !understood ? null : isList ? 'list' : grid.table.layout,
-    columns: isList
-      ? (asList.columns ?? []).map((own) => ({ ...own, column: columns[own.column] }))
-      : [],
+    layout,
+    columns,
+    question,
   };
 }

@@ -85,6 +85,16 @@ test('columns without headings are guessed, and the person may say otherwise', (
   );
 });
 
+test('numbered days and periods are guessed under headings in another language', () => {
+  const { rows, columns } = read([
+    ['Fach', 'Stunde', 'Tag'],
+    ['Mathe', '8', '1'],
+    ['Kunst', '2', '5'],
+  ]);
+  assert.deepEqual(rows.map(brief), ['1 p8-8 Mathe', '5 p2-2 Kunst']);
+  assert.deepEqual([columns[2].role, columns[2].guessed], ['day', true]);
+});
+
 test('columns may come in any order, in a list and in a grid', () => {
   const list = [
     ['Room', 'End', 'Start', 'Day', 'Subject'],

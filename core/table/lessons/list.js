@@ -161,6 +161,7 @@ export function readList(table) {
     return meetings.map(({ days: numbers, when }) => ({
       lines: titleBefore,
       listed: lines,
+      record: row,
       box,
       days: numbers.map((day) => ({
         day,
