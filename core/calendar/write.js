@@ -15,6 +15,7 @@ const SEQUENCE_ZERO = Date.UTC(2026, 0, 1);
 const greatestDivisor = (a, b) => (b ? greatestDivisor(b, a % b) : a);
 const wallAt = (day, minute) => midnightOf(day) + minute * MINUTE;
 const startOf = ({ date, startMin }) => wallAt(toDayNumber(date), startMin);
+const lengthOf = ({ startMin, endMin }) => (endMin - startMin) * MINUTE;
 const usualDay = ({ originalDate }) => toDayNumber(originalDate);
 // The standard has no escape for a control character, and the library passes them on.
 const plain = (value) => value.replace(/\r\n?/g, '\n').replace(/[^\P{Cc}\n\t]/gu, '');
@@ -42,16 +43,32 @@ function seriesOf(occurrences, { cycleWeeks, steadyFrom }) {
   }));
 }
 
-/** The VEVENT of a series, and one more for each occurrence that differs from it. */
-function entriesOf(event, { occurrences, weeks, isEndless, suffix }, { zone, stamp }) {
-  const time = (name, ...walls) => [name, { tzid: zone.name }, 'date-time', ...walls.map(wallText)];
-  const lengthOf = ({ startMin, endMin }) => (endMin - startMin) * MINUTE;
-  // Calendars disagree on where such a repeat ends, so it is written out.
-  const meetsClockChange = (occurrence) => {
-    const offsetAt = (wall) => wall - zone.toInstant(wall);
+/** Tells if an occurrence meets a clock change. Calendars disagree on its end, so it is written out. */
+function clockChangeFinder(zone, from, until) {
+  const nearDates = new Set(
+    zone.rules.untils
+      .filter(
+        (change) => change > Date.parse(from) - 2 * DAY && change < Date.parse(until) + 3 * DAY,
+      )
+      .flatMap((change) =>
+        [-2, -1, 0, 1].map((days) => wallText(change + days * DAY).slice(0, 10)),
+      ),
+  );
+  const offsetAt = (wall) => wall - zone.toInstant(wall);
+  return (occurrence) => {
+    if (!nearDates.has(occurrence.date)) return false;
     const start = startOf(occurrence);
     return offsetAt(start - HOUR) !== offsetAt(start + lengthOf(occurrence) + HOUR);
   };
+}
+
+/** The VEVENT of a series, and one more for each occurrence that differs from it. */
+function entriesOf(
+  event,
+  { occurrences, weeks, isEndless, suffix },
+  { zone, stamp, meetsClockChange },
+) {
+  const time = (name, ...walls) => [name, { tzid: zone.name }, 'date-time', ...walls.map(wallText)];
   function entry(shown, ...more) {
     const description = [shown.teacher, shown.note].filter(Boolean).join('\n');
     const hasOwnEnd = !more.some(([name]) => name === 'rrule') || !meetsClockChange(shown);
@@ -118,12 +135,13 @@ export function writeCalendar(timetable, { zone: zoneName, now }) {
     happening.sort((a, b) => (a.originalDate < b.originalDate ? -1 : 1)),
     ({ eventId }) => eventId,
   );
+  const meetsClockChange = clockChangeFinder(zone, from, until);
   const entries = events
     .filter(({ id }) => byEvent.has(id))
     .flatMap((event) => {
       const cycleWeeks = event.weeks ? (timetable.rotation?.weeks ?? 1) : 1;
       return seriesOf(byEvent.get(event.id), { cycleWeeks, steadyFrom }).flatMap((series) =>
-        entriesOf(event, series, { zone, stamp }),
+        entriesOf(event, series, { zone, stamp, meetsClockChange }),
       );
     });
 

@@ -101,10 +101,12 @@ export function planUpdate(timetable, arrived, choices, newId) {
     .map(({ base }) => base);
   const absentSubjects = absent.length ? [...new Set(absent.map(subjectOf))] : undefined;
 
-  const remove = dropped.filter((pair) => accepted.has(pair)).map(({ event }) => event.id);
+  const removed = new Set(
+    dropped.filter((pair) => accepted.has(pair)).map(({ event }) => event.id),
+  );
   const keepDates = dateKeeper(timetable, fields, pairs);
   const kept = timetable.events
-    .filter(({ id }) => !remove.includes(id))
+    .filter(({ id }) => !removed.has(id))
     .map((was) => ({ was, event: keepDates(was) }))
     .filter(({ was, event }) => was !== event);
   const sources = sourcesWith(
@@ -120,7 +122,7 @@ export function planUpdate(timetable, arrived, choices, newId) {
       const changes = changesBetween(was, event, EVENT_FIELDS);
       return changes ? { id: event.id, ...changes } : [];
     }),
-    remove,
+    remove: [...removed],
     // The rows get the same dates, so that a lesson which returns is offered its new ones.
     sharing: { sources: sources.map((each) => ({ ...each, events: each.events.map(keepDates) })) },
   };

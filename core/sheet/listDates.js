@@ -74,7 +74,8 @@ function datesInOrder(rows, order, today) {
 
 /** The different readings in which most rows have real dates, on the weekdays that they name. */
 function likeliestReadings(rows, { order, today }) {
-  const readings = (order ? [order] : DATE_ORDERS).map((each) => {
+  const isOpen = !order && rows.some(({ printed }) => printed.dates.some((date) => !date.order));
+  const readings = (isOpen ? DATE_ORDERS : [order]).map((each) => {
     const dates = datesInOrder(rows, each, today);
     const fitting = dates.filter((own, at) => own?.[0] && weekdayOn(own[0]) === rows[at].day);
     const isOnWeekdays = fitting.length > rows.length / 2;
