@@ -19,11 +19,16 @@ function titlesResemble(...titles) {
   return a.key === b.key || isPartOf(a, b) || isPartOf(b, a);
 }
 
+/** Titles that resemble each other have one of these in common. */
+const titleParts = ({ title }) => [
+  subjectKey(title).slice(0, SHORTEST_STEM),
+  ...wordsOf(title).trim().split(' '),
+];
+
 const titleKey = ({ title }) => subjectKey(title);
 
-/** Week A and week B, two quarters, or two dates are different lessons even in one place. */
+/** Week A and week B, or two quarters, are different lessons even in one place. */
 const mayShareDates = (a, b) =>
-  a.date === b.date &&
   !(a.from > b.until || b.from > a.until) &&
   (!a.weeks || !b.weeks || a.weeks.some((week) => b.weeks.includes(week)));
 
@@ -38,14 +43,15 @@ const addsNothing = (row, event) =>
     dequal(changes, event.exceptions?.[week]),
   );
 
-// Closest first, so that a moved lesson never takes the event of one that stayed.
+// Only those that share a key are compared. Closest first, so that a moved lesson never takes
+// the event of one that stayed.
 const LIKENESSES = [
   { kind: 'same', keyOf: lessonKey, fits: (row, event) => row.location && addsNothing(row, event) },
   { kind: 'same', keyOf: lessonKey, fits: addsNothing },
   { kind: 'similar', keyOf: lessonKey },
   {
     kind: 'similar',
-    keyOf: ({ day }) => day,
+    keyOf: (lesson) => titleParts(lesson).map((part) => `${lesson.day} ${part}`),
     fits: (row, event) => eventsOverlap(row, event) && titlesResemble(row.title, event.title),
   },
   { kind: 'elsewhere', keyOf: (lesson) => `${lesson.day} ${titleKey(lesson)}` },
@@ -62,11 +68,16 @@ export function pairWithEvents(rows, events) {
   const free = new Set(events);
   for (const { kind, keyOf, fits = () => true } of LIKENESSES) {
     if (!free.size) break;
-    const candidates = groupBy(free, keyOf);
+    const keysOf = (lesson) => [keyOf(lesson)].flat().map((key) => `${lesson.date} ${key}`);
+    const keyed = [...free].flatMap((event) => keysOf(event).map((key) => ({ key, event })));
+    const candidates = groupBy(keyed, ({ key }) => key);
     for (const row of rows.filter(({ id }) => !pairs.has(id))) {
-      const event = candidates
-        .get(keyOf(row))
-        ?.find((each) => free.has(each) && mayShareDates(row, each) && fits(row, each));
+      const isPair = ({ event }) =>
+        free.has(event) && mayShareDates(row, event) && fits(row, event);
+      const event = keysOf(row).reduce(
+        (found, key) => found ?? candidates.get(key)?.find(isPair),
+        undefined,
+      )?.event;
       if (!event) continue;
       free.delete(event);
       pairs.set(row.id, { kind, event });

@@ -58,6 +58,7 @@ export function overlapFinder(events) {
 }
 
 const MOST_DAYS_SEARCHED = 2 * 366;
+const FIRST_STRETCH_DAYS = 16;
 const datedSpan = (occurrence) => spanOn(toDayNumber(occurrence.date), occurrence);
 const isSameOccurrence = (a, b) => a.eventId === b.eventId && a.originalDate === b.originalDate;
 
@@ -69,25 +70,28 @@ export function clashFinder(timetable, from) {
   const latest = addDays(from, MOST_DAYS_SEARCHED);
   const searchedUntil = (events) =>
     [repeatsAfter({ ...timetable, events }, from), latest].sort()[0];
-  const happening = (events, until) =>
-    occurrencesBetween({ ...timetable, events }, addDays(from, -1), until).filter(
-      ({ cancelled }) => !cancelled,
-    );
-  const index = (until) => {
-    const occurrences = happening(timetable.events, until);
-    const find = spanFinder(occurrences.map(datedSpan), isSameOccurrence);
-    return { until, find, byEvent: groupBy(occurrences, ({ eventId }) => eventId) };
-  };
-  const members = new Set(timetable.events);
-  let known = index(searchedUntil(timetable.events));
+  const happening = (events, first, last) =>
+    occurrencesBetween({ ...timetable, events }, first, last).filter(({ cancelled }) => !cancelled);
+  const stretches = [];
+  // Each is twice as long as the last and is worked out when first needed: most clashes come soon.
+  function stretchAt(index) {
+    const first = addDays(from, FIRST_STRETCH_DAYS * (2 ** index - 1) - 1);
+    const last = addDays(first, FIRST_STRETCH_DAYS * 2 ** index - 1);
+    // A night reaches into the stretches on either side.
+    const around = happening(timetable.events, addDays(first, -1), addDays(last, 1));
+    return { first, last, find: spanFinder(around.map(datedSpan), isSameOccurrence) };
+  }
+  const sharedUntil = searchedUntil(timetable.events);
 
   return (event) => {
-    const isMember = members.has(event);
-    if (!isMember && searchedUntil([event]) > known.until) known = index(searchedUntil([event]));
-    const own = isMember ? (known.byEvent.get(event.id) ?? []) : happening([event], known.until);
-    for (const occurrence of own) {
-      const other = known.find(datedSpan(occurrence));
-      if (other && (occurrence.date >= from || other.date >= from)) return { occurrence, other };
+    const until = [sharedUntil, searchedUntil([event])].sort()[1];
+    for (let index = 0; ; index++) {
+      const { first, last, find } = (stretches[index] ??= stretchAt(index));
+      for (const occurrence of happening([event], first, last < until ? last : until)) {
+        const other = find(datedSpan(occurrence));
+        if (other && (occurrence.date >= from || other.date >= from)) return { occurrence, other };
+      }
+      if (last >= until) return undefined;
     }
   };
 }
