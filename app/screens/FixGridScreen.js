@@ -1,5 +1,3 @@
-import { withSomeGrid } from '@weekly-timetable/core';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import GridEditor from '../components/draft/grid/GridEditor';
@@ -10,9 +8,7 @@ export default function FixGridScreen({ route }) {
   const { t } = useTranslation();
   const photoId = route.params?.photoId;
   const draft = useSelector(selectDraft);
-  const found = draft?.pages?.[photoId]?.table;
-  const table = useMemo(() => found && withSomeGrid(found), [found]);
   // Undo can take back the photo itself, and a link can open another draft.
-  if (!table) return <Screen title={t('draft.grid.title')} />;
-  return <GridEditor draft={draft} photoId={photoId} table={table} />;
+  if (!draft?.pages?.[photoId]?.table) return <Screen title={t('draft.grid.title')} />;
+  return <GridEditor draft={draft} photoId={photoId} />;
 }

@@ -1,8 +1,8 @@
 import FileQuestion from 'lucide-react-native/icons/file-question-mark';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import DraftPreview from '../components/draft/DraftPreview';
 import { showWeek } from '../components/common/showWeek';
 import UpdatePreview from '../components/share/UpdatePreview';
@@ -23,6 +23,14 @@ export default function ImportPreviewScreen() {
   useEffect(() => {
     dispatch(resumeDraft());
   }, [dispatch]);
+
+  // The draft was discarded here, or finished in another tab.
+  const isFocused = useIsFocused();
+  const hadDraft = useRef(false);
+  useEffect(() => {
+    if (draft) hadDraft.current = true;
+    else if (hadDraft.current && navigation.isFocused()) navigation.goBack();
+  }, [draft, isFocused, navigation]);
 
   function leave() {
     dispatch(draftClosed(draft.id));

@@ -1,13 +1,13 @@
 import { pick } from '../collections.js';
 import { addDays, mondayOf, weekdayOn } from '../dates/days.js';
-import { subjectKey } from '../text.js';
+import { cleanText, subjectKey } from '../text.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
 import { withAnswers } from './bells.js';
 import { appendRows, subjectColors } from './create.js';
 import { withDoublesJoined } from './doubles.js';
 import { movingBells, onBells } from './followBells.js';
 import { afternoonTimes, canShiftTimes, mayEndNextDay, shiftedDay, shiftedTimes } from './moves.js';
-import { addUnused, appendReading, isRead } from './reading.js';
+import { PLACE, addUnused, appendReadRows, appendReading, isRead, toDraftRows } from './reading.js';
 import { keepingRepeats } from './repeats.js';
 import { reread } from './reread.js';
 
@@ -110,6 +110,24 @@ function addRow(draft, { timetable, fields }) {
   ]);
 }
 
+/** Makes a line of `text` in a row's cell a lesson of its own, and the two parallel options. */
+function splitRow(draft, { id, text }) {
+  const host = draft.rows.find((row) => row.id === id);
+  const { photoId, key, box } = host.reading;
+  const choice = host.reading.choice ?? key;
+  const [own] = toDraftRows([{ ...text, box, choice, doubts: ['title'] }], photoId);
+  const shortened = ['title', 'location', 'teacher']
+    .filter((field) => host[field]?.includes(text.title))
+    .map((field) => [field, cleanText(host[field].replace(text.title, ''))])
+    .filter(([field, rest]) => rest || field !== 'title');
+  const next = changeRows(draft, [id], (row) => ({
+    ...setting(row, Object.fromEntries(shortened)),
+    reading: { ...row.reading, choice },
+  }));
+  const reading = { ...own.reading, splitFrom: key };
+  return appendReadRows(next, [{ ...own, ...pick(host, [...PLACE, 'timedByBells']), reading }]);
+}
+
 /** Of the parallel options `ids`, only those that are `taken` stay checked. */
 const choose = (draft, { ids, taken }) =>
   changeRows(draft, ids, (row) =>
@@ -137,6 +155,8 @@ const CORRECTIONS = {
   addPhoto: appendReading,
   addUnused,
   reread,
+  splitRow,
+  setTimes: (draft, times) => withAnswers(setFields(draft, times)),
   choose,
   setWeek,
   check: (draft, { ids, checked }) => changeRows(draft, ids, () => ({ checked })),

@@ -13,9 +13,11 @@ import { appendRows, subjectColors } from './create.js';
  * @property {object[]} periods The bell times that it prints.
  * @property {object[]} days What each step of its day axis is taken for, and `times` the other's.
  * @property {object} [table] Its lines and grid, to read it again by another grid.
+ * @property {DraftRow[]} [dropped] Rows with a user's answer that the present grid does not give.
  */
 
 const READER_FIELDS = { start: 'startMin', end: 'endMin', week: 'weeks' };
+export const PLACE = ['day', 'weeks', 'period', 'startMin', 'endMin'];
 const ABOUT_UNUSED = ['unusedText', 'emptyDay'];
 
 // A larger number is a room or a year that was taken for a period.
@@ -64,9 +66,20 @@ export function toDraftRows(rows, photoId) {
   });
 }
 
+/** The index of the line on which a row's title starts. */
+export const lineOf = ({ reading }) => Number(reading.key?.split(' ').at(-2));
+
 export function withPage(draft, photoId, reply) {
-  const { warnings = [], unused = [], periods = [], days = [], times = [], table } = reply;
-  const page = { warnings, unused: toDraftRows(unused, photoId), periods, days, times, table };
+  const { warnings = [], unused = [], periods = [], days = [], times = [], table, dropped } = reply;
+  const page = {
+    warnings,
+    unused: toDraftRows(unused, photoId),
+    periods,
+    days,
+    times,
+    table,
+    dropped,
+  };
   return { ...draft, pages: { ...draft.pages, [photoId]: page } };
 }
 

@@ -1,4 +1,5 @@
-import { clamp, median } from '../numbers.js';
+import { clamp, mean, median, runsOf } from '../numbers.js';
+import { around } from '../table/boxes.js';
 import { findGrid } from '../table/findTable.js';
 import { tableToRows } from '../table/rows.js';
 
@@ -10,6 +11,8 @@ const AXES = {
 
 export const MOST_GRID_STEPS = 48;
 const FIRST_GUESS = { columns: 5, rows: 6 };
+// A lesson's row may be this many times as tall as a break's.
+const MOST_UNEVEN = 3.5;
 
 /** What the server would have replied, had it found this grid. */
 export const readingOf = (table) => ({ ...tableToRows(table), table });
@@ -49,23 +52,42 @@ function snap(table, axis, at, reach) {
   return closest(gaps, at, reach) ?? at;
 }
 
+/** `first`, `last` and the printed lines between them. The two sides of a gutter are one line. */
+function printedLines(table, axis, first, last, count) {
+  const gutter = (last - first) / count / 4;
+  const inner = table.ruling[AXES[axis].ruling].filter(
+    (at) => at > first + gutter && at < last - gutter,
+  );
+  return [first, ...runsOf(inner, (a, b) => b - a < gutter).map(mean), last];
+}
+
 /** `count` steps from `first` to `last`: the printed ones if they are that many, or else even ones. */
 function divide(table, axis, first, last, count) {
   const step = (last - first) / count;
-  const printed = table.ruling[AXES[axis].ruling].filter(
-    (at) => at > first + step / 4 && at < last - step / 4,
-  );
+  const printed = printedLines(table, axis, first, last, count);
+  if (printed.length === count + 1) return printed;
   const even = Array.from({ length: count - 1 }, (_, index) =>
     snap(table, axis, first + (index + 1) * step, 0.4 * step),
   );
-  return [first, ...(printed.length === count - 1 ? printed : even), last];
+  return [first, ...even, last];
 }
 
-/** `even` names the axes whose lines came from a count, and so are spread again when an edge moves. */
-const withLines = (table, axis, lines, isEven = false) => ({
+/** With no count given, the printed lines are the grid if they look like one. */
+function guessLines(table, axis, first, last) {
+  const printed = printedLines(table, axis, first, last, FIRST_GUESS[axis]);
+  const gaps = gapsOf(printed);
+  const isGrid = gaps.length > 2 && Math.max(...gaps) < MOST_UNEVEN * Math.min(...gaps);
+  return isGrid ? printed : divide(table, axis, first, last, FIRST_GUESS[axis]);
+}
+
+/**
+ * `even` names the axes whose lines are spread again when an edge moves: true for a count that the
+ * user gave, and 'guessed' until then.
+ */
+const withLines = (table, axis, lines, even = false) => ({
   ...table,
   [axis]: lines,
-  even: { ...table.even, [axis]: isEven },
+  even: { ...table.even, [axis]: even },
 });
 
 export function setStepCount(table, axis, count) {
@@ -73,19 +95,23 @@ export function setStepCount(table, axis, count) {
   return withLines(table, axis, divide(table, axis, lines[0], lines.at(-1), count), true);
 }
 
-/** A table with a grid: its own, or a school week over the whole crop, less room for headings. */
+/** A table with a grid: its own, or a guess at one over all its text, less room for headings. */
 export function withSomeGrid(table) {
   if (table.layout && table.columns.length > 1 && table.rows.length > 1) return table;
-  const span = (axis) => {
-    const size = table[AXES[axis].size];
-    const step = size / (FIRST_GUESS[axis] + 1);
-    return [closest(table.ruling[AXES[axis].ruling], step, step / 2) ?? step, size];
-  };
-  const framed = { ...table, layout: 'daysAcross', columns: span('columns'), rows: span('rows') };
-  return Object.entries(FIRST_GUESS).reduce(
-    (grid, [axis, count]) => setStepCount(grid, axis, count),
-    framed,
-  );
+  // Not over the whole page, whose corners lie outside a photo that was straightened.
+  const text = around(table.lines);
+  const [columns, rows] = ['columns', 'rows'].map((axis) => {
+    const { low, high, size, ruling } = AXES[axis];
+    const isSpread = text[high] - text[low] > table[size] / 4;
+    const [start, end] = isSpread ? [text[low], text[high]] : [0, table[size]];
+    const step = (end - start) / (FIRST_GUESS[axis] + 1);
+    const edges = [start + 0.6 * step, end].map(
+      (at) => closest(table.ruling[ruling], at, step / 2) ?? at,
+    );
+    return guessLines(table, axis, ...edges);
+  });
+  const even = { columns: 'guessed', rows: 'guessed' };
+  return { ...table, layout: 'daysAcross', columns, rows, even };
 }
 
 /** Lines that the user has placed stay. Otherwise the reader looks again, in that direction. */
@@ -103,12 +129,14 @@ function moveEdge(table, axis, isFirst, to) {
   const least = far + outward * narrowest(table, axis) * (lines.length - 1);
   const at = isFirst ? Math.min(to, least) : Math.max(to, least);
   const rising = (list) => list.sort((a, b) => a - b);
-  if (table.even?.[axis]) {
+  const even = table.even?.[axis];
+  if (even) {
+    const spread = even === 'guessed' ? guessLines : divide;
     return withLines(
       table,
       axis,
-      divide(table, axis, ...rising([at, far]), lines.length - 1),
-      true,
+      spread(table, axis, ...rising([at, far]), lines.length - 1),
+      even,
     );
   }
   // A printed line is a border, so even a short stretch beyond it, cut off by the photo, is a step.

@@ -47,6 +47,20 @@ test('with no table found, two counts and a corner reach the printed grid', () =
   assert.deepEqual({ columns, rows }, { columns: right.columns, rows: right.rows });
 });
 
+test('with no table found and no count given, the corners alone take the printed lines', () => {
+  const gutters = { ...page.ruling, x: page.ruling.x.flatMap((x) => [x - 6, x + 6]) };
+  const start = withSomeGrid({ ...page, ruling: gutters });
+  const edges = [
+    ['columns', 240, 1250],
+    ['rows', 160, 590],
+  ];
+  const framed = edges.reduce((table, [axis, first, last]) => {
+    const begun = moveLine(table, axis, 0, first);
+    return moveLine(begun, axis, begun[axis].length - 1, last);
+  }, start);
+  assert.deepEqual([framed.columns.slice(1, -1), framed.rows], [[500, 750, 1000], right.rows]);
+});
+
 test('an edge takes in a missing day and drops one, by a drag or by a button', () => {
   assert.deepEqual(moveLine(noThursday, 'columns', 3, 1230).columns, right.columns);
   assert.deepEqual(nudgeLine(noThursday, 'columns', 3, 1).columns, right.columns);
@@ -118,6 +132,19 @@ test('the rows follow the grid, and what was typed, unchecked or added stays', (
 
   const withoutIt = corrected(typed, by({ ...right, columns: [250, 500] }));
   assert.ok(withoutIt.rows.some(({ title }) => title === 'German'));
+});
+
+test('an unchecked row is still unchecked after a grid that did not hold it', () => {
+  const draft = draftOf(right);
+  const ids = draft.rows.filter(({ title }) => title === 'Drama').map(({ id }) => id);
+  for (const wrong of [noThursday, setStepCount(right, 'rows', 1)]) {
+    const { rows } = corrected(draft, { type: 'check', ids, checked: false }, by(wrong), by(right));
+    assert.deepEqual(lessonsOf({ rows }), lessonsOf(draft));
+    assert.deepEqual(
+      rows.filter(({ checked }) => checked === false).map(({ id }) => id),
+      ids,
+    );
+  }
 });
 
 test('bell times that were given reach the rows of a new grid', () => {

@@ -1,4 +1,3 @@
-import { groupBy } from '../collections.js';
 import { addDays, toDayNumber } from '../dates/days.js';
 import { occurrencesBetween } from '../dates/occurrences.js';
 import { repeatsAfter } from '../dates/search.js';

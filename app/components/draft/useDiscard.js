@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 import { useChoose } from '../../context/choices';
 import { draftClosed } from '../../store/draft';
 
-/** `await discard(draft)` says whether it went. A photo's draft cost a read, so it asks first. */
+/** Discards a draft. A photo's draft cost a read, so it asks first. */
 export function useDiscard() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
@@ -17,8 +17,6 @@ export function useDiscard() {
     });
 
   return async ({ id, source }) => {
-    if (source === 'photo' && !(await confirm())) return false;
-    dispatch(draftClosed(id));
-    return true;
+    if (source !== 'photo' || (await confirm())) dispatch(draftClosed(id));
   };
 }

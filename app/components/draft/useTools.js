@@ -37,6 +37,6 @@ export function useTools(draft, view) {
     runs.length > 0 &&
       tool('joinDoubles', Merge, () => dispatch(draftCorrected({ type: 'joinDoubles', runs }))),
     bellPeriods(draft.rows) && tool('bells', Bell, () => view.open({ type: 'bells' })),
-    tool('discard', Trash, async () => (await discard(draft)) && navigation.goBack()),
+    tool('discard', Trash, () => discard(draft)),
   ].filter(Boolean);
 }

@@ -30,7 +30,7 @@ function timesOf({ startMin, endMin, period }) {
   return i18n.t('draft.row.period', { period: [...new Set(period)].join('–') });
 }
 
-function dayOf({ day, date }, length) {
+export function dayOf({ day, date }, length) {
   if (date) return formatDate(date);
   return day === null ? i18n.t('draft.row.noDay') : formatDay(day, length);
 }

@@ -3,12 +3,14 @@ import { readExport, writeExport } from '@weekly-timetable/core';
 import storedV1 from '../../../fixtures/drafts/v1.json';
 import storedV2 from '../../../fixtures/drafts/v2.json';
 import { openTestStore } from '../../testing/openTestStore';
+import { deviceStorage } from '../../util/storage';
 import { unlock } from '../entitlement';
 import { remindersChanged, selectPlan, selectReminderSettings } from '../reminders';
 import { settingsChanged } from '../settings';
 import { commitEdit, selectActiveTimetable } from '../timetables';
 import {
   addPhotoRows,
+  draftCorrected,
   openDraft,
   resumeDraft,
   saveDraft,
@@ -74,6 +76,33 @@ test('a photo taken after the app was killed joins the kept draft', async () => 
   const { dispatch, getState } = await openTestStore();
   dispatch(reading('Second', true));
   expect(titles(selectDraft(getState()))).toEqual(['First', 'Second']);
+});
+
+test('two tabs keep each other’s corrections, and a photo saved in one closes in the other', async () => {
+  const listeners = [];
+  const storage = {
+    ...deviceStorage,
+    onOutsideWrite: (listener) => (listeners.push(listener), () => {}),
+  };
+  const one = await openTestStore({ storage });
+  one.dispatch(reading('Maths'));
+  await one.saved();
+  const other = await openTestStore({ storage });
+  async function act(tab, action) {
+    tab.dispatch(action);
+    await tab.saved();
+    await Promise.all(listeners.map((listener) => listener('draft')));
+  }
+  const set = (fields) => draftCorrected({ type: 'setFields', ids: ['row-0'], fields });
+
+  await act(other, resumeDraft());
+  await act(one, set({ location: 'M12' }));
+  await act(other, set({ teacher: 'Ms Oh' }));
+  await act(one, saveDraft());
+  expect(selectActiveTimetable(one.getState()).events).toMatchObject([
+    { location: 'M12', teacher: 'Ms Oh' },
+  ]);
+  expect(selectWaitingDraft(other.getState())).toBeUndefined();
 });
 
 test('a very large file is previewed without being stored', async () => {

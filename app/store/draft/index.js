@@ -2,6 +2,7 @@ import { appendReading, createDraft } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { newId } from '../../util/newId';
 import { selectActiveTimetable } from '../timetables';
+import { followOtherTabs } from './otherTabs';
 import { migrations, storedSchema } from './schema';
 import { selectDraft, selectPhotoDraft, selectWaitingDraft } from './selectors';
 import { slice } from './slice';
@@ -52,4 +53,4 @@ export const resumeDraft = (draft) => (dispatch, getState) => {
   if (wanted && wanted.id !== selectDraft(getState())?.id) dispatch(draftOpened(wanted));
 };
 
-export default { slice, stored: { schema: storedSchema, migrations } };
+export default { slice, stored: { schema: storedSchema, migrations }, start: followOtherTabs };

@@ -60,6 +60,7 @@ export const slice = createSlice({
     draftCorrected: plain((state, correction) =>
       withOpen(state, addCorrection(state.history, correction)),
     ),
+    draftFollowed: plain((state, draft) => ({ ...state, history: { ...state.history, draft } })),
     draftUndone: plain((state) => withOpen(state, undoCorrection(state.history))),
     draftRedone: plain((state) => withOpen(state, redoCorrection(state.history))),
     sheetOpened: plain((state, open) => withSheets(state, () => ({ open }))),

@@ -12,7 +12,7 @@ function cutOut(photo, box) {
   if (!opened.has(photo)) opened.set(photo, { bitmap: openBitmap(photo.uri), parts: new Map() });
   const { bitmap, parts } = opened.get(photo);
   if (!parts.has(box)) {
-    const [left, top, width, height] = box;
+    const [left, top, width, height] = JSON.parse(box);
     const crop = { left, top, right: Math.min(1, left + width), bottom: Math.min(1, top + height) };
     const plan = planCut(photo, { crop, maxPixels: MAX_PIXELS });
     parts.set(
@@ -24,7 +24,9 @@ function cutOut(photo, box) {
 }
 
 /** A small picture of one `[x, y, w, h]` box of a photo, or null until it is ready. */
-export function useCutout(photo, box) {
+export function useCutout(photo, part) {
+  // As text, since each change of a grid makes new boxes of the same cells.
+  const box = part && JSON.stringify(part);
   const [made, setMade] = useState(null);
   useEffect(() => {
     if (!photo || !box) return;

@@ -1,11 +1,10 @@
-import { DAYS } from '@weekly-timetable/core';
 import { useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { describeProblem } from '../../../util/i18n/describeError';
 import { formatDay, formatTime } from '../../../util/time/format';
-import Chip from '../../ui/Chip';
 import SwitchRow from '../../ui/SwitchRow';
+import DayChips from './DayChips';
 import FieldRow from './FieldRow';
 import TextField from '../../ui/TextField';
 
@@ -50,19 +49,11 @@ export default function WhenFields({ row, form, asksDay }) {
         />
       ) : null}
       {asksDay || hasTouchedDay ? (
-        <View role="radiogroup" aria-label={t('fields.days')} style={styles.days}>
-          {DAYS.map((day) => (
-            <Chip
-              key={day}
-              role="radio"
-              label={formatDay(day)}
-              aria-label={formatDay(day, 'long')}
-              selected={day === values.day}
-              onPress={() => typed.type('day', formatDay(day))}
-              style={styles.day}
-            />
-          ))}
-        </View>
+        <DayChips
+          label={t('fields.days')}
+          value={values.day}
+          onChange={(day) => typed.type('day', formatDay(day))}
+        />
       ) : null}
     </>
   );
@@ -70,6 +61,4 @@ export default function WhenFields({ row, form, asksDay }) {
 
 const styles = StyleSheet.create({
   input: { paddingHorizontal: 10 },
-  days: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
-  day: { flexGrow: 1, paddingHorizontal: 4 },
 });

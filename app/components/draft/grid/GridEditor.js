@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { readingOf } from '@weekly-timetable/core';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { GAP } from '../../../context/theme';
-import { draftCorrected, selectDraftPhotos } from '../../../store/draft';
+import { selectDraftPhotos } from '../../../store/draft';
 import Button from '../../ui/Button';
 import IconButton from '../../ui/IconButton';
 import Screen from '../../ui/Screen';
@@ -17,36 +16,29 @@ import Tabs from '../Tabs';
 import { useHeaderActions } from '../useHeaderActions';
 import GridSettings from './GridSettings';
 import GridStage from './GridStage';
+import LessonTools from './LessonTools';
 import LineTools from './LineTools';
 import { aroundGrid, heightFor, wholePage } from './stageOf';
+import { useGridTools } from './useGridTools';
 
-const FIRST_LINE = { axis: 'columns', index: 0 };
+const PANELS = { table: GridSettings, lines: LineTools, lessons: LessonTools };
 
-/** Fix the grid. Each change is a correction of the draft, so its rows follow and Undo works. */
-export default function GridEditor({ draft, photoId, table }) {
+export default function GridEditor({ draft, photoId }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useDispatch();
   const window = useWindowDimensions();
   const keepFocusInView = useKeepFocusInView();
   const photo = useSelector(selectDraftPhotos)[photoId];
-  const [chosen, setSelection] = useState(null);
+  const tools = useGridTools(draft, photoId);
   const [zoomedOn, setZoomedOn] = useState(null);
   useHeaderActions();
 
-  // Undo or Remove may have taken the chosen line away.
-  const selection = chosen?.axis
-    ? { ...chosen, index: Math.min(chosen.index, table[chosen.axis].length - 1) }
-    : chosen;
-  // The server's reply leaves out the headings, which only a change of the grid then keeps.
-  const page = draft.pages[photoId];
-  const reading = useMemo(() => (page.days.length ? page : readingOf(table)), [page, table]);
+  const { table } = tools.page;
+  const { tab } = tools.selection;
+  const Panel = PANELS[tab];
   const frame = zoomedOn ?? wholePage(table);
-  const rows = draft.rows.filter((row) => row.reading?.photoId === photoId && row.reading.box);
+  const rows = tools.lessons.filter(({ checked }) => checked !== false);
   const days = new Set(rows.map(({ day }) => day).filter(Boolean)).size;
-  const change = (next) =>
-    dispatch(draftCorrected({ type: 'reread', photoId, ...readingOf(next) }));
-  const tools = { table, selection, reading, onChange: change, onSelect: setSelection };
   const isWide = window.width > window.height;
 
   const footer = (
@@ -74,10 +66,10 @@ export default function GridEditor({ draft, photoId, table }) {
           <View style={styles.bar}>
             <View style={styles.fill}>
               <Tabs
-                names={['table', 'lines']}
+                names={Object.keys(PANELS)}
                 labelOf={(name) => t(`draft.grid.tab.${name}`)}
-                value={selection ? 'lines' : 'table'}
-                onChange={(name) => setSelection(name === 'lines' ? FIRST_LINE : null)}
+                value={tab}
+                onChange={tools.onTab}
               />
             </View>
             <IconButton
@@ -93,9 +85,9 @@ export default function GridEditor({ draft, photoId, table }) {
             contentContainerStyle={styles.tools}
           >
             <Text size="small" color="muted">
-              {t(selection ? 'draft.grid.linesHelp' : 'draft.grid.help')}
+              {t(`draft.grid.help.${tab}`)}
             </Text>
-            {selection ? <LineTools {...tools} /> : <GridSettings {...tools} />}
+            <Panel {...tools} />
           </ScrollView>
         </View>
       </View>

@@ -9,13 +9,14 @@ const TAG = { width: 60, height: 14 };
 const ROOM = { columns: 30, rows: TAG.height };
 
 /** Tags outside the picture that say which day and time each step is taken for. */
-export default function GridHeadings({ table, reading, stage, color }) {
+export default function GridHeadings({ page, stage, color }) {
+  const { table } = page;
   const { t } = useTranslation();
   if (table.layout === 'list') return null;
-  const days = reading.days.map(
+  const days = page.days.map(
     ({ day, week }) => day && `${formatDay(day)}${week ? ` ${weekLetter(week)}` : ''}`,
   );
-  const times = reading.times.map(({ period, start }) =>
+  const times = page.times.map(({ period, start }) =>
     start === null ? period !== null && t('week.period', { name: period }) : formatShortTime(start),
   );
   const [across, down] = table.layout === 'daysDown' ? [times, days] : [days, times];

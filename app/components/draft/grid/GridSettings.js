@@ -1,13 +1,13 @@
-import { DAYS, MOST_GRID_STEPS, setLayout, setStepCount } from '@weekly-timetable/core';
+import { MOST_GRID_STEPS, setLayout, setStepCount } from '@weekly-timetable/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { TOUCH_SIZE } from '../../../context/theme';
-import { formatDay } from '../../../util/time/format';
-import Chip from '../../ui/Chip';
+import ChipChoice from '../../ui/ChipChoice';
 import Field from '../../ui/Field';
 import SwitchRow from '../../ui/SwitchRow';
 import TextField from '../../ui/TextField';
+import DayChips from '../fields/DayChips';
 import FieldRow from '../fields/FieldRow';
 import { TYPED } from '../fields/useTypedFields';
 
@@ -42,26 +42,9 @@ function LiveField({ label, kind, value, onChange }) {
   );
 }
 
-function Chips({ label, options, labelOf, spokenOf = labelOf, value, onChange }) {
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.chips}>
-      {options.map((option) => (
-        <Chip
-          key={option}
-          role="radio"
-          label={labelOf(option)}
-          aria-label={spokenOf(option)}
-          selected={option === value}
-          onPress={() => onChange(option)}
-          style={styles.chip}
-        />
-      ))}
-    </View>
-  );
-}
-
 /** Which way the days run, how many days and periods there are, and where each begins. */
-export default function GridSettings({ table, reading, onChange }) {
+export default function GridSettings({ page, onChange }) {
+  const { table } = page;
   const { t } = useTranslation();
   const set = (field) => (value) => onChange({ ...table, [field]: value });
   const axes =
@@ -76,12 +59,10 @@ export default function GridSettings({ table, reading, onChange }) {
       onChange={(steps) => steps && onChange(setStepCount(table, axes[what], steps))}
     />
   );
-  const [first, second] = reading.times;
+  const [first, second] = page.times;
   const layouts = (
-    <Chips
-      label={t('draft.grid.layout')}
-      options={LAYOUTS}
-      labelOf={(layout) => t(`draft.grid.layouts.${layout}`)}
+    <ChipChoice
+      options={LAYOUTS.map((value) => ({ value, label: t(`draft.grid.layouts.${value}`) }))}
       value={table.layout}
       onChange={(layout) => onChange(setLayout(table, layout))}
     />
@@ -96,12 +77,9 @@ export default function GridSettings({ table, reading, onChange }) {
         {count('times')}
       </FieldRow>
       <Field label={t('draft.grid.firstDay')}>
-        <Chips
+        <DayChips
           label={t('draft.grid.firstDay')}
-          options={DAYS}
-          labelOf={(day) => formatDay(day)}
-          spokenOf={(day) => formatDay(day, 'long')}
-          value={table.firstDay ?? reading.days[0]?.day}
+          value={table.firstDay ?? page.days[0]?.day}
           onChange={set('firstDay')}
         />
       </Field>
@@ -143,6 +121,4 @@ export default function GridSettings({ table, reading, onChange }) {
 
 const styles = StyleSheet.create({
   input: { minHeight: TOUCH_SIZE, paddingVertical: 6, paddingHorizontal: 10 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
-  chip: { flexGrow: 1, paddingHorizontal: 4 },
 });

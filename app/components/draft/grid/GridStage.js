@@ -1,4 +1,4 @@
-import { photoToPage } from '@weekly-timetable/core';
+import { lessonBox } from '@weekly-timetable/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
@@ -7,7 +7,7 @@ import Svg, { Circle, Path, Polygon, Polyline, Text as SvgText } from 'react-nat
 import { useTheme } from '../../../context/theme';
 import { useLayoutSize } from '../../ui/useLayoutSize';
 import GridHeadings from './GridHeadings';
-import { cornersOf, cornersOfBox, endsOf, stageOf, wholePage } from './stageOf';
+import { cornersOf, cornersOfBox, endsOf, stageOf, timeEndsOf } from './stageOf';
 import { useGridGestures } from './useGridGestures';
 
 // Photos are mostly of white paper, whatever the app's theme.
@@ -17,21 +17,15 @@ const INK = { line: '#1558D6', selected: '#E0009C', paper: '#FFFFFF', text: '#1F
  * The photo under its grid, with each of `rows` tinted in its subject's colour. Once the photo is
  * gone, the text that was read stands in for it.
  */
-export default function GridStage({
-  table,
-  photo,
-  frame,
-  reading,
-  rows,
-  selection,
-  onChange,
-  onSelect,
-}) {
+export default function GridStage({ photo, frame, rows, ...tools }) {
+  const { page, selection, lesson } = tools;
+  const { table } = page;
+  const { tab } = selection;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [size, onLayout] = useLayoutSize();
   const stage = stageOf(table, photo, frame, size);
-  const { gesture, dragged } = useGridGestures(table, stage, { onChange, onSelect });
+  const { gesture, dragged, times } = useGridGestures(stage, tools);
   const shown = dragged ?? table;
   const pointsOf = (points) => points.map((point) => stage.toStage(point).join()).join(' ');
 
@@ -63,18 +57,6 @@ export default function GridStage({
       </SvgText>
     );
   }
-  function tintOf({
-    id,
-    color,
-    reading: {
-      box: [x, y, w, h],
-    },
-  }) {
-    const corners = cornersOfBox({ x0: x, y0: y, x1: x + w, y1: y + h }).map((point) =>
-      photoToPage(table, point),
-    );
-    return <Polygon key={id} points={pointsOf(corners)} fill={color} fillOpacity={0.35} />;
-  }
   const lineOf = (axis, at, props) => (
     <Polyline
       key={`${axis} ${at}`}
@@ -84,11 +66,18 @@ export default function GridStage({
       {...props}
     />
   );
+  const boxOf = (key, box, look) => (
+    <Polygon key={key} points={pointsOf(cornersOfBox(box))} {...look} />
+  );
+  const tintOf = (row) =>
+    boxOf(row.id, lessonBox(page, row), { fill: row.color, fillOpacity: 0.4 });
   const corners = cornersOf(shown).map(({ columns, rows: row }) => [
     shown.columns[columns],
     shown.rows[row],
   ]);
-  const page = cornersOfBox(wholePage(table));
+  const chosenBox =
+    lesson && lessonBox(page, times ? { ...lesson, ...times, typed: Object.keys(times) } : lesson);
+  const handles = tab === 'lessons' ? (chosenBox ? timeEndsOf(table, chosenBox) : []) : corners;
   const marked = { stroke: INK.selected, strokeWidth: 3.5 };
 
   return (
@@ -109,17 +98,19 @@ export default function GridStage({
         <Svg width={size.width} height={size.height} style={styles.overlay}>
           {photo ? null : table.lines.map(textOf)}
           <Path
-            d={`M${pointsOf(page)}Z M${pointsOf(corners)}Z`}
+            d={`M0,0H${size.width}V${size.height}H0Z M${pointsOf(corners)}Z`}
             fillRule="evenodd"
             fill="#000000"
             fillOpacity={0.12}
           />
           {dragged ? null : rows.map(tintOf)}
-          {['columns', 'rows'].flatMap((axis) => shown[axis].map((at) => lineOf(axis, at)))}
-          {selection?.axis && !dragged
+          {['columns', 'rows'].flatMap((axis) =>
+            shown[axis].map((at) => lineOf(axis, at, tab === 'lessons' && { strokeOpacity: 0.35 })),
+          )}
+          {selection.axis && !dragged
             ? lineOf(selection.axis, table[selection.axis][selection.index], marked)
             : null}
-          {selection?.point && !dragged
+          {selection.point && !dragged
             ? ['columns', 'rows'].map((axis, side) =>
                 lineOf(axis, selection.point[side], {
                   ...marked,
@@ -128,22 +119,23 @@ export default function GridStage({
                 }),
               )
             : null}
-          {corners.map(stage.toStage).map(([x, y], index) => (
+          {chosenBox
+            ? boxOf('chosen', chosenBox, { ...marked, strokeWidth: 2, fill: 'none' })
+            : null}
+          {handles.map(stage.toStage).map(([x, y], index) => (
             <Circle
               key={index}
-              testID="grid-corner"
+              testID={lesson ? 'lesson-end' : 'grid-corner'}
               cx={x}
               cy={y}
-              r={8}
-              fill={INK.line}
+              r={lesson ? 5 : 8}
+              fill={lesson ? INK.selected : INK.line}
               stroke={INK.paper}
               strokeWidth={2}
             />
           ))}
         </Svg>
-        {dragged ? null : (
-          <GridHeadings table={table} reading={reading} stage={stage} color={INK.line} />
-        )}
+        {dragged ? null : <GridHeadings page={page} stage={stage} color={INK.line} />}
       </View>
     </GestureDetector>
   );

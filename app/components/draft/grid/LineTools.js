@@ -3,16 +3,13 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Button from '../../ui/Button';
 import ChipChoice from '../../ui/ChipChoice';
-import IconButton from '../../ui/IconButton';
-import Text from '../../ui/Text';
+import Pager from './Pager';
 
 const AXES = ['columns', 'rows'];
 const MOVES = {
@@ -27,7 +24,7 @@ const MOVES = {
 };
 
 /** The buttons for a selected line, or for a tapped `point` where one could be added. */
-export default function LineTools({ table, selection, onChange, onSelect }) {
+export default function LineTools({ page: { table }, selection, onChange, onSelect }) {
   const { t } = useTranslation();
   const { axis, index, point } = selection;
   const tool = (key, icon, onPress, props) => (
@@ -66,14 +63,6 @@ export default function LineTools({ table, selection, onChange, onSelect }) {
   }
   const beside =
     index < last ? (lines[index] + lines[index + 1]) / 2 : (lines[last - 1] + lines[last]) / 2;
-  const step = (key, icon, by) => (
-    <IconButton
-      repeats
-      icon={icon}
-      label={t(`draft.grid.${key}`)}
-      onPress={() => onSelect({ axis, index: (index + by + lines.length) % lines.length })}
-    />
-  );
 
   return (
     <>
@@ -82,13 +71,14 @@ export default function LineTools({ table, selection, onChange, onSelect }) {
         value={axis}
         onChange={(value) => onSelect({ axis: value, index: 0 })}
       />
-      <View style={styles.row}>
-        {step('previous', ChevronLeft, -1)}
-        <Text bold center role="status" aria-live="polite" style={styles.name}>
-          {t('draft.grid.line', { number: index + 1, total: lines.length })}
-        </Text>
-        {step('next', ChevronRight, 1)}
-      </View>
+      <Pager
+        of="line"
+        index={index}
+        count={lines.length}
+        onChange={(next) => onSelect({ axis, index: next })}
+      >
+        {t('draft.grid.line', { number: index + 1, total: lines.length })}
+      </Pager>
       <View style={styles.row}>
         {MOVES[axis].map(([key, icon, direction]) =>
           tool(`move.${key}`, icon, () => nudge(direction), { repeats: true }),
@@ -107,5 +97,4 @@ export default function LineTools({ table, selection, onChange, onSelect }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   tool: { flexGrow: 1, flexBasis: 140 },
-  name: { flex: 1 },
 });

@@ -99,3 +99,11 @@ export function cornersOf({ columns, rows }) {
     { columns: 0, rows: bottom },
   ];
 }
+
+/** The middles of the two sides at which a lesson's box starts and ends. A list's has none. */
+export function timeEndsOf({ layout }, { x0, y0, x1, y1 }) {
+  if (layout === 'list') return [];
+  return layout === 'daysDown'
+    ? [x0, x1].map((x) => [x, (y0 + y1) / 2])
+    : [y0, y1].map((y) => [(x0 + x1) / 2, y]);
+}

@@ -1,4 +1,4 @@
-import { moveLine } from '@weekly-timetable/core';
+import { dragLesson, moveLine } from '@weekly-timetable/core';
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { cornersOf } from './stageOf';
@@ -12,8 +12,14 @@ const distance = ([x0, y0], [x1, y1]) => Math.hypot(x1 - x0, y1 - y0);
 /**
  * Dragging and tapping on the grid. A drag takes a corner, or else the nearest line that can move
  * in its direction, so that it need not start right on one. `dragged` is the table meanwhile.
+ * On the Lessons tab it takes an end of the chosen `lesson`, whose `times` follow meanwhile.
  */
-export function useGridGestures(table, stage, { onChange, onSelect }) {
+export function useGridGestures(
+  stage,
+  { page, selection, lesson, onChange, onSelect, onPickAt, onTimes },
+) {
+  const { table } = page;
+  const movesLesson = selection.tab === 'lessons';
   const [drag, setDrag] = useState(null);
 
   function nearestLine(axis, point) {
@@ -38,8 +44,9 @@ export function useGridGestures(table, stage, { onChange, onSelect }) {
   /** A drag as far as `touch`. A quick one ends before its first step has been drawn. */
   function continued(begun, { x, y, translationX, translationY }) {
     const start = begun?.start ?? [x - translationX, y - translationY];
-    const held = begun?.held ?? grab(start, [x - start[0], y - start[1]]);
     const [from, to] = [start, [x, y]].map(stage.toPage);
+    if (movesLesson) return { start, times: lesson && dragLesson(page, lesson, from, to) };
+    const held = begun?.held ?? grab(start, [x - start[0], y - start[1]]);
     const moved = AXES.reduce(
       (grid, axis, side) =>
         axis in held
@@ -57,8 +64,9 @@ export function useGridGestures(table, stage, { onChange, onSelect }) {
     .onBegin(({ x, y }) => setDrag({ start: [x, y] }))
     .onUpdate((touch) => setDrag((begun) => continued(begun, touch)))
     .onEnd((touch, isDone) => {
-      const { moved } = continued(drag, touch);
-      if (isDone && moved !== table) onChange(moved);
+      const { moved = table, times } = isDone ? continued(drag, touch) : {};
+      if (times) onTimes(times);
+      if (moved !== table) onChange(moved);
     })
     .onFinalize(() => setDrag(null));
 
@@ -66,11 +74,13 @@ export function useGridGestures(table, stage, { onChange, onSelect }) {
     .withTestId('grid-tap')
     .runOnJS(true)
     .onStart(({ x, y }) => {
-      const [line] = AXES.map((axis) => nearestLine(axis, [x, y])).sort((a, b) => a.away - b.away);
       const point = stage.toPage([x, y]);
+      if (selection.tab !== 'lines') return onPickAt(point);
+      const [line] = AXES.map((axis) => nearestLine(axis, [x, y])).sort((a, b) => a.away - b.away);
       const isOnPage =
         point[0] > 0 && point[0] < table.width && point[1] > 0 && point[1] < table.height;
-      onSelect(line.away < REACH.tap ? line : isOnPage ? { point } : null);
+      if (line.away < REACH.tap) onSelect(line);
+      else if (isOnPage) onSelect({ point });
     });
 
   return { gesture: Gesture.Race(pan, tap), dragged: drag?.moved };

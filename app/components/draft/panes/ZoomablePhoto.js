@@ -38,6 +38,8 @@ export default function ZoomablePhoto({ photo, entries, unused, markedIds, onPic
   const [{ width, height }, onLayout] = useLayoutSize();
   const fit = Math.min(width / photo.width, height / photo.height);
   const picture = { width: photo.width * fit, height: photo.height * fit };
+  // A long screenshot starts as a sliver, and has to reach the frame's width.
+  const mostZoom = Math.max(MOST_ZOOM, (2 * width) / picture.width || 0);
   const zoomer = useRef(null);
   const zoomBy = (factor) => zoomer.current.zoom(zoomer.current.getState().scale * factor);
   // The library's own tap waits half a second in case a second one follows.
@@ -115,7 +117,7 @@ export default function ZoomablePhoto({ photo, entries, unused, markedIds, onPic
         onLayout={onLayout}
         style={styles.stage}
       >
-        <ResumableZoom ref={zoomer} maxScale={MOST_ZOOM} tapsEnabled={false} extendGestures>
+        <ResumableZoom ref={zoomer} maxScale={mostZoom} tapsEnabled={false} extendGestures>
           <GestureDetector gesture={tap}>
             <View collapsable={false} style={picture}>
               <View style={styles.picture}>

@@ -1,0 +1,109 @@
+import { nudgeLesson, otherTextOf, pick } from '@weekly-timetable/core';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { joinParts } from '../../../util/joinParts';
+import { formatTime } from '../../../util/time/format';
+import { describeWeeks } from '../../common/dateWording';
+import Button from '../../ui/Button';
+import Field from '../../ui/Field';
+import FieldPair from '../../ui/FieldPair';
+import Stepper from '../../ui/Stepper';
+import { dayOf, titleOf } from '../wording';
+import Pager from './Pager';
+
+const SIDES = ['startMin', 'endMin'];
+const timesOf = (row) => pick(row, [...SIDES, 'period']);
+
+/** For a lesson that the right grid still gets wrong: too short, no lesson at all, or two in one. */
+export default function LessonTools({
+  page,
+  lessons,
+  lesson,
+  selection,
+  correct,
+  onSelect,
+  onTimes,
+}) {
+  const { t } = useTranslation();
+  if (!lesson) return null;
+
+  const isKept = lesson.checked !== false;
+  const texts = isKept ? otherTextOf(page, lesson, lessons) : [];
+  const behind = lessons
+    .filter((row) => selection.peers?.includes(row.id) && row.checked !== false)
+    .filter((row) => JSON.stringify(timesOf(row)) !== JSON.stringify(timesOf(lesson)))
+    .map(({ id }) => id);
+
+  function stepperOf(field, side) {
+    const [earlier, later] = [-1, 1].map((by) => nudgeLesson(page, lesson, side, by));
+    const period = lesson.period ? t('week.period', { name: lesson.period[side] }) : '?';
+    return (
+      <Stepper
+        key={field}
+        label={t(`fields.${field}`)}
+        time={lesson[field] === null ? period : formatTime(lesson[field])}
+        value={0}
+        least={earlier ? -1 : 0}
+        most={later ? 1 : 0}
+        onChange={(by) => onTimes(by < 0 ? earlier : later)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Pager
+        of="lesson"
+        index={lessons.indexOf(lesson)}
+        count={lessons.length}
+        onChange={(index) => onSelect({ id: lessons[index].id })}
+      >
+        {joinParts(titleOf(lesson), dayOf(lesson), describeWeeks(lesson))}
+      </Pager>
+      <Button
+        kind="secondary"
+        compact
+        icon={isKept ? X : Check}
+        label={t(isKept ? 'draft.sheet.leaveOut' : 'draft.grid.keep')}
+        onPress={() => correct('check', { checked: !isKept })}
+      />
+      {isKept && page.table.layout !== 'list' ? (
+        <FieldPair>{SIDES.map(stepperOf)}</FieldPair>
+      ) : null}
+      {behind.length ? (
+        <Button
+          kind="secondary"
+          compact
+          label={t('draft.sheet.wholePeriod', { count: behind.length })}
+          onPress={() => correct('setTimes', { ids: behind, fields: timesOf(lesson) })}
+        />
+      ) : null}
+      {texts.length ? (
+        <Field label={t('draft.grid.otherText')}>
+          <View style={styles.texts}>
+            {texts.map((text) => (
+              <Button
+                key={text.lines[0]}
+                kind="secondary"
+                compact
+                icon={Plus}
+                label={text.title}
+                aria-label={t('draft.unused.add', { name: text.title })}
+                onPress={() => correct('splitRow', { id: lesson.id, text })}
+                style={styles.text}
+              />
+            ))}
+          </View>
+        </Field>
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  text: { maxWidth: '100%' },
+});
