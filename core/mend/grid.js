@@ -105,7 +105,7 @@ export function withSomeGrid(table) {
     const isSpread = text[high] - text[low] > table[size] / 4;
     const [start, end] = isSpread ? [text[low], text[high]] : [0, table[size]];
     const step = (end - start) / (FIRST_GUESS[axis] + 1);
-    const edges = [start + 0.6 * step, end].map(
+    const edges = [start + 0.6 * step, Math.min(end + step / 3, table[size])].map(
       (at) => closest(table.ruling[ruling], at, step / 2) ?? at,
     );
     return guessLines(table, axis, ...edges);

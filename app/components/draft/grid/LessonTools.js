@@ -1,9 +1,13 @@
 import { nudgeLesson, otherTextOf, pick } from '@weekly-timetable/core';
 import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectDraft, selectPreview } from '../../../store/draft';
 import { joinParts } from '../../../util/joinParts';
 import { formatTime } from '../../../util/time/format';
 import { describeWeeks } from '../../common/dateWording';
@@ -11,10 +15,12 @@ import Button from '../../ui/Button';
 import Field from '../../ui/Field';
 import FieldPair from '../../ui/FieldPair';
 import Stepper from '../../ui/Stepper';
+import RowSheet from '../sheets/RowSheet';
 import { dayOf, titleOf } from '../wording';
 import Pager from './Pager';
 
 const SIDES = ['startMin', 'endMin'];
+const TOOL = { kind: 'secondary', compact: true };
 const timesOf = (row) => pick(row, [...SIDES, 'period']);
 
 /** For a lesson that the right grid still gets wrong: too short, no lesson at all, or two in one. */
@@ -28,6 +34,9 @@ export default function LessonTools({
   onTimes,
 }) {
   const { t } = useTranslation();
+  const draft = useSelector(selectDraft);
+  const preview = useSelector(selectPreview);
+  const [isEditing, setEditing] = useState(false);
   if (!lesson) return null;
 
   const isKept = lesson.checked !== false;
@@ -63,20 +72,26 @@ export default function LessonTools({
       >
         {joinParts(titleOf(lesson), dayOf(lesson), describeWeeks(lesson))}
       </Pager>
-      <Button
-        kind="secondary"
-        compact
-        icon={isKept ? X : Check}
-        label={t(isKept ? 'draft.sheet.leaveOut' : 'draft.grid.keep')}
-        onPress={() => correct('check', { checked: !isKept })}
-      />
+      <FieldPair>
+        <Button
+          {...TOOL}
+          icon={isKept ? X : Check}
+          label={t(isKept ? 'draft.sheet.leaveOut' : 'draft.grid.keep')}
+          onPress={() => correct('check', { checked: !isKept })}
+        />
+        <Button
+          {...TOOL}
+          icon={Pencil}
+          label={t('draft.sheet.edit')}
+          onPress={() => setEditing(true)}
+        />
+      </FieldPair>
       {isKept && page.table.layout !== 'list' ? (
         <FieldPair>{SIDES.map(stepperOf)}</FieldPair>
       ) : null}
       {behind.length ? (
         <Button
-          kind="secondary"
-          compact
+          {...TOOL}
           label={t('draft.sheet.wholePeriod', { count: behind.length })}
           onPress={() => correct('setTimes', { ids: behind, fields: timesOf(lesson) })}
         />
@@ -87,8 +102,7 @@ export default function LessonTools({
             {texts.map((text) => (
               <Button
                 key={text.lines[0]}
-                kind="secondary"
-                compact
+                {...TOOL}
                 icon={Plus}
                 label={text.title}
                 aria-label={t('draft.unused.add', { name: text.title })}
@@ -98,6 +112,14 @@ export default function LessonTools({
             ))}
           </View>
         </Field>
+      ) : null}
+      {isEditing ? (
+        <RowSheet
+          draft={draft}
+          preview={preview}
+          entry={preview.entries.find(({ row }) => row.id === lesson.id)}
+          onClose={() => setEditing(false)}
+        />
       ) : null}
     </>
   );
