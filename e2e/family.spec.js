@@ -98,7 +98,12 @@ test('someone removed while offline keeps a copy, and the old link has expired',
   await button(member, 'Join with link').click();
   await field(member, 'Invite link').fill(`Come in: ${link}`);
   await button(member, 'Continue').click();
+  await expect(shown(member, 'Invite expired')).toBeVisible();
+
+  await button(member, 'Paste another link').click();
+  await field(member, 'Invite link').fill(link);
   await setOffline(member, true);
+  await button(member, 'Continue').click();
   await button(member, 'Join').click();
   await expect(shown(member, 'You are offline')).toBeVisible();
   await setOffline(member, false);

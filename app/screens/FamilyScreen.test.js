@@ -1,9 +1,17 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { io } from 'socket.io-client';
+import { authenticate, signOut } from '../store/account/actions';
+import { inviteHeld } from '../store/account/slice';
 import { reminderOverridden, reminderSkipped } from '../store/reminders/slice';
-import { commitEdit, freshTimetable, selectActiveTimetable } from '../store/timetables';
+import {
+  commitEdit,
+  freshTimetable,
+  selectActiveTimetable,
+  selectTimetable,
+} from '../store/timetables';
 import { toastShown } from '../store/toast';
+import { openTestStore } from '../testing/openTestStore';
 import { press, renderApp } from '../testing/renderApp';
 import { http } from '../util/http/client';
 import { tokenStore } from '../util/token';
@@ -27,11 +35,14 @@ const GROUP = {
 let replies;
 let socket;
 
+function refuse(status, error) {
+  throw new AxiosError('', undefined, undefined, undefined, { status, data: { error } });
+}
+
 async function answer({ url, headers }) {
   const isAllowed = url === '/auth/signin' || headers.Authorization === 'Bearer secret';
-  if (isAllowed && replies[url]) return { status: 200, data: replies[url] };
-  const response = { status: 401, data: { error: 'unauthorized' } };
-  throw new AxiosError('', undefined, undefined, undefined, response);
+  if (!isAllowed || !replies[url]) refuse(401, 'unauthorized');
+  return { status: 200, data: replies[url] };
 }
 
 beforeEach(() => {
@@ -59,11 +70,11 @@ async function signIn() {
   fireEvent.changeText(screen.getByLabelText('Username'), ME.username);
   fireEvent.changeText(screen.getByLabelText('Password'), 'correct horse');
   await press('Sign in');
-  return store;
+  return { store, navigate };
 }
 
 async function signedInMember() {
-  const store = await signIn();
+  const { store } = await signIn();
   await press(/Mina/);
   return { store, shown: () => selectActiveTimetable(store.getState()) };
 }
@@ -180,10 +191,7 @@ test('another member hiding the weekend is said', async () => {
 test('a refused sign-in is not shown again on another form', async () => {
   const { navigate } = await renderApp();
   await navigate('SignIn');
-  http.defaults.adapter = async () => {
-    const response = { status: 401, data: { error: 'wrongPassword' } };
-    throw new AxiosError('', undefined, undefined, undefined, response);
-  };
+  http.defaults.adapter = async () => refuse(401, 'wrongPassword');
   fireEvent.changeText(screen.getByLabelText('Username'), ME.username);
   fireEvent.changeText(screen.getByLabelText('Password'), 'short');
   await press('Sign in');
@@ -231,4 +239,74 @@ test('Family names the member whose app is too old', async () => {
   };
   await signIn();
   expect(await screen.findByText(/Must update the app/)).toHaveTextContent(/Owner/);
+});
+
+async function openInvite({ store, navigate }) {
+  await act(async () => void store.dispatch(inviteHeld({ inviteCode: 'old', name: 'The Kims' })));
+  await navigate('Invite');
+}
+
+test('an expired invite says only that, and never that the user is invited', async () => {
+  replies['/auth/account'].group = null;
+  const app = await signIn();
+  let reply;
+  const answered = new Promise((resolve) => (reply = resolve));
+  http.defaults.adapter = () => answered.then(() => refuse(404, 'inviteExpired'));
+  await openInvite(app);
+  expect(screen.queryByText(/You are invited/)).toBeNull();
+  await act(async () => reply());
+  expect(await screen.findByText('Invite expired')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Join' })).toBeNull();
+});
+
+test('signed out, an invite makes no call, and Join leads to Create account', async () => {
+  await openInvite(await renderApp());
+  await press('Join');
+  expect(screen.getByRole('button', { name: 'Create account' })).toBeOnTheScreen();
+  expect(http.defaults.adapter).not.toHaveBeenCalled();
+});
+
+test('on a network that hangs, Family gives the time of the last sync until it answers', async () => {
+  const { navigate } = await signIn();
+  await socket.receive('connect');
+  expect(await screen.findByText('Last synced just now')).toBeOnTheScreen();
+
+  http.defaults.adapter = () => Promise.reject(new AxiosError('', 'ETIMEDOUT'));
+  await navigate('Home', { screen: 'Week' });
+  await navigate('Home', { screen: 'Family' });
+  expect(await screen.findByText(/^Last synced .*\d:\d\d/)).toBeOnTheScreen();
+  expect(screen.getByText('The Kims')).toBeOnTheScreen();
+
+  http.defaults.adapter = answer;
+  await navigate('Home', { screen: 'Week' });
+  await navigate('Home', { screen: 'Family' });
+  expect(await screen.findByText('Last synced just now')).toBeOnTheScreen();
+});
+
+test('once the session has ended, Reminders no longer says “just now”', async () => {
+  const { navigate } = await signIn();
+  await socket.receive('connect');
+  replies = {};
+  await socket.receive('group:changed');
+  await navigate('Home', { screen: 'Reminders' });
+  expect(await screen.findByText(/Last synced .*\d:\d\d/)).toBeOnTheScreen();
+});
+
+test('the file that a timetable came from outlasts signing out, until an outsider signs in', async () => {
+  const sources = [{ name: 'School', share: { key: 'term', without: [] }, events: [MATHS] }];
+  const enter = (store) => store.dispatch(authenticate('signin', ME));
+  const first = await openTestStore();
+  await enter(first);
+  first.dispatch(commitEdit({ changes: { [SHARED.id]: { sharing: { sources } } } }));
+  await first.dispatch(signOut());
+  await first.saved();
+  first.close();
+
+  const store = await openTestStore();
+  await enter(store);
+  expect(selectTimetable(store.getState(), SHARED.id).sources).toMatchObject(sources);
+  await store.dispatch(signOut());
+  replies['/auth/account'].group = null;
+  await enter(store);
+  expect(JSON.stringify(store.getState())).not.toContain('Maths');
 });

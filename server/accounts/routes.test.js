@@ -127,6 +127,8 @@ test('guessing a password or an invite code is cut off after ten tries', async (
     const replies = await repeat(12, guess);
     assert.equal(replies.filter(({ error }) => error === 'rateLimited').length, 2);
   }
+  const checking = await person.call('POST /groups/check-invite', { inviteCode: randomUUID() });
+  assert.equal(checking.error, 'rateLimited');
   const other = await caller(running.url)('POST /auth/signin', { ...MINA, username: 'other' });
   assert.equal(other.status, 401);
 });

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { test } from 'node:test';
+import { SYNC_MESSAGES } from '#core';
 import {
   addFamily,
   addPerson,
@@ -30,13 +32,31 @@ const FOR_ANY_ACCOUNT = [
   'DELETE /auth/account',
   'POST /entitlement/verify',
   'POST /groups',
+  'POST /groups/check-invite',
   'POST /groups/join',
 ];
+const FOR_ANYONE = ['POST /auth/signup', 'POST /auth/signin', 'POST /auth/recover'];
 const EDITS = {
   'event:upsert': { id: 'maths', title: 'Changed' },
   'event:delete': { id: 'maths' },
   'timetable:update': { name: 'Changed' },
 };
+
+test('the tables above list every route of an account or a group, and every socket event', async (t) => {
+  const served = [];
+  const listRoutes = ({ fastify }) =>
+    fastify.addHook('onRoute', ({ method, url }) => void served.push(`${method} ${url}`));
+  subscribe('fastify.initialization', listRoutes);
+  await startTestServer(t);
+  unsubscribe('fastify.initialization', listRoutes);
+
+  const shapes = (routes) => new Set(routes.map((route) => route.replace(/:\w+|jun/g, '*')));
+  assert.deepEqual(
+    shapes(served.filter((route) => /^(?!HEAD)\w+ \/(auth|entitlement|groups)/.test(route))),
+    shapes([...ROUTES.map(({ route }) => route), ...FOR_ANY_ACCOUNT, ...FOR_ANYONE]),
+  );
+  assert.deepEqual(Object.keys(EDITS), Object.keys(SYNC_MESSAGES));
+});
 
 test('every route and socket event refuses those who may not use it', async (t) => {
   const running = await startTestServer(t);
@@ -48,6 +68,7 @@ test('every route and socket event refuses those who may not use it', async (t) 
       timetable: { id, name: id, events: [lesson('maths')] },
     });
   }
+  await sendOp(await owner.connect(), 'event:delete', { id: 'maths', timetableId: 'withdrawn' });
   await owner.call(`DELETE ${timetables}/withdrawn`);
   const cut = nextMessage(await removed.connect(), 'disconnect');
   await owner.call(`DELETE /groups/${group.id}/members/${removed.uid}`);
@@ -103,7 +124,13 @@ test('every route and socket event refuses those who may not use it', async (t) 
     );
     await refusesOp('a member', plain, { timetableId: 'withdrawn' }, 'notShared');
   }
-  assert.equal((await removed.call('POST /groups/join', group)).status, 404);
+  for (const route of ['POST /groups/check-invite', 'POST /groups/join']) {
+    assert.equal((await removed.call(route, group)).error, 'inviteExpired');
+  }
+  const { group: current } = await owner.call('GET /auth/account');
+  const answer = await outsiders.stranger.call('POST /groups/check-invite', current);
+  assert.deepEqual(answer, { status: 200 });
+  assert.deepEqual((await plain.call(`GET /groups/${group.id}/changes`)).changes, []);
   assert.deepEqual(await state(), before);
 });
 

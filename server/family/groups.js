@@ -109,6 +109,13 @@ export function createGroup(db, ownerUid, { name, timetable }) {
   });
 }
 
+export const checkInvite = (db, inviteCode) =>
+  db
+    .selectFrom('familyGroups')
+    .select('id')
+    .where('inviteCode', '=', inviteCode)
+    .executeTakeFirstOrThrow(inviteExpired);
+
 /** Joining one's own group again changes nothing, so a lost reply can be retried. */
 export const joinGroup = (db, uid, inviteCode) =>
   db.transaction().execute(async (transaction) => {

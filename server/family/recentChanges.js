@@ -12,8 +12,9 @@ const MOST_CHARACTERS = 2_000_000;
  * The latest Summaries of these timetables, newest first. The ops of one edit share a stamp, and are
  * listed as one change with their `count`.
  */
-export async function recentChanges(db, groupId, timetableIds) {
-  if (timetableIds.length === 0) return [];
+export async function recentChanges(db, groupId, timetables) {
+  if (timetables.length === 0) return [];
+  const timetableIds = timetables.map(({ id }) => id);
   const newestFirst = sql`order by expires_at desc, revision desc rows unbounded preceding`;
   const recent = db
     .selectFrom('appliedOps')

@@ -6,6 +6,7 @@ import { Refusal, checked, notFound } from '../http/errors.js';
 import { PER_ADDRESS, limitGuesses } from '../http/guesses.js';
 import { readsFormat } from './formats.js';
 import {
+  checkInvite,
   createGroup,
   dropMember,
   groupOfMember,
@@ -34,7 +35,7 @@ const TIMETABLE = z.object({
   timetableId: syncIdSchema.optional(),
   since: z.coerce.number().pipe(z.int32().nonnegative()).optional(),
 });
-const JOIN = z.object({ inviteCode: z.string().max(100).transform(withoutNul) });
+const INVITE = z.object({ inviteCode: z.string().max(100).transform(withoutNul) });
 
 async function hasPurchased({ session }) {
   if (!session.purchaseId) throw new Refusal(403, 'purchaseNeeded', 'A group needs the purchase.');
@@ -68,8 +69,14 @@ export default async function familyRoutes(server) {
     announced(await createGroup(db, session.uid, checked(CREATE, body))),
   );
 
+  server.post('/groups/check-invite', { config: PER_ADDRESS }, async ({ session, body }, reply) => {
+    const { inviteCode } = checked(INVITE, body);
+    await guess(reply, session.uid, () => checkInvite(db, inviteCode));
+    return {};
+  });
+
   server.post('/groups/join', { config: PER_ADDRESS }, async ({ session, body }, reply) => {
-    const { inviteCode } = checked(JOIN, body);
+    const { inviteCode } = checked(INVITE, body);
     return announced(await guess(reply, session.uid, () => joinGroup(db, session.uid, inviteCode)));
   });
 
@@ -100,13 +107,7 @@ export default async function familyRoutes(server) {
   server.get('/groups/:id/changes', async (request) => {
     const { id, timetables } = await joinedGroup(request);
     const readable = timetables.filter((each) => readsFormat(request.session.format, each));
-    return {
-      changes: await recentChanges(
-        db,
-        id,
-        readable.map((each) => each.id),
-      ),
-    };
+    return { changes: await recentChanges(db, id, readable) };
   });
 
   server.post('/groups/:id/regenerate', async (request) => {

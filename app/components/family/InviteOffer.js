@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { encodeInviteLink } from '@weekly-timetable/core';
 import Unlink from 'lucide-react-native/icons/unlink';
 import Users from 'lucide-react-native/icons/users';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { inviteHeld, selectAccount } from '../../store/account/slice';
+import { checkInvite } from '../../store/family/calls';
 import { joinGroup } from '../../store/family/membership';
 import { openInApp } from '../../util/installedApp/openInApp';
 import { APP_LINK_BASE } from '../../util/server';
@@ -15,6 +16,23 @@ import Notice from '../ui/Notice';
 import { useServerCall } from './useServerCall';
 import { useOpenSharedTimetable } from './useOpenSharedTimetable';
 
+/**
+ * Null while the server is being asked. Signed out it may not be asked, and then, as when it does
+ * not answer, only Join can tell.
+ */
+function useIsExpired(invite) {
+  const dispatch = useDispatch();
+  const { user } = useSelector(selectAccount);
+  const [isExpired, setIsExpired] = useState(user ? null : false);
+  useEffect(() => {
+    dispatch(checkInvite(invite.inviteCode)).then(
+      () => setIsExpired(false),
+      ({ code }) => setIsExpired(code === 'inviteExpired'),
+    );
+  }, [dispatch, invite]);
+  return isExpired;
+}
+
 export default function InviteOffer({ invite }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -22,6 +40,8 @@ export default function InviteOffer({ invite }) {
   const openTimetable = useOpenSharedTimetable();
   const { run, isBusy, error, code } = useServerCall();
   const { user, group, hasExpired } = useSelector(selectAccount);
+  const isExpired = useIsExpired(invite);
+  const isChecking = isExpired === null;
   const waitsForSignIn = useRef(false);
   const hasJoined = group?.inviteCode === invite.inviteCode && !isBusy;
 
@@ -35,7 +55,7 @@ export default function InviteOffer({ invite }) {
   const carryOn = useEffectEvent(() => waitsForSignIn.current && user && join());
   useEffect(() => navigation.addListener('focus', () => carryOn()), [navigation]);
 
-  if (code === 'inviteExpired') {
+  if (isExpired || code === 'inviteExpired') {
     return (
       <EmptyState
         icon={Unlink}
@@ -54,13 +74,15 @@ export default function InviteOffer({ invite }) {
     <EmptyState
       icon={Users}
       title={invite.name || t('family.invite.unnamed')}
-      message={t(hasJoined ? 'family.invite.alreadyJoined' : 'family.invite.offer')}
+      message={
+        hasJoined ? t('family.invite.alreadyJoined') : !isChecking && t('family.invite.offer')
+      }
     >
       {error ? <Notice tone="error" message={error} /> : null}
       {hasJoined ? (
         <Button label={t('family.invite.open')} onPress={() => openTimetable()} />
       ) : (
-        <Button label={t('family.invite.join')} busy={isBusy} onPress={join} />
+        <Button label={t('family.invite.join')} busy={isBusy || isChecking} onPress={join} />
       )}
       {openInApp ? (
         <Button

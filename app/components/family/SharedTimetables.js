@@ -25,7 +25,7 @@ import { useStopSharing } from './useStopSharing';
 
 function SharedRow({ timetable, name }) {
   const openTimetable = useOpenSharedTimetable();
-  const { group, isLive } = useSelector(selectAccount);
+  const account = useSelector(selectAccount);
   const isOwner = useSelector(selectIsOwner);
   const stopping = useStopSharing(timetable);
   return (
@@ -34,11 +34,11 @@ function SharedRow({ timetable, name }) {
         bold
         icon={CalendarDays}
         label={name}
-        detail={describeLastSync(timetable, isLive)}
+        detail={describeLastSync(timetable, account)}
         onPress={() => openTimetable(timetable.id)}
         style={styles.main}
       />
-      {stopping && timetable.id !== group.timetableId ? (
+      {stopping && timetable.id !== account.group.timetableId ? (
         <IconButton
           icon={isOwner ? CalendarMinus : EyeOff}
           label={`${stopping.label}: ${name}`}

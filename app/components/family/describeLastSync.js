@@ -8,7 +8,8 @@ export function describeMoment(instant) {
 }
 
 /** A closed app hears nothing, so screens say how fresh a shared timetable is. */
-export function describeLastSync({ sync }, isLive) {
-  if (isLive && sync.outbox.length === 0) return i18n.t('family.syncedNow');
+export function describeLastSync({ sync }, { user, isLive }) {
+  if (isLive && sync.uid === user?.uid && sync.outbox.length === 0)
+    return i18n.t('family.syncedNow');
   return i18n.t('family.lastSynced', { moment: describeMoment(sync.syncedAt) });
 }

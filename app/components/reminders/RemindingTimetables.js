@@ -1,6 +1,7 @@
 import { timetableReminds } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
+import { selectAccount } from '../../store/account/slice';
 import {
   selectReminders,
   selectReminderSettings,
@@ -20,7 +21,7 @@ export default function RemindingTimetables() {
   const timetables = useSelector(selectTimetables);
   const settings = useSelector(selectReminderSettings);
   const keepRinging = useSelector((state) => selectReminders(state).keepRinging);
-  const isLive = useSelector((state) => state.account.isLive);
+  const account = useSelector(selectAccount);
   if (!timetables.length) return null;
 
   return (
@@ -34,7 +35,7 @@ export default function RemindingTimetables() {
             keepRinging[timetable.id] === 'no' && t('reminders.keep.whileActive'),
             optionFor(timetable).detail,
             t('timetables.events', { count: timetable.events.length }),
-            timetable.sync && describeLastSync(timetable, isLive),
+            timetable.sync && describeLastSync(timetable, account),
           )}
           value={timetableReminds(timetable, settings)}
           onChange={(isOn) => dispatch(switchListedTimetable(timetable, isOn))}

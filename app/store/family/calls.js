@@ -12,6 +12,7 @@ export function getTimetable(group, id, since = 0) {
   return asUser('get', path, undefined, { since });
 }
 
+export const checkInvite = (inviteCode) => asUser('post', '/groups/check-invite', { inviteCode });
 export const getChanges = (group) => asUser('get', pathOf(group, 'changes'));
 export const postTimetable = (group, timetable) =>
   asUser('post', pathOf(group, 'timetables'), { timetable });

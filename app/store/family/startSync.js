@@ -125,6 +125,7 @@ export function startSync(store, group) {
       return eachSession((session) => session.fetchNow());
     },
     stop() {
+      setLive(null);
       isStopped = true;
       stops.forEach((stop) => stop());
     },
