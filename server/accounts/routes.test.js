@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { createHook } from 'node:async_hooks';
 import { randomUUID } from 'node:crypto';
-import { readFileSync, readdirSync } from 'node:fs';
+import { readFileSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { addFamily, addPerson, caller, connect, nextMessage, sendOp } from '../testing/people.js';
@@ -8,6 +9,7 @@ import { photoSender, repeat } from '../testing/photos.js';
 import { startRacingServer } from '../testing/startRacingServer.js';
 import { startTestServer } from '../testing/startTestServer.js';
 import { temporaryFolder } from '../testing/temporaryFolder.js';
+import { until } from '../testing/until.js';
 import { signIn } from './accounts.js';
 
 const MINA = { username: '미나Kim', password: 'correct horse' };
@@ -246,4 +248,32 @@ test('a deleted account leaves neither its id nor its group’s name behind', as
     assert.ok(![JSON.stringify(rows), ...files].some((text) => text.includes(trace)), trace);
   }
   assert.equal((await read()).events[0].title, 'Algebra');
+});
+
+test('thirty sign-ups leave threads free, so the page and /health answer ahead of them', async (t) => {
+  const webRoot = temporaryFolder(t);
+  writeFileSync(join(webRoot, 'index.html'), 'the app');
+  const { url } = await startTestServer(t, { webRoot, env: { RATE_LIMITS: 'on' } });
+  const hashing = new Set();
+  let mostAtOnce = 0;
+  const hook = createHook({
+    init(id, type) {
+      if (type === 'SCRYPTREQUEST') mostAtOnce = Math.max(mostAtOnce, hashing.add(id).size);
+    },
+    before: (id) => hashing.delete(id),
+  }).enable();
+  t.after(() => hook.disable());
+
+  const answered = [];
+  const note = (name) => (reply) => answered.push(`${name} ${reply.status}`);
+  const signUps = repeat(30, () =>
+    caller(url)('POST /auth/signup', { ...MINA, username: randomUUID() }).then(note('signup')),
+  );
+  await until(() => answered.length);
+  await Promise.all(['/', '/health'].map((path) => fetch(url + path).then(note('other'))));
+  await signUps;
+  assert.equal(mostAtOnce, 2);
+  assert.equal(answered.filter((each) => each.endsWith(' 200')).length, 32);
+  // Queued behind every hash, the page would come among the last four.
+  assert.deepEqual(answered.slice(-8), Array(8).fill('signup 200'));
 });

@@ -1,25 +1,34 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
 import { Refusal } from '../http/errors.js';
 
 const ANSWER_WITHIN_MS = 2000;
 /** Anyone may ask, and a write waits for the disk. */
 const WRITE_EVERY_MS = 1000;
 
+/** Longer than an op's write, which may fail when a single page would still fit SQLite's journal. */
+function writeLongRow(db) {
+  const checkedAt = new Date().toISOString().repeat(2500);
+  return db
+    .insertInto('healthChecks')
+    .values({ id: 1, checkedAt })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ checkedAt }))
+    .execute();
+}
+
+/** PostgreSQL can rewrite a row on a full disk, but it cannot make a file. */
+const writeNewTable = (db) =>
+  sql`create temporary table health_probe on commit drop as select 1`.execute(db);
+
 /** Healthy means that the database can be read and written, which a full disk forbids. */
 export default async function healthRoutes(server) {
-  const { db, log } = server;
+  const { db, log, settings } = server;
+  const takeRoom = settings.databaseUrl ? writeNewTable : writeLongRow;
   let write = { endedAt: 0 };
 
   function recentWrite() {
     if (Date.now() - write.endedAt < WRITE_EVERY_MS) return write.result;
-    // Longer than an op's write, which may fail when a single page would still fit.
-    const checkedAt = new Date().toISOString().repeat(2500);
-    const result = db
-      .insertInto('healthChecks')
-      .values({ id: 1, checkedAt })
-      .onConflict((conflict) => conflict.column('id').doUpdateSet({ checkedAt }))
-      .execute()
-      .finally(() => (write.endedAt = Date.now()));
+    const result = takeRoom(db).finally(() => (write.endedAt = Date.now()));
     write = { result, endedAt: Infinity };
     return result;
   }

@@ -49,7 +49,8 @@ function whileConnected(reply) {
   return connection.signal;
 }
 
-export default async function photoRoutes(server, { photoReader, photoTimeoutMs, photoBytes }) {
+export default async function photoRoutes(server, parts) {
+  const { photoReader, photoTimeoutMs, photoStallMs, photoBytes } = parts;
   const { db, settings, log } = server;
 
   const reader = photoReader ?? (await READERS[settings.photoReader]());
@@ -67,7 +68,7 @@ export default async function photoRoutes(server, { photoReader, photoTimeoutMs,
     const signal = whileConnected(reply);
     const key = keyOf(request);
     const payer = await payerOf(request);
-    const { image, ...fields } = await readForm(request, openBudget(signal));
+    const { image, ...fields } = await readForm(request, openBudget(signal), photoStallMs);
     const { lang, receipt } = checked(FIELDS, fields);
     await checkImage(image);
 

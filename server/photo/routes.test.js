@@ -113,32 +113,44 @@ test('a waiting picture learns its place, and moves up when one ahead is cancell
   assert.deepEqual([(await first).status, (await last).status], [200, 200]);
 });
 
-test('pictures that arrive or wait share a cap on memory, which a stalled one gives back', async (t) => {
-  const { url, open } = await heldServer(t, { photoBytes: 2 ** 20 });
-  open();
+/** An upload that sends 800 kB and then nothing. */
+function stall(url) {
   const headers = {
     'x-install-id': randomUUID(),
     'content-type': 'multipart/form-data; boundary=x',
   };
-  function stall() {
-    const upload = request(`${url}/import/photo`, { method: 'POST', headers }).on(
-      'error',
-      () => {},
-    );
-    upload.write('--x\r\nContent-Disposition: form-data; name="image"; filename="a"\r\n\r\n');
-    upload.write(Buffer.alloc(800_000));
-    return upload;
-  }
+  const upload = request(`${url}/import/photo`, { method: 'POST', headers });
+  upload.write('--x\r\nContent-Disposition: form-data; name="image"; filename="a"\r\n\r\n');
+  upload.write(Buffer.alloc(800_000));
+  return upload.on('error', () => {});
+}
+
+const LARGE_PICTURE = Buffer.concat([PICTURE, Buffer.alloc(400_000)]);
+
+test('pictures that arrive or wait share a cap on memory, which a stalled one gives back', async (t) => {
+  const { url, open } = await heldServer(t, { photoBytes: 2 ** 20 });
+  open();
   let stalled;
-  const send = () => photoSender(url)({ image: Buffer.concat([PICTURE, Buffer.alloc(400_000)]) });
+  const send = () => photoSender(url)({ image: LARGE_PICTURE });
   await until(async () => {
     // It is itself refused if the other picture gets in first.
-    if (!stalled || stalled.res) stalled = stall();
+    if (!stalled || stalled.res) stalled = stall(url);
     await sleep(50);
     return (await send()).error === 'busy';
   });
   stalled.destroy();
   await until(async () => (await send()).status === 200);
+});
+
+test('a stalled upload is cut and frees its memory, but a picture may wait longer for the reader', async (t) => {
+  const { url, isReading, open } = await heldServer(t, { photoBytes: 2 ** 20, photoStallMs: 1000 });
+  const waiting = photoSender(url)();
+  await until(isReading);
+  const [{ code }] = await once(stall(url), 'error');
+  assert.equal(code, 'ECONNRESET');
+  open();
+  assert.equal((await waiting).status, 200);
+  assert.equal((await photoSender(url)({ image: LARGE_PICTURE })).status, 200);
 });
 
 test('thirty pupils behind one address sign up and send a picture at once', async (t) => {

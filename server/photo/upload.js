@@ -41,10 +41,10 @@ async function readFile(file, takeMemory) {
 }
 
 /** The form's fields, with the picture as a Buffer in `image`. Nothing touches the disk. */
-export async function readForm(request, takeMemory) {
+export async function readForm(request, takeMemory, stallMs = STALL_MS) {
   if (Number(request.headers['content-length']) > LARGEST_FORM) throw tooManyBytes();
   const form = {};
-  request.socket.setTimeout(STALL_MS);
+  request.socket.setTimeout(stallMs);
   try {
     for await (const part of request.parts({ limits: FORM_LIMITS })) {
       part.file?.once('limit', () => part.file.destroy(tooManyBytes()));

@@ -11,7 +11,7 @@ const TEST_DEFAULTS = {
   TEST_PURCHASES: 'on',
 };
 
-export async function administer(statement) {
+async function administer(statement) {
   const client = new Client(process.env.TEST_DATABASE_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());
