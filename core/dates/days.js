@@ -11,14 +11,20 @@ export const modulo = (number, divisor) => ((number % divisor) + divisor) % divi
 
 export const toDayNumber = (date) => (Date.parse(date) - FIRST_MONDAY) / DAY_MS;
 
-export const fromDayNumber = (dayNumber) =>
-  new Date(FIRST_MONDAY + dayNumber * DAY_MS).toISOString().slice(0, 10);
+const padded = (number, digits) => String(number).padStart(digits, '0');
+
+// Several times faster on V8 than `toISOString`.
+const dateText = (year, month, day) =>
+  `${padded(year, 4)}-${padded(month + 1, 2)}-${padded(day, 2)}`;
+
+export function fromDayNumber(dayNumber) {
+  const date = new Date(FIRST_MONDAY + dayNumber * DAY_MS);
+  return dateText(date.getUTCFullYear(), date.getUTCMonth(), date.getUTCDate());
+}
 
 /** The date that the local clock shows at the `Date` given. */
 export const toDateText = (instant) =>
-  new Date(Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate()))
-    .toISOString()
-    .slice(0, 10);
+  dateText(instant.getFullYear(), instant.getMonth(), instant.getDate());
 
 export const addDays = (date, days) => fromDayNumber(toDayNumber(date) + days);
 
@@ -30,7 +36,8 @@ export const weekdayOn = (date) => modulo(toDayNumber(date), 7) + 1;
 export const mondayOf = (date) => addDays(date, 1 - weekdayOn(date));
 
 /** Ranges include both ends, and either end may be missing. */
-export const isInRange = (date, { from, until }) => !(date < from) && !(date > until);
+export const isInRange = (date, { from, until }) =>
+  !(from && date < from) && !(until && date > until);
 
 export function datesBetween(from, until) {
   const first = toDayNumber(from);

@@ -10,17 +10,26 @@ export function namedDates(timetable) {
     if (!(first < date)) first = date;
     if (!(last > date)) last = date;
   };
-  for (const each of [timetable, ...Object.values(timetable.holidays ?? {}), ...timetable.events]) {
-    [each.from, each.until, each.date].forEach(note);
+  let lastMonday;
+  for (const each of [timetable].concat(
+    Object.values(timetable.holidays ?? {}),
+    timetable.events,
+  )) {
+    note(each.from);
+    note(each.until);
+    note(each.date);
     for (const monday in each.exceptions) {
-      [monday, addDays(monday, 6), each.exceptions[monday].date].forEach(note);
+      note(monday);
+      note(each.exceptions[monday].date);
+      if (!(lastMonday > monday)) lastMonday = monday;
     }
   }
+  note(lastMonday && addDays(lastMonday, 6));
   return { first, last };
 }
 
-// A day more than the cycle, since a night runs into the next one.
-const cycleDays = ({ rotation }) => 7 * (rotation?.weeks ?? 1) + 1;
+/** A day more than the cycle, since a night runs into the next one. */
+export const cycleDays = ({ rotation }) => 7 * (rotation?.weeks ?? 1) + 1;
 
 /** The date, past `date`, after which the timetable only repeats what it has done since `date`. */
 export function repeatsAfter(timetable, date) {

@@ -1,8 +1,12 @@
 import { addDays, daysBetween, isInRange, modulo, mondayOf, toDayNumber } from './days.js';
 
 /** The first holiday that includes `date`, if any. */
-export const holidayOn = ({ holidays = {} }, date) =>
-  Object.values(holidays).find((holiday) => isInRange(date, holiday));
+export const holidayOn = ({ holidays }, date) =>
+  holidays && Object.values(holidays).find((holiday) => isInRange(date, holiday));
+
+/** Whether `date` lies in the term and in no holiday. */
+export const isSchoolDay = (timetable, date) =>
+  isInRange(date, timetable) && !holidayOn(timetable, date);
 
 /** Counts Monday-to-Sunday weeks from 1. Null outside the term, or when the term has no start. */
 export const termWeekOn = (timetable, date) =>

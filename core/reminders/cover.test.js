@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
+import { dequal } from 'dequal/lite';
 import fc from 'fast-check';
 import { groupBy } from '../collections.js';
 import { addDays } from '../dates/days.js';
+import { occurrencesBetween } from '../dates/occurrences.js';
 import { anyTimetable, SEEDED } from '../testing/arbitraries.js';
 import { anyDate, anyDatedTimetable } from '../testing/datedArbitraries.js';
 import { readExport } from '../timetable/exportFile.js';
@@ -55,6 +57,32 @@ test('weekly triggers carry a full week up to a distant holiday, and a notice co
   const { at, repeats, eventIds, endsCover } = reminders.at(-1);
   assert.deepEqual([localWallText(at), repeats, eventIds], ['2027-02-14T18:00', false, []]);
   assert.equal(endsCover.reason, 'changes');
+});
+
+test('with no room for a notice, the last weekly trigger names the date and the cover holds', () => {
+  const [first, ...others] = manyLessons(64);
+  const changed = { ...first, exceptions: { '2027-03-01': { location: 'Hall' } } };
+  const oneOff = { ...lesson('Dentist', 1, '6:30'), date: '2027-03-01' };
+  for (const [events, until] of [
+    [[changed, ...others], '2027-03-01T06:49'],
+    [[first, ...others, oneOff], '2027-03-01T06:19'],
+  ]) {
+    const reminders = plan(events);
+    assert.equal(reminders.filter(({ repeats }) => repeats).length, 64);
+    assert.equal(localWallText(coveredUntil(reminders)), until);
+    const { id, endsCover } = reminders.at(-1);
+    assert.deepEqual([id, endsCover.reason], ['weekly-5-09:50', 'changes']);
+  }
+});
+
+test('a crowded week is covered as far ahead as a small one', () => {
+  const holidays = { h: { name: '', from: '2027-12-20', until: '2027-12-31' } };
+  const copies = (count) =>
+    manyLessons(40).flatMap((event) =>
+      Array.from({ length: count }, (_, copy) => ({ ...event, id: `${event.id} ${copy}` })),
+    );
+  for (const count of [1, 50])
+    assert.equal(localWallText(coveredUntil(plan(copies(count), { holidays }))), '2027-12-20T06:49');
 });
 
 test('a changed room dates its minute, and a changed note does not', () => {
@@ -127,7 +155,7 @@ const anyCase = fc
     const reminders = planReminders([timetable], settings, new Date(now), { capacity });
     const due = (end) =>
       expectedRings([timetable], settings, localWallText(now), localWallText(end));
-    return { reminders, capacity, now, due };
+    return { timetable, reminders, capacity, now, due };
   });
 
 function rungUntil(reminders, end) {
@@ -152,6 +180,18 @@ test('any plan rings exactly what the rules say for as long as it claims to', ()
   fc.assert(fc.property(anyCase, check), { ...SEEDED, numRuns: 300 });
 });
 
+test('each planned lesson is the occurrence of its own date, however far ahead', () => {
+  const check = ({ timetable, reminders }) => {
+    for (const { date, items } of reminders) {
+      for (const { event, tomorrow } of items.filter((item) => item.event)) {
+        const day = addDays(date, Number(tomorrow));
+        assert.ok(occurrencesBetween(timetable, day, day).some((each) => dequal(each, event)));
+      }
+    }
+  };
+  fc.assert(fc.property(anyCase, check), { ...SEEDED, numRuns: 100 });
+});
+
 test('with plain lessons, no plan within the capacity stays right a minute longer', () => {
   /** The fewest triggers that ring these lines, and nothing else, from `now` to `end`. */
   function leastCost(lines, now, end) {
@@ -173,8 +213,7 @@ test('with plain lessons, no plan within the capacity stays right a minute longe
     const end = coveredUntil(reminders) + 60_000;
     if (end < now || end > now + 50 * WEEK_MS) return;
     const lines = expectedRings(timetables, SETTINGS, localWallText(now), localWallText(end));
-    // One place may be kept for the notice.
-    assert.ok(leastCost(lines, now, end) >= 64);
+    assert.ok(leastCost(lines, now, end) > 64);
   };
   const inputs = [fc.integer({ min: 3, max: 80 }), anyDate, fc.nat(20), fc.nat(20_000)];
   fc.assert(fc.property(...inputs, check), { ...SEEDED, numRuns: 60 });

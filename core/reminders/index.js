@@ -5,3 +5,4 @@ export * from './plan.js';
 export * from './reconcile.js';
 export * from './rules.js';
 export * from './silence.js';
+export { dateOfWallMinute, wallMinuteOf } from './wallClock.js';

@@ -1,11 +1,9 @@
-import { groupBy } from '../collections.js';
-import { fromDayNumber, mondayOf, weekdayOn } from '../dates/days.js';
-import { findOccurrence, occurrencesBetween } from '../dates/occurrences.js';
-import { spanFinder } from '../timetable/overlap.js';
+import { addDays, fromDayNumber, mondayOf, weekdayOn } from '../dates/days.js';
+import { findOccurrence, readOccurrences } from '../dates/occurrences.js';
+import { readPatterns } from '../dates/patterns.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
-import { isMuted } from './mutes.js';
+import { isPausedOn, isSkipped } from './mutes.js';
 import { reminderLead } from './rules.js';
-import { dayNumberOf, inWallMinutes, wallMinuteOn } from './wallClock.js';
 
 /**
  * One thing that a notification says.
@@ -17,7 +15,8 @@ import { dayNumberOf, inWallMinutes, wallMinuteOn } from './wallClock.js';
  * @property {number} [lead] Minutes until the event starts; negative for a late snooze.
  * @property {boolean} [tomorrow] Whether it rings the day before the event.
  * @property {boolean} [isDuringEvent] Whether "Not during another event" silences it.
- * @property {Occurrence[]} [events] A summary's lessons, in order.
+ * @property {string} [date] The day that a summary speaks of.
+ * @property {{ eventId, title, startMin, endMin }[]} [events] That day's lessons, in order.
  * @property {Occurrence[]} [changes] Those that are cancelled, changed or moved away that day.
  */
 
@@ -34,34 +33,30 @@ export function changesOf(occurrence, timetable) {
   ].filter(Boolean);
 }
 
-export const eventItem = (timetable, { occurrence, start }, lead) => ({
+export const eventItem = (timetable, occurrence, wallMinute, lead) => ({
   kind: 'event',
-  wallMinute: start - lead,
+  wallMinute,
   timetable,
   event: occurrence,
   lead,
   tomorrow: lead > occurrence.startMin,
 });
 
-/** Events that start together do not silence each other's "starts now", so that ring has no length. */
-function duringEventTest(spans) {
-  const find = spanFinder(spans.map((item) => ({ item, startMin: item.start, endMin: item.end })));
-  return ({ wallMinute, lead }) =>
-    Boolean(find({ startMin: wallMinute, endMin: wallMinute + Math.sign(lead) }));
-}
+const happening = (occurrences) => occurrences.filter(({ cancelled }) => !cancelled);
 
-function eventItems(timetable, settings, occurrences) {
-  const spans = inWallMinutes(occurrences.filter(({ cancelled }) => !cancelled));
-  const isDuringEvent = settings.quietDuringEvents && duringEventTest(spans);
-  const items = [];
-  for (const span of spans) {
-    const lead = reminderLead(span.occurrence, settings);
-    if (lead === null) continue;
-    const item = eventItem(timetable, span, lead);
-    if (isDuringEvent) item.isDuringEvent = isDuringEvent(item);
-    items.push(item);
+/** Events that start together do not silence each other's "starts now". */
+function duringEventTest(yesterday, today) {
+  const isUnderWay = new Uint8Array(MINUTES_PER_DAY);
+  const isStart = new Uint8Array(MINUTES_PER_DAY);
+  let filled = 0;
+  for (const { endMin } of yesterday) filled = Math.max(filled, endMin - MINUTES_PER_DAY);
+  isUnderWay.fill(1, 0, filled);
+  for (const { startMin, endMin } of today) {
+    isStart[startMin] = 1;
+    isUnderWay.fill(1, Math.max(filled, startMin + 1), endMin);
+    filled = Math.max(filled, endMin);
   }
-  return items;
+  return (minute, lead) => Boolean(isUnderWay[minute] || (lead > 0 && isStart[minute]));
 }
 
 function movedAwayFrom(timetable, date) {
@@ -72,38 +67,91 @@ function movedAwayFrom(timetable, date) {
     .filter((occurrence) => occurrence && occurrence.date !== date);
 }
 
-const summaryItems = (timetable, { summaryMin }, occurrences) =>
-  Array.from(
-    groupBy(occurrences, ({ date }) => date),
-    ([date, ofDay]) => ({
-      kind: 'summary',
-      wallMinute: wallMinuteOn(date, summaryMin) - MINUTES_PER_DAY,
-      timetable,
+const summaryItem = (timetable, date, occurrences, wallMinute) => ({
+  kind: 'summary',
+  wallMinute,
+  timetable,
+  date,
+  events: happening(occurrences).map(({ eventId, title, startMin, endMin }) => ({
+    eventId,
+    title,
+    startMin,
+    endMin,
+  })),
+  changes: [
+    ...occurrences.filter((each) => each.cancelled || changesOf(each, timetable).length > 0),
+    ...movedAwayFrom(timetable, date),
+  ],
+});
+
+/** A timetable's days from `firstDay` on, less this device's pause and skips. Each is read once. */
+function readUnmutedDays(timetable, settings, firstDay) {
+  const occurrencesOn = readOccurrences(timetable, { from: fromDayNumber(firstDay) });
+  const patternOn = readPatterns(timetable);
+  const days = [];
+
+  function describe(day) {
+    const date = fromDayNumber(day);
+    if (isPausedOn(date, settings)) return { date, pattern: 'paused', occurrences: () => [] };
+    const skips = settings.skips?.filter((skip) => skip.date === date) ?? [];
+    const unskipped = (all) =>
+      skips.length ? all.filter((each) => !isSkipped(each, { skips })) : all;
+    let occurrences;
+    return {
       date,
-      events: ofDay.filter(({ cancelled }) => !cancelled),
-      changes: [
-        ...ofDay.filter((each) => each.cancelled || changesOf(each, timetable).length > 0),
-        ...movedAwayFrom(timetable, date),
-      ],
-    }),
-  );
+      pattern: skips.length ? date : patternOn(day, date),
+      occurrences: () => (occurrences ??= unskipped(occurrencesOn(day, date))),
+    };
+  }
+  return (day) => (days[day - firstDay] ??= describe(day));
+}
 
 /**
- * The timetable's items that are due from day number `firstDay` to `lastDay`, in no order.
- * @returns {ReminderItem[]}
+ * For day numbers from `firstDay` on, `itemsOn(day)` gives the timetable's items that are due that
+ * day, in no order. Days with the same `patternOn(day)` differ in nothing but their dates.
  */
-export function itemsBetween(timetable, settings, firstDay, lastDay) {
+export function readItems(timetable, settings, firstDay) {
+  const { quietDuringEvents, summaryMin } = settings;
   // Last night may silence a reminder, and tomorrow's may ring today.
-  const from = fromDayNumber(settings.quietDuringEvents ? firstDay - 1 : firstDay);
-  const occurrences = occurrencesBetween(timetable, from, fromDayNumber(lastDay + 1)).filter(
-    (occurrence) => !isMuted(occurrence, settings),
-  );
-  const summaries =
-    settings.summaryMin == null ? [] : summaryItems(timetable, settings, occurrences);
-  return [...eventItems(timetable, settings, occurrences), ...summaries].filter(
-    ({ wallMinute }) => {
-      const day = dayNumberOf(wallMinute);
-      return firstDay <= day && day <= lastDay;
-    },
-  );
+  const dayAt = readUnmutedDays(timetable, settings, firstDay - 1);
+
+  function itemsOn(day) {
+    const today = dayAt(day).occurrences();
+    const tomorrow = dayAt(day + 1).occurrences();
+    const isDuringEvent =
+      quietDuringEvents &&
+      duringEventTest(happening(dayAt(day - 1).occurrences()), happening(today));
+    const midnight = day * MINUTES_PER_DAY;
+    const items = [];
+    function addDue(occurrences, dayStart) {
+      for (const occurrence of occurrences) {
+        const lead = occurrence.cancelled ? null : reminderLead(occurrence, settings);
+        const minute = dayStart + occurrence.startMin - lead;
+        if (lead === null || minute < 0 || minute >= MINUTES_PER_DAY) continue;
+        const item = eventItem(timetable, occurrence, midnight + minute, lead);
+        if (isDuringEvent) item.isDuringEvent = isDuringEvent(minute, lead);
+        items.push(item);
+      }
+    }
+    addDue(today, 0);
+    addDue(tomorrow, MINUTES_PER_DAY);
+    if (summaryMin != null && tomorrow.length)
+      items.push(summaryItem(timetable, dayAt(day + 1).date, tomorrow, midnight + summaryMin));
+    return items;
+  }
+
+  const patternOn = (day) =>
+    `${quietDuringEvents ? dayAt(day - 1).pattern : ''}/${dayAt(day).pattern}/${dayAt(day + 1).pattern}`;
+  return { itemsOn, patternOn };
+}
+
+/** `items` as they are at `wallMinute`, on a later day of the same pattern. */
+export function itemsAt(items, wallMinute) {
+  const days = (wallMinute - items[0].wallMinute) / MINUTES_PER_DAY;
+  if (days === 0) return items;
+  return items.map((item) => {
+    const date = addDays((item.event ?? item).date, days);
+    const dated = item.event ? { event: { ...item.event, date, originalDate: date } } : { date };
+    return { ...item, ...dated, wallMinute };
+  });
 }

@@ -2,7 +2,8 @@ import { REMINDER_CAPACITY } from './plan.js';
 
 /**
  * The Notifier that only keeps a list, and the plainest statement of the interface. `details` is
- * `{ title, body, … }`, with `at` for one that rings once; `list` gives back all that was passed.
+ * `{ title, body, … }`, with `at` for one that rings once, and its `date` if it keeps to the wall
+ * clock. `list` gives back all that was passed.
  */
 export function createLocalNotifier(capacity = REMINDER_CAPACITY) {
   const pending = new Map();

@@ -9,11 +9,12 @@ const ATTEMPTS = 3;
  * What the Notifier is asked to keep for a planned reminder. The zone is part of it because
  * Android does not move an armed alarm when the zone changes: a new zone must replace them all.
  */
-export function toNotifierRequest({ id, weekday, min, at, repeats, eventIds, items }, words, zone) {
+export function toNotifierRequest(reminder, words, zone) {
+  const { id, date, weekday, min, at, repeats, isInstant, eventIds, items } = reminder;
   const events = items.filter(({ event }) => event);
   const when = repeats
     ? { daysAhead: events.map(({ tomorrow }) => Number(tomorrow)) }
-    : { dates: events.map(({ event }) => event.originalDate), at };
+    : { dates: events.map(({ event }) => event.originalDate), at, ...(!isInstant && { date }) };
   return { id, weekday, min, details: { ...words, eventIds, zone, ...when } };
 }
 

@@ -1,6 +1,6 @@
 import { MINUTES_PER_WEEK } from '../timetable/week.js';
 import {
-  instantOf,
+  createClock,
   minuteOfWeek,
   nextInWeek,
   wallMinuteOf,
@@ -32,6 +32,7 @@ export const reminderTime = ({ day, startMin }, lead) => ({
 /** The instant after `now` at which a weekly reminder next rings. */
 export function nextWeeklyRing(weekday, min, now) {
   const wallMinute = nextInWeek(minuteOfWeek(weekday, min), wallMinuteOf(now));
+  const { instantOf } = createClock();
   const at = instantOf(wallMinute);
   return at > now.getTime() ? at : instantOf(wallMinute + MINUTES_PER_WEEK);
 }

@@ -1,8 +1,8 @@
-import { addDays, toDateText, toDayNumber } from '../dates/days.js';
+import { addDays, datesBetween, toDateText, toDayNumber } from '../dates/days.js';
 import { findOccurrence, occurrencesBetween } from '../dates/occurrences.js';
 import { firstOccurrenceFrom, repeatsAfter } from '../dates/search.js';
 import { byWeekOrder } from '../timetable/week.js';
-import { itemsBetween } from './items.js';
+import { readItems } from './items.js';
 import { isPausedOn, nextAnnouncedDay } from './mutes.js';
 import { reminderLead, timetableReminds } from './rules.js';
 import { snoozedItems } from './snoozes.js';
@@ -55,7 +55,9 @@ function silentInCycle(timetable, settings, now) {
     .map((event) => ({ event, reason: settings.overrides?.[event.id] ? 'offHere' : 'off' }));
   const unpaused = { ...settings, pausedUntil: null, summaryMin: null };
   const during = settings.quietDuringEvents
-    ? itemsBetween(timetable, unpaused, toDayNumber(from), toDayNumber(until))
+    ? datesBetween(from, until)
+        .map(toDayNumber)
+        .flatMap(readItems(timetable, unpaused, toDayNumber(from)).itemsOn)
         .filter(({ isDuringEvent }) => isDuringEvent)
         .map(({ event }) => ({ event, reason: 'duringEvent' }))
     : [];

@@ -6,6 +6,7 @@ import { MINUTES_PER_DAY, MINUTES_PER_WEEK, minuteOfDate } from '../timetable/we
  * local calendar, where every day has 1,440, and becomes an instant only at the end.
  */
 
+const MINUTE_MS = 60_000;
 const FIRST_MIDNIGHT = Date.UTC(1970, 0, 5);
 
 export const dayNumberOf = (wallMinute) => Math.floor(wallMinute / MINUTES_PER_DAY);
@@ -14,13 +15,46 @@ export const dateOfWallMinute = (wallMinute) => fromDayNumber(dayNumberOf(wallMi
 
 export const wallMinuteOn = (date, minute) => toDayNumber(date) * MINUTES_PER_DAY + minute;
 
-export function wallMinuteOf(instant) {
-  const midnight = Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate());
-  return (midnight - FIRST_MIDNIGHT) / 60_000 + minuteOfDate(instant);
-}
+const localOffsetAt = (instant) => -new Date(instant).getTimezoneOffset();
 
-export const instantOf = (wallMinute) =>
-  new Date(1970, 0, 5 + dayNumberOf(wallMinute), 0, wallMinute % MINUTES_PER_DAY).getTime();
+/** `offsetAt(instant)` gives the minutes by which the wall clock is ahead of UTC. */
+export const wallMinuteOf = (instant, offsetAt = localOffsetAt) =>
+  Math.floor((instant - FIRST_MIDNIGHT) / MINUTE_MS) + offsetAt(+instant);
+
+/** Converts many times for few calls of `offsetAt`. It must not be kept across a change of zone. */
+export function createClock(offsetAt = localOffsetAt) {
+  const instantWith = (offset, wallMinute) => FIRST_MIDNIGHT + (wallMinute - offset) * MINUTE_MS;
+  const weeks = new Map();
+
+  /** The offsets of the day before a wall minute's week, and of the day after it. */
+  function offsetsAround(wallMinute) {
+    const week = Math.floor(wallMinute / MINUTES_PER_WEEK);
+    if (!weeks.has(week)) {
+      const on = (day) => offsetAt(instantWith(0, (7 * week + day) * MINUTES_PER_DAY));
+      weeks.set(week, { before: on(-1), after: on(8) });
+    }
+    return weeks.get(week);
+  }
+
+  /** The first instant at which the clock shows `wallMinute`, or jumps over it. */
+  function instantOf(wallMinute) {
+    const { before, after } = offsetsAround(wallMinute);
+    if (before === after) return instantWith(before, wallMinute);
+    const offset = [before, after].find((each) => offsetAt(instantWith(each, wallMinute)) === each);
+    let instant = instantWith(offset ?? after, wallMinute);
+    while (offset === undefined && offsetAt(instant) === before) instant += MINUTE_MS;
+    return instant;
+  }
+
+  return {
+    instantOf,
+    wallMinuteOf: (instant) => wallMinuteOf(instant, offsetAt),
+    skips(wallMinute) {
+      const { before, after } = offsetsAround(wallMinute);
+      return before < after && wallMinuteOf(instantOf(wallMinute), offsetAt) !== wallMinute;
+    },
+  };
+}
 
 export const withinWeek = (minutes) => modulo(minutes, MINUTES_PER_WEEK);
 
