@@ -8,10 +8,8 @@ import Section from '../components/ui/Section';
 import Text from '../components/ui/Text';
 import WidgetPreview from '../components/widgets/WidgetPreview';
 import { GAP, RADIUS, useTheme } from '../context/theme';
-import { selectReminderSettings } from '../store/reminders';
-import { selectActiveTimetable } from '../store/timetables';
 import { selectWidgetsFailed } from '../store/widgets';
-import { takeSnapshot } from '../store/widgets/snapshot';
+import { selectWidgetSources, takeSnapshot } from '../store/widgets/snapshot';
 import { useNow } from '../util/time/useNow';
 import { HOME_SCREEN } from '../util/widgets/homeScreen';
 import { MEDIUM_ROWS } from '../util/widgets/look';
@@ -21,11 +19,7 @@ export default function WidgetsScreen() {
   const { colors } = useTheme();
   const failed = useSelector(selectWidgetsFailed);
   const now = useNow();
-  const snapshot = takeSnapshot(
-    useSelector(selectActiveTimetable),
-    useSelector(selectReminderSettings),
-    now,
-  );
+  const snapshot = takeSnapshot(useSelector(selectWidgetSources), now);
   const moment = widgetsAt(snapshot, now, { mayLag: HOME_SCREEN === 'android' });
 
   return (

@@ -82,7 +82,10 @@ test('a crowded week is covered as far ahead as a small one', () => {
       Array.from({ length: count }, (_, copy) => ({ ...event, id: `${event.id} ${copy}` })),
     );
   for (const count of [1, 50])
-    assert.equal(localWallText(coveredUntil(plan(copies(count), { holidays }))), '2027-12-20T06:49');
+    assert.equal(
+      localWallText(coveredUntil(plan(copies(count), { holidays }))),
+      '2027-12-20T06:49',
+    );
 });
 
 test('a changed room dates its minute, and a changed note does not', () => {

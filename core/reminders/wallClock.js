@@ -1,5 +1,5 @@
 import { fromDayNumber, modulo, toDayNumber } from '../dates/days.js';
-import { MINUTES_PER_DAY, MINUTES_PER_WEEK, minuteOfDate } from '../timetable/week.js';
+import { MINUTES_PER_DAY, MINUTES_PER_WEEK } from '../timetable/week.js';
 
 /*
  * Reminders follow the clock on the wall. A wall minute counts minutes from day number 0 on the

@@ -1,4 +1,4 @@
 export * from './agenda.js';
 export * from './day.js';
-export * from './moment.js';
+export { WIDGET_NUMBER_MARK, datesToName, fitWidget, isOutdated, widgetsAt } from './moment.js';
 export * from './timeline.js';

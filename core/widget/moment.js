@@ -1,5 +1,5 @@
 import { toDayNumber } from '../dates/days.js';
-import { dayNumberOf, wallMinuteOf } from '../reminders/wallClock.js';
+import { dayNumberOf, wallMinuteOf, wallMinuteOn } from '../reminders/wallClock.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
 import { splitAt } from './agenda.js';
 
@@ -16,7 +16,7 @@ import { splitAt } from './agenda.js';
 /**
  * @typedef {object} WidgetEvent Its `title`, `location` and `color`, and these.
  * @property {number} start A wall minute, as is `end`.
- * @property {string} dateText
+ * @property {string} [dateText] On the `datesToName`.
  * @property {string} startText
  * @property {string} untilText "until 10:50"
  */
@@ -35,7 +35,17 @@ function nameOfDay({ weekdays }, { start, dateText }, today, length) {
   return weekdays[day % 7][day - today === 7 ? 'nextWeek' : length];
 }
 
-function smallFace(snapshot, { toCome: [next] }, today) {
+/** The dates of an agenda that can be the next with lessons while they are over a week ahead. */
+export function datesToName(agenda, today) {
+  const days = [toDayNumber(today), ...agenda.map(({ start }) => dayNumberOf(start))];
+  return agenda
+    .filter((_, index) => days[index + 1] - days[index] >= 7)
+    .map(({ occurrence }) => occurrence.date);
+}
+
+function smallFace(snapshot, minute) {
+  const today = dayNumberOf(minute);
+  const next = snapshot.events.find(({ start }) => start > minute);
   if (!next) return { message: snapshot.words.noEvents };
   const { title, location, color, start, startText } = next;
   const isToday = dayNumberOf(start) === today;
@@ -43,14 +53,13 @@ function smallFace(snapshot, { toCome: [next] }, today) {
   return { heading: snapshot.words.next, event: { title, location, color, when } };
 }
 
-function mediumFace(snapshot, { underWay, toCome }, today) {
+function mediumFace(snapshot, minute) {
   const { words, weekdays, events } = snapshot;
-  const startingOn = (list, day) => list.filter(({ start }) => dayNumberOf(start) === day);
+  const today = dayNumberOf(minute);
+  const { underWay, toCome } = splitAt(events, minute);
+  const toComeOn = (day) => toCome.filter(({ start }) => start < (day + 1) * MINUTES_PER_DAY);
   const heading = weekdays[today % 7].name;
-  const left = [
-    ...underWay.map((event) => ({ ...event, isUnderWay: true })),
-    ...startingOn(toCome, today),
-  ];
+  const left = underWay.map((event) => ({ isUnderWay: true, ...event })).concat(toComeOn(today));
   if (left.length) return { heading, events: left };
 
   const hadAny = events.some(
@@ -61,59 +70,72 @@ function mediumFace(snapshot, { underWay, toCome }, today) {
   return {
     today: message,
     heading: nameOfDay(snapshot, toCome[0], today, 'name'),
-    events: startingOn(toCome, dayNumberOf(toCome[0].start)),
+    events: toComeOn(dayNumberOf(toCome[0].start)),
   };
 }
 
-/** When the wall clock is `minutes` further on, or jumps before that. */
-function instantAfter(now, minutes) {
-  const instant = (step) => (Math.floor(now.getTime() / MINUTE_MS) + step) * MINUTE_MS;
-  const hasJumped = (step) =>
-    new Date(instant(step)).getTimezoneOffset() !== now.getTimezoneOffset();
+/** What the widget of a `size` shows at a wall minute. */
+export const faceAt = (snapshot, size, minute) =>
+  snapshot.events
+    ? (size === 'small' ? smallFace : mediumFace)(snapshot, minute)
+    : { message: snapshot.words.noSchedule };
+
+/** The next wall minute at which that can change: a start, midnight, or for the medium one an end. */
+export function nextChange({ events }, size, minute) {
+  let next = (dayNumberOf(minute) + 1) * MINUTES_PER_DAY;
+  for (const { start, end } of events ?? []) {
+    if (start > minute) return Math.min(next, start);
+    if (size === 'medium' && end > minute) next = Math.min(next, end);
+  }
+  return next;
+}
+
+/** The instant after `now` at which the clock reaches `wallMinute`, or jumps before that. */
+export function instantAfter(now, wallMinute, offsetAt) {
+  const from = wallMinuteOf(now, offsetAt);
+  const minutes = wallMinute - from;
+  const instant = (step) => (Math.floor(now / MINUTE_MS) + step) * MINUTE_MS;
+  const hasJumped = (step) => wallMinuteOf(instant(step), offsetAt) !== from + step;
   let step = hasJumped(minutes) ? 1 : minutes;
   while (step < minutes && !hasJumped(step)) step++;
-  return new Date(instant(step));
+  return instant(step);
 }
 
 /** "After 8:55", for a widget that the system may leave as it is while lessons start and end. */
-function afterWords({ words, hours }, now) {
-  return fill(words.after, fill(hours[now.getHours()], String(now.getMinutes()).padStart(2, '0')));
+function afterWords({ words, hours }, minute) {
+  const hour = hours[Math.floor(minute / 60) % 24];
+  return fill(words.after, fill(hour, String(minute % 60).padStart(2, '0')));
 }
 
-export const isOutdated = ({ until }, now) => dayNumberOf(wallMinuteOf(now)) > toDayNumber(until);
+/** The first wall minute that a snapshot is not right for. */
+export const endOfSnapshot = ({ until }) => wallMinuteOn(until, MINUTES_PER_DAY);
+
+export const isOutdated = (snapshot, now, offsetAt) =>
+  wallMinuteOf(now, offsetAt) >= endOfSnapshot(snapshot);
 
 /**
  * What the `small` and `medium` widget show at `now`, which holds until `changesAt`. If they
  * `mayLag` behind that, they name the time that they speak for whenever it could matter.
  */
-export function widgetsAt(snapshot, now, { mayLag = false } = {}) {
-  const minute = wallMinuteOf(now);
-  const today = dayNumberOf(minute);
-  const split = splitAt(snapshot.events ?? [], minute);
-  const ends = split.underWay.map(({ end }) => end);
-  const nextEvent = Math.min(split.toCome[0]?.start ?? Infinity, ...ends);
-  const changesAt = instantAfter(now, Math.min((today + 1) * MINUTES_PER_DAY, nextEvent) - minute);
-  if (!snapshot.events) {
-    const face = { message: snapshot.words.noSchedule };
-    return { small: face, medium: face, changesAt };
+export function widgetsAt(snapshot, now, { mayLag = false, offsetAt } = {}) {
+  const minute = wallMinuteOf(now, offsetAt);
+  const [small, medium] = ['small', 'medium'].map((size) => faceAt(snapshot, size, minute));
+  const next = nextChange(snapshot, 'medium', minute);
+  if (mayLag && dayNumberOf(next) === dayNumberOf(minute)) {
+    small.heading &&= afterWords(snapshot, minute);
+    medium.heading += ` · ${afterWords(snapshot, minute)}`;
   }
-
-  const small = smallFace(snapshot, split, today);
-  const medium = mediumFace(snapshot, split, today);
-  if (mayLag && dayNumberOf(nextEvent) === today) {
-    small.heading &&= afterWords(snapshot, now);
-    medium.heading += medium.today ? '' : ` · ${afterWords(snapshot, now)}`;
-  }
-  return { small, medium, changesAt };
+  return { small, medium, changesAt: new Date(instantAfter(+now, next, offsetAt)) };
 }
 
 /** A space as wide as a digit puts 9:00 in line with 10:00. */
 const widenHour = (time) => time.replace(/(^|\D)(\d:)/, '$1\u2007$2');
 
 /** Cuts a widget's list to the `rowCount` that it has room for, and says how many `more` follow. */
-export function fitWidget({ events, ...face }, { words }, rowCount) {
+export function fitWidget(face, { words }, rowCount) {
+  const { today, heading, events } = face;
   if (!events) return face;
-  const shown = events.slice(0, Math.max(1, face.today ? rowCount - 1 : rowCount));
+  const shown = events.slice(0, Math.max(1, today ? rowCount - 1 : rowCount));
   const hasLongHour = shown.some(
     ({ startText, isUnderWay }) => !isUnderWay && /\d\d:/.test(startText),
   );
@@ -121,6 +143,9 @@ export function fitWidget({ events, ...face }, { words }, rowCount) {
     if (isUnderWay) return { title, location, color, when: untilText, isUnderWay };
     return { title, location, color, when: hasLongHour ? widenHour(startText) : startText };
   });
-  const hidden = events.length - rows.length;
-  return hidden === 0 ? { ...face, rows } : { ...face, rows, more: fill(words.more, hidden) };
+  // iOS stores a face as a property list, which cannot hold `undefined`.
+  const fitted = { heading, rows };
+  if (today) fitted.today = today;
+  if (events.length > rows.length) fitted.more = fill(words.more, events.length - rows.length);
+  return fitted;
 }

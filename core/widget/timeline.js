@@ -1,6 +1,6 @@
 import { dayNumberOf, wallMinuteOf } from '../reminders/wallClock.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
-import { fitWidget, isOutdated, widgetsAt } from './moment.js';
+import { endOfSnapshot, faceAt, fitWidget, instantAfter, nextChange } from './moment.js';
 
 // iOS draws every entry in advance, in an extension that has little memory.
 const MAX_ENTRIES = 200;
@@ -17,23 +17,29 @@ function eventsAround(events, day) {
  * `[{ date, props }]` for the `size` of widget: one entry for each change that the snapshot covers.
  * The last asks for the app to be opened, since it stays up for good.
  */
-export function widgetTimeline(snapshot, now, { size, rowCount }) {
+export function widgetTimeline(snapshot, now, { size, rowCount, offsetAt }) {
   const entries = [];
-  let date = now;
+  const end = endOfSnapshot(snapshot);
+  const onDay = new Map();
+  let instant = +now;
+  let minute = wallMinuteOf(instant, offsetAt);
   let shown;
-  const onDay = {};
-  while (!isOutdated(snapshot, date) && entries.length < MAX_ENTRIES - 1) {
-    const day = dayNumberOf(wallMinuteOf(date));
-    onDay[day] ??= { ...snapshot, events: snapshot.events && eventsAround(snapshot.events, day) };
-    const moment = widgetsAt(onDay[day], date);
-    const props = fitWidget(moment[size], snapshot, rowCount);
+  while (minute < end && entries.length < MAX_ENTRIES - 1) {
+    const day = dayNumberOf(minute);
+    if (!onDay.has(day))
+      onDay.set(day, {
+        ...snapshot,
+        events: snapshot.events && eventsAround(snapshot.events, day),
+      });
+    const props = fitWidget(faceAt(onDay.get(day), size, minute), snapshot, rowCount);
     const text = JSON.stringify(props);
-    if (text !== shown) entries.push({ date, props });
+    if (text !== shown) entries.push({ date: new Date(instant), props });
     shown = text;
-    date = moment.changesAt;
+    instant = instantAfter(instant, nextChange(onDay.get(day), size, minute), offsetAt);
+    minute = wallMinuteOf(instant, offsetAt);
   }
   const neverChanges = entries.length === 1 && !snapshot.events?.length;
   return neverChanges
     ? entries
-    : [...entries, { date, props: { message: snapshot.words.outdated } }];
+    : [...entries, { date: new Date(instant), props: { message: snapshot.words.outdated } }];
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { blockColors } from '@weekly-timetable/core';
+import { blockColors, minuteOfDate } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FIELD_HEIGHT, useTheme } from '../../context/theme';
@@ -20,7 +20,7 @@ export default function ReminderRow({ reminder, item, withName }) {
   const cancelOrSkip = useCancelOrSkip();
   const { event, timetable, tomorrow } = item;
   const isSnooze = reminder.id.startsWith('snooze');
-  const time = formatTime(reminder.min);
+  const time = formatTime(minuteOfDate(new Date(reminder.at)));
   const timeWidth = useTimeWidth();
   const title = event?.title ?? t('reminders.summary.label');
   const detail = joinParts(

@@ -1,16 +1,24 @@
 import {
   coveredUntil,
   createReconciler,
+  dateOfWallMinute,
   toDateText,
   toNotifierRequest,
+  wallMinuteOf,
 } from '@weekly-timetable/core';
-import { getCalendars } from 'expo-localization';
 import { i18n } from '../../util/i18n';
 import { notifier } from '../../util/notifier';
 import { onForeground } from '../../util/onForeground';
+import { currentZone } from '../../util/time/currentZone';
+import { loadSystemOffsets } from '../../util/time/zoneChange';
 import { watch } from '../watch';
 import { answerReminder } from './actions';
-import { selectNeedsNames, selectPlan, selectReminderSettings } from './selectors';
+import {
+  selectIsStorageUnreadable,
+  selectNeedsNames,
+  selectPlan,
+  selectReminderSettings,
+} from './selectors';
 import { pastForgotten, remindersChanged } from './slice';
 import { notificationWords } from './wording';
 
@@ -18,18 +26,12 @@ import { notificationWords } from './wording';
 // tried again at the same pace.
 const CHECK_MS = 60_000;
 
-const currentZone = () => getCalendars()[0].timeZone;
-
 const selectPlanInputs = (state) => [
   state.timetables,
   selectReminderSettings(state),
   state.settings.language,
   state.reminders.permission,
 ];
-
-// Storage that cannot be read is not an empty timetable, and must not cancel its reminders.
-const isStorageUnreadable = ({ timetables, storageStatus }) =>
-  !timetables.length && Object.keys(storageStatus.unreadable).length > 0;
 
 function createScheduler({ dispatch, getState }) {
   let planned = { plan: [], zone: null, today: null, language: null };
@@ -43,22 +45,25 @@ function createScheduler({ dispatch, getState }) {
       });
     }
     const permission = await notifier.getPermission();
+    const zone = currentZone();
+    const offsetAt = await loadSystemOffsets();
     const now = new Date();
+    const today = dateOfWallMinute(wallMinuteOf(now, offsetAt));
     dispatch(remindersChanged({ permission }));
-    dispatch(pastForgotten({ now: now.getTime(), today: toDateText(now) }));
+    dispatch(pastForgotten({ now: now.getTime(), today }));
 
-    const plan = permission === 'granted' ? selectPlan(getState(), now) : [];
+    const plan = permission === 'granted' ? selectPlan(getState(), now, offsetAt) : [];
     const withNames = selectNeedsNames(getState());
-    planned = { plan, zone: currentZone(), today: toDateText(now), language };
+    planned = { plan, zone, today: toDateText(now), language };
     return plan.map((reminder) =>
-      toNotifierRequest(reminder, notificationWords(reminder, withNames), planned.zone),
+      toNotifierRequest(reminder, notificationWords(reminder, withNames), zone),
     );
   }
 
   const reconcile = createReconciler(notifier, readWanted);
 
   async function run() {
-    if (isStorageUnreadable(getState())) return;
+    if (selectIsStorageUnreadable(getState())) return;
     const outcome = await reconcile().then(
       () => ({ failed: false, coveredUntil: coveredUntil(planned.plan) }),
       () => ({ failed: true }),

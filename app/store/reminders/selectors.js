@@ -38,10 +38,19 @@ export const selectRemindingTimetables = createSelector(
 );
 
 export const selectPlan = createSelector(
-  [selectRemindingTimetables, selectReminderSettings, (_, now) => now],
-  (timetables, settings, now) =>
-    planReminders(timetables, settings, now, { capacity: notifier.capacity }),
+  [
+    selectRemindingTimetables,
+    selectReminderSettings,
+    (_, now) => now,
+    (_, __, offsetAt) => offsetAt,
+  ],
+  (timetables, settings, now, offsetAt) =>
+    planReminders(timetables, settings, now, { capacity: notifier.capacity, offsetAt }),
 );
+
+/** Storage that cannot be read is not an empty timetable, and must not clear reminders or widgets. */
+export const selectIsStorageUnreadable = ({ timetables, storageStatus }) =>
+  !timetables.length && Object.keys(storageStatus.unreadable).length > 0;
 
 /** Android would prompt a second time, but someone who has said no is not pressed again. */
 export const selectPermission = ({ reminders: { permission, prompt } }) =>

@@ -97,6 +97,9 @@ export const slice = createSlice({
       dropWhere(state.skips, (skip) => skip.eventId === eventId && skip.date === date),
 
     reminderSnoozed(state, { payload: { at, eventIds } }) {
+      // The same reminder can be snoozed again, from the tray or another tab.
+      for (const snooze of state.snoozes) dropWhere(snooze.eventIds, (id) => eventIds.includes(id));
+      dropWhere(state.snoozes, (snooze) => snooze.eventIds.length === 0);
       const sameTime = state.snoozes.find((snooze) => snooze.at === at);
       if (sameTime) sameTime.eventIds.push(...eventIds);
       else state.snoozes.push({ at, eventIds });

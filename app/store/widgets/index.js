@@ -2,10 +2,9 @@ import { createSlice } from '@reduxjs/toolkit';
 import { widgetsAt } from '@weekly-timetable/core';
 import { onForeground } from '../../util/onForeground';
 import { publishSnapshot } from '../../util/widgets/homeScreen';
-import { selectReminderSettings } from '../reminders/selectors';
-import { selectActiveTimetable } from '../timetables';
+import { selectIsStorageUnreadable } from '../reminders/selectors';
 import { watch } from '../watch';
-import { snapshotOfState } from './snapshot';
+import { selectWidgetSources, snapshotOfState } from './snapshot';
 
 const slice = createSlice({
   name: 'widgets',
@@ -17,6 +16,7 @@ export const selectWidgetsFailed = (state) => state.widgets.failed;
 
 /** Resolves once the home screen has the snapshot, or its failure is in the store. */
 export const publishWidgets = (snapshot) => async (dispatch, getState) => {
+  if (selectIsStorageUnreadable(getState())) return;
   const failed = await publishSnapshot(snapshot).then(
     () => false,
     () => true,
@@ -35,15 +35,7 @@ function start(store) {
 
   publish();
   const stops = [
-    watch(
-      store,
-      (state) => [
-        selectActiveTimetable(state),
-        selectReminderSettings(state),
-        state.settings.language,
-      ],
-      publish,
-    ),
+    watch(store, (state) => [selectWidgetSources(state), state.settings.language], publish),
     // The time zone, the system's language or its clock habit may have changed meanwhile.
     onForeground(publish),
     () => clearTimeout(timer),

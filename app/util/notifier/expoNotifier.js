@@ -8,13 +8,16 @@ const SNOOZE = 'snooze';
 const ANDROID_CAPACITY = 450;
 
 const isAndroid = Platform.OS === 'android';
-const { DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
+const { CALENDAR, DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
 
-function triggerFor(weekday, min, at) {
-  if (at) return { type: DATE, date: at, channelId: CHANNEL };
+function triggerFor(weekday, min, { at, date }) {
+  const time = { hour: Math.floor(min / 60), minute: min % 60 };
   // The library counts from Sunday, and we from Monday.
-  const time = { weekday: (weekday % 7) + 1, hour: Math.floor(min / 60), minute: min % 60 };
-  return { type: WEEKLY, ...time, channelId: CHANNEL };
+  if (!at) return { type: WEEKLY, weekday: (weekday % 7) + 1, ...time, channelId: CHANNEL };
+  if (isAndroid || !date) return { type: DATE, date: at, channelId: CHANNEL };
+  // Only iOS has this trigger. With no zone of its own it follows the phone's, like a weekly one.
+  const [year, month, day] = date.split('-').map(Number);
+  return { type: CALENDAR, year, month, day, ...time };
 }
 
 // Triggers come back in a different shape on each system, so a request carries its own details.
@@ -88,7 +91,7 @@ export function createExpoNotifier() {
     async schedule(id, weekday, min, details = {}) {
       await Notifications.scheduleNotificationAsync({
         identifier: id,
-        trigger: triggerFor(weekday, min, details.at),
+        trigger: triggerFor(weekday, min, details),
         content: {
           title: details.title,
           body: details.body,

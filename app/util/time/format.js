@@ -9,6 +9,7 @@ import { uses24HourClock } from './clockHabit';
 export const onPlainWeek = (day, minute = 0) => new Date(2024, 0, day, 0, minute);
 
 const known = new Map();
+const patterns = new Map();
 let is24Hour = uses24HourClock();
 
 /** The 12- or 24-hour habit can change while the app is in the background. */
@@ -25,9 +26,11 @@ function formatOnPlainWeek(day, minute, patternKey) {
 
 /** `patternKey` names a Day.js pattern under `patterns` in the locale files. */
 export function formatDate(date, patternKey = 'date') {
+  const key = `${i18n.language} ${patternKey}`;
+  if (!patterns.has(key)) patterns.set(key, i18n.t(`patterns.${patternKey}`));
   const moment = dayjs(date).locale(i18n.language);
   // `K` is the hour from 0 to 11, as in Japanese 午後0:00 for noon. Day.js has no token for it.
-  return moment.format(i18n.t(`patterns.${patternKey}`).replace('K', moment.hour() % 12));
+  return moment.format(patterns.get(key).replace('K', moment.hour() % 12));
 }
 
 export const formatDay = (day, length = 'short') => formatOnPlainWeek(day, 0, `${length}Day`);

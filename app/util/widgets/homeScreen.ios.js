@@ -1,5 +1,6 @@
 import { widgetTimeline } from '@weekly-timetable/core';
 import { createWidget } from 'expo-widgets';
+import { loadSystemOffsets } from '../time/zoneChange';
 import IosWidget from './IosWidget';
 import { WEEK_LINK } from './link';
 import { MEDIUM_ROWS } from './look';
@@ -10,8 +11,9 @@ export const HOME_SCREEN = 'ios';
 const widgets = Object.entries(NAMES).map(([size, name]) => [size, createWidget(name, IosWidget)]);
 
 export async function publishSnapshot(snapshot) {
+  const options = { rowCount: MEDIUM_ROWS, offsetAt: await loadSystemOffsets() };
   for (const [size, widget] of widgets) {
-    const timeline = widgetTimeline(snapshot, new Date(), { size, rowCount: MEDIUM_ROWS });
+    const timeline = widgetTimeline(snapshot, new Date(), { size, ...options });
     widget.updateTimeline(
       timeline.map(({ date, props }) => ({ date, props: { ...props, link: WEEK_LINK } })),
     );

@@ -8,7 +8,8 @@ const isAndroid = Platform.OS === 'android';
 const LIMIT = isAndroid ? 500 : 64;
 
 /** A weekly trigger counts 1 = Sunday. */
-function nextAlarm({ type, timestamp, weekday, hour, minute }, after) {
+function nextAlarm({ type, timestamp, weekday, hour, minute, ...date }, after) {
+  if (type === 'calendar') return +new Date(date.year, date.month - 1, date.day, hour, minute);
   if (type === 'date') return isAndroid ? timestamp : timestamp - (timestamp % 1000);
   const today = new Date(after);
   for (let day = today.getDate(); ; day++) {
@@ -17,10 +18,10 @@ function nextAlarm({ type, timestamp, weekday, hour, minute }, after) {
   }
 }
 
-function listedTrigger({ type, timestamp, channelId, ...time }) {
+function listedTrigger({ type, timestamp, channelId, repeats = true, ...time }) {
   if (isAndroid) return { type, channelId, ...(type === 'date' ? { value: timestamp } : time) };
   if (type === 'date') return { type: 'timeInterval', repeats: false };
-  return { type: 'calendar', repeats: true, dateComponents: time };
+  return { type: 'calendar', repeats, dateComponents: time };
 }
 
 export const phone = {
@@ -42,9 +43,10 @@ export const phone = {
   },
 
   add(identifier, content, trigger) {
+    if (isAndroid && trigger.type === 'calendar') throw new Error('Not supported on Android');
     const alarm = nextAlarm(trigger, Date.now());
     if (alarm <= Date.now()) {
-      if (isAndroid) return;
+      if (isAndroid || trigger.type === 'calendar') return;
       throw new Error('time interval must be greater than 0');
     }
     if (!phone.pending.has(identifier) && phone.pending.size >= LIMIT) {
@@ -70,17 +72,20 @@ export const phone = {
       const { identifier, content, trigger } = entry;
       while (entry.alarm <= end) {
         rung.push({ at: entry.alarm, request: { identifier, content, rangAt: entry.alarm } });
-        entry.alarm = trigger.type === 'date' ? Infinity : nextAlarm(trigger, entry.alarm);
-        if (trigger.type === 'date') phone.pending.delete(identifier);
+        entry.alarm = trigger.type === 'weekly' ? nextAlarm(trigger, entry.alarm) : Infinity;
+        if (trigger.type !== 'weekly') phone.pending.delete(identifier);
       }
     }
     return phone.permission === 'granted' ? rung.sort((a, b) => a.at - b.at) : [];
   },
 
-  /** iOS moves weekly triggers to the new zone. Android keeps the alarm that it has armed. */
+  /** iOS moves calendar triggers to the new zone. Android keeps the alarm that it has armed. */
   zoneChanged() {
     if (isAndroid) return;
-    for (const entry of phone.pending.values()) entry.alarm = nextAlarm(entry.trigger, Date.now());
+    for (const entry of [...phone.pending.values()]) {
+      entry.alarm = nextAlarm(entry.trigger, Date.now());
+      if (entry.alarm <= Date.now()) phone.pending.delete(entry.identifier);
+    }
   },
 
   /** Android's "Force stop" drops the alarms and keeps the list. */

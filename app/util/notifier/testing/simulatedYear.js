@@ -21,7 +21,7 @@ const MINUTE = 60_000;
 const DAY = 1440 * MINUTE;
 
 // The Sunday small hours in which London or New York skip or repeat an hour in 2027.
-const CLOCK_CHANGE = /^2027-(03-14|03-28|10-31|11-07)T0[1-3]/;
+const CLOCK_CHANGE = /^2027-(03-14|03-28|10-31|11-07)[T-]0[1-3]/;
 
 function seededDice(seed) {
   const rolls = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 100_000 });
@@ -93,6 +93,8 @@ export async function simulateYear(homeZone, seed) {
     const end = start + duration;
     const lines = (rings) =>
       rings
+        // One of a skipped minute rings before it, and has a test of its own.
+        .filter(({ request }) => !CLOCK_CHANGE.test(request.identifier))
         .flatMap(({ at, request }) =>
           request.content.body
             .split(',')
