@@ -2,3 +2,4 @@
 // chunks share to the first load.
 export * from './screens/lazyScreens';
 export { default as MonthCalendar } from './components/ui/MonthCalendar';
+export { sheetDraft } from './components/files/sheetDraft';

@@ -14,4 +14,5 @@ export * from './table/index.js';
 export * from './timetable/index.js';
 export * from './widget/index.js';
 export * from './sheet/answers.js';
+export * from './sheet/lessons.js';
 export * from './files.js';

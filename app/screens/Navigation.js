@@ -3,6 +3,7 @@ import { hideAsync } from 'expo-splash-screen';
 import { useMemo } from 'react';
 import { useTheme } from '../context/theme';
 import { i18n } from '../util/i18n';
+import { afterLaunch, finishLaunch } from '../util/launch';
 import { RootStack, loadTheRest } from './routes';
 
 const StaticNavigation = createStaticNavigation(RootStack);
@@ -21,8 +22,9 @@ const DOCUMENT_TITLE = { formatter: () => i18n.t('appName') };
 
 function onReady() {
   hideAsync();
-  // After the first frame. If it fails, the screen that needs it tries again and says so.
-  requestAnimationFrame(() => setTimeout(() => loadTheRest().catch(() => {})));
+  finishLaunch();
+  // If it fails, the screen that needs it tries again and says so.
+  afterLaunch(() => loadTheRest().catch(() => {}));
 }
 
 export default function Navigation(props) {

@@ -15,7 +15,8 @@ import widgets from './widgets';
 /**
  * Each feature is `{ slice?, stored?, start? }`.
  * - `stored: { schema, migrations? }` keeps the schema's keys of the slice on the device.
- * - `start(store)` runs once stored data is loaded, and may return the way to stop.
+ * - `start(store, defer)` runs once stored data is loaded, and may return the way to stop.
+ *   `defer(work)` holds work back until Week is painted, which in a background task is never.
  */
 export const FEATURES = [
   settings,

@@ -1,6 +1,7 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import { i18n } from '../util/i18n';
+import { afterLaunch } from '../util/launch';
 import { deviceStorage } from '../util/storage';
 import { FEATURES } from './features';
 import { rootReducer } from './rootReducer';
@@ -9,7 +10,10 @@ import { createPersistence } from './storage/persistence';
 import { commitEdit, freshTimetable } from './timetables';
 
 /** A store with the stored data loaded and every listener running. */
-export async function openStore(storage = deviceStorage, listeners = []) {
+export async function openStore(
+  storage = deviceStorage,
+  { listeners = [], defer = (work) => work() } = {},
+) {
   const services = {};
   const store = configureStore({
     reducer: rootReducer,
@@ -25,7 +29,7 @@ export async function openStore(storage = deviceStorage, listeners = []) {
   services.persistence = persistence;
 
   const { isFirstLaunch } = await persistence.load();
-  const stops = [persistence.start(), ...FEATURES.map(({ start }) => start?.(store))];
+  const stops = [persistence.start(), ...FEATURES.map(({ start }) => start?.(store, defer))];
   if (isFirstLaunch) {
     store.dispatch(commitEdit({ create: [freshTimetable({ name: i18n.t('timetables.first') })] }));
   }
@@ -33,8 +37,9 @@ export async function openStore(storage = deviceStorage, listeners = []) {
 }
 
 async function openAppStore() {
-  const store = await openStore(deviceStorage, [statsListener]);
-  if (AppState.currentState !== 'background') store.dispatch(countStat('app_opened'));
+  const store = await openStore(deviceStorage, { listeners: [statsListener], defer: afterLaunch });
+  if (AppState.currentState !== 'background')
+    afterLaunch(() => store.dispatch(countStat('app_opened')));
   return store;
 }
 

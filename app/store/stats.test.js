@@ -1,6 +1,7 @@
 import { STAT_EVENTS } from '@weekly-timetable/core';
 import { getAppStore } from '.';
 import { http } from '../util/http/client';
+import { afterLaunch, finishLaunch } from '../util/launch';
 import { groupLoaded } from './account/slice';
 import { unlock } from './entitlement';
 import { readPhoto } from './photo';
@@ -12,6 +13,9 @@ jest.mock('../util/http/postPhoto', () => ({ postPhoto: async () => ({ rows: [],
 test('each listed name is sent alone, failures are dropped, and opting out stops it', async () => {
   const post = jest.spyOn(http, 'post');
   const store = await getAppStore();
+  expect(post).not.toHaveBeenCalled();
+  finishLaunch();
+  await new Promise(afterLaunch);
   const timetable = freshTimetable({ name: 'Private' });
   const rename = (name) => commitEdit({ changes: { [timetable.id]: { fields: { name } } } });
   store.dispatch(commitEdit({ create: [timetable] }));

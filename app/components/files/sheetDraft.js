@@ -5,6 +5,7 @@ import {
   joinSheets,
   missingRoles,
   sheetToRows,
+  sheetsWithLessons,
 } from '@weekly-timetable/core';
 import { openSheet } from '../../store/draft';
 import { loadSheets } from '../../util/files';
@@ -93,8 +94,8 @@ async function askForRoles(columns, choose) {
 
 /** For a file's `bytes`, or for pasted `text`. */
 export async function sheetDraft({ name, bytes, text }, choose) {
-  const { readSheet } = await loadSheets();
-  let sheet = await askWhichSheet(readSheet(text ?? bytes).sheets, choose);
+  const { readCells } = await loadSheets();
+  let sheet = await askWhichSheet(sheetsWithLessons(readCells(text ?? bytes)), choose);
   if (!sheet) return undefined;
 
   const columns = columnsOf(sheet);

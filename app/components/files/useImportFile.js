@@ -5,9 +5,12 @@ import { useDispatch } from 'react-redux';
 import { useChoose } from '../../context/choices';
 import { openDraft } from '../../store/draft';
 import { pickFile, readExportFile } from '../../util/files';
+import { loaded } from '../../util/loaded';
 import { useShowError } from '../common/useShowError';
 import { calendarDraft } from './calendarDraft';
-import { sheetDraft } from './sheetDraft';
+
+const sheetDraft = async (...source) =>
+  (await loaded(import('../../deferred'))).sheetDraft(...source);
 
 /** Each gives the action that opens a file's draft, or nothing if the user backs out. */
 const DRAFT_OF = {

@@ -24,7 +24,7 @@ export const publishWidgets = (snapshot) => async (dispatch, getState) => {
   if (failed !== selectWidgetsFailed(getState())) dispatch(slice.actions.published({ failed }));
 };
 
-function start(store) {
+function start(store, defer) {
   let timer;
   function publish() {
     const snapshot = snapshotOfState(store.getState());
@@ -33,7 +33,7 @@ function start(store) {
     store.dispatch(publishWidgets(snapshot));
   }
 
-  publish();
+  defer(publish);
   const stops = [
     watch(store, (state) => [selectWidgetSources(state), state.settings.language], publish),
     // The time zone, the system's language or its clock habit may have changed meanwhile.

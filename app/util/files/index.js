@@ -10,7 +10,7 @@ const CALENDAR_FILE = { ending: 'ics', mimeType: 'text/calendar', UTI: 'com.appl
 
 // These are large, so they load when first used.
 export const loadCalendars = () => loaded(import('@weekly-timetable/core/calendar/index.js'));
-export const loadSheets = () => loaded(import('@weekly-timetable/core/sheet/index.js'));
+export const loadSheets = () => loaded(import('@weekly-timetable/core/sheet/cells.js'));
 
 const currentZone = () => getCalendars()[0].timeZone;
 

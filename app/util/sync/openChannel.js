@@ -1,15 +1,13 @@
 import { GROUP_CHANGED, NEWEST_FORMAT, SYNC_MESSAGES } from '@weekly-timetable/core';
-import { io } from 'socket.io-client';
 import { onNetworkChange } from '../network/onNetworkChange';
 import { serverSettings } from '../server';
 import { tokenStore } from '../token';
 
 const ACK_TIMEOUT_MS = 10_000;
 const GATHER_MS = 30;
-const REFUSED_RETRY_MS = 5000;
+const RETRY_MS = 5000;
 
-/** The socket to our server. `onAccountChange` is called when the session or the group may have changed. */
-export function openChannel({ onConnection, onBroadcasts, onAccountChange }) {
+function connect(io, { onConnection, onBroadcasts, onAccountChange }) {
   const socket = io(serverSettings.url, {
     transports: ['websocket'],
     forceNew: true,
@@ -28,7 +26,7 @@ export function openChannel({ onConnection, onBroadcasts, onAccountChange }) {
   function retryIfRefused() {
     if (socket.active) return;
     clearTimeout(retryTimer);
-    retryTimer = setTimeout(() => socket.connect(), REFUSED_RETRY_MS);
+    retryTimer = setTimeout(() => socket.connect(), RETRY_MS);
     onAccountChange();
   }
 
@@ -53,6 +51,37 @@ export function openChannel({ onConnection, onBroadcasts, onAccountChange }) {
       stopWatching();
       clearTimeout(retryTimer);
       socket.disconnect();
+    },
+  };
+}
+
+/**
+ * The socket to our server. `send` is for after `onConnection(true)`. `onAccountChange` is called
+ * when the session or the group may have changed.
+ */
+export function openChannel(listeners) {
+  let channel;
+  let isClosed = false;
+  let retryTimer;
+
+  async function load() {
+    const client = await import('socket.io-client').catch(() => null);
+    if (isClosed) return;
+    if (client) {
+      channel = connect(client.io, listeners);
+    } else {
+      listeners.onConnection(false);
+      retryTimer = setTimeout(load, RETRY_MS);
+    }
+  }
+  load();
+
+  return {
+    send: (op) => channel.send(op),
+    close() {
+      isClosed = true;
+      clearTimeout(retryTimer);
+      channel?.close();
     },
   };
 }

@@ -1,0 +1,5 @@
+import { sheetToRows } from '../table/sheet.js';
+
+/** Each sheet that `readCells` gives, with what `sheetToRows` finds in it. */
+export const sheetsWithLessons = (sheets) =>
+  sheets.map((sheet) => ({ ...sheet, ...sheetToRows(sheet.cells) }));
