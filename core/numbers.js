@@ -1,3 +1,5 @@
+import { groupBy } from './collections.js';
+
 export const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
 export const sum = (values) => values.reduce((total, value) => total + value, 0);
 export const mean = (values) => (values.length ? sum(values) / values.length : 0);
@@ -44,12 +46,20 @@ export const interpolate = (points) => (x) => {
   return y0 + ((x - x0) * (y1 - y0)) / (x1 - x0);
 };
 
-export const colourGap = (a, b) =>
-  Math.max(...a.map((value, channel) => Math.abs(value - b[channel])));
-
 /** The part of `items`, from 0 to 1, that passes a test. */
 export const shareOf = (items, test) =>
   items.length ? items.filter(test).length / items.length : 0;
+
+/** Whether a test holds as a rule, which makes it a page's pattern. */
+export const most = (items, test) => shareOf(items, test) > 0.6;
+/** Whether it holds too often to be an accident. */
+export const many = (items, test) => shareOf(items, test) > 0.3;
+
+/** Adds up the points of the `[holds, points]` signs that hold. */
+export const pointsOf = (signs) => sum(signs.map(([holds, points]) => (holds ? points : 0)));
+
+export const commonest = (values) =>
+  best([...groupBy(values, (value) => value)], ([, same]) => same.length)?.[0];
 
 export const sortedBy = (items, valueOf) => [...items].sort((a, b) => valueOf(a) - valueOf(b));
 
@@ -59,4 +69,15 @@ export const nearest = (values, target) => best(values, (value) => -Math.abs(val
 export function oncePer(work) {
   const results = new WeakMap();
   return (key) => (results.has(key) ? results : results.set(key, work(key))).get(key);
+}
+
+const MOST_TEXTS = 2000;
+
+/** The same for each text, until there are more than a few pages of them. */
+export function oncePerText(work) {
+  const results = new Map();
+  return (text) => {
+    if (results.size > MOST_TEXTS) results.clear();
+    return (results.has(text) ? results : results.set(text, work(text))).get(text);
+  };
 }

@@ -1,10 +1,12 @@
 import { distance } from 'fastest-levenshtein';
 import { groupBy } from '../collections.js';
-import { best } from '../numbers.js';
-import { isSubject, SUBJECTS } from './subjects.js';
+import { best, oncePerText } from '../numbers.js';
+import { subjectKey } from '../text.js';
+import { lettersApart, splitLevel } from './compare.js';
+import { CLEAR, SURE } from './confidence.js';
+import { isSubject, knownShare, SUBJECTS } from './subjects.js';
 
-const ENGLISH = SUBJECTS.filter((word) => /^\w{5,}$/.test(word));
-const KATAKANA = SUBJECTS.filter((word) => /^[ァ-ー]{4,}$/.test(word));
+const SPELT = SUBJECTS.filter((word) => /^(\w{5,}|[ァ-ー]{4,})$/.test(word));
 const SYLLABIC = SUBJECTS.filter((word) => /^[가-힣\p{sc=Han}]{2,}$/u.test(word));
 
 const stemless = (word) => word.toLowerCase().replaceAll('l', 'i');
@@ -12,13 +14,13 @@ const stemless = (word) => word.toLowerCase().replaceAll('l', 'i');
 /** In small print "i" and "l" are the same stroke, whatever the model says. */
 function withTrueStems(word) {
   const [, stem, bars] = word.match(/^(.*?)([Il]*)$/);
-  if (bars && ENGLISH.includes(stem)) return `${stem} ${'I'.repeat(bars.length)}`;
-  const known = ENGLISH.find((other) => stemless(other) === stemless(word));
+  if (bars && SPELT.includes(stem)) return `${stem} ${'I'.repeat(bars.length)}`;
+  const known = SPELT.find((other) => stemless(other) === stemless(word));
   return known && /[a-z]/.test(word) ? word[0] + known.slice(1) : word;
 }
 
 /** Shapes that OCR cannot tell apart, though their neighbours can. */
-const withoutLookalikes = (title) =>
+const withoutLookalikes = oncePerText((title) =>
   title
     .replace(/^\((?![^(]*\))/, 'C')
     .replace(/(?<=\p{sc=Han}|[가-힣])\s?[|!]\s?$/u, 'I')
@@ -40,7 +42,7 @@ const withoutLookalikes = (title) =>
     .replace(/(?<=[A-Z])[ノ/]+(?=[A-Z])/g, '/')
     .replace(/(?<=[a-z]{3})[!I][Il!]{1,2}$/, (numeral) => ` ${'I'.repeat(numeral.length)}`)
     .replace(/[A-Za-z]{5,}/g, withTrueStems)
-    .replace(/(?<=[\s-]|\p{sc=Han}|[가-힣])(?:[Il|][Il|!/]{1,2}|[l|])$/u, (numeral) =>
+    .replace(/(?<=[\s-]|\p{sc=Han}|[가-힣])(?:[Il|][Il|!/1]{1,2}|[l|])$/u, (numeral) =>
       'I'.repeat(numeral.length),
     )
     .replace(/(?<=[A-Z]{2})0(?=\d{4})|(?<=^|[A-Z])0(?=[A-Z]{2})/g, 'O')
@@ -48,10 +50,11 @@ const withoutLookalikes = (title) =>
     .replace(/\bloT\b/, 'IoT')
     .replace(/(?<=\s)[Il]{2,3}(?=[\s(])/, (numeral) => 'I'.repeat(numeral.length))
     .replace(/\(\s/g, '(')
-    .replace(/[ㄱ-ㅣ]/g, '');
+    .replace(/[ㄱ-ㅣ]/g, ''),
+);
 
-function nearestWord(word, list) {
-  const near = list.filter((known) => distance(known.toLowerCase(), word.toLowerCase()) <= 1);
+function nearestWord(word) {
+  const near = SPELT.filter((known) => distance(known.toLowerCase(), word.toLowerCase()) <= 1);
   if (near.length !== 1 || word.toLowerCase().startsWith(near[0].toLowerCase())) return word;
   return /[a-z]/.test(word) ? near[0] : near[0].toUpperCase();
 }
@@ -88,18 +91,29 @@ function withKnownWords(title, weak, others) {
         ({ character }) =>
           !hangul || distance(character.normalize('NFD'), own.normalize('NFD')) === 1,
       )
-      .filter(({ word }) => weak.includes(own) || (hangul && word.length > 2));
+      .filter(({ word }) => weak.includes(own) || (hangul && word.length > 3));
     const likeliest = best(fitting, mentions);
     return likeliest && (fitting.length === 1 || mentions(likeliest)) ? likeliest.character : own;
   });
 }
 
+/** Of a title's close readings, the one with the most known words. */
+function likeliestReading(title, others) {
+  const isClose = (other) =>
+    other.length === subjectKey(title).length &&
+    lettersApart(other, title) <= 2 &&
+    splitLevel(other).level === splitLevel(title).level;
+  return best([title, ...others.filter(isClose)], knownShare);
+}
+
 /** Corrects the usual misreadings in a title; `weak` holds the characters that were hard to see. */
 export function correctMisreadings({ title, confidence, weak, others }) {
-  const tidy = withoutLookalikes(title) || title;
-  if (confidence > 0.985 || (isSubject(tidy) && !tidy.endsWith('8'))) return tidy;
-  return withKnownWords(tidy, weak, others)
-    .replace(/(?<=\p{sc=Han}|[가-힣])8$/u, (eight) => (confidence < 0.97 ? 'B' : eight))
-    .replace(/[A-Za-z]{5,}/g, (word) => (confidence < 0.92 ? nearestWord(word, ENGLISH) : word))
-    .replace(/[ァ-ー]{4,}/g, (word) => (confidence < 0.95 ? nearestWord(word, KATAKANA) : word));
+  if (confidence > SURE) return withoutLookalikes(title) || title;
+  const tidy = withoutLookalikes(likeliestReading(title, others)) || title;
+  const known = isSubject(tidy) ? tidy : withKnownWords(tidy, weak, others);
+  return known
+    .replace(/(?<=\p{sc=Han}|[가-힣])8$/u, 'B')
+    .replace(/[A-Za-z]{5,}|[ァ-ー]{4,}/g, (word) =>
+      confidence < CLEAR ? nearestWord(word) : word,
+    );
 }

@@ -1,3 +1,4 @@
+import { oncePerText } from '../numbers.js';
 import { subjectKey } from '../text.js';
 
 const ENGLISH = `Accounting, Algebra, Art, Assembly, Biology, Business, Calculus, Chemistry, Chinese,
@@ -49,7 +50,9 @@ const KEYS = new Set(SUBJECTS.map(subjectKey));
 /** A subject may carry its level: "수학2", "数学Ⅱ", "영어A". */
 const LEVEL = /(?<=\P{ASCII})\s?(\d|[A-C]|(I{1,3}|[Ⅰ-Ⅳ])[A-C]?)$|\s\d$/u;
 
-export const isSubject = (title) => KEYS.has(subjectKey(title.replace(LEVEL, '')));
+const stemOf = oncePerText((title) => subjectKey(title.replace(LEVEL, '')));
+
+export const isSubject = (title) => KEYS.has(stemOf(title));
 
 const KNOWN_WORD = new RegExp(
   [...KEYS]
@@ -60,8 +63,10 @@ const KNOWN_WORD = new RegExp(
 );
 
 /** How much of a title, from 0 to 1, is made of known words. */
-export function knownShare(title) {
-  const letters = subjectKey(title.replace(LEVEL, '')).replace(/[^\p{L}]/gu, '');
+export const knownShare = oncePerText((title) => {
+  const letters = stemOf(title).replace(/[^\p{L}]/gu, '');
   const unknown = letters.replace(KNOWN_WORD, ' ').replace(/ [학론및와과의学論との]| /g, '');
   return letters ? 1 - unknown.length / letters.length : 0;
-}
+});
+
+export const isFamiliar = (title) => knownShare(title) > 0.85;

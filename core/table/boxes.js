@@ -1,5 +1,8 @@
 import { runsOf, sortedBy } from '../numbers.js';
 
+/** Places this many pixels apart lie on one ruled line. */
+export const NEAR = 9;
+
 export const width = (box) => box.x1 - box.x0;
 export const height = (box) => box.y1 - box.y0;
 export const midX = (box) => (box.x0 + box.x1) / 2;

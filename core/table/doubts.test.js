@@ -95,3 +95,13 @@ test('a grid that leaves a day of lessons outside is weak, but not one with a le
     'weakLayout',
   ]);
 });
+
+test('an unsure title is doubted, unless another cell surely reads the same', () => {
+  const unsure = [['Zumba', { confidence: 0.8 }]];
+  assert.deepEqual(doubted(week([full, [unsure, 'Karate', '']])), ['Zumba title']);
+  assert.deepEqual(doubted(week([full, [unsure, 'Zumba', '']])), []);
+});
+
+test('scrawl is doubted, however surely it was read', () => {
+  assert.deepEqual(doubted(week([full, ['과학^', '과학^', '']])), ['과학^ title', '과학^ title']);
+});

@@ -1,54 +1,42 @@
-import { mean, shareOf, sortedBy, sum } from '../numbers.js';
+import { many, sortedBy, sum } from '../numbers.js';
 import { findDayLines } from './grid/dayLines.js';
 import { findListLines } from './grid/listLines.js';
 import { findTimeLines } from './grid/timeLines.js';
-import { readTable } from './rows.js';
+import { readTable, tableToRows } from './rows.js';
+import { GOOD_SENSE, LEAST_SENSE, senseOfLesson, senseOfReading } from './sense.js';
 import { viewOf } from './view.js';
-import { senseOf } from './warnings.js';
 
 const LAYOUTS = ['daysAcross', 'daysDown', 'list'];
 const NO_GRID = { layout: null, columns: [], rows: [], ruler: false };
-const LEAST_SENSE = 0.5;
-// A few rows are easily had from any picture, so they must make more sense.
-const FEW = { rows: 4, sense: 0.65 };
+// A score within this share of another is as good. A less likely grid must win by more.
+const CLOSE = 0.87;
 
-/** The grids that a page might have in one layout, each with how `likely` it is on its face. */
+/** The grids that a page might have in one layout. The lower its `rank`, the likelier a grid is. */
 function proposals(page, layout) {
   if (layout === 'list') {
-    const grid = findListLines(page);
-    return grid ? [{ grid: { ...NO_GRID, layout, ...grid }, likely: 0.95 }] : [];
+    const lines = findListLines(page);
+    return lines ? [{ grid: { ...NO_GRID, layout, ...lines }, rank: 1 }] : [];
   }
   const view = viewOf(page, layout);
   return findDayLines(view).flatMap((days) =>
-    findTimeLines(view, days).map(({ rows: times, ruler = false, likely }) => {
+    findTimeLines(view, days).map(({ rows: times, ruler = false, rank }) => {
       const [columns, rows] = view.down ? [times, days.columns] : [days.columns, times];
-      return { grid: { layout, columns, rows, ruler }, likely };
+      return { grid: { layout, columns, rows, ruler }, rank };
     }),
   );
 }
 
 /** Reads a page by every grid that it might have. The best explains the most text as a sensible week. */
 function ranked(page, layouts) {
+  const weigh = (lesson) =>
+    senseOfLesson(lesson) * Math.sqrt(Math.min(4, (lesson.listed ?? lesson.lines).length));
   const read = layouts
     .flatMap((layout) => proposals(page, layout))
-    .map(({ grid, likely }) => {
-      const { lessons, unplaced, columns, ...reading } = readTable({ ...page, ...grid });
-      const senses = lessons.map(senseOf);
-      const explained = sum(
-        lessons.map(
-          ({ lines, listed }, index) =>
-            senses[index] * Math.sqrt(Math.min(4, (listed ?? lines).length)),
-        ),
-      );
-      const clashing = shareOf(reading.rows, ({ choice }) => choice);
-      const distinct = (key) => new Set(reading.rows.map((row) => row[key])).size;
-      const isThin =
-        (grid.layout === 'list' &&
-          (distinct('day') < 2 || (lessons.length < 3 && mean(senses) < 0.9))) ||
-        (reading.rows.every(({ title }) => title.length < 2) && distinct('title') < 4);
-      const placed = lessons.length / (lessons.length + unplaced / 2 || 1);
-      const sense = mean(senses) * (1 - clashing / 3) * placed * (isThin ? 0.5 : 1);
-      return { grid, reading, columns, sense, score: explained * sense * likely };
+    .map(({ grid, rank }) => {
+      const reading = readTable({ ...page, ...grid });
+      const sense = senseOfReading(reading);
+      const score = sum(reading.lessons.map(weigh)) * sense * CLOSE ** rank;
+      return { ...reading, grid, sense, score };
     });
   return sortedBy(read, ({ score }) => -score);
 }
@@ -61,11 +49,6 @@ export function findGrid({ firstDay, firstPeriod, firstStart, ...page }, layout)
 
 const placeOf = ({ day, start, period }) => `${day} ${start ?? period}`;
 
-function disagree(a, b) {
-  const places = new Set(a.rows.map(placeOf));
-  return shareOf(b.rows, (row) => places.has(placeOf(row))) < 0.7;
-}
-
 /**
  * Finds the table on a page and reads it. A page that is no timetable gives no rows, and its best
  * grid, if any, as a start for mending.
@@ -75,15 +58,15 @@ function disagree(a, b) {
 export function findTable(page, layouts = LAYOUTS) {
   const [first, ...others] = ranked(page, layouts);
   const table = { ...page, ...(first?.grid ?? NO_GRID) };
-  if (!first || first.sense < (first.reading.rows.length < FEW.rows ? FEW.sense : LEAST_SENSE)) {
-    return { rows: [], unused: [], warnings: [], periods: [], days: [], times: [], table };
-  }
-  const close = others.some(
-    ({ score, reading, grid }) =>
-      (grid.ruler || !first.grid.ruler) &&
-      score > first.score * 0.88 &&
-      disagree(first.reading, reading),
-  );
-  const warnings = [...first.reading.warnings, ...(close ? ['closeLayout'] : [])];
-  return { ...first.reading, warnings, columns: first.columns, table };
+  // A few lessons are easily had from any picture, so they must make more sense.
+  if (!first || first.sense < (first.lessons.length < 4 ? GOOD_SENSE : LEAST_SENSE))
+    return { ...tableToRows({ ...page, ...NO_GRID }), table };
+  const reading = tableToRows(table);
+  const places = new Set(first.rows.map(placeOf));
+  const isRival = ({ score, rows, grid }) =>
+    (grid.ruler || !table.ruler) &&
+    score > first.score * CLOSE &&
+    many(rows, (row) => !places.has(placeOf(row)));
+  const warnings = reading.warnings.concat(others.some(isRival) ? 'closeLayout' : []);
+  return { ...reading, warnings, table };
 }

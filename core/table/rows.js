@@ -1,168 +1,111 @@
-import { groupBy } from '../collections.js';
-import { median, oncePer, runsOf, shareOf, sortedBy } from '../numbers.js';
-import { isSubject } from '../spelling/subjects.js';
+import { groupBy, pick } from '../collections.js';
+import { oncePer, runsOf } from '../numbers.js';
 import { cutText } from '../text.js';
-import { LIMITS } from '../timetable/schema.js';
-import { spansOverlap } from '../timetable/overlap.js';
+import { LIMITS } from '../timetable/limits.js';
 import { MINUTES_PER_DAY, toClockText } from '../timetable/week.js';
 import { around, grow, inRows, letterSize } from './boxes.js';
+import { doubtsAmong } from './doubts.js';
 import { readGrid } from './lessons/grid.js';
 import { lessonsOf } from './lessons/lessons.js';
 import { readList } from './lessons/list.js';
 import { boxInPhoto } from './photo.js';
-import { detailOf } from './text/details.js';
 import { unusedLessons, warningsOf } from './warnings.js';
 
 const MOST_ROWS = 200;
-const USUAL_MINUTES = { least: 15, most: 240 };
-const LABEL_MARKS = /[[\]【】^*_=|]/;
 
 const indexesOf = oncePer((lines) => new Map(lines.map((line, index) => [line, index])));
 const isInDay = (minute) => minute !== null && minute >= 0 && minute <= MINUTES_PER_DAY;
 const clockText = (minute) => (isInDay(minute) ? toClockText(minute % MINUTES_PER_DAY) : null);
 
-function rowsOf(lesson, table, { usualLength, mostEnd }) {
-  const { when, title, titleField, locationField } = lesson;
+function rowsOf(lesson, table, doubts) {
+  const { when, titleField, locationField } = lesson;
   const start = clockText(when.start);
-  const length = when.end && when.end - when.start;
-  const oddTitle =
-    !isSubject(title) &&
-    (LABEL_MARKS.test(title) || (detailOf(title)?.weight > 1 && !lesson.given));
-  const doubts = [
-    (lesson.doubted || lesson.unclear || (oddTitle && !table.exact)) && 'title',
-    locationField?.parts.some(({ confidence }) => confidence < 0.5) && 'location',
-    ...when.doubts,
-    mostEnd && start && !length && 'end',
-    length &&
-      (length < USUAL_MINUTES.least || length > Math.max(USUAL_MINUTES.most, usualLength * 2)) &&
-      'end',
-  ];
-  const lines = [
-    ...new Set(
-      [titleField, ...lesson.fields].flatMap(({ parts }) =>
-        parts.map(({ line }) => line.line ?? line),
-      ),
-    ),
-  ];
+  const parts = [titleField, ...lesson.fields].flatMap((field) => field.parts);
   const shown = [...titleField.parts, ...(locationField?.parts ?? [])];
-  const timeless = start === null && (when.unreadable || !when.period);
-  return (lesson.days.length ? lesson.days : [{ day: null, doubts: [] }]).map(
-    ({ day, week, doubts: dayDoubts }) => ({
-      title: cutText(title, LIMITS.title),
-      location: cutText(lesson.location, LIMITS.location),
-      teacher: cutText(lesson.teacher, LIMITS.teacher),
-      day,
-      week: week ?? lesson.week ?? null,
-      start,
-      end: start && when.end > when.start ? clockText(when.end) : null,
-      period: when.period,
-      choice: null,
-      ...(table.keepsRecords && { record: lesson.record }),
-      error: day === null ? 'unreadableDay' : timeless ? 'unreadableTime' : null,
-      doubts: [...new Set([...doubts, ...dayDoubts].filter(Boolean))],
-      raw: inRows(lesson.listed ?? lesson.lines)
-        .map((row) => row.map(({ text }) => text).join(' '))
-        .join('\n'),
-      lines: lines.map((line) => indexesOf(table.lines).get(line)),
-      box: boxInPhoto(table, lesson.box),
-      textBox: boxInPhoto(table, grow(around(shown), letterSize(shown[0]) / 3, table)),
-      span: start
-        ? { startMin: when.start, endMin: when.end ?? when.start + 1 }
-        : when.period && { startMin: when.period[0], endMin: when.period[1] + 1 },
-    }),
-  );
-}
-
-/** Lessons at the same time are options, of which a person takes one. */
-function withChoices(rows, exact) {
-  const days = groupBy(
-    rows.filter(({ error }) => !error),
-    ({ day, week, start }) => `${day} ${week} ${!start}`,
-  );
-  const clusters = [...days.values()]
-    .flatMap((day) =>
-      runsOf(
-        sortedBy(day, ({ span }) => span.startMin),
-        (_, row, group) => group.some(({ span }) => spansOverlap(span, row.span)),
-      ),
-    )
-    .filter((cluster) => cluster.length > 1);
-  const choices = new Map(
-    clusters.flatMap((cluster, index) => cluster.map((row) => [row, index + 1])),
-  );
-  // Two that only partly overlap more likely have a wrong time.
-  const ragged = new Set(
-    clusters
-      .filter(
-        (cluster) => new Set(cluster.map(({ span }) => `${span.startMin} ${span.endMin}`)).size > 1,
-      )
-      .flat(),
-  );
-  return rows.map((row) => ({
-    ...row,
-    choice: choices.get(row) ?? null,
-    doubts: ragged.has(row) && !exact ? [...new Set([...row.doubts, 'end'])] : row.doubts,
+  const timeError = !start && (when.unreadable || !when.period) ? 'unreadableTime' : null;
+  const days = lesson.days.length ? lesson.days : [{ day: null, doubts: [] }];
+  return days.map(({ day, week, doubts: dayDoubts }) => ({
+    title: cutText(lesson.title, LIMITS.title),
+    location: cutText(lesson.location, LIMITS.location),
+    teacher: cutText(lesson.teacher, LIMITS.teacher),
+    day,
+    week: week ?? lesson.week ?? null,
+    start,
+    end: start && when.end > when.start ? clockText(when.end) : null,
+    period: when.period,
+    choice: null,
+    ...(table.keepsRecords && { record: lesson.record }),
+    error: day === null ? 'unreadableDay' : timeError,
+    doubts: [...doubts, ...dayDoubts],
+    raw: inRows(lesson.listed ?? lesson.lines)
+      .map((row) => row.map(({ text }) => text).join(' '))
+      .join('\n'),
+    lines: [...new Set(parts.map(({ line }) => indexesOf(table.lines).get(line)))],
+    box: boxInPhoto(table, lesson.box),
+    textBox: boxInPhoto(table, grow(around(shown), letterSize(shown[0]) / 3, table)),
   }));
 }
 
-const inWeekOrder = (a, b) =>
-  a.week - b.week || a.day - b.day || a.span?.startMin - b.span?.startMin || 0;
-const withoutSpan = ({ span, ...row }) => row;
+/** Where a row starts and stops, as texts that sort by week, day and time or period. */
+const extentOf = oncePer(({ week, day, start, end, period }) => {
+  const [first, last] = (period ?? []).map((number) => `p${String(number).padStart(2)}`);
+  const [from, to] = start
+    ? [start, end?.replace('00:00', '24:00') ?? `${start}+`]
+    : [first, `${last}+`];
+  return { from: `${week ?? 0} ${day ?? 0} ${from}`, to: `${week ?? 0} ${day ?? 0} ${to}` };
+});
+
+function inWeekOrder(rows) {
+  const byStart = groupBy(rows, (row) => extentOf(row).from);
+  const distinct = (same) => groupBy(same, (row) => [row.title, row.location, row.record].join());
+  return [...byStart.keys()]
+    .sort()
+    .flatMap((from) => [...distinct(byStart.get(from))].map(([, [row]]) => row));
+}
+
+/** Lessons at the same time are options, of which a person takes one. */
+function withChoices(rows) {
+  const overlaps = (_, row, group) =>
+    group.some((other) => !row.error && !other.error && extentOf(row).from < extentOf(other).to);
+  const groups = runsOf(rows, overlaps);
+  const choices = groups.filter(({ length }) => length > 1);
+  return groups.flatMap((group) =>
+    group.length > 1 ? group.map((row) => ({ ...row, choice: choices.indexOf(group) + 1 })) : group,
+  );
+}
 
 /** Bell times, where the rows of the table are numbered and print both their times. */
-const bellsOf = (periods) =>
-  [
-    ...groupBy(
-      periods.filter(
-        ({ period, start, end, doubts }) =>
-          period !== null && isInDay(start) && isInDay(end) && !doubts.length,
-      ),
-      ({ period }) => period,
-    ),
-  ].map(([period, [{ start, end }]]) => ({ name: String(period), startMin: start, endMin: end }));
+function bellsOf(periods) {
+  const isSound = ({ period, start, end, oddStart, oddEnd }) =>
+    period !== null && isInDay(start) && isInDay(end) && !oddStart && !oddEnd;
+  const byName = groupBy(periods.filter(isSound), ({ period }) => String(period));
+  return [...byName].map(([name, [{ start, end }]]) => ({ name, startMin: start, endMin: end }));
+}
 
-/** What `tableToRows` gives, and the `lessons` and list `columns` behind it. */
+const isPlaced = ({ listed, days, when }) =>
+  listed || (days.length && !(when.unheaded && when.start === null));
+
+/** What `tableToRows` gives, and the `lessons`, `unplaced` lessons and list `columns` behind it. */
 export function readTable(table) {
   const hasGrid = table.layout && table.columns.length > 1 && table.rows.length > 1;
   const read = table.layout === 'list' ? readList : readGrid;
-  const { entries, days, periods, columns } = hasGrid
-    ? read(table)
-    : { entries: [], days: [], periods: [] };
+  const { entries = [], days = [], periods = [], columns } = hasGrid ? read(table) : {};
   const all = lessonsOf(entries, table);
-  const isPlaced = ({ listed, days: own, when }) =>
-    listed || (own.length && !(when.unheaded && when.start === null));
-  const lessons = all.filter((lesson) => !lesson.filler && isPlaced(lesson));
-  const usualLength = median(
-    lessons.map(({ when }) => when.end - when.start).filter((length) => length > 0),
-  );
-  const mostEnd = shareOf(lessons, ({ when }) => when.end) > 0.7;
-  const toRows = (list) =>
-    list.flatMap((lesson) => rowsOf(lesson, table, { usualLength, mostEnd })).sort(inWeekOrder);
-  const distinct = groupBy(
-    toRows(lessons),
-    ({ title, day, week, start, period, location, record }) =>
-      [title, day, week, start, period, location, record].join(),
-  );
-  const rows = withChoices(
-    [...distinct.values()].map(([row]) => row),
-    table.exact,
-  ).map(withoutSpan);
-  const unused = toRows(unusedLessons(all, lessons)).map(withoutSpan);
+  const [lessons, unplaced] = [all.filter(isPlaced), all.filter((lesson) => !isPlaced(lesson))];
+  const doubtsOf = doubtsAmong(lessons);
+  const toRows = (list) => inWeekOrder(list.flatMap((own) => rowsOf(own, table, doubtsOf(own))));
+  const found = withChoices(toRows(lessons));
+  const rows = table.exact ? found : found.slice(0, MOST_ROWS);
+  const unused = toRows(unusedLessons(lessons, unplaced));
   return {
-    rows: table.exact ? rows : rows.slice(0, MOST_ROWS),
+    rows,
     unused,
-    warnings: warningsOf({
-      table,
-      rows,
-      unused,
-      lessons,
-      cut: !table.exact && rows.length > MOST_ROWS,
-    }),
+    warnings: warningsOf({ table, rows, unused, lessons, cut: rows.length < found.length }),
     periods: bellsOf(periods),
-    days: days.map(({ day, week }) => ({ day, week })),
-    times: periods.map(({ period, start, end }) => ({ period, start, end })),
+    days: days.map((own) => pick(own, ['day', 'week'])),
+    times: periods.map((own) => pick(own, ['period', 'start', 'end'])),
     lessons,
-    unplaced: all.filter((lesson) => !lesson.filler && !isPlaced(lesson)).length,
+    unplaced,
     columns,
   };
 }

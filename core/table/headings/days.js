@@ -1,6 +1,6 @@
 import { groupBy } from '../../collections.js';
-import { best, longestChain, neighbours, sortedBy } from '../../numbers.js';
-import { height, midX, midY, sideBySide, spaceAt } from '../boxes.js';
+import { best, longestChain } from '../../numbers.js';
+import { inRows, midX, spaceAt } from '../boxes.js';
 import { dayOfHeading } from '../text/days.js';
 
 export const dayAfter = (day, count) => ((((day - 1 + count) % 7) + 7) % 7) + 1;
@@ -21,26 +21,23 @@ export const daysInOrder = (headings) =>
         ({ line }) => 1 + line.confidence,
       );
 
-export const dayHeadings = (items) =>
-  items.flatMap((item) =>
-    dayOfHeading(item.line) ? [{ ...item, day: dayOfHeading(item.line) }] : [],
+/** The `items` that name a day, each with its `day`, in rows. */
+export const dayRows = (items) =>
+  inRows(
+    items
+      .filter(({ line }) => dayOfHeading(line))
+      .map((item) => ({ ...item, day: dayOfHeading(item.line) })),
   );
 
 /** The row of `items` that names the days of the most columns, and of such rows the lowest. */
 function headingRow(items, columns) {
-  const named = dayHeadings(items)
-    .map((item) => ({ ...item, column: spaceAt(columns, midX(item)) }))
-    .filter(({ column }) => column >= 0);
-  const isLevel = (a, b) => sideBySide(a, b) || Math.abs(midY(a) - midY(b)) < height(a);
-  const rows = sortedBy(named, (item) => -midY(item)).map((seed) => {
-    const row = sortedBy(
-      named.filter((other) => isLevel(seed, other)),
-      midX,
-    );
-    const own = [...groupBy(row, ({ column }) => column).values()];
-    return daysInOrder(own.map((same) => best(same, ({ line }) => line.confidence)));
-  });
-  return best(rows, countDays) ?? [];
+  const rows = dayRows(items).map((row) =>
+    [...groupBy(row, (item) => spaceAt(columns, midX(item)))].map(([column, same]) => ({
+      ...best(same, ({ line }) => line.confidence),
+      column,
+    })),
+  );
+  return best(rows.map(daysInOrder).reverse(), countDays) ?? [];
 }
 
 /** Whether `items` hold a row of day headings, as a second table's do. */
@@ -49,8 +46,7 @@ export const headsDays = (items, columns) =>
 
 /**
  * The `day` of each column, from the headings among `items`. One that was not read is `guessed` from
- * its neighbours where the order allows, and is otherwise `null`. `round` counts how often the day
- * has come up before.
+ * its neighbours where the order allows, and is otherwise `null`.
  */
 export function readDays(items, columns, firstDay) {
   const read = firstDay ? [] : headingRow(items, columns);
@@ -63,11 +59,6 @@ export function readDays(items, columns, firstDay) {
     const { day, column: from } = before ?? after;
     return fits ? dayAfter(day, column - from) : null;
   });
-  // A day may have several columns side by side, as for two groups.
-  const starts = neighbours([null, ...days]).map(([before, day]) => (before === day ? null : day));
-  return days.map((day, column) => ({
-    day,
-    round: starts.slice(0, column + 1).filter((start) => start === day).length - 1,
-    guessed: !firstDay && read.length * 2 < days.filter(Boolean).length,
-  }));
+  const guessed = !firstDay && read.length * 2 < days.filter(Boolean).length;
+  return days.map((day) => ({ day, guessed }));
 }

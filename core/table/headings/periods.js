@@ -1,150 +1,144 @@
 import { isBreakTitle } from '../../draft/breaks.js';
-import { best, longestChain, median, neighbours, sortedBy } from '../../numbers.js';
-import { inReadingOrder } from '../boxes.js';
+import { best, longestChain, many, median, neighbours, sortedBy } from '../../numbers.js';
+import { CLEAR, FAINT, LEGIBLE, SURE } from '../../spelling/confidence.js';
+import { height, inReadingOrder } from '../boxes.js';
 import { endAfter, risingMinutes } from '../text/clock.js';
 import { readHeading } from '../text/times.js';
+import { join } from '../text/wrapping.js';
 import { linesOf } from '../view.js';
+import { isNumbered, saysWhen } from './labels.js';
 
 const LAST_PERIOD = 24;
 
 /**
- * @typedef {object} Period One step of the time axis. Unknown values are null.
- * @property {number} y0
- * @property {number} y1
- * @property {number | null} period
+ * @typedef {object} Period One step of the time axis, from `y0` to `y1`. Unknown values are null.
+ * @property {number | null} period It is `counted` where none is printed.
  * @property {number | null} lastPeriod The same, unless the heading names two.
- * @property {number | null} start In minutes.
- * @property {number | null} end
- * @property {string[]} doubts
- * @property {boolean} unreadable The other steps have times, but this one's could not be read.
+ * @property {number | null} start In minutes. It may be wrong if `oddStart`.
+ * @property {number | null} end It may be wrong if `oddEnd`.
+ * @property {boolean} headed It has a time or a number, or text too garbled to rule one out.
+ * @property {boolean} [timed] The axis has times, whether or not this step's could be read.
  */
 
-const textOf = (items) =>
-  inReadingOrder(linesOf(items))
-    .map(({ text }) => text)
-    .join(' ');
-
-/** What the labels of one step say together: "9:00" and "AM" may be on separate lines. */
-function readLabels(all) {
+/** What the labels of one step say together: "9" and "AM" may be on separate lines. */
+function readStep({ labels: items, items: inside, isBanner, y0, y1 }) {
+  const all = inReadingOrder(items.map((label) => ({ ...label, ...label.line })));
   // "(Sat 9:30)" under a time is an exception to it.
-  const plain = all.filter(({ line }) => !/^\(\D|^[^(]*\)$/.test(line.text));
-  const labels = plain.some(({ times }) => times.length) ? plain : all;
-  const times = inReadingOrder(linesOf(labels)).flatMap(
-    (line) => labels.find((label) => label.line === line).times,
-  );
-  const joined = readHeading(textOf(labels.filter(({ bare }) => !bare)));
-  const numbers = all.filter(({ period }) => period !== null);
-  const { period, lastPeriod, line } =
-    best(numbers, (label) => label.line.confidence - label.bare) ?? joined;
-  const confidences = labels.filter(({ times }) => times.length).map(({ line }) => line.confidence);
+  const plain = all.filter(({ text }) => !/^\(\D|^[^(]*\)$/.test(text));
+  const clocks = (plain.some(hasTimes) ? plain : all).filter(hasTimes);
+  const number = best(all.filter(isNumbered), ({ confidence, bare }) => confidence - bare);
+  const { times, period, lastPeriod } = readHeading(clocks.length ? '' : join(all));
+  const heading = {
+    times: clocks.length || number ? clocks.flatMap((label) => label.times) : times,
+    period: number?.period ?? period,
+    lastPeriod: number?.lastPeriod ?? lastPeriod,
+  };
+  const texts = [all, inReadingOrder(linesOf(inside)), linesOf(inside).slice(0, 1)];
+  const isBreak = !isNumbered(heading) && (isBanner || texts.map(join).some(isBreakTitle));
+  const isWord = ({ text, confidence }) => confidence > CLEAR && /^\D{2,}$/.test(text);
   return {
-    times: joined.times.length > times.length ? joined.times : times,
-    period,
-    lastPeriod,
-    clarity: line?.confidence ?? 1,
-    confidence: Math.min(1, ...confidences),
+    ...heading,
+    y0,
+    y1,
+    line: number?.line,
+    confidence: Math.min(1, ...clocks.map(({ confidence }) => confidence)),
+    isBreak,
+    headed:
+      saysWhen(heading) || all.some(({ confidence, stray }) => confidence < LEGIBLE && !stray),
+    // A row headed "Homework" or "Notes" is no period.
+    worded: !saysWhen(heading) && all.some(isWord),
   };
 }
 
+const hasTimes = ({ times }) => times.length > 0;
+
 export const periodsInOrder = (headings) =>
   longestChain(
-    headings.filter(({ period }) => period !== null && period <= LAST_PERIOD),
+    headings.filter((heading) => isNumbered(heading) && heading.period <= LAST_PERIOD),
     (a, b) => b.period > a.lastPeriod && b.period - a.lastPeriod <= 4,
-    ({ clarity }) => clarity,
+    ({ line }) => line?.confidence ?? 1,
   );
 
-/** Periods count up, so misread numbers are dropped and missing ones go to the steps between. */
-function numbered(steps, firstPeriod) {
-  const lessons = steps.filter(
-    ({ isBreak, worded }) =>
-      !isBreak &&
-      (!worded || firstPeriod !== undefined || steps.every(({ period }) => period === null)),
-  );
-  const chain = firstPeriod === undefined ? periodsInOrder(lessons) : [];
-  const timed = steps.some(({ times }) => times.length);
-  const read = chain.length > 1 || (chain.length && !timed) ? chain : [];
+/** Periods count up, so misread numbers are dropped, and missing ones go to the tallest steps between. */
+function withNumbers(steps, firstPeriod) {
+  const timed = steps.some(hasTimes);
+  const chain = firstPeriod === undefined ? periodsInOrder(steps) : [];
+  const read = chain.length > Number(timed) ? chain : [];
+  const counted = !read.length && firstPeriod === undefined;
   const numbers = new Map(read.map((step) => [step, step]));
-  const number = (step, period) => numbers.set(step, { period, lastPeriod: period });
-  const unread = (from, to) =>
-    lessons.slice(from && lessons.indexOf(from) + 1, to && lessons.indexOf(to));
-  if (read.length) {
-    for (const [a, b] of neighbours(read)) {
-      const tallest = sortedBy(unread(a, b), ({ y0, y1 }) => y0 - y1).slice(
-        0,
-        b.period - a.lastPeriod - 1,
-      );
-      sortedBy(tallest, ({ y0 }) => y0).forEach((step, i) => number(step, a.lastPeriod + 1 + i));
-    }
-    unread(undefined, read[0])
-      .reverse()
-      .forEach((step, i) => read[0].period - i > 1 && number(step, read[0].period - 1 - i));
-    unread(read.at(-1))
-      .filter(({ times }, i) => (timed ? times.length : i < 3))
-      .forEach((step, i) => number(step, read.at(-1).lastPeriod + 1 + i));
-  } else if (!timed || firstPeriod !== undefined) {
-    lessons.forEach((step, i) => number(step, (firstPeriod ?? 1) + i));
+  for (const [a, b] of timed && counted ? [] : neighbours([null, ...read, null])) {
+    const from = a ? a.lastPeriod + 1 : (firstPeriod ?? 1);
+    const unread = steps
+      .slice(steps.indexOf(a) + 1, b ? steps.indexOf(b) : undefined)
+      .filter((step) => !step.isBreak && !(read.length && step.worded))
+      .filter((step) => !a || b || !timed || hasTimes(step));
+    const tallest = sortedBy(unread, (step) => -height(step)).filter(
+      (_, at) => !b || from + at < b.period,
+    );
+    sortedBy(tallest, ({ y0 }) => y0).forEach((step, index) => {
+      const period = (b && !a ? b.period - tallest.length : from) + index;
+      numbers.set(step, { period, lastPeriod: period });
+    });
   }
   return steps.map((step) => {
     const { period = null, lastPeriod = null } = numbers.get(step) ?? {};
+    const headed = step.headed || period !== null;
     return {
       ...step,
+      headed,
       period,
       lastPeriod,
-      counted: !read.length && !timed && firstPeriod === undefined,
+      start: null,
+      end: null,
+      counted: counted && !timed,
     };
   });
 }
 
-/** Times rise, so one that is unreadable or out of order is taken from its neighbours, and doubted. */
-function timed(steps) {
-  const count = (least) => steps.filter(({ times }) => times.length >= least).length;
-  const lessons = steps.filter(({ isBreak }) => !isBreak);
-  if (count(1) < lessons.length / 3)
-    return steps.map((step) => ({ ...step, start: null, end: null, doubts: [] }));
-  const ranged = count(2) >= count(1) / 3;
+/** Times rise, so one that is unreadable or out of order is taken from the others, and is odd. */
+function withTimes(steps) {
+  const ranged = many(steps.filter(hasTimes), ({ times }) => times.length > 1);
   const starts = risingMinutes(steps.map(({ times }) => times[0]));
-  const ends = steps.map(({ times }, index) => {
+  const ends = steps.map(({ times, confidence }, index) => {
     if (!ranged || times.length < 2) return null;
     const next = starts[index + 1] ?? Infinity;
-    const readings = [times.at(-1), ...(times.at(-1).also ?? [])]
+    const readings = (times.at(-1).also ?? [times.at(-1)])
       .map((time) => endAfter(starts[index] ?? starts[index - 1] ?? 0, time))
-      .filter((end) => end !== null && (end <= next + 15 || steps[index].confidence > 0.97));
+      .filter((end) => end !== null && (end <= next + 15 || confidence > SURE));
     return readings.find((end) => end === next) ?? readings[0] ?? null;
   });
-  const usual = (later, earlier) =>
-    median(later.flatMap((minute, i) => (minute && earlier[i] ? [minute - earlier[i]] : [])));
-  const [length, pause] = [usual(ends, starts), usual(starts.slice(1), ends)];
+  const spans = (later, earlier) =>
+    later.flatMap((minute, index) => (minute && earlier[index] ? [minute - earlier[index]] : []));
+  const lengths = spans(ends, starts);
+  const [length, pause] = [lengths, spans(starts.slice(1), ends)].map(median);
+  const regular = lengths.filter((own) => own === length).length >= Math.max(3, lengths.length - 1);
 
   return steps.map((step, index) => {
-    const [before, next] = [ends[index - 1] ?? null, starts[index + 1] ?? null];
+    const [before, next] = [ends[index - 1], starts[index + 1]];
     let [start, end] = [starts[index], ends[index]];
-    const isOdd = (minute, neighbour) =>
-      minute === null ||
-      step.times.length > 2 ||
-      (minute !== neighbour && (step.confidence < 0.6 || minute % 5 > 0));
-    const doubts = [isOdd(start, before) && 'start', ranged && isOdd(end, next) && 'end'].filter(
-      Boolean,
-    );
-    if (ranged && (pause === 0 || step.period === null))
-      [start, end] = [start ?? before, end ?? next];
-    if (ranged && length && (start ?? end) !== null)
-      [start, end] = [start ?? end - length, end ?? start + length];
     // Where lessons are all of one length, an end that is whole hours off has a misread digit.
-    const regular =
-      ends.filter((minute, i) => minute - starts[i] === length).length >= Math.max(3, count(2) - 1);
-    if (
-      regular &&
-      end !== next &&
-      end - start !== length &&
-      (end - start - length) % 60 === 0 &&
-      step.confidence < 0.99
-    ) {
-      end = start + length;
-      doubts.push('end');
+    const isMisread = regular && end !== next && (end - start - length) % 60 === 0;
+    if (isMisread && start !== null && step.confidence < SURE) end = start + length;
+    if (!step.headed && before && next) [start, end] = [before, next];
+    if (step.headed && pause === 0) [start, end] = [start ?? before ?? null, end ?? next ?? null];
+    if (step.headed && length) {
+      start ??= end ? end - length : (before && before + pause) || null;
+      end ??= start && start + length;
     }
-    return start !== null && (end === null || end > start)
-      ? { ...step, start, end, doubts }
-      : { ...step, start: null, end: null, doubts: [], unreadable: true };
+    if (start === null || (end !== null && end <= start)) return { ...step, timed: true };
+    const isOdd = (minute, read, neighbour) =>
+      minute !== read ||
+      step.times.length > 2 ||
+      (minute !== neighbour && step.confidence < (minute % 5 ? SURE : FAINT));
+    const oddEnd = ranged && isOdd(end, ends[index], next);
+    return {
+      ...step,
+      timed: true,
+      start,
+      end,
+      oddStart: isOdd(start, starts[index], before),
+      oddEnd,
+    };
   });
 }
 
@@ -154,35 +148,10 @@ function timed(steps) {
  * @returns {Period[]}
  */
 export function readPeriods(steps, { firstPeriod, firstStart, step: minutes = 60 }) {
-  const read = steps.map(({ labels, items, isBanner, y0, y1 }) => {
-    const heading = readLabels(labels);
-    const isBreak =
-      isBreakTitle(textOf(labels)) ||
-      (heading.period === null &&
-        items.length > 0 &&
-        (isBanner ||
-          isBreakTitle(textOf(items)) ||
-          items.every(({ line }) => isBreakTitle(line.text))));
-    const garbled = labels.some(({ line }) => line.confidence < 0.8 && !line.stray);
-    // A row headed "Homework" or "Notes" is no period.
-    const worded =
-      heading.period === null &&
-      !heading.times.length &&
-      labels.some(({ line }) => line.confidence > 0.9 && /^\D{2,}$/.test(line.text));
-    return {
-      y0,
-      y1,
-      isBreak,
-      garbled,
-      worded,
-      chosen: (firstPeriod ?? firstStart) !== undefined,
-      ...heading,
-    };
-  });
-  const periods = numbered(read, firstPeriod);
-  if (firstStart === undefined) return timed(periods);
+  const periods = withNumbers(steps.map(readStep), firstPeriod);
+  if (firstStart === undefined) return many(periods, hasTimes) ? withTimes(periods) : periods;
   return periods.map((period, index) => {
     const start = firstStart + index * minutes;
-    return { ...period, start, end: start + minutes, doubts: [], counted: false };
+    return { ...period, start, end: start + minutes, counted: false };
   });
 }

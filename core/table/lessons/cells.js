@@ -1,232 +1,174 @@
 import { groupBy } from '../../collections.js';
-import { neighbours, runsOf, shareOf, sortedBy } from '../../numbers.js';
+import { clamp, most, runsOf, sortedBy } from '../../numbers.js';
 import { isSubject } from '../../spelling/subjects.js';
-import {
-  around,
-  height,
-  inRows,
-  letterSize,
-  midY,
-  shared,
-  sharedX,
-  sharedY,
-  spaceAt,
-  transpose,
-  width,
-} from '../boxes.js';
-import { detailOf } from '../text/details.js';
-import { readLine } from '../text/fields.js';
-import { isOnlyTimes } from '../text/times.js';
-import { looksAlike } from '../text/wrapping.js';
+import { around, height, letterSize, midY, sharedX, spaceAt, transpose, width } from '../boxes.js';
+import { detailOf, isContinuation } from '../text/details.js';
+import { hasTimes, partsOf, readLine } from '../text/fields.js';
+import { looksAlike } from '../text/type.js';
+import { linesOf } from '../view.js';
 
-/** @typedef {Box & { items: Item[] }} Patch The part of a view that one lesson takes up. */
+/**
+ * @typedef {Box & { items: Item[], guessed?: boolean }} Patch The part of a view that one lesson
+ *   takes up. Its extent is `guessed` where the drawn lines do not bear it out.
+ */
 
 /** The first and last space between `edges` that a stretch mostly covers. */
 export function spanOver(edges, from, to) {
-  const covered = neighbours(edges).flatMap(([start, end], index) =>
-    shared(from, to, start, end) > Math.min(to - from, end - start) / 2 ? [index] : [],
-  );
-  return covered.length ? [covered[0], covered.at(-1)] : null;
+  const at = (place) => spaceAt(edges, clamp(place, edges[0], edges.at(-1) - 1));
+  const reach = (place) => Math.min(to - from, edges[at(place) + 1] - edges[at(place)]) / 2;
+  return [at(from + reach(from)), at(to - reach(to))];
 }
 
-const firstLine = (items) => inRows(items.map(({ line }) => line))[0][0];
+const mayBeTitle = ({ line }) =>
+  /\p{L}/u.test(readLine(line).part?.text ?? '') && !detailOf(line.text).kind;
+const isCentred = (items, box) => Math.abs(midY(around(items)) - midY(box)) < height(box) / 10;
 
-const isDetailLine = ({ text }) => !/\p{L}/u.test(text) || Boolean(detailOf(text));
+/** The text of an outline by rows, in a run for each lesson: a faint line may have been missed. */
+function lessonsIn(patch, edges) {
+  const rows = [...groupBy(sortedBy(patch.items, midY), (item) => spaceAt(edges, midY(item)))];
+  const texts = rows.map(([row, items]) => ({ ...around(items), row, items }));
+  const offsets = (text) => [
+    text.y0 - edges[text.row],
+    midY(text) - (edges[text.row] + edges[text.row + 1]) / 2,
+  ];
+  const areSeparate = (a, b) => {
+    const size = letterSize(a.items[0].line);
+    const aligned = offsets(a).some((offset, way) => Math.abs(offset - offsets(b)[way]) < size);
+    const [upper, lower] = [a, b].map(({ items }) => items.find(mayBeTitle)?.line);
+    const alike = aligned
+      ? lower || !upper
+      : texts.length > 2 &&
+        upper &&
+        lower &&
+        looksAlike(readLine(upper).part, readLine(lower).part);
+    return b.y0 - a.y1 > size && alike && !(texts.length === 2 && isCentred(a.items, patch));
+  };
+  return runsOf(texts, (a, b) => !areSeparate(a, b));
+}
 
-/** Whether text in several rows of one outline is several lessons, with no line drawn between. */
-const areSeparate = (parts, edges) =>
-  parts.length > 1 &&
-  neighbours(parts).every(([[upper, a], [lower, b]]) => {
-    const [one, other] = [firstLine(a), firstLine(b)];
-    const sizes = [letterSize(one), letterSize(other)];
-    const offsets = (row, items) => [
-      around(items).y0 - edges[row],
-      midY(around(items)) - (edges[row] + edges[row + 1]) / 2,
-    ];
-    const aligned = offsets(upper, a).some(
-      (offset, way) => Math.abs(offset - offsets(lower, b)[way]) < sizes[0] * 0.8,
-    );
-    const alike =
-      Math.min(...sizes) > Math.max(...sizes) * 0.6 &&
-      (isDetailLine(one) || !b.every(({ line }) => isDetailLine(line)));
-    return around(b).y0 - around(a).y1 > sizes[0] * 0.9 && (aligned || parts.length > 3) && alike;
-  });
+/** An outline that was taken too far runs over another lesson's text, and stops at that one's row. */
+function withoutOverlap(patch, [top, bottom], textsByRow, edges) {
+  const isTaken = (row) =>
+    textsByRow.get(row)?.some((text) => sharedX(text, patch) > width(text) / 2);
+  const [first, last] = spanOver(edges, patch.y0, patch.y1);
+  while (top > first && !isTaken(top - 1)) top--;
+  while (bottom < last && !isTaken(bottom + 1)) bottom++;
+  return {
+    ...patch,
+    y0: Math.max(patch.y0, edges[top > first ? top : 0]),
+    y1: Math.min(patch.y1, edges.at(bottom < last ? bottom + 1 : -1)),
+    guessed: patch.guessed || top > first || bottom < last,
+  };
+}
 
 /**
  * Fits outlines to the rows of a grid. One over several rows is a merged cell, unless the table has
  * no lines there or its text says otherwise.
  */
 function fitToRows(patches, edges) {
-  const rowCount = edges.length - 1;
   const studied = patches.map((patch) => {
-    const parts = [...groupBy(sortedBy(patch.items, midY), (item) => spaceAt(edges, midY(item)))];
-    const [first, last] = spanOver(edges, patch.y0, patch.y1) ?? [parts[0][0], parts[0][0]];
-    const isCentred = (items) => Math.abs(midY(around(items)) - midY(patch)) < height(patch) * 0.1;
-    const separate = areSeparate(parts, edges) && !(parts.length === 2 && isCentred(parts[0][1]));
-    const open = separate || (last > first + 1 && last - first === rowCount - 1);
-    const high = around(patch.items).y0 - patch.y0 < letterSize(patch.items[0].line) * 1.5;
-    return { patch, parts, first, last, separate, open, centred: isCentred(patch.items), high };
+    const [first, last] = spanOver(edges, patch.y0, patch.y1);
+    const runs = lessonsIn(patch, edges);
+    const open = runs.length > 1 || (last - first > 1 && last - first === edges.length - 2);
+    return { patch, runs, texts: runs.flat(), open, merged: last > first };
   });
-  const unruled =
-    shareOf(
-      studied.flatMap((study) => study.parts.map(() => study)),
-      ({ open }) => open,
-    ) > 0.6;
-  const closed = studied.filter(({ open }) => !open);
-  const centred = shareOf(closed, (study) => study.centred) > 0.65;
-  const high = !centred && shareOf(closed, (study) => study.high) > 0.65;
-
-  return studied.flatMap(({ patch, parts, first, last, separate, ...own }) => {
-    const within = (from, to, items) => ({
-      ...patch,
-      y0: edges[from],
-      y1: edges[to + 1],
-      items,
-      guessed: !unruled,
-    });
-    if (separate || (unruled && last > first))
-      return parts.map(([row, items]) => within(row, row, items));
-    // Text that is not set as the page's other text is shows that a faint line was missed.
-    const [[top]] = parts;
-    if (high && top > first && top <= last && !own.centred) return [within(top, last, patch.items)];
-    const guessed =
-      patch.guessed || (last > first && centred && !own.centred && parts.length === 1);
-    return [
-      { ...patch, guessed, y0: Math.max(edges[0], patch.y0), y1: Math.min(edges.at(-1), patch.y1) },
-    ];
-  });
-}
-
-/** An outline that was taken too far runs over another lesson's, and stops at that one's row. */
-const withoutOverlaps = (patches, edges) =>
-  patches.map((patch) => {
-    const text = around(patch.items);
-    const [top, bottom] = [text.y0, text.y1].map((y) => spaceAt(edges, y));
-    const others = patches
-      .filter(
-        (other) =>
-          sharedY(other, patch) > 9 &&
-          sharedX(other, patch) > Math.min(width(other), width(patch)) / 2,
-      )
-      .map((other) => spaceAt(edges, midY(around(other.items))));
-    const y0 = Math.max(
-      patch.y0,
-      ...others.filter((row) => row < top).map((row) => edges[row + 1]),
-    );
-    const y1 = Math.min(
-      patch.y1,
-      ...others.filter((row) => row > bottom && bottom >= 0).map((row) => edges[row]),
-    );
-    return { ...patch, y0, y1, guessed: patch.guessed || y1 - y0 < height(patch) };
-  });
-
-const fitted = (patches, edges) => withoutOverlaps(fitToRows(patches, edges), edges);
-
-const mirrored = ({ items, ...box }) => ({
-  ...box,
-  ...transpose(box),
-  items: items.map((item) => ({ ...item, ...transpose(item) })),
-});
-
-/** A bar that holds only a lesson's times is the head of the card below it. */
-function withTimeBars(patches) {
-  const isBar = ({ items: [item, ...rest], ...box }) =>
-    !rest.length && height(box) < height(item) * 3 && isOnlyTimes(item.line.text);
-  const cards = new Map(
-    patches
-      .filter(isBar)
-      .map((bar) => [
-        patches.find(
-          (card) =>
-            card !== bar && sharedX(card, bar) > 9 && Math.abs(card.y0 - bar.y1) < height(bar) / 2,
-        ),
-        bar,
-      ]),
+  const unruled = most(
+    studied.flatMap(({ texts, open }) => texts.map(() => open)),
+    Boolean,
   );
-  cards.delete(undefined);
-  const bars = new Set(cards.values());
-  return patches
-    .filter((patch) => !bars.has(patch))
-    .map((card) =>
-      cards.has(card)
-        ? { ...card, y0: cards.get(card).y0, items: [...cards.get(card).items, ...card.items] }
-        : card,
-    );
+  const centred = most(patches, (patch) => isCentred(patch.items, patch));
+  const textsByRow = groupBy(
+    studied.flatMap(({ texts }) => texts),
+    ({ row }) => row,
+  );
+  return studied.flatMap(({ patch, runs, texts, merged }) => {
+    if (runs.length === 1 && !(unruled && merged)) {
+      const guessed = patch.guessed || (merged && centred && !isCentred(patch.items, patch));
+      return withoutOverlap(
+        { ...patch, guessed },
+        [texts[0].row, texts.at(-1).row],
+        textsByRow,
+        edges,
+      );
+    }
+    return (unruled ? texts.map((text) => [text]) : runs).map((run) => ({
+      ...patch,
+      y0: edges[run[0].row],
+      y1: edges[run.at(-1).row + 1],
+      items: run.flatMap(({ items }) => items),
+      guessed: !unruled,
+    }));
+  });
 }
+
+const mirrored = (box) => ({ ...box, ...transpose(box), items: box.items?.map(mirrored) });
 
 /** Where one outline holds several printed times, each belongs to a lesson of its own. */
 function splitAtTimes(patch) {
   const items = sortedBy(patch.items, midY);
-  const count = ({ line }) => readLine(line).times.length;
-  const least = items.some((item) => count(item) > 1) ? 2 : 1;
-  const isTime = (item) => count(item) >= least;
-  if (
-    runsOf(items, (a, b) => isTime(a) === isTime(b)).filter(([item]) => isTime(item)).length < 2 ||
-    (least < 2 && items.length < 4)
-  )
-    return [patch];
-  const groups = runsOf(items, (a, b, group) =>
+  const isTime = ({ line }) => hasTimes(line);
+  const together = (a, b, group) =>
     isTime(items[0])
       ? !isTime(b) || isTime(a)
-      : !group.some(isTime) || (!isTime(b) && b.y0 - a.y1 < height(a) * 0.8),
-  );
-  return groups.map((group) => ({
+      : !group.some(isTime) || (!isTime(b) && b.y0 - a.y1 < height(a));
+  const times = items.filter((item, at) => isTime(item) && !(at && isTime(items[at - 1])));
+  if (times.length < 2 || items.length < 4) return patch;
+  return runsOf(items, together).map((own) => ({
     ...patch,
-    y0: around(group).y0,
-    y1: around(group).y1,
-    items: group,
+    y0: own[0].y0,
+    y1: own.at(-1).y1,
+    items: own,
   }));
 }
 
 /** The outlines that hold `items`, fitted to the days. */
-export const patchesByDay = (items, columns) =>
-  withTimeBars(
-    fitted(
-      [...groupBy(items, ({ cell }) => cell)].map(([cell, own]) =>
-        mirrored({ ...cell, items: own }),
-      ),
-      columns,
-    ).map(mirrored),
-  ).flatMap(splitAtTimes);
+export function patchesByDay(items, columns) {
+  const outlines = [...groupBy(items, ({ cell }) => cell)];
+  const sideways = outlines.map(([cell, own]) => mirrored({ ...cell, items: own }));
+  return fitToRows(sideways, columns).map(mirrored).flatMap(splitAtTimes);
+}
+
+/** An arrow in a cell lengthens the cell before it. */
+function withContinuations(patches, columns) {
+  const isArrow = ({ items }) => items.every(({ line }) => isContinuation(line.text));
+  const byDay = groupBy(sortedBy(patches, midY), ({ x0, x1 }) => spanOver(columns, x0, x1)[0]);
+  return [...byDay.values()]
+    .flatMap((day) => runsOf(day, (a, b) => isArrow(b) && b.y0 - a.y1 < height(b) / 2))
+    .map((run) => ({ ...run[0], y1: run.at(-1).y1 }));
+}
 
 /**
  * The cells of a table. Several in one place are either the fields of one lesson, as where every
  * subject has its teacher in a box below it, or parallel options.
  */
 export function tableCells(items, columns, rows) {
-  const patches = fitted(patchesByDay(items, columns), rows);
-  const placeOf = (patch) =>
-    `${spanOver(columns, patch.x0, patch.x1)} ${rows.length > 2 ? spanOver(rows, patch.y0, patch.y1) : patch.y0}`;
-  const places = [...groupBy(patches, placeOf).values()];
-  const isWorded = ({ items: own }) =>
-    own.some(({ line }) => /\p{L}/u.test(line.text) && line.confidence > 0.6);
-  const fielded = shareOf(places, (place) => place.filter(isWorded).length > 1) > 0.6;
-  const isDetail = (patch) =>
-    patch.items.every(
-      ({ line }) =>
-        line.stray ||
-        line.confidence < 0.6 ||
-        !/\p{L}{2}/u.test(readLine(line).part?.text ?? '') ||
-        detailOf(line.text),
+  const patches = fitToRows(patchesByDay(items, columns), rows).map((patch) => ({
+    ...patch,
+    head: partsOf(linesOf(patch.items))[0],
+    timed: linesOf(patch.items).some(hasTimes),
+  }));
+  const placeOf = ({ x0, x1, y0, y1 }) =>
+    `${spanOver(columns, x0, x1)} ${rows.length > 2 ? spanOver(rows, y0, y1) : y0}`;
+  const places = [...groupBy(sortedBy(patches, midY), placeOf).values()];
+  const worded = places.map((place) => place.filter(({ head }) => head?.text.length > 1));
+  const fielded = most(worded, ({ length }) => length > 1);
+  const heads = worded.flatMap(([first]) => first?.head.text ?? []);
+  const [titles, amongSubjects] = [new Set(heads), most(heads, isSubject)];
+  const isOption = ({ head, items: own }, first) =>
+    !fielded &&
+    head?.text.length > 1 &&
+    own.some(mayBeTitle) &&
+    first?.items.some(mayBeTitle) &&
+    (titles.has(head.text) ||
+      (amongSubjects ? isSubject(head.text) : looksAlike(first.head, head)));
+  const together = (_, patch, group) =>
+    !(patch.timed && group.some(({ timed }) => timed)) &&
+    !isOption(
+      patch,
+      group.find(({ head }) => head?.text.length > 1),
     );
-  const heads = places.map((place) => firstLine(place.flatMap((patch) => patch.items)).text);
-  const amongSubjects = shareOf(heads, isSubject) > 0.6;
-  const isOption = (patch, first) => {
-    const line = firstLine(patch.items);
-    if (heads.includes(line.text) || isSubject(line.text))
-      return !fielded || (!detailOf(line.text) && isSubject(firstLine(first.items).text));
-    return !fielded && !amongSubjects && looksAlike(firstLine(first.items), line);
-  };
-  const isTimed = (patch) => patch.items.some(({ line }) => readLine(line).times.length);
-  return places.flatMap((place) => {
-    const ordered = sortedBy(place, (patch) => midY(firstLine(patch.items)));
-    const together = (a, b, group) =>
-      !(isTimed(b) && group.some(isTimed)) &&
-      (isDetail(b) || group.every(isDetail) || !isOption(b, group[0]));
-    return runsOf(ordered, together).map((group) => ({
-      ...around(group),
-      guessed: group[0].guessed,
-      items: group.flatMap((patch) => patch.items),
-    }));
-  });
+  const cells = places
+    .flatMap((place) => runsOf(place, together))
+    .map((group) => ({ ...group[0], ...around(group), items: group.flatMap((own) => own.items) }));
+  return withContinuations(cells, columns);
 }

@@ -5,16 +5,11 @@ import { around, height, inReadingOrder, inRows, midX, midY, spaceAt } from '../
 import { roleOfHeading } from '../headings/roles.js';
 import { daysIn, weekIn, withoutDays } from '../text/days.js';
 import { detailOf } from '../text/details.js';
-import { daysOfLine, isDays, isSchedule, meetingsIn } from '../text/schedule.js';
+import { daysOfLine, isDays, isSchedule, meetingsIn, periodsIn } from '../text/schedule.js';
 import { isOnlyTimes } from '../text/times.js';
 import { join } from '../text/wrapping.js';
 
-const textOf = (lines = []) =>
-  lines.length ? join(inReadingOrder(lines).map(({ text }) => text)) : '';
-const periodsIn = (text) =>
-  text
-    .normalize('NFKC')
-    .match(/^p?(\d\d?)(?:[,~・-]\d\d?)*?(?:[,~・-](\d\d?))?\s?(?:限目?|時限|교시)?$/i);
+const textOf = (lines = []) => join(inReadingOrder(lines));
 
 /** The row of headings above a list: of the last few rows, the one that names the most roles. */
 function headingsOf(table) {
@@ -67,11 +62,11 @@ function readColumns(table, body) {
   if (!body.some(isSchedule))
     guess(
       'period',
-      share(({ text }) => periodsIn(text)?.[1] <= 16),
+      share(({ text }) => periodsIn(text)?.[0] <= 16),
     );
   if (columns.length < 3) return columns;
   const wordiness = ({ text }) =>
-    detailOf(text) || !/\p{L}{2}/u.test(text)
+    detailOf(text).kind || !/\p{L}{2}/u.test(text)
       ? 0
       : 0.7 + knownShare(text) + Math.min(text.length, 20) / 100;
   guess('title', ({ lines, column }) => {
@@ -124,13 +119,12 @@ export function readList(table) {
     const timed = (timeRoles?.flatMap((role) => byRole.get(role) ?? []) ?? lines).filter(
       isSchedule,
     );
-    const periods = periodsIn(textOf(byRole.get('period') ?? byRole.get('time')));
-    if (!timed.length && !periods && !byRole.has('title')) return [];
+    const period = periodsIn(textOf(byRole.get('period') ?? byRole.get('time')));
+    if (!timed.length && !period && !byRole.has('title')) return [];
     const own = (byRole.get('day') ?? []).flatMap(daysOfLine);
     const anchor = around(timed.length ? timed : lines);
     const dated = timed.some(({ text }) => daysIn(text).length);
     const days = own.length || dated || (table.exact && byRole.has('day')) ? own : daysAt(anchor);
-    const period = periods && [Number(periods[1]), Number(periods[2] ?? periods[1])];
     const meetings = meetingsIn(timed.map(({ text }) => text).join(' '), days);
     if (!meetings.length)
       meetings.push({

@@ -76,13 +76,13 @@ test('a level that wraps to a line of its own stays in the title', () => {
   assert.equal(read(['線形代数学', ['1', { x0: 44, x1: 46 }]], 90)[0], '線形代数学I');
 });
 
-test('a title is unclear when another line looks more like one', () => {
-  const isUnclear = (texts) => Boolean(readCells([texts], 400)[0].unclear);
+test('a title is doubted when another line looks more like one', () => {
+  const isDoubted = (texts) => Boolean(readCells([texts], 400)[0].doubted);
   assert.deepEqual(
     [
       ['CS465', 'Game Design'],
       ['CS465', 'Room 4'],
-    ].map(isUnclear),
+    ].map(isDoubted),
     [true, false],
   );
 });

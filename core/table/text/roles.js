@@ -1,144 +1,100 @@
 // Which field of a cell is the title, the room or the teacher, by the pattern of the whole page.
 import { groupBy } from '../../collections.js';
-import { best, mean, shareOf } from '../../numbers.js';
+import { commonest, many, mean, pointsOf } from '../../numbers.js';
 import { isSubject, knownShare } from '../../spelling/subjects.js';
-import { subjectKey } from '../../text.js';
 import { weekIn } from './days.js';
-import { detailOf, EAST_ASIAN, withoutLabel } from './details.js';
-import { looksAlike, typeSize } from './wrapping.js';
+import { EAST_ASIAN, PERHAPS } from './details.js';
+import { looksAlike, typeSize } from './type.js';
 
-const confidenceOf = ({ parts }) => Math.min(...parts.map(({ confidence }) => confidence));
+const FIRST_PLACE = 10;
+const CLOSE_CALL = 4;
 
-/** How much a field looks like a title, by its words and by its type beside the cell's others. */
-function titleScores(fields, soleTitles) {
-  const sizes = fields.map(({ parts }) => mean(parts.map(typeSize)));
-  const strokes = fields.map(({ parts }) => mean(parts.map(({ stroke }) => stroke)));
-  return fields.map((field, index) => {
-    const { text, detail } = field;
-    if (!/\p{L}/u.test(text)) return -4;
-    const known = isSubject(text) || soleTitles.has(subjectKey(text)) ? 1.5 : knownShare(text);
-    const words = detail ? -detail.weight : known + (EAST_ASIAN.test(text) ? 0.3 : 0);
-    const type =
-      2 * Math.log(sizes[index] / Math.max(...sizes)) +
-      1.5 * Math.log(strokes[index] / Math.max(...strokes));
-    const fragment = text.length < 2 ? 2.5 : text.startsWith('(') ? 1 : 0;
-    return words + type - fragment - (1 - confidenceOf(field)) * 1.5;
-  });
-}
+export const confidenceOf = ({ parts }) => Math.min(...parts.map(({ confidence }) => confidence));
+
+/** The points for a field being a title. They mean something only beside its cell's other fields. */
+const titlePoints = ({ text, sure, parts }) =>
+  pointsOf([
+    [!/\p{L}/u.test(text) || text.length < 2, -25],
+    [text.startsWith('('), -10],
+    [sure, -8 * sure],
+    [!sure, isSubject(text) ? 15 : 10 * knownShare(text)],
+    [!sure && EAST_ASIAN.test(text), 3],
+    [true, 20 * Math.log(mean(parts.map(typeSize)))],
+    [true, 15 * Math.log(mean(parts.map(({ stroke }) => stroke)))],
+    [true, 15 * confidenceOf({ parts })],
+  ]);
 
 /** Cells with as many fields set them in the same order, so each place is judged over all of them. */
-function withTitles(lessons, soleTitles) {
-  const scored = lessons.map((fields) => ({ fields, scores: titleScores(fields, soleTitles) }));
-  const alike = groupBy(scored, ({ fields }) => fields.length);
-  const usual = new Map(
-    [...alike].map(([count, same]) => [
+function patternsOf(lessons) {
+  const usualAt = (fields) => ({
+    points: mean(fields.map(titlePoints)),
+    kind: ['teacher', 'location'].find((kind) => many(fields, (field) => field.kind === kind)),
+  });
+  return new Map(
+    [...groupBy(lessons, ({ length }) => length)].map(([count, same]) => [
       count,
-      same[0].scores.map((_, place) => mean(same.map(({ scores }) => scores[place]))),
+      same[0].map((_, place) => usualAt(same.map((fields) => fields[place]))),
     ]),
   );
-  return scored.map(({ fields, scores }) => {
-    const totals = scores.map(
-      (score, place) => (score + usual.get(fields.length)[place]) / 2 + (place ? -place / 10 : 1),
-    );
-    const place = totals.indexOf(Math.max(...totals));
-    return {
-      fields,
-      place,
-      rivalled: totals.some((total, other) => other !== place && total > totals[place] - 0.4),
-    };
-  });
+}
+
+function label(fields, patterns) {
+  const usual = patterns.get(fields.length) ?? patternsOf([fields]).get(fields.length);
+  const totals = fields.map(
+    (field, at) => (titlePoints(field) + usual[at].points) / 2 + (at ? -at : FIRST_PLACE),
+  );
+  const place = totals.indexOf(Math.max(...totals));
+  const find = (test) => fields.find((field, at) => at !== place && test(field, at));
+  // A name that no pattern knows is a teacher's, if those in its place in other cells are.
+  const ofKind = (wanted) =>
+    find(({ kind }) => kind === wanted) ??
+    find(({ kind }, at) => usual[at].kind === wanted && (!kind || kind === 'code'));
+  // A room and a course may have codes of one shape, but the room comes later.
+  const code = fields.findLast(
+    ({ kind, sure }, at) => at > place && kind === 'code' && sure === PERHAPS,
+  );
+  const week = find(({ text }) => text.length < 12 && weekIn(text));
+  return {
+    fields,
+    titleField: fields[place],
+    rivalled: Boolean(find((_, at) => totals[at] > totals[place] - CLOSE_CALL)),
+    locationField: ofKind('location') ?? code,
+    teacherField: ofKind('teacher'),
+    week: week ? weekIn(week.text) : null,
+  };
 }
 
 /** A cell with the page's pattern twice over, or a second title under its first, holds two lessons. */
-function splitOptions({ fields, place }, usualCount, titles) {
-  const isTitle = (field) =>
-    field &&
-    !field.detail &&
-    looksAlike(fields[place].parts[0], field.parts[0]) &&
-    field.parts !== fields[place].parts &&
-    (titles.has(subjectKey(field.text)) ||
-      isSubject(field.text) ||
-      (usualCount > 1 && fields.length % usualCount === 0 && fields.at(-1).detail));
-  const count = Math.floor(fields.length / usualCount);
+function splitOptions({ fields, titleField: title }, size, titles) {
+  const count = Math.floor(fields.length / size);
   const options = Array.from({ length: count }, (_, index) =>
-    fields.slice(index * usualCount, index < count - 1 ? (index + 1) * usualCount : undefined),
+    fields.slice(index * size, index < count - 1 ? (index + 1) * size : undefined),
   );
-  return count > 1 &&
-    (usualCount > 1 || isSubject(fields[0].text) || !isSubject(fields[1].text)) &&
-    options.slice(1).every((option) => isTitle(option[place]))
-    ? options
-    : [fields];
+  const repeats = size > 1 && fields.length % size === 0 && fields.at(-1).kind;
+  const isTitle = (field) =>
+    field?.kind === null &&
+    /\p{L}/u.test(field.text) &&
+    field.parts !== title.parts &&
+    looksAlike(title.parts[0], field.parts[0]) &&
+    (repeats ||
+      titles.has(field.text) ||
+      (isSubject(field.text) && (size > 1 || isSubject(title.text))));
+  const isSplit = count > 1 && options.slice(1).every((own) => isTitle(own[fields.indexOf(title)]));
+  return isSplit ? options : null;
 }
 
 /**
- * Labels the fields of every cell. Gives, for each cell, its lessons: each with its `title` field,
- * whether another is `rivalled` to be that, its `location` and `teacher` fields, `week` and `fields`.
+ * Gives each cell's lessons: each with its `fields`, which of them are its `titleField`,
+ * `locationField` and `teacherField`, whether the title is `rivalled` by another, and its `week`.
  * @param {Field[][][]} cells
  */
 export function labelFields(cells) {
-  const typed = cells.map((lessons) =>
-    lessons.map((fields) =>
-      fields.map((field) => ({
-        ...field,
-        detail: detailOf(field.text),
-        text: withoutLabel(field.text),
-      })),
-    ),
-  );
-  const single = withTitles(typed.filter((lessons) => lessons.length === 1).flat(), new Set());
-  const titles = new Set(single.map(({ fields, place }) => subjectKey(fields[place].text)));
-  const usualCount = best(
-    [...groupBy(single, ({ fields }) => fields.length)],
-    ([, same]) => same.length,
-  )?.[0];
-  const first = new Map(single.map((lesson) => [lesson.fields, lesson]));
-  const split = typed.map((lessons) =>
-    lessons.length === 1 ? splitOptions(first.get(lessons[0]), usualCount, titles) : lessons,
-  );
-  const options = withTitles(
-    split.flat().filter((fields) => !first.has(fields)),
-    titles,
-  );
-  const labelled = new Map([...single, ...options].map((lesson) => [lesson.fields, lesson]));
-
-  // A name that no pattern knows is a teacher's, if those in its place in other cells are.
-  const byPlace = groupBy(
-    [...labelled.values()].flatMap(({ fields }) =>
-      fields.map((field, place) => ({ field, key: `${fields.length} ${place}` })),
-    ),
-    ({ key }) => key,
-  );
-  const usualKinds = new Map(
-    [...byPlace].map(([key, same]) => [
-      key,
-      ['teacher', 'location'].find(
-        (kind) => shareOf(same, ({ field }) => field.detail?.kind === kind) >= 0.3,
-      ),
-    ]),
-  );
-  return split.map((lessons) =>
-    lessons.map((fields) => {
-      const { place, rivalled } = labelled.get(fields);
-      const others = fields.filter((_, index) => index !== place);
-      const usualKind = (field) => usualKinds.get(`${fields.length} ${fields.indexOf(field)}`);
-      const find = (kind) =>
-        others.find(({ detail }) => detail?.kind === kind) ??
-        others.find(
-          (field) => usualKind(field) === kind && (!field.detail || field.detail.kind === 'code'),
-        );
-      // A room and a course may have codes of one shape, but the room comes later.
-      const last = fields
-        .slice(place + 1)
-        .findLast(({ detail }) => detail?.kind === 'code' && detail.weight < 1);
-      const week = others.map(({ text }) => text.length < 12 && weekIn(text)).find(Boolean) ?? null;
-      return {
-        fields,
-        title: fields[place],
-        rivalled,
-        location: find('location') ?? last,
-        teacher: find('teacher'),
-        week,
-      };
-    }),
+  const patterns = patternsOf(cells.flat());
+  const labelAll = (lessons) => lessons?.map((fields) => label(fields, patterns));
+  const whole = cells.map(labelAll);
+  const titles = new Set(whole.flat().map(({ titleField }) => titleField.text));
+  const size = commonest(cells.flat().map(({ length }) => length));
+  return whole.map((lessons) =>
+    lessons.flatMap((lesson) => labelAll(splitOptions(lesson, size, titles)) ?? lesson),
   );
 }

@@ -8,9 +8,16 @@ import { timesIn } from './times.js';
 const NEXT_MEETING =
   /(?<=(?:\d|[ap]m|[)\]]|교시|限)[\s,;/]*)(?=[월화수목금토月火水木金土]|\b(?:mon|tue|wed|thu|fri|sat|sun))/i;
 const PERIODS =
-  /(?:(?<![\p{L}\d])[월화수목금토月火水木金土](?:요일|曜日?)?|\b(?:mon|tue|wed|thu|fri|sat)[a-z]* p(?:eriod)?)[\s(/]*(\d\d?(?:\s?[,~・-]\s?\d\d?)*)(?![\d:/日일])/iu;
+  /(?:(?<![\p{L}\d])[월화수목금토月火水木金土](?:요일|曜日?)?|\b(?:mon|tue|wed|thu|fri|sat)[a-z]* p(?:eriod)?)[\s(/]*(\d\d?(?:\s?[,.~・-]\s?\d\d?)*)(?![\d:/日일])/iu;
 
 const PRICE = /^\W?\d+\.\d\d$/;
+const ONLY_PERIODS = /^p?(\d\d?)(?:[,~・-](\d\d?))*\s?(?:限目?|時限|교시)?$/i;
+
+/** The first and last period of a text that says nothing else, or `null`. */
+export function periodsIn(text) {
+  const [, first, last = first] = text.normalize('NFKC').match(ONLY_PERIODS) ?? [];
+  return first ? [Number(first), Number(last)] : null;
+}
 
 function whenOf(text) {
   const { times } = timesIn(text);

@@ -1,123 +1,118 @@
-import { colourGap, sum } from '../../numbers.js';
-import { isSubject, knownShare } from '../../spelling/subjects.js';
-import { height, letterSize, sideBySide, width } from '../boxes.js';
-import { detailOf, EAST_ASIAN } from './details.js';
+// Which lines of a cell carry on the line above. Each sign gives points for that or against it.
+import { groupBy } from '../../collections.js';
+import { clamp, commonest, most, neighbours, pointsOf, runsOf } from '../../numbers.js';
+import { lettersApart } from '../../spelling/compare.js';
+import { isFamiliar, isSubject, knownShare } from '../../spelling/subjects.js';
+import { height, sideBySide, width } from '../boxes.js';
+import { CERTAIN, detailOf, EAST_ASIAN, isDetail } from './details.js';
+import { looksAlike, typeSize } from './type.js';
 
 const LEADS_ON = /([&/,:+・-]|\b(and|of|to|in|for|the|with|on)|및|[とのる])$/i;
-const FOLLOWS_ON = /^([&ーァィゥェォッャュョン]|[a-z]|(and|of|[IVX]+|[Ⅰ-Ⅳ])$)/;
+const FOLLOWS_ON = /^([&ーァィゥェォッャュョン]|(?!with )[a-z]|[IVXⅠ-Ⅳ]+$)/;
+const CAPITALS = /^[A-Z\W]{4,}$/;
+const DECISIVE = 30;
+const CLOSE_CALL = 3;
 
 const glue = (a, b) =>
   EAST_ASIAN.test(a.at(-1) + b[0]) || /^(-.|\d\d)$/.test(a.at(-1) + b[0]) ? '' : ' ';
-export const join = (texts) => texts.reduce((a, b) => a + glue(a, b) + b);
-
-/** About how wide a text is, in sizes of its type. */
-export const emsOf = (text) =>
-  sum(
-    [...text].map((letter) =>
-      letter > '~' ? 0.95 : /[A-Z&mw]/.test(letter) ? 0.66 : /[^iljtf\W]/.test(letter) ? 0.53 : 0.3,
-    ),
-  );
-
-/** The size of a line's type, from its height and which of its letters reach up or down. */
-export function typeSize(line) {
-  const above = EAST_ASIAN.test(line.text)
-    ? 0.92
-    : /[A-Z\dbdfhiklt&(/]/.test(line.text)
-      ? 0.74
-      : 0.56;
-  const below = /[gjpqyQ()[\]]/.test(line.text) ? 0.2 : 0;
-  const byHeight = letterSize(line) / Math.min(1, above + below);
-  // A stroke of the cell's wall can make a line too tall, but hardly too wide.
-  const ems = emsOf(line.text);
-  return ems > 2 && line.text === (line.line ?? line).text && width(line) > height(line)
-    ? Math.min(byHeight, (width(line) / ems) * 1.15)
-    : byHeight;
-}
-
-export function looksAlike(a, b) {
-  const eastAsian = EAST_ASIAN.test(a.text + b.text);
-  // Kanji and kana differ in the weight of their strokes, and one character alone may be short.
-  const [weight, size] = [eastAsian ? 0.74 : 0.8, b.text.length > 1 ? 0.84 : 0.66];
-  const sizes = [typeSize(a), typeSize(b)];
-  return (
-    colourGap(a.colour, b.colour) < 60 &&
-    b.stroke > a.stroke * weight &&
-    b.stroke < a.stroke * (eastAsian ? 1.55 : 1.25) &&
-    Math.min(...sizes) > Math.max(...sizes) * size
-  );
-}
-
-/** How full the cell would be had the next word stayed on the line; over 1 it had to wrap. */
-function fullness(line, next, box, byLetter) {
-  const [word] =
-    byLetter || /^[ぁ-ヿ\p{sc=Han}]/u.test(next.text) ? next.text : next.text.split(' ');
-  const padding = Math.min(line.x0 - box.x0, box.x1 - line.x1, height(line) * 0.8);
-  const needed = width(line) + (width(next) * word.length) / next.text.length + height(line) * 0.3;
-  return needed / (width(box) - 2 * Math.max(0, padding));
-}
+/** The text of wrapped lines. */
+export const join = (lines) =>
+  lines.reduce((whole, { text }) => (whole ? whole + glue(whole, text) + text : text), '');
 
 const isOpen = (text) => text.split(/[(（]/).length > text.split(/[)）]/).length;
 
-/**
- * How likely it is, from 0 to 1, that `next` carries on the text of `line`, judged by the two alone.
- * `before` is the text of the cell so far.
- */
-export function wrapOdds(line, next, before, box) {
+/** How full the cell would be had the next `letters` stayed on the line; over 1 it had to wrap. */
+function fullness(line, next, box, letters) {
+  const padding = clamp(Math.min(line.x0 - box.x0, box.x1 - line.x1), 0, height(line));
+  const needed = width(line) + (width(next) * letters) / next.text.length;
+  return needed / (width(box) - 2 * padding);
+}
+
+/** The points for `parts[gap + 1]` carrying on from `parts[gap]`. */
+function wrapPoints({ parts, box }, gap, page) {
+  const [line, next] = parts.slice(gap);
+  const [above, below, before] = [line.text, next.text, join(parts.slice(0, gap + 1))];
   const size = Math.max(typeSize(line), typeSize(next));
+  const lone = below.length === 1;
   const alike = looksAlike(line, next);
-  const lone = next.text.length === 1;
-  const detail = detailOf(next.text.replace(/(?<=.)\s?[(/].*/, ''));
-  if (next.y0 - line.y1 > size * 1.15) return lone && line.text.length === 1 ? 0.8 : 0;
-  if (isSubject(line.text + next.text) && EAST_ASIAN.test(next.text)) return 1;
-  if (sideBySide(line, next)) {
-    const near = next.x0 - line.x1 < size * (lone && line.text.length === 1 ? 4 : 2);
-    return near && (alike || lone) && !(detail?.weight > 1) ? 0.9 : 0;
-  }
-  if (isOpen(before) && (alike || /^[^(]*\)/.test(next.text))) return 1;
-  if (line.text.endsWith('&') || next.text.startsWith('&')) return 1;
+  const head = detailOf(below).kind === 'code' ? below : below.replace(/(?<=.)\s?[(/].*/, '');
+  if (lone && above.length === 1) return DECISIVE;
+  if (next.y0 - line.y1 > size * 1.15) return -DECISIVE;
+  if (EAST_ASIAN.test(below) && isSubject(above + below)) return DECISIVE;
+  if (sideBySide(line, next))
+    return next.x0 - line.x1 < size * 2 && (alike || lone) && !isDetail(head)
+      ? DECISIVE
+      : -DECISIVE;
+  if (isOpen(before) && (alike || /^[^(]*\)/.test(below))) return DECISIVE;
+  if (above.endsWith('&') || below.startsWith('&')) return DECISIVE;
+  if (alike && /^lab(oratory)?$/i.test(head)) return CLOSE_CALL;
 
-  const full = fullness(line, next, box);
-  if (lone && EAST_ASIAN.test(next.text)) {
-    if (/\p{sc=Han}/u.test(next.text) && height(next) < height(line) * 0.8) return 0;
-    return full > 0.7 || line.text.length === 1 ? 0.9 : alike && !isSubject(line.text) ? 0.6 : 0.1;
-  }
-  if (/^([1-4A-D]|[IⅠ-Ⅳ]+)$/.test(next.text) && full > 0.9)
-    return alike || /[IⅠ-Ⅳ]/.test(next.text) ? 0.8 : 0.4;
-  if (!alike)
-    return full > 0.95 && !detail && knownShare(next.text) > 0.9 && typeSize(next) > size * 0.85
-      ? 0.5
-      : 0;
-  if (FOLLOWS_ON.test(next.text) || (LEADS_ON.test(line.text) && !(detail?.weight > 2))) return 1;
-  if (/^lab(oratory)?(?![a-z]|[\s-]?\w?\d)/i.test(next.text)) return 0.7;
-  if (
-    detailOf(`${line.text} ${next.text}`) &&
-    /^[A-Z]{2,5}$/.test(line.text) &&
-    /^\d/.test(next.text) &&
-    !isSubject(line.text) &&
-    full > 0.9
-  )
-    return 0.9;
-  if (/^\d\d$/.test(next.text) && /^[A-Z\W\d]+$/.test(line.text) && full > 0.85) return 0.8;
-  if (/^[A-Z]?\d{3,4}\S?$/.test(next.text) && /[관동館棟]$/.test(line.text)) return 1;
-  // Only a line that is full to its last letter can have broken inside a word.
-  const brimming = fullness(line, next, box, true) > 0.97;
-  const own = detailOf(line.text);
-  if (detail?.weight > 1 || own?.weight > 1 || own?.kind === 'code') {
-    return brimming && !(detail?.weight > 2 || own?.weight > 2) ? 0.3 : 0;
-  }
-
-  const odds = full > 1 ? 0.7 : full > 0.9 ? 0.6 : full > 0.75 ? 0.4 : 0.25;
-  const isInitials = /^[A-Z]{2,4}\d?$/;
-  const evidence = [
-    [knownShare(next.text) > 0.5, 0.2],
-    [Boolean(detail), -0.25],
-    [/^[A-Z][a-z]+ [A-Z][a-z]+$/.test(next.text) && knownShare(next.text) < 0.3, -0.15],
-    [isSubject(line.text) && EAST_ASIAN.test(line.text), -0.3],
-    [isInitials.test(next.text) && !brimming, -0.3],
-    [Boolean(own) && !brimming, -0.3],
-    [/^[A-Z\W]{4,}$/.test(line.text) !== /^[A-Z\W]{4,}$/.test(next.text), -0.2],
-    [EAST_ASIAN.test(line.text) !== EAST_ASIAN.test(next.text), -0.1],
-    [/^\(.*\)$/.test(next.text), -0.2],
+  const [word] = /^[ぁ-ヿ\p{sc=Han}]/u.test(below) ? below : below.split(' ');
+  const full = fullness(line, next, box, word.length);
+  // A number that wraps from its building or its department.
+  const numbered = /^[A-Z]?\d{2,4}\S?$/.test(below) && /[관동館棟]$|^[A-Z\d\W]+[A-Z]$/.test(above);
+  const signs = [
+    [true, clamp((full - 0.85) * 30, -5, 4)],
+    [!alike, lone || isFamiliar(below) ? -7 : -20],
+    [
+      (FOLLOWS_ON.test(below) && (alike || lone)) ||
+        (LEADS_ON.test(above) && detailOf(head).sure < CERTAIN),
+      12,
+    ],
+    [lone, 8],
+    [!numbered, -5 * detailOf(head).sure],
+    [true, -5 * detailOf(above).sure],
+    [detailOf(above).kind === 'code', -10],
+    // Only a line that is full to its last letter can have broken inside a word.
+    [fullness(line, next, box, 1) > 1 && detailOf(head).kind !== 'teacher', 3],
+    [true, 4 * knownShare(below)],
+    [/^[A-Z][a-z]+ [A-Z][a-z]+$/.test(below) && !knownShare(below), -5],
+    [isSubject(before) && EAST_ASIAN.test(before), -6],
+    [/^[A-Z]{2,4}\d?$|^\(.*\)$/.test(below), -5],
+    [CAPITALS.test(above) !== CAPITALS.test(below) && !/\d/.test(below), -4],
+    [EAST_ASIAN.test(above) !== EAST_ASIAN.test(below), -2],
+    [page.alone.has(above) && page.alone.has(below), -20],
+    [page.floating.has(below), -5],
+    [page.styled && parts.slice(1, gap + 2).every((part) => looksAlike(parts[0], part)), 5],
   ];
-  return evidence.reduce((total, [holds, weight]) => total + (holds ? weight : 0), odds);
+  return pointsOf(signs);
+}
+
+/**
+ * What the whole page shows: the texts that stand `alone` in a cell, those `floating` under several
+ * others as a teacher's name does, and whether details are `styled` in another type.
+ */
+function patternOf(cells) {
+  const all = cells.map(({ parts }) => parts);
+  const stacked = all.filter((parts) => parts.length > 1);
+  const under = groupBy(stacked.flatMap(neighbours), ([, next]) => next.text);
+  const floats = (text) =>
+    !isFamiliar(text) &&
+    under.get(text).some(([a], _, [[b]]) => lettersApart(a.text, b.text) > a.text.length / 2);
+  return {
+    alone: new Set(all.filter((parts) => parts.length === 1).map(join)),
+    floating: new Set([...under.keys()].filter(floats)),
+    styled: most(stacked, (parts) => parts.some((part) => !looksAlike(parts[0], part))),
+  };
+}
+
+const countFields = (gaps) => 1 + gaps.filter((points) => points < 0).length;
+
+/** The fields of each cell, given its `parts` and `box`. Cells lean to the usual number of them. */
+export function joinWrapped(cells) {
+  const page = patternOf(cells);
+  const judged = cells.map((cell) =>
+    cell.parts.slice(1).map((_, at) => wrapPoints(cell, at, page)),
+  );
+  const counts = judged.map(countFields);
+  const usual = commonest(counts);
+  const lean = cells.length > 3 && most(counts, (count) => count === usual) ? CLOSE_CALL : 0;
+  return cells.map(({ parts }, index) => {
+    const pointsAfter = (at) => judged[index][at] + lean * Math.sign(counts[index] - usual);
+    const isClose = (at) => Math.abs(pointsAfter(at)) < CLOSE_CALL;
+    return runsOf([...parts.keys()], (at) => pointsAfter(at) >= 0).map((places) => {
+      const own = places.map((at) => parts[at]);
+      return { parts: own, text: join(own), unclear: [places[0] - 1, ...places].some(isClose) };
+    });
+  });
 }
