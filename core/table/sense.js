@@ -26,7 +26,7 @@ export function senseOfLesson({ title, when, days, fields, lines, listed, confid
     // More likely a day of the month.
     [!timed && when.period?.[0] > 16, FATAL],
     [when.unheaded, SERIOUS],
-    [days.some(({ doubts }) => doubts.includes('day')), timed ? SLIGHT : SERIOUS],
+    [days.some(({ doubts }) => doubts.includes('day')), when.counted ? SERIOUS : SLIGHT],
     [!listed && lines.some((line) => line.text.length < 3 && dayOfHeading(line)), SERIOUS],
     [fields.length > 7 || title.length > 80 || (listed?.length > 14 && confidence < 1), SERIOUS],
     [when.counted, isSubject(title) ? SLIGHT : SERIOUS],

@@ -1,5 +1,6 @@
 // When a patch of the page is. An axis has the `periods` of its rows, and gives `whenOf(patch)`.
 import { interpolate, median, nearest, neighbours } from '../../numbers.js';
+import { height } from '../boxes.js';
 import { isNumbered, saysWhen } from '../headings/labels.js';
 import { readPeriods } from '../headings/periods.js';
 import { readScale } from '../headings/scale.js';
@@ -48,7 +49,8 @@ export function periodAxis(steps, table) {
     const [first, last] = [own[0], own.at(-1)];
     const numbered = own.filter(isNumbered);
     const stretched = own.length > 1 && last.start !== null ? last.start + pitch : null;
-    const isGuess = patch.guessed && all.length > 1;
+    const overhang = Math.max(all[0].y0 - patch.y0, patch.y1 - all.at(-1).y1);
+    const isGuess = (patch.guessed && all.length > 1) || overhang > height(last) / 4;
     return {
       start: first.start,
       end: first.start === null ? null : (last.end ?? stretched),

@@ -35,13 +35,11 @@ function lessonsIn(patch, edges) {
     const size = letterSize(a.items[0].line);
     const aligned = offsets(a).some((offset, way) => Math.abs(offset - offsets(b)[way]) < size);
     const [upper, lower] = [a, b].map(({ items }) => items.find(mayBeTitle)?.line);
-    const alike = aligned
-      ? lower || !upper
-      : texts.length > 2 &&
-        upper &&
-        lower &&
-        looksAlike(readLine(upper).part, readLine(lower).part);
-    return b.y0 - a.y1 > size && alike && !(texts.length === 2 && isCentred(a.items, patch));
+    if (b.y0 - a.y1 < size || Boolean(upper) !== Boolean(lower)) return false;
+    if (upper && looksAlike(readLine(upper).part, readLine(lower).part))
+      return aligned || texts.length > 2;
+    // Under a centred title, text in another type is its footnote.
+    return aligned && !(texts.length === 2 && isCentred(a.items, patch));
   };
   return runsOf(texts, (a, b) => !areSeparate(a, b));
 }

@@ -43,7 +43,7 @@ export const dayOfHeading = oncePer(({ text, confidence, others }) => {
 const ENGLISH_DAY =
   /\b(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:days?)?(?![a-z])/gi;
 // As in course catalogues: "MWF", "TTh", "TuTh", "M/W".
-const INITIALS = /(?<![A-Za-z])(?:(?:M[Oo]?|T[UuHh]?|W[Ee]?|R|Fr?|S[AaUu])[/, ]*)+(?=\s*\d|$)/;
+const INITIALS = /(?<![A-Za-z])(?:(?:M[Oo]?|T[UuHh]?|W[Ee]?|R|Fr?|S[AaUu])[/, ]*)+(?=\s*\d|\.?$)/;
 const INITIAL = /M[Oo]?|T[UuHh]?|W[Ee]?|R|Fr?|S[AaUu]/g;
 const EAST_ASIAN_DAYS =
   /(?<![\p{L}\d])(?:[월화수목금토일月火水木金土日](?:요일|曜日?)?[\s,/·・~-]*)+(?!\p{L})|(?<=[\d)])[월화수목금토月火水木金土](?=\s*\(?\d\d?(?:[:,]|$))/u;

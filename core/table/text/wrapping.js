@@ -51,15 +51,16 @@ function wrapPoints({ parts, box }, gap, page) {
   const full = fullness(line, next, box, word.length);
   // A number that wraps from its building or its department.
   const numbered = /^[A-Z]?\d{2,4}\S?$/.test(below) && /[관동館棟]$|^[A-Z\d\W]+[A-Z]$/.test(above);
+  const fragment = lone || (/[ァ-ー]$/.test(above) && /^[ァ-ー]{2}$/.test(below));
   const signs = [
     [true, clamp((full - 0.85) * 30, -5, 4)],
-    [!alike, lone || isFamiliar(below) ? -7 : -20],
+    [!alike, fragment || isFamiliar(below) ? -7 : -20],
     [
       (FOLLOWS_ON.test(below) && (alike || lone)) ||
         (LEADS_ON.test(above) && detailOf(head).sure < CERTAIN),
       12,
     ],
-    [lone, 8],
+    [fragment, 8],
     [!numbered, -5 * detailOf(head).sure],
     [true, -5 * detailOf(above).sure],
     [detailOf(above).kind === 'code', -10],
