@@ -112,6 +112,8 @@ test('chosen weeks, a range and a one-off each happen on their dates', async ({ 
   for (const week of [1, 4]) await named(page, `Week ${week}\\s`, 'checkbox').click();
   await button(page, 'Save').click();
 
+  // Week has turned to the next Lab, and a range would start there.
+  await button(page, 'Today').click();
   await startEvent(page, 'Choir', 'Between two dates');
   await pickDate(page, 'Last day', '2027-04-02');
   await expect(shown(page, 'Last day is outside the timetable’s term')).toBeVisible();
@@ -153,8 +155,7 @@ test('one date is changed from Week, changed again after a restart, and restored
   const maths = named(page, 'Maths, Thursday');
   await maths.click();
   await field(page, 'Location').fill('Lab');
-  await button(page, 'Save').click();
-  await choose(page, 'Only Thu 14 Jan');
+  await button(page, 'Save for Thu 14 Jan only').click();
   await expect(maths).toHaveAccessibleName(/Lab/);
   await button(page, 'Next week').click();
   await expect(maths).toHaveAccessibleName(/M12/);

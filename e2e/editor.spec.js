@@ -12,7 +12,6 @@ test('what a member was typing when they were removed goes into their kept copy'
   await confirm(owner, 'Remove member');
   await expect(shown(member, 'no longer syncs')).toBeVisible();
   await button(member, 'Save').click();
-  await confirm(member, 'Every Tuesday');
   await expect
     .poll(async () => (await storedTimetables(member)).find(({ name }) => name === 'Mina'))
     .toMatchObject({

@@ -1,4 +1,4 @@
-import { copiesFor, seriesOf } from '@weekly-timetable/core';
+import { copiesFor, eventsWithIds, seriesOf } from '@weekly-timetable/core';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
@@ -41,13 +41,12 @@ export default function BulkEditorScreen({ route }) {
       options: others.map((other) => ({ ...optionFor(other), value: other })),
     });
     if (!target) return;
-    const add = copiesFor(
-      target,
-      preview.timetable.events.filter(({ id }) => preview.ids.includes(id)),
-      newId,
-    );
+    const add = copiesFor(target, eventsWithIds(preview.timetable, preview.ids), newId);
     const { id, name } = target;
-    if (add.length) commit({ changes: { [id]: { add } } }, t('editor.copied', { name }));
+    // With no rotation, a lesson of week A would be in every week there.
+    const needsRotation = !target.rotation && add.some(({ weeks }) => weeks);
+    const fields = needsRotation ? { rotation: preview.timetable.rotation } : undefined;
+    if (add.length) commit({ changes: { [id]: { fields, add } } }, t('editor.copied', { name }));
     else dispatch(toastShown({ message: t('editor.alreadyCopied', { name }) }));
   }
 
@@ -62,7 +61,7 @@ export default function BulkEditorScreen({ route }) {
         />
       }
     >
-      <EventFields editor={editor} />
+      <EventFields editor={editor} shownDate={route.params.shownDate} />
       {problems.startMin || problems.endMin ? null : <SeriesDays {...preview} />}
       {series.length > 0 ? (
         <>

@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { addDays, mondayOf, toDateText, weekdayOn } from '@weekly-timetable/core';
 import { changeElsewhere, eventsIn, maths, pickTime, type, week } from '../testing/editors';
 import { press, renderApp } from '../testing/renderApp';
+import { formatDate } from '../util/time/format';
 
 const MONDAY = '2027-01-11';
 const TUESDAY = '2027-01-12';
@@ -13,6 +15,31 @@ async function withTuesday(...events) {
   await open();
   return { store, open };
 }
+
+test('in a plain week Save asks nothing, and one date is offered beside it', async () => {
+  const { store, open } = await withTuesday(maths(2));
+  expect(screen.queryByText(/^Save for/)).toBeNull();
+  type('Title', 'Algebra');
+  await press('Save');
+  await open();
+  type('Location', 'Lab');
+  await press('Save for Tue 12 Jan only');
+  expect(eventsIn(store)).toMatchObject([
+    { title: 'Algebra', location: 'M12', exceptions: { [MONDAY]: { location: 'Lab' } } },
+  ]);
+});
+
+test('a one-off from "+" lies in the week that is shown', async () => {
+  const { store } = await renderApp(week(maths(1)));
+  await press('Next week');
+  await press('Add to the week');
+  await press('New event');
+  type('Title', 'Dentist');
+  await press('Tuesday', 'checkbox');
+  await chooseRepeat('Once');
+  await press('Save');
+  expect(eventsIn(store)[1].date).toBe(addDays(mondayOf(toDateText(new Date())), 8));
+});
 
 test('a lesson is cancelled for the date that was tapped, and restored', async () => {
   const { store, open } = await withTuesday(maths(2));
@@ -58,7 +85,6 @@ test('an end before the start is an error until "Ends next day" is on', async ()
   expect(screen.getByText('An event lasts 24 hours at most')).toBeOnTheScreen();
   await pickTime('End', 480);
   await press('Save');
-  await press('Every Tuesday');
   expect(eventsIn(store)).toMatchObject([{ startMin: 480, endMin: 1920 }]);
 });
 
@@ -108,9 +134,10 @@ test('a cancelled one-off that is given another date is on again', async () => {
 test('a new one-off starts on a date to come, and a rota says that each shift reminds', async () => {
   const { store, navigate } = await renderApp(week());
   const timetableId = store.getState().timetables[0].id;
-  await navigate('EventEditor', { timetableId, day: 1, date: '2027-01-13', startMin: 600 });
+  const date = addDays(toDateText(new Date()), 6);
+  await navigate('EventEditor', { timetableId, day: weekdayOn(date), startMin: 600 });
   await chooseRepeat('Once');
-  expect(screen.getByText('Reminds Mon 18 Jan 9:50')).toBeOnTheScreen();
+  expect(screen.getByText(`Reminds ${formatDate(date)} 9:50`)).toBeOnTheScreen();
   await chooseRepeat(/^Rota/);
   expect(screen.getByText('Reminds Mon, Tue, Wed, Thu, Fri, Sat, Sun 9:50')).toBeOnTheScreen();
 });

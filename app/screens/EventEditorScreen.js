@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import {
-  dayOfDate,
   deleteScopes,
   findOccurrence,
   joinNightsChange,
   saveScopes,
+  scopesToAsk,
   shownDays,
+  toDateText,
+  weekdayOn,
 } from '@weekly-timetable/core';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Moon from 'lucide-react-native/icons/moon';
@@ -21,10 +23,14 @@ import Button from '../components/ui/Button';
 import Notice from '../components/ui/Notice';
 import Screen from '../components/ui/Screen';
 import { newId } from '../util/newId';
+import { formatDate } from '../util/time/format';
 
-/** Opens on `{ eventId, date? }`, where `date` is the occurrence's original one, or on a slot. */
+/**
+ * Opens on `{ eventId, date? }`, where `date` is the occurrence's original one, on a slot, or on
+ * the `shownDate` of Week.
+ */
 export default function EventEditorScreen({ route }) {
-  const { day, startMin, endMin } = route.params;
+  const { day, startMin, endMin, shownDate = toDateText(new Date()) } = route.params;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const firstDay = useSelector((state) => state.settings.firstDay);
@@ -34,7 +40,7 @@ export default function EventEditorScreen({ route }) {
   const tapped = route.params.date;
   const date = event && tapped && !findOccurrence(timetable, event, tapped) ? undefined : tapped;
   const editor = useEventForm(timetable, event ? [event] : [], {
-    days: [day ?? dayOfDate(new Date())],
+    days: [day ?? weekdayOn(shownDate)],
     date,
     startMin,
     endMin,
@@ -42,10 +48,12 @@ export default function EventEditorScreen({ route }) {
   const actions = useEditorActions(timetable, editor);
   const joining = event && !editor.hasChanges && joinNightsChange(timetable, event);
 
-  const save = () =>
-    event
-      ? actions.save(saveScopes(editor.editing, newId, { days: shownDays(firstDay) }))
-      : actions.finish(editor.toChange(newId));
+  const { editing, canSave } = editor;
+  const { asked, offered } =
+    event && canSave
+      ? scopesToAsk(saveScopes(editing, newId, { days: shownDays(firstDay) }), editing)
+      : {};
+  const save = () => (asked ? actions.save(asked) : actions.finish(editor.toChange(newId)));
 
   function openBulkEditor() {
     editor.markSaved();
@@ -57,11 +65,21 @@ export default function EventEditorScreen({ route }) {
     <Screen
       title={t(eventId ? 'editor.editTitle' : 'week.newEvent')}
       footer={
-        <Button
-          label={t(editor.isDeleted ? 'editor.saveAsNew' : 'actions.save')}
-          disabled={!editor.canSave}
-          onPress={save}
-        />
+        <>
+          {offered ? (
+            <Button
+              kind="plain"
+              compact
+              label={t('editor.saveForDate', { date: formatDate(date) })}
+              onPress={() => actions.finish(offered.change)}
+            />
+          ) : null}
+          <Button
+            label={t(editor.isDeleted ? 'editor.saveAsNew' : 'actions.save')}
+            disabled={!canSave}
+            onPress={save}
+          />
+        </>
       }
     >
       {event && date ? <TappedDate {...{ timetable, event, date }} onChange={actions.act} /> : null}
@@ -75,7 +93,7 @@ export default function EventEditorScreen({ route }) {
           }}
         />
       ) : null}
-      <EventFields editor={editor} />
+      <EventFields editor={editor} shownDate={shownDate} />
       {event ? (
         <>
           {/* One date cannot be given to a whole series. */}

@@ -84,7 +84,9 @@ export default function QuickFillScreen({ route }) {
         />
         {view === 'bells' ? <PeriodFields periods={periods} onChange={setBells} /> : null}
         {view === 'lessons' ? <LessonFill timetable={timetable} onChange={make} /> : null}
-        {view === 'shifts' ? <ShiftFill timetable={timetable} onChange={make} /> : null}
+        {view === 'shifts' ? (
+          <ShiftFill timetable={timetable} opensAt={route.params.shownDate} onChange={make} />
+        ) : null}
       </View>
     </Screen>
   );

@@ -1,4 +1,5 @@
-import { clashFinder, eventsOverlap } from './overlap.js';
+import { clashFinder, overlapFinder } from './overlap.js';
+import { eventsWithIds } from './subjects.js';
 
 const isEverMoved = ({ exceptions = {} }) =>
   Object.values(exceptions).some((exception) => exception.date || 'startMin' in exception);
@@ -8,13 +9,11 @@ const isEverMoved = ({ exceptions = {} }) =>
  * does: `{ occurrence, other }`, where `other` is one of `ids`' own.
  */
 export function clashesWith(timetable, ids, from) {
-  const own = timetable.events.filter(({ id }) => ids.includes(id));
+  const own = eventsWithIds(timetable, ids);
   // Most events cannot meet at their usual times, and so need no dates worked out.
-  const mayMeet = (event) =>
-    own.some(
-      (mine) =>
-        mine !== event && (isEverMoved(mine) || isEverMoved(event) || eventsOverlap(mine, event)),
-    );
+  const findOverlap = overlapFinder(own);
+  const isOwnMoved = own.some(isEverMoved);
+  const mayMeet = (event) => isOwnMoved || isEverMoved(event) || findOverlap(event);
   const suspects = timetable.events.filter(mayMeet);
   if (!suspects.length) return [];
   const findClash = clashFinder({ ...timetable, events: own }, from);

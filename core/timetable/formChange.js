@@ -1,4 +1,4 @@
-import { pick } from '../collections.js';
+import { omit, pick } from '../collections.js';
 import { cleanText, subjectKey } from '../text.js';
 import { SERIES_AND_FIELDS, changesBetween, withChanges } from './change.js';
 import {
@@ -23,14 +23,12 @@ export const cleanFields = (values) =>
     ]),
   );
 
-export const without = (values, fields) =>
-  Object.fromEntries(Object.entries(values).filter(([field]) => !fields.includes(field)));
-
 /** A title decides the series: a known subject's, or a new one if the rest keep the old title. */
 function seriesAfter({ timetable, edited }, title, followers, newId) {
   const [first] = edited;
   if (first && subjectKey(title) === subjectKey(first.title)) return first.seriesId;
-  const others = timetable.events.filter((event) => ![...edited, ...followers].includes(event));
+  const renamed = new Set([...edited, ...followers]);
+  const others = timetable.events.filter((event) => !renamed.has(event));
   const keepsSeries = first && !others.some((event) => event.seriesId === first.seriesId);
   return findSubject(others, title)?.seriesId ?? (keepsSeries ? first.seriesId : newId());
 }
@@ -39,7 +37,7 @@ function seriesAfter({ timetable, edited }, title, followers, newId) {
 function withFitting(event, fields) {
   const { startMin, endMin } = { ...event, ...fields };
   const fits = startMin < endMin && endMin - startMin <= MINUTES_PER_DAY;
-  return withChanges(event, fits ? fields : without(fields, TIME_FIELDS));
+  return withChanges(event, fits ? fields : omit(fields, TIME_FIELDS));
 }
 
 /**
@@ -52,7 +50,7 @@ function asFollower(event, { edited: [leader], repeat }, fields) {
     ...(haveSameTimes(event, leader) ? [] : TIME_FIELDS),
     ...(followsRepeat ? [] : REPEAT_FIELDS),
   ];
-  return withRepeat(withChanges(event, without(fields, skipped)), followsRepeat && repeat);
+  return withRepeat(withChanges(event, omit(fields, skipped)), followsRepeat && repeat);
 }
 
 /** `{ shifts, rotation? }`, where each shift says when one more event is wanted. */
@@ -90,7 +88,7 @@ export function changeFromForm(editing, newId, followers = []) {
   // A lesson that would bring nothing of its own to the same subject and time is a double.
   const isDouble = (lesson, ownFields) =>
     staying.some((other) => isSameLesson(other, lesson) && !differIn(other, lesson, ownFields));
-  const typed = Object.keys(without(touched, ['title']));
+  const typed = Object.keys(omit(touched, ['title']));
 
   const add = [];
   const model = withRepeat({ ...pick(form, FORM_FIELDS), exceptions: gapsOf(form) }, repeat);

@@ -1,9 +1,9 @@
 import { dequal } from 'dequal/lite';
-import { pick } from '../collections.js';
+import { omit, pick } from '../collections.js';
 import { addDays, daysBetween, mondayOf, weekdayOn } from '../dates/days.js';
 import { exceptionSchema } from './dateSchemas.js';
 import { TIME_FIELDS, differIn } from './eventForm.js';
-import { changeFromForm, cleanFields, without } from './formChange.js';
+import { changeFromForm, cleanFields } from './formChange.js';
 import { exceptionWith } from './repeats.js';
 import { seriesOf } from './subjects.js';
 
@@ -13,7 +13,7 @@ import { seriesOf } from './subjects.js';
  */
 
 /** The form's fields that can differ on one date. */
-const DATE_FIELDS = Object.keys(without(exceptionSchema.shape, ['date', 'status']));
+const DATE_FIELDS = Object.keys(omit(exceptionSchema.shape, ['date', 'status']));
 
 export const exceptionOn = (event, date) => date && event.exceptions?.[mondayOf(date)];
 
@@ -68,7 +68,7 @@ function forOneDate(editing, newId, movedTo) {
     if (!differIn(dateChanges(editing), edited[0], together)) changes[field] = null;
   }
   if (movedTo) changes.date = movedTo === date ? null : movedTo;
-  const rest = { ...editing, touched: without(touched, DATE_FIELDS), ticked: [], unticked: [] };
+  const rest = { ...editing, touched: omit(touched, DATE_FIELDS), ticked: [], unticked: [] };
   return withException(changeFromForm(rest, newId), edited[0], date, changes);
 }
 
@@ -88,7 +88,7 @@ function forWholeEvent(editing, newId, { followers, movedTo }) {
     followers,
   );
   if (repeat?.kind === 'once') {
-    const own = without(pick(exception, DATE_FIELDS), Object.keys(changes));
+    const own = omit(pick(exception, DATE_FIELDS), Object.keys(changes));
     return withFields(change, edited[0], own);
   }
   const cleared = Object.fromEntries(Object.keys(changes).map((field) => [field, null]));
@@ -125,7 +125,25 @@ export function saveScopes(editing, newId, { days, movedTo = swappedDate(editing
   return scopes;
 }
 
-/** The same for an occurrence that was dragged to `{ date, startMin, endMin }`. */
+/** Whether a scope of one date also changes what no single date can have, such as the colour. */
+export const goesBeyondDate = ({ change }) =>
+  change.update.some((update) => Object.keys(omit(update, ['id', 'exceptions'])).length > 0);
+
+/**
+ * Which of `saveScopes` Save asks about. In a plain week it saves the weekly event, and the tapped
+ * date alone is only `offered`, beside it.
+ * @returns {{ asked: Scope[], offered?: Scope }}
+ */
+export function scopesToAsk(scopes, { timetable, edited: [event], date }) {
+  const { from, until, holidays, rotation } = timetable;
+  const hasDates =
+    from || until || holidays || rotation || event.from || event.until || exceptionOn(event, date);
+  const [first, ...wider] = scopes;
+  if (hasDates || first.scope !== 'date') return { asked: scopes };
+  return { asked: wider, offered: goesBeyondDate(first) ? undefined : first };
+}
+
+/** `saveScopes` for an occurrence that was dragged to `{ date, startMin, endMin }`. */
 export function moveScopes(timetable, occurrence, { date, ...times }, newId) {
   const event = timetable.events.find(({ id }) => id === occurrence.eventId);
   const movedTo = date !== occurrence.date && date;

@@ -7,7 +7,7 @@ import { openEditor } from '../testing/editing.js';
 import { applyChange } from './change.js';
 import { createTimetable } from './create.js';
 import { timetableSchema } from './schema.js';
-import { deleteScopes, exceptionUpdate, moveScopes, saveScopes } from './scopes.js';
+import { deleteScopes, exceptionUpdate, moveScopes, saveScopes, scopesToAsk } from './scopes.js';
 import { DAYS, shownDays } from './week.js';
 
 const newId = countingIds();
@@ -34,6 +34,29 @@ const after = (timetable, scopes, name) =>
   applyChange(timetable, scopes.find(({ scope }) => scope === name).change, {});
 const fortnight = (timetable, field) =>
   occurrencesBetween(timetable, MONDAY, '2027-01-24').map((occurrence) => occurrence[field]);
+
+test('Save asks about the tapped date only where the timetable or the event has dates', () => {
+  function split(fields, event, typed = { location: 'Lab' }) {
+    const timetable = { ...termOf(maths(2, event), maths(4)), ...fields };
+    const editing = openEditor({ timetable, edited: [timetable.events[0]], date: TUESDAY }, typed);
+    const { asked, offered } = scopesToAsk(saveScopes(editing, newId, { days: DAYS }), editing);
+    return [names(asked).join(' '), offered?.scope];
+  }
+  const cancelledOn = (monday) => ({ exceptions: { [monday]: { status: 'cancelled' } } });
+  for (const plain of [split(), split({}, cancelledOn('2027-01-04'))]) {
+    assert.deepEqual(plain, ['event series', 'date']);
+  }
+  for (const dated of [
+    split({ until: '2027-03-26' }),
+    split({ rotation: { weeks: 2, start: MONDAY } }),
+    split({}, { from: MONDAY }),
+    split({}, cancelledOn(MONDAY)),
+  ]) {
+    assert.deepEqual(dated, ['date event series', undefined]);
+  }
+  const recolored = split({}, {}, { location: 'Lab', color: '#000000' });
+  assert.deepEqual(recolored, ['event series', undefined]);
+});
 
 test('a new room goes to one date, every Tuesday or all days', () => {
   const term = termOf(maths(2), maths(4));

@@ -6,6 +6,11 @@ import { copyEvents } from './create.js';
 export const seriesOf = (timetable, seriesId) =>
   timetable.events.filter((event) => event.seriesId === seriesId);
 
+export function eventsWithIds(timetable, ids) {
+  const wanted = new Set(ids);
+  return timetable.events.filter(({ id }) => wanted.has(id));
+}
+
 /** The latest event of the subject with this title, however it is spaced or capitalised. */
 export function findSubject(events, title) {
   const wanted = subjectKey(title);

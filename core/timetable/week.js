@@ -4,9 +4,6 @@ export const DAYS = [1, 2, 3, 4, 5, 6, 7];
 
 export const isWeekend = (day) => day >= 6;
 
-/** 1 = Monday … 7 = Sunday, on the local clock. */
-export const dayOfDate = (date) => date.getDay() || 7;
-
 export const minuteOfDate = (date) => date.getHours() * 60 + date.getMinutes();
 
 /** An end of 00:00 is the midnight that closes the day. */

@@ -30,10 +30,6 @@ export async function editEvent(page, title, changes) {
   await block(page, title).click();
   await fillEvent(page, changes);
   await button(page, 'Save').click();
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Every / })
-    .click();
 }
 
 export async function confirm(page, name) {

@@ -1,4 +1,4 @@
-import { seriesOf, shownDate } from '@weekly-timetable/core';
+import { eventsWithIds, goesBeyondDate, shownDate } from '@weekly-timetable/core';
 import Calendar1 from 'lucide-react-native/icons/calendar-1';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -14,16 +14,14 @@ function describeScope({ scope, change }, { timetable, event, date }, t) {
     icon: Calendar1,
   });
   if (scope === 'date') {
-    // An update holds its id and its exceptions, and more only for what no single date can have.
-    const goesFurther = change.update.some((update) => Object.keys(update).length > 2);
     return {
       ...only(shownDate(event, date)),
-      detail: goesFurther ? t('editor.scope.restToAll') : undefined,
+      detail: goesBeyondDate({ change }) ? t('editor.scope.restToAll') : undefined,
     };
   }
   if (scope === 'series') {
     const ids = [...(change.remove ?? []), ...(change.update ?? []).map(({ id }) => id)];
-    const changing = seriesOf(timetable, event.seriesId).filter(({ id }) => ids.includes(id));
+    const changing = eventsWithIds(timetable, ids);
     const days = formatDays(changing.map(({ day }) => day));
     const detail = change.update ? t('editor.changesDays', { days }) : days;
     return { label: t('editor.allDays'), detail, icon: CalendarRange };

@@ -1,4 +1,10 @@
-import { REMINDER_FIELDS, TIME_FIELDS, pick, toDateText } from '@weekly-timetable/core';
+import {
+  REMINDER_FIELDS,
+  TIME_FIELDS,
+  eventsWithIds,
+  pick,
+  toDateText,
+} from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FIELD_HEIGHT } from '../../context/theme';
@@ -17,12 +23,15 @@ import RepeatsField from './repeats/RepeatsField';
 import SubjectSuggestions from './SubjectSuggestions';
 import TimeRange from './TimeRange';
 
-/** Every field of an event, for both editors. `editor` comes from `useEventForm`. */
-export default function EventFields({ editor }) {
+/**
+ * Every field of an event, for both editors. `editor` comes from `useEventForm`. If no date was
+ * tapped, Repeats starts from `shownDate`.
+ */
+export default function EventFields({ editor, shownDate }) {
   const { t } = useTranslation();
   const today = toDateText(useNow());
   const { form, editing, type, set, problems, preview, isMixed, isDeleted } = editor;
-  const { timetable, edited, repeat, date = today } = editing;
+  const { timetable, edited, repeat, date = shownDate ?? today } = editing;
   const textField = (field) => ({
     label: t(`fields.${field}`),
     value: form[field] ?? '',
@@ -36,7 +45,7 @@ export default function EventFields({ editor }) {
   const isNew = edited.length === 0;
   const isOneOffs = edited.length > 1 && form.date;
   const hasTimes = !problems.startMin && !problems.endMin;
-  const saved = preview.timetable.events.filter(({ id }) => preview.ids.includes(id));
+  const saved = eventsWithIds(preview.timetable, preview.ids);
   const doubled = repeat?.rota
     ? []
     : form.days.filter((day) => !saved.some((event) => event.day === day));

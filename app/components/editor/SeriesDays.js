@@ -1,4 +1,4 @@
-import { byWeekOrder } from '@weekly-timetable/core';
+import { byWeekOrder, eventsWithIds } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { joinParts } from '../../util/joinParts';
 import { formatDate, formatDay, formatTimes } from '../../util/time/format';
@@ -14,7 +14,7 @@ const weeklyFirst = (a, b) => (a.date ?? '').localeCompare(b.date ?? '') || byWe
 /** Every event of the series as it will be once saved. */
 export default function SeriesDays({ timetable, ids }) {
   const { t } = useTranslation();
-  const series = timetable.events.filter(({ id }) => ids.includes(id)).sort(weeklyFirst);
+  const series = eventsWithIds(timetable, ids).sort(weeklyFirst);
   if (!series.length) return null;
   const weeksOf = ({ weeks, date }) =>
     weeks &&

@@ -1,8 +1,8 @@
 import { differIn, suggestSubjects } from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { joinParts } from '../../util/joinParts';
 import Chip from '../ui/Chip';
+import ChipStrip from '../ui/ChipStrip';
 
 const MOST_SHOWN = 12;
 
@@ -23,7 +23,7 @@ export default function SubjectSuggestions({ events, form, onPick }) {
   if (!subjects.length) return null;
 
   return (
-    <View style={styles.chips}>
+    <ChipStrip role="group" label={t('timetables.fill.subjects')}>
       {subjects.map((subject) => {
         const label = joinParts(subject.title, subject.location);
         return (
@@ -36,10 +36,6 @@ export default function SubjectSuggestions({ events, form, onPick }) {
           />
         );
       })}
-    </View>
+    </ChipStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-});

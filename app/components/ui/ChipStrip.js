@@ -1,11 +1,11 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
-/** Radio chips in one row that scrolls sideways, and so keeps its height. */
-export default function ChipStrip({ label, children }) {
+/** Chips in one row that scrolls sideways, and so keeps its height. */
+export default function ChipStrip({ role = 'radiogroup', label, children }) {
   return (
     <ScrollView
       horizontal
-      role="radiogroup"
+      role={role}
       aria-label={label}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}

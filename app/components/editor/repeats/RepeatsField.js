@@ -1,19 +1,20 @@
 import {
   addDays,
   dateToAskAbout,
-  modulo,
+  datesOfWeek,
   mondayOf,
   newRotation,
   plannedWeeks,
   repeatKindOf,
   shownDate,
-  weekdayOn,
+  shownDays,
   weeksToChooseFrom,
 } from '@weekly-timetable/core';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { useChoose } from '../../../context/choices';
 import { TOUCH_SIZE, useTheme } from '../../../context/theme';
 import { joinParts } from '../../../util/joinParts';
@@ -30,6 +31,7 @@ export default function RepeatsField({ editor, date, today }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const choose = useChoose();
+  const days = shownDays(useSelector((state) => state.settings.firstDay));
   const { form, editing, set, setRepeat } = editor;
   const { timetable, edited, base, repeat } = editing;
   const kind = repeat?.kind ?? repeatKindOf(base, timetable);
@@ -39,10 +41,11 @@ export default function RepeatsField({ editor, date, today }) {
   const mondays = weeksToChooseFrom(timetable, base, date);
   const chosenWeeks = repeat?.chosenWeeks ?? plannedWeeks(timetable, { ...form, day }, mondays);
 
-  /** The tapped lesson's date, or else the next that falls on the ticked day. */
+  /** The tapped lesson's date, or else the ticked day of that week, unless it has just passed. */
   function onceDate() {
     if (edited.length && editing.date && day === base.day) return shownDate(base, date);
-    return addDays(date, modulo(day - weekdayOn(date), 7));
+    const inWeek = datesOfWeek(date, days)[days.indexOf(day)];
+    return inWeek < today && today <= date ? addDays(inWeek, 7) : inWeek;
   }
 
   function start({ kind: chosen, week }) {

@@ -21,7 +21,7 @@ const COLORS = { early: 'yellow', late: 'coral', night: 'blue' };
 const REMEMBERED = ['title', 'location', 'color', 'startMin', 'endMin'];
 
 /** Stamps Early, Late and Night on dates. A shift starts with the times that it was last given. */
-export default function ShiftFill({ timetable, onChange }) {
+export default function ShiftFill({ timetable, opensAt, onChange }) {
   const { t } = useTranslation();
   const { isDark } = useTheme();
   const [chosen, setChosen] = useState('early');
@@ -61,7 +61,7 @@ export default function ShiftFill({ timetable, onChange }) {
         value={chosen}
         onChange={setChosen}
       />
-      <Calendar markOn={markOn} onPick={stamp} />
+      <Calendar opensAt={opensAt} markOn={markOn} onPick={stamp} />
       <TimeRange
         key={chosen}
         form={shift}
