@@ -1,5 +1,6 @@
 export * from './collections.js';
 export * from './errors.js';
+export { clamp } from './numbers.js';
 export * from './text.js';
 export * from './dates/index.js';
 export * from './draft/index.js';

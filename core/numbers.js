@@ -1,6 +1,11 @@
 import { groupBy } from './collections.js';
 
-export const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
+/** A worklet, since a drag calls it on the phone's UI thread. */
+export function clamp(value, least, most) {
+  'worklet';
+  return Math.min(Math.max(value, least), most);
+}
+
 export const sum = (values) => values.reduce((total, value) => total + value, 0);
 export const mean = (values) => (values.length ? sum(values) / values.length : 0);
 export const quantile = (values, share) =>

@@ -14,11 +14,12 @@ async function fingerOn(page) {
   const devtools = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) =>
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
-  async function slide({ x, y }, [right, down], whileHeld) {
+  async function slide({ x, y }, [right, down], whileHeld, beforeLifting) {
     await touch('touchStart', { x, y });
     await whileHeld?.();
     for (const part of [0.5, 0.75, 1])
       await touch('touchMove', { x: x + right * part, y: y + down * part });
+    await beforeLifting?.();
     await touch('touchEnd');
   }
   async function drag(name, distance, fromTop = 10) {
@@ -68,4 +69,20 @@ test('a block that is only held stays, and the grid then scrolls and takes taps'
   await expect.poll(top).toBeLessThan(before);
   await blocks(page).last().click();
   await expect(field(page, 'Title')).toHaveValue('PE');
+});
+
+test('a block that is held at the edge scrolls the grid, down to the last hour', async ({
+  page,
+}) => {
+  const { slide } = await fingerOn(page);
+  const preview = page.getByTestId('drag-preview');
+  const { x, y } = await button(page, 'Maths, Monday 9:00–10:00').boundingBox();
+  await slide(
+    { x: x + 30, y: y + 10 },
+    [0, 825 - y],
+    () => preview.waitFor(),
+    () => expect(preview.getByText('21:00–22:00')).toBeInViewport(),
+  );
+  await choose(page, 'Every Monday');
+  await expect(button(page, 'Maths, Monday 21:00–22:00')).toBeInViewport();
 });

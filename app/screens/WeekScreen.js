@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -20,7 +21,8 @@ export default function WeekScreen() {
   const { t } = useTranslation();
   const choose = useChoose();
   const timetable = useSelector(selectActiveTimetable);
-  const ways = useWaysToAdd(timetable?.id);
+  const week = useRef(null);
+  const ways = useWaysToAdd(timetable?.id, week);
   const create = useCreateTimetable();
   useFollowTimeZone();
 
@@ -38,7 +40,7 @@ export default function WeekScreen() {
           <NowAndNext timetable={timetable} />
           <View style={styles.grid}>
             <TimetablePage
-              key={timetable.id}
+              ref={week}
               timetable={timetable}
               bottomSpace={ADD_BUTTON_CLEARANCE}
               onCreate={create}

@@ -59,6 +59,18 @@ test('saving one event redraws only its day', async () => {
   expect(await redrawnBy(save)).toEqual(['day-slots-1', 'Music, Monday 9:00–10:00']);
 });
 
+test('another timetable takes over the views of the first, and opens on this week', async () => {
+  const other = { name: 'Club', events: [lesson('Judo', 1)] };
+  await renderApp({ timetables: [{ name: 'Term', events }, other] });
+  const view = screen.getByLabelText(/^Maths, /);
+  await press('Next week');
+  await press(/Switch timetable/);
+  await press('Club', 'radio');
+  expect(blockNames()).toEqual(['Judo, Monday 9:00–10:00']);
+  expect(screen.getByLabelText(/^Judo, /) === view).toBe(true);
+  expect(screen.queryByRole('button', { name: 'Today' })).toBeNull();
+});
+
 const swipe = (translationX) =>
   fireGestureHandler(getByGestureTestId('week-swipe'), [{ translationX, velocityX: 0 }]);
 
@@ -74,8 +86,8 @@ test('a swipe turns the week, which redraws no lesson that every week has', asyn
 test('a dragged block asks how far the move goes, and moves', async () => {
   await renderApp({ timetables: [{ name: 'Term', events }] });
   const { top, height } = StyleSheet.flatten(screen.getByLabelText(/^Maths, /).props.style);
-  const held = { x: 50, y: top + 5 };
-  const dropped = { x: 50, y: held.y + 2 * (height + 1) };
+  const held = { x: 16, y: top + 5 };
+  const dropped = { x: 16, y: held.y + 2 * (height + 1) };
   await act(async () => fireGestureHandler(getByGestureTestId('week-drag'), [held, held, dropped]));
   await press('Every Monday');
   expect(blockNames()).toContain('Maths, Monday 11:00–12:00');

@@ -1,3 +1,4 @@
+import { clamp } from '../numbers.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
 
 // The functions marked 'worklet' run on the phone's UI thread, and get only plain data.
@@ -8,6 +9,8 @@ const PERIOD_PULL_MIN = 12;
 /** A finger that moves less than this keeps the times, even those between two steps. */
 const DEAD_ZONE = 6;
 const HANDLE_HEIGHT = 22;
+/** A drag this near the top or bottom scrolls, at up to `speed` points a millisecond. */
+const EDGE = { height: 56, speed: 0.5 };
 
 /** What a drag needs to know of a layout. A cancelled lesson cannot be dragged. */
 export function dragGeometry({ hours: { startHour, endHour }, scale, periods, columns }) {
@@ -51,7 +54,6 @@ export function grabAt({ blocks }, x, y) {
 export function dragTo({ first, last, offsets, periods, columns }, grab, x, y) {
   'worklet';
   const { block, stretches } = grab;
-  const clamp = (value, least, most) => Math.max(least, Math.min(most, value));
   const offsetOf = (minute) => offsets[Math.round((clamp(minute, first, last) - first) / STEP_MIN)];
   const snap = (offset, edge) => {
     const distances = offsets.map((each) => Math.abs(each - offset));
@@ -83,4 +85,14 @@ export function dragTo({ first, last, offsets, periods, columns }, grab, x, y) {
   const top = offsetOf(startMin - dayStart);
   const height = offsetOf(endMin - dayStart) - top;
   return { column, startMin, endMin, top, height, ...columns[column] };
+}
+
+/**
+ * How fast to scroll a view of the grid, `{ top, height }`, with the finger at `y`. It is 0 until
+ * the finger has moved towards the edge, so that a block which lies there can be held.
+ */
+export function edgeScrollSpeed({ top, height }, grab, y) {
+  const depth = y - clamp(y, top + EDGE.height, top + height - EDGE.height);
+  const isTowards = Math.sign(depth) * (y - grab.y) >= DEAD_ZONE;
+  return isTowards ? EDGE.speed * clamp(depth / EDGE.height, -1, 1) : 0;
 }

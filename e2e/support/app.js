@@ -30,6 +30,8 @@ export async function openApp(page, { url = '/', timetables = [], ...slices } = 
   );
   await page.goto(url);
   await page.getByRole('button').first().waitFor();
+  // The days are drawn again when their gestures have loaded.
+  await page.getByTestId('days-without-gestures').last().waitFor({ state: 'hidden' });
   return stored;
 }
 

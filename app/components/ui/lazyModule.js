@@ -31,10 +31,10 @@ function Loading({ load, onLoad }) {
 export function lazyModule(importModule) {
   let loaded;
   const load = async () => (loaded ??= await importModule());
-  const component = (name) =>
+  const component = (name, Waiting = Loading) =>
     function Lazy(props) {
       const [module, setModule] = useState(loaded);
-      if (!module) return <Loading load={load} onLoad={setModule} />;
+      if (!module) return <Waiting {...props} load={load} onLoad={setModule} />;
       const Component = module[name];
       return <Component {...props} />;
     };

@@ -8,7 +8,8 @@ import { sameProps } from './sameProps';
 
 function DayColumn({ day, left, width, blocks, scrollY, repeats, onPressSlot, onPressBlock }) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
+  const theme = useTheme();
+  const { colors } = theme;
   const pressBlock = useCallback((name) => onPressBlock(day, name), [day, onPressBlock]);
   // A browser reports a tap as a click, which names the same distance differently.
   const pressSlot = ({ nativeEvent }) =>
@@ -29,10 +30,12 @@ function DayColumn({ day, left, width, blocks, scrollY, repeats, onPressSlot, on
           pressed && { backgroundColor: colors.primaryTint },
         ]}
       />
-      {blocks.map((block) => (
+      {blocks.map((block, index) => (
         <EventBlock
-          key={block.name}
-          {...block}
+          // By place, so that another week or timetable takes over these views.
+          key={index}
+          block={block}
+          theme={theme}
           scrollY={scrollY}
           repeats={repeats}
           t={t}

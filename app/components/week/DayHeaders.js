@@ -29,6 +29,9 @@ export default function DayHeaders({ layout, undated, today, openDate, onPressDa
       onPress: () => onPressDate(date),
     };
   };
+  // Above one open day, they have no columns to line up with.
+  const evenWidth = openDate && layout.columns[0].width / layout.days.length;
+  const days = layout.days.map((each) => ({ ...each, width: evenWidth || each.width }));
   const holidays = groupBy(
     layout.columns.filter(({ holiday }) => holiday),
     ({ holiday }) => holiday,
@@ -38,7 +41,7 @@ export default function DayHeaders({ layout, undated, today, openDate, onPressDa
     <View style={[styles.all, { borderColor: colors.border }]}>
       <View style={styles.headers}>
         <View style={styles.corner}>{children}</View>
-        {layout.days.map(({ day, date, width }) => (
+        {days.map(({ day, date, width }) => (
           <Header
             key={day}
             style={[styles.header, { width }, date === openDate && { borderColor: colors.primary }]}

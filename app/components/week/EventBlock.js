@@ -1,13 +1,12 @@
 import { OVERLAP_EDGE, blockColors } from '@weekly-timetable/core';
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../../context/theme';
-import { moveFocus } from '../../util/focus/moveFocus';
 import { formatDayAndTimes } from '../../util/time/format';
 import Tappable from '../ui/Tappable';
 import BlockText from './BlockText';
 import KeptInView from './KeptInView';
+import { sameProps } from './sameProps';
 
 const OVERLAP_RED = '#D50000';
 const LONG_BLOCK = 140;
@@ -26,15 +25,9 @@ const describe = (block, t) =>
     .filter(Boolean)
     .join(', ');
 
-/** Draws a `Block` of the layout. `t` is handed down, since a hook in each block costs 6% of a week. */
-function EventBlock({ selected, takesFocus, scrollY, repeats, t, onPress, ...block }) {
-  const { colors, isDark } = useTheme();
-  const view = useRef(null);
-  useEffect(() => {
-    if (takesFocus) moveFocus(view.current);
-  }, [takesFocus]);
-
-  const { top, left, width, height, inset, insetTop, cancelled } = block;
+/** Draws a `Block` of the layout. `t` and `theme` are handed down, to save two hooks in each. */
+function EventBlock({ block, scrollY, repeats, t, theme: { colors, isDark }, onPress }) {
+  const { top, left, width, height, inset, insetTop, cancelled, selected, viewRef } = block;
   const paint = blockColors(block.color, isDark);
   const { fill, ink } = cancelled ? { fill: colors.background, ink: colors.muted } : paint;
   const paddingRight = inset - (block.overlaps ? OVERLAP_EDGE : 0);
@@ -44,7 +37,7 @@ function EventBlock({ selected, takesFocus, scrollY, repeats, t, onPress, ...blo
 
   return (
     <Box
-      ref={view}
+      ref={viewRef}
       aria-label={describe(block, t)}
       testID="event-block"
       {...(onPress
@@ -62,12 +55,13 @@ function EventBlock({ selected, takesFocus, scrollY, repeats, t, onPress, ...blo
           paddingRight,
           backgroundColor: fill,
         },
+        (block.note || block.overlaps) && styles.clipped,
         block.startsEarlier && styles.openTop,
         block.endsLater && styles.openBottom,
         selected && [styles.selected, { outlineColor: colors.onBackground }],
       ]}
     >
-      {scrollY && words && height >= LONG_BLOCK ? (
+      {scrollY && block.spareLines > 0 && height >= LONG_BLOCK ? (
         <KeptInView scrollY={scrollY} top={top} travel={block.spareLines * block.lineHeight}>
           {words}
         </KeptInView>
@@ -91,12 +85,14 @@ function EventBlock({ selected, takesFocus, scrollY, repeats, t, onPress, ...blo
   );
 }
 
-export default memo(EventBlock);
+export default memo(EventBlock, sameProps('block'));
 
 const RADIUS = 6;
 
 const styles = StyleSheet.create({
-  block: { position: 'absolute', borderRadius: RADIUS, overflow: 'hidden' },
+  block: { position: 'absolute', borderRadius: RADIUS },
+  // Clipping to round corners is slow to draw, so only a block with a mark in one has it.
+  clipped: { overflow: 'hidden' },
   openTop: { borderTopLeftRadius: 0, borderTopRightRadius: 0 },
   openBottom: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   selected: { outlineWidth: 3, outlineStyle: 'solid', zIndex: 1 },

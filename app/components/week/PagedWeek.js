@@ -7,10 +7,11 @@ import {
   toDateText,
   weekdayOn,
 } from '@weekly-timetable/core';
-import { useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import { TOUCH_SIZE } from '../../context/theme';
 import { useNow } from '../../util/time/useNow';
 import Button from '../ui/Button';
@@ -25,17 +26,17 @@ import WeekBar from './WeekBar';
  * - `onPressEvent(occurrence)` and `onPressSlot({ day, date, startMin, endMin })` report taps. With
  *   `repeats`, a quick second tap counts too.
  * - With `onMove(occurrence, { day, date, startMin, endMin })`, blocks can be dragged.
- * - `onTurn(date)` reports a date of the week that is turned to, and `onPressLetter(date)` a tap
- *   on the week's letter.
+ * - `onPressLetter(date)` reports a tap on the week's letter.
+ * - `ref.current.date` is the open day, or a date of the week that is shown.
  * - `bottomSpace` is left free under the last hour, and `afterTerm` is a button's props, to offer
  *   in the weeks after the term.
  */
 export default function PagedWeek({
+  ref,
   timetable,
   initialDate = null,
   bottomSpace = 0,
   afterTerm,
-  onTurn,
   ...rest
 }) {
   const { t } = useTranslation();
@@ -45,6 +46,14 @@ export default function PagedWeek({
   const [chosenDate, setChosenDate] = useState(initialDate);
   const [isOneDay, setOneDay] = useState(false);
   const [wantsWeekend, setWantsWeekend] = useState(false);
+  // Another timetable starts afresh. A `key` would do that too, but by rebuilding every view.
+  const [shownId, setShownId] = useState(timetable.id);
+  if (shownId !== timetable.id) {
+    setShownId(timetable.id);
+    setChosenDate(initialDate);
+    setOneDay(false);
+    setWantsWeekend(false);
+  }
 
   const today = toDateText(now);
   const date = chosenDate ?? today;
@@ -55,17 +64,16 @@ export default function PagedWeek({
   const isPeeking = hiddenCount > 0 && wantsWeekend;
   const isShown = (each) => !timetable.hideWeekend || isPeeking || !isWeekend(weekdayOn(each));
   const dates = week.filter(isShown);
-  const openDate = isOneDay ? (dates.find((each) => each >= date) ?? dates.at(-1)) : undefined;
+  const shownDate = dates.find((each) => each >= date) ?? dates.at(-1);
+  const openDate = isOneDay ? shownDate : undefined;
+  useImperativeHandle(ref, () => ({ date: shownDate }), [shownDate]);
 
-  function turnTo(next) {
-    setChosenDate(next === today ? null : next);
-    onTurn?.(next);
-  }
-  function turn(step) {
+  const turnTo = (next) => setChosenDate(next === today ? null : next);
+  const turn = useLatestCallback((step) => {
     let next = addDays(openDate ?? date, isOneDay ? step : 7 * step);
     while (isOneDay && !isShown(next)) next = addDays(next, step);
     turnTo(next);
-  }
+  });
   function toggleDay(tapped) {
     setOneDay(tapped !== openDate);
     turnTo(tapped);

@@ -1,17 +1,14 @@
 import { toDateText } from '@weekly-timetable/core';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
-import { formatTime } from '../../util/time/format';
+import { Animated, StyleSheet, useWindowDimensions } from 'react-native';
 import { ADD_BUTTON_CLEARANCE } from '../ui/AddButton';
 import Text from '../ui/Text';
 import DayHeaders, { HEADER_HEIGHT } from './DayHeaders';
-import DragPreview from './DragPreview';
+import Gestures from './gestures/Gestures';
 import WeekBody from './WeekBody';
 import WeekLetter from './WeekLetter';
-import { useDrag } from './useDrag';
-import { useSwipe } from './useSwipe';
+import { useViewport } from './useViewport';
 import { useWeekLayout } from './useWeekLayout';
 import { useWeekScroll } from './useWeekScroll';
 
@@ -45,29 +42,22 @@ export default function ScrollingWeek({
 }) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
-  const size = { width: area.width, height: area.height - HEADER_HEIGHT.dated };
+  const { width } = area;
+  const height = area.height - HEADER_HEIGHT.dated;
   const isOneDay = Boolean(openDate);
   const textScale = Math.max(1, fontScale);
   const layout = useWeekLayout(timetable, dates, {
-    width: size.width,
+    width,
     openDate,
     hourHeight: hourHeightFor(timetable.events, isOneDay) * Math.min(textScale, isOneDay ? 2 : 1.5),
-    heightToFill: size.height - spaceBelow,
+    heightToFill: height - spaceBelow,
     textScale,
   });
-  const { scrollY, scrollProps } = useWeekScroll({
-    timetable,
-    layout,
-    size,
-    now,
-    isOneDay,
-    turnTo: onPick,
-  });
-  const { swipe, slide, isSliding } = useSwipe(onStep);
-  const { drag, target } = useDrag(layout, onMove);
+  const { viewport, scrollY, scrollProps } = useViewport(height, layout.scale.height + spaceBelow);
+  useWeekScroll({ timetable, layout, viewport, width, now, isOneDay, turnTo: onPick });
+  const gestures = useRef(null);
   // A mouse ends a swipe or a drag with a click on whatever it held.
-  const ifTapped = (onPress) =>
-    onPress && ((pressed) => isSliding() || target.get() || onPress(pressed));
+  const isTap = () => !gestures.current?.isBusy();
   const isCrowded =
     !isOneDay && layout.columns.some(({ blocks }) => blocks.some((block) => block.isCramped));
 
@@ -86,23 +76,21 @@ export default function ScrollingWeek({
         />
       </DayHeaders>
       <Animated.ScrollView {...scrollProps} contentContainerStyle={{ paddingBottom: spaceBelow }}>
-        <GestureDetector touchAction="pan-y" gesture={Gesture.Race(drag, swipe)}>
-          <View collapsable={false}>
-            <WeekBody
-              // Its parts keep their times as written, until the 12- or 24-hour habit changes.
-              key={formatTime(13 * 60)}
-              layout={layout}
-              now={now}
-              scrollY={scrollY}
-              daysStyle={slide}
-              onPressEvent={ifTapped(onPressEvent)}
-              onPressSlot={ifTapped(onPressSlot)}
-              {...rest}
-            >
-              {onMove ? <DragPreview target={target} layout={layout} /> : null}
-            </WeekBody>
-          </View>
-        </GestureDetector>
+        <WeekBody
+          // Its parts would keep their times as they were written.
+          key={layout.clockHabit}
+          layout={layout}
+          now={now}
+          scrollY={scrollY}
+          aroundDays={(days) => (
+            <Gestures ref={gestures} {...{ layout, viewport, onStep, onMove }}>
+              {days}
+            </Gestures>
+          )}
+          onPressEvent={onPressEvent && ((occurrence) => isTap() && onPressEvent(occurrence))}
+          onPressSlot={onPressSlot && ((slot) => isTap() && onPressSlot(slot))}
+          {...rest}
+        />
       </Animated.ScrollView>
       {isCrowded ? (
         <Text

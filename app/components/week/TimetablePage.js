@@ -29,9 +29,11 @@ export default function TimetablePage({ timetable, onCreate, ...rest }) {
   const today = toDateText(useNow());
   const next = useSelector((state) => nextTerm(selectTimetables(state), timetable, today));
   const ownReminders = useSelector((state) => state.reminders.overrides);
-  const [focusedId, rememberOpened] = useReturnFocus();
+  const { remember, ...opened } = useReturnFocus();
   const shown = useMemo(() => {
-    const events = timetable.events.map((event) => ({ ...event, ...ownReminders[event.id] }));
+    const events = timetable.events.map((event) =>
+      ownReminders[event.id] ? { ...event, ...ownReminders[event.id] } : event,
+    );
     return { ...timetable, events };
   }, [timetable, ownReminders]);
 
@@ -60,7 +62,7 @@ export default function TimetablePage({ timetable, onCreate, ...rest }) {
   return (
     <PagedWeek
       timetable={shown}
-      focusedId={focusedId}
+      {...opened}
       afterTerm={
         next
           ? {
@@ -70,7 +72,7 @@ export default function TimetablePage({ timetable, onCreate, ...rest }) {
           : timetable.until < today && { label: t('timetables.create'), onPress: onCreate }
       }
       onPressEvent={({ eventId, originalDate }) => {
-        rememberOpened(eventId);
+        remember(eventId);
         edit({ eventId, date: originalDate });
       }}
       onPressSlot={edit}

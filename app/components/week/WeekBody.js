@@ -1,22 +1,21 @@
 import { minuteOfDate, slotTimes, toDateText, weekdayOn } from '@weekly-timetable/core';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 import { useTheme } from '../../context/theme';
 import DayColumn from './DayColumn';
 import NowLine from './NowLine';
 import TimeAxis, { AXIS_WIDTH } from './TimeAxis';
 
-/** The hours and blocks of a `layout`, under its day headers. `children` go above the days. */
+/** The hours and blocks of a `layout`, under its day headers. `aroundDays` wraps the columns. */
 export default function WeekBody({
   layout: { hours, periods, scale, rows, columns, parts },
   now,
   selectedIds,
-  focusedId,
-  daysStyle,
+  openedId,
+  openedRef,
+  aroundDays = (days) => days,
   onPressEvent,
   onPressSlot,
-  children,
   ...shared
 }) {
   const { colors } = useTheme();
@@ -33,11 +32,10 @@ export default function WeekBody({
     const times = slotTimes({ day, minute: scale.minuteAt(y) }, periods, spans);
     onPressSlot({ day, date: columnOf(day).date, ...times });
   });
-  const marked = (block) => ({
-    ...block,
-    selected: Boolean(selectedIds?.includes(block.id)),
-    takesFocus: block.id === focusedId && !block.startsEarlier,
-  });
+  function marked(block) {
+    if (selectedIds?.includes(block.id)) return { ...block, selected: true };
+    return block.id === openedId && !block.startsEarlier ? { ...block, viewRef: openedRef } : block;
+  }
 
   const minute = now && minuteOfDate(now);
   const today = now && columns.find(({ date }) => date === toDateText(now));
@@ -62,8 +60,8 @@ export default function WeekBody({
       <TimeAxis rows={rows} />
       {nowLine ? <NowLine {...nowLine} /> : null}
       <View style={styles.window}>
-        <Animated.View style={[StyleSheet.absoluteFill, daysStyle]}>
-          {columns.map(({ day, left, width, blocks }) => (
+        {aroundDays(
+          columns.map(({ day, left, width, blocks }) => (
             <DayColumn
               key={day}
               day={day}
@@ -74,9 +72,8 @@ export default function WeekBody({
               onPressSlot={onPressSlot && pressSlot}
               {...shared}
             />
-          ))}
-          {children}
-        </Animated.View>
+          )),
+        )}
       </View>
       {nowLine ? <NowLine {...nowLine} tipsOnly /> : null}
     </View>

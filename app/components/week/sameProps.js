@@ -1,7 +1,11 @@
 import { shallowEqual } from 'react-redux';
 
-/** For `memo`: the layout makes the list under `listName` anew each time, mostly with equal items. */
-export const sameProps = (listName) => (before, after) =>
-  shallowEqual({ ...before, [listName]: null }, { ...after, [listName]: null }) &&
-  before[listName].length === after[listName].length &&
-  before[listName].every((item, index) => shallowEqual(item, after[listName][index]));
+/** For `memo`: the layout makes the item or list under `name` anew each time, mostly equal. */
+export const sameProps = (name) => (before, after) => {
+  const [old, fresh] = [[before[name]].flat(), [after[name]].flat()];
+  return (
+    shallowEqual({ ...before, [name]: null }, { ...after, [name]: null }) &&
+    old.length === fresh.length &&
+    old.every((item, index) => shallowEqual(item, fresh[index]))
+  );
+};

@@ -1,16 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { moveFocus } from '../../util/focus/moveFocus';
 
-/** `[id, remember]`: the event whose block opened an editor, once Week is on top again. */
+/**
+ * Returns the focus to the block that opened an editor, once Week is on top again. Call `remember`
+ * with its event's id, and give `openedRef` to the block of `openedId`.
+ */
 export function useReturnFocus() {
-  const isOnTop = useIsFocused();
-  const [openedId, remember] = useState(null);
-  const [wasOnTop, setWasOnTop] = useState(isOnTop);
-  const [returnedId, setReturnedId] = useState(null);
-  if (isOnTop !== wasOnTop) {
-    setWasOnTop(isOnTop);
-    setReturnedId(isOnTop ? openedId : null);
-    if (isOnTop) remember(null);
+  const [openedId, setOpenedId] = useState(null);
+  const openedRef = useRef(null);
+  const isOwed = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (isOwed.current && openedRef.current) moveFocus(openedRef.current);
+      isOwed.current = false;
+    }, []),
+  );
+
+  function remember(id) {
+    isOwed.current = true;
+    setOpenedId(id);
   }
-  return [returnedId, remember];
+  return { openedId, openedRef, remember };
 }

@@ -1,7 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { firstOccurrenceFrom, minuteOfDate } from '@weekly-timetable/core';
-import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
-import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import { useCallback, useEffect, useRef } from 'react';
 import useLatestCallback from 'use-latest-callback';
 
 // How much of a block must be inside the screen to count as seen, and is left above one scrolled to.
@@ -10,54 +9,50 @@ const MARGIN = 40;
 const placeOf = ({ id, date, startMin }) => `${id} ${date} ${startMin}`;
 
 /**
- * The grid's scroll position, and the props for its ScrollView. It opens at the present time, and
- * on return from an editor shows an event that was added or moved, in whichever week that is.
+ * Scrolls the grid's `viewport`. A timetable opens at the present time, and on return from an editor
+ * shows an event that was added or moved, in whichever week that is.
  */
 export function useWeekScroll({
   timetable,
   layout: { hours, scale, days, parts },
-  size,
+  viewport,
+  width,
   now,
   isOneDay,
   turnTo,
 }) {
-  const scroller = useRef(null);
-  const scrollY = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollY.set(contentOffset.y));
-  const scrollTo = (y) => scroller.current?.scrollTo({ y: Math.max(0, y), animated: false });
-
-  const showNow = useEffectEvent(() => {
+  const showNow = useLatestCallback(() => {
     const minute = minuteOfDate(now);
     const isDuringHours = minute >= hours.startHour * 60 && minute < hours.endHour * 60;
     const first = scale.offsetOf(timetable.startHour * 60);
-    scrollTo(isDuringHours ? scale.offsetOf(minute) - size.height / 2 : first);
+    viewport.scrollTo(isDuringHours ? scale.offsetOf(minute) - viewport.get().height / 2 : first);
   });
-  useEffect(() => showNow(), [size.width, isOneDay]);
+  useEffect(() => showNow(), [showNow, timetable.id, width, isOneDay]);
 
-  const currentEvents = useLatestCallback(() => timetable.events);
+  const current = useLatestCallback(() => timetable);
   const showNewSince = useLatestCallback((before) => {
-    const known = new Set(before.map(placeOf));
+    if (before.id !== timetable.id) return showNow();
+    const known = new Set(before.events.map(placeOf));
     const placed = timetable.events.filter((event) => !known.has(placeOf(event)));
     if (placed.length === 0) return;
-    const isDrawn = placed.some(({ id }) => parts.some(({ occurrence }) => occurrence.id === id));
+    const drawnIds = new Set(parts.map(({ occurrence }) => occurrence.id));
     const firstDate =
       placed.length === 1 && placed[0].date
         ? placed[0].date
         : firstOccurrenceFrom({ ...timetable, events: placed }, days[0].date)?.date;
-    if (!isDrawn && firstDate) turnTo(firstDate);
-    const tops = placed.map(({ startMin }) => scale.offsetOf(startMin));
-    const isInView = (top) => top >= scrollY.get() && top + MARGIN <= scrollY.get() + size.height;
-    if (!tops.some(isInView)) scrollTo(Math.min(...tops) - MARGIN);
+    if (firstDate && !placed.some(({ id }) => drawnIds.has(id))) turnTo(firstDate);
+    const { top, height } = viewport.get();
+    const starts = placed.map(({ startMin }) => scale.offsetOf(startMin));
+    const isInView = (start) => start >= top && start + MARGIN <= top + height;
+    if (!starts.some(isInView)) viewport.scrollTo(Math.min(...starts) - MARGIN);
   });
-  const eventsOnLeaving = useRef(null);
+  const onLeaving = useRef(null);
   useFocusEffect(
     useCallback(() => {
-      if (eventsOnLeaving.current) showNewSince(eventsOnLeaving.current);
+      if (onLeaving.current) showNewSince(onLeaving.current);
       return () => {
-        eventsOnLeaving.current = currentEvents();
+        onLeaving.current = current();
       };
-    }, [currentEvents, showNewSince]),
+    }, [current, showNewSince]),
   );
-
-  return { scrollY, scrollProps: { ref: scroller, scrollEventThrottle: 16, onScroll } };
 }

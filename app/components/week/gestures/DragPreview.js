@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useTheme } from '../../context/theme';
-import { formatTimes } from '../../util/time/format';
+import { useTheme } from '../../../context/theme';
+import { formatTimes } from '../../../util/time/format';
 
 const LABEL = { width: 150, height: 26 };
 
