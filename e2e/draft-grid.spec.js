@@ -91,6 +91,31 @@ test('the same works by buttons alone, after a restart has dropped the photo', a
   expect(await accessFaults(page)).toEqual([]);
 });
 
+test('a lesson is tapped on the photo, left out or dragged longer, and its period follows', async ({
+  page,
+}) => {
+  await previewTable(page, noFriday);
+  await button(page, 'Fix the grid').first().click();
+  const corner = page.getByTestId('grid-corner').first();
+  await corner.hover({ force: true });
+  const { x: left, y: top } = await corner.boundingBox();
+  const cell = (column, row) => [left + 36 + column * 56, top + 25 + row * 34];
+
+  await page.mouse.click(...cell(0, 1));
+  await found(page, /English.*Mon$/);
+  await button(page, 'Leave out').click();
+  await found(page, '27 lessons on 4 days');
+  await page.mouse.click(...cell(0, 0));
+  await page.mouse.move(...cell(0, 0.4));
+  await page.mouse.down();
+  await page.mouse.move(...cell(0, 1.4), { steps: 8 });
+  await page.mouse.up();
+  expect(await accessFaults(page)).toEqual([]);
+  await button(page, 'Same times for the other 3 in this period').click();
+  await button(page, 'Done').click();
+  await expect(rowList(page).getByLabel(/^Edit .*day.*9:00–10:40/)).toHaveCount(4);
+});
+
 test('a picture with no timetable found becomes a week from its counts', async ({ page }) => {
   const json = { error: 'noTimetable', message: '', table: printed };
   await page.route('**/import/photo', (route) => route.fulfill({ status: 422, json }));

@@ -74,6 +74,15 @@ test('a choice in the week or the photo is followed by the other two', async ({ 
   await expect(page.getByTestId('marked-box')).toBeInViewport();
 });
 
+test('a long screenshot turns to the chosen lesson', async ({ page }) => {
+  await answerReadWith(page, schoolRows());
+  await button(page, 'Photo').click();
+  await readPhoto(page, await sheetPicture().resize(300, 4000, { fit: 'fill' }).png().toBuffer());
+  await blocks(page).first().click();
+  await page.getByRole('tab', { name: 'Photo' }).click();
+  await expect(page.getByTestId('marked-box')).toBeInViewport();
+});
+
 test('a corrected time is offered to its period, and undo and redo take it as one step', async ({
   page,
 }) => {

@@ -1,11 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { Linking } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { addPhotoRows, selectDraft } from '../store/draft';
 import { unlock } from '../store/entitlement';
 import { press, renderApp } from '../testing/renderApp';
 import { http } from '../util/http/client';
@@ -222,4 +223,56 @@ test('the app, ended while the camera was open, reopens on that photo', async ()
   const { store } = await renderApp();
   expect(await screen.findByText('Read timetable')).toBeOnTheScreen();
   expect(store.getState().photo.picking).toBeNull();
+});
+
+test('ended while adding a second photo, it reopens and joins that to the first', async () => {
+  const before = await renderApp();
+  const rows = [{ ...ROWS[0], title: 'Choir', day: 2 }];
+  await act(async () => before.store.dispatch(addPhotoRows({ rows, photo: {} })));
+  await before.store.saved();
+  screen.unmount();
+
+  await storePhoto({ picking: { join: true } });
+  ImagePicker.getPendingResultAsync.mockImplementationOnce(picked);
+  const { store } = await renderApp();
+  answer({ rows: ROWS, used: 2, limit: 5 });
+  await press('Read timetable');
+  expect(await screen.findAllByText(/Pottery/)).not.toHaveLength(0);
+  expect(selectDraft(store.getState()).rows.map(({ title }) => title)).toEqual([
+    'Choir',
+    'Pottery',
+  ]);
+});
+
+test('ended with the camera open and no photo taken, it opens on Week', async () => {
+  await storePhoto({ picking: { join: false } });
+  ImagePicker.getPendingResultAsync.mockResolvedValueOnce(null);
+  const { store } = await renderApp();
+  await waitFor(() => expect(store.getState().photo.picking).toBeNull());
+  expect(screen.queryByText('Take a photo')).toBeNull();
+});
+
+test('backing out of the picker says nothing, and keeps the picture that was there', async () => {
+  const backOut = () =>
+    ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  await open();
+  backOut();
+  await press('Choose a picture');
+  expect(screen.queryByRole('alert')).toBeNull();
+  await press('Take a photo');
+  await press('Replace');
+  backOut();
+  await press('Choose a picture');
+  expect(await screen.findByRole('button', { name: 'Read timetable' })).toBeEnabled();
+});
+
+test.each([
+  ['ERR_USER_REJECTED_PERMISSIONS', /needs the storage permission/, 1],
+  ['ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT', /gave no photo/, 0],
+])('a camera that fails with %s says what to do', async (code, message, settingsButtons) => {
+  await open();
+  ImagePicker.launchCameraAsync.mockRejectedValueOnce(Object.assign(new Error(), { code }));
+  await press('Take a photo');
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(screen.queryAllByText('Open Settings')).toHaveLength(settingsButtons);
 });

@@ -1,6 +1,12 @@
 import { groupBy } from '../collections.js';
 import { subjectKey } from '../text.js';
 
+/** Equal for parallel options: those that the reader says are, and rows made of one cell. */
+export function choiceOf({ reading }) {
+  const group = reading?.choice ?? reading?.box;
+  return group && `${reading.photoId} ${group}`;
+}
+
 /** Options differ by title, or else by room and teacher, as two sets of one subject do. */
 function optionsOf(rows) {
   const byTitle = groupBy(rows, ({ title }) => subjectKey(title));
@@ -18,7 +24,7 @@ export function findChoices(entries) {
   const rows = entries
     .filter(({ checked, doubts }) => checked && doubts.includes('choice'))
     .map(({ row }) => row);
-  const cells = groupBy(rows, ({ reading }) => `${reading.photoId} ${reading.choice}`);
+  const cells = groupBy(rows, choiceOf);
   const asked = groupBy([...cells.values()].map(optionsOf), (options) =>
     JSON.stringify(options.map(({ key }) => key).sort()),
   );

@@ -7,7 +7,14 @@ import { appendRows, subjectColors } from './create.js';
 import { withDoublesJoined } from './doubles.js';
 import { movingBells, onBells } from './followBells.js';
 import { afternoonTimes, canShiftTimes, mayEndNextDay, shiftedDay, shiftedTimes } from './moves.js';
-import { PLACE, addUnused, appendReadRows, appendReading, isRead, toDraftRows } from './reading.js';
+import {
+  addUnused,
+  appendReadRows,
+  appendReading,
+  inCellOf,
+  isRead,
+  toDraftRows,
+} from './reading.js';
 import { keepingRepeats } from './repeats.js';
 import { reread } from './reread.js';
 
@@ -110,22 +117,16 @@ function addRow(draft, { timetable, fields }) {
   ]);
 }
 
-/** Makes a line of `text` in a row's cell a lesson of its own, and the two parallel options. */
+/** Makes a line of `text` in a row's cell a lesson of its own. */
 function splitRow(draft, { id, text }) {
   const host = draft.rows.find((row) => row.id === id);
-  const { photoId, key, box } = host.reading;
-  const choice = host.reading.choice ?? key;
-  const [own] = toDraftRows([{ ...text, box, choice, doubts: ['title'] }], photoId);
+  const [own] = toDraftRows([{ ...text, doubts: ['title'] }], host.reading.photoId);
   const shortened = ['title', 'location', 'teacher']
     .filter((field) => host[field]?.includes(text.title))
     .map((field) => [field, cleanText(host[field].replace(text.title, ''))])
     .filter(([field, rest]) => rest || field !== 'title');
-  const next = changeRows(draft, [id], (row) => ({
-    ...setting(row, Object.fromEntries(shortened)),
-    reading: { ...row.reading, choice },
-  }));
-  const reading = { ...own.reading, splitFrom: key };
-  return appendReadRows(next, [{ ...own, ...pick(host, [...PLACE, 'timedByBells']), reading }]);
+  const next = changeRows(draft, [id], (row) => setting(row, Object.fromEntries(shortened)));
+  return appendReadRows(next, [{ ...own, ...inCellOf(host, own.reading) }]);
 }
 
 /** Of the parallel options `ids`, only those that are `taken` stay checked. */

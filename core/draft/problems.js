@@ -1,5 +1,6 @@
 import { eventSchema, fieldProblems } from '../timetable/schema.js';
 import { needsBells, needsLength } from './bells.js';
+import { choiceOf } from './choices.js';
 import { afternoonTimes } from './moves.js';
 
 function findErrors(row) {
@@ -26,8 +27,7 @@ export const isSharedQuestion = (code) => ['needsBells', 'needsLength', 'needsWe
 export const isPlaced = (row) =>
   rowErrors(row).every((code) => /^(title|location|teacher)\./.test(code));
 
-const isOption = ({ reading }, { reading: other }) =>
-  Boolean(reading?.choice) && reading.choice === other?.choice && reading.photoId === other.photoId;
+const isOption = (row, other) => choiceOf(row) && choiceOf(row) === choiceOf(other);
 
 /** What to ask about a row, leaving out whatever the person has already answered. */
 export function rowDoubts(row, { isRead, spelling, overlap, clash, isDouble }) {

@@ -17,7 +17,6 @@ import { appendRows, subjectColors } from './create.js';
  */
 
 const READER_FIELDS = { start: 'startMin', end: 'endMin', week: 'weeks' };
-export const PLACE = ['day', 'weeks', 'period', 'startMin', 'endMin'];
 const ABOUT_UNUSED = ['unusedText', 'emptyDay'];
 
 // A larger number is a room or a year that was taken for a period.
@@ -68,6 +67,16 @@ export function toDraftRows(rows, photoId) {
 
 /** The index of the line on which a row's title starts. */
 export const lineOf = ({ reading }) => Number(reading.key?.split(' ').at(-2));
+
+/** What a row that was split from `host` shares with it, and its own `reading` in that cell. */
+export const inCellOf = (host, reading) => ({
+  ...pick(host, ['day', 'weeks', 'period', 'startMin', 'endMin', 'timedByBells']),
+  reading: {
+    ...reading,
+    ...pick(host.reading, ['box', 'choice']),
+    splitFrom: host.reading.splitFrom ?? host.reading.key,
+  },
+});
 
 export function withPage(draft, photoId, reply) {
   const { warnings = [], unused = [], periods = [], days = [], times = [], table, dropped } = reply;

@@ -1,15 +1,11 @@
-import { pick } from '../collections.js';
 import { subjectKey } from '../text.js';
-import { PLACE, appendReadRows, toDraftRows, withPage } from './reading.js';
+import { appendReadRows, inCellOf, toDraftRows, withPage } from './reading.js';
 
 const TIMES = ['startMin', 'endMin'];
 // An answer about the words still holds in another cell, but one about the place does not.
 const ABOUT_WORDS = ['title', 'location', 'teacher', 'spelling'];
 
 const keyOf = ({ reading }) => reading?.key;
-
-/** The reader numbers its options anew for each grid, but those that the user split apart are named. */
-const splitChoiceOf = ({ reading: { choice } }) => typeof choice === 'string' && { choice };
 
 /** The row as it is read now, under what the user has typed and chosen for it. */
 function carriedOver(old, read) {
@@ -20,7 +16,6 @@ function carriedOver(old, read) {
     ...old,
     ...read,
     ...Object.fromEntries(own.map((field) => [field, old[field]])),
-    reading: read.reading ? { ...read.reading, ...splitChoiceOf(old) } : old.reading,
     checked: old.checked ?? read.checked ?? null,
     timedByBells: hasOwnTimes && old.timedByBells,
     settled: old.settled.filter((doubt) => isSamePlace || [...ABOUT_WORDS, ...own].includes(doubt)),
@@ -42,7 +37,7 @@ export function reread(draft, { photoId, rows, ...page }) {
     // Unused text that the user has made a row stays one.
     const now = byKey.get(key) ?? (old.checked && unused.get(key));
     const host = byKey.get(splitFrom);
-    if (splitFrom && !now) return host ? carriedOver(old, pick(host, PLACE)) : old;
+    if (splitFrom && !now) return host ? carriedOver(old, inCellOf(host, old.reading)) : old;
     if (old.typed.length || splitFrom) return now ? carriedOver(old, now) : old;
     return now && subjectKey(now.title) === subjectKey(old.title) && carriedOver(old, now);
   }

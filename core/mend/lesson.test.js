@@ -71,6 +71,17 @@ test('however its ends are moved, a lesson ends after it starts and stays in the
   fc.assert(property, SEEDED);
 });
 
+test('unused text that is added beside a lesson is asked about as an option', () => {
+  const [maths] = opened(CLOCK).page.rows;
+  const draft = photoDraft([maths], { unused: [{ ...maths, title: 'German', lines: [99] }] });
+  const keys = previewDraft(draft, NEW_INSTALL).unused.map(({ reading }) => reading.key);
+  const { choices } = previewDraft(corrected(draft, { type: 'addUnused', keys }), NEW_INSTALL);
+  assert.deepEqual(
+    choices[0].options.map(({ words }) => words[0]),
+    ['Maths', 'German'],
+  );
+});
+
 test('a second lesson in a cell becomes an option beside the first, and follows it', () => {
   const { page, draft } = opened(CLOCK, (ruled) => {
     const french = ruled.lines.find(({ text }) => text === 'French');

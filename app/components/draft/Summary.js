@@ -26,8 +26,8 @@ export default function Summary({ preview, onNextProblem }) {
     ...others,
     unused: preview.unused.length,
   };
-  const states = Object.keys(counts).filter(
-    (state) => counts[state] || (state === 'ready' && !counts.waiting),
+  const states = Object.keys(counts).filter((state) =>
+    state === first ? ready > 0 || !counts.waiting : counts[state],
   );
   const isClean = counts.ready > 0 && !counts.check && !counts.fix && !counts.waiting;
 

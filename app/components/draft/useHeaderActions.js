@@ -21,7 +21,10 @@ export function useHeaderActions(tools) {
 
   useLayoutEffect(() => {
     async function showTools() {
-      const options = tools.map(({ onPress, ...tool }) => ({ ...tool, value: onPress }));
+      const options = Object.values(tools).map(({ onPress, ...tool }) => ({
+        ...tool,
+        value: onPress,
+      }));
       (await choose({ title: t('draft.tools.title'), options }))?.();
     }
     navigation.setOptions({

@@ -12,7 +12,7 @@ import { draftCorrected } from '../../store/draft';
 import { useDiscard } from './useDiscard';
 import { useFixGrid } from './useFixGrid';
 
-/** The tools that apply to this draft, each `{ label, icon, onPress }`. */
+/** The tools that apply to this draft, by name, each `{ label, icon, onPress }`. */
 export function useTools(draft, view) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,14 +29,17 @@ export function useTools(draft, view) {
     onPress,
   });
 
-  return [
+  const tools = {
     fixGrid,
-    view.shown !== undefined && tool('addRow', Plus, () => view.open({ type: 'add' })),
-    isPhoto && tool('addPhoto', Camera, () => navigation.navigate('PhotoImport', { join: true })),
-    view.entries.length > 1 && tool('select', ListChecks, () => view.setSelection([])),
-    runs.length > 0 &&
+    addRow: view.shown !== undefined && tool('addRow', Plus, () => view.open({ type: 'add' })),
+    addPhoto:
+      isPhoto && tool('addPhoto', Camera, () => navigation.navigate('PhotoImport', { join: true })),
+    select: view.entries.length > 1 && tool('select', ListChecks, () => view.setSelection([])),
+    joinDoubles:
+      runs.length > 0 &&
       tool('joinDoubles', Merge, () => dispatch(draftCorrected({ type: 'joinDoubles', runs }))),
-    bellPeriods(draft.rows) && tool('bells', Bell, () => view.open({ type: 'bells' })),
-    tool('discard', Trash, () => discard(draft)),
-  ].filter(Boolean);
+    bells: bellPeriods(draft.rows) && tool('bells', Bell, () => view.open({ type: 'bells' })),
+    discard: tool('discard', Trash, () => discard(draft)),
+  };
+  return Object.fromEntries(Object.entries(tools).filter(([, applies]) => applies));
 }

@@ -38,6 +38,9 @@ export function dayOf({ day, date }, length) {
 /** A row's day and times, as far as they are known. */
 export const whenOf = (row, length) => `${dayOf(row, length)} ${timesOf(row)}`;
 
+/** The same with its week, where two rows of a fortnight would look alike. */
+export const placeOf = (row) => joinParts(whenOf(row), describeWeeks(row));
+
 export const startOf = ({ day, startMin }) => `${formatDay(day)} ${formatTime(startMin)}`;
 
 const nameEvent = (event) => event && `${titleOf(event)} (${formatDayAndTimes(event)})`;

@@ -54,15 +54,23 @@ export default function CropStep({ flow, onType }) {
   const whileCropping = (
     <>
       <ReadsLeft />
-      {failure?.table ? (
-        <Button icon={Grid} label={t('draft.grid.title')} onPress={flow.drawGrid} />
-      ) : null}
-      <Button
-        kind={failure?.table ? 'secondary' : 'primary'}
-        label={t(failure ? 'actions.retry' : 'photo.read')}
-        busy={busy !== null}
-        onPress={flow.read}
-      />
+      <View style={styles.row}>
+        <Button
+          kind={failure?.table ? 'secondary' : 'primary'}
+          label={t(failure ? 'actions.retry' : 'photo.read')}
+          busy={busy !== null}
+          onPress={flow.read}
+          style={styles.action}
+        />
+        {failure?.table ? (
+          <Button
+            icon={Grid}
+            label={t('draft.grid.title')}
+            onPress={flow.drawGrid}
+            style={styles.action}
+          />
+        ) : null}
+      </View>
       {failure ? (
         <Button kind="plain" compact icon={Keyboard} label={t('photo.type')} onPress={onType} />
       ) : null}
@@ -100,6 +108,7 @@ export default function CropStep({ flow, onType }) {
 }
 
 const styles = StyleSheet.create({
+  action: { flexGrow: 1, maxWidth: '100%' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

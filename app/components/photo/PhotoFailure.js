@@ -17,7 +17,7 @@ export default function PhotoFailure({ error }) {
       tone="error"
       icon={error.code === 'offline' ? WifiOff : undefined}
       message={message}
-      action={error.code === 'cameraBlocked' ? openSettings : undefined}
+      action={['cameraBlocked', 'storageRefused'].includes(error.code) ? openSettings : undefined}
     />
   );
 }

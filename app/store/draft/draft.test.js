@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { readExport, writeExport } from '@weekly-timetable/core';
+import { readExport, readingOf, writeExport } from '@weekly-timetable/core';
 import storedV1 from '../../../fixtures/drafts/v1.json';
 import storedV2 from '../../../fixtures/drafts/v2.json';
+import storedMended from '../../../fixtures/drafts/v2-mended.json';
 import { openTestStore } from '../../testing/openTestStore';
 import { deviceStorage } from '../../util/storage';
 import { unlock } from '../entitlement';
@@ -59,6 +60,20 @@ test('a draft stored by version 2 opens with its dates and its typed text', asyn
   });
 });
 
+test('a stored draft keeps a split lesson, and the tick of a row outside its grid', async () => {
+  await AsyncStorage.setItem(KEY, JSON.stringify(storedMended));
+  const { dispatch, getState } = await openTestStore();
+  dispatch(resumeDraft());
+  const { table } = selectDraft(getState()).pages['photo-1'];
+  const whole = readingOf({ ...table, columns: table.ruling.x.slice(1), firstDay: 3 });
+  dispatch(draftCorrected({ type: 'reread', photoId: 'photo-1', ...whole }));
+  dispatch(saveDraft());
+  expect(selectActiveTimetable(getState()).events).toMatchObject([
+    { title: 'Maths', day: 3 },
+    { title: 'Lab 2', day: 3 },
+  ]);
+});
+
 test('no later import destroys a photo draft, and its photo goes when it is saved', async () => {
   const { dispatch, getState } = await openTestStore();
   dispatch(reading('First'));
@@ -105,12 +120,15 @@ test('two tabs keep each other’s corrections, and a photo saved in one closes 
   expect(selectWaitingDraft(other.getState())).toBeUndefined();
 });
 
-test('a very large file is previewed without being stored', async () => {
+test('a full timetable is stored, and a larger backup is previewed without that', async () => {
   const store = await openTestStore();
   store.dispatch(openDraft(file(2000)));
   await store.saved();
-  expect(selectDraft(store.getState()).rows).toHaveLength(2000);
-  expect((await AsyncStorage.getItem(KEY)) ?? '').not.toContain('Art');
+  expect(await deviceStorage.read('draft')).toContain('Art');
+  store.dispatch(openDraft(file(2001)));
+  await store.saved();
+  expect(selectDraft(store.getState()).rows).toHaveLength(2001);
+  expect(await deviceStorage.read('draft')).not.toContain('Art');
 });
 
 test('a refused Save writes nothing and keeps the draft', async () => {

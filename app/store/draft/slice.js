@@ -1,5 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import {
+  LIMITS,
   addCorrection,
   pick,
   redoCorrection,
@@ -8,10 +9,8 @@ import {
 } from '@weekly-timetable/core';
 import { storedSchema } from './schema';
 
-// A larger file could outgrow a stored value on Android, and it can simply be opened again.
-const MOST_ROWS_KEPT = 500;
-const isKeepable = ({ source, rows, timetables }) =>
-  source === 'photo' || rows.length + timetables.length <= MOST_ROWS_KEPT;
+// A backup of several full timetables would fill a browser's storage, and leave no room to save it.
+const isKeepable = ({ source, rows }) => source === 'photo' || rows.length <= LIMITS.events;
 
 /** Only a photo draft outlives the opening of another: it cost a read, and a file or code did not. */
 function withOpen(state, history) {

@@ -30,8 +30,11 @@ async function takeOver(result) {
 async function openCamera() {
   const { granted, canAskAgain } = await ImagePicker.requestCameraPermissionsAsync();
   if (!granted) throw new CodedError(canAskAgain ? 'cameraDenied' : 'cameraBlocked');
-  return ImagePicker.launchCameraAsync(PICKER_OPTIONS).catch(() =>
-    Promise.reject(new CodedError('noCamera')),
+  // Up to Android 9 the picker goes on to ask for the storage permission by itself.
+  return ImagePicker.launchCameraAsync(PICKER_OPTIONS).catch(({ code }) =>
+    Promise.reject(
+      new CodedError(code === 'ERR_USER_REJECTED_PERMISSIONS' ? 'storageRefused' : 'noCamera'),
+    ),
   );
 }
 

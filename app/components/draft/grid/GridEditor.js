@@ -18,7 +18,7 @@ import GridSettings from './GridSettings';
 import GridStage from './GridStage';
 import LessonTools from './LessonTools';
 import LineTools from './LineTools';
-import { aroundGrid, heightFor, wholePage } from './stageOf';
+import { aroundGrid, aroundLesson, heightFor, wholePage } from './stageOf';
 import { useGridTools } from './useGridTools';
 
 const PANELS = { table: GridSettings, lines: LineTools, lessons: LessonTools };
@@ -60,7 +60,12 @@ export default function GridEditor({ draft, photoId }) {
         <View
           style={isWide ? styles.wide : [styles.above, { height: heightFor(frame, window.width) }]}
         >
-          <GridStage {...tools} photo={photo} frame={frame} rows={rows} />
+          <GridStage
+            {...tools}
+            photo={photo}
+            frame={zoomedOn && tools.lesson ? aroundLesson(table, tools.lesson) : frame}
+            rows={rows}
+          />
         </View>
         <View style={styles.fill}>
           <View style={styles.bar}>

@@ -1,4 +1,4 @@
-import { pageToPhoto, photoToPage } from '@weekly-timetable/core';
+import { boxOnPage, pageToPhoto, photoToPage } from '@weekly-timetable/core';
 
 // Room round the picture: for the headings' tags above and to the left, and for corner handles.
 const MARGIN = { left: 42, top: 22, right: 12, bottom: 12 };
@@ -8,16 +8,24 @@ const SURROUNDINGS = 0.15;
 
 export const wholePage = ({ width, height }) => ({ x0: 0, y0: 0, x1: width, y1: height });
 
+const grown = ({ width, height }, { x0, y0, x1, y1 }, across, down) => ({
+  x0: Math.max(0, x0 - across),
+  y0: Math.max(0, y0 - down),
+  x1: Math.min(width, x1 + across),
+  y1: Math.min(height, y1 + down),
+});
+
 /** The part of the page round a table's grid, with its headings and room to drag an edge out. */
-export function aroundGrid({ columns, rows, width, height }) {
-  const [[x0, x1], [y0, y1]] = [
-    [columns, width],
-    [rows, height],
-  ].map(([lines, size]) => {
-    const room = SURROUNDINGS * (lines.at(-1) - lines[0]);
-    return [Math.max(0, lines[0] - room), Math.min(size, lines.at(-1) + room)];
-  });
-  return { x0, y0, x1, y1 };
+export function aroundGrid(table) {
+  const [[x0, x1], [y0, y1]] = [table.columns, table.rows].map((lines) => [lines[0], lines.at(-1)]);
+  return grown(table, { x0, y0, x1, y1 }, SURROUNDINGS * (x1 - x0), SURROUNDINGS * (y1 - y0));
+}
+
+/** The part of the page round where a row was read, with its neighbours. */
+export function aroundLesson(table, { reading }) {
+  const box = boxOnPage(table, reading.box);
+  const room = Math.max(box.x1 - box.x0, box.y1 - box.y0);
+  return grown(table, box, room, room);
 }
 
 /** The height at which a `frame` of the page fills a stage of this width. */

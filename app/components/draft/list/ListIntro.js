@@ -5,7 +5,6 @@ import { selectDraftPhotos } from '../../../store/draft';
 import SkippedEntries from '../../files/SkippedEntries';
 import ReceivedActions from '../../share/ReceivedActions';
 import Notice from '../../ui/Notice';
-import { useFixGrid } from '../useFixGrid';
 import BackupSettings from './BackupSettings';
 import ChoiceQuestion from './ChoiceQuestion';
 import DatesIntro from './DatesIntro';
@@ -13,10 +12,10 @@ import SharedQuestions from './SharedQuestions';
 import Warnings from './Warnings';
 
 /** What comes before the rows. For a clean read it is nothing. */
-export default function ListIntro({ draft, preview, view }) {
+export default function ListIntro({ draft, preview, view, tools }) {
   const { t } = useTranslation();
   const photos = useSelector(selectDraftPhotos);
-  const fixGrid = useFixGrid(draft);
+  const { fixGrid, addPhoto } = tools;
   const count = draft.timetables.length;
   const showUnused = preview.unused.length > 0 && {
     label: t('draft.unused.show'),
@@ -38,9 +37,12 @@ export default function ListIntro({ draft, preview, view }) {
       {preview.backup ? <BackupSettings backup={preview.backup} /> : null}
       {draft.skipped?.length ? <SkippedEntries skipped={draft.skipped} /> : null}
       <DatesIntro offered={draft.timetables[view.shown] ?? {}} preview={preview} />
-      <Warnings preview={preview} ways={[showUnused, fixGrid]} />
+      <Warnings
+        preview={preview}
+        ways={[showUnused, preview.warnings.includes('tooMuchText') && addPhoto, fixGrid]}
+      />
       <SharedQuestions view={view} fixGrid={!preview.warnings.length && fixGrid} />
-      <ChoiceQuestion preview={preview} />
+      {preview.counts.waiting ? null : <ChoiceQuestion preview={preview} />}
       {lostPhoto ? <Notice message={t('draft.photo.gone')} /> : null}
     </View>
   );

@@ -62,7 +62,7 @@ export default function RowList({ draft, preview, view, tools }) {
 
   const toolRows = (
     <View style={[styles.tools, { borderColor: colors.border }]}>
-      {tools.map((tool) => (
+      {Object.values(tools).map((tool) => (
         <ListRow key={tool.label} {...tool} />
       ))}
       {draft.source === 'photo' ? <ReadsLeft /> : null}
@@ -81,7 +81,7 @@ export default function RowList({ draft, preview, view, tools }) {
       drawDistance={3000}
       // A question that appears above the rows has to be seen, not scrolled past.
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={<ListIntro draft={draft} preview={preview} view={view} />}
+      ListHeaderComponent={<ListIntro draft={draft} preview={preview} view={view} tools={tools} />}
       ListFooterComponent={selecting ? null : toolRows}
       contentContainerStyle={styles.content}
     />

@@ -1,8 +1,15 @@
-import { likelyLengths, mayEndNextDay, toDateText } from '@weekly-timetable/core';
+import {
+  addDays,
+  likelyLengths,
+  mayEndNextDay,
+  mondayOf,
+  toDateText,
+} from '@weekly-timetable/core';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 import { draftCorrected, selectLastBells } from '../../../store/draft';
-import { formatTime } from '../../../util/time/format';
+import { formatDateRange, formatTime } from '../../../util/time/format';
+import { useNow } from '../../../util/time/useNow';
 import { describeWeeks } from '../../common/dateWording';
 import Question from './Question';
 
@@ -15,6 +22,8 @@ export default function SharedQuestions({ view, fixGrid }) {
   const dispatch = useDispatch();
   const { entries, open: onOpen } = view;
   const lastBells = useSelector(selectLastBells);
+  // The question names its dates, since at a weekend "now" could mean either week.
+  const monday = mondayOf(toDateText(useNow()));
   const correct = (type, input) => () => dispatch(draftCorrected({ type, ...input }));
   const rowsWith = (code) =>
     entries
@@ -51,10 +60,10 @@ export default function SharedQuestions({ view, fixGrid }) {
         <Question
           isOpen
           title={t('draft.ask.weekTitle')}
-          message={t('draft.ask.week')}
+          message={t('draft.ask.week', { dates: formatDateRange(monday, addDays(monday, 6)) })}
           answers={[1, 2].map((week) => ({
             label: describeWeeks({ weeks: [week] }),
-            onPress: () => correct('setWeek', { date: toDateText(new Date()), week })(),
+            onPress: correct('setWeek', { date: monday, week }),
           }))}
         />
       ) : null}

@@ -13,6 +13,8 @@ import { useLayoutSize } from '../../ui/useLayoutSize';
 import { STATE_TONES } from '../wording';
 
 const MOST_ZOOM = 8;
+// As a share of the frame. A long screenshot is panned, since whole it would be a sliver.
+const LEAST_WIDTH = 1 / 4;
 // A box is shown at a fifth of the frame or more, so that its neighbours stay in sight.
 const BOXES_IN_VIEW = 5;
 
@@ -36,10 +38,11 @@ export default function ZoomablePhoto({ photo, entries, unused, markedIds, onPic
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [{ width, height }, onLayout] = useLayoutSize();
-  const fit = Math.min(width / photo.width, height / photo.height);
+  const fit =
+    Math.min(width, Math.max((height * photo.width) / photo.height, width * LEAST_WIDTH)) /
+    photo.width;
   const picture = { width: photo.width * fit, height: photo.height * fit };
-  // A long screenshot starts as a sliver, and has to reach the frame's width.
-  const mostZoom = Math.max(MOST_ZOOM, (2 * width) / picture.width || 0);
+  const [drawn, onDrawn] = useLayoutSize();
   const zoomer = useRef(null);
   const zoomBy = (factor) => zoomer.current.zoom(zoomer.current.getState().scale * factor);
   // The library's own tap waits half a second in case a second one follows.
@@ -67,9 +70,10 @@ export default function ZoomablePhoto({ photo, entries, unused, markedIds, onPic
       y: (top + h / 2) * picture.height,
     });
   });
+  // The library aims by the size that it last measured, so a new size needs a new aim.
   useEffect(() => {
     if (markedIds.length === 1) reveal(markedIds[0]);
-  }, [markedIds, width, height]);
+  }, [markedIds, drawn.width]);
 
   const placeOf = ([x, y, w, h]) => ({
     left: x * picture.width,
@@ -117,9 +121,9 @@ export default function ZoomablePhoto({ photo, entries, unused, markedIds, onPic
         onLayout={onLayout}
         style={styles.stage}
       >
-        <ResumableZoom ref={zoomer} maxScale={mostZoom} tapsEnabled={false} extendGestures>
+        <ResumableZoom ref={zoomer} maxScale={MOST_ZOOM} tapsEnabled={false} extendGestures>
           <GestureDetector gesture={tap}>
-            <View collapsable={false} style={picture}>
+            <View collapsable={false} onLayout={onDrawn} style={picture}>
               <View style={styles.picture}>
                 <Image source={{ uri: photo.uri }} resizeMethod="scale" style={picture} />
                 {entries.map(boxOf)}

@@ -1,18 +1,30 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { TOUCH_SIZE } from '../../../context/theme';
+import { selectDraftPhotos } from '../../../store/draft';
 import Tappable from '../../ui/Tappable';
 import Text from '../../ui/Text';
 import PhotoCutout from '../PhotoCutout';
 import RowNotes from '../RowNotes';
-import { TITLE_DOUBTS, hasOnlyTitleDoubts, notesOf, startOf, titleOf, whenOf } from '../wording';
+import {
+  TITLE_DOUBTS,
+  hasOnlyTitleDoubts,
+  notesOf,
+  placeOf,
+  startOf,
+  titleOf,
+  whenOf,
+} from '../wording';
 
 /** A cut-out to tap. Where only its title is in doubt it is a tile, and three share a line. */
 export default function DoubtedRow({ entry, isAlone, onPress }) {
   const { t } = useTranslation();
   const { row, checked, doubts } = entry;
-  // With no cut-out, as from a spreadsheet, the cell's own text is what to compare with.
-  const hasCutout = Boolean(row.reading?.box);
+  // With no cut-out, from a spreadsheet or after a restart, the cell's own text is what to compare with.
+  const hasCutout = Boolean(
+    useSelector(selectDraftPhotos)[row.reading?.photoId] && row.reading.box,
+  );
   const notes = notesOf(entry, { said: TITLE_DOUBTS, withRaw: !hasCutout });
   const isTile = hasCutout && !isAlone && hasOnlyTitleDoubts(entry);
   const spoken = [
@@ -37,7 +49,7 @@ export default function DoubtedRow({ entry, isAlone, onPress }) {
           size={isTile ? 'caption' : 'small'}
           color={checked && !isTile ? 'onBackground' : 'muted'}
         >
-          {isTile ? startOf(row) : whenOf(row)}
+          {isTile ? startOf(row) : placeOf(row)}
         </Text>
         {doubts.includes('location') ? <Text size="small">{row.location}</Text> : null}
         <RowNotes notes={notes} />

@@ -82,7 +82,6 @@ export default function DoubtsSheet({ draft, preview, view, saves, fromId, onClo
   );
   const saveKey = subjects.length ? 'draft.doubts.save' : 'draft.doubts.anyway';
   const isSheet = draft.source === 'sheet';
-  const helpKey = isSheet ? 'draft.doubts.sheetHelp' : 'draft.doubts.help';
   const isBlocked = subjects.some(problemOf) || (saves && Boolean(preview.blocker));
   return (
     <Sheet
@@ -96,12 +95,16 @@ export default function DoubtsSheet({ draft, preview, view, saves, fromId, onClo
         />
       }
     >
-      <Warnings preview={preview} ways={[fixGrid && { ...fixGrid, onPress: leaveForGrid }]} />
+      <Warnings
+        isOpen
+        preview={preview}
+        ways={[fixGrid && { ...fixGrid, onPress: leaveForGrid }]}
+      />
       <UnusedText rows={preview.unused} onAdd={view.addUnused} />
       <ChoiceQuestion preview={preview} />
       {subjects.length || !hasPageDoubts ? (
         <Text size="small" color="muted">
-          {t(subjects.length ? helpKey : 'draft.doubts.none')}
+          {t(subjects.length ? 'draft.doubts.help' : 'draft.doubts.none')}
         </Text>
       ) : null}
       {subjects.map((subject) => (

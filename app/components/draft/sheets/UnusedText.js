@@ -6,7 +6,7 @@ import Button from '../../ui/Button';
 import Tappable from '../../ui/Tappable';
 import Text from '../../ui/Text';
 import PhotoCutout from '../PhotoCutout';
-import { titleOf, whenOf } from '../wording';
+import { placeOf, titleOf, whenOf } from '../wording';
 
 /** Text that no row used, each as the lesson that a tap makes of it. */
 export default function UnusedText({ rows, onAdd }) {
@@ -30,7 +30,7 @@ export default function UnusedText({ rows, onAdd }) {
           <View style={styles.words}>
             <Text numberOfLines={2}>{titleOf(row)}</Text>
             <Text size="small" color="muted">
-              {whenOf(row)}
+              {placeOf(row)}
             </Text>
           </View>
           <Plus size={22} color={colors.primary} />
