@@ -18,6 +18,7 @@ import {
   rowList,
   schoolRows,
   sheet,
+  sheetPicture,
   summary,
 } from './support/draft.js';
 import { expect, test } from './support/test.js';

@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     paddingRight: 14,
   },
   dot: { width: 16, height: 16, borderRadius: 5 },
-  title: { flex: 1, paddingVertical: 4 },
+  title: { flex: 1, marginVertical: 4 },
 });
