@@ -1,9 +1,10 @@
 import { shownDays, toDateText } from '@weekly-timetable/core';
+import dayjs from 'dayjs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 // The package's index would bring its agenda, timeline and lists into the bundle.
 import MonthGrid from 'react-native-calendars/src/calendar';
 import { useSelector } from 'react-redux';
@@ -13,7 +14,7 @@ import IconButton from './IconButton';
 import Tappable from './Tappable';
 import Text from './Text';
 
-// The library passes only its own props to a day and to the header.
+// The library passes only its own props to a day.
 const Picking = createContext(null);
 
 const GRID = {
@@ -26,9 +27,17 @@ const GRID = {
   },
 };
 
-function Header({ month, addMonth }) {
+const NoHeader = () => null;
+
+function Header({ month, firstDay, onChange }) {
   const { t } = useTranslation();
-  const { firstDay } = useContext(Picking);
+  function addMonth(months) {
+    const next = dayjs(month).add(months, 'month').format('YYYY-MM-DD');
+    onChange(next);
+    // VoiceOver has no live regions.
+    if (Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(formatDate(next, 'calendarMonth'));
+  }
   const arrow = (icon, key, months) => (
     <IconButton repeats icon={icon} label={t(key)} onPress={() => addMonth(months)} />
   );
@@ -37,7 +46,7 @@ function Header({ month, addMonth }) {
       <View style={styles.row}>
         {arrow(ChevronLeft, 'editor.calendar.earlier', -1)}
         <Text bold center aria-live="polite" style={styles.fill}>
-          {formatDate(month.toString('yyyy-MM-dd'), 'calendarMonth')}
+          {formatDate(month, 'calendarMonth')}
         </Text>
         {arrow(ChevronRight, 'editor.calendar.later', 1)}
       </View>
@@ -117,13 +126,17 @@ export default function MonthCalendar({
 }) {
   const firstDay = useSelector((state) => state.settings.firstDay);
   const today = toDateText(new Date());
+  const [month, setMonth] = useState(opensAt ?? earliest ?? today);
   return (
-    <Picking value={{ from, until, earliest, today, firstDay, markOn, onPick }}>
+    <Picking value={{ from, until, earliest, today, markOn, onPick }}>
+      <Header month={month} firstDay={firstDay} onChange={setMonth} />
       <MonthGrid
+        // A grid that turns to another month announces it in English.
+        key={month}
         hideExtraDays
-        current={opensAt ?? earliest ?? today}
+        current={month}
         firstDay={firstDay === 'sun' ? 0 : 1}
-        customHeader={Header}
+        customHeader={NoHeader}
         dayComponent={Day}
         theme={GRID}
       />
