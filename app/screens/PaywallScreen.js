@@ -17,23 +17,32 @@ import { billing } from '../util/billing';
 
 const UNLOCKS = { timetables: Layers, family: Users, photos: Camera };
 
+// Cancelling a purchase is the user's own doing, and needs no message.
+const PROBLEMS = {
+  purchase: { failed: 'paywall.failed' },
+  restore: { failed: 'paywall.restoreFailed', none: 'paywall.nothingToRestore' },
+};
+
 export default function PaywallScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const purchased = useSelector(selectPurchased);
   const [running, setRunning] = useState(null);
-  const [failed, setFailed] = useState(false);
+  const [problem, setProblem] = useState(null);
   const isAvailable = billing.isAvailable();
 
   async function run(how) {
     setRunning(how);
-    const unlocked = await dispatch(unlock(how)).catch(() => false);
+    const outcome = await dispatch(unlock(how)).then(
+      (isUnlocked) => (isUnlocked ? 'unlocked' : 'none'),
+      () => 'failed',
+    );
     setRunning(null);
-    setFailed(!unlocked);
-    if (!unlocked) return;
+    setProblem(PROBLEMS[how][outcome]);
+    if (outcome !== 'unlocked') return;
     dispatch(toastShown({ message: t('paywall.unlocked') }));
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }
   const button = (how) => ({
     label: t(`paywall.${how}`),
@@ -74,7 +83,7 @@ export default function PaywallScreen() {
           message={t(isAvailable ? 'paywall.noCharge' : 'paywall.unavailable')}
         />
       )}
-      {failed ? <Notice tone="error" message={t('paywall.failed')} /> : null}
+      {problem ? <Notice tone="error" message={t(problem)} /> : null}
     </Screen>
   );
 }

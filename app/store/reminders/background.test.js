@@ -1,17 +1,20 @@
 import { lesson } from '@weekly-timetable/core/reminders/testing/builders';
 import { registerTaskAsync, unregisterTaskAsync } from 'expo-background-task';
+import { getCalendars } from 'expo-localization';
+import { keychain } from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
 import { AppState } from 'react-native';
 import { openTestStore } from '../../testing/openTestStore';
 import { http } from '../../util/http/client';
 import { phone } from '../../util/notifier/testing/phone';
+import { restoreTimeZone, setTimeZone } from '../../util/notifier/testing/timeZone';
 import { tokenStore } from '../../util/token';
 import { lookAt, placeWidgets } from '../../util/widgets/testing/phone';
 import { getAppStore } from '..';
-import { signedIn } from '../account/slice';
+import { selectUid, signedIn, signedOut } from '../account/slice';
 import { joinGroup } from '../family/membership';
 import { settingsChanged } from '../settings';
-import { freshTimetable } from '../timetables';
+import { commitEdit, freshTimetable } from '../timetables';
 import './background';
 
 jest.mock('expo-task-manager', () => ({
@@ -53,6 +56,46 @@ test('the background task loads the stored data with no screen, and schedules fr
   expect(await task()).toBe(1);
   expect([...phone.pending.keys()]).toEqual(['weekly-2-13:50']);
   expect(http.defaults.adapter).not.toHaveBeenCalled();
+});
+
+test('after travel it follows the system’s zone, although Date is still in the old one', async () => {
+  const store = await getAppStore();
+  const exam = { ...lesson('Exam', 1, '9:00'), date: '2027-01-04' };
+  const [{ id }] = store.getState().timetables;
+  const edit = (change) => store.dispatch(commitEdit({ changes: { [id]: change } }));
+  const systemZone = (timeZone) => getCalendars.mockReturnValue([{ timeZone }]);
+  edit({ add: [exam] });
+  setTimeZone('UTC');
+  jest.setSystemTime(new Date('2027-01-04T07:00-05:00'));
+  systemZone('America/New_York');
+  // Only the system knows the new zone.
+  phone.intercept = (call) => {
+    setTimeZone('America/New_York');
+    call();
+    setTimeZone('UTC');
+  };
+
+  expect(await task()).toBe(1);
+  expect(lookAt('small').lines.at(-1).text).toBe('Exam');
+  const rung = phone.ringUntil(Date.parse('2027-01-05')).map(({ at }) => new Date(at));
+  expect(rung).toEqual([new Date('2027-01-04T08:50-05:00')]);
+
+  systemZone('UTC');
+  restoreTimeZone();
+  phone.reset();
+  edit({ remove: [store.getState().timetables[0].events.at(-1).id] });
+});
+
+test('a keychain that is locked signs nobody out, and reminders are topped up all the same', async () => {
+  const store = await getAppStore();
+  await tokenStore.write('token');
+  store.dispatch(signedIn({ uid: 'gran', username: 'gran' }));
+  phone.reset();
+  keychain.isLocked = true;
+  expect(await task()).toBe(1);
+  keychain.isLocked = false;
+  expect([selectUid(store.getState()), phone.pending.size]).toEqual(['gran', 1]);
+  store.dispatch(signedOut());
 });
 
 test('it first fetches what the family has changed, and tops up without a network too', async () => {

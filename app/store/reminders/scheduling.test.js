@@ -43,6 +43,17 @@ async function open(events, ...otherTimetables) {
   return { store, edit, eventId: saved[0].id };
 }
 
+/** The app's process ends, and the app is opened again. */
+async function relaunch(store) {
+  await store.saved();
+  store.close();
+  Object.assign(notifier, createExpoNotifier());
+  AppState.addEventListener.mockClear();
+  const reopened = await openTestStore();
+  await settled();
+  return reopened;
+}
+
 beforeEach(() => {
   phone.reset();
   travelTo('Europe/Berlin');
@@ -68,6 +79,26 @@ describe('faults that other apps have shipped', () => {
     await notice();
     expect(timesUntil('2027-10-28T00:00')).toEqual(['2027-10-27T08:50']);
   });
+
+  test('on iOS a dated reminder follows a new zone with the app closed', async () => {
+    (await open([{ ...maths, date: '2027-10-26' }])).store.close();
+    travelTo('Europe/London');
+    expect(timesUntil('2027-10-27T00:00')).toEqual([`2027-10-26T${isAndroid ? 12 : 13}:50`]);
+  });
+
+  test.each([0, 1, 2, 3, 4, 5])(
+    'a kill after %i of a change’s six system calls is made good by the next launch',
+    async (callsLeft) => {
+      const { store } = await open(manyLessons(3));
+      phone.intercept = (call) => (callsLeft-- > 0 ? call() : new Promise(() => {}));
+      store.dispatch(settingsChanged({ defaultReminderMin: 30 }));
+      await settled();
+      phone.intercept = (call) => call();
+      await relaunch(store);
+      const times = timesUntil('2027-11-01T00:00').map((time) => time.slice(8));
+      expect(times).toEqual(['25T06:30', '25T07:30', '25T08:30']);
+    },
+  );
 
   test('an edit is scheduled even if the app is left before it draws another frame', async () => {
     const { edit, eventId } = await open([lesson('Art', 4, '16:00')]);
@@ -110,11 +141,8 @@ describe('faults that other apps have shipped', () => {
 
   test('a launch after "Force stop" arms the alarms again', async () => {
     const { store } = await open([maths]);
-    store.close();
     phone.forceStop();
-    Object.assign(notifier, createExpoNotifier());
-    await openTestStore();
-    await settled();
+    await relaunch(store);
     expect(timesUntil('2027-10-27T00:00')).toEqual(['2027-10-26T13:50']);
   });
 
@@ -221,6 +249,30 @@ describe('the notification', () => {
     expect(store.getState().reminders.tapped).toEqual([{ eventId, date: '2027-11-02' }]);
   });
 
+  test('is snoozed once from the lock screen of a killed app, however often it restarts', async () => {
+    const { store } = await open([maths]);
+    await store.saved();
+    store.close();
+    jest.setSystemTime(new Date('2027-10-26T13:51'));
+    phone.tap(phone.ringUntil(Date.now())[0].request, 'snooze');
+    const woken = await relaunch(store);
+    expect(phone.dismissed).toEqual(['weekly-2-13:50']);
+    jest.setSystemTime(new Date('2027-10-26T13:53'));
+    await relaunch(woken);
+    expect(timesUntil('2027-10-27T00:00')).toEqual(['2027-10-26T13:56']);
+  });
+
+  test('that is snoozed twice rings once, at the later time', async () => {
+    await open([maths]);
+    const [{ request }] = ringUntil('2027-10-26T13:50');
+    for (const time of ['13:51', '13:52']) {
+      jest.setSystemTime(new Date(`2027-10-26T${time}`));
+      phone.tap(request, 'snooze');
+      await settled();
+    }
+    expect(timesUntil('2027-10-27T00:00')).toEqual(['2027-10-26T13:57']);
+  });
+
   test('can be snoozed, and the snooze survives later runs', async () => {
     const { store } = await open([maths]);
     jest.setSystemTime(new Date('2027-10-26T13:51'));
@@ -256,7 +308,7 @@ test('before weekly triggers would ring in a holiday, one notification says why 
   expect(asking).toEqual([
     [
       'Keep your reminders right',
-      `Open the app by ${isAndroid ? 'Tue 11' : 'Mon 10'} Apr, or reminders will miss changes in your timetable.`,
+      `Open the app by ${isAndroid ? 'Tue 11 Apr, 7:49' : 'Mon 10 Apr, 6:49'}, or reminders will miss changes in your timetable.`,
     ],
   ]);
 });
@@ -280,6 +332,31 @@ test('a refusal is reported, and allowing it later schedules everything on retur
   phone.permission = 'granted';
   await comeToFront();
   expect(timesUntil('2027-10-27T00:00')).toEqual(['2027-10-26T13:50']);
+});
+
+test('a permission that is taken away is noticed, and edits made meanwhile ring once it is back', async () => {
+  const { store, edit, eventId } = await open([maths]);
+  phone.permission = 'denied';
+  await jest.advanceTimersByTimeAsync(60_000);
+  edit({ update: [{ id: eventId, startMin: 780 }] });
+  await settled();
+  expect(selectPermission(store.getState())).toBe('denied');
+  expect(store.getState().reminders.failed).toBe(false);
+
+  phone.permission = 'granted';
+  await relaunch(store);
+  expect(timesUntil('2027-10-27T00:00')).toEqual(['2027-10-26T12:50']);
+});
+
+test('a system that shows no second prompt leads to its settings, also after a restart', async () => {
+  Object.assign(phone, { permission: 'denied', prompts: 1 });
+  const { store } = await open([maths]);
+  expect(selectPermission(store.getState())).toBe(isAndroid ? 'askable' : 'denied');
+  await store.dispatch(askPermission());
+  expect([selectPermission((await relaunch(store)).getState()), phone.prompts]).toEqual([
+    'denied',
+    1,
+  ]);
 });
 
 test('an Android channel that the user switched off counts as denied', async () => {

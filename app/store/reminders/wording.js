@@ -1,4 +1,4 @@
-import { changesOf } from '@weekly-timetable/core';
+import { changesOf, minuteOfDate } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { joinParts } from '../../util/joinParts';
 import { formatDate, formatTime, formatTimes } from '../../util/time/format';
@@ -85,7 +85,10 @@ export function notificationWords({ items, endsCover }, withNames) {
   const lines = [
     // First, since a folded notification shows only its first line.
     endsCover &&
-      t(`notification.openApp.${endsCover.reason}`, { date: formatDate(endsCover.until) }),
+      t(`notification.openApp.${endsCover.reason}`, {
+        date: formatDate(endsCover.until),
+        time: formatTime(minuteOfDate(new Date(endsCover.until))),
+      }),
     detail,
     ...others.map((words) => joinParts(...words)),
   ];

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { lesson } from '../../../core/reminders/testing/builders';
 import { openTestStore } from '../../testing/openTestStore';
 import { restoreTimeZone, setTimeZone } from '../../util/notifier/testing/timeZone';
+import { deviceStorage } from '../../util/storage';
 import { refreshClockHabit } from '../../util/time/format';
 import {
   drawEntry,
@@ -14,7 +15,7 @@ import {
 import { getAppStore } from '..';
 import { settingsChanged } from '../settings';
 import { commitEdit, selectActiveTimetable, selectTimetables } from '../timetables';
-import { reminderSkipped, remindersChanged } from '../reminders';
+import { reminderSkipped, remindersChanged, switchTimetable } from '../reminders';
 import './background';
 import { selectWidgetsFailed } from '.';
 
@@ -152,6 +153,27 @@ only('android')(
     expect([texts('small')[0], texts('medium')[0]]).toEqual(['After 8:55', 'Monday · After 8:55']);
   },
 );
+
+test('outside its term, the timetables that remind are shown under their names', async () => {
+  const next = { name: 'Spring', from: '2027-02-01', events: [lesson('Latin', 2, '9:00')] };
+  const timetables = [{ ...TERM, until: '2027-01-08' }, next, BUSY];
+  const store = await openAt('2027-01-11T07:00', { timetables });
+  expect(shown()[0]).toBe('Nothing coming up');
+  store.dispatch(switchTimetable(store.getState().timetables[1], true));
+  await settle();
+  expect(shown()).toEqual([
+    'Next|Tue 2 Feb 9:00|Latin|Spring',
+    'Nothing today|Tue 2 Feb|9:00|Latin|Spring',
+  ]);
+});
+
+test('storage that cannot be read leaves the widgets as they are', async () => {
+  await leaveUntil('2027-01-11T07:00', '2027-01-11T07:30');
+  const read = () => Promise.reject(new Error('locked'));
+  await openTestStore({ storage: { ...deviceStorage, read } });
+  await settle();
+  expect(shown()[0]).toBe('Next|9:00|Maths');
+});
 
 test('a new install says that there are no events yet', async () => {
   await openAt('2027-01-11T07:00', { timetables: undefined });

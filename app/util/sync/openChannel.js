@@ -11,7 +11,12 @@ function connect(io, { onConnection, onBroadcasts, onAccountChange }) {
   const socket = io(serverSettings.url, {
     transports: ['websocket'],
     forceNew: true,
-    auth: (answer) => tokenStore.read().then((token) => answer({ token, format: NEWEST_FORMAT })),
+    // Closing the transport makes socket.io try again, by when the keychain may be open.
+    auth: (answer) =>
+      tokenStore.read().then(
+        (token) => answer({ token, format: NEWEST_FORMAT }),
+        () => socket.io.engine.close(),
+      ),
   });
   let retryTimer;
 

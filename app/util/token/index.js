@@ -8,7 +8,7 @@ const write = (tokens) => (tokens.length ? toEnd.write(tokens.join(' ')) : toEnd
 
 /** Tokens that were signed out here, and that the server still takes. */
 export const tokensToEnd = {
-  read,
+  read: () => read().catch(() => []),
   add: async (token) => write([...(await read()), token]),
   remove: async (token) => write((await read()).filter((other) => other !== token)),
 };

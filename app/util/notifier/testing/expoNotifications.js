@@ -20,7 +20,7 @@ export const addNotificationResponseReceivedListener = subscribeTo('response');
 export const getLastNotificationResponse = () => phone.lastResponse;
 export const clearLastNotificationResponse = () => void (phone.lastResponse = null);
 export const setNotificationHandler = (handler) => void (phone.handler = handler);
-export const dismissNotificationAsync = async () => {};
+export const dismissNotificationAsync = async (id) => void phone.dismissed.push(id);
 
 export const getAllScheduledNotificationsAsync = async () => phone.list();
 

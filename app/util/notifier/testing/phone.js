@@ -37,6 +37,7 @@ export const phone = {
       prompts: 0,
       handler: null,
       lastResponse: null,
+      dismissed: [],
       /** Every schedule and cancel passes through this, so a test can count it or break it. */
       intercept: (call) => call(),
     });
