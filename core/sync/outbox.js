@@ -61,17 +61,15 @@ export function sendableOps(outbox, format) {
   });
 }
 
-const MOST_IN_FLIGHT = 100;
-
 /**
- * The first ops of an outbox that can be sent without waiting for each other. They are of one
- * kind and for different events, so if one fails and is sent again after the rest, nothing differs.
+ * The next ops of an outbox that can be sent without waiting for each other. They are of one kind
+ * and for different events, so if one fails and is sent again after the rest, nothing differs.
  */
 export function nextBatch(outbox) {
-  const first = outbox.slice(0, MOST_IN_FLIGHT);
-  const targets = first.map(({ event }) => event?.id);
-  const end = first.findIndex(
-    ({ type }, index) => type !== first[0].type || targets.indexOf(targets[index]) < index,
-  );
-  return end < 0 ? first : first.slice(0, end);
+  const firstOps = new Map();
+  for (const op of outbox) {
+    if (op.type !== outbox[0].type) break;
+    if (!firstOps.has(op.event?.id)) firstOps.set(op.event?.id, op);
+  }
+  return [...firstOps.values()];
 }

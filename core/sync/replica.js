@@ -27,10 +27,11 @@ function withOpFields(values, { updatedAt, ...changes }) {
   return hasOverfullMap(merged) || dequal(merged, values) ? values : merged;
 }
 
-function withOutbox(timetable, outbox) {
+/** `unapplied` are the ops of `outbox` that `timetable` may not show yet. */
+function withOutbox(timetable, outbox, unapplied = outbox) {
   const events = new Map(timetable.events.map((event) => [event.id, event]));
   let fields = pick(timetable, TIMETABLE_FIELDS);
-  for (const op of outbox) {
+  for (const op of unapplied) {
     const id = op.event?.id;
     if (op.type === TIMETABLE_UPDATE) fields = withOpFields(fields, op.timetable);
     else if (op.type === EVENT_DELETE) events.delete(id);
@@ -138,7 +139,9 @@ export function applyBroadcasts(timetable, broadcasts, now) {
     history: history && historyAfter(history, broadcasts),
     syncedAt: now.toISOString(),
   });
-  return withOutbox(applied, outbox);
+  const replaced = new Set(broadcasts.map(({ event }) => event?.id));
+  const unapplied = outbox.filter(({ event }) => replaced.has(event?.id));
+  return withOutbox(applied, outbox, unapplied);
 }
 
 /** Each reply carries its `op`. */

@@ -3,6 +3,7 @@ import { nextBatch, sendableOps } from './outbox.js';
 import { EVENT_UPSERT, FINAL_REFUSALS } from './protocol.js';
 import { removeAnsweredOps, applyBroadcasts, applySnapshot } from './replica.js';
 
+const MOST_IN_FLIGHT = 100;
 const FIRST_RETRY_MS = 500;
 const LAST_RETRY_MS = 30_000;
 
@@ -62,13 +63,22 @@ export function createSyncSession(device, server) {
       device.write(applyBroadcasts(removeAnsweredOps(timetable, replies), replies, device.now()));
   }
 
-  async function send(ops) {
-    // Replies that outlive their connection go with its list.
-    const answeredThen = answered;
+  async function repliesTo(ops) {
     const outcomes = await Promise.allSettled(ops.map((op) => server.send(op)));
-    const replies = outcomes
+    return outcomes
       .map(({ value }, index) => ({ ...value, op: ops[index], type: ops[index].type }))
       .filter(({ ok, error }) => ok || FINAL_REFUSALS.includes(error));
+  }
+
+  /** The replica is written whole, so that is done once for all of `ops`. */
+  async function send(ops) {
+    // A new connection has a new list: it must fetch first, and earlier replies no longer count.
+    const answeredThen = answered;
+    const replies = [];
+    for (let sent = 0; sent < ops.length; sent += MOST_IN_FLIGHT) {
+      if (replies.length < sent || answered !== answeredThen || !device.read()) break;
+      replies.push(...(await repliesTo(ops.slice(sent, sent + MOST_IN_FLIGHT))));
+    }
     if (replies.length && device.read()) settle(replies, answeredThen);
     if (replies.length < ops.length) throw new CodedError('unanswered');
   }

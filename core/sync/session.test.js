@@ -29,8 +29,8 @@ const snapshotOf = (revision, stamped, deletedIds = []) => ({
   },
 });
 
-/** A device that has `known`, and a server that has `served` and answers no op. */
-function deviceWith(known, served) {
+/** A device that has `known`, and a server that has `served` and by default answers no op. */
+function deviceWith(known, served, send = () => Promise.reject(new Error('timed out'))) {
   const seen = { timetable: startReplica(known, context), contacts: [], copies: [] };
   const session = createSyncSession(
     {
@@ -44,7 +44,7 @@ function deviceWith(known, served) {
     },
     {
       fetchTimetable: async () => served,
-      send: () => Promise.reject(new Error('timed out')),
+      send,
       format: () => NEWEST_FORMAT,
     },
   );
@@ -150,4 +150,22 @@ test('a connection on which nothing is answered is reported, and the edit stays 
   [seen.timetable] = applyEdit([seen.timetable], { changes }, context).timetables;
   await session.setOnline(true);
   assert.deepEqual([seen.contacts, seen.timetable.sync.outbox.length], [[true, false], 1]);
+});
+
+test('an import goes a hundred ops at a time, and stops where the server does', async () => {
+  const snapshot = snapshotOf(0, []);
+  const inFlight = [];
+  let answered = 0;
+  const { seen, session } = deviceWith(snapshot, snapshot, async ({ event }) => {
+    const revision = inFlight.push(inFlight.length + 1 - answered);
+    await null;
+    answered++;
+    return revision > 150 ? { error: 'busy' } : { ok: true, revision, event };
+  });
+  const add = Array.from({ length: 250 }, (_, id) => ({ ...maths, id: `new-${id}` }));
+  const changes = { [MINA.id]: { add } };
+  [seen.timetable] = applyEdit([seen.timetable], { changes }, context).timetables;
+  await session.setOnline(true);
+  assert.deepEqual([Math.max(...inFlight), inFlight.length], [100, 200]);
+  assert.deepEqual([seen.timetable.sync.outbox.length, seen.timetable.events.length], [100, 250]);
 });

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import { sql } from 'kysely';
 import { pick } from '#core';
-import { readTimetable } from '../family/timetables.js';
+import { findTimetable, readTimetable } from '../family/timetables.js';
 import { readSettings } from '../settings.js';
 import { CURRENT, caller, connect, lesson, sendOp } from '../testing/people.js';
 import { photoSender } from '../testing/photos.js';
@@ -53,13 +53,15 @@ test('a stored account still signs in, and finds its group and events', async (t
   assert.equal((await sendOp(socket, 'event:upsert', lesson('art'))).deleted, true);
 });
 
-test('a stored timetable keeps its dates', async (t) => {
-  const { timetable } = await storedFamily(t, '003-shared-timetables');
-  assert.deepEqual(
-    [timetable.until, timetable.events[0].exceptions],
-    ['2027-07-16', { '2027-01-11': { status: 'cancelled' } }],
-  );
-});
+for (const name of ['003-shared-timetables', '004-timetable-size']) {
+  test(`a timetable stored at ${name} keeps its dates`, async (t) => {
+    const { timetable } = await storedFamily(t, name);
+    assert.deepEqual(
+      [timetable.until, timetable.events[0].exceptions],
+      ['2027-07-16', { '2027-01-11': { status: 'cancelled' } }],
+    );
+  });
+}
 
 test('a group that release 0.1.1 stored is migrated on either database', async (t) => {
   const { env, drop } = await freshDatabase();
@@ -77,6 +79,9 @@ test('a group that release 0.1.1 stored is migrated on either database', async (
   const group = await db.selectFrom('familyGroups').selectAll().executeTakeFirst();
   const { name, events } = await readTimetable(db, group);
   assert.deepEqual([name, events.map(({ title }) => title)], ['Mina', ['수학']]);
+  const { eventCount, eventBytes } = await findTimetable(db, group);
+  const rows = await db.selectFrom('sharedEvents').select('bytes').orderBy('bytes').execute();
+  assert.deepEqual([eventCount, rows], [1, [{ bytes: 0 }, { bytes: eventBytes }]]);
 });
 
 test('a database from a newer release is refused', async (t) => {

@@ -4,6 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { SqliteAdapter, SqliteDialect } from 'kysely';
 import { IN_MEMORY } from '../settings.js';
+import { openJournal } from './journal.js';
 
 /** How long a write waits for another process, such as a backup, to release the file. */
 const LOCK_WAIT_MS = 8000;
@@ -13,16 +14,18 @@ const LONGEST_KEPT_SQL = 1000;
 
 /**
  * Kysely's own driver lets SQLite wait for a lock, which stops the whole process. This one waits
- * between tries, so reads and other requests go on meanwhile.
+ * between tries, so reads and other requests go on meanwhile. It waits for the disk in the same way:
+ * a connection that wrote is released, and so its query answered, once the `journal` is flushed.
  */
-function createDriver(database) {
+function createDriver(database, journal) {
   const statements = new Map();
   /** `{ connection, ended, end }` of the one transaction that may be open. */
   let transaction = null;
 
-  function execute({ sql, parameters }) {
+  function execute(connection, { sql, parameters }) {
     const statement = statements.get(sql) ?? database.prepare(sql);
     if (sql.length <= LONGEST_KEPT_SQL) statements.set(sql, statement);
+    connection.hasWritten ||= !statement.readonly;
     if (statement.reader) return { rows: statement.all(parameters) };
     return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
   }
@@ -52,13 +55,16 @@ function createDriver(database) {
     async acquireConnection() {
       return {
         async executeQuery(query) {
-          return transaction?.connection === this ? execute(query) : whenFree(() => execute(query));
+          const run = () => execute(this, query);
+          return transaction?.connection === this ? run() : whenFree(run);
         },
       };
     },
     beginTransaction: (connection) =>
       whenFree(() => {
         database.exec('begin immediate');
+        // Even one that changes nothing may confirm an earlier write, as for a repeated op.
+        connection.hasWritten = true;
         transaction = { connection };
         transaction.ended = new Promise((resolve) => (transaction.end = resolve));
       }),
@@ -66,8 +72,13 @@ function createDriver(database) {
     async rollbackTransaction(connection) {
       if (transaction?.connection === connection) finish('rollback');
     },
-    async releaseConnection() {},
-    destroy: () => whenFree(() => void database.close()),
+    async releaseConnection({ hasWritten }) {
+      if (hasWritten) await journal?.flush();
+    },
+    async destroy() {
+      await whenFree(() => journal?.close());
+      database.close();
+    },
   };
 }
 
@@ -78,17 +89,19 @@ class AtomicMigrations extends SqliteAdapter {
   }
 }
 
-export function sqliteDialect(file) {
+export async function sqliteDialect(file) {
   if (file !== IN_MEMORY) mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   const database = new Database(file);
   database.pragma('journal_mode = WAL');
-  // What the server has acknowledged must survive a power cut.
-  database.pragma('synchronous = FULL');
+  database.pragma('synchronous = NORMAL');
   // What is deleted is overwritten, so it cannot be read from the file.
   database.pragma('secure_delete = ON');
+  // The first read makes the journal's file.
+  database.pragma('user_version');
   database.pragma('busy_timeout = 0');
+  const journal = file === IN_MEMORY ? null : await openJournal(file);
   return Object.assign(new SqliteDialect({ database }), {
-    createDriver: () => createDriver(database),
+    createDriver: () => createDriver(database, journal),
     createAdapter: () => new AtomicMigrations(),
   });
 }

@@ -16,7 +16,6 @@ import { checkFormat } from './formats.js';
 import { logOp } from './opLog.js';
 import {
   lockOwnGroup,
-  measureEvents,
   memberSessions,
   saveEvent,
   saveTimetable,
@@ -27,8 +26,20 @@ import { notMember } from './refusals.js';
 import { checkRoom, eventOf, eventRow, fieldsOf, mergeOp, stampEvent } from './stampedFields.js';
 import { findTimetable } from './timetables.js';
 
+/** Stores an event's `row` over the `stored` one, if any, and gives the timetable's new size. */
+async function replaceEvent(db, timetable, stored, row) {
+  const [before, after] = [stored?.bytes ?? 0, row.bytes];
+  const size = {
+    eventCount: timetable.eventCount + Math.sign(after) - Math.sign(before),
+    eventBytes: timetable.eventBytes + after - before,
+  };
+  if (after > before) checkRoom(size);
+  await saveEvent(db, row);
+  return size;
+}
+
 // A handler's `timetable` has the revision that the op will get. It gives the op's `result` and its
-// Summary, and the timetable's `fields` if they change.
+// Summary, and the `columns` of the timetable that change.
 
 async function upsertEvent({ db, address, timetable, uid, isRepeat }, { event, stamps }) {
   const { id } = event;
@@ -40,10 +51,8 @@ async function upsertEvent({ db, address, timetable, uid, isRepeat }, { event, s
   const stamped = known
     ? mergeOp(known, event, uid, stamps)
     : stampEvent(checked(eventSchema, event), uid, stamps);
-  const row = eventRow(timetable, id, stamped);
-  await saveEvent(db, row);
-  if (row.bytes > (stored?.bytes ?? 0)) checkRoom(...(await measureEvents(db, address)));
   return {
+    columns: await replaceEvent(db, timetable, stored, eventRow(timetable, id, stamped)),
     result: { event: eventOf(id, stamped, timetable.id), stamps: packStamps(stamped) },
     summary: summarizeEvent(known?.values, stamped.values),
   };
@@ -54,8 +63,8 @@ async function deleteEvent({ db, address, timetable }, { event: { id, updatedAt 
   const result = { event: { id, updatedAt: new Date(stamp).toISOString() } };
   const [stored] = await selectEvent(db, { ...address, id });
   if (stored?.fields === null) return { result: { ...result, deleted: true } };
-  await saveEvent(db, eventRow(timetable, id, null));
-  return { result, summary: summarizeEvent(stored && JSON.parse(stored.fields).values) };
+  const columns = await replaceEvent(db, timetable, stored, eventRow(timetable, id, null));
+  return { result, columns, summary: summarizeEvent(stored && JSON.parse(stored.fields).values) };
 }
 
 function updateTimetable({ timetable, uid, isRepeat }, message) {
@@ -64,7 +73,7 @@ function updateTimetable({ timetable, uid, isRepeat }, message) {
   return {
     result: { timetable: fieldsOf(stamped), stamps: packStamps(stamped) },
     summary: summarizeTimetable(known.values, stamped.values),
-    fields: JSON.stringify(stamped),
+    columns: { fields: JSON.stringify(stamped) },
   };
 }
 
@@ -100,13 +109,13 @@ export async function applyOp(db, session, type, message) {
   const revision = before.revision + 1;
   const timetable = { ...before, revision };
   const context = { db, address, timetable, uid, isRepeat };
-  const { result, summary, fields = before.fields } = await HANDLERS[type](context, message);
+  const { result, summary, columns } = await HANDLERS[type](context, message);
   if (isRepeat || result.deleted) return { result };
 
   const needed = groupFormatOf(result.event ?? result.timetable);
   const hasNewFormat = isNewerFormat(needed, before.format);
   const format = hasNewFormat ? needed : before.format;
-  await saveTimetable(db, { ...timetable, format, fields });
+  await saveTimetable(db, { ...timetable, ...columns, format });
   await logOp(db, timetable, uid, message, summary);
   return {
     result: { ...result, ...address, revision },

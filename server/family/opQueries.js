@@ -35,7 +35,7 @@ export const selectTimetable = compiledOnce((db) =>
 export const saveTimetable = compiledOnce((db) =>
   db
     .updateTable('sharedTimetables')
-    .set(placeholders('revision', 'format', 'fields'))
+    .set(placeholders('revision', 'format', 'fields', 'eventCount', 'eventBytes'))
     .where(matching('groupId', 'id')),
 );
 
@@ -53,14 +53,6 @@ export const saveEvent = compiledOnce((db) => {
     .values({ ...placeholders(...IN_TIMETABLE, 'id'), ...changed })
     .onConflict((conflict) => conflict.columns([...IN_TIMETABLE, 'id']).doUpdateSet(changed));
 });
-
-export const measureEvents = compiledOnce((db) =>
-  db
-    .selectFrom('sharedEvents')
-    .select(({ fn }) => [fn.countAll().as('events'), fn.sum('bytes').as('bytes')])
-    .where(matching(...IN_TIMETABLE))
-    .where('bytes', '>', 0),
-);
 
 export const selectOp = compiledOnce((db) =>
   db

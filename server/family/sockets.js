@@ -1,8 +1,9 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import pLimit from 'p-limit';
 import { Server } from 'socket.io';
 import { FORMATS, GROUP_CHANGED, SYNC_MESSAGES } from '#core';
 import { findSession } from '../accounts/sessions.js';
-import { batchedTransactions } from '../database/batchedTransactions.js';
+import { commit } from '../database/commit.js';
 import { sweepDaily } from '../database/expiry.js';
 import { Refusal, asRefusal, busy, checked } from '../http/errors.js';
 import { applyOp } from './applyOp.js';
@@ -25,7 +26,7 @@ function broadcast(io, type, result, { listeners, format, hasNewFormat, isFirst 
   if (hasNewFormat) io.to(roomsFor()).emit(GROUP_CHANGED);
 }
 
-function serve(socket, { io, transact, work, log }) {
+function serve(socket, { io, db, work, log }) {
   const { session } = socket;
   const formats = ['', ...FORMATS.slice(0, FORMATS.indexOf(session.format) + 1)];
   socket.join(formats.map((format) => sessionRoom(session.tokenHash, format)));
@@ -35,14 +36,22 @@ function serve(socket, { io, transact, work, log }) {
   async function apply(type, payload) {
     if (work.isClosing) throw busy();
     const message = checked(SYNC_MESSAGES[type], payload);
-    const { result, audience } = await transact((db) => applyOp(db, session, type, message));
-    if (audience) broadcast(io, type, result, audience);
-    return { ok: true, ...result };
+    const { value, saved } = await commit(db, (transaction) =>
+      applyOp(transaction, session, type, message),
+    );
+    if (value.audience) broadcast(io, type, value.result, value.audience);
+    return { result: value.result, saved };
   }
 
+  // Only the acknowledgement waits for the disk: until then the sender keeps the op.
   async function take(type, payload) {
-    if (inOrder.pendingCount < MOST_WAITING) return inOrder(apply, type, payload);
-    throw new Refusal(429, 'rateLimited', 'Wait for the earlier ops to be acknowledged.');
+    if (inOrder.pendingCount >= MOST_WAITING) {
+      throw new Refusal(429, 'rateLimited', 'Wait for the earlier ops to be acknowledged.');
+    }
+    // Other families get their turn between the ops of an import.
+    const { result, saved } = await inOrder(() => apply(type, payload).finally(nextTurn));
+    await saved;
+    return { ok: true, ...result };
   }
 
   async function answer(type, parts) {
@@ -70,10 +79,6 @@ export async function openSockets(server) {
     maxHttpBufferSize: MESSAGE_BYTES,
   });
   const leave = settings.databaseUrl && (await joinServers(io, settings.databaseUrl, log));
-  // PostgreSQL commits side by side, and there a batch would hold many groups' locks at once.
-  const transact = settings.databaseUrl
-    ? (task) => db.transaction().execute(task)
-    : batchedTransactions(db);
   await sweepDaily(server, 'appliedOps');
 
   io.use((socket, next) =>
@@ -86,7 +91,7 @@ export async function openSockets(server) {
     ),
   );
   const work = { isClosing: false, unanswered: new Set() };
-  io.on('connection', (socket) => serve(socket, { io, transact, work, log }));
+  io.on('connection', (socket) => serve(socket, { io, db, work, log }));
 
   // Ops that have started finish, and the rest are refused, so that their devices send them again.
   server.addHook('preClose', async () => {

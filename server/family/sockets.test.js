@@ -83,6 +83,18 @@ test('a full timetable takes no more until one is deleted', async (t) => {
   assert.equal((await upsert(one, lesson('extra'))).ok, true);
 });
 
+test('long notes fill a timetable, and clearing them makes room', async (t) => {
+  const note = '가'.repeat(300);
+  const events = Array.from({ length: 1200 }, (_, index) => lesson(`event-${index}`, { note }));
+  const { one, upsert } = await connectedFamily(t, events);
+  let count = 0;
+  const add = () => upsert(one, lesson(`extra-${count++}`, { note }));
+  while ((await add()).ok);
+  assert.equal((await add()).error, 'timetableTooLarge');
+  for (const id of ['event-0', 'event-1']) await upsert(one, { id, note: '' });
+  assert.equal((await add()).ok, true);
+});
+
 test(
   'an edit and a removal cross two servers on one PostgreSQL',
   { skip: !process.env.TEST_DATABASE_URL },

@@ -62,9 +62,9 @@ export const eventRow = ({ groupId, id: timetableId, revision }, id, stamped) =>
   fields: stamped && JSON.stringify(stamped),
 });
 
-export function checkRoom({ events, bytes }) {
-  if (events > LIMITS.events) {
+export function checkRoom({ eventCount, eventBytes }) {
+  if (eventCount > LIMITS.events) {
     throw new Refusal(413, 'tooManyEvents', `A timetable holds ${LIMITS.events} events.`);
   }
-  if (bytes > MOST_BYTES) throw tooLarge();
+  if (eventBytes > MOST_BYTES) throw tooLarge();
 }

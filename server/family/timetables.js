@@ -56,8 +56,15 @@ export async function insertTimetable(transaction, groupId, timetable, uid) {
   const events = timetable.events.map((event) =>
     eventRow(row, event.id ?? randomUUID(), stampEvent(event, uid)),
   );
-  checkRoom({ events: events.length, bytes: events.reduce((sum, { bytes }) => sum + bytes, 0) });
-  await transaction.insertInto('sharedTimetables').values(row).execute();
+  const size = {
+    eventCount: events.length,
+    eventBytes: events.reduce((sum, { bytes }) => sum + bytes, 0),
+  };
+  checkRoom(size);
+  await transaction
+    .insertInto('sharedTimetables')
+    .values({ ...row, ...size })
+    .execute();
   if (events.length) await transaction.insertInto('sharedEvents').values(events).execute();
 }
 
