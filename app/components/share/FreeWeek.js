@@ -2,6 +2,7 @@ import {
   addDays,
   compareTimetables,
   datesOfWeek,
+  firstOccurrenceFrom,
   isWeekend,
   longestGaps,
   minuteOfDate,
@@ -17,12 +18,14 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectSettings } from '../../store/settings';
 import { selectScope } from '../../store/share';
+import { joinParts } from '../../util/joinParts';
 import { formatDateRange } from '../../util/time/format';
 import { useNow } from '../../util/time/useNow';
 import Button from '../ui/Button';
 import DateSheet from '../ui/DateSheet';
 import IconButton from '../ui/IconButton';
 import ListRow from '../ui/ListRow';
+import Notice from '../ui/Notice';
 import BusyChart from './BusyChart';
 import FreeTimeOptions from './FreeTimeOptions';
 import GapList from './GapList';
@@ -48,6 +51,7 @@ export default function FreeWeek({ people }) {
   const minute = Math.ceil(minuteOfDate(now) / 5) * 5;
   const since = range.until < today ? { date: range.from, minute: 0 } : { date: today, minute };
   const title = formatDateRange(range.from, range.until);
+  const ended = people.filter(({ timetable }) => !firstOccurrenceFrom(timetable, range.from));
 
   const arrow = (icon, label, step) => (
     <IconButton
@@ -60,6 +64,11 @@ export default function FreeWeek({ people }) {
 
   return (
     <>
+      {ended.length ? (
+        <Notice
+          message={t('share.free.ended', { names: joinParts(...ended.map(({ name }) => name)) })}
+        />
+      ) : null}
       <View>
         <View style={styles.bar}>
           <ListRow
