@@ -8,6 +8,7 @@ import {
   pickFile,
   storedTimetables,
 } from './support/app.js';
+import { tapDate } from './support/dates.js';
 import { expect, test } from './support/test.js';
 
 const fileOf = (name, content) => ({
@@ -93,4 +94,17 @@ test('a doubted cell is shown as the spreadsheet has it, with no word of a photo
   const doubts = page.getByRole('dialog', { name: 'Do these match the spreadsheet?' });
   await expect(doubts).toContainText('COS216 Informatorium Brown7');
   await expect(doubts).not.toContainText(/photo|picture/);
+});
+
+test('a list with week numbers asks when they are, and keeps to them', async ({ page }) => {
+  await page.clock.install({ time: new Date('2027-01-06T09:00:00Z') });
+  await openApp(page);
+  await openFromMenu(page, 'Timetables');
+  const buffer = Buffer.from('Subject,Day,Time,Weeks\nArt,Tue,9:00-10:00,3-5');
+  await pickFile(page, { name: 'Term.csv', mimeType: 'text/csv', buffer });
+  await tapDate(page, '2027-01-20');
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await storedTimetables(page))[0].events)
+    .toMatchObject([{ title: 'Art', from: '2027-01-18', until: '2027-02-07' }]);
 });

@@ -6,14 +6,22 @@ import { LIMITS } from '../timetable/schema.js';
 import { SHARING_FIELDS } from '../timetable/sharing.js';
 import { byWeekOrder } from '../timetable/week.js';
 import { copyToShare } from './copy.js';
-import { withPaletteColors } from './palette.js';
+import { withPaletteColors, withStandInColors } from './palette.js';
 import { FORMAT_MARK, packPayload, unpackPayload } from './payload.js';
 import { slimExport } from './slim.js';
 
+/** What a QR code of version 25 holds. */
+const DENSE_BYTES = 1273;
+
 /** `<baseUrl>/s#<payload>`. Browsers never send what follows "#", so no server sees the data. */
-export function encodeShareLink(timetable, { baseUrl, withNotes = false }) {
-  const payload = packPayload(JSON.stringify(slimExport(copyToShare(timetable, { withNotes }))));
-  return linkTo(baseUrl, `s#${payload}`);
+export function encodeShareLink(original, { baseUrl, withNotes = false }) {
+  const linkOf = ({ timetable, palette }) =>
+    linkTo(baseUrl, `s#${packPayload(JSON.stringify({ ...slimExport(timetable), palette }))}`);
+  const copy = copyToShare(original, { withNotes });
+  const link = linkOf({ timetable: copy });
+  // Older releases take stand-ins for a change of colour, so only a dense code has them.
+  const smaller = link.length > DENSE_BYTES && withStandInColors(copy);
+  return smaller ? linkOf(smaller) : link;
 }
 
 const PERCENT_ESCAPE = /%(?:25)*([0-7][0-9a-f])/gi;

@@ -3,7 +3,7 @@ import { PALETTES } from './dictionary.js';
 
 /*
  * The frozen dictionary has the presets of release 0.1.1, and every palette has the same hues in the
- * same order. So a code names its palette once and writes the dictionary's colours, which cost
+ * same order. So a code can name its palette once and write the dictionary's colours, which cost
  * nothing. A reader that does not know the palette shows those.
  */
 const STAND_INS = PALETTES[1];
@@ -16,13 +16,13 @@ const recolored = (timetable, from, to) => ({
   })),
 });
 
-/** The `timetable` as a code holds it, and the `palette` that brings its colours back, if any. */
+/** The `timetable` in those colours and the `palette` that brings its own back, or null. */
 export function withStandInColors(timetable) {
   const palette = paletteNameOf(timetable.events.filter(({ color }) => !STAND_INS.includes(color)));
-  if (!palette) return { timetable };
+  if (!palette) return null;
   const shades = Object.values(COLOR_PALETTES[palette]);
   const wouldBeMistaken = ({ color }) => STAND_INS.includes(color) && !shades.includes(color);
-  if (timetable.events.some(wouldBeMistaken)) return { timetable };
+  if (timetable.events.some(wouldBeMistaken)) return null;
   return { timetable: recolored(timetable, shades, STAND_INS), palette };
 }
 

@@ -9,7 +9,6 @@ import {
 import { USUALLY_WITHHELD } from '../timetable/sharing.js';
 import { byWeekOrder } from '../timetable/week.js';
 import { PALETTES, PALETTE_SIZE } from './dictionary.js';
-import { withStandInColors } from './palette.js';
 
 // Every field of the schema, in an order that lets deflate quote from the dictionary: what a
 // subject's lessons have in common, then whatever else, then when it is.
@@ -58,8 +57,7 @@ const byTimeOfDay = (a, b) =>
   a.day - b.day;
 
 /** A valid export file of one timetable, without anything that an import replaces or defaults. */
-export function slimExport(original) {
-  const { timetable, palette } = withStandInColors(original);
+export function slimExport(timetable) {
   const events = numberSeries([...timetable.events].sort(byWeekOrder))
     .sort(byTimeOfDay)
     .map((event) => withoutDefaults(event, EVENT_KEYS, OMITTED_VALUES));
@@ -71,5 +69,5 @@ export function slimExport(original) {
   const share =
     timetable.share &&
     withoutDefaults(timetable.share, ['key', 'at', 'without'], { without: USUALLY_WITHHELD });
-  return { format: fileFormatOf([timetable]), timetables: [{ ...fields, events, share }], palette };
+  return { format: fileFormatOf([timetable]), timetables: [{ ...fields, events, share }] };
 }

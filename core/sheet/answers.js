@@ -7,7 +7,7 @@ export function missingRoles(roles) {
   return [
     !has('title') && 'title',
     // Such as "Mon 9:00–10:00" or "月3".
-    !has('day', 'time') && 'day',
+    !has('day', 'date', 'time') && 'day',
     !has('start', 'time', 'period') && 'start',
   ].filter(Boolean);
 }
@@ -22,5 +22,14 @@ export function joinSheets(sheets) {
     })),
   );
   const warnings = [...new Set(sheets.flatMap((sheet) => sheet.warnings))];
-  return { rows, warnings, periods: sheets[0].periods, columns: [], cells: [] };
+  const question = sheets.find((sheet) => sheet.question)?.question;
+  return {
+    rows,
+    warnings,
+    question,
+    periods: sheets[0].periods,
+    columns: [],
+    cells: [],
+    parts: sheets,
+  };
 }

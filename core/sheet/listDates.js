@@ -2,6 +2,7 @@
 import { groupBy, pick } from '../collections.js';
 import { addDays, daysBetween, mondayOf, weekdayOn } from '../dates/days.js';
 import { best, shareOf } from '../numbers.js';
+import { subjectKey } from '../text.js';
 import { LIMITS } from '../timetable/limits.js';
 import { withRepeat } from '../timetable/repeats.js';
 import { DATE_ORDERS, printedDates, toDate } from './printedDates.js';
@@ -13,6 +14,7 @@ const FIRST_DATE = /^(start|begin|first|from).*date|시작일|개강|開始日|�
 const WEEKS_HEADING = /^(teaching )?weeks?\b|주차|^주$|^週$/i;
 const WEEK_LIST = /^(?:w(?:ee)?ks?|[第주차週目,;\s]|\d\d?(?!\d)(?: ?[-–~] ?\d\d?(?!\d))?)+$/i;
 const DATE_FIELDS = ['date', 'from', 'until', 'exceptions'];
+const OF_ONE_LESSON = 'location teacher day week start end period from until'.split(' ');
 
 const mostly = (cells, test) => shareOf(cells.slice(0, 60), ({ text }) => test(text)) > 0.6;
 
@@ -25,39 +27,45 @@ function weekNumbers(text) {
   );
 }
 
-function kindOfColumn(heading, cells) {
+function roleOfColumn(heading, cells) {
   // With only 1 and 2, they are the weeks of a fortnight.
   const hasLaterWeeks = () => cells.some(({ text }) => weekNumbers(text).some((week) => week > 2));
-  if (WEEKS_HEADING.test(heading) && hasLaterWeeks()) return 'weeks';
+  if (WEEKS_HEADING.test(heading) && hasLaterWeeks()) return 'week';
   const isDate = ({ isBare }) => !isBare || DATE_HEADING.test(heading);
   const holdsDates = mostly(cells, (text) => printedDates(text).dates.some(isDate));
-  return holdsDates && !OTHER_DATE.test(heading) ? 'dates' : null;
+  return holdsDates && !OTHER_DATE.test(heading) ? 'date' : null;
 }
 
 /**
  * Takes the dates out of the cells below `headerRow`. Gives the `cells` without them, and by row the
- * `printed` dates and week numbers.
+ * `printed` dates and week numbers, and the `roles` of their columns. Those `chosen` come first.
  */
-export function takeDates(cells, headerRow) {
+export function takeDates(cells, headerRow, chosen) {
   const printed = new Map();
   const rests = new Map();
-  for (const column of groupBy(cells, (cell) => cell.column).values()) {
+  const roles = {};
+  for (const [place, column] of groupBy(cells, (cell) => cell.column)) {
     const heading = column.find(({ row }) => row === headerRow)?.text.trim() ?? '';
     const body = column.filter(({ row }) => row > headerRow);
-    const kind = kindOfColumn(heading, body);
-    for (const cell of kind ? body : []) {
+    if (chosen && !chosen[place]) continue;
+    const isNamed = ['date', 'week'].includes(chosen?.[place]);
+    roles[place] = roleOfColumn(isNamed ? chosen[place] : heading, body);
+    for (const cell of roles[place] ? body : []) {
       const own = printed.get(cell.row) ?? { dates: [], weeks: [] };
       printed.set(cell.row, own);
-      if (kind === 'weeks') own.weeks = weekNumbers(cell.text);
-      else {
+      if (roles[place] === 'week') {
+        own.weeks = weekNumbers(cell.text);
+        if (own.weeks.length) rests.set(cell, { ...cell, text: '' });
+      } else {
         const { dates, rest } = printedDates(cell.text);
         own.dates.push(...dates);
         own.onlyStarts = (own.onlyStarts ?? true) && FIRST_DATE.test(heading);
         if (dates.length) rests.set(cell, { ...cell, text: rest });
+        else own.isUnread = true;
       }
     }
   }
-  return { cells: cells.map((cell) => rests.get(cell) ?? cell), printed };
+  return { cells: cells.map((cell) => rests.get(cell) ?? cell), printed, roles };
 }
 
 /** Each row's dates, earliest first, or null where one cannot be read in this `order`. */
@@ -100,9 +108,9 @@ function datedRow(row, dates, weekOne) {
   if (row.day && (from ? weeks.length > 1 : weeks.length > 0)) {
     const start = from ? addDays(from, 7 - 7 * Math.min(...weeks)) : weekOne;
     const mondays = start && weeks.map((week) => addDays(mondayOf(start), 7 * week - 7));
-    return { ...row, week: null, mondays };
+    return { ...row, mondays };
   }
-  if (!from) return row;
+  if (!from) return row.printed.isUnread ? withoutDay(row) : row;
   if (row.day && onlyStarts) return { ...row, from };
   // A night shift ends on the next date.
   if (daysBetween(from, until) > 1) return { ...row, from, until };
@@ -129,32 +137,8 @@ function foldLesson([{ mondays: own, printed, ...row }, ...others]) {
 }
 
 function foldRows(rows) {
-  const keyOf = ({
-    title,
-    location,
-    teacher,
-    day,
-    week,
-    start,
-    end,
-    period,
-    from,
-    until,
-    mondays,
-  }) =>
-    JSON.stringify([
-      title,
-      location,
-      teacher,
-      day,
-      week,
-      start,
-      end,
-      period,
-      from,
-      until,
-      !mondays,
-    ]);
+  const keyOf = (row) =>
+    JSON.stringify([subjectKey(row.title), !row.mondays, pick(row, OF_ONE_LESSON)]);
   const folded = [...groupBy(rows, keyOf).values()].flatMap(foldLesson);
   // Lessons at one time are options only if they are also on the same dates.
   const datesOf = (row) => JSON.stringify(pick(row, DATE_FIELDS));

@@ -50,6 +50,7 @@ test('a date is read however it is written', () => {
     '2027/1/18',
     '2027. 1. 18.',
     '20270118',
+    '46405',
     '18/01/2027',
     '1/18/2027',
     '18.1.2027',
@@ -91,8 +92,12 @@ test('a date that does not exist, or is not on its weekday, is pointed out', () 
     'Date|Day|Subject|Time',
     '2027-02-30|Mon|Art|9:00-10:00',
     '2027-02-02|Mon|Music|9:00-10:00',
+    'TBC|Mon|Drama|9:00-10:00',
   ]);
-  assert.deepEqual([rows[0].error, rows[1].doubts], ['unreadableDay', ['day']]);
+  assert.deepEqual(
+    [rows[0].error, rows[1].doubts, rows[2].error],
+    ['unreadableDay', ['day'], 'unreadableDay'],
+  );
 });
 
 test('a course runs from its first date to its last, whenever its exam is', () => {

@@ -1,4 +1,4 @@
-import { daysBetween, weekdayOn } from '../dates/days.js';
+import { addDays, daysBetween, weekdayOn } from '../dates/days.js';
 import { best } from '../numbers.js';
 import { dateSchema } from '../timetable/schema.js';
 
@@ -24,11 +24,18 @@ const ANY_DATE = new RegExp(
   'gi',
 );
 
+// What a spreadsheet shows of a date that has lost its format: the days since 30 December 1899.
+const SERIAL = /^[45]\d{4}$/;
+
 /**
  * The dates in a cell, each `{ text, parts, order }`, and the `rest` of its text. A date `isBare` if
  * it could as well be a room, a time or some periods.
  */
 export function printedDates(text) {
+  if (SERIAL.test(text)) {
+    const parts = addDays('1899-12-30', Number(text)).split('-');
+    return { dates: [{ text, parts, order: 'ymd', isBare: true }], rest: '' };
+  }
   const dates = [];
   const rest = text.normalize('NFKC').replace(ANY_DATE, (printed, ...groups) => {
     const form = Math.floor(groups.findIndex(Boolean) / 3);

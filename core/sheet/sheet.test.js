@@ -4,7 +4,9 @@ import { toUint8Array } from 'js-base64';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { joinSheets, missingRoles } from './answers.js';
+import { readCells } from './cells.js';
 import { readSheet } from './index.js';
+import { sheetsWithLessons } from './lessons.js';
 
 const lessonsIn = ({ rows }) =>
   rows
@@ -49,6 +51,30 @@ test('CSV reads as Korean, Japanese and Western Excel save it, and as UTF-16', (
   };
   for (const [first, base64] of Object.entries(files))
     assert.equal(read(toUint8Array(base64))[0], first);
+});
+
+test('with too few letters to tell the encoding by, each reading is offered', () => {
+  const korean = [0xb1, 0xb9, 0xbe, 0xee];
+  const bytes = new Uint8Array([...strToU8('Day,Time,Subject\nMon,9:00-9:50,'), ...korean]);
+  const titles = sheetsWithLessons(readCells(bytes)).map(([{ rows }]) => rows[0].title);
+  assert.ok(titles.length > 1 && titles.includes('국어'));
+});
+
+test('a date value is read as that date in any format, and still heads a grid', () => {
+  const date = (z, days = 0) => ({ t: 'n', v: 46_419 + days, z });
+  for (const format of ['m/d/yy', 'dd/mm', 'm"月"d"日"', 'ddd d']) {
+    const rows = [
+      ['Subject', 'Date', 'Time'],
+      ['Art', date(format), '9:00-9:50'],
+    ];
+    assert.equal(readSheet(workbook({ List: { rows } })).rows[0].date, '2027-02-01');
+  }
+  const rows = [
+    ['', ...[0, 1, 2].map((days) => date('ddd d mmm', days))],
+    ['9:00-10:00', 'Physics', 'Art', 'Music'],
+    ['10:00-11:00', 'Latin', 'Maths', 'Drama'],
+  ];
+  assert.equal(read(workbook({ Grid: { rows } })).at(-1), '3 10:00-11:00 Drama');
 });
 
 test('a merged cell gives a lesson its length', () => {

@@ -36,19 +36,23 @@ function unpack(bytes) {
   return zipSync(parts, { level: 0 });
 }
 
-/** A time is a fraction of a day, and is read from that, whatever its format shows of it. */
-function textOf({ t: type, v: value, w: shown, z: format }) {
+/** A time or a date is read from its number, whatever its format shows of it. */
+function textOf({ t: type, v: value, w: shown, z: format }, { date1904 } = {}) {
   if (type === 'e') return '';
-  const isTime =
-    type === 'n' &&
-    XLSX.SSF.is_date(format ?? '') &&
-    /h/i.test(format) &&
-    !/[dy]/i.test(format.replace(/\[.*?\]|".*?"/g, ''));
-  if (!isTime) return String(shown ?? value ?? '');
-  return toClockText(Math.round((value === 1 ? 1 : value % 1) * MINUTES_PER_DAY));
+  if (type !== 'n' || !XLSX.SSF.is_date(format ?? '')) return String(shown ?? value ?? '');
+  const codes = format.replace(/\[(?!h).*?\]|".*?"/g, '');
+  const time =
+    /h/i.test(codes) && toClockText(Math.round((value === 1 ? 1 : value % 1) * MINUTES_PER_DAY));
+  if (time && !/[dy]/i.test(codes)) return time;
+  // A grid's heading shows its weekday, which the grid is found by.
+  if (!/(?<!d)dd?(?!d)/i.test(codes)) return shown ?? '';
+  const date = XLSX.SSF.format(/ddd|aaa/i.test(codes) ? 'ddd yyyy-mm-dd' : 'yyyy-mm-dd', value, {
+    date1904,
+  });
+  return time ? `${date} ${time}` : date;
 }
 
-function cellsOf(sheet) {
+function cellsOf(sheet, properties) {
   const merges = new Map(
     (sheet['!merges'] ?? []).map((range) => [XLSX.utils.encode_cell(range.s), range]),
   );
@@ -62,7 +66,7 @@ function cellsOf(sheet) {
         column: start.c,
         rowSpan: end.r - start.r + 1,
         columnSpan: end.c - start.c + 1,
-        text: textOf(sheet[address]),
+        text: textOf(sheet[address], properties),
       };
     })
     .filter(({ text }) => text.trim());
@@ -78,7 +82,7 @@ export function sheetsOfWorkbook(bytes) {
       cellNF: true,
     });
     return book.SheetNames.filter((name, index) => !book.Workbook?.Sheets?.[index]?.Hidden).map(
-      (name) => ({ name, cells: cellsOf(book.Sheets[name]) }),
+      (name) => ({ name, cells: cellsOf(book.Sheets[name], book.Workbook?.WBProps) }),
     );
   } catch (error) {
     throw error instanceof CodedError ? error : new CodedError('damagedWorkbook');

@@ -102,7 +102,7 @@ function rolesWithNumberedDays(body, columns) {
 
 function readAsList(filled, { roles, ...answers }) {
   const headerRow = headerRowOf(filled);
-  const { cells, printed } = takeDates(filled, headerRow);
+  const { cells, printed, roles: dateRoles } = takeDates(filled, headerRow, roles);
   const { page, columns, rows } = pageOf(cells);
   const first = rows.indexOf(headerRow) + 1;
   function readWith(chosen) {
@@ -124,7 +124,11 @@ function readAsList(filled, { roles, ...answers }) {
       layout: 'list',
       found: reading.rows.length,
       placed: reading.rows.filter(isPlaced).length,
-      columns: (reading.columns ?? []).map((own) => ({ ...own, column: columns[own.column] })),
+      columns: (reading.columns ?? []).map((own) => ({
+        ...own,
+        column: columns[own.column],
+        role: own.role ?? dateRoles[columns[own.column]] ?? null,
+      })),
     };
   }
   const plain = readWith(roles);

@@ -8,7 +8,7 @@ const KINDS = [
   [/^\xd0\xcf\x11\xe0/, 'oldWorkbook'],
   [/^\s*<[!?a-z]/i, 'webPage'],
   [/^\s*BEGIN:/i, 'calendar'],
-  [/^\s*(\{|\[\s*[{[\]])/, 'export'],
+  [/^\s*(\{|\[\s*[{[\]])|"format":\s*"timetable-/, 'export'],
   [/^PK\x03\x04/, 'workbook'],
 ];
 const READABLE = ['calendar', 'export', 'workbook', 'cells'];

@@ -28,7 +28,13 @@ const askAboutHolidays = (holidays, choose) =>
     ],
   });
 
-export async function calendarDraft(file, choose) {
+/** A newer file need not ask again. */
+const isMarked = ({ from, until }, timetables) =>
+  timetables.some(({ holidays = {} }) =>
+    Object.values(holidays).some((own) => own.from === from && own.until === until),
+  );
+
+export async function calendarDraft(file, choose, timetables) {
   const { withHolidays } = await loadCalendars();
   const { timetable, skipped, holidays } = await readCalendarFile(file);
   if (!timetable.events.length) {
@@ -36,7 +42,8 @@ export async function calendarDraft(file, choose) {
       reason: i18n.t(`files.reasons.${skipped[0]?.reason ?? 'badRepeat'}`),
     });
   }
-  const accepted = holidays.length ? await askAboutHolidays(holidays, choose) : [];
+  const isNew = holidays.some((holiday) => !isMarked(holiday, timetables));
+  const accepted = isNew ? await askAboutHolidays(holidays, choose) : holidays;
   return (
     accepted &&
     openDraft({

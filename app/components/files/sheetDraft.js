@@ -1,20 +1,25 @@
 import {
   CodedError,
+  addDays,
   cutText,
   groupBy,
   joinSheets,
   missingRoles,
   sheetToRows,
   sheetsWithLessons,
+  toDateText,
 } from '@weekly-timetable/core';
 import { openSheet } from '../../store/draft';
 import { loadSheets } from '../../util/files';
 import { i18n } from '../../util/i18n';
 import { joinParts } from '../../util/joinParts';
+import { formatDate } from '../../util/time/format';
+import Calendar from '../ui/Calendar';
 
 const ROLES = [
   'title',
   'day',
+  'date',
   'start',
   'end',
   'time',
@@ -27,6 +32,21 @@ const ROLES = [
 const MOST_COLUMNS = 26;
 
 const t = i18n.getFixedT(null, null, 'files');
+
+/** The first few different things in some cells. */
+function sampleOf(cells) {
+  const texts = [...new Set(cells.map(({ text }) => text))].slice(0, 3);
+  return joinParts(...texts.map((text) => cutText(text.replace(/\s+/g, ' '), 24)));
+}
+
+function askWhichEncoding(ways, choose) {
+  if (ways.length === 1) return ways[0];
+  const options = ways.map((value) => ({
+    value,
+    label: sampleOf(value[0].cells.filter(({ text }) => /[^\s -~]/.test(text))),
+  }));
+  return choose({ title: t('encoding'), options });
+}
 
 function askWhichSheet(sheets, choose) {
   const understood = sheets.filter(({ rows }) => rows.length);
@@ -49,12 +69,7 @@ function columnsOf({ cells, columns }) {
   return columns
     .filter(({ column }) => byColumn.has(column))
     .slice(0, MOST_COLUMNS)
-    .map((each) => {
-      const texts = byColumn
-        .get(each.column)
-        .map(({ text }) => cutText(text.replace(/\s+/g, ' '), 24));
-      return { ...each, sample: joinParts(...[...new Set(texts)].slice(0, 3)) };
-    });
+    .map((each) => ({ ...each, sample: sampleOf(byColumn.get(each.column)) }));
 }
 
 /** Lets the user change one column at a time. Gives the roles by column, or nothing if they leave. */
@@ -87,28 +102,62 @@ async function askForRoles(columns, choose) {
       })),
     });
     if (!role) continue;
-    for (const column in roles) if (roles[column] === role) roles[column] = 'none';
+    for (const column in roles)
+      if (roles[column] === role && role !== 'date') roles[column] = 'none';
     roles[answer.column] = role;
   }
 }
 
+/** For each `question` that a list's dates can raise: its answer, or nothing if the user leaves. */
+const ASK_ABOUT = {
+  order: ({ text, options }, choose) =>
+    choose({
+      title: t('dates.order', { text }),
+      options: options.map(({ order, dates }) => ({
+        value: { order },
+        label: dates.map((date) => formatDate(date, 'calendarField')).join(' – '),
+      })),
+    }),
+  weekOne: ({ week }, choose) =>
+    choose({
+      title: t('dates.week', { week }),
+      message: t('dates.weekHint'),
+      renderBody: (answer) => (
+        <Calendar onPick={(date) => answer({ weekOne: addDays(date, 7 - 7 * week) })} />
+      ),
+      options: [{ value: {}, label: t('dates.everyWeek') }],
+    }),
+};
+
 /** For a file's `bytes`, or for pasted `text`. */
 export async function sheetDraft({ name, bytes, text }, choose) {
   const { readCells } = await loadSheets();
-  let sheet = await askWhichSheet(sheetsWithLessons(readCells(text ?? bytes)), choose);
+  const answers = { today: toDateText(new Date()) };
+  const sheets = await askWhichEncoding(
+    sheetsWithLessons(readCells(text ?? bytes), answers),
+    choose,
+  );
+  const sheet = sheets && (await askWhichSheet(sheets, choose));
   if (!sheet) return undefined;
+  const readOne = (each) => ({ ...each, ...sheetToRows(each.cells, answers) });
+  const read = () => (sheet.parts ? joinSheets(sheet.parts.map(readOne)) : readOne(sheet));
+  let reading = sheet;
 
   const columns = columnsOf(sheet);
   const isUnclear = !sheet.rows.length || columns.some(({ guessed }) => guessed);
   if (isUnclear && columns.length > 1) {
     const roles = await askForRoles(columns, choose);
     if (!roles) return undefined;
-    const used = Object.entries(roles).map(([column, role]) => [
-      column,
-      role === 'none' ? null : role,
-    ]);
-    sheet = sheetToRows(sheet.cells, { roles: Object.fromEntries(used) });
+    answers.roles = Object.fromEntries(Object.entries(roles).filter(([, role]) => role !== 'none'));
+    reading = read();
   }
-  if (!sheet.rows.length) throw new CodedError('noTable');
-  return openSheet(name || t('untitled'), sheet);
+  for (const [about, ask] of Object.entries(ASK_ABOUT)) {
+    if (reading.question?.about !== about) continue;
+    const answer = await ask(reading.question, choose);
+    if (!answer) return undefined;
+    Object.assign(answers, answer);
+    reading = read();
+  }
+  if (!reading.rows.length) throw new CodedError('noTable');
+  return openSheet(name || t('untitled'), reading);
 }

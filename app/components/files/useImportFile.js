@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { CodedError, kindOfFile } from '@weekly-timetable/core';
 import { getStringAsync } from 'expo-clipboard';
-import { useDispatch } from 'react-redux';
+import { useStore } from 'react-redux';
 import { useChoose } from '../../context/choices';
 import { openDraft } from '../../store/draft';
+import { selectTimetables } from '../../store/timetables';
 import { pickFile, readExportFile } from '../../util/files';
 import { loaded } from '../../util/loaded';
 import { useShowError } from '../common/useShowError';
@@ -22,7 +23,7 @@ const DRAFT_OF = {
 
 /** Brings a file, or copied cells, to Import preview. Failures are shown to the user. */
 export function useImportFile() {
-  const dispatch = useDispatch();
+  const { dispatch, getState } = useStore();
   const navigation = useNavigation();
   const choose = useChoose();
   const showError = useShowError('files');
@@ -35,7 +36,8 @@ export function useImportFile() {
 
   async function importFile() {
     const file = await pickFile();
-    if (file) show(await DRAFT_OF[kindOfFile(file.bytes)](file, choose));
+    if (file)
+      show(await DRAFT_OF[kindOfFile(file.bytes)](file, choose, selectTimetables(getState())));
   }
 
   async function pasteCells() {

@@ -99,7 +99,7 @@ export default function BusyChart({ days, people, hours }) {
             key={startMin}
             size="caption"
             color="muted"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={MOST_TEXT_SCALE}
             style={{ width: percent(endMin - startMin, hours) }}
           >
@@ -115,7 +115,12 @@ export default function BusyChart({ days, people, hours }) {
 }
 
 const styles = StyleSheet.create({
-  hours: { flexDirection: 'row', marginLeft: LABEL_WIDTH, paddingBottom: 4 },
+  hours: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    marginLeft: LABEL_WIDTH,
+    paddingBottom: 4,
+  },
   day: { borderTopWidth: StyleSheet.hairlineWidth },
   row: { minHeight: TOUCH_SIZE, flexDirection: 'row' },
   label: { width: LABEL_WIDTH, alignSelf: 'center' },

@@ -47,6 +47,7 @@ export default function ChoicesProvider({ children }) {
           }
         >
           {question.message ? <Text color="muted">{question.message}</Text> : null}
+          {question.renderBody?.(answer)}
           <View>
             {question.options.map(({ value, danger, selected, ...row }, index) => (
               <ListRow

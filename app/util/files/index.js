@@ -1,8 +1,8 @@
 import { CodedError, LIMITS, readExport, toDateText, writeExport } from '@weekly-timetable/core';
 import { getDocumentAsync } from 'expo-document-picker';
-import { getCalendars } from 'expo-localization';
 import { i18n } from '../i18n';
 import { loaded } from '../loaded';
+import { currentZone } from '../time/currentZone';
 import { discardPickedFile, handOverText, readPickedFile } from './deviceFiles';
 
 const JSON_FILE = { ending: 'json', mimeType: 'application/json', UTI: 'public.json' };
@@ -11,8 +11,6 @@ const CALENDAR_FILE = { ending: 'ics', mimeType: 'text/calendar', UTI: 'com.appl
 // These are large, so they load when first used.
 export const loadCalendars = () => loaded(import('@weekly-timetable/core/calendar/index.js'));
 export const loadSheets = () => loaded(import('@weekly-timetable/core/sheet/cells.js'));
-
-const currentZone = () => getCalendars()[0].timeZone;
 
 function decodeUtf8(bytes) {
   try {
