@@ -2,6 +2,7 @@
 import { groupBy, pick } from '../collections.js';
 import { addDays, daysBetween, mondayOf, weekdayOn } from '../dates/days.js';
 import { best, shareOf } from '../numbers.js';
+import { parseDay } from '../parse/day.js';
 import { subjectKey } from '../text.js';
 import { LIMITS } from '../timetable/limits.js';
 import { withRepeat } from '../timetable/repeats.js';
@@ -66,6 +67,18 @@ export function takeDates(cells, headerRow, chosen) {
     }
   }
   return { cells: cells.map((cell) => rests.get(cell) ?? cell), printed, roles };
+}
+
+/** Whether rows of a grid's headings name more dates than a fortnight has. It is then no weekly plan. */
+export function hasManyDates(cells) {
+  const dated = cells.filter(({ text }) => {
+    const { dates, rest } = printedDates(text);
+    return dates.length === 1 && (parseDay(rest) || !(rest || dates[0].isBare));
+  });
+  const headings = [...groupBy(dated, ({ row }) => row).values()].filter(
+    ({ length }) => length > 2,
+  );
+  return headings.length > 2 || headings.flat().length > 14;
 }
 
 /** Each row's dates, earliest first, or null where one cannot be read in this `order`. */

@@ -135,3 +135,14 @@ test('rooms, periods and the weeks of a fortnight are no dates', () => {
     ],
   );
 });
+
+test('a grid of one dated week repeats, and one of several is refused', () => {
+  const week = (day) => [
+    `|Mon ${day} Jan|Tue ${day + 1} Jan|Wed ${day + 2} Jan`,
+    '9:00-10:00|Art|Maths|PE',
+    '10:00-11:00|Music|Latin|Drama',
+  ];
+  assert.equal(read(week(11)).rows.length, 6);
+  const { rows, problem } = read([11, 18, 25].flatMap(week));
+  assert.deepEqual([rows, problem], [[], 'datedGrid']);
+});

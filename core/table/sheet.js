@@ -1,6 +1,6 @@
 import { groupBy } from '../collections.js';
 import { sortedBy } from '../numbers.js';
-import { takeDates, withDates } from '../sheet/listDates.js';
+import { hasManyDates, takeDates, withDates } from '../sheet/listDates.js';
 import { findTable } from './findTable.js';
 import { roleOfHeading } from './headings/roles.js';
 import { readTable } from './rows.js';
@@ -66,6 +66,7 @@ function pageOf(cells) {
 }
 
 const isNumber = ({ text }) => /^\d+$/.test(text.normalize('NFKC').trim());
+const nothingRead = () => ({ rows: [], warnings: [], periods: [], layout: null, columns: [] });
 const placedIn = (rows) => rows.filter(({ error }) => !error).length;
 
 /** The row of a list's headings, or -1. One in another language is a full row with no digit. */
@@ -156,15 +157,15 @@ function readAsGrid(cells) {
  */
 export function sheetToRows(filled, options = {}) {
   const cells = filled.filter(({ text }) => text.trim());
-  if (!cells.length) return { rows: [], warnings: [], periods: [], layout: null, columns: [] };
+  if (!cells.length) return nothingRead();
   const list = readAsList(cells, options);
   const grid = options.roles || cells.length > MOST_GRID_CELLS ? null : readAsGrid(cells);
   const isList = !grid || list.placed * 2 >= Math.max(list.found + 1, grid.placed);
+  if (!isList && hasManyDates(cells)) return { ...nothingRead(), problem: 'datedGrid' };
   const { rows, warnings, periods, layout, columns, question, found, placed } = isList
     ? list
     : grid;
-  if (!options.roles && placed <= found / 2)
-    return { rows: [], warnings: [], periods, layout: null, columns };
+  if (!options.roles && placed <= found / 2) return { ...nothingRead(), periods, columns };
   return {
     rows: rows.map(({ lines, box, textBox, ...row }) => row),
     warnings,

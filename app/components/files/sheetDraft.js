@@ -158,6 +158,6 @@ export async function sheetDraft({ name, bytes, text }, choose) {
     Object.assign(answers, answer);
     reading = read();
   }
-  if (!reading.rows.length) throw new CodedError('noTable');
+  if (!reading.rows.length) throw new CodedError(reading.problem ?? 'noTable');
   return openSheet(name || t('untitled'), reading);
 }

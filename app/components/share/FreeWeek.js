@@ -64,11 +64,6 @@ export default function FreeWeek({ people }) {
 
   return (
     <>
-      {ended.length ? (
-        <Notice
-          message={t('share.free.ended', { names: joinParts(...ended.map(({ name }) => name)) })}
-        />
-      ) : null}
       <View>
         <View style={styles.bar}>
           <ListRow
@@ -89,6 +84,11 @@ export default function FreeWeek({ people }) {
           {arrow(ChevronLeft, t('week.previousWeek'), -7)}
           {arrow(ChevronRight, t('week.nextWeek'), 7)}
         </View>
+        {ended.length ? (
+          <Notice
+            message={t('share.free.ended', { names: joinParts(...ended.map(({ name }) => name)) })}
+          />
+        ) : null}
         <BusyChart days={days} people={people} hours={scope} />
         <FreeTimeOptions scope={scope} />
       </View>
