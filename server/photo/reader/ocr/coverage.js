@@ -1,28 +1,39 @@
 // Whether PaddleOCR's reading of a line accounts for all of its ink.
 import { neighbours, sum } from '#core/numbers.js';
-import { isLatin, lettersOf, meanConfidence, widthOf } from './vote.js';
+import {
+  isLatin,
+  lengthOf,
+  lettersOf,
+  LIKELY,
+  meanConfidence,
+  SQUARE_INK,
+  widthOf,
+} from './reading.js';
 
-/** The room at the `ends` of a reading and `between` its characters, at most, in line heights. */
-function gapsOf(reading, ink) {
+// The most line heights from one character to the next, and from the outermost to its end.
+const GAPS = {
+  words: { between: 1.8, ends: 0.9 },
+  letters: { between: 1, ends: 0.7 },
+  kanji: { between: 1.25, ends: 1.25 },
+};
+
+function isSetAs({ between, ends }, reading, ink) {
   const places = [0, ...reading.map(({ place }) => place), 1];
-  const gaps = neighbours(places).map(([a, b]) => ((b - a) * ink.width) / ink.height);
-  return { ends: Math.max(gaps[0], gaps.at(-1)), between: Math.max(...gaps) };
+  const gaps = neighbours(places).map(([a, b]) => (b - a) * lengthOf(ink));
+  return Math.max(gaps[0], gaps.at(-1)) < ends && Math.max(...gaps) < between;
 }
 
 /** PaddleOCR passes over Hangul and kana in silence, so a full reading must also fill the line. */
-export function isAllLatin(reading, ink, least = 0.85) {
-  const { ends, between } = gapsOf(reading, ink);
-  return ends < 0.9 && between < 1.8 && meanConfidence(reading) > least && reading.every(isLatin);
-}
+export const isAllLatin = (reading, ink, least = LIKELY) =>
+  reading.every(isLatin) && meanConfidence(reading) > least && isSetAs(GAPS.words, reading, ink);
 
 /** Whether PaddleOCR's reading leaves no room at all for a character that it does not know. */
 export function leavesNothingOut(reading, ink) {
-  const { ends, between } = gapsOf(reading, ink);
-  const aspect = ink.width / ink.height;
   if (!reading.every(isLatin)) {
-    return reading.length > 1 && aspect - sum(reading.map(widthOf)) < 0.5 && between < 1.25;
+    const missing = Math.round(lengthOf(ink) - sum(reading.map(widthOf)));
+    return reading.length > 1 && missing < 1 && isSetAs(GAPS.kanji, reading, ink);
   }
   // One syllable can pass for one or two Latin characters, but not for a narrow digit.
-  const digit = /^\d$/.test(lettersOf(reading)) && aspect < 0.8;
-  return digit || (reading.length > 2 && ends < 0.7 && between < 1);
+  const digit = /^\d$/.test(lettersOf(reading)) && lengthOf(ink) < SQUARE_INK;
+  return digit || (reading.length > 2 && isSetAs(GAPS.letters, reading, ink));
 }

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { sum } from '#core/numbers.js';
+import { readingOf } from '../testing/writing.js';
 import { leavesNothingOut } from './coverage.js';
-import { withPlaces, widthOf } from './vote.js';
+import { widthOf } from './reading.js';
 
 /** Whether a printed line counts as fully read, when the `missed` characters were passed over. */
 function isComplete(printed, missed = '') {
-  const all = withPlaces([...printed].map((text) => ({ text, confidence: 0.99 })));
+  const all = readingOf(printed);
   const ink = { width: sum(all.map(widthOf)) * 20, height: 20 };
   return leavesNothingOut(
     all.filter(({ text }) => !missed.includes(text)),

@@ -1,15 +1,11 @@
 // Finding the turn, finding the script and reading all share the first reading of a line.
+import { oncePer } from '#core/numbers.js';
 import { readWithPaddle } from './paddle.js';
 import { readWithTesseract } from './tesseract.js';
 
-function onlyOnce(read) {
-  const readings = new WeakMap();
-  return (ink) => readings.get(ink) ?? readings.set(ink, read(ink)).get(ink);
-}
-
-export const paddle = onlyOnce(readWithPaddle);
+export const paddle = oncePer(readWithPaddle);
 
 export const tesseract = {
-  ko: onlyOnce((ink) => readWithTesseract(ink, 'ko')),
-  ja: onlyOnce((ink) => readWithTesseract(ink, 'ja')),
+  ko: oncePer((ink) => readWithTesseract(ink, 'ko')),
+  ja: oncePer((ink) => readWithTesseract(ink, 'ja')),
 };

@@ -1,141 +1,93 @@
 import { isAllLatin, leavesNothingOut } from './coverage.js';
 import { paddle, tesseract } from './firstReading.js';
 import { asKanji } from './kanji.js';
-import { latinPart, unreadTail } from './latinPart.js';
-import { trailingNumeral } from './numeral.js';
+import { merge } from './merge.js';
+import { trailingNumeral, WORD_GAP } from './numeral.js';
 import { readWithPaddle } from './paddle.js';
+import {
+  CERTAIN,
+  confidenceOf,
+  EAST_ASIAN,
+  isEastAsian,
+  isLatin,
+  lengthOf,
+  lettersOf,
+  LIKELY,
+  SURE,
+} from './reading.js';
 import { withSpaces } from './spaces.js';
 import { readWithTesseract } from './tesseract.js';
-import {
-  consensus,
-  LATIN,
-  lettersOf,
-  EAST_ASIAN,
-  confidenceOf,
-  withKanjiFrom,
-  withLatinFrom,
-  withPlaces,
-} from './vote.js';
+import { consensus } from './vote.js';
 
-const CERTAIN = 0.95;
-const PADDLE_RETRIES = [
-  { letters: 34, stretch: 1.25 },
-  { letters: 22, stretch: 1.2 },
-];
-const TESSERACT_RETRIES = [
-  { letters: 24 },
-  { letters: 40, raw: true },
-  { letters: 30, stretch: 1.2 },
-];
+const PADDLE_RETRY = { letters: 34, stretch: 1.25 };
+const TESSERACT_RETRIES = [{ letters: 24 }, { letters: 40, raw: true }];
+const NUMERAL_CONFIDENCE = 0.97;
+// Capitals stand further apart than small letters, and "FRI" is no numbered subject.
+const CAPITALS_GAP = 0.5;
 
-async function readLatin(ink, budget) {
+async function readLatin(ink, retry) {
   const readings = [await paddle(ink)];
-  for (const attempt of PADDLE_RETRIES) {
-    if (readings.every((reading) => confidenceOf(reading) < 0.85) && budget.spend(ink))
-      readings.push(await readWithPaddle(ink, attempt));
-  }
+  if (retry && confidenceOf(readings[0]) < LIKELY)
+    readings.push(await readWithPaddle(ink, PADDLE_RETRY));
   return [withSpaces(consensus(readings), ink), ...readings];
 }
 
-/** Puts right the Latin letters and digits in a Korean or Japanese reading. */
-async function withLatin(reading, seen, ink) {
-  const merged = withLatinFrom(reading, seen);
-  const part = latinPart(merged, ink);
-  if (!part) return merged;
-  const { before, own, after } = part;
-  if (confidenceOf(own) > 0.97 && /^[\d\W]{3,}$/.test(lettersOf(own))) return merged;
-
-  const alone = await readWithPaddle(part.ink);
-  const complete = alone.length >= own.length - (confidenceOf(own) < 0.8 ? 1 : 0);
-  const better =
-    complete && isAllLatin(alone, part.ink, 0.6) && confidenceOf(alone) > confidenceOf(own) - 0.25;
-  if (!better) return merged;
-  return [...before, { ...alone[0], spaced: own[0].spaced }, ...alone.slice(1), ...after];
-}
-
-/** Both engines can pass over the level that ends "영어A". */
-async function withLevel(reading, seen, ink) {
-  const barred =
-    /^\p{sc=Han}[|!lI]$/u.test(lettersOf(seen.slice(-2))) &&
-    seen.at(-2).text === reading.at(-1)?.text;
-  if (barred) return [...reading, { text: 'Ⅰ', confidence: 0.9 }];
-  const tail = unreadTail(reading, ink);
-  const alone = tail ? await readWithPaddle(tail) : [];
-  return /^[A-E\d]$/.test(lettersOf(alone)) && confidenceOf(alone) > 0.8
-    ? [...reading, ...alone]
-    : reading;
-}
-
 /** The readings of a subject that ends in a Roman numeral, or `null` for any other line. */
-async function readNumbered(ink, script, budget) {
+async function readNumbered(ink, script, retry) {
   const numeral = trailingNumeral(ink);
-  if (!numeral) return null;
-  const stems = await readPlain(numeral.ink, script, budget);
+  if (!numeral || (script === 'en' && numeral.gap < WORD_GAP)) return null;
+  const stems = await readPlain(numeral.ink, script, retry);
   const stem = lettersOf(stems[0]);
-  // Capitals stand further apart, and "FRI" is no numbered subject.
-  const latin = /[A-Za-z]-?$/.test(stem) && numeral.gap >= (/[A-Z]$/.test(stem) ? 0.5 : 0.3);
-  const native =
-    stem.length > 1 && EAST_ASIAN.test(stem.replace(/[-ー一]$/, '').at(-1)) && !stem.endsWith('曜');
+  const latin =
+    /[A-Za-z]-?$/.test(stem) && numeral.gap >= (/[A-Z]$/.test(stem) ? CAPITALS_GAP : WORD_GAP);
+  const native = stem.length > 1 && EAST_ASIAN.test(stem.replace(/[-ー一]$/, '').at(-1));
+  // In small print a closing bracket and the 日 of 曜日 look like bars too.
+  if (!(latin || native) || /\([^)]*$|曜$/.test(stem)) return null;
   // A plain 1 is a bar in some typefaces, which PaddleOCR can tell.
-  const last = latin && (await paddle(ink)).at(-1);
-  if (!(latin || native) || (last?.text === '1' && last.confidence > 0.97)) return null;
+  const last = latin && numeral.text === 'Ⅰ' && (await paddle(ink)).at(-1);
+  if (last?.text === '1' && last.confidence > NUMERAL_CONFIDENCE) return null;
   const hyphen = numeral.hyphen && latin && !stem.endsWith('-') ? '-' : '';
   const text = hyphen + (latin ? numeral.text.normalize('NFKC') : numeral.text);
-  return stems.map((reading) => [
-    ...reading,
-    { text, confidence: 0.97, spaced: latin && !numeral.hyphen },
-  ]);
+  const ending = { text, confidence: NUMERAL_CONFIDENCE, spaced: latin && !numeral.hyphen };
+  return stems.map((reading) => [...reading, ending]);
 }
 
 /** Tesseract's first attempt and, until two sure ones agree, others at different sizes. */
-async function retryTesseract(first, ink, script, budget) {
+async function retryTesseract(first, ink, script) {
   const readings = [first];
   for (const attempt of TESSERACT_RETRIES) {
-    if (!budget.spend(ink, 0.4)) break;
     readings.push(await readWithTesseract(ink, script, attempt));
     const alike = readings.filter((reading) => lettersOf(reading) === lettersOf(readings.at(-1)));
-    if (alike.length > 1 && alike.some((reading) => confidenceOf(reading) > 0.9)) break;
+    if (alike.length > 1 && alike.some((reading) => confidenceOf(reading) > SURE)) break;
   }
   return readings;
 }
 
-async function readPlain(ink, script, budget) {
-  if (script === 'en') return readLatin(ink, budget);
+async function readPlain(ink, script, retry) {
+  if (script === 'en') return readLatin(ink, retry);
 
-  const seen = await paddle(ink);
-  const kanji = seen.map((character) => ({
-    ...character,
-    text: asKanji(character.text) ?? character.text,
-  }));
+  const seen = (await paddle(ink)).map((own) => ({ ...own, text: asKanji(own.text) ?? own.text }));
+  const latin = isAllLatin(seen, ink);
   // A line of nothing but kanji and Latin letters is one that PaddleOCR can read by itself.
-  const plain = kanji.every(({ text }) => LATIN.test(text) || (script === 'ja' && asKanji(text)));
-  if (plain && confidenceOf(seen) > CERTAIN && leavesNothingOut(seen, ink)) {
-    return isAllLatin(seen, ink) ? readLatin(ink, budget) : [kanji];
-  }
+  const whole =
+    seen.every((own) => isLatin(own) || (script === 'ja' && asKanji(own.text))) &&
+    leavesNothingOut(seen, ink);
+  if (whole && confidenceOf(seen) > CERTAIN) return latin ? readLatin(ink, retry) : [seen];
 
   const first = await tesseract[script](ink);
-  const fills = first.length > ink.width / ink.height - 0.9;
-  if (fills && confidenceOf(first) > CERTAIN && first.every(({ text }) => EAST_ASIAN.test(text)))
-    return [await withLevel(first, kanji, ink)];
+  const native = first.filter(isEastAsian);
+  // Tesseract sees syllables in Latin words too, but is seldom certain of them.
+  if (latin && !native.some(({ confidence }) => confidence > CERTAIN)) return readLatin(ink, retry);
 
-  // Tesseract sees syllables in Latin words, but among digits one is likely a day or a building.
-  const hasEastAsian = first.some(
-    ({ text, confidence }) => EAST_ASIAN.test(text) && confidence > 0.93,
-  );
-  const isWord = /^\D{5,}$/.test(lettersOf(seen));
-  if (isAllLatin(seen, ink) && (isWord || !hasEastAsian)) return readLatin(ink, budget);
-
-  const readings = await retryTesseract(first, ink, script, budget);
-  const voted = withPlaces(consensus(readings));
-  const merged = await withLatin(script === 'ja' ? withKanjiFrom(voted, seen) : voted, seen, ink);
-  const whole = kanji.length >= merged.length && kanji.length > ink.width / ink.height - 0.7;
-  const paddleWins =
-    whole && plain && confidenceOf(kanji) > Math.min(0.9, confidenceOf(merged) + 0.05);
-  return paddleWins
-    ? [kanji, merged, ...readings]
-    : [await withLevel(merged, kanji, ink), ...readings, kanji];
+  const settled = confidenceOf(native) > CERTAIN && first.length > lengthOf(ink) - 1;
+  const readings = retry && !settled ? await retryTesseract(first, ink, script) : [first];
+  const merged = await merge(consensus(readings), seen, ink, readWithPaddle);
+  if (settled) return [merged];
+  return whole && confidenceOf(seen) > Math.min(SURE, confidenceOf(merged))
+    ? [seen, merged, ...readings]
+    : [merged, ...readings, seen];
 }
 
-/** Gives the readings of one line, the best first. Each retry must be paid from `budget`. */
-export const readInk = async (ink, script, budget) =>
-  (await readNumbered(ink, script, budget)) ?? readPlain(ink, script, budget);
+/** Gives the readings of one line, the best first. With `retry`, an unsure line is read again. */
+export const readInk = async (ink, script, retry) =>
+  (await readNumbered(ink, script, retry)) ?? readPlain(ink, script, retry);

@@ -1,10 +1,11 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { createScheduler, createWorker, OEM, PSM } from 'tesseract.js';
-import { closedUp, framed } from './frame.js';
+import { framed } from './frame.js';
 
 const MODELS = { en: 'eng', ko: 'kor', ja: 'jpn' };
 const LONG_QUEUE = 10;
+const LINE_SPACING = 1.4;
 const require = createRequire(import.meta.url);
 const pools = {};
 let waiting = 0;
@@ -46,15 +47,13 @@ async function recognise(lang, greymap, options) {
   return data;
 }
 
-export const isTesseractBusy = () => waiting > 0;
-
 // Specks at the edge of a strip come back as punctuation.
 const SPECK = /['"`_.,、。・^|\\「」『』《》‘’“”-]/;
 
 /** Reads Korean or Japanese as characters, each with the model's `confidence`. */
 export async function readWithTesseract(ink, lang, { raw, letters = 32, stretch } = {}) {
-  const height = Math.round(letters * 1.4);
-  const image = framed(closedUp(ink), { height, letters, margin: 12, stretch });
+  const height = Math.round(letters * LINE_SPACING);
+  const image = framed(ink, { height, letters, margin: 12, stretch });
   const greymap = Buffer.concat([Buffer.from(`P5 ${image.width} ${height} 255\n`), image.data]);
   // Any option makes Tesseract save and restore all its settings, so the usual attempt passes none.
   const options = raw ? { tessedit_pageseg_mode: PSM.RAW_LINE } : {};

@@ -26,6 +26,6 @@ test('lines that differ by one stroke are each read, whether level or stacked', 
 });
 
 test('of equal lines only the first is kept as a sample', () => {
-  const lines = [10, 40, 10].map((x0) => ({ ink: inkWith(90, 30, x0, 10) }));
+  const lines = [10, 40, 10].map((x0) => inkWith(90, 30, x0, 10));
   assert.deepEqual(withoutTwins(lines), lines.slice(0, 2));
 });

@@ -35,7 +35,7 @@ export const resize = (image, width, height) =>
     cv.resize(source, target, new cv.Size(width, height), 0, 0, method);
   });
 
-export const crop = (image, { x0, y0, x1, y1 }) => {
+export const crop = (image, { x0 = 0, y0 = 0, x1 = image.width, y1 = image.height }) => {
   const channels = image.data.length / (image.width * image.height);
   const rowLength = (x1 - x0) * channels;
   const data = new Uint8Array(rowLength * (y1 - y0));
@@ -45,6 +45,21 @@ export const crop = (image, { x0, y0, x1, y1 }) => {
   }
   return { data, width: x1 - x0, height: y1 - y0 };
 };
+
+export const blank = (width, height) => ({ data: new Uint8Array(width * height), width, height });
+
+/** Writes one grey image over a part of another. */
+export function paste({ data, width, height }, target, x0, y0) {
+  for (let y = 0; y < height; y++)
+    target.data.set(data.subarray(y * width, (y + 1) * width), (y0 + y) * target.width + x0);
+}
+
+export const move = ({ x0, y0, x1, y1 }, x, y) => ({
+  x0: x0 + x,
+  y0: y0 + y,
+  x1: x1 + x,
+  y1: y1 + y,
+});
 
 /** Turns an image clockwise by one, two or three quarters. */
 export const turn = (image, quarters) =>

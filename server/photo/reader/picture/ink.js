@@ -16,7 +16,8 @@ export function liftInk(picture, box, core) {
   const rim = [];
   const inside = [];
   for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
+    // Every other pixel is enough to tell the colours.
+    for (let x = y % 2; x < width; x += 2) {
       const [left, top] = [x + box.x0, y + box.y0];
       if (left >= core.x0 && left < core.x1 && top >= core.y0 && top < core.y1) {
         inside.push(y * width + x);
@@ -71,6 +72,9 @@ export function inkedStretches(profile, gap = 1) {
   return stretches;
 }
 
+/** The `[from, to]` columns of each mark of a line, or with a wide `gap` of each word. */
+export const glyphsOf = (ink, gap) => inkedStretches(profiles(ink).columns, gap);
+
 /** The mean thickness of the strokes in pixels: twice their area over their outline. */
 export function strokeWidth({ data, width }) {
   let area = 0;
@@ -78,7 +82,7 @@ export function strokeWidth({ data, width }) {
   for (let pixel = 0; pixel < data.length; pixel++) {
     area += data[pixel];
     const [right, below] = [data[pixel + 1] ?? 0, data[pixel + width] ?? 0];
-    outline += Math.hypot(right - data[pixel], below - data[pixel]);
+    outline += Math.sqrt((right - data[pixel]) ** 2 + (below - data[pixel]) ** 2);
   }
   return (2 * area) / outline;
 }

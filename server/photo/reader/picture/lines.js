@@ -1,6 +1,6 @@
 import { grow, height, midX, midY, width } from '#core/table/boxes.js';
 import { best, median, sum } from '#core/numbers.js';
-import { crop } from './cv.js';
+import { crop, move } from './cv.js';
 import { inkedStretches, liftInk, profiles, strokeWidth } from './ink.js';
 import { findPieces, marginOf, SMALLEST } from './pieces.js';
 
@@ -30,13 +30,6 @@ function stackedLines(rows, columns, usual) {
   return bands.length > 1 && alike && large && columns > tallest * 3 ? bands : [[0, rows.length]];
 }
 
-const move = (box, { x0, y0 }) => ({
-  x0: box.x0 + x0,
-  y0: box.y0 + y0,
-  x1: box.x1 + x0,
-  y1: box.y1 + y0,
-});
-
 function cutOut(picture, { box, core }, usual) {
   const { ink, colour, paper } = liftInk(picture, box, core);
   const [y0, y1] = inkSpan(profiles(ink).rows, core.y0 - box.y0, core.y1 - box.y0);
@@ -63,7 +56,7 @@ function cutOut(picture, { box, core }, usual) {
     return words.map(([left, right]) => {
       const tight = { ...line, x0: x0 + left, x1: x0 + right };
       const cut = crop(ink, grow(tight, height(tight) / 20, ink));
-      return { ...move(tight, box), ink: cut, colour, paper, stroke: strokeWidth(cut) };
+      return { ...move(tight, box.x0, box.y0), ink: cut, colour, paper, stroke: strokeWidth(cut) };
     });
   });
 }

@@ -5,6 +5,7 @@ import { cv, resize, toMat, transform, withMats } from './cv.js';
 const SEARCH_SIDE = 900;
 // Anything longer for its width is a scrolled screenshot, which is straight already.
 const LONGEST_PHOTO = 5;
+const FEWEST_RULES = 5;
 const CLEAR_CONTRAST = 60;
 const STEEPEST = 0.6;
 const SAME_SLOPE = 0.012;
@@ -23,34 +24,39 @@ function contrastAlong({ data, width }, [x0, y0, x1, y1]) {
   return Math.min(CLEAR_CONTRAST, median(ranges));
 }
 
-/** With `smeared`, each line of text and each dashed rule counts as one shape with straight edges. */
-function straightEdges(picture, smeared) {
-  const scale = SEARCH_SIDE / Math.max(picture.width, picture.height);
-  const [width, height] = [picture.width, picture.height].map((side) => Math.ceil(side * scale));
-  const small = resize(picture, width, height);
-  return withMats((keep) => {
-    const [soft, edges, found] = [keep(), keep(), keep()];
-    cv.GaussianBlur(keep(toMat(small)), soft, new cv.Size(3, 3), 0);
-    cv.Canny(soft, edges, 20, 50);
-    if (smeared) {
-      cv.morphologyEx(edges, soft, cv.MORPH_CLOSE, keep(cv.Mat.ones(7, 9, cv.CV_8U)));
-      cv.Canny(soft, edges, 20, 50);
-    }
-    const [votes, gap] = smeared ? [45, 12] : [70, 3];
-    cv.HoughLinesP(edges, found, 1, Math.PI / 720, votes, SEARCH_SIDE / 9, gap);
+const outlined = (image, prepare) =>
+  transform(image, (source, target, keep) => {
+    const prepared = keep();
+    prepare(source, prepared, keep);
+    cv.Canny(prepared, target, 20, 50);
+  });
+
+/** Whether long outlines run exactly along rows and columns of pixels, as in most screenshots. */
+const isSquare = (outlines) =>
+  [0, 1].every((axis) => {
+    const means = transform(outlines, (source, target) =>
+      cv.reduce(source, target, axis, cv.REDUCE_AVG),
+    );
+    return means.data.filter((mean) => mean > 255 / 2).length >= FEWEST_RULES;
+  });
+
+/** The ends of each straight stretch of the `outlines` of a picture, and its contrast. */
+const straightEdges = (picture, outlines, { votes, gap }) =>
+  withMats((keep) => {
+    const found = keep();
+    cv.HoughLinesP(keep(toMat(outlines)), found, 1, Math.PI / 720, votes, SEARCH_SIDE / 9, gap);
     return Array.from({ length: found.data32S.length / 4 }, (_, index) => {
       const ends = [...found.data32S.subarray(index * 4, index * 4 + 4)];
-      return [...ends.map((value) => value / scale), contrastAlong(small, ends)];
+      return [...ends, contrastAlong(picture, ends)];
     });
   });
-}
 
 function fitSlopes(lines) {
   const total = sum(lines.map((line) => line.length));
   const average = (valueOf) => sum(lines.map((line) => valueOf(line) * line.length)) / total;
   const [at, slope] = [average((line) => line.at), average((line) => line.slope)];
   // The constant keeps a few lines that lie close together from implying a steep perspective.
-  const spread = average((line) => (line.at - at) ** 2) + 400;
+  const spread = average((line) => (line.at - at) ** 2) + 120;
   const change = average((line) => (line.at - at) * (line.slope - slope)) / spread;
   return (place) => slope + change * (place - at);
 }
@@ -82,15 +88,22 @@ function findFan(edges, middle, fewest) {
 /** The corners, clockwise from top left, of a true rectangle about as large as the picture. */
 function findCorners(picture) {
   const { width, height } = picture;
-  if (Math.max(width / height, height / width) > LONGEST_PHOTO) return null;
+  const outlines = outlined(picture, (source, target) =>
+    cv.GaussianBlur(source, target, new cv.Size(3, 3), 0),
+  );
+  if (isSquare(outlines)) return null;
   const swapped = (edges) => edges.map(([x0, y0, x1, y1, ...rest]) => [y0, x0, y1, x1, ...rest]);
-  const sharp = straightEdges(picture, false);
+  const sharp = straightEdges(picture, outlines, { votes: 70, gap: 3 });
   let [horizontal, vertical] = [
-    findFan(sharp, width / 2, 5),
-    findFan(swapped(sharp), height / 2, 5),
+    findFan(sharp, width / 2, FEWEST_RULES),
+    findFan(swapped(sharp), height / 2, FEWEST_RULES),
   ];
   if (!horizontal || !vertical) {
-    const all = [...sharp, ...straightEdges(picture, true)];
+    // Smeared, each line of text and each dashed rule is one shape with straight edges.
+    const shapes = outlined(outlines, (source, target, keep) =>
+      cv.morphologyEx(source, target, cv.MORPH_CLOSE, keep(cv.Mat.ones(7, 9, cv.CV_8U))),
+    );
+    const all = [...sharp, ...straightEdges(picture, shapes, { votes: 45, gap: 12 })];
     horizontal ??= findFan(all, width / 2, 3);
     vertical ??= findFan(swapped(all), height / 2, 4);
   }
@@ -113,29 +126,35 @@ export const homography = (from, to) =>
     return [...keep(cv.getPerspectiveTransform(...quads)).data64F];
   });
 
-/** Undoes tilt and perspective. `toSource(x, y)` leads from the result back into `picture`. */
-export function straighten(picture) {
-  const corners = findCorners(picture);
-  if (!corners) return { picture, toSource: (x, y) => [x, y] };
+/** The corners of a rectangle, clockwise from top left. */
+export const cornersOf = ({ width, height }, left = 0, top = 0) => [
+  [left, top],
+  [left + width, top],
+  [left + width, top + height],
+  [left, top + height],
+];
 
-  const { width, height } = picture;
-  const frame = [0, 0, width, 0, width, height, 0, height];
-  const forward = homography(corners, frame);
+/** Undoes tilt and perspective. Gives the new `picture`, and where its `corners` lie in the old. */
+export function straighten(picture) {
+  const scale = SEARCH_SIDE / Math.max(picture.width, picture.height);
+  const small = [picture.width, picture.height].map((side) => Math.ceil(side * scale));
+  const rectangle =
+    Math.min(...small) * LONGEST_PHOTO >= SEARCH_SIDE &&
+    findCorners(resize(picture, ...small))?.map(([x, y]) => [x / scale, y / scale]);
+  if (!rectangle) return { picture, corners: cornersOf(picture) };
+
   // The result grows to keep the picture's corners, within reason.
-  const moved = [0, 2, 4, 6].map((index) => project(forward, frame.slice(index)));
-  const [[left, right], [top, bottom]] = [width, height].map((side, axis) => [
+  const frame = cornersOf(picture);
+  const moved = frame.map((corner) => project(homography(rectangle, frame), corner));
+  const [[left, right], [top, bottom]] = [picture.width, picture.height].map((side, axis) => [
     Math.max(-side / 6, Math.min(...moved.map((point) => point[axis]))),
-    Math.min(side * (7 / 6), Math.max(...moved.map((point) => point[axis]))),
+    Math.min(side + side / 6, Math.max(...moved.map((point) => point[axis]))),
   ]);
-  const shifted = frame.map((value, index) => value - (index % 2 ? top : left));
-  const back = homography(shifted, corners);
-  return {
-    picture: transform(picture, (source, target, keep) => {
-      const matrix = keep(cv.matFromArray(3, 3, cv.CV_64F, back));
-      const size = new cv.Size(Math.ceil(right - left), Math.ceil(bottom - top));
-      const flags = cv.INTER_LINEAR | cv.WARP_INVERSE_MAP;
-      cv.warpPerspective(source, target, matrix, size, flags, cv.BORDER_REPLICATE);
-    }),
-    toSource: (x, y) => project(back, [x, y]),
-  };
+  const size = new cv.Size(Math.ceil(right - left), Math.ceil(bottom - top));
+  const corners = cornersOf(size, left, top).map((at) => project(homography(frame, rectangle), at));
+  const straight = transform(picture, (source, target, keep) => {
+    const matrix = keep(cv.matFromArray(3, 3, cv.CV_64F, homography(corners, cornersOf(size))));
+    cv.warpPerspective(source, target, matrix, size, cv.INTER_LINEAR, cv.BORDER_REPLICATE);
+  });
+  return { picture: straight, corners };
 }

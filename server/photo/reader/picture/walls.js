@@ -1,26 +1,15 @@
 import { shared } from '#core/table/boxes.js';
-import { mean, runsOf, sum } from '#core/numbers.js';
+import { mean, runsOf, sortedBy, sum } from '#core/numbers.js';
 
 /** How far apart a rule's `fills` are sampled. */
 export const FILL_STEP = 12;
-
-function coveredLength(rules, from, to) {
-  let reached = from;
-  return sum(
-    rules
-      .toSorted((a, b) => a.from - b.from)
-      .map((rule) => {
-        const added = Math.max(0, shared(rule.from, rule.to, reached, to));
-        reached = Math.max(reached, rule.to);
-        return added;
-      }),
-  );
-}
+// A line that is not quite straight strays over this many rows of pixels to each side.
+const WOBBLE = 2;
 
 function partsColours(rules, from, to) {
-  const filled = rules.flatMap(({ fills }) => fills).filter((at) => at >= from && at < to);
+  const filled = sum(rules.map(({ fills }) => fills.filter((at) => at >= from && at < to).length));
   const length = sum(rules.map((rule) => shared(rule.from, rule.to, from, to)));
-  return filled.length * FILL_STEP > length * 0.65;
+  return filled * FILL_STEP > length * 0.65;
 }
 
 /**
@@ -29,22 +18,28 @@ function partsColours(rules, from, to) {
  * It has a `fill` where the colours on its two sides differ.
  */
 export function wallsAlong(rules, from, to, share = 0.8) {
+  const beside = sortedBy(
+    rules.filter((rule) => rule.to > from && rule.from < to),
+    (rule) => rule.from,
+  );
   const rows = new Map();
-  for (const rule of rules) {
-    if (rule.to <= from || rule.from >= to) continue;
-    // A line that is not quite straight steps from one row of pixels to the next.
-    for (let at = rule.at - 2; at <= rule.at + 2; at++)
-      (rows.get(at) ?? rows.set(at, []).get(at)).push(rule);
+  for (const rule of beside) {
+    for (let at = rule.at - WOBBLE; at <= rule.at + WOBBLE; at++) {
+      const row = rows.get(at) ?? rows.set(at, { reached: from, covered: 0, rules: [] }).get(at);
+      row.covered += Math.max(0, shared(rule.from, rule.to, row.reached, to));
+      row.reached = Math.max(row.reached, rule.to);
+      row.rules.push(rule);
+    }
   }
   const covered = [...rows.keys()]
-    .filter((at) => coveredLength(rows.get(at), from, to) >= (to - from) * share)
+    .filter((at) => rows.get(at).covered >= (to - from) * share)
     .sort((a, b) => a - b);
-  return runsOf(covered, (a, b) => b - a < 3).map((run) => ({
+  return runsOf(covered, (a, b) => b - a <= WOBBLE).map((run) => ({
     at: mean(run),
-    near: Math.min(run[0] + 2, mean(run)),
-    far: Math.max(run.at(-1) - 2, mean(run)),
-    rules: [...new Set(run.flatMap((at) => rows.get(at)))],
-    fill: partsColours(rows.get(run[run.length >> 1]), from, to),
+    near: Math.min(run[0] + WOBBLE, mean(run)),
+    far: Math.max(run.at(-1) - WOBBLE, mean(run)),
+    rules: beside.filter(({ at }) => at >= run[0] - WOBBLE && at <= run.at(-1) + WOBBLE),
+    fill: partsColours(rows.get(run[run.length >> 1]).rules, from, to),
   }));
 }
 

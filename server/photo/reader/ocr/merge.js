@@ -1,0 +1,57 @@
+// Mends Tesseract's reading of a Korean or Japanese line with what PaddleOCR reads better.
+import { best, runsOf } from '#core/numbers.js';
+import { grow } from '#core/table/boxes.js';
+import { crop } from '../picture/cv.js';
+import { align } from './align.js';
+import { asKanji } from './kanji.js';
+import {
+  CERTAIN,
+  confidenceOf,
+  isEastAsian,
+  isLatin,
+  lettersOf,
+  LIKELY,
+  meanConfidence,
+  POSSIBLE,
+  SURE,
+} from './reading.js';
+
+/** Tesseract blurs dense kanji. One that the engines agree on is surer, and a disputed one less so. */
+function surerKanji(own, here, near) {
+  const agreeing = near.find(({ text }) => text === own.text);
+  if (agreeing) return { ...own, confidence: 1 - (1 - own.confidence) * (1 - agreeing.confidence) };
+  const rival = here.find(({ text, confidence }) => asKanji(text) && confidence > POSSIBLE);
+  if (!rival || !/\p{sc=Han}/u.test(own.text)) return own;
+  const { text, confidence } = own.confidence > Math.min(CERTAIN, rival.confidence) ? own : rival;
+  return { ...own, text, confidence: confidence * SURE };
+}
+
+/** Tesseract garbles Latin letters, and PaddleOCR drops them beside Hangul, so they are read alone. */
+async function surerLatin(own, here, readAlone) {
+  const letters = lettersOf(own);
+  if (letters && letters === lettersOf(here)) return best([own, here], meanConfidence);
+  // A speck of the next character is read as a full stop.
+  const alone = (await readAlone()).filter(({ text }) => text !== '.' || letters.includes(text));
+  // Ink that Tesseract passed over may be part of a syllable, as ㅐ looks like H.
+  const believed = letters
+    ? /[\dA-ZⅡ-Ⅳ]/i.test(lettersOf(alone)) && meanConfidence(alone) > POSSIBLE
+    : /^([A-E\d]|\w{2,})$/i.test(lettersOf(alone)) && confidenceOf(alone) > LIKELY;
+  if (!believed || !alone.every(isLatin)) return own;
+  return alone.with(0, { ...alone[0], spaced: own[0]?.spaced });
+}
+
+/** `seen` is PaddleOCR's reading of the whole line, and `read` gives its reading of a part. */
+export async function merge(reading, seen, ink, read) {
+  const isOther = ({ part }) => !part.some(isEastAsian);
+  const within = ({ x0, x1 }) =>
+    seen.filter(({ place }) => place * ink.width >= x0 && place * ink.width <= x1);
+  const runs = runsOf(align(reading, ink), (a, b) => isOther(a) && isOther(b));
+  const mended = runs.map((run) => {
+    const own = run.flatMap(({ part }) => part);
+    const box = grow({ x0: run[0].x0, x1: run.at(-1).x1, y0: 0, y1: ink.height }, 1, ink);
+    return isOther(run[0])
+      ? surerLatin(own, within(box), () => read(crop(ink, box)))
+      : surerKanji(own[0], within(box), within(grow(box, ink.height, ink)));
+  });
+  return (await Promise.all(mended)).flat();
+}

@@ -1,0 +1,23 @@
+import { sum } from '#core/numbers.js';
+import { widthOf } from '../ocr/reading.js';
+
+const HEIGHT = 20;
+
+/** Ink with a solid stroke over each `[from, to]`. */
+export function inkOf(...strokes) {
+  const width = strokes.at(-1)[1] + 1;
+  const data = new Uint8Array(width * HEIGHT).map((_, pixel) =>
+    strokes.some(([from, to]) => pixel % width >= from && pixel % width < to) ? 255 : 0,
+  );
+  return { data, width, height: HEIGHT };
+}
+
+/** A reading of evenly set text. */
+export function readingOf(text, confidence = 0.9) {
+  const widths = [...text].map((letter) => widthOf({ text: letter }));
+  return [...text].map((letter, index) => ({
+    text: letter,
+    confidence,
+    place: (sum(widths.slice(0, index)) + widths[index] / 2) / sum(widths),
+  }));
+}
