@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import ThemeProvider from './components/shell/ThemeProvider';
@@ -9,13 +8,11 @@ import Navigation from './screens/Navigation';
 export default function App({ store, navigationRef }) {
   return (
     <Provider store={store}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <GestureHandlerRootView style={styles.root}>
-          <ThemeProvider>
-            <Navigation ref={navigationRef} />
-          </ThemeProvider>
-          <TapShield />
-        </GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics} style={styles.root}>
+        <ThemeProvider>
+          <Navigation ref={navigationRef} />
+        </ThemeProvider>
+        <TapShield />
       </SafeAreaProvider>
     </Provider>
   );

@@ -4,3 +4,4 @@ export * from './screens/lazyScreens';
 export { default as MonthCalendar } from './components/ui/MonthCalendar';
 export { sheetDraft } from './components/files/sheetDraft';
 export { default as DayGestures } from './components/week/gestures/DayGestures';
+export { GestureHandlerRootView } from 'react-native-gesture-handler';

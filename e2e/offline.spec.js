@@ -9,6 +9,8 @@ import {
   fillEvent,
   openApp,
   openFromAddMenu,
+  openFromMenu,
+  pickFile,
   sample,
   shown,
 } from './support/app.js';
@@ -90,6 +92,37 @@ test.describe('with the service worker', () => {
     const friend = sample('school-ko-60');
     await page.goto(encodeShareLink(friend, { baseUrl: site.url }));
     await expect(shown(page, friend.name).first()).toBeVisible();
+  });
+
+  test('with no server, parts and languages that were never used still load', async ({
+    page,
+    site,
+  }) => {
+    await openAndKeep(page);
+    await site.stop();
+    await page.reload();
+    await page.getByRole('button', { name: /^Share/ }).click();
+    await Promise.all([page.waitForEvent('download'), button(page, 'Add to a calendar').click()]);
+    await button(page, 'Back').click();
+    await expect(page.getByTestId('day-gestures')).toBeVisible();
+
+    await openFromMenu(page, 'Timetables');
+    const buffer = Buffer.from('Title,Day,Start,End\nLatin,Friday,9:00,10:00');
+    await pickFile(page, { name: 'week.csv', mimeType: 'text/csv', buffer });
+    await expect(shown(page, 'Latin').first()).toBeVisible();
+
+    for (const [language, monday] of [
+      ['ko', /월요일/],
+      ['ja', /月曜日/],
+    ]) {
+      const record = JSON.stringify({ version: 1, data: { language } });
+      await page.evaluate(
+        (text) => localStorage.setItem('weekly-timetable/settings', text),
+        record,
+      );
+      await page.reload();
+      await expect(blocks(page)).toHaveAccessibleName(monday);
+    }
   });
 
   test('it keeps the app alone, and leaves the API to the server', async ({ page, site }) => {

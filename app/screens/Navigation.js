@@ -1,10 +1,11 @@
 import { DarkTheme, DefaultTheme, createStaticNavigation } from '@react-navigation/native';
 import { hideAsync } from 'expo-splash-screen';
 import { useMemo } from 'react';
+import { loadDeferred } from '../components/ui/lazy';
 import { useTheme } from '../context/theme';
 import { i18n } from '../util/i18n';
 import { afterLaunch, finishLaunch } from '../util/launch';
-import { RootStack, loadTheRest } from './routes';
+import { RootStack } from './routes';
 
 const StaticNavigation = createStaticNavigation(RootStack);
 
@@ -24,7 +25,7 @@ function onReady() {
   hideAsync();
   finishLaunch();
   // If it fails, the screen that needs it tries again and says so.
-  afterLaunch(() => loadTheRest().catch(() => {}));
+  afterLaunch(() => loadDeferred().catch(() => {}));
 }
 
 export default function Navigation(props) {

@@ -13,16 +13,14 @@ import BackButton from '../components/shell/BackButton';
 import DrawerMenu from '../components/shell/DrawerMenu';
 import MenuButton from '../components/shell/MenuButton';
 import OnlyWhileChosen from '../components/shell/OnlyWhileChosen';
-import { loadCalendar } from '../components/ui/Calendar';
-import { lazyModule } from '../components/ui/lazyModule';
+import { lazy } from '../components/ui/lazy';
 import ShareWeekButton from '../components/week/ShareWeekButton';
 import TimetableSwitcher from '../components/week/TimetableSwitcher';
 import WeekScreen from './WeekScreen';
 
-const { load, component: lazy } = lazyModule(() => import('../deferred'));
-
-/** All that Week does without. */
-export const loadTheRest = () => Promise.all([load(), loadCalendar()]);
+// Not around the whole app, since Week would then wait for the gesture library.
+const GestureRoot = lazy('GestureHandlerRootView');
+const noLayout = ({ children }) => children;
 
 const HEADER = {
   title: '',
@@ -57,7 +55,7 @@ const Home = createDrawerNavigator({
     Week: {
       screen: WeekScreen,
       // Week stays, to keep the place that it was scrolled to.
-      layout: ({ children }) => children,
+      layout: noLayout,
       options: { headerTitle: () => <TimetableSwitcher />, headerRight: () => <ShareWeekButton /> },
     },
     Timetables: lazy('TimetablesScreen'),
@@ -75,8 +73,9 @@ export const RootStack = createNativeStackNavigator({
     ...HEADER,
     headerLeft: () => <BackButton onPress={() => navigation.goBack()} />,
   }),
+  screenLayout: ({ children }) => <GestureRoot>{children}</GestureRoot>,
   screens: {
-    Home: { screen: Home, linking: '', options: { headerShown: false } },
+    Home: { screen: Home, layout: noLayout, linking: '', options: { headerShown: false } },
     // An id for each event, so that a reminder tapped during an edit opens its own editor.
     EventEditor: {
       screen: lazy('EventEditorScreen'),

@@ -1,9 +1,9 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../App';
+import { loadDeferred } from '../components/ui/lazy';
 // Compiled here, where no test's time limit runs.
 import '../deferred';
-import { loadTheRest } from '../screens/routes';
 import { openTestStore } from './openTestStore';
 import { phoneFaults } from './phoneFaults';
 
@@ -16,7 +16,7 @@ async function step(action) {
 /** The whole app on a real store. Takes the options of `openTestStore`. */
 export async function renderApp(options) {
   const store = await openTestStore(options);
-  await loadTheRest();
+  await loadDeferred();
   const navigation = createNavigationContainerRef();
   render(<App store={store} navigationRef={navigation} />);
   await step(store.saved);

@@ -6,12 +6,11 @@ import { useChoose } from '../../context/choices';
 import { openDraft } from '../../store/draft';
 import { selectTimetables } from '../../store/timetables';
 import { pickFile, readExportFile } from '../../util/files';
-import { loaded } from '../../util/loaded';
 import { useShowError } from '../common/useShowError';
+import { loadDeferred } from '../ui/lazy';
 import { calendarDraft } from './calendarDraft';
 
-const sheetDraft = async (...source) =>
-  (await loaded(import('../../deferred'))).sheetDraft(...source);
+const sheetDraft = async (...source) => (await loadDeferred()).sheetDraft(...source);
 
 /** Each gives the action that opens a file's draft, or nothing if the user backs out. */
 const DRAFT_OF = {

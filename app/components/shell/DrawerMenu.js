@@ -1,5 +1,5 @@
 import { DrawerContentScrollView, useDrawerStatus } from '@react-navigation/drawer';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GAP, RADIUS, useTheme } from '../../context/theme';
@@ -12,7 +12,10 @@ function DrawerMenu({ entries, state, navigation }) {
   // Closed, it only lies off the screen, where a keyboard or screen reader could still reach it.
   const isClosed = useDrawerStatus() === 'closed';
   const current = state.routes[state.index].name;
+  const isFirstRender = useDeferredValue(false, true);
 
+  // It starts closed, so Week need not wait for it.
+  if (isFirstRender) return null;
   return (
     <DrawerContentScrollView aria-hidden={isClosed}>
       <Text size="heading" style={styles.name}>

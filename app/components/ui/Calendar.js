@@ -1,7 +1,3 @@
-import { lazyModule } from './lazyModule';
+import { lazy } from './lazy';
 
-const calendar = lazyModule(() => import('../../deferred'));
-
-export const loadCalendar = calendar.load;
-
-export default calendar.component('MonthCalendar');
+export default lazy('MonthCalendar');

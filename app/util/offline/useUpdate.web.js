@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Workbox } from 'workbox-window';
+import { afterLaunch } from '../launch';
 import { onNetworkChange } from '../network/onNetworkChange';
 import { onForeground } from '../onForeground';
 import { serverSettings } from '../server';
@@ -36,7 +37,9 @@ export function useUpdate() {
   const [update, setUpdate] = useState(null);
   useEffect(() => {
     const offer = (apply) => setUpdate(() => apply);
-    const checker = followWorker(offer).catch(() => followServer(offer));
+    const checker = new Promise(afterLaunch)
+      .then(() => followWorker(offer))
+      .catch(() => followServer(offer));
     // With no network there is nothing to offer.
     const check = () => checker.then((checkNow) => checkNow()).catch(() => {});
     const timer = setInterval(check, CHECK_EVERY_MS);

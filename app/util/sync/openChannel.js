@@ -70,7 +70,7 @@ export function openChannel(listeners) {
   let retryTimer;
 
   async function load() {
-    const client = await import('socket.io-client').catch(() => null);
+    const client = await import('./socketClient').catch(() => null);
     if (isClosed) return;
     if (client) {
       channel = connect(client.io, listeners);

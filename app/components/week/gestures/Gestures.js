@@ -1,21 +1,39 @@
-import { useEffect } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { lazyModule } from '../../ui/lazyModule';
+import { afterLaunch } from '../../../util/launch';
+import { lazy, loadDeferred } from '../../ui/lazy';
 
-function WithoutGestures({ load, onLoad, layout, children }) {
+const LONGEST_TAP_MS = 400;
+
+/** The days are mounted again inside their gestures, so that waits for a tap to end. */
+function WithoutGestures({ onLoad, layout, children }) {
+  const [touches, setTouches] = useState(0);
   useEffect(() => {
-    // If it fails, taps still work, and the next week that is drawn tries again.
-    load().then(onLoad, () => {});
-  }, [load, onLoad, layout]);
+    let isWanted = true;
+    const swap = (module) => isWanted && startTransition(() => onLoad(module));
+    // If it fails, taps still work, and the next touch or week tries again.
+    const loadAndSwap = () => isWanted && loadDeferred().then(swap, () => {});
+    if (touches) setTimeout(loadAndSwap, LONGEST_TAP_MS);
+    else afterLaunch(loadAndSwap);
+    return () => void (isWanted = false);
+  }, [onLoad, layout, touches]);
+
+  function noteTouch() {
+    // This withdraws a swap that React has begun.
+    onLoad(undefined);
+    setTouches(touches + 1);
+    return false;
+  }
   return (
-    <View testID="days-without-gestures" style={StyleSheet.absoluteFill}>
+    <View
+      testID="days-without-gestures"
+      style={StyleSheet.absoluteFill}
+      onStartShouldSetResponderCapture={noteTouch}
+    >
       {children}
     </View>
   );
 }
 
 /** `DayGestures`, once it has loaded. Its libraries are large, so the first week does not wait. */
-export default lazyModule(() => import('../../../deferred')).component(
-  'DayGestures',
-  WithoutGestures,
-);
+export default lazy('DayGestures', WithoutGestures);

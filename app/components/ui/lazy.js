@@ -2,15 +2,20 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GAP, useTheme } from '../../context/theme';
+import { loaded } from '../../util/loaded';
 import Notice from './Notice';
 
-function Loading({ load, onLoad }) {
+let deferred;
+
+export const loadDeferred = async () => (deferred ??= await loaded(import('../../deferred')));
+
+function Loading({ onLoad }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [hasFailed, setHasFailed] = useState(false);
   useEffect(() => {
-    if (!hasFailed) load().then(onLoad, () => setHasFailed(true));
-  }, [hasFailed, load, onLoad]);
+    if (!hasFailed) loadDeferred().then(onLoad, () => setHasFailed(true));
+  }, [hasFailed, onLoad]);
 
   const retry = { label: t('actions.retry'), onPress: () => setHasFailed(false) };
   return (
@@ -25,21 +30,16 @@ function Loading({ load, onLoad }) {
 }
 
 /**
- * Components that the first screen does not wait for. Unlike with `React.lazy`, a failed load can
- * be tried again in place, and a component whose module has arrived is drawn at once.
+ * The component `name` of app/deferred.js. Unlike with `React.lazy`, a failed load can be tried
+ * again in place, and once the module has arrived the component is drawn at once.
  */
-export function lazyModule(importModule) {
-  let loaded;
-  const load = async () => (loaded ??= await importModule());
-  const component = (name, Waiting = Loading) =>
-    function Lazy(props) {
-      const [module, setModule] = useState(loaded);
-      if (!module) return <Waiting {...props} load={load} onLoad={setModule} />;
-      const Component = module[name];
-      return <Component {...props} />;
-    };
-  return { load, component };
-}
+export const lazy = (name, Waiting = Loading) =>
+  function Lazy(props) {
+    const [module, setModule] = useState(deferred);
+    if (!module) return <Waiting {...props} onLoad={setModule} />;
+    const Component = module[name];
+    return <Component {...props} />;
+  };
 
 const styles = StyleSheet.create({
   loading: { flexGrow: 1, justifyContent: 'center', padding: GAP },
