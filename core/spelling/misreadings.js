@@ -1,13 +1,12 @@
 import { distance } from 'fastest-levenshtein';
-import { groupBy } from '../collections.js';
 import { best, oncePerText } from '../numbers.js';
 import { subjectKey } from '../text.js';
 import { lettersApart, splitLevel } from './compare.js';
-import { CLEAR, SURE } from './confidence.js';
-import { isSubject, knownShare, SUBJECTS } from './subjects.js';
+import { SURE } from './confidence.js';
+import { knownShare, SUBJECTS } from './subjects.js';
 
 const SPELT = SUBJECTS.filter((word) => /^(\w{5,}|[ァ-ー]{4,})$/.test(word));
-const SYLLABIC = SUBJECTS.filter((word) => /^[가-힣\p{sc=Han}]{2,}$/u.test(word));
+const SYLLABLES = /[가-힣\p{sc=Han}]/gu;
 
 const stemless = (word) => word.toLowerCase().replaceAll('l', 'i');
 
@@ -53,47 +52,19 @@ const withoutLookalikes = oncePerText((title) =>
     .replace(/[ㄱ-ㅣ]/g, ''),
 );
 
-function nearestWord(word) {
+const nearestWord = oncePerText((word) => {
   const near = SPELT.filter((known) => distance(known.toLowerCase(), word.toLowerCase()) <= 1);
   if (near.length !== 1 || word.toLowerCase().startsWith(near[0].toLowerCase())) return word;
   return /[a-z]/.test(word) ? near[0] : near[0].toUpperCase();
-}
+});
 
-// Each word with one character blanked, and the characters that it may have there.
-const GAPPED = groupBy(
-  SYLLABIC.flatMap((word) => [...word].map((character, offset) => ({ word, character, offset }))),
-  ({ word, offset }) => `${word.slice(0, offset)}_${word.slice(offset + 1)}`,
-);
-const LONGEST_WORD = Math.max(...SYLLABIC.map((word) => word.length));
-
-/** The known words that would cover position `at` of a title, given the right character there. */
-function wordsAt(title, at) {
-  const found = [];
-  for (let from = Math.max(0, at - LONGEST_WORD + 1); from <= at; from++) {
-    for (let to = at + 1; to <= Math.min(title.length, from + LONGEST_WORD); to++) {
-      const fitting = GAPPED.get(`${title.slice(from, at)}_${title.slice(at + 1, to)}`) ?? [];
-      found.push(...fitting.map((fit) => ({ ...fit, from })));
-    }
-  }
-  return found;
-}
-
-/** Replaces a character that was hard to see by the one that makes a known word with its neighbours. */
+/** Replaces a character that was hard to see by one from another reading that makes a known word. */
 function withKnownWords(title, weak, others) {
-  const isInWord = (at) => wordsAt(title, at).some(({ character }) => character === title[at]);
-  const mentions = ({ character }) => others.filter((other) => other.includes(character)).length;
-  return title.replace(/[가-힣\p{sc=Han}]/gu, (own, at) => {
-    if (isInWord(at) || /[論学法史론학법사]/.test(own)) return own;
-    const hangul = /[가-힣]/.test(own);
-    const fitting = wordsAt(title, at)
-      .filter(({ word, from }) => [...word].every((_, offset) => !isInWord(from + offset)))
-      .filter(
-        ({ character }) =>
-          !hangul || distance(character.normalize('NFD'), own.normalize('NFD')) === 1,
-      )
-      .filter(({ word }) => weak.includes(own) || (hangul && word.length > 3));
-    const likeliest = best(fitting, mentions);
-    return likeliest && (fitting.length === 1 || mentions(likeliest)) ? likeliest.character : own;
+  const seen = new Set(others.join('').match(SYLLABLES));
+  return title.replace(SYLLABLES, (own, at) => {
+    const shareWith = (character) =>
+      knownShare(title.slice(0, at) + character + title.slice(at + 1));
+    return weak.includes(own) ? best([own, ...seen], shareWith) : own;
   });
 }
 
@@ -110,10 +81,7 @@ function likeliestReading(title, others) {
 export function correctMisreadings({ title, confidence, weak, others }) {
   if (confidence > SURE) return withoutLookalikes(title) || title;
   const tidy = withoutLookalikes(likeliestReading(title, others)) || title;
-  const known = isSubject(tidy) ? tidy : withKnownWords(tidy, weak, others);
-  return known
+  return withKnownWords(tidy, weak, others)
     .replace(/(?<=\p{sc=Han}|[가-힣])8$/u, 'B')
-    .replace(/[A-Za-z]{5,}|[ァ-ー]{4,}/g, (word) =>
-      confidence < CLEAR ? nearestWord(word) : word,
-    );
+    .replace(/[A-Za-z]{5,}|[ァ-ー]{4,}/g, nearestWord);
 }

@@ -1,4 +1,4 @@
-import { runsOf, sortedBy } from '../numbers.js';
+import { clamp, runsOf, sortedBy } from '../numbers.js';
 
 /** Places this many pixels apart lie on one ruled line. */
 export const NEAR = 9;
@@ -54,3 +54,12 @@ export function spaceAt(edges, place) {
 }
 
 export const inReadingOrder = (boxes) => inRows(boxes).flat();
+
+/** The first and last space between `edges` that a stretch mostly covers. */
+export function spanOver(edges, from, to) {
+  const at = (place) => spaceAt(edges, clamp(place, edges[0], edges.at(-1) - 1));
+  const covers = (space) =>
+    shared(from, to, edges[space], edges[space + 1]) * 2 > edges[space + 1] - edges[space];
+  const [first, middle, last] = [at(from), at((from + to) / 2), at(to)];
+  return [first + (first < middle && !covers(first)), last - (last > middle && !covers(last))];
+}

@@ -74,16 +74,16 @@ export function withTitlesDoubted(lessons) {
 
 const lengthOf = ({ when }) => (when.end ? when.end - when.start : 0);
 
-/** Gives the names of the fields that may be wrong in one of a page's `lessons`. */
+/** Gives the names of the fields that may be wrong in a meeting of one of a page's `lessons`. */
 export function doubtsAmong(lessons) {
   const usual = median(lessons.map(lengthOf).filter(Boolean)) ?? 0;
   const longest = Math.max(USUAL_MINUTES.most, usual * 2);
-  return (lesson) => {
+  return ({ lesson, doubts: ofDay }) => {
     const { doubted, locationField, when } = lesson;
     const length = lengthOf(lesson);
     const isOdd = length && (length < USUAL_MINUTES.least || length > longest);
     const isFaint = locationField?.parts.some(({ confidence }) => confidence < FAINT);
     const doubts = [doubted && 'title', isFaint && 'location', ...when.doubts, isOdd && 'end'];
-    return [...new Set(doubts.filter(Boolean))];
+    return [...new Set(doubts.filter(Boolean)), ...ofDay];
   };
 }

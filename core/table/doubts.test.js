@@ -105,3 +105,20 @@ test('an unsure title is doubted, unless another cell surely reads the same', ()
 test('scrawl is doubted, however surely it was read', () => {
   assert.deepEqual(doubted(week([full, ['과학^', '과학^', '']])), ['과학^ title', '과학^ title']);
 });
+
+test('a title is doubted where its cell breaks the pattern of the page', () => {
+  const coded = full.map((title, index) => `${title}/MA10${index}/Room 4`);
+  assert.deepEqual(doubted(week([coded, ['MA358/Room 4', '', ''], coded])), ['MA358 title']);
+  const stamp = [['Draft', { size: 30 }]];
+  assert.deepEqual(doubted(week([full, [stamp, '', ''], full])), ['Draft title']);
+});
+
+test('times are doubted where their heading makes an exception', () => {
+  const { rows } = week([full, full, full], ['9:00-9:50/(Wed 8:30)', ...TIMES.slice(1)]);
+  assert.deepEqual([brief(rows[0]), rows[0].doubts], ['1 09:00-09:50 Maths', ['start', 'end']]);
+});
+
+test('bells at odd minutes make an ordinary week', () => {
+  const reading = week([full, full, full], ['8:07-8:59', '9:03-9:52', '9:56-10:48']);
+  assert.deepEqual([reading.rows.length, doubted(reading), reading.warnings], [9, [], []]);
+});

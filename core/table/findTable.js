@@ -36,7 +36,7 @@ function ranked(page, layouts) {
       const reading = readTable({ ...page, ...grid });
       const sense = senseOfReading(reading);
       const score = sum(reading.lessons.map(weigh)) * sense * CLOSE ** rank;
-      return { ...reading, grid, sense, score };
+      return { ...reading, grid, rank, sense, score };
     });
   return sortedBy(read, ({ score }) => -score);
 }
@@ -63,7 +63,8 @@ export function findTable(page, layouts = LAYOUTS) {
     return { ...tableToRows({ ...page, ...NO_GRID }), table };
   const reading = tableToRows(table);
   const places = new Set(first.rows.map(placeOf));
-  const isRival = ({ score, rows, grid }) =>
+  const isRival = ({ score, rows, grid, rank }) =>
+    rank <= first.rank + 1 &&
     (grid.ruler || !table.ruler) &&
     score > first.score * CLOSE &&
     many(rows, (row) => !places.has(placeOf(row)));

@@ -225,3 +225,24 @@ test('day headings that are repeated for the afternoon start no second week', ()
   ]);
   assert.deepEqual([rows.length, rows.filter(({ week }) => week)], [12, []]);
 });
+
+test('a heading that cannot be read gets the usual length and pause, and is doubted', () => {
+  const times = ['9:00-9:50', '10:00-10:50', [['#%', { confidence: 0.3 }]], '12:00-12:50'];
+  const rows = read([['', 'Mon', 'Tue', 'Wed'], ...times.map((time) => [time, 'Art', '', ''])]);
+  assert.deepEqual([brief(rows[2]), rows[2].doubts], ['1 11:00-11:50 Art', ['start', 'end']]);
+});
+
+test('lessons in one outline are parted where a faint line was missed', () => {
+  const page = tablePage([
+    ['', 'Mon', 'Tue', 'Wed'],
+    ['1', 'Art', 'Maths', 'Drama'],
+    ['2', 'Latin', 'Maths', 'Drama'],
+    ['3', 'Music', 'Maths', 'Drama'],
+  ]);
+  const [art, latin] = ['Art', 'Latin'].map((title) =>
+    page.lines.find(({ text }) => text === title),
+  );
+  page.cells[art.cell].y1 = page.cells[latin.cell].y1;
+  latin.cell = art.cell;
+  assert.deepEqual(rowsOfPage(page).slice(0, 2).map(brief), ['1 p1-1 Art', '1 p2-2 Latin']);
+});

@@ -17,61 +17,54 @@ const indexesOf = oncePer((lines) => new Map(lines.map((line, index) => [line, i
 const isInDay = (minute) => minute !== null && minute >= 0 && minute <= MINUTES_PER_DAY;
 const clockText = (minute) => (isInDay(minute) ? toClockText(minute % MINUTES_PER_DAY) : null);
 
-function rowsOf(lesson, table, doubts) {
+function rowOf({ lesson, day, week }, table, doubts, choice = null) {
   const { when, titleField, locationField } = lesson;
   const start = clockText(when.start);
   const parts = [titleField, ...lesson.fields].flatMap((field) => field.parts);
   const shown = [...titleField.parts, ...(locationField?.parts ?? [])];
   const timeError = !start && (when.unreadable || !when.period) ? 'unreadableTime' : null;
-  const days = lesson.days.length ? lesson.days : [{ day: null, doubts: [] }];
-  return days.map(({ day, week, doubts: dayDoubts }) => ({
+  return {
     title: cutText(lesson.title, LIMITS.title),
     location: cutText(lesson.location, LIMITS.location),
     teacher: cutText(lesson.teacher, LIMITS.teacher),
     day,
-    week: week ?? lesson.week ?? null,
+    week,
     start,
     end: start && when.end > when.start ? clockText(when.end) : null,
     period: when.period,
-    choice: null,
+    choice,
     ...(table.keepsRecords && { record: lesson.record }),
     error: day === null ? 'unreadableDay' : timeError,
-    doubts: [...doubts, ...dayDoubts],
+    doubts,
     raw: inRows(lesson.listed ?? lesson.lines)
       .map((row) => row.map(({ text }) => text).join(' '))
       .join('\n'),
     lines: [...new Set(parts.map(({ line }) => indexesOf(table.lines).get(line)))],
     box: boxInPhoto(table, lesson.box),
     textBox: boxInPhoto(table, grow(around(shown), letterSize(shown[0]) / 3, table)),
-  }));
+  };
 }
 
-/** Where a row starts and stops, as texts that sort by week, day and time or period. */
-const extentOf = oncePer(({ week, day, start, end, period }) => {
-  const [first, last] = (period ?? []).map((number) => `p${String(number).padStart(2)}`);
-  const [from, to] = start
-    ? [start, end?.replace('00:00', '24:00') ?? `${start}+`]
-    : [first, `${last}+`];
-  return { from: `${week ?? 0} ${day ?? 0} ${from}`, to: `${week ?? 0} ${day ?? 0} ${to}` };
-});
-
-function inWeekOrder(rows) {
-  const byStart = groupBy(rows, (row) => extentOf(row).from);
-  const distinct = (same) => groupBy(same, (row) => [row.title, row.location, row.record].join());
-  return [...byStart.keys()]
-    .sort()
-    .flatMap((from) => [...distinct(byStart.get(from))].map(([, [row]]) => row));
+/** Each lesson on each of its days, once and in order, `from` one minute or period `to` another. */
+function meetingsOf(lessons, { keepsRecords }) {
+  const meetings = lessons.flatMap((lesson) => {
+    const { start, end, period } = lesson.when;
+    const [from, to] = start === null ? [period?.[0], period?.[1] + 1] : [start, end ?? start + 1];
+    const days = lesson.days.length ? lesson.days : [{ day: null, doubts: [] }];
+    return days.map((day) => ({ ...day, week: day.week ?? lesson.week ?? null, from, to, lesson }));
+  });
+  const keyOf = ({ week, day, from, lesson }) =>
+    [week, day, from, lesson.title, lesson.location, keepsRecords && lesson.record].join();
+  const distinct = [...groupBy(meetings, keyOf).values()].map(([first]) => first);
+  return distinct.sort((a, b) => a.week - b.week || a.day - b.day || a.from - b.from || 0);
 }
 
-/** Lessons at the same time are options, of which a person takes one. */
-function withChoices(rows) {
-  const overlaps = (_, row, group) =>
-    group.some((other) => !row.error && !other.error && extentOf(row).from < extentOf(other).to);
-  const groups = runsOf(rows, overlaps);
-  const choices = groups.filter(({ length }) => length > 1);
-  return groups.flatMap((group) =>
-    group.length > 1 ? group.map((row) => ({ ...row, choice: choices.indexOf(group) + 1 })) : group,
-  );
+/** Lessons at the same time are options, of which a person takes one. Numbers each such choice. */
+function choicesAmong(meetings) {
+  const overlaps = (a, b, group) =>
+    a.day && a.day === b.day && a.week === b.week && group.some(({ to }) => b.from < to);
+  const choices = runsOf(meetings, overlaps).filter(({ length }) => length > 1);
+  return new Map(choices.flatMap((options, index) => options.map((own) => [own, index + 1])));
 }
 
 /** Bell times, where the rows of the table are numbered and print both their times. */
@@ -82,8 +75,8 @@ function bellsOf(periods) {
   return [...byName].map(([name, [{ start, end }]]) => ({ name, startMin: start, endMin: end }));
 }
 
-const isPlaced = ({ listed, days, when }) =>
-  listed || (days.length && !(when.unheaded && when.start === null));
+const isPlaced = ({ listed, loose, days, when }) =>
+  listed || (days.length && !loose && !(when.unheaded && when.start === null));
 
 /** What `tableToRows` gives, and the `lessons`, `unplaced` lessons and list `columns` behind it. */
 export function readTable(table) {
@@ -93,10 +86,14 @@ export function readTable(table) {
   const all = lessonsOf(entries, table);
   const [lessons, unplaced] = [all.filter(isPlaced), all.filter((lesson) => !isPlaced(lesson))];
   const doubtsOf = doubtsAmong(lessons);
-  const toRows = (list) => inWeekOrder(list.flatMap((own) => rowsOf(own, table, doubtsOf(own))));
-  const found = withChoices(toRows(lessons));
+  function toRows(list) {
+    const meetings = meetingsOf(list, table);
+    const choices = choicesAmong(meetings);
+    return meetings.map((own) => rowOf(own, table, doubtsOf(own), choices.get(own)));
+  }
+  const found = toRows(lessons);
   const rows = table.exact ? found : found.slice(0, MOST_ROWS);
-  const unused = toRows(unusedLessons(lessons, unplaced));
+  const unused = toRows(unusedLessons(lessons, unplaced)).map((row) => ({ ...row, choice: null }));
   return {
     rows,
     unused,

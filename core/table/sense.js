@@ -43,6 +43,7 @@ export function senseOfReading({ lessons, rows, unplaced }) {
     ? distinct('day') < 2
     : rows.every(({ title }) => title.length < 2) && distinct('title') < 4;
   const clashing = shareOf(rows, ({ choice }) => choice);
-  const placed = lessons.length / (lessons.length + unplaced.length / 2 || 1);
+  const lost = unplaced.filter(({ loose }) => !loose).length;
+  const placed = lessons.length / (lessons.length + lost / 2 || 1);
   return mean(lessons.map(senseOfLesson)) * (1 - clashing / 3) * placed * (isThin ? FATAL : 1);
 }

@@ -2,7 +2,7 @@
 import { isBreakTitle } from '../draft/breaks.js';
 import { many, mean } from '../numbers.js';
 import { FAINT, LEGIBLE } from '../spelling/confidence.js';
-import { isSubject } from '../spelling/subjects.js';
+import { isFamiliar, isSubject } from '../spelling/subjects.js';
 import { midX, midY, spaceAt } from './boxes.js';
 import { isLabel } from './headings/labels.js';
 import { GOOD_SENSE, LEAST_SENSE, senseOfLesson } from './sense.js';
@@ -14,7 +14,8 @@ const titlesOf = (lessons) => new Set(lessons.map(({ titleField }) => titleField
 /** Text in the grid that might be a lesson but is not one: it has no place, or shares a cell. */
 export function unusedLessons(lessons, unplaced) {
   const titles = titlesOf(lessons);
-  const mayBeLesson = ({ title, titleField, confidence, lines }) =>
+  const mayBeLesson = ({ title, titleField, confidence, lines, loose }) =>
+    (!loose || titles.has(titleField.text) || isFamiliar(title)) &&
     confidence > LEGIBLE &&
     title.length > 1 &&
     !titleField.kind &&
@@ -56,7 +57,7 @@ function leavesLessonsOutside({ lines, columns, rows }, lessons) {
 }
 
 const isGuessed = ({ doubts, error }) =>
-  error || doubts.some((name) => ['day', 'week', 'start'].includes(name));
+  error || doubts.some((name) => ['day', 'week', 'start', 'end'].includes(name));
 
 export function warningsOf({ table, rows, unused, lessons, cut }) {
   if (!rows.length) return [];

@@ -28,18 +28,17 @@ export function findTimeLines(view, days) {
   if (!body.length) return [];
   const sides = timeLabels(view, columns, midY(strip) + height(strip) / 4);
   const scale = readScale(sides);
-  const hours = { ...(scale && findHourLines(scale, ruling, body, top)), ruler: true };
-  const periods = { rows: sides[0] && findPeriodLines(sides[0], ruling, body, days) };
-  const isTable = hours.centred || sides[0]?.some((label) => isNumbered(label) && !label.bare);
+  const hours = scale && findHourLines(scale, ruling, body, top);
+  const isRuler = hours && !hours.centred && !sides[0].some((own) => isNumbered(own) && !own.bare);
   const unheaded = [
     findTextLines(ruling, body, days),
     !sides.length && ruling.filter((y) => y > top - NEAR),
     // Each lesson may print its own times.
     [top, around(body).y1 + 1],
   ];
-  const headed = isTable || !scale ? [periods, hours] : [hours, periods];
   return [
-    ...headed.map((lines, rank) => ({ ...lines, rank })),
+    { rows: hours?.rows, ruler: true, rank: isRuler ? 0 : 1 },
+    { rows: sides[0] && findPeriodLines(sides[0], ruling, body, days), rank: isRuler ? 3 : 0 },
     ...unheaded.map((rows) => ({ rows, rank: 2 })),
   ].filter(({ rows }) => rows?.length > 1);
 }

@@ -42,6 +42,7 @@ function readStep({ labels: items, items: inside, isBanner, y0, y1 }) {
     y1,
     line: number?.line,
     confidence: Math.min(1, ...clocks.map(({ confidence }) => confidence)),
+    hasMoreTimes: all.flatMap((label) => label.times).length > 2,
     isBreak,
     headed:
       saysWhen(heading) || all.some(({ confidence, stray }) => confidence < LEGIBLE && !stray),
@@ -128,7 +129,7 @@ function withTimes(steps) {
     if (start === null || (end !== null && end <= start)) return { ...step, timed: true };
     const isOdd = (minute, read, neighbour) =>
       minute !== read ||
-      step.times.length > 2 ||
+      step.hasMoreTimes ||
       (minute !== neighbour && step.confidence < (minute % 5 ? SURE : FAINT));
     const oddEnd = ranged && isOdd(end, ends[index], next);
     return {

@@ -18,7 +18,7 @@ export function rulerAxis(rows, sides, { firstStart, step = 60 }) {
   // A label sits on its line or under it.
   const points = new Map(
     firstStart === undefined
-      ? scale?.marks.map(({ y, minute }) => [nearest(rows, y - scale.pitch / 5), minute])
+      ? scale?.marks.map(({ y, minute }) => [nearest(rows, y - scale.pitch / 9), minute])
       : rows.map((y, index) => [y, firstStart + index * step]),
   );
   if (points.size < 2) return null;

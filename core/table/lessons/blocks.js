@@ -12,7 +12,7 @@ import {
   width,
 } from '../boxes.js';
 import { readLine } from '../text/fields.js';
-import { patchesByDay } from './cells.js';
+import { patchesByDay } from './patches.js';
 
 const hasOwnFill = (patch) => patch.fill && width(patch.fill) < width(patch) + NEAR;
 const sitsOn = (a, b) => Math.abs(b.y0 - a.y1) < NEAR && sharedX(a, b) > NEAR;
@@ -44,18 +44,17 @@ function splitAtGaps(patch) {
   return groups.map((group, at) => ({ ...patch, y0: tops[at], y1: tops[at + 1], items: group }));
 }
 
-/** The blocks of a calendar. Text with no outline of its own is a caption or a menu. */
+/** The blocks of a calendar. Text in none is `loose`: a caption or a menu, or a block too pale to see. */
 export function calendarBlocks(items, columns, { down }) {
   const widest = columns.length < 4 ? Infinity : (columns.at(-1) - columns[0]) / 1.5;
-  const outlined = patchesByDay(
-    items.filter(({ cell }) => width(cell) < widest),
-    columns,
-  );
-  const tinted = most(outlined, ({ fill }) => fill);
-  const patches = outlined.filter(({ fill }) => fill || !tinted);
-  return [...groupBy(patches, (patch) => spaceAt(columns, midX(patch))).values()]
-    .map((day) => throughLines(day).flatMap((patch) => (down ? patch : splitAtGaps(patch))))
-    .flatMap((day) =>
-      day.map((own) => ({ ...own, touching: day.some((next) => sitsOn(own, next)) })),
-    );
+  const outlined = items.filter(({ cell }) => width(cell) < widest);
+  const tinted = most(outlined, ({ cell }) => cell.fill);
+  const inBlocks = new Set(outlined.filter(({ cell }) => cell.fill || !tinted));
+  const byDay = groupBy(patchesByDay([...inBlocks], columns), (own) => spaceAt(columns, midX(own)));
+  const blocks = [...byDay.values()].flatMap((patches) => {
+    const day = throughLines(patches).flatMap((patch) => (down ? patch : splitAtGaps(patch)));
+    return day.map((own) => ({ ...own, touching: day.some((next) => sitsOn(own, next)) }));
+  });
+  const loose = items.filter((item) => !inBlocks.has(item));
+  return [...blocks, ...loose.map((item) => ({ ...item, items: [item], loose: true }))];
 }

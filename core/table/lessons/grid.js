@@ -1,6 +1,6 @@
 import { groupBy } from '../../collections.js';
 import { neighbours } from '../../numbers.js';
-import { midX, midY, spaceAt, width } from '../boxes.js';
+import { midX, midY, spaceAt, spanOver, width } from '../boxes.js';
 import { headsDays, readDays } from '../headings/days.js';
 import { timeLabels } from '../headings/labels.js';
 import { weekIn } from '../text/days.js';
@@ -9,12 +9,13 @@ import { hasTimes, readLine } from '../text/fields.js';
 import { linesOf, viewOf } from '../view.js';
 import { periodAxis, rulerAxis } from './axes.js';
 import { calendarBlocks } from './blocks.js';
-import { spanOver, tableCells } from './cells.js';
+import { tableCells } from './cells.js';
 
 /**
  * @typedef {object} Entry Some text and its place in the week, before its fields are told apart.
  * @property {Line[]} lines
  * @property {Box} box
+ * @property {boolean} [loose] On a calendar, it is in no block.
  * @property {{ day: number, week: number | null }[]} days
  * @property {{ start, end, period, doubts: string[], unreadable?: boolean }} when In minutes.
  */
@@ -98,6 +99,7 @@ export function readGrid(table) {
         return {
           lines: linesOf(patch.items),
           box: view.turn(patch),
+          loose: patch.loose,
           days: days[index].slice(first, last + 1).filter(({ day }) => day),
           when: whenOf(patch, spanOver(edges, patch.y0, patch.y1)),
         };

@@ -1,89 +1,11 @@
 import { groupBy } from '../../collections.js';
-import { best, mean, neighbours, shareOf, sortedBy } from '../../numbers.js';
-import { knownShare } from '../../spelling/subjects.js';
+import { neighbours, sortedBy } from '../../numbers.js';
 import { around, height, inReadingOrder, inRows, midX, midY, spaceAt } from '../boxes.js';
-import { roleOfHeading } from '../headings/roles.js';
+import { readColumns } from '../headings/roles.js';
 import { daysIn, weekIn, withoutDays } from '../text/days.js';
-import { detailOf } from '../text/details.js';
 import { daysOfLine, isDays, isSchedule, meetingsIn, periodsIn } from '../text/schedule.js';
 import { isOnlyTimes } from '../text/times.js';
 import { join } from '../text/wrapping.js';
-
-const textOf = (lines = []) => join(inReadingOrder(lines));
-
-/** The row of headings above a list: of the last few rows, the one that names the most roles. */
-function headingsOf(table) {
-  const above = inRows(table.lines.filter((line) => midY(line) < table.rows[0]))
-    .slice(-4)
-    .reverse();
-  const row = best(above, (lines) => lines.filter(({ text }) => roleOfHeading(text)).length) ?? [];
-  const named = row.filter(({ text }) => roleOfHeading(text)).length > 1;
-  return groupBy(named ? row : [], (line) => spaceAt(table.columns, midX(line)));
-}
-
-/** What each column holds: as the person chose, by its heading, or else `guessed` from its text. */
-function readColumns(table, body) {
-  const headings = headingsOf(table);
-  const texts = groupBy(body, (line) => spaceAt(table.columns, midX(line)));
-  const columns = table.columns.slice(1).map((_, column) => {
-    const heading = textOf(headings.get(column));
-    const lines = texts.get(column) ?? [];
-    const named = lines.length ? roleOfHeading(heading) : null;
-    return {
-      column,
-      heading,
-      lines,
-      named,
-      role: null,
-      guessed: false,
-      sample: lines[0]?.text ?? '',
-    };
-  });
-  if (table.roles) return columns.map((own) => ({ ...own, role: table.roles[own.column] ?? null }));
-
-  const isFree = (role) => columns.every((own) => own.role !== role);
-  for (const own of sortedBy(
-    columns.filter(({ named }) => named),
-    ({ named }) => named.rank,
-  )) {
-    if (isFree(own.named.role)) own.role = own.named.role;
-  }
-  const guess = (role, scoreOf) => {
-    const open = columns.filter((own) => !own.role && !own.named && own.lines.length);
-    const found = best(open, scoreOf);
-    if (found && isFree(role) && scoreOf(found) > 0.6)
-      Object.assign(found, { role, guessed: true });
-  };
-  const share =
-    (test) =>
-    ({ lines }) =>
-      shareOf(lines.slice(0, 60), test);
-  guess('day', share(isDays));
-  if (!body.some(isSchedule))
-    guess(
-      'period',
-      share(({ text }) => periodsIn(text)?.[0] <= 16),
-    );
-  if (columns.length < 3) return columns;
-  const wordiness = ({ text }) =>
-    detailOf(text).kind || !/\p{L}{2}/u.test(text)
-      ? 0
-      : 0.7 + knownShare(text) + Math.min(text.length, 20) / 100;
-  guess('title', ({ lines, column }) => {
-    const own = lines.slice(0, 60);
-    const stacked = lines.length > (table.rows.length - 1) * 1.7;
-    return stacked
-      ? 0
-      : mean(own.map((line) => (isSchedule(line) || isDays(line) ? 0 : wordiness(line)))) -
-          column / 50;
-  });
-  for (const kind of ['teacher', 'location'])
-    guess(
-      kind,
-      share(({ text }) => detailOf(text)?.kind === kind),
-    );
-  return columns;
-}
 
 /** Gives the days of a record that names none: those of the cell beside it, or the heading above. */
 function dayFinder(table) {
@@ -116,21 +38,16 @@ export function readList(table) {
   const entries = neighbours(table.rows).flatMap(([y0, y1], row) => {
     const lines = inReadingOrder(records.get(row) ?? []);
     const byRole = groupBy(lines, roleOf);
-    const timed = (timeRoles?.flatMap((role) => byRole.get(role) ?? []) ?? lines).filter(
-      isSchedule,
-    );
-    const period = periodsIn(textOf(byRole.get('period') ?? byRole.get('time')));
+    const under = (role) => byRole.get(role) ?? [];
+    const timed = (timeRoles?.flatMap(under) ?? lines).filter(isSchedule);
+    const period = periodsIn(join(byRole.get('period') ?? under('time')));
     if (!timed.length && !period && !byRole.has('title')) return [];
-    const own = (byRole.get('day') ?? []).flatMap(daysOfLine);
+    const own = under('day').flatMap(daysOfLine);
     const anchor = around(timed.length ? timed : lines);
     const dated = timed.some(({ text }) => daysIn(text).length);
     const days = own.length || dated || (table.exact && byRole.has('day')) ? own : daysAt(anchor);
     const meetings = meetingsIn(timed.map(({ text }) => text).join(' '), days);
-    if (!meetings.length)
-      meetings.push({
-        days,
-        when: { start: null, end: null, period, doubts: [], unreadable: !period },
-      });
+    if (!meetings.length) meetings.push({ days, when: { start: null, end: null, doubts: [] } });
 
     const inline = timed
       .filter(({ text }) => !isOnlyTimes(text))
@@ -146,33 +63,18 @@ export function readList(table) {
     // A second meeting is often printed on a line of its own under the first.
     titleBefore =
       named.length || !timed.length || (table.exact && free.length) ? named : titleBefore;
-    const box = {
-      x0: table.columns[0],
-      x1: table.columns.at(-1),
-      y0: Math.max(y0, anchor.y0 - height(anchor) * 4),
-      y1,
-    };
+    const top = Math.max(y0, anchor.y0 - height(anchor) * 4);
+    const week = weekIn(`week ${join(under('week'))}`);
+    const given = { location: join(under('location')), teacher: join(under('teacher')) };
     return meetings.map(({ days: numbers, when }) => ({
       lines: titleBefore,
       listed: lines,
       record: row,
-      box,
-      days: numbers.map((day) => ({
-        day,
-        week: weekIn(`week ${textOf(byRole.get('week'))}`),
-        doubts: [],
-      })),
+      box: { x0: table.columns[0], x1: table.columns.at(-1), y0: top, y1 },
+      days: numbers.map((day) => ({ day, week, doubts: [] })),
       when: { ...when, period: when.period ?? period },
-      given: has('title') && {
-        location: textOf(byRole.get('location')),
-        teacher: textOf(byRole.get('teacher')),
-      },
+      given: has('title') && given,
     }));
   });
-  return {
-    entries,
-    days: [],
-    periods: [],
-    columns: columns.map(({ lines, named, ...column }) => column),
-  };
+  return { entries, columns: columns.map(({ lines, named, ...column }) => column) };
 }

@@ -17,7 +17,7 @@ const SURNAMES = `
 export const [PERHAPS, LIKELY, CERTAIN] = [1, 2, 3];
 
 const TEACHER =
-  /^(mr|mrs|ms|miss|dr|prof|professor|sir|mx|mdm|teacher|instructor|lecturer|staff|coach)\b|(선생님?|교수님?|강사|쌤|[가-힣]\s?T|先生|教授|講師)$|^(担当|教員|담당|교수|강사)/i;
+  /^(mr|mrs|ms|miss|dr|prof|professor|sir|mx|mdm|teacher|instructor|lecturer|staff|coach)\b|(선생님?|교수님?|강사|쌤|[가-힣]\s?T|先生|教授|講師)$|^(担当|教員|담당|(교수|강사)(?![가-힣-]))/i;
 const INITIALLED_NAME =
   /^(Mrs?|Ms|Dr|Prof)\.?[A-Z]|^([A-Z]\.\s?)+[A-Z][a-z]+|^[A-Z][a-z]+,? [A-Z]\.$/;
 const JAPANESE_NAME = new RegExp(`^(${SURNAMES.trim().split(/\s+/).join('|')})`);
@@ -26,7 +26,7 @@ const KOREAN_NAME =
 const ROOM =
   /^(room|rm|bldg|building|venue|location|online|zoom|e-?learning)(?![a-z])|^@|^(hall|block|studio|lab|lt)\W?\w?\d|^hall [a-z]$|\d\s?(호|号|室)|教室|講義室|강의실|[館棟관동]\s?[A-Z]?\d/i;
 const ROOM_NUMBER =
-  /^[A-Z]{1,3}[- ]?\d{2,4}[A-Z]?$|^[A-Z\d]{1,6}( ?\d)?([-./] ?[A-Z]{0,3}\d{1,4}[A-Z]?)+$|^\d?[A-Z]{0,2}\d{3,}|^[A-Z]{1,2}\d$|^([A-Z][a-z]+ ){1,3}([A-Z]?\d{3}|[A-Z]\d\d)$/;
+  /^[A-Z]{1,3}[- ]?\d{2,4}[A-Z]?$|^[A-Z\d]{1,6}( ?\d)?([-./] ?[A-Z]{0,3}\d{1,4}[A-Z]?)+$|^(\d?[A-Z]{0,2}|[A-Z]+\d )\d{3,}|^[A-Z]{1,2}\d$|^([A-Z][a-z]+ ){1,3}([A-Z]?\d{3}|[A-Z]\d\d)$/;
 const EAST_ASIAN_ROOM =
   /^.{0,6}[가-힣\p{sc=Han}][A-Z]?[\s-]?(\d{3,4}|\d-\d+)$|[가-힣]{2}[실관]$|(운동장|강당)$|^(体育館|校庭|運動場|オンライン)$|\p{sc=Han}室$/u;
 const BUILDING = /\b(gym|auditorium|theat(re|er)|hall|building|bldg|room|campus|cent(re|er))\b/i;
@@ -44,7 +44,7 @@ const KINDS = [
   [LESSON_TYPE, 'note', LIKELY],
   [/^[A-Z]{2,5}[- ]?\d{3,5}[A-Z]?([-.]\w{1,3})?$/, 'code', PERHAPS],
   [/^\d\d?[A-Za-z]{1,3}\d?[/-]\w{1,4}$/, 'code', LIKELY],
-  [/^\d{5,}(-\d+)?$/, 'code', CERTAIN],
+  [/^[A-Z]?\d{5,}(-\d+)?$/, 'code', CERTAIN],
   [ROOM_NUMBER, 'location', LIKELY],
   [EAST_ASIAN_ROOM, 'location', LIKELY],
   [BUILDING, 'location', PERHAPS],

@@ -36,7 +36,7 @@ export const readLine = oncePer((line) => {
     times.length ? /^[^\p{L}\d]+/u : /^[|•●◆■*]\s?|(?<=[ -~])\|$/g,
     '',
   );
-  const part = { ...line, line, text, others: times.length ? [] : line.others };
+  const part = { line, ...line, text, others: times.length ? [] : line.others };
   const isPart = isWriting(part) && (!times.length || /\p{L}{2}/u.test(text));
   return { times, part: isPart ? part : null };
 });
@@ -46,15 +46,13 @@ export const hasTimes = (line) => readLine(line).times.length > 0;
 /** A cell's writing. A lone mark is a bullet or an icon, unless it ends the line above it. */
 export function partsOf(lines) {
   const parts = inReadingOrder(lines.map((line) => readLine(line).part).filter(Boolean));
-  if (parts.every(({ text }) => text.length < 2)) return parts;
+  if (parts.every(({ text, stray }) => stray || text.length < 2)) return parts;
   const ends = (above, part) =>
     above &&
     sharedX(above, part) > 0 &&
     part.y0 - above.y1 < height(above) &&
     sameColour(above, part);
-  return parts.filter(
-    (part, at) => !part.stray || part.text.length > 1 || ends(parts[at - 1], part),
-  );
+  return parts.filter((part, at) => !part.stray || ends(parts[at - 1], part));
 }
 
 const BRACKET = /\s?[(（[]|(?<=[)）\]])\s?(?=\S)/g;
@@ -66,12 +64,14 @@ const GLUED = [
   /^(.*(?:[a-z]{2}|\P{ASCII}))(?<![관동館棟]|[Hh]all|Lab|Room) ([A-Z]{1,2}-?\d{2,4}[A-Z]?|\S*\d{3}(?:호|号室|教室)|\S+(?:先生|선생님|교수))$/u,
 ];
 
+const withoutLeftovers = (text) => text.replace(/^[·•|/,]\s?|(?<![([（].*)[)）\]]$/g, '');
+
 /** Parts "Maths (Mr Evans)" or "수학/302호" at the separators that are `usual` on the page or lead to a detail. */
 function splitText(text, usual) {
   for (const separator of SEPARATORS) {
     for (const { index, 0: mark } of text.search(separator) < 0 ? [] : text.matchAll(separator)) {
       const head = text.slice(0, index);
-      const tail = text.slice(index + mark.length).replace(/^([^([（]*)[)）\]]$/, '$1');
+      const tail = text.slice(index + mark.length);
       const next = tail.split(/[()（）[\]/,|]/)[0].trim();
       const [before, { kind }] = [head, next].map(detailOf);
       const named = (kind && kind !== 'note' && !/^\d{5}/.test(next)) || before.sure === CERTAIN;
@@ -81,7 +81,10 @@ function splitText(text, usual) {
         : separator === BRACKET && /^[A-Z]{4}$|^.{1,3}$/.test(next);
       const parted = (named && next.length > 2) || (usual.includes(separator) && !isName);
       if (parted && /[\p{L}\d]/u.test(head) && !(kind && isName))
-        return [...splitText(head, usual), ...splitText(tail, usual)];
+        return [
+          ...splitText(head, usual),
+          ...splitText(tail, usual).map(withoutLeftovers).filter(Boolean),
+        ];
     }
   }
   const [, subject, rest] = text.match(/^(\S+) (.+)$/) ?? [];

@@ -131,3 +131,8 @@ test('a week named in a cell is its week, but a range of weeks is not', () => {
   );
   assert.deepEqual(weeks, [2, 1, null]);
 });
+
+test('a room keeps no bracket or dot from the line that it was cut from', () => {
+  assert.deepEqual(read(['Genetics (EB 301) (Dr Lee)'], 400), ['Genetics', 'EB 301']);
+  assert.deepEqual(read(['Genetics', ['(Dr Lee) · Room 4', small]], 400), ['Genetics', 'Room 4']);
+});

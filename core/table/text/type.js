@@ -1,35 +1,16 @@
 // What a line's type looks like.
-import { oncePer, sum } from '../../numbers.js';
-import { height, letterSize, width } from '../boxes.js';
+import { oncePer } from '../../numbers.js';
+import { letterSize } from '../boxes.js';
 import { EAST_ASIAN } from './details.js';
 
-// The proportions of a usual typeface, in hundredths of its size. The first fit counts.
-const WIDTHS = [
-  [/\P{ASCII}/u, 95],
-  [/[A-Z&mw]/, 66],
-  [/[iljtf\W]/, 30],
-  [/./, 53],
-];
-const HEIGHTS = [
-  [EAST_ASIAN, 92],
-  [/[A-Z\dbdfhiklt&(/]/, 74],
-  [/^/, 56],
-];
-const DESCENDER = 20;
+// The heights of a usual typeface, as shares of its size.
+const [FULL, CAPITAL, SMALL, DESCENDER] = [0.92, 0.74, 0.56, 0.2];
 
-const measure = (sizes, text) => sizes.find(([pattern]) => pattern.test(text))[1];
-
-/** About how wide a text is, in sizes of its type. */
-export const emsOf = (text) => sum([...text].map((letter) => measure(WIDTHS, letter))) / 100;
-
-/** The size of a part's type, from its height and which of its letters reach up or down. */
-export const typeSize = oncePer((part) => {
-  const reach = measure(HEIGHTS, part.text) + (/[gjpqyQ()[\]]/.test(part.text) ? DESCENDER : 0);
-  const byHeight = letterSize(part) / Math.min(1, reach / 100);
-  // A stroke of the cell's wall can make a line too tall, but hardly too wide.
-  const ems = emsOf(part.text);
-  const isWhole = ems > 2 && part.text === part.line.text && width(part) > height(part);
-  return isWhole ? Math.min(byHeight, (width(part) / ems) * 1.15) : byHeight;
+/** The size of a line's type, from its height and which of its letters reach up or down. */
+export const typeSize = oncePer((line) => {
+  const latin = /[A-Z\dbdfhiklt&(/]/.test(line.text) ? CAPITAL : SMALL;
+  const below = /[gjpqyQ()[\]]/.test(line.text) ? DESCENDER : 0;
+  return letterSize(line) / Math.min(1, (EAST_ASIAN.test(line.text) ? FULL : latin) + below);
 });
 
 export const sameColour = (a, b) =>

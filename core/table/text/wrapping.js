@@ -39,12 +39,12 @@ function wrapPoints({ parts, box }, gap, page) {
   if (lone && above.length === 1) return DECISIVE;
   if (next.y0 - line.y1 > size * 1.15) return -DECISIVE;
   if (EAST_ASIAN.test(below) && isSubject(above + below)) return DECISIVE;
-  if (sideBySide(line, next))
-    return next.x0 - line.x1 < size * 2 && (alike || lone) && !isDetail(head)
-      ? DECISIVE
-      : -DECISIVE;
-  if (isOpen(before) && (alike || /^[^(]*\)/.test(below))) return DECISIVE;
-  if (above.endsWith('&') || below.startsWith('&')) return DECISIVE;
+  if (sideBySide(line, next)) {
+    // A thin wall between two lessons reads as a bar.
+    const near = next.x0 - line.x1 < size * 2 && !next.line.text.startsWith('|');
+    return near && alike && !isDetail(head) ? DECISIVE : -DECISIVE;
+  }
+  if (isOpen(before) && (alike || below.includes(')'))) return DECISIVE;
   if (alike && /^lab(oratory)?$/i.test(head)) return CLOSE_CALL;
 
   const [word] = /^[ぁ-ヿ\p{sc=Han}]/u.test(below) ? below : below.split(' ');
@@ -55,11 +55,7 @@ function wrapPoints({ parts, box }, gap, page) {
   const signs = [
     [true, clamp((full - 0.85) * 30, -5, 4)],
     [!alike, fragment || isFamiliar(below) ? -7 : -20],
-    [
-      (FOLLOWS_ON.test(below) && (alike || lone)) ||
-        (LEADS_ON.test(above) && detailOf(head).sure < CERTAIN),
-      12,
-    ],
+    [FOLLOWS_ON.test(below) || (LEADS_ON.test(above) && detailOf(head).sure < CERTAIN), 12],
     [fragment, 8],
     [!numbered, -5 * detailOf(head).sure],
     [true, -5 * detailOf(above).sure],
@@ -72,7 +68,11 @@ function wrapPoints({ parts, box }, gap, page) {
     [/^[A-Z]{2,4}\d?$|^\(.*\)$/.test(below), -5],
     [CAPITALS.test(above) !== CAPITALS.test(below) && !/\d/.test(below), -4],
     [EAST_ASIAN.test(above) !== EAST_ASIAN.test(below), -2],
-    [page.alone.has(above) && page.alone.has(below), -20],
+    [page.alone.has(below), -5],
+    [
+      isSubject(below) && !page.alone.has(below) && !isSubject(before) && !detailOf(above).kind,
+      9 * knownShare(before),
+    ],
     [page.floating.has(below), -5],
     [page.styled && parts.slice(1, gap + 2).every((part) => looksAlike(parts[0], part)), 5],
   ];
