@@ -43,3 +43,14 @@ test('a change made in the event editor comes along', async () => {
   await press('Save');
   expect(eventsIn(store)).toMatchObject([{ note: 'Ruler' }, { note: 'Ruler' }]);
 });
+
+test('a lesson of week B that is copied to a plain timetable stays fortnightly', async () => {
+  const rotation = { weeks: 2, start: '2027-01-04', skipsHolidays: false };
+  const term = { name: 'Term', rotation, events: [{ ...maths(1), weeks: [2] }] };
+  const { store, navigate } = await renderApp({ timetables: [term, { name: 'Mine' }] });
+  const timetableId = store.getState().timetables[0].id;
+  await navigate('BulkEditor', { timetableId, seriesId: eventsIn(store)[0].seriesId });
+  await press('Copy to another timetable');
+  await press('Mine');
+  expect(store.getState().timetables[1]).toMatchObject({ rotation, events: [{ weeks: [2] }] });
+});

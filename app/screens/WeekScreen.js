@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 import SyncBadge from '../components/family/SyncBadge';
 import ReminderNotices from '../components/reminders/ReminderNotices';
 import ResumeDraftNotice from '../components/draft/ResumeDraftNotice';
@@ -26,10 +27,10 @@ export default function WeekScreen() {
   const create = useCreateTimetable();
   useFollowTimeZone();
 
-  async function openAddMenu() {
+  const openAddMenu = useLatestCallback(async () => {
     const options = Object.values(ways).map(({ onPress, ...way }) => ({ ...way, value: onPress }));
     (await choose({ title: t('week.add'), options }))?.();
-  }
+  });
 
   return (
     <Screen title={t('week.title')} fill>

@@ -81,7 +81,7 @@ export default function EventFields({ editor, shownDate }) {
       {doubled.length > 0 ? (
         <Notice message={t('editor.alreadyThere', { days: formatDays(doubled) })} />
       ) : null}
-      {hasTimes ? (
+      {hasTimes && (!isNew || editor.hasChanges) ? (
         <OverlapWarning {...preview} from={[today, date, form.date ?? date].sort()[0]} />
       ) : null}
       <FieldPair>

@@ -15,6 +15,9 @@ import { freshTimetable } from '../../store/timetables';
 
 const BLANK = { ...TIMETABLE_DEFAULTS, name: '', events: [] };
 
+/** With text trimmed and defaults filled in, if it is valid. */
+const clean = (values) => timetableSchema.safeParse({ ...values, events: [] }).data ?? values;
+
 /**
  * The state of the timetable editor. It holds only the user's changes, and shows them on `stored`
  * as it is now, so that Save leaves alone what somebody else has changed meanwhile.
@@ -31,8 +34,8 @@ export function useTimetableForm(stored) {
     changed.rotation && currentWeek
       ? { ...changed, rotation: rotationWithWeek(changed, currentWeek.date, currentWeek.week) }
       : changed;
-  const cleaned = timetableSchema.safeParse({ ...form, events: [] }).data ?? form;
-  const fields = changesBetween(before, cleaned, TIMETABLE_FIELDS);
+  const cleaned = clean(form);
+  const fields = changesBetween(clean(before), cleaned, TIMETABLE_FIELDS);
   const problems = fieldProblems(timetableSchema, { ...form, events: [] });
   const hasWrongPeriods = fields?.periods && Object.keys(periodProblems(form.periods)).length > 0;
 

@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { GAP, useTheme } from '../../context/theme';
 import IconButton from './IconButton';
@@ -8,11 +9,13 @@ const SIZE = 56;
 /** How much room scrolling content leaves at its end, so that the button covers none of it. */
 export const ADD_BUTTON_CLEARANCE = SIZE + 2 * GAP;
 
-export default function AddButton(props) {
+function AddButton(props) {
   const { colors } = useTheme();
   const style = [styles.button, { backgroundColor: colors.primary }];
   return <IconButton icon={Plus} color="onPrimary" size={28} style={style} {...props} />;
 }
+
+export default memo(AddButton);
 
 const styles = StyleSheet.create({
   button: {

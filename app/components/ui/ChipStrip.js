@@ -1,4 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native';
+import { GAP } from '../../context/theme';
 
 /** Chips in one row that scrolls sideways, and so keeps its height. */
 export default function ChipStrip({ role = 'radiogroup', label, children }) {
@@ -18,6 +19,7 @@ export default function ChipStrip({ role = 'radiogroup', label, children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0 },
-  chips: { gap: 8 },
+  // It runs to the screen's edges, where a cut chip shows that there are more.
+  row: { flexGrow: 0, marginHorizontal: -GAP },
+  chips: { gap: 8, paddingHorizontal: GAP },
 });

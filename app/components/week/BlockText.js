@@ -6,7 +6,6 @@ import { StyleSheet, Text } from 'react-native';
  */
 export default function BlockText({ block, color }) {
   const { titleText, detailText, fontSize, detailSize, letterSpacing, lineHeight } = block;
-  const textDecorationLine = block.cancelled ? 'line-through' : 'none';
   return (
     <Text
       allowFontScaling={false}
@@ -14,7 +13,10 @@ export default function BlockText({ block, color }) {
       textBreakStrategy="simple"
       style={{ color, fontSize: detailSize, letterSpacing, lineHeight }}
     >
-      <Text testID="block-title" style={[styles.title, { fontSize, textDecorationLine }]}>
+      <Text
+        testID="block-title"
+        style={[styles.title, { fontSize }, block.cancelled && styles.struck]}
+      >
         {titleText}
       </Text>
       {detailText ? `\n${detailText}` : null}
@@ -25,4 +27,5 @@ export default function BlockText({ block, color }) {
 const styles = StyleSheet.create({
   // A browser would otherwise make the line higher, to align two sizes.
   title: { fontWeight: '600', verticalAlign: 'top' },
+  struck: { textDecorationLine: 'line-through' },
 });

@@ -1,13 +1,11 @@
 import { memo, useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { shielded } from '../ui/TapShield';
 import EventBlock from './EventBlock';
 import { sameProps } from './sameProps';
 
-function DayColumn({ day, left, width, blocks, scrollY, repeats, onPressSlot, onPressBlock }) {
-  const { t } = useTranslation();
+function DayColumn({ day, left, width, blocks, scrollY, repeats, t, onPressSlot, onPressBlock }) {
   const theme = useTheme();
   const { colors } = theme;
   const pressBlock = useCallback((name) => onPressBlock(day, name), [day, onPressBlock]);

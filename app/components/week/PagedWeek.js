@@ -4,6 +4,7 @@ import {
   isWeekend,
   occurrencesBetween,
   shownDays,
+  termWeekOn,
   toDateText,
   weekdayOn,
 } from '@weekly-timetable/core';
@@ -68,7 +69,7 @@ export default function PagedWeek({
   const openDate = isOneDay ? shownDate : undefined;
   useImperativeHandle(ref, () => ({ date: shownDate }), [shownDate]);
 
-  const turnTo = (next) => setChosenDate(next === today ? null : next);
+  const turnTo = useLatestCallback((next) => setChosenDate(next === today ? null : next));
   const turn = useLatestCallback((step) => {
     let next = addDays(openDate ?? date, isOneDay ? step : 7 * step);
     while (isOneDay && !isShown(next)) next = addDays(next, step);
@@ -84,15 +85,18 @@ export default function PagedWeek({
   return (
     <View style={styles.fill}>
       <WeekBar
-        timetable={timetable}
-        dates={dates}
+        from={dates[0]}
+        until={dates.at(-1)}
+        number={(isOneDay ? [openDate] : dates)
+          .map((each) => termWeekOn(timetable, each))
+          .findLast(Boolean)}
+        today={today}
         date={openDate ?? date}
         isOneDay={isOneDay}
         isPresent={isOneDay ? date === today : week.includes(today)}
         onTurn={turn}
         onPick={turnTo}
-        onToday={() => turnTo(today)}
-        onToggleDay={() => setOneDay(!isOneDay)}
+        onOneDay={setOneDay}
       />
       <TermNotice
         timetable={timetable}

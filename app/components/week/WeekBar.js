@@ -1,7 +1,6 @@
-import { termWeekOn } from '@weekly-timetable/core';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TOUCH_SIZE, useTheme } from '../../context/theme';
@@ -26,14 +25,11 @@ function Pill({ label, tone = 'onBackground', fill, ...rest }) {
   );
 }
 
-/** Says which week or day is shown, and turns to another. */
-export default function WeekBar({ timetable, dates, date, isOneDay, isPresent, ...on }) {
+/** Says which week or day is shown, with its `number` in the term, and turns to another. */
+function WeekBar({ from, until, date, number, isOneDay, today, isPresent, ...on }) {
   const { t } = useTranslation();
   const [isPicking, setPicking] = useState(false);
-  const number = (isOneDay ? [date] : dates)
-    .map((each) => termWeekOn(timetable, each))
-    .findLast(Boolean);
-  const title = isOneDay ? formatDate(date) : formatDateRange(dates[0], dates.at(-1));
+  const title = isOneDay ? formatDate(date) : formatDateRange(from, until);
   const subtitle = number && t('week.number', { number });
   const arrow = (icon, key, step) => (
     <IconButton
@@ -62,7 +58,12 @@ export default function WeekBar({ timetable, dates, date, isOneDay, isPresent, .
         ) : null}
       </Tappable>
       {isPresent ? null : (
-        <Pill label={t('week.today')} tone="primary" fill="primaryTint" onPress={on.onToday} />
+        <Pill
+          label={t('week.today')}
+          tone="primary"
+          fill="primaryTint"
+          onPress={() => on.onPick(today)}
+        />
       )}
       {arrow(ChevronLeft, 'previous', -1)}
       {arrow(ChevronRight, 'next', 1)}
@@ -71,7 +72,7 @@ export default function WeekBar({ timetable, dates, date, isOneDay, isPresent, .
         fill="surface"
         label={t(isOneDay ? 'week.weekView' : 'week.dayView')}
         aria-label={t(isOneDay ? 'week.showWeek' : 'week.showDay')}
-        onPress={on.onToggleDay}
+        onPress={() => on.onOneDay(!isOneDay)}
       />
       {isPicking ? (
         <DateSheet
@@ -87,6 +88,8 @@ export default function WeekBar({ timetable, dates, date, isOneDay, isPresent, .
     </View>
   );
 }
+
+export default memo(WeekBar);
 
 const styles = StyleSheet.create({
   bar: {

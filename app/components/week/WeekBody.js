@@ -1,4 +1,5 @@
 import { minuteOfDate, slotTimes, toDateText, weekdayOn } from '@weekly-timetable/core';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useTheme } from '../../context/theme';
@@ -18,6 +19,7 @@ export default function WeekBody({
   onPressSlot,
   ...shared
 }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const columnOf = (day) => columns.find((column) => column.day === day);
 
@@ -68,6 +70,7 @@ export default function WeekBody({
               left={left}
               width={width}
               blocks={blocks.map(marked)}
+              t={t}
               onPressBlock={onPressEvent && pressBlock}
               onPressSlot={onPressSlot && pressSlot}
               {...shared}

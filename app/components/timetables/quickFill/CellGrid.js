@@ -9,7 +9,7 @@ import {
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import { TOUCH_SIZE, useTheme } from '../../../context/theme';
 import { joinParts } from '../../../util/joinParts';
@@ -20,8 +20,10 @@ import Tappable from '../../ui/Tappable';
 import Text from '../../ui/Text';
 
 const MOST_TEXT_SCALE = 1.3;
+/** Below this width, one line of a cell holds a single kanji when there are seven days. */
+const SMALL_PHONE = 360;
 
-function Cell({ label, lessons, showsLetters, onPress }) {
+function Cell({ label, lessons, showsLetters, isNarrow, onPress }) {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const letters = ({ weeks }) => showsLetters && weeks && formatLetters(weeks);
@@ -42,12 +44,15 @@ function Cell({ label, lessons, showsLetters, onPress }) {
           style: [styles.words, { color: ink }],
         };
         const isAlone = lessons.length === 1;
+        const hasDetail = isAlone && !isNarrow;
         return (
           <View key={lesson.id} style={[styles.lesson, { backgroundColor: fill }]}>
-            <Text {...line} bold>
-              {[!isAlone && letters(lesson), lesson.title].filter(Boolean).join(' ')}
+            <Text {...line} bold numberOfLines={isAlone && isNarrow ? 2 : 1}>
+              {[!hasDetail && letters(lesson), lesson.title].filter(Boolean).join(' ')}
             </Text>
-            {isAlone ? <Text {...line}>{joinParts(letters(lesson), lesson.location)}</Text> : null}
+            {hasDetail ? (
+              <Text {...line}>{joinParts(letters(lesson), lesson.location)}</Text>
+            ) : null}
           </View>
         );
       })}
@@ -58,6 +63,7 @@ function Cell({ label, lessons, showsLetters, onPress }) {
 /** A cell for each period of each day. Unlike Week's blocks, none moves as they fill. */
 export default function CellGrid({ timetable, week, onPress }) {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const firstDay = useSelector((state) => state.settings.firstDay);
   const [hasWeekend, setWeekend] = useState(() =>
     timetable.events.some(({ day, date }) => !date && isWeekend(day)),
@@ -102,6 +108,7 @@ export default function CellGrid({ timetable, week, onPress }) {
                 label={`${formatDay(day, 'long')} ${period ?? formatTime(startMin)}`}
                 lessons={lessonsInCell(timetable, { day, startMin, endMin }, week)}
                 showsLetters={!week && timetable.rotation}
+                isNarrow={hasWeekend && width < SMALL_PHONE}
                 onPress={() => onPress({ day, startMin, endMin })}
               />
             ))}
