@@ -8,7 +8,7 @@ const LEAST_EMS = 1.7;
 const READABLE_EMS = 2.6;
 const DETAIL_SCALE = 0.92;
 
-export const lineHeightOf = (fontSize) => Math.round(fontSize * 1.18);
+const lineHeightOf = (fontSize) => Math.round(fontSize * 1.18);
 
 const breaksIn = (lines) => lines.filter(({ breaksWord }) => breaksWord).length;
 

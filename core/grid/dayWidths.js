@@ -1,13 +1,15 @@
 import { groupBy } from '../collections.js';
 import { addDays, weekdayOn } from '../dates/days.js';
 import { dayPartsBetween } from '../dates/occurrences.js';
+import { clamp } from '../numbers.js';
 import { layoutDay } from '../timetable/overlap.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
 
 /** A Monday before any term, for drawing a week that has no dates. */
 export const PLAIN_MONDAY = '1970-01-05';
 
-const EMPTY_DAY_WIDTH = 24;
+const EMPTY_DAY_WIDTH = { least: 24, forThumb: 44 };
+const READABLE_DAY_WIDTH = 66;
 const AMPLE_DAY_WIDTH = 84;
 /** A day's share of the width, by how many of its events lie side by side. */
 const SHARES = [0, 1, 1.45, 1.8];
@@ -48,7 +50,7 @@ export function lanesByWeekday({ events, rotation }) {
 
 /**
  * Shares `width` among days with these numbers of lanes. Empty days give up only as much as the
- * others can use, so a week with two lessons in it still has even columns.
+ * others can use, and get narrower than a thumb only to keep the others' titles readable.
  */
 export function dayWidths(lanes, width) {
   const shares = lanes.map((count) => SHARES[Math.min(count, SHARES.length - 1)]);
@@ -57,7 +59,8 @@ export function dayWidths(lanes, width) {
   const even = width / (allShares + emptyDays);
   if (allShares === 0 || even >= AMPLE_DAY_WIDTH) return shares.map((share) => even * (share || 1));
 
-  const mostForEach = (width - emptyDays * Math.min(EMPTY_DAY_WIDTH, even)) / allShares;
-  const unit = Math.min(AMPLE_DAY_WIDTH, mostForEach);
+  const unitBeside = (empty) => (width - emptyDays * Math.min(empty, even)) / allShares;
+  const needed = Math.min(READABLE_DAY_WIDTH, unitBeside(EMPTY_DAY_WIDTH.least));
+  const unit = clamp(unitBeside(EMPTY_DAY_WIDTH.forThumb), needed, AMPLE_DAY_WIDTH);
   return shares.map((share) => (share ? unit * share : (width - unit * allShares) / emptyDays));
 }

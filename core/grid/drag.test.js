@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { SEEDED, anyTimetable } from '../testing/arbitraries.js';
 import { DAYS } from '../timetable/week.js';
-import { dragGeometry, dragTo, grabAt } from './drag.js';
+import { dragGeometry, dragTo, edgeScrollSpeed, grabAt } from './drag.js';
 import { datesOfWeek, layoutWeek } from './layoutWeek.js';
 
 /** Seven days of 50 points, with a point for each minute. */
@@ -90,4 +90,13 @@ test('any drag ends in times that can be stored', () => {
     ),
     SEEDED,
   );
+});
+
+test('a drag scrolls near an edge that it has moved towards, and faster the nearer it is', () => {
+  const speed = (from, to) => edgeScrollSpeed({ top: 100, height: 500 }, { y: from }, to);
+  assert.deepEqual(
+    [50, 128, 300, 572, 900].map((y) => speed(350, y)),
+    [-0.5, -0.25, 0, 0.25, 0.5],
+  );
+  assert.deepEqual([speed(590, 592), speed(590, 570), speed(110, 130)], [0, 0, 0]);
 });

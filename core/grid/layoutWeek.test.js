@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { SEEDED, anyTimetable } from '../testing/arbitraries.js';
 import { DAYS, shownDays } from '../timetable/week.js';
 import { slotTimes } from './axis.js';
-import { lanesByWeekday } from './dayWidths.js';
+import { dayWidths, lanesByWeekday } from './dayWidths.js';
 import { datesOfWeek, layoutWeek } from './layoutWeek.js';
 import { nextTerm } from './nextTerm.js';
 import { usualWeek } from './usualWeek.js';
@@ -147,4 +147,8 @@ test('the next timetable is offered only once the term has ended', () => {
   assert.equal(nextTerm(all, spring, '2027-03-26'), undefined);
   assert.equal(nextTerm(all, spring, '2027-03-27'), summer);
   assert.equal(nextTerm([{}, spring], spring, '2027-03-27'), undefined);
+});
+
+test('empty days stay wide enough for a thumb while the others can be read', () => {
+  assert.deepEqual(dayWidths([1, 1, 0, 0, 0, 0, 0], 360), [70, 70, 44, 44, 44, 44, 44]);
 });

@@ -6,7 +6,7 @@ import { i18n } from '../i18n';
 import { uses24HourClock } from './clockHabit';
 
 /** A wall-clock time as a date, in a week that starts on a Monday and has no clock change. */
-export const onPlainWeek = (day, minute = 0) => new Date(2024, 0, day, 0, minute);
+const onPlainWeek = (day, minute = 0) => new Date(2024, 0, day, 0, minute);
 
 const known = new Map();
 const patterns = new Map();
