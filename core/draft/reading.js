@@ -1,7 +1,7 @@
 import { groupBy, pick } from '../collections.js';
 import { parseTime } from '../parse/index.js';
 import { cleanText } from '../text.js';
-import { asEndMinute } from '../timetable/week.js';
+import { MINUTES_PER_DAY, asEndMinute } from '../timetable/week.js';
 import { withAnswers } from './bells.js';
 import { isBreakTitle } from './breaks.js';
 import { appendRows, subjectColors } from './create.js';
@@ -25,13 +25,13 @@ const isPeriod = (number) => number >= 0 && number <= 24;
 /** Whether a draft's rows were read from a page, and so may be misread. */
 export const isRead = ({ source }) => source === 'photo' || source === 'sheet';
 
-function readTimes({ start, end, error }) {
+function readTimes({ start, end, endsNextDay, error }) {
   const [startMin, endMin] = [start, end].map((text) => (text ? parseTime(text) : null));
   // The reader's error must block Save, even where it also made a guess.
   if (error === 'unreadableTime' && startMin !== null && endMin !== null) {
     return { startMin: null, endMin: null };
   }
-  return { startMin, endMin: asEndMinute(endMin) };
+  return { startMin, endMin: endsNextDay ? endMin + MINUTES_PER_DAY : asEndMinute(endMin) };
 }
 
 /** A reader's rows as a draft's. `reading.key` names the text, whichever grid it is read by. */

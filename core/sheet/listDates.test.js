@@ -67,12 +67,32 @@ test('a date is read however it is written', () => {
 
 test('a date may stand beside its time, cover a night, or head several rows', () => {
   const night = ['Title|Start|End', 'Night|2027-01-18T22:00|2027-01-19 06:00'];
-  const [{ date, start }] = read(night).rows;
-  assert.deepEqual([date, start], ['2027-01-18', '22:00']);
+  const [{ date, start, end }] = read(night).rows;
+  assert.deepEqual([date, start, end], ['2027-01-18', '22:00', '06:00']);
   assert.deepEqual(
     saved(['Date|Subject|Time', '2027-01-18|Art|9:00-10:00', '|Music|10:00-11:00']),
     ['01-18 Art', '01-18 Music'],
   );
+});
+
+test('a long shift and a night keep their times', () => {
+  for (const [typed, times] of [
+    ['07:00|19:30', '07:00 19:30'],
+    ['7:00|19:00', '07:00 19:00'],
+    ['22:00|6:00', '22:00 06:00'],
+    ['00:00|08:00', '00:00 08:00'],
+    ['10pm|6am', '22:00 06:00'],
+    ['1:00|2:30', '13:00 14:30'],
+  ]) {
+    const lines = ['Subject|Day|Start|End', `Ward|Mon|${typed}`];
+    assert.equal(
+      read(lines)
+        .rows.map(({ start, end }) => `${start} ${end}`)
+        .join(),
+      times,
+    );
+    assert.equal(saved(lines)[0], '01-04 Ward');
+  }
 });
 
 test('a date that reads two ways is asked about, unless its weekday tells', () => {

@@ -20,6 +20,7 @@ export function possibleTexts(bytes) {
   );
   const texts = matches
     .slice(0, matches[0]?.confidence >= SURE ? 1 : undefined)
+    .filter(({ confidence }) => confidence * 8 > matches[0].confidence)
     .map(({ name }) => legacyHookDecode(bytes, name))
     .filter((text) => !text.includes('\0'));
   if (!texts.length) throw new CodedError('unknownEncoding');

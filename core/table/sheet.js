@@ -1,6 +1,7 @@
 import { groupBy } from '../collections.js';
 import { sortedBy } from '../numbers.js';
 import { hasManyDates, takeDates, withDates } from '../sheet/listDates.js';
+import { withTypedTimes } from '../sheet/shifts.js';
 import { findTable } from './findTable.js';
 import { roleOfHeading } from './headings/roles.js';
 import { readTable } from './rows.js';
@@ -11,6 +12,7 @@ const MARGIN = 20;
 // A fortnight in quarter hours has fewer. Finding a grid among more would take seconds.
 const MOST_GRID_CELLS = 1000;
 const MOST_PERIODS = 16;
+const TIME_ROLES = ['start', 'end', 'time'];
 const LOOKS = { confidence: 1, others: [], weak: '', stroke: 2, colour: [0, 0, 0] };
 
 /** Lays cells out as a page, leaving out the rows and columns that no cell starts in. */
@@ -106,6 +108,7 @@ function readAsList(filled, { roles, ...answers }) {
   const { cells, printed, roles: dateRoles } = takeDates(filled, headerRow, roles);
   const { page, columns, rows } = pageOf(cells);
   const first = rows.indexOf(headerRow) + 1;
+  const byRow = groupBy(cells, ({ row }) => row);
   function readWith(chosen) {
     const reading = readTable({
       ...page,
@@ -115,13 +118,25 @@ function readAsList(filled, { roles, ...answers }) {
       roles: chosen && columns.map((column) => chosen[column]),
       keepsRecords: printed.size > 0,
     });
-    const inSheet = (row) => ({ ...row, record: rows[first + row.record] });
-    const dated = printed.size ? withDates(reading.rows.map(inSheet), printed, answers) : reading;
+    const timeColumns = TIME_ROLES.map(
+      (role) => columns[reading.columns?.find((own) => own.role === role)?.column],
+    );
+    const listed = reading.rows.map(({ record, ...row }) => {
+      const titleCell = cells[page.lines[row.lines[0]]?.cell];
+      const sheetRow = rows[first + record] ?? titleCell?.row;
+      const texts = timeColumns.map(
+        (place) => byRow.get(sheetRow)?.find(({ column }) => column === place)?.text,
+      );
+      return { ...withTypedTimes(row, texts), ...(printed.size && { record: sheetRow }) };
+    });
+    const dated = printed.size ? withDates(listed, printed, answers) : { rows: listed };
     // Counted before dated rows are folded, and whichever way round their dates are read.
     const isPlaced = ({ error, start, period }) => !error || (printed.size && (start || period));
     return {
       ...reading,
       ...dated,
+      // The reader misses the days that only the dates give.
+      warnings: reading.warnings.filter((code) => !printed.size || code !== 'weakLayout'),
       layout: 'list',
       found: reading.rows.length,
       placed: reading.rows.filter(isPlaced).length,
