@@ -197,3 +197,16 @@ test('the browser’s Back button asks before it drops typed text', async ({ pag
   await choose(page, 'Discard');
   await expect(page.getByText('No classes yet')).toBeVisible();
 });
+
+test('late at night Week opens on its lessons, and a keyboard does not cover a time', async ({
+  page,
+}) => {
+  await page.clock.install({ time: '2027-01-06T23:00' });
+  const events = [{ title: 'Maths', day: 1, startMin: 420, endMin: 480 }];
+  await openApp(page, { timetables: [{ name: 'Term', startHour: 6, endHour: 24, events }] });
+  await expect(blocks(page)).toBeInViewport();
+  await blocks(page).click();
+  await field(page, 'End').fill('08:30');
+  await page.setViewportSize({ width: 390, height: 400 });
+  await expect(field(page, 'End')).toBeInViewport({ ratio: 1 });
+});

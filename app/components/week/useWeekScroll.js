@@ -9,12 +9,13 @@ const MARGIN = 40;
 const placeOf = ({ id, date, startMin }) => `${id} ${date} ${startMin}`;
 
 /**
- * Scrolls the grid's `viewport`. A timetable opens at the present time, and on return from an editor
- * shows an event that was added or moved, in whichever week that is.
+ * Scrolls the grid's `viewport`. A timetable opens at the present time, or at its first lesson if
+ * that would show none. On return from an editor it shows an event that was added or moved, in
+ * whichever week that is.
  */
 export function useWeekScroll({
   timetable,
-  layout: { hours, scale, days, parts },
+  layout: { hours, scale, days, columns, parts },
   viewport,
   width,
   now,
@@ -24,8 +25,14 @@ export function useWeekScroll({
   const showNow = useLatestCallback(() => {
     const minute = minuteOfDate(now);
     const isDuringHours = minute >= hours.startHour * 60 && minute < hours.endHour * 60;
-    const first = scale.offsetOf(timetable.startHour * 60);
-    viewport.scrollTo(isDuringHours ? scale.offsetOf(minute) - viewport.get().height / 2 : first);
+    const { height } = viewport.get();
+    const top = isDuringHours
+      ? Math.max(0, scale.offsetOf(minute) - height / 2)
+      : scale.offsetOf(timetable.startHour * 60);
+    const blocks = columns.flatMap((column) => column.blocks);
+    const isSeen = (block) => block.top + block.height > top && block.top < top + height;
+    const showsAny = blocks.length === 0 || blocks.some(isSeen);
+    viewport.scrollTo(showsAny ? top : Math.min(...blocks.map((block) => block.top)) - MARGIN);
   });
   useEffect(() => showNow(), [showNow, timetable.id, width, isOneDay]);
 
