@@ -40,7 +40,7 @@ export default function ImportPreviewScreen() {
   if (update)
     return <UpdatePreview key={`${draft.id} ${update.timetable.id}`} draft={draft} {...update} />;
   if (draft?.timetables.length)
-    return <DraftPreview key={draft.id} draft={draft} preview={preview} />;
+    return <DraftPreview key={draft.id} draft={draft} preview={preview} isCovered={!isFocused} />;
   // With no draft the screen is on its way out, after Save or Discard.
   return (
     <Screen title={t('draft.title')}>

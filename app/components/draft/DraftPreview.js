@@ -1,4 +1,5 @@
 import { nextProblem } from '@weekly-timetable/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { useTheme } from '../../context/theme';
@@ -15,7 +16,7 @@ import { useTools } from './useTools';
 
 const TABLET_WIDTH = 720;
 
-export default function DraftPreview({ draft, preview }) {
+function DraftPreview({ draft, preview }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isWide = useWindowDimensions().width >= TABLET_WIDTH;
@@ -53,6 +54,9 @@ export default function DraftPreview({ draft, preview }) {
     </Screen>
   );
 }
+
+// Under Fix the grid, drawing it again would be most of the cost of each change.
+export default memo(DraftPreview, (_, { isCovered }) => isCovered);
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

@@ -1,5 +1,5 @@
 import { nextProblem } from '@weekly-timetable/core';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { draftCorrected, selectOpenSheet, selectPreview, sheetOpened } from '../../store/draft';
 
@@ -28,10 +28,17 @@ export function useDraftView(preview) {
   const toggle = (ids) => setSelection(toggled(selection, ids));
   /** While rows are being selected, a tap anywhere selects; at other times it does `otherwise`. */
   const press = (ids, otherwise) => (selection ? toggle(ids) : otherwise());
-  function editRow(id, back) {
-    setFocusId(id);
-    open({ type: 'row', ids: [id], back });
-  }
+  const editRow = useCallback(
+    (id, back) => {
+      setFocusId(id);
+      dispatch(sheetOpened({ type: 'row', ids: [id], back }));
+    },
+    [dispatch],
+  );
+  const pressRow = useCallback(
+    (id) => (selection ? setSelection(toggled(selection, [id])) : editRow(id)),
+    [selection, editRow],
+  );
 
   function showNextProblem(afterId) {
     // Read from the store, because the correction just made may have cleared other rows too.
@@ -70,7 +77,7 @@ export function useDraftView(preview) {
     showNextProblem,
     addUnused,
     editThenReturn: (id) => editRow(id, { ...sheet, fromId: id }),
-    pressRow: (id) => press([id], () => editRow(id)),
+    pressRow,
     // The first tap on a block or a box finds its row; the second edits it.
     pick: (id) => press([id], () => (focusId === id ? editRow(id) : setFocusId(id))),
     pressSubject(subject) {

@@ -1,8 +1,9 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check-big';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch } from 'react-redux';
+import { shallowEqual, useDispatch } from 'react-redux';
 import { RADIUS, TOUCH_SIZE, useTheme } from '../../../context/theme';
 import { draftCorrected } from '../../../store/draft';
 import { joinParts } from '../../../util/joinParts';
@@ -20,7 +21,7 @@ const FILLS = { check: 'warningTint', fix: 'errorTint' };
 const ASKED_ABOVE = ['needsBells', 'needsLength', 'needsWeek', 'spelling'];
 
 /** While `selecting`, a tap marks the row for a move, and its tick gives way to a circle. */
-export default function LessonRow({ entry, isMarked, selecting, isNew, onPress }) {
+function LessonRow({ entry, isMarked, selecting, isNew, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const dispatch = useDispatch();
@@ -90,6 +91,10 @@ export default function LessonRow({ entry, isMarked, selecting, isNew, onPress }
     </View>
   );
 }
+
+// Each correction makes every entry anew, though it changes few of them.
+const comparable = (props) => ({ ...props, entry: JSON.stringify(props.entry) });
+export default memo(LessonRow, (a, b) => shallowEqual(comparable(a), comparable(b)));
 
 const styles = StyleSheet.create({
   row: {
