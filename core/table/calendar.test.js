@@ -13,9 +13,9 @@ function calendar(lessons) {
     ...['Mon', 'Tue', 'Wed'].map((day, index) => lineAt(day, xOf(index + 1), 70)),
     ...hours.map((hour) => lineAt(`${hour}:00`, 45, yOf(hour))),
   ]);
-  for (const [title, day, from, to] of lessons) {
+  for (const [title, day, from, to, tinted = true] of lessons) {
     const box = { x0: xOf(day) - 98, x1: xOf(day) + 98, y0: yOf(from), y1: yOf(to) };
-    const cell = to ? page.cells.push({ ...box, fill: box }) - 1 : 0;
+    const cell = to ? page.cells.push({ ...box, fill: tinted ? box : undefined }) - 1 : 0;
     page.lines.push(lineAt(title, xOf(day), yOf(from) + 12, { cell }));
   }
   return findTable({ ...page, ruling: { x: [], y: hours.map(yOf) } });
@@ -42,4 +42,9 @@ test('a subject whose block is too pale to see is unused text, but a button is n
     [['History', 2]],
   );
   assert.deepEqual(warnings, ['unusedText', 'emptyDay']);
+});
+
+test('a white block among tinted ones is a lesson too', () => {
+  const { rows } = calendar([...BLOCKS, ['Pottery', 2, 10, 11, false]]);
+  assert.equal(brief(rows[1]), '2 10:00-11:00 Pottery');
 });

@@ -246,3 +246,16 @@ test('lessons in one outline are parted where a faint line was missed', () => {
   latin.cell = art.cell;
   assert.deepEqual(rowsOfPage(page).slice(0, 2).map(brief), ['1 p1-1 Art', '1 p2-2 Latin']);
 });
+
+test('a merged cell stays one lesson with its title, room and teacher spread down it', () => {
+  const gap = Array(4).fill('');
+  const page = tablePage([
+    ['', 'Mon', 'Tue', 'Wed'],
+    ['1', ['Pottery', ...gap, 'Annex', ...gap, 'Ana Ruiz'], 'Maths', 'Drama'],
+    ['2', '^', 'Maths', 'Drama'],
+    ['3', '^', 'Maths', 'Drama'],
+    ['4', 'Art', 'Maths', 'Drama'],
+  ]);
+  const places = rowsOfPage(page).filter(({ title }) => title === 'Pottery');
+  assert.deepEqual(places.map(brief), ['1 p1-3 Pottery']);
+});

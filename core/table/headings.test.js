@@ -80,3 +80,8 @@ test('with no time axis, each lesson goes by its own times, and 06:30 is in the 
     '2 17:30- Spin',
   ]);
 });
+
+test('a range in brackets may wrap', () => {
+  const headings = [9, 10, 11].map((hour, index) => `${index + 1}교시/(${hour}:00~/${hour}:50)`);
+  assert.equal(monday(table(headings))[0], '1 09:00-09:50 Art');
+});

@@ -23,7 +23,7 @@ export function unusedLessons(lessons, unplaced) {
     !lines.every(isHeading);
   const second = lessons.flatMap(({ fields, titleField, locationField, ...lesson }) =>
     fields
-      .filter((field) => field !== locationField && !field.kind && field.text !== titleField.text)
+      .filter((field) => field !== locationField && !field.kind && field.parts !== titleField.parts)
       .filter(({ text }) => titles.has(text) || (isSubject(text) && !isSubject(lesson.title)))
       .map((own) => ({
         ...lesson,

@@ -58,7 +58,14 @@ export function edgesAround(headings, { ruling, texts, others = [], size }) {
   function outerEdge(lines, wall, guess) {
     const isOwn = headings.filter(({ walls }) => walls.includes(wall)).length === 1;
     const own = lines.find((at) => isOwn && Math.abs(at - wall) <= NEAR);
-    return own ?? nearest(within(lines, guess - pitch / 3, guess + pitch / 3), guess) ?? guess;
+    return (
+      own ??
+      nearest(
+        within(isOwn ? [...lines, wall] : lines, guess - pitch / 3, guess + pitch / 3),
+        guess,
+      ) ??
+      guess
+    );
   }
   return [
     outerEdge(within(ruling, start - pitch, first.from), first.walls[0], start),

@@ -1,5 +1,5 @@
 import { groupBy } from '../../collections.js';
-import { best, median, neighbours, runsOf, sortedBy } from '../../numbers.js';
+import { best, median, most, neighbours, runsOf, sortedBy } from '../../numbers.js';
 import { LEGIBLE } from '../../spelling/confidence.js';
 import { around, height, letterSize, midY, sharedY, width } from '../boxes.js';
 import { dayRows, headsDays } from '../headings/days.js';
@@ -12,10 +12,14 @@ const at = (labels) => midY(around(labels));
 const gapsOf = (places) => neighbours(places).map(([a, b]) => b - a);
 
 /** Without lines between them, headings part where a period recurs or the times are complete. */
-function splitHeadings(labels) {
+function splitHeadings(labels, usualCount) {
   const rows = runsOf(labels, (a, b) => sharedY(a, b) > 0);
   const numbers = rows.filter((row) => row.some(isNumbered)).map(at);
-  if (numbers.length < 2 && timeCount(labels) <= 4) return [labels];
+  if (
+    numbers.length < 2 &&
+    timeCount(labels.filter(({ line }) => !line.text.endsWith(')'))) <= usualCount
+  )
+    return [labels];
   const reach = median(gapsOf(numbers)) / 1.5;
   // Where the number comes first, all that is under it is its own.
   const lead = numbers[0] === at(rows[0]) ? reach / 2 : 0;
@@ -36,8 +40,10 @@ function splitHeadings(labels) {
 
 /** One heading for each row of the table, from labels that may fill several columns of cells. */
 function rowHeadings(labels) {
-  const found = [...groupBy(labels, ({ cell }) => cell)].flatMap(([cell, inCell]) =>
-    splitHeadings(inCell).map((own, _, all) => ({
+  const cells = [...groupBy(labels, ({ cell }) => cell)];
+  const usualCount = most(cells, ([, own]) => timeCount(own) === 1) ? 1 : 2;
+  const found = cells.flatMap(([cell, inCell]) =>
+    splitHeadings(inCell, usualCount).map((own, _, all) => ({
       ...(own.find(isNumbered) ?? own[0]),
       ...around(own),
       extent: all.length > 1 ? around(own) : cell,

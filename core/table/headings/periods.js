@@ -24,7 +24,8 @@ const LAST_PERIOD = 24;
 function readStep({ labels: items, items: inside, isBanner, y0, y1 }) {
   const all = inReadingOrder(items.map((label) => ({ ...label, ...label.line })));
   // "(Sat 9:30)" under a time is an exception to it.
-  const plain = all.filter(({ text }) => !/^\(\D|^[^(]*\)$/.test(text));
+  const excepts = all.some(({ text }) => /^\((?!오|午)\D/.test(text));
+  const plain = all.filter(({ text }) => !excepts || !text.endsWith(')'));
   const clocks = (plain.some(hasTimes) ? plain : all).filter(hasTimes);
   const number = best(all.filter(isNumbered), ({ confidence, bare }) => confidence - bare);
   const { times, period, lastPeriod } = readHeading(clocks.length ? '' : join(all));

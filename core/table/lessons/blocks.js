@@ -1,60 +1,64 @@
 import { groupBy } from '../../collections.js';
 import { most, runsOf, sortedBy } from '../../numbers.js';
-import {
-  around,
-  letterSize,
-  midX,
-  midY,
-  NEAR,
-  sharedX,
-  spaceAt,
-  touches,
-  width,
-} from '../boxes.js';
+import { around, letterSize, midX, midY, NEAR, sharedX, spaceAt, width } from '../boxes.js';
 import { readLine } from '../text/fields.js';
+import { sameType } from '../text/type.js';
 import { patchesByDay } from './patches.js';
 
-const hasOwnFill = (patch) => patch.fill && width(patch.fill) < width(patch) + NEAR;
 const sitsOn = (a, b) => Math.abs(b.y0 - a.y1) < NEAR && sharedX(a, b) > NEAR;
+const sizeOf = ({ items }) => letterSize(items[0].line);
 
-/** A line may run through a block: an hour's that shows through it, or one under its times. */
-function throughLines(patches) {
-  const goesOn = (a, b) =>
-    (sitsOn(a, b) && a.items.every(({ line }) => !readLine(line).part)) ||
-    (a.fill &&
-      touches(a.fill, around(b.items)) &&
-      around(b.items).y0 - around(a.items).y1 < letterSize(a.items[0].line));
-  return runsOf(sortedBy(patches, midY), goesOn).map((parts, index, all) => {
-    const block = { ...around(parts), items: parts.flatMap(({ items }) => items) };
-    const next = all[index + 1]?.[0].y0 ?? Infinity;
-    if (!hasOwnFill(parts[0])) return block;
-    return { ...block, y1: Math.max(block.y1, Math.min(parts[0].fill.y1, next)) };
-  });
+/** Whether a line only runs through a block: one under its times, or an hour's that shows through. */
+function goesOn(a, b) {
+  if (sitsOn(a, b) && a.items.every(({ line }) => !readLine(line).part)) return true;
+  const gap = around(b.items).y0 - around(a.items).y1;
+  return a.fill?.y1 > b.fill?.y0 + NEAR && sharedX(a, b) > NEAR && gap < sizeOf(a);
 }
 
-/** Two blocks of nearly one colour can touch with no edge to see, but each has its text at its top. */
-function splitAtGaps(patch) {
+/** A block reaches as far as its colour does, unless that is a neighbour's too. */
+function toItsColour(parts, before, next) {
+  const items = parts.flatMap((part) => part.items);
+  const [block, text] = [{ ...around(parts), items }, around(items)];
+  const fill = around(parts.map((part) => part.fill ?? part));
+  const isCentred = Math.abs(midY(text) - midY(fill)) < sizeOf(block);
+  if (width(fill) > width(block) + NEAR && !isCentred) return block;
+  const fromTop =
+    (isCentred || text.y0 - fill.y0 < sizeOf(block) * 2) && !(before?.y1 > fill.y0 + NEAR);
+  return {
+    ...block,
+    y0: fromTop ? Math.min(block.y0, fill.y0) : block.y0,
+    y1: Math.max(block.y1, Math.min(fill.y1, next?.y0 ?? Infinity)),
+  };
+}
+
+/** Two blocks of nearly one colour can touch with no edge to see, but each has a title at its top. */
+function splitAtTitles(patch) {
   const items = sortedBy(patch.items, ({ y0 }) => y0);
-  const size = letterSize(items[0].line);
-  const padding = items[0].y0 - patch.y0;
+  const [size, padding] = [sizeOf({ items }), items[0].y0 - patch.y0];
   if (padding > size * 1.25) return [patch];
-  const together = (a, b) => b.line.stray || Math.min(b.y0 - a.y1, patch.y1 - b.y1) < size * 2;
-  const groups = runsOf(items, together);
+  const startsBlock = (a, b) =>
+    Math.min(b.y0 - a.y1, patch.y1 - b.y1) > size * 2 &&
+    !b.line.stray &&
+    sameType(items[0].line, b.line);
+  const groups = runsOf(items, (a, b) => !startsBlock(a, b));
   const tops = [...groups.map(([first]) => first.y0 - padding), patch.y1];
   return groups.map((group, at) => ({ ...patch, y0: tops[at], y1: tops[at + 1], items: group }));
 }
 
 /** The blocks of a calendar. Text in none is `loose`: a caption or a menu, or a block too pale to see. */
 export function calendarBlocks(items, columns, { down }) {
-  const widest = columns.length < 4 ? Infinity : (columns.at(-1) - columns[0]) / 1.5;
-  const outlined = items.filter(({ cell }) => width(cell) < widest);
-  const tinted = most(outlined, ({ cell }) => cell.fill);
-  const inBlocks = new Set(outlined.filter(({ cell }) => cell.fill || !tinted));
-  const byDay = groupBy(patchesByDay([...inBlocks], columns), (own) => spaceAt(columns, midX(own)));
-  const blocks = [...byDay.values()].flatMap((patches) => {
-    const day = throughLines(patches).flatMap((patch) => (down ? patch : splitAtGaps(patch)));
-    return day.map((own) => ({ ...own, touching: day.some((next) => sitsOn(own, next)) }));
+  const days = columns.length - 1;
+  const daysWide = (cell) => (width(cell) * days) / (columns.at(-1) - columns[0]);
+  const tinted = most(items, ({ cell }) => cell.fill);
+  const isInBlock = ({ cell }) =>
+    days < 3 || daysWide(cell) < (tinted && !cell.fill ? 1.5 : days / 1.5);
+  const patches = sortedBy(patchesByDay(items.filter(isInBlock), columns), midY);
+  const blocks = [...groupBy(patches, (own) => spaceAt(columns, midX(own)))].flatMap(([, own]) => {
+    const day = runsOf(own, goesOn)
+      .map((parts, at, all) => toItsColour(parts, all[at - 1]?.at(-1), all[at + 1]?.[0]))
+      .flatMap((block) => (down ? block : splitAtTitles(block)));
+    return day.map((block) => ({ ...block, touching: day.some((next) => sitsOn(block, next)) }));
   });
-  const loose = items.filter((item) => !inBlocks.has(item));
+  const loose = items.filter((item) => !isInBlock(item));
   return [...blocks, ...loose.map((item) => ({ ...item, items: [item], loose: true }))];
 }

@@ -9,7 +9,7 @@ import { fitToRows, patchesByDay, titleIn } from './patches.js';
 
 const isTimed = ({ items }) => items.some(({ line }) => hasTimes(line));
 const isWorded = ({ items }) => items.some(({ line }) => !line.stray);
-const titleOf = ({ items }) => titleIn(sortedBy(items, ({ line }) => line.y0));
+const titleOf = ({ items }) => titleIn(items);
 
 /** An arrow in a cell lengthens the cell before it. */
 function withContinuations(patches, columns) {

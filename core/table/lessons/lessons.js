@@ -1,6 +1,6 @@
 import { groupBy } from '../../collections.js';
 import { isBreakTitle } from '../../draft/breaks.js';
-import { many, oncePer } from '../../numbers.js';
+import { many, most, oncePer } from '../../numbers.js';
 import { agreeOnTitles } from '../../spelling/vote.js';
 import { inReadingOrder, NEAR, width } from '../boxes.js';
 import { withTitlesDoubted } from '../doubts.js';
@@ -63,7 +63,7 @@ function withoutFillers(lessons) {
   const isBreak = ({ title }) => isBreakTitle(title);
   const lettered = many(lessons, isLetter);
   return [...groupBy(lessons, ({ when }) => `${when.start} ${when.period}`).values()]
-    .filter((row) => !row.every(isBreak) && (lettered || !row.every(isLetter)))
+    .filter((row) => !row.every(isBreak) && (lettered || !most(row, isLetter)))
     .flat()
     .filter(
       ({ title, days, when }) => !(days.length > 2 && (when.unheaded || isBreakTitle(title))),

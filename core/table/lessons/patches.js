@@ -1,6 +1,6 @@
 // Fits the outlines round a page's text to a grid.
 import { groupBy } from '../../collections.js';
-import { most, runsOf, sortedBy } from '../../numbers.js';
+import { most, neighbours, runsOf, sortedBy } from '../../numbers.js';
 import {
   around,
   height,
@@ -14,7 +14,7 @@ import {
 } from '../boxes.js';
 import { detailOf } from '../text/details.js';
 import { hasTimes, readLine } from '../text/fields.js';
-import { looksAlike } from '../text/type.js';
+import { sameType } from '../text/type.js';
 
 /**
  * @typedef {Box & { items: Item[], guessed?: boolean }} Patch The part of a view that one lesson
@@ -23,25 +23,26 @@ import { looksAlike } from '../text/type.js';
 
 /** The first text among `items` that may be a title. */
 export const titleIn = (items) =>
-  items
+  sortedBy(items, ({ line }) => line.y0)
     .map(({ line }) => readLine(line).part)
     .find((part) => part && /\p{L}.|.\p{L}/u.test(part.text) && !detailOf(part.text).kind);
 
 const isCentred = (text, box) => Math.abs(midY(text) - midY(box)) < height(box) / 10;
 
-/** Whether the texts in two rows of one outline are two lessons, with a faint line missed between. */
-function areSeparate(a, b, { patch, texts }) {
-  const size = letterSize(a.items[0].line);
-  const [upper, lower] = [titleIn(a.items), titleIn(b.items)];
-  if (b.y0 - a.y1 < size || Boolean(upper) !== Boolean(lower)) return false;
-  const aligned = a.offsets.some((offset, way) => Math.abs(offset - b.offsets[way]) < size);
-  if (upper && looksAlike(upper, lower)) return aligned || texts.length > 2;
-  // Under a centred title, text in another type is its footnote.
-  return aligned && !(texts.length === 2 && isCentred(a, patch));
-}
+const sizeOf = ({ items }) => letterSize(items[0].line);
+const areApart = (a, b) => b.y0 - a.y1 > sizeOf(a);
 
-/** An outline with the `first` and `last` rows that it covers, and its `texts` in each row. */
-function outlineOver(edges, patch) {
+/** Whether the texts in two rows are set as two cells' would be. */
+const areSetAlike = ([a, b]) =>
+  areApart(a, b) &&
+  Boolean(titleIn(a.items)) === Boolean(titleIn(b.items)) &&
+  a.offsets.some((offset, way) => Math.abs(offset - b.offsets[way]) * 1.25 < sizeOf(a));
+
+/**
+ * An outline with the `first` and `last` rows that it covers, and its `texts` in each row. They are
+ * several `lessons`, with faint lines missed between, if all are set alike or one is among `titles`.
+ */
+function outlineOver(edges, patch, titles) {
   const byRow = groupBy(sortedBy(patch.items, midY), (item) => spaceAt(edges, midY(item)));
   const texts = [...byRow].map(([row, items]) => {
     const box = around(items);
@@ -49,7 +50,17 @@ function outlineOver(edges, patch) {
     return { ...box, row, items, offsets };
   });
   const [first, last] = spanOver(edges, patch.y0, patch.y1);
-  const lessons = runsOf(texts, (a, b) => !areSeparate(a, b, { patch, texts }));
+  // Under a centred title, one more text in another type is its footnote.
+  const footnoted =
+    texts.length === 2 &&
+    isCentred(texts[0], patch) &&
+    !sameType(...texts.map(({ items }) => items[0].line));
+  const regular = neighbours(texts).every(areSetAlike) && !footnoted;
+  const lessons = runsOf(
+    texts,
+    (a, b) =>
+      !regular && !(areApart(a, b) && titleIn(a.items) && titles.has(titleIn(b.items)?.text)),
+  );
   const open = lessons.length > 1 || (last - first > 1 && last - first === edges.length - 2);
   return { patch, first, last, texts, lessons, open, centred: isCentred(around(texts), patch) };
 }
@@ -71,7 +82,8 @@ function withoutOverlap({ patch, first, last, texts }, textsByRow, edges) {
 
 /** An outline over several rows is a merged cell, unless the table has no lines or its text says otherwise. */
 export function fitToRows(patches, edges) {
-  const outlines = patches.map((patch) => outlineOver(edges, patch));
+  const titles = new Set(patches.flatMap(({ items }) => titleIn(items)?.text ?? []));
+  const outlines = patches.map((patch) => outlineOver(edges, patch, titles));
   const all = outlines.flatMap(({ texts }) => texts);
   const loose = new Set(outlines.flatMap(({ texts, open }) => (open ? texts : [])));
   const ruled = !most(all, (text) => loose.has(text));

@@ -31,9 +31,9 @@ const EAST_ASIAN_ROOM =
   /^.{0,6}[가-힣\p{sc=Han}][A-Z]?[\s-]?(\d{3,4}|\d-\d+)$|[가-힣]{2}[실관]$|(운동장|강당)$|^(体育館|校庭|運動場|オンライン)$|\p{sc=Han}室$/u;
 const BUILDING = /\b(gym|auditorium|theat(re|er)|hall|building|bldg|room|campus|cent(re|er))\b/i;
 const NOTE =
-  /^(weeks?|wk|sec|section|group|grp|credits?)(?![a-z])|\d\s?(単位|학점|분반|回|명)|^[[【].{1,5}[\]】]$|^\d{4}[./-]\d\d?[./-]\d/i;
+  /^(weeks?|wk|sec|section|group|grp|credits?)(?![a-z])|\d\s?(単位|학점|분반|回|명)|^[[【].{1,5}[\]】]$|^\d{4}[./-]\d\d?[./-]\d|^(対面|遠隔|必修|選択|前期|後期|전필|전선|교필|교선|교양)$/i;
 const LESSON_TYPE =
-  /^(lec|tut|rec|sem|dis|lecture|tutorial|seminar|workshop|practical|lab|laboratory)\W*([A-Z]?\d*[A-Z]?)\W*$|^(対面|遠隔|必修|選択|前期|後期|전필|전선|교필|교선|교양)$/i;
+  /^(lec|tut|rec|sem|dis|lecture|tutorial|seminar|workshop|practical|lab|laboratory)\W*([A-Z]?\d*[A-Z]?)\W*$/i;
 
 // The first fit counts.
 const KINDS = [

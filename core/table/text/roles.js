@@ -16,7 +16,7 @@ const titlePoints = ({ text, sure, parts }) =>
   pointsOf([
     [!/\p{L}/u.test(text) || text.length < 2, -25],
     [text.startsWith('('), -10],
-    [sure, -8 * sure],
+    [sure, 2 - 10 * sure],
     [!sure, isSubject(text) ? 15 : 10 * knownShare(text)],
     [!sure && EAST_ASIAN.test(text), 3],
     [true, 20 * Math.log(mean(parts.map(typeSize)))],
