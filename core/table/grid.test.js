@@ -259,3 +259,9 @@ test('a merged cell stays one lesson with its title, room and teacher spread dow
   const places = rowsOfPage(page).filter(({ title }) => title === 'Pottery');
   assert.deepEqual(places.map(brief), ['1 p1-3 Pottery']);
 });
+
+test('a subject of one letter may fill a numbered period', () => {
+  const full = (period, title) => [period, ...Array(3).fill(title)];
+  const body = ['Maths', 'C', 'Art', 'Latin'].map((title, index) => full(`${index + 1}`, title));
+  assert.equal(read([['', 'Mon', 'Tue', 'Wed'], ...body]).length, 12);
+});

@@ -85,3 +85,12 @@ test('a range in brackets may wrap', () => {
   const headings = [9, 10, 11].map((hour, index) => `${index + 1}교시/(${hour}:00~/${hour}:50)`);
   assert.equal(monday(table(headings))[0], '1 09:00-09:50 Art');
 });
+
+test('a shift of twelve hours keeps its start and its end', () => {
+  const shifts = ['Ward/07:00-19:30', 'Ward/09:00-17:00'];
+  const page = tablePage([
+    ['Mon', 'Tue', 'Wed', 'Thu'],
+    [...shifts, ...shifts],
+  ]);
+  assert.deepEqual(monday(page), ['1 07:00-19:30 Ward']);
+});

@@ -2,6 +2,7 @@
 import { mean, shareOf } from '../numbers.js';
 import { FAINT } from '../spelling/confidence.js';
 import { isSubject } from '../spelling/subjects.js';
+import { LONGEST_LESSON } from './text/clock.js';
 import { dayOfHeading } from './text/days.js';
 import { isDetail } from './text/details.js';
 
@@ -19,7 +20,8 @@ export function senseOfLesson({ title, when, days, fields, lines, listed, confid
     [!days.length, FATAL],
     [!timed && !when.period, FATAL],
     [when.unreadable && when.period, SERIOUS],
-    [length < 15 || length > 600, FATAL],
+    [length < 15, FATAL],
+    [length > LONGEST_LESSON, SERIOUS],
     // Messages and receipts have single times, and seldom round ones.
     [timed && !length && listed, SERIOUS],
     [when.start % 5 && !length, SERIOUS],

@@ -129,6 +129,7 @@ function withTimes(steps) {
     }
     if (start === null || (end !== null && end <= start)) return { ...step, timed: true };
     const isOdd = (minute, read, neighbour) =>
+      minute === null ||
       minute !== read ||
       step.hasMoreTimes ||
       (minute !== neighbour && step.confidence < (minute % 5 ? SURE : FAINT));

@@ -62,12 +62,16 @@ function withoutFillers(lessons) {
   const isLetter = ({ title }) => title.length === 1;
   const isBreak = ({ title }) => isBreakTitle(title);
   const lettered = many(lessons, isLetter);
+  const isSpeltOut = (row) =>
+    !lettered &&
+    !row[0].listed &&
+    most(row, isLetter) &&
+    (!row[0].when.period || row[0].when.counted) &&
+    row.length > 2;
+  const isBanner = (own) => own.days.length > 1 && (own.when.unheaded || isBreak(own));
   return [...groupBy(lessons, ({ when }) => `${when.start} ${when.period}`).values()]
-    .filter((row) => !row.every(isBreak) && (lettered || !most(row, isLetter)))
-    .flat()
-    .filter(
-      ({ title, days, when }) => !(days.length > 2 && (when.unheaded || isBreakTitle(title))),
-    );
+    .flatMap((row) => (row.every(isBreak) || isSpeltOut(row) ? [] : row))
+    .filter((lesson) => lesson.listed || !isBanner(lesson));
 }
 
 const lastRead = oncePer(() => ({}));

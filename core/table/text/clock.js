@@ -3,7 +3,8 @@ import { MINUTES_PER_DAY } from '../../timetable/week.js';
 
 export const HALF_DAY = MINUTES_PER_DAY / 2;
 const EARLIEST = 5.5 * 60;
-const LONGEST_LESSON = 10 * 60;
+export const LONGEST_LESSON = 10 * 60;
+const LONGEST_SHIFT = 13 * 60;
 const LONGEST_GAP = 9 * 60;
 
 const meanings = ({ minute, fixed }) => {
@@ -12,16 +13,19 @@ const meanings = ({ minute, fixed }) => {
 };
 
 /** The minute at which something that began at `start` ends, or `null` if that makes no sense. */
-export const endAfter = (start, time) =>
-  (time.fixed
-    ? [time.minute]
-    : [time.minute, time.minute + HALF_DAY, time.minute + MINUTES_PER_DAY]
-  ).find((end) => end > start && end - start <= LONGEST_LESSON && end <= MINUTES_PER_DAY) ?? null;
+export function endAfter(start, { minute, fixed }) {
+  const ends = fixed ? [minute] : [minute, minute + HALF_DAY, minute + MINUTES_PER_DAY];
+  const latest = Math.min(MINUTES_PER_DAY, start + (fixed ? LONGEST_SHIFT : LONGEST_LESSON));
+  return ends.find((end) => end > start && end <= latest) ?? null;
+}
 
 /** A lesson's own printed times as `{ start, end }`; `near` is about when it should start. */
 export function spanOf([from, to], near = from.padded ? from.minute : 13.5 * 60) {
   const fitting = meanings(from).filter(
-    (start) => !to?.fixed || (to.minute > start && to.minute - start <= LONGEST_LESSON),
+    (start) =>
+      !to?.fixed ||
+      (to.minute > start &&
+        to.minute - start <= (from.padded || from.fixed ? LONGEST_SHIFT : LONGEST_LESSON)),
   );
   const [start] = (fitting.length ? fitting : meanings(from)).sort(
     (a, b) => Math.abs(a - near) - Math.abs(b - near),
