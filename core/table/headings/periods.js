@@ -2,7 +2,7 @@ import { isBreakTitle } from '../../draft/breaks.js';
 import { best, longestChain, many, median, neighbours, sortedBy } from '../../numbers.js';
 import { CLEAR, FAINT, LEGIBLE, SURE } from '../../spelling/confidence.js';
 import { height, inReadingOrder } from '../boxes.js';
-import { endAfter, risingMinutes } from '../text/clock.js';
+import { endAfter, risingStarts } from '../text/clock.js';
 import { readHeading } from '../text/times.js';
 import { join } from '../text/wrapping.js';
 import { linesOf } from '../view.js';
@@ -100,7 +100,7 @@ function withNumbers(steps, firstPeriod) {
 /** Times rise, so one that is unreadable or out of order is taken from the others, and is odd. */
 function withTimes(steps) {
   const ranged = many(steps.filter(hasTimes), ({ times }) => times.length > 1);
-  const starts = risingMinutes(steps.map(({ times }) => times[0]));
+  const starts = risingStarts(steps);
   const ends = steps.map(({ times, confidence }, index) => {
     if (!ranged || times.length < 2) return null;
     const next = starts[index + 1] ?? Infinity;

@@ -1,6 +1,7 @@
 import { groupBy } from '../../collections.js';
 import { isBreakTitle } from '../../draft/breaks.js';
 import { many, most, oncePer } from '../../numbers.js';
+import { LEGIBLE } from '../../spelling/confidence.js';
 import { agreeOnTitles } from '../../spelling/vote.js';
 import { inReadingOrder, NEAR, width } from '../boxes.js';
 import { withTitlesDoubted } from '../doubts.js';
@@ -68,7 +69,9 @@ function withoutFillers(lessons) {
     most(row, isLetter) &&
     (!row[0].when.period || row[0].when.counted) &&
     row.length > 2;
-  const isBanner = (own) => own.days.length > 1 && (own.when.unheaded || isBreak(own));
+  const isBanner = (own) =>
+    own.days.length > 1 &&
+    (own.when.unheaded || isBreak(own) || (own.days.length > 2 && own.confidence < LEGIBLE));
   return [...groupBy(lessons, ({ when }) => `${when.start} ${when.period}`).values()]
     .flatMap((row) => (row.every(isBreak) || isSpeltOut(row) ? [] : row))
     .filter((lesson) => lesson.listed || !isBanner(lesson));

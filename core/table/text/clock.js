@@ -34,16 +34,18 @@ export function spanOf([from, to], near = from.padded ? from.minute : 13.5 * 60)
 }
 
 /**
- * Times rise along an axis, so 1:00 after 12:00 is the afternoon. Gives each time's minute, or
- * `null` for one that is missing or cannot be fitted among the others.
+ * Times rise along an axis, so 1:00 after 12:00 is the afternoon. Gives the minute at which each
+ * heading's `times` start, or `null` where that is missing or cannot be fitted among the others.
  */
-export function risingMinutes(times) {
-  const options = times.flatMap((time, index) =>
-    time ? [time, ...(time.also ?? [])].flatMap(meanings).map((minute) => ({ minute, index })) : [],
+export function risingStarts(headings) {
+  const options = headings.flatMap(({ times }, index) =>
+    (times[0]?.also ?? times.slice(0, 1)).flatMap(meanings).map((minute) => ({ minute, index })),
   );
   const chain = longestChain(
     options,
     (a, b) => a.index < b.index && a.minute < b.minute && b.minute - a.minute <= LONGEST_GAP,
+    // A lone time may be an end whose start was not read.
+    ({ index }) => Math.min(2, headings[index].times.length),
   );
-  return times.map((_, index) => chain.find((option) => option.index === index)?.minute ?? null);
+  return headings.map((_, index) => chain.find((own) => own.index === index)?.minute ?? null);
 }
