@@ -17,6 +17,7 @@ import {
 } from './reading.js';
 import { keepingRepeats } from './repeats.js';
 import { reread } from './reread.js';
+import { stepsOf } from './steps.js';
 
 const TIME_FIELDS = ['startMin', 'endMin'];
 
@@ -29,9 +30,19 @@ export function othersOfSubject(draft, row) {
   return othersInTimetable(draft, row).filter(({ title }) => key && subjectKey(title) === key);
 }
 
+/** Equal for rows under one heading of a photo's time axis. */
+function timeHeadingOf({ pages }, { reading }) {
+  const table = pages?.[reading?.photoId]?.table;
+  const steps = stepsOf(table, reading?.box);
+  return steps && `${reading.photoId} ${table.layout === 'daysDown' ? steps.across : steps.down}`;
+}
+
+/** Those with the same times. Where neither time nor period was read, those under the same heading. */
 export function othersOfPeriod(draft, row) {
-  if (row.startMin === null && row.period === null) return [];
-  const timesOf = ({ period, startMin, endMin }) => `${row.period && period} ${startMin} ${endMin}`;
+  const isUnread = row.startMin === null && row.period === null;
+  if (isUnread && !timeHeadingOf(draft, row)) return [];
+  const periodOf = (each) => (isUnread ? timeHeadingOf(draft, each) : row.period && each.period);
+  const timesOf = (each) => `${periodOf(each)} ${each.startMin} ${each.endMin}`;
   return othersInTimetable(draft, row).filter((other) => timesOf(other) === timesOf(row));
 }
 

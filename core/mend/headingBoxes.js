@@ -1,23 +1,16 @@
+import { stepsOf } from '../draft/steps.js';
 import { median } from '../numbers.js';
-import { spaceAt } from '../table/boxes.js';
-import { boxInPhoto, photoToPage } from '../table/photo.js';
+import { boxInPhoto } from '../table/photo.js';
 
 // How far a heading can reach from the grid, in lines of text. A title lies further up.
 const REACH = { y0: 6, x0: 16 };
 
 /** The parts of the photo with the headings `above` and `beside` a row's `box`, if it is in a grid. */
-export function headingBoxes(table, [left, top, width, height]) {
-  if (!['daysAcross', 'daysDown'].includes(table?.layout)) return null;
-  const { columns, rows, lines } = table;
-  // A little inside its corners, so that a box that spans several steps gets all their headings.
-  const [first, last] = [0.2, 0.8].map((part) =>
-    photoToPage(table, [left + part * width, top + part * height]),
-  );
-  const [across, down] = [columns, rows].map((edges, side) =>
-    [first[side], last[side]].map((at) => spaceAt(edges, at)).sort((a, b) => a - b),
-  );
-  if (across[0] < 0 || down[0] < 0) return null;
+export function headingBoxes(table, box) {
+  const { across, down } = stepsOf(table, box) ?? {};
+  if (!across) return null;
 
+  const { columns, rows, lines } = table;
   const lineHeight = median(lines.map(({ y0, y1 }) => y1 - y0));
   function outside(edge, side) {
     const starts = lines

@@ -71,6 +71,26 @@ test('however its ends are moved, a lesson ends after it starts and stays in the
   fc.assert(property, SEEDED);
 });
 
+test('times typed for a heading that could not be read reach the rows under it, and no others', () => {
+  const { page } = opened(CLOCK);
+  const unread = { start: null, end: null, period: null, error: 'unreadableTime' };
+  const draft = photoDraft(
+    page.rows.map((row) => ({ ...row, ...unread })),
+    { table: page.table },
+  );
+  const fields = { startMin: 600, endMin: 650 };
+  const { rows } = corrected(draft, {
+    type: 'correct',
+    id: find(draft).id,
+    fields,
+    wholePeriod: true,
+  });
+  assert.deepEqual(
+    rows.filter(({ endMin }) => endMin).map(({ title }) => title),
+    CELLS[1],
+  );
+});
+
 test('unused text that is added beside a lesson is asked about as an option', () => {
   const [maths] = opened(CLOCK).page.rows;
   const draft = photoDraft([maths], { unused: [{ ...maths, title: 'German', lines: [99] }] });

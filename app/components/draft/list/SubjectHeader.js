@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS },
   name: {
     flex: 1,
+    minWidth: 0,
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

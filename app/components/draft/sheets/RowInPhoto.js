@@ -12,7 +12,7 @@ const BESIDE = { width: 84, height: CELL.height };
 /** A row's cut-out, with those of its two headings where they are in the table. */
 export default function RowInPhoto({ reading, table }) {
   const photo = useSelector(selectDraftPhotos)[reading.photoId];
-  const headings = useMemo(() => reading.box && headingBoxes(table, reading.box), [table, reading]);
+  const headings = useMemo(() => headingBoxes(table, reading.box), [table, reading]);
   if (!photo || !headings) return <PhotoCutout reading={reading} width={150} height={88} />;
 
   const heading = (box, size) => <PhotoCutout reading={{ photoId: photo.id, box }} {...size} />;
