@@ -3,6 +3,7 @@ import { MOST_MEMBERS, MOST_SHARED_TIMETABLES, isNewerFormat, pick } from '#core
 import { randomText } from '../accounts/secrets.js';
 import { DAY_MS, daysFromNow } from '../database/expiry.js';
 import { Refusal } from '../http/errors.js';
+import { lockGroups } from './opQueries.js';
 import { inAnotherGroup, inviteExpired, notMember } from './refusals.js';
 import { deleteTimetable, insertTimetable } from './timetables.js';
 
@@ -69,17 +70,8 @@ export async function groupOfMember(db, uid) {
   return { ...group, memberUids, members, timetables };
 }
 
-/**
- * The group's row, held until the transaction ends, so that its ops and its changes of members
- * happen one at a time. An update that changes nothing is the lock that both databases have.
- */
 export const lockGroup = (transaction, column, value, missing = notMember) =>
-  transaction
-    .updateTable('familyGroups')
-    .set((row) => ({ name: row.ref('name') }))
-    .where(column, '=', value)
-    .returningAll()
-    .executeTakeFirstOrThrow(missing);
+  lockGroups(transaction).where(column, '=', value).returningAll().executeTakeFirstOrThrow(missing);
 
 const insertOnce = (transaction, table, row) =>
   transaction

@@ -8,11 +8,15 @@ const matching =
     where.and(placeholders(...names));
 const IN_TIMETABLE = ['groupId', 'timetableId'];
 
-/** Holds the row of `uid`'s group until the transaction ends, as `lockGroup` does. */
+/**
+ * Holds groups' rows until the transaction ends, so that their ops and changes of members happen one
+ * at a time. An update that changes nothing is the lock that both databases have.
+ */
+export const lockGroups = (db) =>
+  db.updateTable('familyGroups').set((row) => ({ name: row.ref('name') }));
+
 export const lockOwnGroup = compiledOnce((db) =>
-  db
-    .updateTable('familyGroups')
-    .set((row) => ({ name: row.ref('name') }))
+  lockGroups(db)
     .where('id', '=', db.selectFrom('members').select('groupId').where(matching('uid')))
     .returning(['id', 'timetableId']),
 );

@@ -1,3 +1,5 @@
+import { lockGroups } from '../family/opQueries.js';
+
 // Parents before the rows that refer to them.
 const GROUP_TABLES = ['familyGroups', 'members', 'sharedTimetables', 'sharedEvents', 'appliedOps'];
 
@@ -5,10 +7,7 @@ const GROUP_TABLES = ['familyGroups', 'members', 'sharedTimetables', 'sharedEven
 export async function backUp(db) {
   const rows = await db.transaction().execute(async (transaction) => {
     // Holds every group still, as a real backup's snapshot would.
-    await transaction
-      .updateTable('familyGroups')
-      .set((row) => ({ name: row.ref('name') }))
-      .execute();
+    await lockGroups(transaction).execute();
     const copies = [];
     for (const table of GROUP_TABLES)
       copies.push(await transaction.selectFrom(table).selectAll().execute());
