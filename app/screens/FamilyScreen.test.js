@@ -188,6 +188,14 @@ test('another member hiding the weekend is said', async () => {
   expect(await screen.findByText(/weekend.*Mina|Mina.*weekend/i)).toBeOnTheScreen();
 });
 
+test('another member deleting one date is said', async () => {
+  await signedInMember();
+  await socket.receive('connect');
+  const event = { ...MATHS, exceptions: { '2027-01-11': { status: 'removed' } } };
+  await socket.receive('event:upsert', { groupId: 'kims', revision: 1, event });
+  expect(await screen.findByText(/Maths.*deleted.*Mon 11 Jan/)).toBeOnTheScreen();
+});
+
 test('a refused sign-in is not shown again on another form', async () => {
   const { navigate } = await renderApp();
   await navigate('SignIn');
@@ -309,4 +317,14 @@ test('the file that a timetable came from outlasts signing out, until an outside
   replies['/auth/account'].group = null;
   await enter(store);
   expect(JSON.stringify(store.getState())).not.toContain('Maths');
+});
+
+test('on a new device the family’s “My timetable” replaces the empty one, and is on show', async () => {
+  replies['/groups/kims/timetable'] = { ...SHARED, name: 'My timetable' };
+  const { store, navigate } = await signIn();
+  expect(store.getState().timetables).toMatchObject([{ id: SHARED.id }]);
+  await navigate('Home', { screen: 'Week' });
+  expect(await screen.findByRole('button', { name: /^Maths/ })).toBeOnTheScreen();
+  await navigate('Home', { screen: 'Settings' });
+  expect(await screen.findByText(/For everyone in your family/)).toBeOnTheScreen();
 });

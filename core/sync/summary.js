@@ -1,6 +1,6 @@
 import { pick } from '../collections.js';
 import { addDays } from '../dates/days.js';
-import { SERIES_AND_FIELDS, changesBetween } from '../timetable/change.js';
+import { SERIES_AND_FIELDS, changesBetween, diffTimetables } from '../timetable/change.js';
 import { TIMETABLE_FIELDS } from '../timetable/schema.js';
 
 /**
@@ -50,4 +50,32 @@ const lessonOf = ({ seriesId, day, date, startMin, weeks }) =>
 export function stillMissing(deletedEvents, timetable) {
   const present = new Set(timetable.events.map(lessonOf));
   return deletedEvents.filter((event) => !present.has(lessonOf(event)));
+}
+
+const LAST_DIGITS = /[\da-f]{8}$/;
+const plusOne = (digits) => ((parseInt(digits, 16) + 1) >>> 0).toString(16).padStart(8, '0');
+
+/**
+ * Deleted events under new ids, since a delete is final. Each is the next uuid that is free, so two
+ * members who restore an event at once make the same one.
+ */
+export function restoredEvents(deletedEvents, { events, sync }, newId) {
+  const used = new Set([...events, ...deletedEvents].map(({ id }) => id));
+  for (const id of sync.history?.deletedIds ?? []) used.add(id);
+  return deletedEvents.map((event) => {
+    let id = LAST_DIGITS.test(event.id) ? event.id : newId();
+    while (used.has(id)) id = id.replace(LAST_DIGITS, plusOne);
+    used.add(id);
+    return { ...event, id };
+  });
+}
+
+/** The Summary of a lesson that was deleted for one date only, between two states of a timetable. */
+export function findRemovedDate(before, after) {
+  const removesDate = ({ exceptions }) =>
+    Object.values(exceptions ?? {}).some((exception) => exception?.status === 'removed');
+  const change = diffTimetables(before, after).update.find(removesDate);
+  const eventIn = ({ events }) => events.find(({ id }) => id === change.id);
+  const summary = change && summarizeEvent(eventIn(before), eventIn(after));
+  return summary?.kind === 'cancelled' ? summary : undefined;
 }

@@ -36,7 +36,7 @@ export default function NoGroup() {
         message={loadError && describeError({ code: loadError }, 'family')}
       >
         <Button
-          label={t('family.retry')}
+          label={t('actions.retry')}
           busy={isBusy || !loadError}
           onPress={() => run(refreshAccount())}
         />

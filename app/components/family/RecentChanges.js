@@ -1,4 +1,4 @@
-import { stillMissing } from '@weekly-timetable/core';
+import { restoredEvents, stillMissing } from '@weekly-timetable/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
@@ -66,9 +66,9 @@ export default function RecentChanges({ group }) {
   const listed = changes?.filter(timetableOf) ?? [];
   const emptyKey = changes ? 'none' : changes === null ? 'unavailable' : 'loading';
 
-  function restore({ timetableId }, events) {
-    const add = events.map((event) => ({ ...event, id: newId() }));
-    commit({ changes: { [timetableId]: { add } } }, t('family.changes.restored'));
+  function restore(change, events) {
+    const add = restoredEvents(events, timetableOf(change), newId);
+    commit({ changes: { [change.timetableId]: { add } } }, t('family.changes.restored'));
   }
 
   return (

@@ -1,6 +1,7 @@
-import { stillMissing } from '@weekly-timetable/core';
+import { findRemovedDate, stillMissing } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { describeError } from '../../util/i18n/describeError';
+import { formatDate } from '../../util/time/format';
 import { toastDismissed, toastShown } from '../toast';
 
 export function announceRefusal(timetable, { event }, code) {
@@ -15,6 +16,8 @@ function describeVanished(before, after) {
   const gone = before.events.filter(({ id }) => !remaining.has(id));
   if (gone.length === 1) return i18n.t('family.vanished.event', { name, title: gone[0].title });
   if (gone.length) return i18n.t('family.vanished.events', { name, number: gone.length });
+  const { title, date } = findRemovedDate(before, after) ?? {};
+  if (date) return i18n.t('family.vanished.date', { name, title, date: formatDate(date) });
   return after.hideWeekend && !before.hideWeekend && i18n.t('family.vanished.weekend', { name });
 }
 
