@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { changesOf, minuteOfDate } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { joinParts } from '../../util/joinParts';
@@ -18,12 +19,16 @@ export function formatDuration(total) {
 export const formatLead = (lead) =>
   lead === 0 ? t('lead.atStart') : t('lead.before', { duration: formatDuration(lead) });
 
-function eventHeadline({ event: { title }, lead, tomorrow }) {
+// A term's hundreds of reminders share a few headlines, and translating is most of a run's time.
+const headlineIn = weakMapMemoize((language, title, lead, tomorrow) => {
   if (lead < 0) return t('notification.started', { title });
   if (lead === 0) return t('notification.now', { title });
   if (tomorrow && lead > HOUR) return t('notification.tomorrow', { title });
   return t('notification.soon', { title, duration: formatDuration(lead) });
-}
+});
+
+const eventHeadline = ({ event, lead, tomorrow }) =>
+  headlineIn(i18n.language, event.title, lead, tomorrow);
 
 /** A few words for each way in which an occurrence differs from its usual self. */
 export function describeChanges(occurrence, timetable) {
