@@ -129,6 +129,25 @@ test('joining asks once which timetables should remind, the member’s own among
   expect(screen.queryByText(/should remind you|Keep the reminders/)).toBeNull();
 });
 
+test('no holiday is offered for shifts that it would not stop', async () => {
+  const events = [
+    { ...lesson('Night', 2, '22:00'), date: '2027-01-05' },
+    { ...lesson('Early', 4, '6:00'), allYear: true },
+  ];
+  await (await renderApp({ timetables: [{ name: 'Ward', events }] })).navigate('Reminders');
+  expect(screen.getByText('Pause until a date')).toBeOnTheScreen();
+  expect(screen.queryByText('Add a holiday')).toBeNull();
+});
+
+test('only a week that nobody else can change is promised to stay right for ever', async () => {
+  const { store, navigate } = await renderApp({ timetables: [term] });
+  await navigate('Reminders');
+  expect(screen.getByText(/even if you never open the app/)).toBeOnTheScreen();
+  const timetables = [{ ...store.getState().timetables[0], familyGroupId: 'kims' }];
+  await act(async () => store.dispatch(timetablesSynced({ timetables })));
+  expect(screen.getByText(/the family’s latest changes/)).toBeOnTheScreen();
+});
+
 test('the editor promises no reminder once the term is over', async () => {
   const { store, navigate } = await renderApp({ timetables: [{ ...term, until: '2026-12-18' }] });
   const [{ id, events }] = store.getState().timetables;

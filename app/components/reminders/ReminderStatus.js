@@ -14,6 +14,7 @@ import {
   remindersChanged,
   selectPermission,
   selectReminders,
+  selectRemindingTimetables,
 } from '../../store/reminders';
 import { notifier } from '../../util/notifier';
 import { formatDate, formatTime } from '../../util/time/format';
@@ -48,12 +49,14 @@ export default function ReminderStatus({ ringing, today }) {
   const { colors } = useTheme();
   const dispatch = useDispatch();
   const reminders = useSelector(selectReminders);
+  const hasShared = useSelector(selectRemindingTimetables).some((each) => each.familyGroupId);
   const status = statusOf(reminders, useSelector(selectPermission), ringing, today);
   const { icon: Icon, ink, fill } = LOOKS[status];
 
   function describeCover() {
     if (notifier.needsOpenPage && !reminders.coveredUntil) return t('reminders.cover.browser');
-    if (!reminders.coveredUntil) return t('reminders.cover.always');
+    if (!reminders.coveredUntil)
+      return t(hasShared ? 'reminders.cover.shared' : 'reminders.cover.always');
     const until = new Date(reminders.coveredUntil);
     const values = {
       date: formatLongDate(until),

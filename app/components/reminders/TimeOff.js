@@ -17,6 +17,7 @@ import DateField from '../ui/DateField';
 import ListRow from '../ui/ListRow';
 import SwitchRow from '../ui/SwitchRow';
 
+const stopsInHolidays = ({ events }) => events.some(({ date, allYear }) => !date && !allYear);
 const nextMonday = (date) => addDays(mondayOf(date), 7);
 
 /** A holiday, which takes lessons out of the timetable, and a pause, which only silences this device. */
@@ -27,7 +28,7 @@ export default function TimeOff({ today }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const choose = useChoose();
-  const timetables = useSelector(selectRemindingTimetables);
+  const timetables = useSelector(selectRemindingTimetables).filter(stopsInHolidays);
   const { pausedFrom, pausedUntil } = useSelector(selectReminderSettings);
   const change = (pause) => dispatch(remindersChanged(pause));
   const from = pausedFrom > today ? pausedFrom : today;
