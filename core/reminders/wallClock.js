@@ -15,7 +15,8 @@ export const dateOfWallMinute = (wallMinute) => fromDayNumber(dayNumberOf(wallMi
 
 export const wallMinuteOn = (date, minute) => toDayNumber(date) * MINUTES_PER_DAY + minute;
 
-const localOffsetAt = (instant) => -new Date(instant).getTimezoneOffset();
+// Negating UTC's offset would give -0, and make every wall minute a slower float.
+const localOffsetAt = (instant) => 0 - new Date(instant).getTimezoneOffset();
 
 /** `offsetAt(instant)` gives the minutes by which the wall clock is ahead of UTC. */
 export const wallMinuteOf = (instant, offsetAt = localOffsetAt) =>
