@@ -26,18 +26,25 @@ function surerKanji(own, here, near) {
   return { ...own, text, confidence: confidence * SURE };
 }
 
+/** Whether PaddleOCR's reading of a part is believed before Tesseract's `own`. */
+function overrules(alone, own) {
+  const [letters, rival] = [own, alone].map(lettersOf);
+  // Ink that Tesseract passed over, or took for a mark, may be part of a syllable: ㅐ looks like H.
+  if (/^[^\p{L}\d]?$/u.test(letters))
+    return /^([A-E\d]|\w{2,})$/i.test(rival) && confidenceOf(alone) > LIKELY;
+  // Tesseract does know digits, so it takes a capital or a sure reading of them all.
+  if (/\d/.test(letters) && confidenceOf(own) > LIKELY && !/[A-Z]/.test(rival))
+    return confidenceOf(alone) > LIKELY && (/[a-z]{2}/.test(rival) || alone.length >= own.length);
+  return /[\dA-ZⅡ-Ⅳ]/i.test(rival) && meanConfidence(alone) > POSSIBLE;
+}
+
 /** Tesseract garbles Latin letters, and PaddleOCR drops them beside Hangul, so they are read alone. */
 async function surerLatin(own, here, readAlone) {
   const letters = lettersOf(own);
   if (letters && letters === lettersOf(here)) return best([own, here], meanConfidence);
   // A speck of the next character is read as a full stop.
   const alone = (await readAlone()).filter(({ text }) => text !== '.' || letters.includes(text));
-  // Ink that Tesseract passed over may be part of a syllable, as ㅐ looks like H.
-  const believed = letters
-    ? /[\dA-ZⅡ-Ⅳ]/i.test(lettersOf(alone)) && meanConfidence(alone) > POSSIBLE
-    : /^([A-E\d]|\w{2,})$/i.test(lettersOf(alone)) && confidenceOf(alone) > LIKELY;
-  if (!believed || !alone.every(isLatin)) return own;
-  return alone.with(0, { ...alone[0], spaced: own[0]?.spaced });
+  return alone.every(isLatin) && overrules(alone, own) ? alone : own;
 }
 
 /** `seen` is PaddleOCR's reading of the whole line, and `read` gives its reading of a part. */
@@ -46,12 +53,13 @@ export async function merge(reading, seen, ink, read) {
   const within = ({ x0, x1 }) =>
     seen.filter(({ place }) => place * ink.width >= x0 && place * ink.width <= x1);
   const runs = runsOf(align(reading, ink), (a, b) => isOther(a) && isOther(b));
-  const mended = runs.map((run) => {
+  const mended = runs.map(async (run) => {
     const own = run.flatMap(({ part }) => part);
     const box = grow({ x0: run[0].x0, x1: run.at(-1).x1, y0: 0, y1: ink.height }, 1, ink);
-    return isOther(run[0])
-      ? surerLatin(own, within(box), () => read(crop(ink, box)))
-      : surerKanji(own[0], within(box), within(grow(box, ink.height, ink)));
+    if (!isOther(run[0]))
+      return surerKanji(own[0], within(box), within(grow(box, ink.height, ink)));
+    const [first, ...rest] = await surerLatin(own, within(box), () => read(crop(ink, box)));
+    return first ? [{ ...first, spaced: own[0]?.spaced }, ...rest] : [];
   });
   return (await Promise.all(mended)).flat();
 }

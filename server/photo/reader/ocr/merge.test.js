@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { glyphsOf } from '../picture/ink.js';
 import { inkOf, readingOf } from '../testing/writing.js';
 import { merge } from './merge.js';
-import { confidenceOf, isEastAsian, lettersOf } from './reading.js';
+import { confidenceOf, isEastAsian, lettersOf, textOf } from './reading.js';
 
 /** A blot for each character: square for Korean and Japanese, and narrow for the rest. */
 function printed(text) {
@@ -47,4 +47,11 @@ test('a surer kanji from PaddleOCR wins, and a disputed one is less sure than ei
 test('an empty reading, and one longer than its ink, pass through', async () => {
   assert.equal(await mended('국어', ''), '');
   assert.equal(await mended('국', '국어수학'), '국어수학');
+});
+
+test('digits are not lost to a shorter reading, nor the space before them', async () => {
+  const own = readingOf('본관1130', 0.98).map((one, index) => ({ ...one, spaced: index === 2 }));
+  const read = async (alone) =>
+    textOf(await merge(own, [], printed('본관1130'), async () => readingOf(alone, 0.99)));
+  assert.deepEqual([await read('30'), await read('1180')], ['본관 1130', '본관 1180']);
 });

@@ -2,7 +2,8 @@ import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
 import { best, clamp } from '#core/numbers.js';
 import { grow } from '#core/table/boxes.js';
-import { blank, crop, move, paste, patches, resize } from '../picture/cv.js';
+import { move } from '../picture/boxes.js';
+import { blank, crop, paste, patches, resize } from '../picture/cv.js';
 import { glyphsOf } from '../picture/ink.js';
 import { framed } from './frame.js';
 
@@ -15,6 +16,7 @@ const BLOCK = 32;
 const TILE_SIDE = 544;
 const SMALLEST_PATCH = 12;
 const STRIP = { height: 48, margin: 8, darkness: 0.6 };
+const THROUGH_SMALL_LETTERS = 0.55;
 const STRETCH = { least: 0.92, most: 1.4, perStroke: 0.32 };
 
 // A thread for each job is faster than ONNX Runtime's own threads, which spin while they wait.
@@ -72,7 +74,7 @@ export async function detectText(picture) {
 
 /** Narrow letters crowd the model, which then drops some, so each stroke gets room of its own. */
 function stretchFor(ink) {
-  const y0 = Math.floor(ink.height * 0.55);
+  const y0 = Math.floor(ink.height * THROUGH_SMALL_LETTERS);
   const strokes = glyphsOf(crop(ink, { y0, y1: y0 + 1 }));
   const room = (strokes.length * STRETCH.perStroke * ink.height) / ink.width;
   return clamp(room, STRETCH.least, STRETCH.most);

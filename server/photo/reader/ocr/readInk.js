@@ -79,7 +79,9 @@ async function readPlain(ink, script, retry) {
   // Tesseract sees syllables in Latin words too, but is seldom certain of them.
   if (latin && !native.some(({ confidence }) => confidence > CERTAIN)) return readLatin(ink, retry);
 
-  const settled = confidenceOf(native) > CERTAIN && first.length > lengthOf(ink) - 1;
+  // A lone syllable has no context to be read by, and is often a day.
+  const settled =
+    native.length > 1 && confidenceOf(native) > CERTAIN && first.length > lengthOf(ink) - 1;
   const readings = retry && !settled ? await retryTesseract(first, ink, script) : [first];
   const merged = await merge(consensus(readings), seen, ink, readWithPaddle);
   if (settled) return [merged];

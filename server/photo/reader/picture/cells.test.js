@@ -118,3 +118,14 @@ test('a title on a badge stays with the rest of its cell', () => {
     '1 11:00- Music',
   ]);
 });
+
+test('a rule that stops short of the paper parts rows, but not one inside a card', () => {
+  const cellsWithin = (x1) => {
+    const lines = [100, 160].map((y) => ({ ...lineAt('Art', 140, y), paper: [255, 255, 255] }));
+    const page = { ...emptyPage(), lines };
+    outline(page, { x0: 40, x1, y0: 40, y1: 220 });
+    page.rules.horizontal.push({ at: 130, from: 55, to: x1 - 15, fills: [] });
+    return findCells(page).cells.length;
+  };
+  assert.deepEqual([cellsWithin(760), cellsWithin(240)], [2, 1]);
+});

@@ -54,13 +54,6 @@ export function paste({ data, width, height }, target, x0, y0) {
     target.data.set(data.subarray(y * width, (y + 1) * width), (y0 + y) * target.width + x0);
 }
 
-export const move = ({ x0, y0, x1, y1 }, x, y) => ({
-  x0: x0 + x,
-  y0: y0 + y,
-  x1: x1 + x,
-  y1: y1 + y,
-});
-
 /** Turns an image clockwise by one, two or three quarters. */
 export const turn = (image, quarters) =>
   transform(image, (source, target) => cv.rotate(source, target, quarters - 1));

@@ -3,6 +3,8 @@ import { median } from '#core/numbers.js';
 import { cv, patches, transform } from './cv.js';
 
 const CONTRAST = 28;
+// Its height beside the usual, its width beside its height, and how much of its box it fills.
+const LETTER = { least: 0.55, most: 2, widest: 2.5, inked: 0.35 };
 const MOST_MARKS = 28;
 
 /**
@@ -31,9 +33,9 @@ export function findMarks(picture, lines, rules) {
     cv.morphologyEx(source, target, cv.MORPH_CLOSE, keep(cv.Mat.ones(reach, reach, cv.CV_8U)));
   });
   return patches(joined)
-    .filter((mark) => height(mark) > size * 0.55 && height(mark) < size * 2)
-    .filter((mark) => width(mark) > 4 && width(mark) < height(mark) * 2.5)
-    .filter((mark) => mark.area > width(mark) * height(mark) * 0.35)
+    .filter((mark) => height(mark) > size * LETTER.least && height(mark) < size * LETTER.most)
+    .filter((mark) => width(mark) > 4 && width(mark) < height(mark) * LETTER.widest)
+    .filter((mark) => mark.area > width(mark) * height(mark) * LETTER.inked)
     .filter((mark) => !lines.some((line) => touches(line, mark)))
     .sort((a, b) => Math.min(a.x0, a.y0) - Math.min(b.x0, b.y0))
     .slice(0, MOST_MARKS)

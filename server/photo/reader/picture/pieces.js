@@ -1,19 +1,23 @@
 import { grow, height, sharedX, sharedY, transpose, width } from '#core/table/boxes.js';
-import { wallsAlong } from './walls.js';
-import { neighbours } from '#core/numbers.js';
+import { COVER, wallsAlong } from './walls.js';
+import { clamp, neighbours } from '#core/numbers.js';
 
 export const SMALLEST = 6;
+// PaddleOCR's name for how far its boxes are grown.
+const UNCLIP_RATIO = 1.7;
+// Past these shapes a box holds more than one character.
+const OBLONG = { wide: 1.5, tall: 1.8 };
 
 /** The detector marks only the middle of a line of text; this much more belongs to it. */
 export const marginOf = (core) =>
-  (width(core) * height(core) * 1.7) / (2 * (width(core) + height(core))) + 2;
+  (width(core) * height(core) * UNCLIP_RATIO) / (2 * (width(core) + height(core))) + 2;
 
 /** The walls that cross a box from top to bottom and go on past it. */
 function crossings(box, rules, beyond) {
   const inside = rules.filter(({ at }) => at >= box.x0 - 2 && at < box.x1 + 2);
   return [
-    ...wallsAlong(inside, box.y0 - beyond, box.y1 - 3, 0.95),
-    ...wallsAlong(inside, box.y0 + 3, box.y1 + beyond, 0.95),
+    ...wallsAlong(inside, box.y0 - beyond, box.y1 - 3, COVER.whole),
+    ...wallsAlong(inside, box.y0 + 3, box.y1 + beyond, COVER.whole),
   ].sort((a, b) => a.at - b.at);
 }
 
@@ -31,29 +35,19 @@ function lengthened(box, others, limit) {
 
 /** Cuts a horizontal line at the cell edges that cross it, and keeps its margins inside the cell. */
 function cutAtWalls(core, { x0, y0, x1, y1 }, rules) {
-  const horizontal = crossings(transpose({ ...core, y0, y1 }), rules.horizontal, 4);
+  const level = crossings(transpose({ ...core, y0, y1 }), rules.horizontal, 4);
+  const top = level.findLast(({ near }) => near < core.y0)?.far ?? y0;
+  const bottom = level.find(({ far }) => far >= core.y1)?.near ?? y1;
   const box = {
     x0,
     x1,
-    y0: Math.ceil(
-      Math.max(
-        y0,
-        ...horizontal.filter(({ near }) => near < core.y0).map(({ far }) => Math.min(far, core.y0)),
-      ),
-    ),
-    y1: Math.floor(
-      Math.min(
-        y1,
-        ...horizontal
-          .filter(({ far }) => far >= core.y1)
-          .map(({ near }) => Math.max(near, core.y1)),
-      ),
-    ),
+    y0: clamp(Math.ceil(top), y0, core.y0),
+    y1: clamp(Math.floor(bottom), core.y1, y1),
   };
   // Letters above one another can line up like a wall, so one inside the text must be longer.
   const within = ({ at }) => at > core.x0 - 2 && at < core.x1 + 2;
   const cuts = [
-    ...crossings(box, rules.vertical, height(box) * 0.45).filter((wall) => !within(wall)),
+    ...crossings(box, rules.vertical, height(box) / 2).filter((wall) => !within(wall)),
     ...crossings(box, rules.vertical, height(box)).filter(within),
   ].sort((a, b) => a.at - b.at);
   return neighbours([{ far: x0 - 1 }, ...cuts, { near: x1 }])
@@ -89,8 +83,8 @@ export function findPieces(picture, cores, rules) {
   const turned = { horizontal: rules.vertical, vertical: rules.horizontal };
   return cores.flatMap((core, index) => {
     const box = boxes[index];
-    if (height(box) < width(box) * 1.8) {
-      const long = width(core) > height(core) * 1.5;
+    if (height(box) < width(box) * OBLONG.tall) {
+      const long = width(core) > height(core) * OBLONG.wide;
       return cutAtWalls(core, long ? lengthened(box, boxes, picture.width) : box, rules);
     }
     return cutAtWalls(transpose(core), transpose(box), turned).map((piece) => ({

@@ -1,10 +1,11 @@
 import { shared, transpose } from '#core/table/boxes.js';
-import { FILL_STEP } from './walls.js';
+import { FILL_STEP, partsColours } from './walls.js';
 import { median, sum } from '#core/numbers.js';
 import { cv, transform } from './cv.js';
 
 const SHORTEST = 22;
 const FAINTEST = 6;
+const ECHO_SHARE = 0.85;
 const ECHO_REACH = Array.from({ length: 21 }, (_, index) => index - 10);
 
 /** How sharply the colour changes from just above each pixel to just below it. */
@@ -25,7 +26,7 @@ function steps(picture) {
 }
 
 /** Whether the colour is still different a little way off on each side, as at a block's edge. */
-function partsColours({ data, width, height }, x, y) {
+function differsAcross({ data, width, height }, x, y) {
   const [above, below] = [Math.max(0, y - 6), Math.min(height - 1, y + 6)].map(
     (row) => (row * width + x) * 3,
   );
@@ -39,7 +40,7 @@ function isEcho(change, width, { at, from, to }) {
     const loud = change[at * width + x] * 4;
     echoes += ECHO_REACH.some((offset) => change[(at + offset) * width + x] > loud);
   }
-  return echoes > samples * 0.85;
+  return echoes > samples * ECHO_SHARE;
 }
 
 function horizontalEdges(picture) {
@@ -54,7 +55,7 @@ function horizontalEdges(picture) {
       if (to - from < SHORTEST || isEcho(change, width, { at, from, to })) continue;
       const fills = [];
       for (let x = from + 4; x < to; x += FILL_STEP)
-        if (partsColours(picture, x, at)) fills.push(x);
+        if (differsAcross(picture, x, at)) fills.push(x);
       edges.push({ at, from, to, fills });
     }
   }
@@ -75,8 +76,6 @@ export const findEdges = (picture) => ({
   vertical: horizontalEdges(transform(picture, (source, target) => cv.transpose(source, target))),
 });
 
-const partsFill = ({ from, to, fills }) => fills.length * FILL_STEP > (to - from) * 0.6;
-
 function reachesBeyond({ at, from, to }, boxes) {
   const here = boxes.filter((box) => box.y0 <= at && at < box.y1);
   const inside = sum(here.map((box) => Math.max(0, shared(from, to, box.x0, box.x1))));
@@ -89,7 +88,9 @@ function reachesBeyond({ at, from, to }, boxes) {
  */
 export function withoutLetters({ horizontal, vertical }, loose, tight = loose) {
   const clear = (edges, around, close) =>
-    edges.filter((edge) => reachesBeyond(edge, partsFill(edge) ? close : around));
+    edges.filter((edge) =>
+      reachesBeyond(edge, partsColours([edge], edge.from, edge.to) ? close : around),
+    );
   return {
     horizontal: clear(horizontal, loose, tight),
     vertical: clear(vertical, loose.map(transpose), tight.map(transpose)),

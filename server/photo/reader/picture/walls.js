@@ -3,13 +3,16 @@ import { mean, runsOf, sortedBy, sum } from '#core/numbers.js';
 
 /** How far apart a rule's `fills` are sampled. */
 export const FILL_STEP = 12;
+/** How much of a stretch a wall must run along. */
+export const COVER = { whole: 0.95, nearly: 0.9, broken: 0.8, most: 0.65, some: 0.22 };
+const ROUNDED_END = 0.14;
 // A line that is not quite straight strays over this many rows of pixels to each side.
 const WOBBLE = 2;
 
-function partsColours(rules, from, to) {
+export function partsColours(rules, from, to) {
   const filled = sum(rules.map(({ fills }) => fills.filter((at) => at >= from && at < to).length));
   const length = sum(rules.map((rule) => shared(rule.from, rule.to, from, to)));
-  return filled * FILL_STEP > length * 0.65;
+  return filled * FILL_STEP > length * COVER.most;
 }
 
 /**
@@ -17,7 +20,7 @@ function partsColours(rules, from, to) {
  * order. Each lies `at` some place, between `near` and `far`, and keeps the `rules` that make it.
  * It has a `fill` where the colours on its two sides differ.
  */
-export function wallsAlong(rules, from, to, share = 0.8) {
+export function wallsAlong(rules, from, to, share) {
   const beside = sortedBy(
     rules.filter((rule) => rule.to > from && rule.from < to),
     (rule) => rule.from,
@@ -45,8 +48,8 @@ export function wallsAlong(rules, from, to, share = 0.8) {
 
 /** The walls across the middle of a stretch, whose ends may be rounded or indented. */
 export function wallsAcross(rules, from, to) {
-  const inset = (to - from) * 0.14;
-  return wallsAlong(rules, from + inset, to - inset);
+  const inset = (to - from) * ROUNDED_END;
+  return wallsAlong(rules, from + inset, to - inset, COVER.broken);
 }
 
 export const wallBefore = (walls, place) => walls.findLast((wall) => wall.at <= place);
