@@ -98,7 +98,7 @@ test('each bad code has its message, and only the first good one opens', async (
 test('with the camera blocked a saved picture works, and its copy is deleted', async () => {
   const store = await openScan(BLOCKED);
   scanFromURLAsync.mockResolvedValue([{ data: 'https://shop.example' }, { data: linkTo('Saved') }]);
-  await press('From a saved picture');
+  await press('From a picture');
   expect(draftName(store)).toBe('Saved');
   expect(deleted).toEqual(['file:///cache/picked.jpg']);
 });
@@ -108,20 +108,20 @@ test('a camera that fails to start, and a picture that is cancelled or of no use
   await act(async () => viewfinder().onMountError({ message: 'In use' }));
   expect(screen.getByText('The camera did not start')).toBeOnTheScreen();
   launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null });
-  await press('From a saved picture');
+  await press('From a picture');
   expect(screen.queryByText(/No QR code found|could not be opened|didn’t work/)).toBeNull();
   scanFromURLAsync.mockResolvedValue([]);
-  await press('From a saved picture');
+  await press('From a picture');
   expect(screen.getByText(/No QR code found/)).toBeOnTheScreen();
   scanFromURLAsync.mockRejectedValue({ code: 'ERR_IMAGE_RETRIEVAL' });
-  await press('From a saved picture');
+  await press('From a picture');
   expect(screen.getByText(/could not be opened/)).toBeOnTheScreen();
 });
 
 test('without the Play Store a saved picture says why, and the link can be pasted', async () => {
   const store = await openScan(BLOCKED);
   scanFromURLAsync.mockRejectedValue({ code: 'ERR_M_LKIT_UNAVAILABLE' });
-  await press('From a saved picture');
+  await press('From a picture');
   expect(screen.getByText(/needs the Google Play Store.*Paste link/)).toBeOnTheScreen();
   getStringAsync.mockResolvedValue(linkTo('Pasted'));
   await press('Paste link');

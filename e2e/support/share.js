@@ -10,7 +10,7 @@ export const shareCode = (page) => page.getByRole('img', { name: 'QR code of thi
 /** From the Scan screen. */
 export async function pickPicture(page, buffer) {
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'From a saved picture').click();
+  await button(page, 'From a picture').click();
   await (await chooser).setFiles({ name: 'saved.jpg', mimeType: 'image/jpeg', buffer });
 }
 
