@@ -118,10 +118,12 @@ test('a screen that was left shows the present on return, not the time of leavin
 });
 
 test('Settings changes the language of every screen at once', async () => {
-  const { navigate } = await renderApp({ timetables: [{ name: 'Term', events }] });
+  const periods = { a: { name: '1', startMin: 540, endMin: 600 } };
+  const { navigate } = await renderApp({ timetables: [{ name: 'Term', events, periods }] });
   await navigate('Home', { screen: 'Settings' });
   await press(/Language/);
   await press('한국어', 'radio');
   await navigate('Home', { screen: 'Week' });
   expect(blockNames()[0]).toBe('Maths, 월요일 9:00–10:00');
+  expect(screen.getByText('1교시', { includeHiddenElements: true })).toBeOnTheScreen();
 });

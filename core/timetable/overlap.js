@@ -24,7 +24,7 @@ export const eventsOverlap = (a, b) =>
   weeklySpans(a).some((span) => weeklySpans(b).some((other) => spansOverlap(span, other)));
 
 /** Finds another `item` that overlaps a span, without comparing every pair. */
-export function spanFinder(spans, isSame = Object.is) {
+function spanFinder(spans, isSame = Object.is) {
   // Each start in order, with the two spans begun by then that end last.
   let latest = [];
   const starts = spans

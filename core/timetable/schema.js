@@ -115,7 +115,7 @@ export const EVENT_FIELDS = Object.keys(eventFieldSchemas);
 export const TIMETABLE_FIELDS = Object.keys(timetableFieldSchemas);
 
 /** The fields of an event or a timetable that may be absent, and that a change clears with null. */
-export const OPTIONAL_FIELDS = Object.keys({
+const OPTIONAL_FIELDS = Object.keys({
   ...optionalEventSchemas,
   ...optionalTimetableSchemas,
 });

@@ -77,8 +77,8 @@ export default function ScrollingWeek({
       </DayHeaders>
       <Animated.ScrollView {...scrollProps} contentContainerStyle={{ paddingBottom: spaceBelow }}>
         <WeekBody
-          // Its parts would keep their times as they were written.
-          key={layout.clockHabit}
+          // Its parts would keep their words as they were written.
+          key={layout.wordingKey}
           layout={layout}
           now={now}
           scrollY={scrollY}

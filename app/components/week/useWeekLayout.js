@@ -21,15 +21,15 @@ function detailsInWeek(occurrence, isRoomy) {
 }
 
 /**
- * `layoutWeek` for a grid that is `width` wide with its axis, in the app's words. Its `clockHabit`
- * changes whenever the way of writing a time does.
+ * `layoutWeek` for a grid that is `width` wide with its axis, in the app's words. Its `wordingKey`
+ * changes with the language and the 12- or 24-hour habit.
  */
 export function useWeekLayout(timetable, dates, options) {
   const { width, openDate, hourHeight, heightToFill, textScale } = options;
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const lanes = useMemo(() => lanesByWeekday(timetable), [timetable]);
   const dateList = dates.join();
-  const clockHabit = formatTime(13 * 60);
+  const wordingKey = `${i18n.language} ${formatTime(13 * 60)}`;
 
   return useMemo(() => {
     const layout = layoutWeek(timetable, dateList.split(','), {
@@ -41,7 +41,7 @@ export function useWeekLayout(timetable, dates, options) {
       width: width - AXIS_WIDTH - RIGHT_MARGIN,
       detailsOf: openDate ? (occurrence) => detailsInDay(occurrence, t) : detailsInWeek,
     });
-    return { ...layout, clockHabit };
+    return { ...layout, wordingKey };
   }, [
     timetable,
     dateList,
@@ -52,6 +52,6 @@ export function useWeekLayout(timetable, dates, options) {
     heightToFill,
     textScale,
     t,
-    clockHabit,
+    wordingKey,
   ]);
 }
