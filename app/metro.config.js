@@ -3,6 +3,8 @@ const { resolveCoreImport } = require('./config/coreImports');
 const isOwnCode = require('./config/isOwnCode');
 
 const CONDITIONS = {
+  // Its default build needs Node.
+  jschardet: ['browser'],
   // The phones' build is one module, and half the size of the sources that a browser would get.
   axios: ['react-native'],
   // Redux Toolkit would get two copies: one that it imports, and one that it re-exports.

@@ -6,7 +6,7 @@ import { sheetsWithLessons } from './lessons.js';
  * that has most. `sheets` holds that for every filled sheet, with its `name` and `cells`.
  */
 export function readSheet(content, options) {
-  const [sheets] = sheetsWithLessons(readCells(content), options);
+  const sheets = sheetsWithLessons(readCells(content), options);
   const { name, cells, ...best } = sheets.reduce((most, sheet) =>
     sheet.rows.length > most.rows.length ? sheet : most,
   );

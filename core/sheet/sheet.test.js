@@ -4,9 +4,7 @@ import { toUint8Array } from 'js-base64';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { joinSheets, missingRoles } from './answers.js';
-import { readCells } from './cells.js';
 import { readSheet } from './index.js';
-import { sheetsWithLessons } from './lessons.js';
 
 const lessonsIn = ({ rows }) =>
   rows
@@ -53,11 +51,10 @@ test('CSV reads as Korean, Japanese and Western Excel save it, and as UTF-16', (
     assert.equal(read(toUint8Array(base64))[0], first);
 });
 
-test('with too few letters to tell the encoding by, each reading is offered', () => {
+test('one Korean word is enough to tell the encoding by', () => {
   const korean = [0xb1, 0xb9, 0xbe, 0xee];
   const bytes = new Uint8Array([...strToU8('Day,Time,Subject\nMon,9:00-9:50,'), ...korean]);
-  const titles = sheetsWithLessons(readCells(bytes)).map(([{ rows }]) => rows[0].title);
-  assert.ok(titles.length > 1 && titles.includes('국어'));
+  assert.equal(readSheet(bytes).rows[0].title, '국어');
 });
 
 test('a date value is read as that date in any format, and still heads a grid', () => {

@@ -1,30 +1,27 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { analyse } from 'chardet';
+import { TextDecoder, legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { detect } from 'jschardet';
 import Papa from 'papaparse';
 import { CodedError } from '../errors.js';
 import { SHEET_LIMITS } from './limits.js';
 
-// What Excel saves in our three languages.
-const UNICODE = ['ASCII', 'UTF-8', 'UTF-16LE', 'UTF-16BE'];
-const CODE_PAGES = ['EUC-KR', 'Shift_JIS', 'windows-1252', 'ISO-8859-1'];
-const SURE = 80;
-const SAMPLE_BYTES = 4096;
+// The detector uses the global one, which on a phone knows only UTF-8.
+if (globalThis.HermesInternal) globalThis.TextDecoder = TextDecoder;
 
-/** The text of `bytes`, or where the detector is not sure, each that it may be, likeliest first. */
-export function possibleTexts(bytes) {
-  // Plain letters tell nothing, and the detector is slow. UTF-16 has two bytes to a character.
-  const start = Math.max(0, bytes.findIndex((byte) => byte > 127) - SAMPLE_BYTES / 4) & ~1;
-  const matches = analyse(bytes.subarray(start, start + SAMPLE_BYTES)).filter(
-    ({ name, confidence }) =>
-      UNICODE.includes(name) ? confidence >= SURE : CODE_PAGES.includes(name),
-  );
-  const texts = matches
-    .slice(0, matches[0]?.confidence >= SURE ? 1 : undefined)
-    .filter(({ confidence }) => confidence * 8 > matches[0].confidence)
-    .map(({ name }) => legacyHookDecode(bytes, name))
-    .filter((text) => !text.includes('\0'));
-  if (!texts.length) throw new CodedError('unknownEncoding');
-  return texts;
+// What Excel saves in our three languages, by the detector's name and the decoder's.
+const ENCODINGS = {
+  ascii: 'utf-8',
+  'utf-8': 'utf-8',
+  'UTF-8-SIG': 'utf-8',
+  'UTF-16': 'utf-16le',
+  'Windows-1252': 'windows-1252',
+  CP949: 'euc-kr',
+  CP932: 'shift_jis',
+};
+
+export function decodeCells(bytes) {
+  const { encoding } = detect(bytes, { detectEncodings: Object.keys(ENCODINGS) });
+  if (!ENCODINGS[encoding]) throw new CodedError('unknownEncoding');
+  return legacyHookDecode(bytes, ENCODINGS[encoding]);
 }
 
 /** The cells of CSV, TSV or what a spreadsheet copies. */

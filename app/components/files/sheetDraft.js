@@ -39,15 +39,6 @@ function sampleOf(cells) {
   return joinParts(...texts.map((text) => cutText(text.replace(/\s+/g, ' '), 24)));
 }
 
-function askWhichEncoding(ways, choose) {
-  if (ways.length === 1) return ways[0];
-  const options = ways.map((value) => ({
-    value,
-    label: sampleOf(value[0].cells.filter(({ text }) => /[^\s -~]/.test(text))),
-  }));
-  return choose({ title: t('encoding'), options });
-}
-
 function askWhichSheet(sheets, choose) {
   const understood = sheets.filter(({ rows }) => rows.length);
   const offered = understood.length ? understood : sheets;
@@ -133,11 +124,7 @@ const ASK_ABOUT = {
 export async function sheetDraft({ name, bytes, text }, choose) {
   const { readCells } = await loadSheets();
   const answers = { today: toDateText(new Date()) };
-  const sheets = await askWhichEncoding(
-    sheetsWithLessons(readCells(text ?? bytes), answers),
-    choose,
-  );
-  const sheet = sheets && (await askWhichSheet(sheets, choose));
+  const sheet = await askWhichSheet(sheetsWithLessons(readCells(text ?? bytes), answers), choose);
   if (!sheet) return undefined;
   const readOne = (each) => ({ ...each, ...sheetToRows(each.cells, answers) });
   const read = () => (sheet.parts ? joinSheets(sheet.parts.map(readOne)) : readOne(sheet));
