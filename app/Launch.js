@@ -1,5 +1,5 @@
 import { hideAsync } from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import App from './App';
 import Notice from './components/ui/Notice';
@@ -10,7 +10,7 @@ import { applyLanguage, i18n } from './util/i18n';
 /** Shows nothing, and so leaves the splash screen up, until stored data is loaded. */
 export default function Launch() {
   const [{ store, failed }, setOutcome] = useState({});
-  useEffect(() => {
+  useLayoutEffect(() => {
     getAppStore().then(
       (opened) => setOutcome({ store: opened }),
       () => {

@@ -2,6 +2,7 @@
 // chunks share to the first load.
 export * from './screens/lazyScreens';
 export { default as MonthCalendar } from './components/ui/MonthCalendar';
+export { calendarDraft } from './components/files/calendarDraft';
 export { sheetDraft } from './components/files/sheetDraft';
 export { default as DayGestures } from './components/week/gestures/DayGestures';
 export { GestureHandlerRootView } from 'react-native-gesture-handler';

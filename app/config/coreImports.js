@@ -32,11 +32,13 @@ function splitCoreImports({ types }) {
   };
 }
 
+/** `[name, file]` for each name that `index` re-exports. */
 const exportsOfIndex = (index) =>
   [...readFileSync(index, 'utf8').matchAll(RE_EXPORT)].flatMap(([, list, path]) => {
     const file = join(dirname(index), path);
-    if (/\/(index|files)\.js$/.test(path)) return exportsOfIndex(file);
-    return (list?.match(/\w+/g) ?? Object.keys(require(file))).map((name) => [name, file]);
+    const deeper = new Map(exportsOfIndex(file));
+    const names = list?.match(/\w+/g) ?? Object.keys(require(file));
+    return names.map((name) => [name, deeper.get(name) ?? file]);
   });
 
 let files;

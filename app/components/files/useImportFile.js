@@ -8,8 +8,8 @@ import { selectTimetables } from '../../store/timetables';
 import { pickFile, readExportFile } from '../../util/files';
 import { useShowError } from '../common/useShowError';
 import { loadDeferred } from '../ui/lazy';
-import { calendarDraft } from './calendarDraft';
 
+const calendarDraft = async (...source) => (await loadDeferred()).calendarDraft(...source);
 const sheetDraft = async (...source) => (await loadDeferred()).sheetDraft(...source);
 
 /** Each gives the action that opens a file's draft, or nothing if the user backs out. */
