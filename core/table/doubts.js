@@ -24,13 +24,10 @@ function spellingPoints(spelling, spellings) {
     (other.key.includes(key) ||
       lettersApart(other.title, title) <= Math.max(key.length / 5, 2 - cells.length)) &&
     !(differInLevel(other.title, title) && cells.length > 1);
+  const disputed = [...others].some((other) => other !== key && lettersApart(other, key) <= 2);
   return pointsOf([
     ...[SURE, CLEAR, LEGIBLE, FAINT].map((level) => [confidence < level, 1]),
-    [
-      confidence < SURE &&
-        [...others].some((other) => other !== key && lettersApart(other, key) <= 2),
-      1,
-    ],
+    [confidence < SURE && disputed, 1],
     [isSubject(title), -1],
     [!isFamiliar(title), most(spellings, (other) => isFamiliar(other.title)) ? 2 : 1],
     [cells.length < 2, 1],

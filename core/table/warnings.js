@@ -1,7 +1,7 @@
 // What may be wrong with the reading of a page as a whole.
 import { isBreakTitle } from '../draft/breaks.js';
-import { many, mean } from '../numbers.js';
-import { FAINT, LEGIBLE } from '../spelling/confidence.js';
+import { many, mean, most } from '../numbers.js';
+import { CLEAR, FAINT, LEGIBLE } from '../spelling/confidence.js';
 import { isFamiliar, isSubject } from '../spelling/subjects.js';
 import { midX, midY, spaceAt } from './boxes.js';
 import { isLabel } from './headings/labels.js';
@@ -56,6 +56,7 @@ function leavesLessonsOutside({ lines, columns, rows }, lessons) {
   return isLined(rows, columns, midY, midX) || isLined(columns, rows, midX, midY);
 }
 
+const isDoubtedUnder = (level) => (lesson) => lesson.doubted && lesson.confidence < level;
 const isGuessed = ({ doubts, error }) =>
   error || doubts.some((name) => ['day', 'week', 'start', 'end'].includes(name));
 
@@ -69,7 +70,7 @@ export function warningsOf({ table, rows, unused, lessons, cut }) {
       mean(lessons.map(senseOfLesson)) < (table.exact ? LEAST_SENSE : GOOD_SENSE) ||
       many(rows, isGuessed) ||
       leavesLessonsOutside(table, lessons),
-    hardToRead: many(lessons, ({ confidence, doubted }) => doubted && confidence < FAINT),
+    hardToRead: many(lessons, isDoubtedUnder(FAINT)) || most(lessons, isDoubtedUnder(CLEAR)),
     tooMuchText: cut || table.cut,
   };
   return Object.keys(found).filter((code) => found[code]);

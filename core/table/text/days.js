@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { oncePer } from '../../numbers.js';
 import { parseDay } from '../../parse/index.js';
+import { LEGIBLE } from '../../spelling/confidence.js';
 
 const NAMES = ['monday', 'tuesday', 'wednesday', 'thursday', 'friday', 'saturday', 'sunday'];
 const DATES =
@@ -28,7 +29,7 @@ function misspeltDay(text, confidence) {
   const isNear = (name) =>
     word.length > 4
       ? distance(word, name) <= name.length / 4
-      : word.length > 2 && confidence < 0.85 && distance(word, name.slice(0, word.length)) === 1;
+      : word.length > 2 && confidence < LEGIBLE && distance(word, name.slice(0, word.length)) === 1;
   const near = NAMES.filter(isNear);
   return near.length === 1 ? NAMES.indexOf(near[0]) + 1 : null;
 }

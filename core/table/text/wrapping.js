@@ -10,6 +10,8 @@ import { looksAlike, typeSize } from './type.js';
 const LEADS_ON = /([&/,:+・-]|\b(and|of|to|in|for|the|with|on)|및|[とのる])$/i;
 const FOLLOWS_ON = /^([&ーァィゥェォッャュョン]|(?!with )[a-z]|[IVXⅠ-Ⅳ]+$)/;
 const CAPITALS = /^[A-Z\W]{4,}$/;
+const FULL_NAME = /^[A-Z][a-z]+ [A-Z][a-z]+$/;
+const INITIALS_OR_ASIDE = /^[A-Z]{2,4}\d?$|^\(.*\)$/;
 const DECISIVE = 30;
 const CLOSE_CALL = 3;
 
@@ -52,7 +54,8 @@ function wrapPoints({ parts, box }, gap, page) {
   // A number that wraps from its building or its department.
   const numbered = /^[A-Z]?\d{2,4}\S?$/.test(below) && /[관동館棟]$|^[A-Z\d\W]+[A-Z]$/.test(above);
   const fragment = lone || (/[ァ-ー]$/.test(above) && /^[ァ-ー]{2}$/.test(below));
-  const signs = [
+  const unfinished = !isSubject(before) && !detailOf(above).kind;
+  return pointsOf([
     [true, clamp((full - 0.85) * 30, -5, 4)],
     [!alike, fragment || isFamiliar(below) ? -7 : -20],
     [FOLLOWS_ON.test(below) || (LEADS_ON.test(above) && detailOf(head).sure < CERTAIN), 12],
@@ -63,20 +66,16 @@ function wrapPoints({ parts, box }, gap, page) {
     // Only a line that is full to its last letter can have broken inside a word.
     [fullness(line, next, box, 1) > 1 && detailOf(head).kind !== 'teacher', 3],
     [true, 4 * knownShare(below)],
-    [/^[A-Z][a-z]+ [A-Z][a-z]+$/.test(below) && !knownShare(below), -5],
+    [FULL_NAME.test(below) && !knownShare(below), -5],
     [isSubject(before) && EAST_ASIAN.test(before), -6],
-    [/^[A-Z]{2,4}\d?$|^\(.*\)$/.test(below), -5],
+    [INITIALS_OR_ASIDE.test(below), -5],
     [CAPITALS.test(above) !== CAPITALS.test(below) && !/\d/.test(below), -4],
     [EAST_ASIAN.test(above) !== EAST_ASIAN.test(below), -2],
     [page.alone.has(below), -5],
-    [
-      isSubject(below) && !page.alone.has(below) && !isSubject(before) && !detailOf(above).kind,
-      9 * knownShare(before),
-    ],
+    [isSubject(below) && !page.alone.has(below) && unfinished, 9 * knownShare(before)],
     [page.floating.has(below), -5],
     [page.styled && parts.slice(1, gap + 2).every((part) => looksAlike(parts[0], part)), 5],
-  ];
-  return pointsOf(signs);
+  ]);
 }
 
 /**
