@@ -94,3 +94,7 @@ test('a shift of twelve hours keeps its start and its end', () => {
   ]);
   assert.deepEqual(monday(page), ['1 07:00-19:30 Ward']);
 });
+
+test('an hour may have its AM on the line below', () => {
+  assert.equal(monday(table(['9/AM', '11/AM', '2/PM'])).at(-1), '1 14:00- Music');
+});

@@ -30,9 +30,10 @@ export function findTimeLines(view, days) {
   const scale = readScale(sides);
   const hours = scale && findHourLines(scale, ruling, body, top);
   const isRuler = hours && !hours.centred && !sides[0].some((own) => isNumbered(own) && !own.bare);
+  const startsRow = (y, at) => y > top - NEAR && !(ruling[at + 1] - y < height(strip));
   const unheaded = [
     findTextLines(ruling, body, days),
-    !sides.length && ruling.filter((y) => y > top - NEAR),
+    !sides.length && ruling.filter(startsRow),
     // Each lesson may print its own times.
     [top, around(body).y1 + 1],
   ];

@@ -28,12 +28,9 @@ function readStep({ labels: items, items: inside, isBanner, y0, y1 }) {
   const plain = all.filter(({ text }) => !excepts || !text.endsWith(')'));
   const clocks = (plain.some(hasTimes) ? plain : all).filter(hasTimes);
   const number = best(all.filter(isNumbered), ({ confidence, bare }) => confidence - bare);
-  const { times, period, lastPeriod } = readHeading(clocks.length ? '' : join(all));
-  const heading = {
-    times: clocks.length || number ? clocks.flatMap((label) => label.times) : times,
-    period: number?.period ?? period,
-    lastPeriod: number?.lastPeriod ?? lastPeriod,
-  };
+  const whole = readHeading(clocks.length ? '' : all.map(({ text }) => text).join(' '));
+  const { period, lastPeriod } = number && !hasTimes(whole) ? number : whole;
+  const heading = { times: [...clocks, whole].flatMap(({ times }) => times), period, lastPeriod };
   const texts = [all, inReadingOrder(linesOf(inside)), linesOf(inside).slice(0, 1)];
   const isBreak = !isNumbered(heading) && (isBanner || texts.map(join).some(isBreakTitle));
   const isWord = ({ text, confidence }) => confidence > CLEAR && /^\D{2,}$/.test(text);

@@ -1,5 +1,5 @@
 import { groupBy } from '../../collections.js';
-import { most, runsOf, sortedBy } from '../../numbers.js';
+import { many, most, runsOf, sortedBy } from '../../numbers.js';
 import { around, letterSize, midX, midY, NEAR, sharedX, spaceAt, width } from '../boxes.js';
 import { readLine } from '../text/fields.js';
 import { sameType } from '../text/type.js';
@@ -11,25 +11,33 @@ const sizeOf = ({ items }) => letterSize(items[0].line);
 /** Whether a line only runs through a block: one under its times, or an hour's that shows through. */
 function goesOn(a, b) {
   if (sitsOn(a, b) && a.items.every(({ line }) => !readLine(line).part)) return true;
-  const gap = around(b.items).y0 - around(a.items).y1;
-  return a.fill?.y1 > b.fill?.y0 + NEAR && sharedX(a, b) > NEAR && gap < sizeOf(a);
+  const [first, last, next] = [a.items[0], a.items.at(-1), b.items[0]].map(({ line }) => line);
+  const isNewTitle = sameType(first, next) && !sameType(last, next);
+  const follows = around(b.items).y0 - around(a.items).y1 < sizeOf(a) && !isNewTitle;
+  return follows && a.fill?.y1 > b.fill?.y0 + NEAR && sharedX(a, b) > NEAR;
 }
 
-/** A block reaches as far as its colour does, unless that is a neighbour's too. */
-function toItsColour(parts, before, next) {
-  const items = parts.flatMap((part) => part.items);
-  const [block, text] = [{ ...around(parts), items }, around(items)];
-  const fill = around(parts.map((part) => part.fill ?? part));
-  const isCentred = Math.abs(midY(text) - midY(fill)) < sizeOf(block);
-  if (width(fill) > width(block) + NEAR && !isCentred) return block;
-  const fromTop =
-    (isCentred || text.y0 - fill.y0 < sizeOf(block) * 2) && !(before?.y1 > fill.y0 + NEAR);
+const isCutShort = ({ fill, ...box }) =>
+  fill && width(fill) < width(box) + NEAR && fill.y1 > box.y1 + NEAR;
+
+/** A block that lines show through reaches as far as its colour does, or to its neighbour. */
+function toItsColour(block, index, day) {
+  const { fill } = block;
+  const text = around(block.items);
+  const offsets = [Math.abs(midY(text) - midY(fill)), (text.y0 - fill.y0) / 2];
+  const fromTop = Math.min(...offsets) < sizeOf(block) && !(day[index - 1]?.y1 > fill.y0 + NEAR);
   return {
     ...block,
     y0: fromTop ? Math.min(block.y0, fill.y0) : block.y0,
-    y1: Math.max(block.y1, Math.min(fill.y1, next?.y0 ?? Infinity)),
+    y1: Math.max(block.y1, Math.min(fill.y1, day[index + 1]?.y0 ?? Infinity)),
   };
 }
+
+const joined = (parts) => ({
+  ...around(parts),
+  fill: around(parts.map((part) => part.fill ?? part)),
+  items: parts.flatMap(({ items }) => items),
+});
 
 /** Two blocks of nearly one colour can touch with no edge to see, but each has a title at its top. */
 function splitAtTitles(patch) {
@@ -53,9 +61,13 @@ export function calendarBlocks(items, columns, { down }) {
   const isInBlock = ({ cell }) =>
     days < 3 || daysWide(cell) < (tinted && !cell.fill ? 1.5 : days / 1.5);
   const patches = sortedBy(patchesByDay(items.filter(isInBlock), columns), midY);
+  const translucent = many(patches, isCutShort);
   const blocks = [...groupBy(patches, (own) => spaceAt(columns, midX(own)))].flatMap(([, own]) => {
     const day = runsOf(own, goesOn)
-      .map((parts, at, all) => toItsColour(parts, all[at - 1]?.at(-1), all[at + 1]?.[0]))
+      .map(joined)
+      .map((block, ...rest) =>
+        translucent || isCutShort(block) ? toItsColour(block, ...rest) : block,
+      )
       .flatMap((block) => (down ? block : splitAtTitles(block)));
     return day.map((block) => ({ ...block, touching: day.some((next) => sitsOn(block, next)) }));
   });

@@ -35,6 +35,7 @@ const areApart = (a, b) => b.y0 - a.y1 > sizeOf(a);
 /** Whether the texts in two rows are set as two cells' would be. */
 const areSetAlike = ([a, b]) =>
   areApart(a, b) &&
+  b.offsets[0] > 0 &&
   Boolean(titleIn(a.items)) === Boolean(titleIn(b.items)) &&
   a.offsets.some((offset, way) => Math.abs(offset - b.offsets[way]) * 1.25 < sizeOf(a));
 
@@ -65,12 +66,15 @@ function outlineOver(edges, patch, titles) {
   return { patch, first, last, texts, lessons, open, centred: isCentred(around(texts), patch) };
 }
 
-/** An outline that was taken too far runs over another lesson's text, and stops at that one's row. */
-function withoutOverlap({ patch, first, last, texts }, textsByRow, edges) {
+/**
+ * An outline that was taken too far stops at the row of another lesson's text, and at its own text's
+ * row where the page's cells are `topAligned`.
+ */
+function withoutOverlap({ patch, first, last, texts }, textsByRow, edges, topAligned) {
   const isTaken = (row) =>
     textsByRow.get(row)?.some((text) => sharedX(text, patch) > width(text) / 2);
   let [top, bottom] = [texts[0].row, texts.at(-1).row];
-  while (top > first && !isTaken(top - 1)) top--;
+  while (top > first && !topAligned && !isTaken(top - 1)) top--;
   while (bottom < last && !isTaken(bottom + 1)) bottom++;
   return {
     ...patch,
@@ -88,11 +92,13 @@ export function fitToRows(patches, edges) {
   const loose = new Set(outlines.flatMap(({ texts, open }) => (open ? texts : [])));
   const ruled = !most(all, (text) => loose.has(text));
   const centring = most(outlines, ({ centred }) => centred);
+  const topAligned =
+    !centring && most(outlines, ({ patch, texts }) => texts[0].y0 - patch.y0 < sizeOf(patch) * 1.5);
   const textsByRow = groupBy(all, ({ row }) => row);
   return outlines.flatMap((outline) => {
     const { patch, first, last, texts, lessons, centred } = outline;
     if (lessons.length === 1 && (ruled || first === last)) {
-      const fitted = withoutOverlap(outline, textsByRow, edges);
+      const fitted = withoutOverlap(outline, textsByRow, edges, topAligned);
       return last > first && centring && !centred ? { ...fitted, guessed: true } : fitted;
     }
     return (ruled ? lessons : texts.map((text) => [text])).map((own) => ({

@@ -52,7 +52,9 @@ export function partsOf(lines) {
     sharedX(above, part) > 0 &&
     part.y0 - above.y1 < height(above) &&
     sameColour(above, part);
-  return parts.filter((part, at) => !part.stray || ends(parts[at - 1], part));
+  return parts.filter(
+    (part, at) => !part.stray || isSubject(part.text) || ends(parts[at - 1], part),
+  );
 }
 
 const BRACKET = /\s?[(（[]|(?<=[)）\]])\s?(?=\S)/g;
