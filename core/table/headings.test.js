@@ -98,3 +98,7 @@ test('a shift of twelve hours keeps its start and its end', () => {
 test('an hour may have its AM on the line below', () => {
   assert.equal(monday(table(['9/AM', '11/AM', '2/PM'])).at(-1), '1 14:00- Music');
 });
+
+test('a period written downwards is not an hour', () => {
+  assert.equal(monday(table(['1/時/限', '2/時/限', '3/時/限']))[0], '1 p1-1 Art');
+});

@@ -58,14 +58,10 @@ export function edgesAround(headings, { ruling, texts, others = [], size }) {
   function outerEdge(lines, wall, guess) {
     const isOwn = headings.filter(({ walls }) => walls.includes(wall)).length === 1;
     const own = lines.find((at) => isOwn && Math.abs(at - wall) <= NEAR);
-    return (
-      own ??
-      nearest(
-        within(isOwn ? [...lines, wall] : lines, guess - pitch / 3, guess + pitch / 3),
-        guess,
-      ) ??
-      guess
-    );
+    // A narrow column of times may lie between the first day and the table's frame.
+    const isClear = (at) => !texts.some(({ from, to }) => from > at && to < guess);
+    const near = within(isOwn ? [...lines, wall] : lines, guess - pitch / 3, guess + pitch / 3);
+    return own ?? nearest(near.filter(isClear), guess) ?? guess;
   }
   return [
     outerEdge(within(ruling, start - pitch, first.from), first.walls[0], start),

@@ -12,14 +12,10 @@ const at = (labels) => midY(around(labels));
 const gapsOf = (places) => neighbours(places).map(([a, b]) => b - a);
 
 /** Without lines between them, headings part where a period recurs or the times are complete. */
-function splitHeadings(labels, usualCount) {
+function splitHeadings(labels, mostTimes) {
   const rows = runsOf(labels, (a, b) => sharedY(a, b) > 0);
   const numbers = rows.filter((row) => row.some(isNumbered)).map(at);
-  if (
-    numbers.length < 2 &&
-    timeCount(labels.filter(({ line }) => !line.text.endsWith(')'))) <= usualCount
-  )
-    return [labels];
+  if (numbers.length < 2 && timeCount(labels) <= mostTimes) return [labels];
   const reach = median(gapsOf(numbers)) / 1.5;
   // Where the number comes first, all that is under it is its own.
   const lead = numbers[0] === at(rows[0]) ? reach / 2 : 0;
@@ -41,9 +37,10 @@ function splitHeadings(labels, usualCount) {
 /** One heading for each row of the table, from labels that may fill several columns of cells. */
 function rowHeadings(labels) {
   const cells = [...groupBy(labels, ({ cell }) => cell)];
-  const usualCount = most(cells, ([, own]) => timeCount(own) === 1) ? 1 : 2;
+  // A ruled heading may hold two sets of bells. Among single times, a pair is two headings.
+  const mostTimes = most(cells, ([, own]) => timeCount(own) === 1) ? 1 : cells.length > 1 ? 4 : 2;
   const found = cells.flatMap(([cell, inCell]) =>
-    splitHeadings(inCell, usualCount).map((own, _, all) => ({
+    splitHeadings(inCell, mostTimes).map((own, _, all) => ({
       ...(own.find(isNumbered) ?? own[0]),
       ...around(own),
       extent: all.length > 1 ? around(own) : cell,
@@ -78,7 +75,7 @@ function withUnreadRows(headings, labels, body, top) {
   const timed = headings.some(({ ranged, times }) => ranged || times.length);
   const continues = (y) =>
     near(labels, y).every(isUnread) &&
-    (!timed || near(labels, y).length > 0) &&
+    (!timed || near(labels, y).some(({ line }) => line.text.length > 2)) &&
     cells.some((cell) => Math.abs(midY(cell) - y) < pitch / 4);
   for (let y = midY(headings.at(-1)) + pitch; continues(y); y += pitch) places.push(y);
   const added = places

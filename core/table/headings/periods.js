@@ -28,8 +28,9 @@ function readStep({ labels: items, items: inside, isBanner, y0, y1 }) {
   const plain = all.filter(({ text }) => !excepts || !text.endsWith(')'));
   const clocks = (plain.some(hasTimes) ? plain : all).filter(hasTimes);
   const number = best(all.filter(isNumbered), ({ confidence, bare }) => confidence - bare);
-  const whole = readHeading(clocks.length ? '' : all.map(({ text }) => text).join(' '));
-  const { period, lastPeriod } = number && !hasTimes(whole) ? number : whole;
+  const isSplit = !clocks.length && (!number || /[ap]m$/i.test(join(all)));
+  const whole = readHeading(isSplit ? join(all) : '');
+  const { period, lastPeriod } = isSplit ? whole : (number ?? whole);
   const heading = { times: [...clocks, whole].flatMap(({ times }) => times), period, lastPeriod };
   const texts = [all, inReadingOrder(linesOf(inside)), linesOf(inside).slice(0, 1)];
   const isBreak = !isNumbered(heading) && (isBanner || texts.map(join).some(isBreakTitle));
@@ -43,7 +44,7 @@ function readStep({ labels: items, items: inside, isBanner, y0, y1 }) {
     hasMoreTimes: all.flatMap((label) => label.times).length > 2,
     isBreak,
     headed:
-      saysWhen(heading) || all.some(({ confidence, stray }) => confidence < LEGIBLE && !stray),
+      hasTimes(heading) || all.some(({ confidence, stray }) => confidence < LEGIBLE && !stray),
     // A row headed "Homework" or "Notes" is no period.
     worded: !saysWhen(heading) && all.some(isWord),
   };

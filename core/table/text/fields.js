@@ -43,8 +43,10 @@ export const readLine = oncePer((line) => {
 
 export const hasTimes = (line) => readLine(line).times.length > 0;
 
+const isMark = ({ text, stray, confidence }) => stray && (text.length < 2 || confidence < CLEAR);
+
 /** A cell's writing. A lone mark is a bullet or an icon, unless it ends the line above it. */
-export function partsOf(lines) {
+function partsOf(lines) {
   const parts = inReadingOrder(lines.map((line) => readLine(line).part).filter(Boolean));
   if (parts.every(({ text, stray }) => stray || text.length < 2)) return parts;
   const ends = (above, part) =>
@@ -52,9 +54,7 @@ export function partsOf(lines) {
     sharedX(above, part) > 0 &&
     part.y0 - above.y1 < height(above) &&
     sameColour(above, part);
-  return parts.filter(
-    (part, at) => !part.stray || isSubject(part.text) || ends(parts[at - 1], part),
-  );
+  return parts.filter((part, at) => !isMark(part) || ends(parts[at - 1], part));
 }
 
 const BRACKET = /\s?[(（[]|(?<=[)）\]])\s?(?=\S)/g;
