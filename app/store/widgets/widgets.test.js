@@ -6,6 +6,7 @@ import { openTestStore } from '../../testing/openTestStore';
 import { restoreTimeZone, setTimeZone } from '../../util/notifier/testing/timeZone';
 import { deviceStorage } from '../../util/storage';
 import { refreshClockHabit } from '../../util/time/format';
+import { readSnapshot } from '../../util/widgets/snapshotFile';
 import {
   drawEntry,
   letSystemRefresh,
@@ -231,6 +232,7 @@ only('android')('a damaged or outdated snapshot is rebuilt from what is stored',
   jest.setSystemTime(new Date('2027-06-07T10:00'));
   await letSystemRefresh();
   expect(shown()[0]).toBe('Next|11:00|Art|Studio');
+  expect(readSnapshot().until).toBe('2027-07-04');
 });
 
 only('android')('a full disk is reported, loses no timetable, and is tried again', async () => {
