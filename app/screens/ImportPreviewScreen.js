@@ -9,8 +9,15 @@ import UpdatePreview from '../components/share/UpdatePreview';
 import Button from '../components/ui/Button';
 import EmptyState from '../components/ui/EmptyState';
 import Screen from '../components/ui/Screen';
-import { draftClosed, resumeDraft, selectDraft, selectPreview } from '../store/draft';
+import {
+  draftClosed,
+  resumeDraft,
+  selectDraft,
+  selectHasUnstoredCorrections,
+  selectPreview,
+} from '../store/draft';
 import { selectUpdate } from '../store/share';
+import { useAskBeforeUnload } from '../util/leaving/useAskBeforeUnload';
 
 export default function ImportPreviewScreen() {
   const { t } = useTranslation();
@@ -19,6 +26,7 @@ export default function ImportPreviewScreen() {
   const draft = useSelector(selectDraft);
   const preview = useSelector(selectPreview);
   const update = useSelector(selectUpdate);
+  useAskBeforeUnload(useSelector(selectHasUnstoredCorrections));
 
   useEffect(() => {
     dispatch(resumeDraft());

@@ -8,7 +8,7 @@ export { addCorrection, redoCorrection, startHistory, undoCorrection } from './h
 export { HALF_DAY, canShiftTimes, mayEndNextDay } from './moves.js';
 export { isSharedQuestion } from './problems.js';
 export { doubtedSubjects, needsCheck, nextProblem, previewDraft } from './preview.js';
-export { appendReading, isRead, lineOf } from './reading.js';
+export { appendReading, isRead, lineOf, onePerCell } from './reading.js';
 export { planSave } from './save.js';
 export { weekWithLessons } from './shownWeek.js';
 export { parseTimeNear } from './typedTime.js';

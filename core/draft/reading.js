@@ -127,3 +127,7 @@ export const addUnused = (draft, { keys }) =>
       .unused.filter(({ reading }) => keys.includes(reading.key))
       .map((row) => ({ ...row, checked: true })),
   );
+
+/** One of `items` for each cell. A cell that spans days is a row for each, but is drawn once. */
+export const onePerCell = (items, rowOf = (row) => row) =>
+  [...groupBy(items, (item) => `${rowOf(item).reading.box}`).values()].map(([first]) => first);

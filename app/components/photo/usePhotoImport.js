@@ -5,6 +5,7 @@ import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { useChoose } from '../../context/choices';
 import { addPhotoRows, draftClosed, resumeDraft, selectPhotoDraft } from '../../store/draft';
 import { pickPicture, readPhoto } from '../../store/photo';
+import { useAskBeforeUnload } from '../../util/leaving/useAskBeforeUnload';
 import { newId } from '../../util/newId';
 import { cutPicture } from '../../util/picture';
 
@@ -28,6 +29,7 @@ export function usePhotoImport({ picture: firstPicture = null, join, onRead, onG
 
   const cancel = () => request.current?.abort();
   useEffect(() => cancel, []);
+  useAskBeforeUnload(busy === 'reading');
 
   async function attempt(task, action) {
     setFailure(null);

@@ -7,6 +7,9 @@ import { selectActiveTimetable, selectTimetables, selectTimetablesLeft } from '.
 export const selectDraftHistory = (state) => state.draft.history;
 export const selectDraft = (state) => state.draft.history?.draft;
 export const selectWaitingDraft = (state) => selectDraft(state) ?? state.draft.kept.at(-1);
+/** Corrections of a backup that is too large to store. */
+export const selectHasUnstoredCorrections = ({ draft: { history, kept } }) =>
+  history?.past.length > 0 && !kept.some(({ id }) => id === history.draft.id);
 export const selectDraftPhotos = (state) => state.draft.photos;
 export const selectPhotoDraft = (state) =>
   state.draft.kept.findLast(({ source }) => source === 'photo');

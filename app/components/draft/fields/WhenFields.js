@@ -5,7 +5,7 @@ import { describeProblem } from '../../../util/i18n/describeError';
 import { formatDay, formatTime } from '../../../util/time/format';
 import SwitchRow from '../../ui/SwitchRow';
 import DayChips from './DayChips';
-import FieldRow from './FieldRow';
+import FieldPair from '../../ui/FieldPair';
 import TextField from '../../ui/TextField';
 
 /** Day, start and end, typed in any way that `parseDay` and `parseTime` know. */
@@ -36,11 +36,11 @@ export default function WhenFields({ row, form, asksDay }) {
 
   return (
     <>
-      <FieldRow>
+      <FieldPair narrow>
         <TextField {...field('day', formatDay, formatDay(1))} onFocus={touchDay} />
         <TextField {...field('startMin', formatTime, '9:30')} />
         <TextField {...field('endMin', formatTime, '14:20')} />
-      </FieldRow>
+      </FieldPair>
       {offersNextDay ? (
         <SwitchRow
           label={t('editor.endsNextDay')}

@@ -8,7 +8,7 @@ import Field from '../../ui/Field';
 import SwitchRow from '../../ui/SwitchRow';
 import TextField from '../../ui/TextField';
 import DayChips from '../fields/DayChips';
-import FieldRow from '../fields/FieldRow';
+import FieldPair from '../../ui/FieldPair';
 import { TYPED } from '../fields/useTypedFields';
 
 const LAYOUTS = ['daysAcross', 'daysDown', 'list'];
@@ -72,10 +72,10 @@ export default function GridSettings({ page, onChange }) {
   return (
     <>
       {layouts}
-      <FieldRow>
+      <FieldPair narrow>
         {count('days')}
         {count('times')}
-      </FieldRow>
+      </FieldPair>
       <Field label={t('draft.grid.firstDay')}>
         <DayChips
           label={t('draft.grid.firstDay')}
@@ -83,7 +83,7 @@ export default function GridSettings({ page, onChange }) {
           onChange={set('firstDay')}
         />
       </Field>
-      <FieldRow>
+      <FieldPair narrow>
         <LiveField
           label={t('draft.grid.firstPeriod')}
           kind={TYPED.period}
@@ -108,7 +108,7 @@ export default function GridSettings({ page, onChange }) {
             onChange={(step) => step && set('step')(step)}
           />
         )}
-      </FieldRow>
+      </FieldPair>
       <SwitchRow
         label={t('draft.grid.ruler')}
         detail={t('draft.grid.rulerHint')}

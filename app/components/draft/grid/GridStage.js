@@ -1,4 +1,4 @@
-import { lessonBox } from '@weekly-timetable/core';
+import { lessonBox, onePerCell } from '@weekly-timetable/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
@@ -103,7 +103,7 @@ export default function GridStage({ photo, frame, rows, ...tools }) {
             fill="#000000"
             fillOpacity={0.12}
           />
-          {dragged ? null : rows.map(tintOf)}
+          {dragged ? null : onePerCell(rows).map(tintOf)}
           {['columns', 'rows'].flatMap((axis) =>
             shown[axis].map((at) => lineOf(axis, at, tab === 'lessons' && { strokeOpacity: 0.35 })),
           )}

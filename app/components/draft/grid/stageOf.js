@@ -1,4 +1,4 @@
-import { boxOnPage, pageToPhoto, photoToPage } from '@weekly-timetable/core';
+import { boxOnPage, pageToPhoto, photoToPage, turnSize } from '@weekly-timetable/core';
 
 // Room round the picture: for the headings' tags above and to the left, and for corner handles.
 const MARGIN = { left: 42, top: 22, right: 12, bottom: 12 };
@@ -70,6 +70,7 @@ export function stageOf(table, photo, frame, size) {
   };
   const fit = Math.min(room.width / (right - left), room.height / (bottom - top));
   const picture = { width: source.width * fit, height: source.height * fit };
+  const upright = turnSize(picture, turns);
   const middle = {
     x: MARGIN.left + (room.width - fit * (left + right)) / 2,
     y: MARGIN.top + (room.height - fit * (top + bottom)) / 2,
@@ -77,8 +78,8 @@ export function stageOf(table, photo, frame, size) {
 
   return {
     picture: { ...picture, left: middle.x - picture.width / 2, top: middle.y - picture.height / 2 },
-    left: middle.x + fit * left,
-    top: middle.y + fit * top,
+    left: Math.max(MARGIN.left, middle.x - upright.width / 2),
+    top: Math.max(MARGIN.top, middle.y - upright.height / 2),
     turns,
     toStage(point) {
       const [dx, dy] = offsetOf(pageToPhoto(page, point));

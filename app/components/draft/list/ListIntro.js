@@ -42,7 +42,7 @@ export default function ListIntro({ draft, preview, view, tools }) {
         ways={[showUnused, preview.warnings.includes('tooMuchText') && addPhoto, fixGrid]}
       />
       <SharedQuestions view={view} fixGrid={!preview.warnings.length && fixGrid} />
-      {preview.counts.waiting ? null : <ChoiceQuestion preview={preview} />}
+      {preview.blocker ? null : <ChoiceQuestion preview={preview} />}
       {lostPhoto ? <Notice message={t('draft.photo.gone')} /> : null}
     </View>
   );

@@ -1,3 +1,4 @@
+import { onePerCell } from '@weekly-timetable/core';
 import Plus from 'lucide-react-native/icons/plus';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
@@ -93,6 +94,7 @@ export default function ZoomablePhoto({ photo, entries, unused, markedIds, onPic
     </View>
   );
 
+  const rankOf = ({ row, state }) => 2 * markedIds.includes(row.id) + (state !== 'skipped');
   function boxOf({ row, state }) {
     const isMarked = markedIds.includes(row.id);
     // Photos are mostly of white paper, whatever the app's theme.
@@ -126,7 +128,10 @@ export default function ZoomablePhoto({ photo, entries, unused, markedIds, onPic
             <View collapsable={false} onLayout={onDrawn} style={picture}>
               <View style={styles.picture}>
                 <Image source={{ uri: photo.uri }} resizeMethod="scale" style={picture} />
-                {entries.map(boxOf)}
+                {onePerCell(
+                  [...entries].sort((a, b) => rankOf(b) - rankOf(a)),
+                  ({ row }) => row,
+                ).map(boxOf)}
                 {unused.map(outlineOf)}
               </View>
             </View>

@@ -7,7 +7,7 @@ import Button from '../../ui/Button';
 import Sheet from '../../ui/Sheet';
 import Text from '../../ui/Text';
 import BellPeriod from './BellPeriod';
-import FieldRow from '../fields/FieldRow';
+import FieldPair from '../../ui/FieldPair';
 import TextField from '../../ui/TextField';
 import { TYPED, useTypedFields } from '../fields/useTypedFields';
 
@@ -86,15 +86,15 @@ export default function BellSheet({ draft, onClose }) {
       footer={<Button label={t('draft.bells.apply')} disabled={!isValid} onPress={apply} />}
     >
       <BellPatterns names={names} chosen={chosen} onChoose={choose} />
-      <FieldRow>
+      <FieldPair narrow>
         <TextField {...field('firstStart')} />
         <TextField {...field('lessonMin')} />
         <TextField {...field('breakMin')} />
-      </FieldRow>
-      <FieldRow>
+      </FieldPair>
+      <FieldPair narrow>
         <TextField {...field('lunchAfter')} />
         <TextField {...field('lunchMin')} />
-      </FieldRow>
+      </FieldPair>
       <Text size="small" color="muted">
         {t('draft.bells.adjust')}
       </Text>
