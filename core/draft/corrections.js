@@ -8,6 +8,7 @@ import { withDoublesJoined } from './doubles.js';
 import { movingBells, onBells } from './followBells.js';
 import { afternoonTimes, canShiftTimes, mayEndNextDay, shiftedDay, shiftedTimes } from './moves.js';
 import {
+  addCell,
   addUnused,
   appendReadRows,
   appendReading,
@@ -164,6 +165,7 @@ const CORRECTIONS = {
   correct,
   confirm,
   addRow,
+  addCell,
   addPhoto: appendReading,
   addUnused,
   reread,

@@ -120,6 +120,10 @@ export function previewPages({ pages = {}, rows }) {
   };
 }
 
+/** A lesson in a cell where none was read. It counts as typed, so that no other grid drops it. */
+export const addCell = (draft, { photoId, cell }) =>
+  appendReadRows(draft, [{ ...toDraftRows([cell], photoId)[0], checked: true, typed: ['title'] }]);
+
 export const addUnused = (draft, { keys }) =>
   appendReadRows(
     draft,

@@ -1,9 +1,10 @@
 // One lesson in a table. A `side` is 0 for its start and 1 for its end.
 import { best, neighbours } from '../numbers.js';
-import { around, midX, midY } from '../table/boxes.js';
+import { around, inReadingOrder, midX, midY, spaceAt } from '../table/boxes.js';
 import { boxInPhoto, photoToPage } from '../table/photo.js';
 import { lineOf } from '../draft/reading.js';
 import { cleanText } from '../text.js';
+import { MINUTES_PER_DAY, toClockText } from '../timetable/week.js';
 
 const TIMES = ['startMin', 'endMin'];
 const RULER_STEP = 15;
@@ -135,4 +136,38 @@ export function otherTextOf({ table }, row, rows) {
     const text = { title, raw: line.text, lines: [index], textBox: boxInPhoto(table, line) };
     return /\p{L}/u.test(title) && !line.stray ? [text] : [];
   });
+}
+
+const clockOf = ({ minute }) => (minute === null ? null : toClockText(minute % MINUTES_PER_DAY));
+
+/** The cell of the grid at a point, as the reader's row that `addCell` makes of it, if it has a place. */
+export function cellAt(page, rows, [x, y]) {
+  const { table, days } = page;
+  const [across, down] = [spaceAt(table.columns, x), spaceAt(table.rows, y)];
+  const heading = days[table.layout === 'daysDown' ? down : across];
+  const [x0, x1, y0, y1] = [
+    ...table.columns.slice(across, across + 2),
+    ...table.rows.slice(down, down + 2),
+  ];
+  const cell = { x0, y0, x1, y1 };
+  const [start, end] = timeEdgesOf(table).map((edge, side) =>
+    nearestStop(stopsOf(page, side), cell[edge]),
+  );
+  if (across < 0 || down < 0 || !heading?.day || !(start?.at < end?.at)) return undefined;
+
+  // The headings are those of the first table only, where two weeks lie one above the other.
+  const nearest = best(rows, ({ reading }) => {
+    const box = boxOnPage(table, reading.box);
+    return -Math.hypot(midX(box) - x, midY(box) - y);
+  });
+  const lines = table.lines.filter((line) => holds(cell, [midX(line), midY(line)]));
+  return {
+    title: inReadingOrder(lines)[0]?.text,
+    day: heading.day,
+    week: days.some(({ week }) => week > 1) || !heading.week ? heading.week : nearest?.weeks?.[0],
+    start: clockOf(start),
+    end: clockOf(end),
+    period: start.period === null || end.period === null ? null : [start.period, end.period],
+    box: boxInPhoto(table, cell),
+  };
 }

@@ -6,7 +6,7 @@ import { SEEDED } from '../testing/arbitraries.js';
 import { NEW_INSTALL, corrected, photoDraft } from '../testing/drafts.js';
 import { ruledPage } from '../testing/pages.js';
 import { readingOf } from './grid.js';
-import { dragLesson, lessonAt, lessonBox, nudgeLesson, otherTextOf } from './lesson.js';
+import { cellAt, dragLesson, lessonAt, lessonBox, nudgeLesson, otherTextOf } from './lesson.js';
 
 const CLOCK = ['9:00-9:50', '10:00-10:50', '11:00-11:50'];
 const CELLS = [
@@ -89,6 +89,21 @@ test('times typed for a heading that could not be read reach the rows under it, 
     rows.filter(({ endMin }) => endMin).map(({ title }) => title),
     CELLS[1],
   );
+});
+
+test('a lesson added in an empty cell has that cell’s day and time, and outlasts a mend', () => {
+  for (const headings of [CLOCK, ['1', '2', '3']]) {
+    const { page, draft } = opened(headings);
+    assert.equal(cellAt(page, draft.rows, [100, 500]), undefined);
+    const { rows } = corrected(
+      draft,
+      { type: 'addCell', photoId: 'photo-1', cell: cellAt(page, draft.rows, [600, 500]) },
+      { type: 'reread', photoId: 'photo-1', ...page },
+      { type: 'setBells', bells: { ...BELL_PATTERNS.koHigh, firstStart: 540 } },
+    );
+    const { day, startMin, endMin } = rows.at(-1);
+    assert.deepEqual([rows.length, day, startMin, endMin], [8, 2, 660, 710]);
+  }
 });
 
 test('unused text that is added beside a lesson is asked about as an option', () => {

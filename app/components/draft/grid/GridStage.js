@@ -1,4 +1,4 @@
-import { lessonBox, onePerCell } from '@weekly-timetable/core';
+import { boxOnPage, lessonBox, onePerCell } from '@weekly-timetable/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
@@ -79,6 +79,7 @@ export default function GridStage({ photo, frame, rows, ...tools }) {
     lesson && lessonBox(page, times ? { ...lesson, ...times, typed: Object.keys(times) } : lesson);
   const handles = tab === 'lessons' ? (chosenBox ? timeEndsOf(table, chosenBox) : []) : corners;
   const marked = { stroke: INK.selected, strokeWidth: 3.5 };
+  const dashed = { ...marked, strokeWidth: 2, strokeDasharray: '5 4' };
 
   return (
     <GestureDetector gesture={gesture}>
@@ -111,16 +112,13 @@ export default function GridStage({ photo, frame, rows, ...tools }) {
             ? lineOf(selection.axis, table[selection.axis][selection.index], marked)
             : null}
           {selection.point && !dragged
-            ? ['columns', 'rows'].map((axis, side) =>
-                lineOf(axis, selection.point[side], {
-                  ...marked,
-                  strokeWidth: 2,
-                  strokeDasharray: '5 4',
-                }),
-              )
+            ? ['columns', 'rows'].map((axis, side) => lineOf(axis, selection.point[side], dashed))
             : null}
           {chosenBox
             ? boxOf('chosen', chosenBox, { ...marked, strokeWidth: 2, fill: 'none' })
+            : null}
+          {selection.cell
+            ? boxOf('empty', boxOnPage(table, selection.cell.box), { ...dashed, fill: 'none' })
             : null}
           {handles.map(stage.toStage).map(([x, y], index) => (
             <Circle

@@ -32,11 +32,18 @@ export default function LessonTools({
   correct,
   onSelect,
   onTimes,
+  onAddCell,
 }) {
   const { t } = useTranslation();
   const draft = useSelector(selectDraft);
   const preview = useSelector(selectPreview);
   const [isEditing, setEditing] = useState(false);
+  function addAndEdit() {
+    onAddCell();
+    setEditing(true);
+  }
+  if (selection.cell)
+    return <Button {...TOOL} icon={Plus} label={t('draft.grid.addLesson')} onPress={addAndEdit} />;
   if (!lesson) return null;
 
   const isKept = lesson.checked !== false;

@@ -1,7 +1,14 @@
-import { lessonAt, lineOf, othersOfPeriod, readingOf, withSomeGrid } from '@weekly-timetable/core';
+import {
+  cellAt,
+  lessonAt,
+  lineOf,
+  othersOfPeriod,
+  readingOf,
+  withSomeGrid,
+} from '@weekly-timetable/core';
 import { useMemo, useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { draftCorrected } from '../../../store/draft';
+import { useStore } from 'react-redux';
+import { draftCorrected, selectDraft } from '../../../store/draft';
 
 const FIRST_LINE = { axis: 'columns', index: 0 };
 
@@ -10,7 +17,7 @@ const FIRST_LINE = { axis: 'columns', index: 0 };
  * draft, so its rows follow and Undo works.
  */
 export function useGridTools(draft, photoId) {
-  const dispatch = useDispatch();
+  const { dispatch, getState } = useStore();
   const [chosen, setChosen] = useState({ tab: 'table' });
   // The server's reply leaves out the headings, which only a change of the grid then keeps.
   const stored = draft.pages[photoId];
@@ -40,7 +47,12 @@ export function useGridTools(draft, photoId) {
     onSelect: (next) => setChosen({ ...next, tab: chosen.tab }),
     onPickAt(point) {
       const picked = lessonAt(page, lessons, point);
-      if (picked) setChosen({ tab: 'lessons', id: picked.id });
+      const cell = picked ? undefined : cellAt(page, lessons, point);
+      if (picked || cell) setChosen({ tab: 'lessons', id: picked?.id, cell });
+    },
+    onAddCell() {
+      correct('addCell', { photoId, cell: chosen.cell });
+      setChosen({ tab: 'lessons', id: selectDraft(getState()).rows.at(-1).id });
     },
     onChange: (table) => dispatch(draftCorrected({ type: 'reread', photoId, ...readingOf(table) })),
     onTimes(fields) {

@@ -75,7 +75,6 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS },
   name: {
     flex: 1,
-    minWidth: 0,
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
@@ -83,5 +82,5 @@ const styles = StyleSheet.create({
     paddingRight: 14,
   },
   dot: { width: 16, height: 16, borderRadius: 5 },
-  title: { flex: 1, marginVertical: 4 },
+  title: { flex: 1, minWidth: 0, marginVertical: 4 },
 });
