@@ -84,8 +84,14 @@ test('a deletion is said, listed with its author, and restored once', async ({
   await confirm(member, 'Every Thursday');
   await expect(shown(owner, '“Swimming” was deleted from “Jun”')).toBeVisible();
   await expect(shown(owner, `${names.member} deleted Swimming, Thursday`)).toBeVisible();
-  await button(owner, 'Restore').click();
-  await expect(block(member, 'Swimming')).toBeVisible();
+  await openFromMenu(member, 'Family');
+  await button(member, 'Restore').waitFor();
+  await member.context().setOffline(true);
+  for (const page of [owner, member]) await button(page, 'Restore').click();
+  await member.context().setOffline(false);
+  await expect(shown(member, 'Last synced just now')).toHaveCount(2);
+  await open(member, 'Jun');
+  await expect(block(member, 'Swimming')).toHaveCount(1);
   await expect(button(owner, 'Restore')).toBeHidden();
 });
 

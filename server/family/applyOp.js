@@ -64,7 +64,8 @@ async function deleteEvent({ db, address, timetable }, { event: { id, updatedAt 
   const [stored] = await selectEvent(db, { ...address, id });
   if (stored?.fields === null) return { result: { ...result, deleted: true } };
   const columns = await replaceEvent(db, timetable, stored, eventRow(timetable, id, null));
-  return { result, columns, summary: summarizeEvent(stored && JSON.parse(stored.fields).values) };
+  const deleted = stored && { id, ...JSON.parse(stored.fields).values };
+  return { result, columns, summary: summarizeEvent(deleted) };
 }
 
 function updateTimetable({ timetable, uid, isRepeat }, message) {
