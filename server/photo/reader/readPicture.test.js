@@ -104,3 +104,15 @@ test('a screenshot of 1,170 by 16,000 pixels is read whole', needs(FONTS.en), as
     .toBuffer();
   assert.equal(scoreRows({ rows }, await rowsIn(image)).right, 1);
 });
+
+test('a page of prose is cut short, though it has few lines', needs(FONTS.en), async () => {
+  const canvas = createCanvas(seeded(1), FONTS.en);
+  const words = 'History and Geography, '.repeat(7);
+  for (let line = 1; line <= 50; line++)
+    canvas.text(words, 20, line * 30, { size: 16, anchor: 'start' });
+  const image = await sharp(Buffer.from(canvas.svg(1500, 1540)))
+    .png()
+    .toBuffer();
+  const { table } = await reader.read(image);
+  assert.ok(table.cut && table.lines.length < 450);
+});

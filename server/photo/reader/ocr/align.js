@@ -6,6 +6,9 @@ import { isEastAsian, SQUARE_INK } from './reading.js';
 const LATIN_INK = 0.45;
 // Beside 1 for a square character that is a line height too wide, or for a cut through a full stroke.
 const COST = { latinWidth: 0.2, unread: 0.15 };
+// Dips in the ink of one character, and characters left unread. They bound the search.
+const MOST_DIPS = 16;
+const MOST_UNREAD = 20;
 
 /** How badly a part of a reading suits ink of some width. */
 function misfit(part, width) {
@@ -33,11 +36,12 @@ export function align(reading, ink) {
   const parts = [[], ...runsOf(reading, (a, b) => !isEastAsian(a) && !isEastAsian(b)), []];
   let paths = [{ ...cuts[0], cost: 0, spans: [] }];
   for (const part of parts) {
-    paths = cuts.map((cut) => {
+    const reach = MOST_DIPS * (part.length || MOST_UNREAD);
+    paths = cuts.map((cut, index) => {
       const costAfter = ({ x, next, cost }) =>
         cost +
         (x === cut.x ? misfit(part, 0) : misfit(part, (cut.x - next) / ink.height) + cut.damage);
-      const before = best(paths, (path) => (path.x > cut.x ? -Infinity : -costAfter(path)));
+      const before = best(paths.slice(0, index + 1).slice(-reach), (path) => -costAfter(path));
       const span = { part, x0: before.x === cut.x ? cut.x : before.next, x1: cut.x };
       return { ...cut, cost: costAfter(before), spans: [...before.spans, span] };
     });
