@@ -2,7 +2,6 @@ import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
 import { best, clamp } from '#core/numbers.js';
 import { grow } from '#core/table/boxes.js';
-import { move } from '../picture/boxes.js';
 import { blank, crop, paste, patches, resize } from '../picture/cv.js';
 import { glyphsOf } from '../picture/ink.js';
 import { framed } from './frame.js';
@@ -13,7 +12,7 @@ const DETECTION_PIXELS = 1_200_000;
 const LONGEST_SHAPE = 3;
 // The detector takes sides that are multiples of this.
 const BLOCK = 32;
-const TILE_SIDE = 544;
+const OVERLAP = 96;
 const SMALLEST_PATCH = 12;
 const STRIP = { height: 48, margin: 8, darkness: 0.6 };
 const THROUGH_SMALL_LETTERS = 0.55;
@@ -27,32 +26,29 @@ const threads = Array.from({ length: Math.min(MOST_THREADS, availableParallelism
 });
 
 function run(job, image) {
-  const { worker, waiting } = best(threads, (thread) => -thread.waiting.length);
+  // The detector's memory is never given back, so one thread does all the detecting.
+  const able = job === 'detect' ? threads.slice(0, 1) : threads;
+  const { worker, waiting } = best(able, (thread) => -thread.waiting.length);
   worker.postMessage({ job, image });
   return new Promise((resolve) => waiting.push(resolve));
 }
 
-/** Divides a side into about equal `[from, to]` parts. */
-function partsOf(side) {
-  const count = Math.ceil(side / TILE_SIDE);
-  const edge = (index) => Math.round((side * index) / count / BLOCK) * BLOCK;
-  return Array.from({ length: count }, (_, index) => [edge(index), edge(index + 1)]);
-}
-
-/** Where text is likely. Tiles share out the work and bound its memory; each is seen with a rim. */
+/**
+ * Where text is likely. The model does worse on tiles than on a whole picture, so only a long one
+ * is divided, to bound its memory. The parts overlap, so a line that one cuts is whole in the next.
+ */
 async function textMask(image) {
-  const mask = blank(image.width, image.height);
-  const tiles = partsOf(image.width).flatMap(([x0, x1]) =>
-    partsOf(image.height).map(([y0, y1]) => ({ x0, y0, x1, y1 })),
-  );
-  await Promise.all(
-    tiles.map(async (tile) => {
-      const seen = grow(tile, BLOCK, image);
-      const part = crop(image, seen);
-      const found = { ...part, data: await run('detect', part) };
-      paste(crop(found, move(tile, -seen.x0, -seen.y0)), mask, tile.x0, tile.y0);
-    }),
-  );
+  const { width, height } = image;
+  const long = Math.max(width, height);
+  const step = Math.ceil(DETECTION_PIXELS / Math.min(width, height) / BLOCK) * BLOCK;
+  const mask = blank(width, height);
+  for (let from = 0; !from || from + OVERLAP < long; from += step) {
+    const to = Math.min(long, from + step + OVERLAP);
+    const box = height > width ? { x0: 0, y0: from, y1: to } : { x0: from, y0: 0, x1: to };
+    const part = crop(image, box);
+    const [found, known] = [await run('detect', part), crop(mask, box).data];
+    paste({ ...part, data: found.map((text, pixel) => text | known[pixel]) }, mask, box.x0, box.y0);
+  }
   return mask;
 }
 
