@@ -1,4 +1,4 @@
-import { copiesFor, eventsWithIds, seriesOf } from '@weekly-timetable/core';
+import { changeForCopies, eventsWithIds, seriesOf } from '@weekly-timetable/core';
 import Copy from 'lucide-react-native/icons/copy';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
@@ -41,13 +41,13 @@ export default function BulkEditorScreen({ route }) {
       options: others.map((other) => ({ ...optionFor(other), value: other })),
     });
     if (!target) return;
-    const add = copiesFor(target, eventsWithIds(preview.timetable, preview.ids), newId);
     const { id, name } = target;
-    // With no rotation, a lesson of week A would be in every week there.
-    const needsRotation = !target.rotation && add.some(({ weeks }) => weeks);
-    const fields = needsRotation ? { rotation: preview.timetable.rotation } : undefined;
-    if (add.length) commit({ changes: { [id]: { fields, add } } }, t('editor.copied', { name }));
-    else dispatch(toastShown({ message: t('editor.alreadyCopied', { name }) }));
+    const events = eventsWithIds(preview.timetable, preview.ids);
+    const change = changeForCopies(target, { ...preview.timetable, events }, newId);
+    if (change?.add.length)
+      return commit({ changes: { [id]: change } }, t('editor.copied', { name }));
+    const message = t(change ? 'editor.alreadyCopied' : 'editor.otherRotation', { name });
+    dispatch(toastShown({ message, isError: !change }));
   }
 
   return (

@@ -85,3 +85,7 @@ export function rotationWithWeek(timetable, date, week) {
       return rotation;
   }
 }
+
+/** Whether a first rotation would leave every event of the timetable on its dates. */
+export const canTakeRotation = ({ rotation, events }) =>
+  !rotation && !events.some(({ weeks }) => weeks);

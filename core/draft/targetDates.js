@@ -3,7 +3,7 @@ import { pick } from '../collections.js';
 import { addDays, mondayOf } from '../dates/days.js';
 import { occurrencesBetween } from '../dates/occurrences.js';
 import { namedDates } from '../dates/search.js';
-import { rotationWeekOn, rotationWithWeek } from '../dates/term.js';
+import { canTakeRotation, rotationWeekOn, rotationWithWeek } from '../dates/term.js';
 import { LIMITS, normalizeFields } from '../timetable/schema.js';
 
 // A timetable's calendar is what decides on which dates its weekly lessons fall.
@@ -41,8 +41,7 @@ function rotationUnder(target, offered, today) {
 export function fieldsToAdopt(offered, target, today) {
   const periods = pick(offered, target.periods ? [] : ['periods']);
   if (!target.events.length && !hasCalendar(target)) return { ...calendarOf(offered), ...periods };
-  const canRotate =
-    offered.rotation && !target.rotation && !target.events.some(({ weeks }) => weeks);
+  const canRotate = offered.rotation && canTakeRotation(target);
   return canRotate ? { rotation: rotationUnder(target, offered, today), ...periods } : periods;
 }
 

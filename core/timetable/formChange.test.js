@@ -6,7 +6,7 @@ import { applyChange } from './change.js';
 import { createTimetable } from './create.js';
 import { formProblems } from './eventForm.js';
 import { changeFromForm } from './formChange.js';
-import { copiesFor } from './subjects.js';
+import { changeForCopies } from './subjects.js';
 
 const newId = countingIds();
 const lesson = (day, startMin, location) => ({
@@ -91,10 +91,21 @@ test('ticking a day of the series adds a lesson only at another time', () => {
 });
 
 test('a series that is copied twice is there once', () => {
-  const copy = (target) =>
-    applyChange(target, { add: copiesFor(target, timetable.events, newId) }, {});
+  const copy = (target) => applyChange(target, changeForCopies(target, timetable, newId), {});
   const { events } = copy(copy({ events: [{ ...monday, seriesId: 'theirs' }] }));
   assert.deepEqual(column(events, 'seriesId'), ['theirs', 'theirs', 'theirs']);
+});
+
+test('a copy never lands in weeks that would hide it or change how often it is', () => {
+  const rotationOf = (weeks) => ({ weeks, start: '2027-01-04', skipsHolidays: false });
+  const events = [{ ...monday, weeks: [3] }];
+  const copyTo = (target, rotation) =>
+    changeForCopies({ events: [], ...target }, { events, rotation }, newId);
+  assert.deepEqual(copyTo({ rotation: rotationOf(3) }, rotationOf(3)).add[0].weeks, [3]);
+  assert.deepEqual(copyTo({}, rotationOf(3)).fields, { rotation: rotationOf(3) });
+  assert.equal(copyTo({ rotation: rotationOf(2) }, rotationOf(3)), null);
+  assert.equal(copyTo({ events: [{ ...monday, day: 2, weeks: [1] }] }, rotationOf(3)), null);
+  assert.equal(copyTo({ rotation: rotationOf(2) }).add[0].weeks, undefined);
 });
 
 test('a known title is the same subject, and another title leaves the series', () => {

@@ -1,5 +1,6 @@
 import { dequal } from 'dequal/lite';
-import { groupBy } from '../collections.js';
+import { groupBy, omit } from '../collections.js';
+import { canTakeRotation } from '../dates/term.js';
 import { subjectKey } from '../text.js';
 import { copyEvents } from './create.js';
 
@@ -32,11 +33,18 @@ const WHEN = ['day', 'startMin', 'endMin', 'date', 'weeks', 'from', 'until'];
 export const isSameLesson = (a, b) =>
   WHEN.every((field) => dequal(a[field], b[field])) && subjectKey(a.title) === subjectKey(b.title);
 
-/** Copies of those `events` that `target` lacks. They join its series of the same subject. */
-export function copiesFor(target, events, newId) {
-  const missing = events.filter((event) => !target.events.some((own) => isSameLesson(own, event)));
-  return copyEvents(missing, newId).map((copy) => ({
+/**
+ * The change that gives `target` those `events` that it lacks, in its series of the same subject.
+ * Null if they are in weeks of a `rotation` that `target` neither has the length of nor can take.
+ */
+export function changeForCopies(target, { events, rotation }, newId) {
+  const missing = events
+    .map((event) => (rotation ? event : omit(event, ['weeks'])))
+    .filter((event) => !target.events.some((own) => isSameLesson(own, event)));
+  const add = copyEvents(missing, newId).map((copy) => ({
     ...copy,
     seriesId: findSubject(target.events, copy.title)?.seriesId ?? copy.seriesId,
   }));
+  if (!add.some(({ weeks }) => weeks) || target.rotation?.weeks === rotation.weeks) return { add };
+  return canTakeRotation(target) ? { add, fields: { rotation } } : null;
 }
