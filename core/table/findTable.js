@@ -8,20 +8,20 @@ import { viewOf } from './view.js';
 
 const LAYOUTS = ['daysAcross', 'daysDown', 'list'];
 const NO_GRID = { layout: null, columns: [], rows: [], ruler: false };
-// A score within this share of another is as good. A less likely grid must win by more.
+// A score within this share of another is as good.
 const CLOSE = 0.87;
 
-/** The grids that a page might have in one layout. The lower its `rank`, the likelier a grid is. */
+/** The grids that a page might have in one layout, each with how `likely` it is on its face. */
 function proposals(page, layout) {
   if (layout === 'list') {
     const lines = findListLines(page);
-    return lines ? [{ grid: { ...NO_GRID, layout, ...lines }, rank: 1 }] : [];
+    return lines ? [{ grid: { ...NO_GRID, layout, ...lines }, likely: CLOSE }] : [];
   }
   const view = viewOf(page, layout);
   return findDayLines(view).flatMap((days) =>
-    findTimeLines(view, days).map(({ rows: times, ruler = false, rank }) => {
+    findTimeLines(view, days).map(({ rows: times, ruler = false, likely }) => {
       const [columns, rows] = view.down ? [times, days.columns] : [days.columns, times];
-      return { grid: { layout, columns, rows, ruler }, rank };
+      return { grid: { layout, columns, rows, ruler }, likely };
     }),
   );
 }
@@ -32,11 +32,11 @@ function ranked(page, layouts) {
     senseOfLesson(lesson) * Math.sqrt(Math.min(4, (lesson.listed ?? lesson.lines).length));
   const read = layouts
     .flatMap((layout) => proposals(page, layout))
-    .map(({ grid, rank }) => {
+    .map(({ grid, likely }) => {
       const reading = readTable({ ...page, ...grid });
       const sense = senseOfReading(reading);
-      const score = sum(reading.lessons.map(weigh)) * sense * CLOSE ** rank;
-      return { ...reading, grid, rank, sense, score };
+      const score = sum(reading.lessons.map(weigh)) * sense * likely;
+      return { ...reading, grid, sense, score };
     });
   return sortedBy(read, ({ score }) => -score);
 }
@@ -63,8 +63,7 @@ export function findTable(page, layouts = LAYOUTS) {
     return { ...tableToRows({ ...page, ...NO_GRID }), table };
   const reading = tableToRows(table);
   const places = new Set(first.rows.map(placeOf));
-  const isRival = ({ score, rows, grid, rank }) =>
-    rank <= first.rank + 1 &&
+  const isRival = ({ score, rows, grid }) =>
     (grid.ruler || !table.ruler) &&
     score > first.score * CLOSE &&
     many(rows, (row) => !places.has(placeOf(row)));

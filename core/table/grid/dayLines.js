@@ -80,6 +80,7 @@ function linesUnder(headings, { items, ruling }) {
   const columns = edgesAround(headings.map(alongX), {
     ruling: ruling.x,
     texts: items.filter((item) => item.y1 > strip.y0 && width(item) < width(strip) / 2).map(alongX),
+    others: items.filter((item) => sharedY(item, strip) > 0).map(alongX),
     size,
   });
   return { columns, strip, top: Math.max(strip.y1 + 1, wall < strip.y1 + size * 4 ? wall : 0) };

@@ -1,25 +1,48 @@
-import { runsOf, sortedBy } from '../../numbers.js';
+import { nearest, neighbours, runsOf, sortedBy } from '../../numbers.js';
+import { FAINT } from '../../spelling/confidence.js';
+import { isSubject } from '../../spelling/subjects.js';
 import { around, height, midX, midY, NEAR, sharedY, spaceAt } from '../boxes.js';
 import { isNumbered, timeLabels } from '../headings/labels.js';
 import { readScale } from '../headings/scale.js';
-import { alongY, edgesAround } from './edges.js';
+import { sharedWalls } from './edges.js';
 import { findHourLines } from './hourLines.js';
 import { findPeriodLines } from './periodLines.js';
 
-/** With no headings to go by, the lines round the rows that the lessons themselves stand in. */
-function findTextLines(ruling, body, { columns, top }) {
-  const words = body.filter(({ line }) => /\p{L}/u.test(line.text) && !line.stray);
-  const rows = runsOf(sortedBy(words, midY), (a, b) => -sharedY(a, b) * 1.5 < height(a))
-    .filter((row) => new Set(row.map((item) => spaceAt(columns, midX(item)))).size > 1)
-    .map((row) => alongY(around(row)));
-  if (rows.length < 3) return null;
-  const [first, ...rest] = edgesAround(rows, { ruling, texts: rows, size: height(body[0]) });
-  return [Math.max(top, first), ...rest];
+/** The rows that the lessons themselves stand in: parted by their outlines, or else by space. */
+function findTextLines(body, { columns, top }) {
+  const ruled = sharedWalls(body, top, 2);
+  const together = (a, b) =>
+    ruled.length > 2
+      ? !ruled.some((y) => y > midY(a) && y < midY(b))
+      : sharedY(a, b) > -height(a) * 0.7;
+  const isLesson = ({ line }) => line.confidence > FAINT && !line.stray;
+  const rows = runsOf(sortedBy(body.filter(isLesson), midY), together);
+  const dayCount = (row) => new Set(row.map((item) => spaceAt(columns, midX(item)))).size;
+  const isFull = (row) => dayCount(row) >= (columns.length - 1) / 2;
+  if (rows.filter(isFull).length < 3) return null;
+  const table = rows
+    .slice(
+      rows.findIndex(isFull),
+      rows.findLastIndex((row) => dayCount(row) > 1 || isFull(row) || isSubject(row[0].line.text)) +
+        1,
+    )
+    .map(around);
+  const cut = (from, to) =>
+    nearest(
+      ruled.filter((y) => y > from && y < to),
+      (from + to) / 2,
+    ) ?? (from + to) / 2;
+  const margin = height(body[0]) * 2;
+  return [
+    cut(Math.max(top, table[0].y0 - margin), table[0].y0),
+    ...neighbours(table).map(([a, b]) => cut(a.y1, b.y0)),
+    cut(table.at(-1).y1, table.at(-1).y1 + margin),
+  ];
 }
 
 /**
  * The ways that time may run under a row of day headings: each with its `rows` of grid lines,
- * whether they are a `ruler`, and its `rank`, which is 0 for the likeliest.
+ * whether they are a `ruler`, and how `likely` that way is before its lessons are read.
  */
 export function findTimeLines(view, days) {
   const { columns, strip, top } = days;
@@ -31,15 +54,12 @@ export function findTimeLines(view, days) {
   const hours = scale && findHourLines(scale, ruling, body, top);
   const isRuler = hours && !hours.centred && !sides[0].some((own) => isNumbered(own) && !own.bare);
   const startsRow = (y, at) => y > top - NEAR && !(ruling[at + 1] - y < height(strip));
-  const unheaded = [
-    findTextLines(ruling, body, days),
-    !sides.length && ruling.filter(startsRow),
-    // Each lesson may print its own times.
-    [top, around(body).y1 + 1],
-  ];
   return [
-    { rows: hours?.rows, ruler: true, rank: isRuler ? 0 : 1 },
-    { rows: sides[0] && findPeriodLines(sides[0], ruling, body, days), rank: isRuler ? 3 : 0 },
-    ...unheaded.map((rows) => ({ rows, rank: 2 })),
+    { rows: hours?.rows, ruler: true, likely: isRuler ? 1 : 0.9 },
+    { rows: sides[0] && findPeriodLines(sides[0], ruling, body, days), likely: isRuler ? 0.7 : 1 },
+    { rows: findTextLines(body, days), likely: isRuler ? 0.6 : 0.8 },
+    { rows: !sides.length && ruling.filter(startsRow), likely: 0.7 },
+    // Each lesson may print its own times.
+    { rows: [top, around(body).y1 + 1], likely: 0.8 },
   ].filter(({ rows }) => rows?.length > 1);
 }
