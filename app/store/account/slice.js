@@ -4,9 +4,6 @@ import * as z from 'zod';
 
 const person = z.looseObject({ uid: z.string(), username: z.string() });
 
-/** The fields of a shared timetable that the server lacks, and that wait here for its return. */
-const DEVICE_ONLY = ['shareChoices', 'sources'];
-
 const schema = z.object({
   user: person.nullable().default(null),
   /** The account's family group, as last fetched. */
@@ -21,8 +18,6 @@ const schema = z.object({
   hidden: z.record(z.string(), z.string()).default({}),
   /** By id, what was left out of the codes of shared timetables that have left this device. */
   shareChoices: z.record(z.string(), exportedTimetableSchema.shape.shareChoices).default({}),
-  /** The same for the codes and files that were read into them here. */
-  sources: z.record(z.string(), z.array(z.looseObject({}))).default({}),
   /** What a restored server must not bring back: see core/sync/ended.js. */
   ended: z.array(z.string()).default([]),
   /** The newest format that the server can hold. */
@@ -66,18 +61,10 @@ const slice = createSlice({
       account.group = withTimetableList(payload);
       account.isGroupKnown = true;
       account.loadError = null;
-      const ids = account.group?.timetables.map(({ id }) => id) ?? [];
-      for (const byId of [account.hidden, account.sources]) {
-        for (const id of Object.keys(byId)) if (!ids.includes(id)) delete byId[id];
+      for (const id of Object.keys(account.hidden)) {
+        if (!account.group?.timetables.some((shared) => shared.id === id))
+          delete account.hidden[id];
       }
-    },
-    timetablesDropped(account, { payload: timetables }) {
-      for (const field of DEVICE_ONLY) {
-        for (const each of timetables) if (each[field]) account[field][each.id] = each[field];
-      }
-    },
-    timetablesReturned(account, { payload: timetables }) {
-      for (const field of DEVICE_ONLY) for (const { id } of timetables) delete account[field][id];
     },
     timetableHidden: (account, { payload: { id, name } }) => void (account.hidden[id] = name),
     timetableShown: (account, { payload: id }) => void delete account.hidden[id],
@@ -95,8 +82,6 @@ export const {
   signedIn,
   signedOut,
   groupLoaded,
-  timetablesDropped,
-  timetablesReturned,
   timetableHidden,
   timetableShown,
   inviteHeld,
@@ -104,10 +89,5 @@ export const {
 } = slice.actions;
 export const selectAccount = slice.selectSlice;
 export const selectUid = (state) => state.account.user?.uid;
-
-export function selectDeviceOnlyFields({ account }, timetableId) {
-  const entries = DEVICE_ONLY.map((field) => [field, account[field][timetableId]]);
-  return Object.fromEntries(entries.filter(([, value]) => value));
-}
 
 export default { slice, stored: { schema } };

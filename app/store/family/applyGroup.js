@@ -5,17 +5,12 @@ import {
   followGroup,
   groupFormatOf,
   isNewerFormat,
+  omit,
   rememberEnded,
   withTimetableList,
 } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
-import {
-  accountChanged,
-  groupLoaded,
-  selectDeviceOnlyFields,
-  selectUid,
-  timetablesReturned,
-} from '../account/slice';
+import { accountChanged, groupLoaded, selectUid } from '../account/slice';
 import { selectActiveTimetable } from '../timetables';
 import { toastShown } from '../toast';
 import {
@@ -73,17 +68,26 @@ export const applyGroup = (reply, before) => async (dispatch, getState) => {
   const state = getState();
   const uid = selectUid(state);
   const kept = state.timetables.filter((timetable) => !isEmptyNamesake(timetable, snapshots));
-  const arriving = snapshots.map((each) => ({
-    ...each,
-    ...selectDeviceOnlyFields(state, each.id),
-  }));
+  const { shareChoices } = state.account;
+  const arriving = snapshots.map((each) =>
+    shareChoices[each.id] ? { ...each, shareChoices: shareChoices[each.id] } : each,
+  );
   const result = followGroup(kept, { uid, group, snapshots: arriving }, copyContext(state));
   const isFirstSight = before.group?.id !== group?.id;
   const showsNothing = !selectActiveTimetable(state)?.events.length;
   if (snapshots.length || result.copies.length) {
     dispatch(storeDetached(result, isFirstSight && showsNothing ? snapshots[0]?.id : undefined));
   }
-  dispatch(timetablesReturned(snapshots));
+  if (snapshots.length) {
+    dispatch(
+      accountChanged({
+        shareChoices: omit(
+          shareChoices,
+          snapshots.map(({ id }) => id),
+        ),
+      }),
+    );
+  }
   dispatch(groupLoaded(group ?? null));
 
   if (group?.ownerUid === uid) {

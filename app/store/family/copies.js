@@ -1,7 +1,7 @@
 import { detachTimetables, localCopyOf } from '@weekly-timetable/core';
 import { i18n } from '../../util/i18n';
 import { newId } from '../../util/newId';
-import { timetablesDropped } from '../account/slice';
+import { accountChanged } from '../account/slice';
 import { timetableReplaced } from '../reminders/slice';
 import { selectTimetable, timetablesSynced } from '../timetables';
 import { toastShown } from '../toast';
@@ -29,10 +29,18 @@ export const storeDetached =
     dispatch(toastShown({ message }));
   };
 
-/** Drops timetables, or turns them into local copies, as `fateOf` says. */
+/**
+ * Drops timetables, or turns them into local copies, as `fateOf` says. The server does not know what
+ * was left out of a timetable's code, so that is kept for its return.
+ */
 export const detach = (fateOf) => (dispatch, getState) => {
   const state = getState();
-  dispatch(timetablesDropped(state.timetables.filter((each) => fateOf(each) === 'drop')));
+  const shareChoices = { ...state.account.shareChoices };
+  for (const timetable of state.timetables) {
+    if (fateOf(timetable) === 'drop' && timetable.shareChoices)
+      shareChoices[timetable.id] = timetable.shareChoices;
+  }
+  dispatch(accountChanged({ shareChoices }));
   dispatch(storeDetached(detachTimetables(state.timetables, fateOf, copyContext(state))));
 };
 
