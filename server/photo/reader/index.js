@@ -5,11 +5,13 @@ import { decode } from './decode.js';
 
 const CORES_PER_WORKER = 2;
 const MOST_WORKERS = 2;
-// A worker's own output might quote the picture's text.
 const FORK_OPTIONS = {
   execArgv: [],
-  serialization: 'advanced',
+  // Left alone, glibc keeps the freed pixels of earlier pictures.
+  env: { MALLOC_MMAP_THRESHOLD_: '4000000', MALLOC_TRIM_THRESHOLD_: '8000000', ...process.env },
+  // A worker's own output might quote the picture's text.
   stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+  serialization: 'advanced',
 };
 
 /**

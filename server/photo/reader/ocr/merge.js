@@ -1,5 +1,5 @@
 // Mends Tesseract's reading of a Korean or Japanese line with what PaddleOCR reads better.
-import { best, runsOf } from '#core/numbers.js';
+import { runsOf } from '#core/numbers.js';
 import { grow } from '#core/table/boxes.js';
 import { crop } from '../picture/cv.js';
 import { align } from './align.js';
@@ -41,9 +41,10 @@ function overrules(alone, own) {
 /** Tesseract garbles Latin letters, and PaddleOCR drops them beside Hangul, so they are read alone. */
 async function surerLatin(own, here, readAlone) {
   const letters = lettersOf(own);
-  if (letters && letters === lettersOf(here)) return best([own, here], meanConfidence);
+  if (letters && letters === lettersOf(here) && !/[A-Z]/i.test(letters)) return own;
   // A speck of the next character is read as a full stop.
   const alone = (await readAlone()).filter(({ text }) => text !== '.' || letters.includes(text));
+  if (letters === lettersOf(here) && alone.length <= own.length) return own;
   return alone.every(isLatin) && overrules(alone, own) ? alone : own;
 }
 

@@ -18,12 +18,17 @@ const STRIP = { height: 48, margin: 8, darkness: 0.6 };
 const THROUGH_SMALL_LETTERS = 0.55;
 const STRETCH = { least: 0.92, most: 1.4, perStroke: 0.32 };
 
-// A thread for each job is faster than ONNX Runtime's own threads, which spin while they wait.
-const threads = Array.from({ length: Math.min(MOST_THREADS, availableParallelism()) }, () => {
-  const waiting = [];
-  const worker = new Worker(new URL('./paddleThread.js', import.meta.url));
-  return { waiting, worker: worker.on('message', (result) => waiting.shift()(result)) };
-});
+// A thread for each line is faster than ONNX Runtime's own threads, which spin while they wait.
+const threads = Array.from(
+  { length: Math.min(MOST_THREADS, availableParallelism()) },
+  (_, index) => {
+    const waiting = [];
+    const worker = new Worker(new URL('./paddleThread.js', import.meta.url), {
+      workerData: { detects: index === 0 },
+    });
+    return { waiting, worker: worker.on('message', (result) => waiting.shift()(result)) };
+  },
+);
 
 function run(job, image) {
   // The detector's memory is never given back, so one thread does all the detecting.

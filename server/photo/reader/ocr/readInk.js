@@ -1,6 +1,7 @@
 import { isAllLatin, leavesNothingOut } from './coverage.js';
 import { paddle, tesseract } from './firstReading.js';
 import { asKanji } from './kanji.js';
+import { TRUE_SYLLABLE, withBarFrom, withLatinFrom, withPlaces } from './latinWords.js';
 import { merge } from './merge.js';
 import { trailingNumeral, WORD_GAP } from './numeral.js';
 import { readWithPaddle } from './paddle.js';
@@ -76,14 +77,19 @@ async function readPlain(ink, script, retry) {
 
   const first = await tesseract[script](ink);
   const native = first.filter(isEastAsian);
-  // Tesseract sees syllables in Latin words too, but is seldom certain of them.
-  if (latin && !native.some(({ confidence }) => confidence > CERTAIN)) return readLatin(ink, retry);
+  // Tesseract sees syllables in Latin words, but among digits one is likely a day or a building.
+  const isWord = /^[A-Za-z]\D{4,}$/.test(lettersOf(seen));
+  if (latin && (isWord || !native.some(({ confidence }) => confidence > TRUE_SYLLABLE)))
+    return readLatin(ink, retry);
 
   // A lone syllable has no context to be read by, and is often a day.
   const settled =
     native.length > 1 && confidenceOf(native) > CERTAIN && first.length > lengthOf(ink) - 1;
   const readings = retry && !settled ? await retryTesseract(first, ink, script) : [first];
-  const merged = await merge(consensus(readings), seen, ink, readWithPaddle);
+  const voted = consensus(readings);
+  const worded =
+    settled && native.length === first.length ? voted : withLatinFrom(withPlaces(voted), seen);
+  const merged = withBarFrom(await merge(worded, seen, ink, readWithPaddle), seen);
   if (settled) return [merged];
   return whole && confidenceOf(seen) > Math.min(SURE, confidenceOf(merged))
     ? [seen, merged, ...readings]

@@ -1,5 +1,4 @@
-import { sum } from '#core/numbers.js';
-import { widthOf } from '../ocr/reading.js';
+import { withPlaces } from '../ocr/latinWords.js';
 
 const HEIGHT = 20;
 
@@ -13,11 +12,5 @@ export function inkOf(...strokes) {
 }
 
 /** A reading of evenly set text. */
-export function readingOf(text, confidence = 0.9) {
-  const widths = [...text].map((letter) => widthOf({ text: letter }));
-  return [...text].map((letter, index) => ({
-    text: letter,
-    confidence,
-    place: (sum(widths.slice(0, index)) + widths[index] / 2) / sum(widths),
-  }));
-}
+export const readingOf = (text, confidence = 0.9) =>
+  withPlaces([...text].map((letter) => ({ text: letter, confidence })));
