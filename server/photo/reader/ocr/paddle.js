@@ -6,7 +6,8 @@ import { blank, crop, paste, patches, resize } from '../picture/cv.js';
 import { glyphsOf } from '../picture/ink.js';
 import { framed } from './frame.js';
 
-const MOST_THREADS = 3;
+// A third would take a worker past 1.2 GB on a page of long lines.
+const MOST_THREADS = 2;
 const DETECTION_PIXELS = 1_200_000;
 // A picture that is longer than this for its width is not shrunk any further.
 const LONGEST_SHAPE = 3;
