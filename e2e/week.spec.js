@@ -10,6 +10,7 @@ import {
   openFromMenu,
   sample,
   storedTimetables,
+  waitForApp,
 } from './support/app.js';
 import { expect, test } from './support/test.js';
 
@@ -17,6 +18,7 @@ import { expect, test } from './support/test.js';
 async function nowAndAfterReload(page, check) {
   await check();
   await page.reload();
+  await waitForApp(page);
   await check();
 }
 

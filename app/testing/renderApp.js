@@ -1,11 +1,14 @@
 import { createNavigationContainerRef } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../App';
 import { loadDeferred } from '../components/ui/lazy';
 // Compiled here, where no test's time limit runs.
 import '../deferred';
 import { openTestStore } from './openTestStore';
 import { phoneFaults } from './phoneFaults';
+
+// The default of one second is shorter than a retry's pause, or a render on a busy machine.
+configure({ asyncUtilTimeout: 15_000 });
 
 /** Every step of every test also checks that a phone could draw what it leads to. */
 async function step(action) {

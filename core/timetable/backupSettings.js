@@ -19,7 +19,7 @@ const byId = (schema) => z.record(idSchema, schema, INVALID).default({});
  * A backup's `reminderSettings`: what, besides its events, decides when a device rings. The ids
  * are those inside the same file. Pauses, skips and snoozes pass, so they are not kept.
  */
-export const backupSettingsSchema = z.object(
+const backupSettingsSchema = z.object(
   {
     activeTimetableId: idSchema.nullable().default(null),
     defaultReminderMin: z.literal(DEFAULT_REMINDER_CHOICES, INVALID),

@@ -29,10 +29,14 @@ export async function openApp(page, { url = '/', timetables = [], ...slices } = 
     records.map(([key, data]) => [PREFIX + key, JSON.stringify({ version: 1, data })]),
   );
   await page.goto(url);
+  await waitForApp(page);
+  return stored;
+}
+
+export async function waitForApp(page) {
   await page.getByRole('button').first().waitFor();
   // The days are drawn again when their gestures have loaded.
   await page.getByTestId('days-without-gestures').last().waitFor({ state: 'hidden' });
-  return stored;
 }
 
 export async function storedTimetables(page) {
