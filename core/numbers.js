@@ -63,8 +63,8 @@ export const many = (items, test) => shareOf(items, test) > 0.3;
 /** Adds up the points of the `[holds, points]` signs that hold. */
 export const pointsOf = (signs) => sum(signs.map(([holds, points]) => (holds ? points : 0)));
 
-export const commonest = (values) =>
-  best([...groupBy(values, (value) => value)], ([, same]) => same.length)?.[0];
+export const commonest = (values, keyOf = (value) => value) =>
+  best([...groupBy(values, keyOf).values()], (same) => same.length)?.[0];
 
 export const sortedBy = (items, valueOf) => [...items].sort((a, b) => valueOf(a) - valueOf(b));
 

@@ -1,11 +1,9 @@
-import { groupBy, pick } from '../collections.js';
+import { pick } from '../collections.js';
+import { commonest } from '../numbers.js';
 import { MINUTES_PER_DAY } from '../timetable/week.js';
 import { overlapFinder } from '../timetable/overlap.js';
 import { isFromFile } from './create.js';
 import { isPlaced } from './problems.js';
-
-export const commonest = (values, keyOf = (value) => value) =>
-  [...groupBy(values, keyOf).values()].sort((a, b) => b.length - a.length)[0]?.[0];
 
 /** Lengths to offer where only starts are printed: the usual step between them, less a break. */
 export function likelyLengths(rows) {

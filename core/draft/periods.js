@@ -1,6 +1,6 @@
 import { groupBy } from '../collections.js';
 import { bellPeriods, bellTimes, fitsInDay } from './bells.js';
-import { commonest } from './guesses.js';
+import { commonest } from '../numbers.js';
 import { isPlaced } from './problems.js';
 
 /** The numbered periods of a read draft as a timetable's `periods`, or undefined with under two. */
